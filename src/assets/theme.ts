@@ -1,0 +1,53 @@
+// The whole look. Paper and the navigators are fed from here; LOOK.md gives the reasons.
+export const palette = {
+  screen: '#0E2432',
+  bar: '#05121A',
+  card: '#243844',
+  cardMuted: '#1E2D37',
+  sheet: '#354C59',
+  dialog: '#31444F',
+  outline: '#3F4C54',
+  accent: '#36B97C',
+  onAccent: '#05121A',
+  secondAccent: '#25A0E2',
+  text: '#FFFFFF',
+  label: '#ABB3BC',
+  hint: '#939FAD',
+  sheetText: '#C5D3E3',
+  warning: '#FFA500',
+  error: '#FF8A80',
+  destructive: '#B93636',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+} as const;
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+export const typeScale = {
+  title: { fontFamily: fonts.medium, fontSize: 21 },
+  section: { fontFamily: fonts.medium, fontSize: 19 },
+  cardTitle: { fontFamily: fonts.medium, fontSize: 16 },
+  body: { fontFamily: fonts.regular, fontSize: 15 },
+  strong: { fontFamily: fonts.semibold, fontSize: 15 },
+  label: { fontFamily: fonts.medium, fontSize: 13 },
+  meta: { fontFamily: fonts.regular, fontSize: 12 },
+  figure: { fontFamily: fonts.bold, fontSize: 26 },
+} as const;
+
+export const size = {
+  control: 58,
+  smallControl: 44,
+  card: 88,
+  radius: 10,
+  dialogRadius: 24,
+  inset: 24,
+  gutter: 20,
+  gap: 12,
+  sectionGap: 24,
+} as const;
+
+export const PRESSED_OPACITY = 0.65;

@@ -1,0 +1,21 @@
+// What every stored version of every record carries. Times are ISO 8601 in UTC, and for display
+// only: phone clocks cannot be trusted, so `version` and `replaces` alone order the versions.
+import { z } from 'zod';
+
+export const envelopeSchema = z.object({
+  id: z.string().min(1),
+  projectId: z.string().min(1),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  /** The device that logged the record. */
+  createdBy: z.string(),
+  /** The device that wrote this version. */
+  deviceId: z.string(),
+  version: z.string().min(1),
+  /** Every earlier version of this record, back to the first. */
+  replaces: z.array(z.string()),
+  deleted: z.boolean(),
+  /** On a record that went with a deleted ancestor: that ancestor's id. */
+  deletedWith: z.string().optional(),
+});
+export type Envelope = z.infer<typeof envelopeSchema>;

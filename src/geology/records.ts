@@ -1,0 +1,61 @@
+// The register of record kinds. Storage, archives and merging know kinds only through this file.
+import type { z } from 'zod';
+
+import { codeSchema } from './code';
+import { type Envelope, envelopeSchema } from './envelope';
+import { holeSchema } from './hole';
+import { markerStyleSchema } from './markerStyle';
+import { pointSchema } from './point';
+import { deviceSchema, projectSchema } from './project';
+import { runSchema } from './run';
+import { structureSchema } from './structure';
+
+export const RECORD_SCHEMAS = {
+  project: projectSchema,
+  device: deviceSchema,
+  point: pointSchema,
+  hole: holeSchema,
+  run: runSchema,
+  structure: structureSchema,
+  code: codeSchema,
+  markerStyle: markerStyleSchema,
+};
+
+export type Kind = keyof typeof RECORD_SCHEMAS;
+export type Fields<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
+export type Stored<K extends Kind> = { [P in K]: Envelope & { kind: P } & Fields<P> }[K];
+export type AnyRecord = Stored<Kind>;
+
+export type Project = Stored<'project'>;
+export type Point = Stored<'point'>;
+export type Hole = Stored<'hole'>;
+export type Run = Stored<'run'>;
+export type Structure = Stored<'structure'>;
+
+export const KINDS = Object.keys(RECORD_SCHEMAS) as Kind[];
+
+/** The record that this one belongs to, and is deleted with. */
+export function parentIdOf(record: AnyRecord): string | null {
+  switch (record.kind) {
+    case 'run':
+      return record.holeId;
+    case 'structure':
+      return record.holeId ?? record.pointId;
+    default:
+      return null;
+  }
+}
+
+const ENVELOPE_KEYS = new Set(['kind', ...Object.keys(envelopeSchema.shape)]);
+
+/** A record's content, without its envelope. */
+export function fieldsOf<K extends Kind>(record: Stored<K>): Fields<K> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => !ENVELOPE_KEYS.has(key))) as Fields<K>;
+}
+
+/** Reading access to a project's live records. Arrays keep their identity until their content changes. */
+export interface RecordSource {
+  get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined;
+  all<K extends Kind>(kind: K): readonly Stored<K>[];
+  childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[];
+}

@@ -1,0 +1,30 @@
+// Lengths are stored in metres. Feet exist only at entry and display.
+export type LengthUnit = 'm' | 'ft';
+
+const METRES_PER: Record<LengthUnit, number> = { m: 1, ft: 0.3048 };
+
+/** Rounded to a micrometre, so that 110 ft is stored as 33.528 and not with float noise. */
+export function toMetres(length: number, unit: LengthUnit): number {
+  return Math.round(length * METRES_PER[unit] * 1e6) / 1e6;
+}
+
+export function fromMetres(lengthM: number, unit: LengthUnit): number {
+  return lengthM / METRES_PER[unit];
+}
+
+/** Depths and lengths are compared in whole millimetres, where 4.1 - 1.1 really is 3. */
+export function wholeMm(lengthM: number): number {
+  return Math.round(lengthM * 1000);
+}
+
+/** Two decimals, or three where the third is measured. A blank is an empty string. */
+export function lengthText(lengthM: number | null, unit: LengthUnit): string {
+  if (lengthM === null) return '';
+  const length = fromMetres(lengthM, unit);
+  return unit === 'm' ? length.toFixed(3).replace(/0$/, '') : length.toFixed(2);
+}
+
+/** "2.70 m", or a dash for a blank. */
+export function lengthLabel(lengthM: number | null, unit: LengthUnit): string {
+  return lengthM === null ? '–' : `${lengthText(lengthM, unit)} ${unit}`;
+}
