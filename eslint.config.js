@@ -1,0 +1,78 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+// Imports run one way: a folder may use those in its own row and in the rows below.
+const LAYERS = [
+  ['screens', 'navigation'],
+  ['components'],
+  ['state', 'hooks'],
+  ['device'],
+  ['storage', 'exchange', 'mapping'],
+  ['geology', 'coordinates', 'visibility', 'similarity'],
+];
+
+const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
+const filesOf = (folders) => folders.map((folder) => `src/${folder}/**`);
+const tests = ['**/*.test.*'];
+
+const oneWayZones = LAYERS.slice(1).map((layer, index) => ({
+  target: inSource(layer),
+  from: inSource(LAYERS.slice(0, index + 1).flat()),
+  message: 'Imports run one way: see docs/architecture.md.',
+}));
+
+const nodeOnly = { regex: '^(node:|@test/)', message: 'The app runs on phones, without Node or test code.' };
+const reactOrDevice = {
+  regex: '^(react|expo|@expo|@react-|@reduxjs|@rnmapbox|@shopify|maplibre)',
+  message: 'This layer is plain TypeScript, without React or I/O. Put the adapter in src/device.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
+      // TypeScript checks these, and ESLint would parse every dependency to do it again.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: oneWayZones }],
+      'no-restricted-imports': ['error', { patterns: [nodeOnly] }],
+    },
+  },
+  {
+    files: filesOf(LAYERS.slice(-2).flat()),
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { patterns: [nodeOnly, reactOrDevice] }] },
+  },
+  {
+    files: ['src/**/*.{web,native,android,ios}.{ts,tsx}'],
+    ignores: filesOf(['device']),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Program', message: 'Platform splits live in src/device.' },
+      ],
+    },
+  },
+  {
+    files: ['*.js', 'plugins/**', 'scripts/**', 'test/**'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
+  },
+  {
+    files: [...tests, 'e2e/**'],
+    // Playwright's fixtures call `use`, which is no React hook; jest.mock factories need `require`.
+    rules: { 'react-hooks/rules-of-hooks': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
+]);
