@@ -51,3 +51,14 @@ export const size = {
 } as const;
 
 export const PRESSED_OPACITY = 0.65;
+
+/** Each type also has its own shape, so the colour never stands alone. */
+export const structureColours = {
+  bedding: '#56B4E9',
+  joint: '#F0E442',
+  fault: '#FF8A80',
+  shear: '#FFA500',
+  vein: '#FFFFFF',
+  foliation: '#5FD9A4',
+  other: '#D7A8F5',
+} as const;
