@@ -62,3 +62,12 @@ export const structureColours = {
   foliation: '#5FD9A4',
   other: '#D7A8F5',
 } as const;
+
+/** Always shown beside the class's name or the RQD itself. */
+export const rqdColors = {
+  veryPoor: '#FF6B6B',
+  poor: '#FFA500',
+  fair: '#F2D84B',
+  good: '#36B97C',
+  excellent: '#25A0E2',
+} as const;
