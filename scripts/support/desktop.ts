@@ -1,0 +1,54 @@
+// The app's storage over Node's file system, for the command line and the benchmark.
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { FileStore } from '@/storage/fileStore';
+import { ProjectShelf } from '@/storage/projectShelf';
+
+/** Synchronous underneath, as expo-file-system's handles are. */
+export function desktopFiles(root: string): FileStore {
+  const at = (relative: string): string => path.join(root, relative);
+  const withFolder = (relative: string): string => {
+    fs.mkdirSync(path.dirname(at(relative)), { recursive: true });
+    return at(relative);
+  };
+  return {
+    list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
+    sizeOf: async (file) => fs.statSync(at(file), { throwIfNoEntry: false })?.size ?? null,
+    readText: async (file) => fs.readFileSync(at(file), 'utf8'),
+    async readBytes(file, start = 0, length) {
+      const descriptor = fs.openSync(at(file), 'r');
+      try {
+        const bytes = new Uint8Array(length ?? fs.fstatSync(descriptor).size - start);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, bytes.length, start));
+      } finally {
+        fs.closeSync(descriptor);
+      }
+    },
+    async openWriter(file, mode) {
+      const descriptor = fs.openSync(withFolder(file), mode === 'append' ? 'a' : 'w');
+      return {
+        write: async (bytes) => fs.writeFileSync(descriptor, bytes),
+        close: async () => fs.closeSync(descriptor),
+      };
+    },
+    move: async (from, to) => fs.renameSync(at(from), withFolder(to)),
+    remove: async (file) => fs.rmSync(at(file), { recursive: true, force: true }),
+    async freeBytes() {
+      const { bavail, bsize } = fs.statfsSync(root);
+      return bavail * bsize;
+    },
+    uriOf: async (file) => pathToFileURL(at(file)).href,
+  };
+}
+
+export function desktopShelf(root: string): ProjectShelf {
+  return new ProjectShelf(desktopFiles(root), {
+    deviceId: 'desktop',
+    deviceName: () => 'desktop',
+    now: () => new Date(),
+    newId: randomUUID,
+  });
+}

@@ -1,0 +1,70 @@
+// Journals and snapshots are JSON lines. A commit is one or more lines, and counts only when all of
+// them are there. Each line starts with its line break, so a cut write never spoils the next one.
+import type { AnyRecord } from '@/geology/records';
+
+import { asciiJson, FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from './format';
+import type { Pace } from './pacing';
+
+interface Line {
+  format: number;
+  commit: number;
+  versions: AnyRecord[];
+  part: number;
+  parts: number;
+}
+
+const VERSIONS_PER_LINE = 1000;
+const LINE_START = '{"format":';
+const LINE_END = /"parts":\d+\}$/;
+
+export async function writeCommit(
+  write: (text: string) => Promise<void>,
+  commit: number,
+  versions: readonly AnyRecord[],
+  pace: Pace,
+): Promise<void> {
+  const parts = Math.ceil(versions.length / VERSIONS_PER_LINE);
+  for (let part = 1; part <= parts; part++) {
+    await pace(part - 1, parts);
+    const share = versions.slice((part - 1) * VERSIONS_PER_LINE, part * VERSIONS_PER_LINE);
+    const line: Line = { format: FORMAT_VERSION, commit, versions: share, part, parts };
+    await write(`\n${asciiJson(line)}`);
+  }
+}
+
+export interface Commits {
+  /** The versions of each finished commit, line by line, in order. */
+  batches: AnyRecord[][];
+  lastCommit: number;
+  /** Something is wrong that an interrupted write cannot explain. */
+  damaged: boolean;
+  /** Readable lines of commits that are not whole. */
+  leftovers: AnyRecord[][];
+}
+
+function isCutShort(text: string): boolean {
+  return LINE_START.startsWith(text) || (text.startsWith(LINE_START) && !LINE_END.test(text));
+}
+
+export function readCommits(fileText: string): Commits {
+  // A commit that was reported as failed has its number used again, and gives way to the later one.
+  const commits = new Map<number, Line[]>();
+  let damaged = false;
+  for (const text of fileText.split('\n')) {
+    const line = parseJsonOrNull(text) as Line | null;
+    if (line && line.format > FORMAT_VERSION) throw new NewerFormatError(line.format);
+    if (!line || !Array.isArray(line.versions)) damaged ||= !isCutShort(text);
+    else if (line.part === 1 || !commits.has(line.commit)) commits.set(line.commit, [line]);
+    else commits.get(line.commit)?.push(line);
+  }
+
+  const read: Commits = { batches: [], lastCommit: 0, damaged, leftovers: [] };
+  for (const [commit, lines] of commits) {
+    const whole = lines.length === lines[0].parts;
+    (whole ? read.batches : read.leftovers).push(...lines.map((line) => line.versions));
+    if (!whole) continue;
+    if (commit !== read.lastCommit + 1) read.damaged = true;
+    read.lastCommit = commit;
+  }
+  return read;
+}

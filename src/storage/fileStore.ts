@@ -1,0 +1,68 @@
+// Paths are relative to the app's data folder and use "/". The folder itself may move between launches.
+
+export interface FileWriter {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+export type WriteMode = 'replace' | 'append';
+
+/** The few file operations that storage needs. No write is assumed to be atomic, except `move`. */
+export interface FileStore {
+  /** The names in a folder; none if it does not exist. */
+  list(folder: string): Promise<string[]>;
+  /** Null if the file does not exist. */
+  sizeOf(path: string): Promise<number | null>;
+  readText(path: string): Promise<string>;
+  readBytes(path: string, start?: number, length?: number): Promise<Uint8Array>;
+  /** Creates the file and its folders where they are missing. */
+  openWriter(path: string, mode: WriteMode): Promise<FileWriter>;
+  /** Moves a file to a name that is not in use. */
+  move(from: string, to: string): Promise<void>;
+  /** Removes a file, or a folder with all in it, if it exists. */
+  remove(path: string): Promise<void>;
+  freeBytes(): Promise<number>;
+  /** An address that images, players and the share sheet can read. Never store it. */
+  uriOf(path: string): Promise<string>;
+}
+
+type Chunk = string | Uint8Array;
+
+const encoder = new TextEncoder();
+
+export async function writeChunks(
+  files: FileStore,
+  path: string,
+  mode: WriteMode,
+  produce: (write: (chunk: Chunk) => Promise<void>) => Promise<void>,
+): Promise<void> {
+  const writer = await files.openWriter(path, mode);
+  try {
+    await produce((chunk) => writer.write(typeof chunk === 'string' ? encoder.encode(chunk) : chunk));
+  } catch (cause) {
+    // The first failure names the cause; closing a broken stream only fails again.
+    await writer.close().catch(() => undefined);
+    throw cause;
+  }
+  await writer.close();
+}
+
+export function writeFile(files: FileStore, path: string, content: Chunk): Promise<void> {
+  return writeChunks(files, path, 'replace', (write) => write(content));
+}
+
+/** Writes a file that either appears whole under its unused name, or does not appear. */
+export async function writeWhole(
+  files: FileStore,
+  path: string,
+  produce: Parameters<typeof writeChunks>[3],
+): Promise<void> {
+  const unfinished = `${path}.part`;
+  try {
+    await writeChunks(files, unfinished, 'replace', produce);
+    await files.move(unfinished, path);
+  } catch (cause) {
+    await files.remove(unfinished).catch(() => undefined);
+    throw cause;
+  }
+}

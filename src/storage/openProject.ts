@@ -1,0 +1,199 @@
+import sameContent from 'fast-deep-equal';
+
+import {
+  type AnyRecord,
+  type Fields,
+  fieldsOf,
+  type Kind,
+  KINDS,
+  type Project,
+  type RecordSource,
+  type Stored,
+} from '@/geology/records';
+import { leadingVersion, saySame } from '@/geology/versions';
+
+import { type Author, type Change, changeOf, type Stamp, stampFor } from './author';
+import type { FileStore } from './fileStore';
+import { Journal } from './journal';
+import { type OnProgress, pacer, stage } from './pacing';
+import { RecordIndex } from './recordIndex';
+
+export type { Change };
+
+/** The repository of one project. Memory changes only after the disk has: what is shown is saved. */
+export class OpenProject implements RecordSource {
+  /** Rises with every change to the records. */
+  revision = 0;
+  private readonly index = new RecordIndex();
+  private readonly journal: Journal;
+  private readonly listeners = new Set<(versions: readonly AnyRecord[]) => void>();
+  private commits: Promise<unknown> = Promise.resolve();
+  private compaction: Promise<void> | null = null;
+
+  private constructor(
+    readonly files: FileStore,
+    readonly folder: string,
+    readonly id: string,
+    readonly author: Author,
+  ) {
+    this.journal = new Journal(files, folder);
+  }
+
+  static async load(files: FileStore, folder: string, id: string, author: Author): Promise<OpenProject> {
+    const project = new OpenProject(files, folder, id, author);
+    for (const versions of await project.journal.read()) project.index.add(versions);
+    if (!project.get('project', id)) {
+      throw new Error('The files of this project cannot be read. They have been left as they are.');
+    }
+    return project;
+  }
+
+  get settings(): Project {
+    return this.index.get('project', this.id) as Project;
+  }
+
+  get damagedFiles(): readonly string[] {
+    return this.journal.damagedFiles;
+  }
+
+  get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined {
+    return this.index.get(kind, id);
+  }
+
+  all<K extends Kind>(kind: K): readonly Stored<K>[] {
+    return this.index.all(kind);
+  }
+
+  childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[] {
+    return this.index.childrenOf(kind, parentId);
+  }
+
+  /** Deleted records too, so that an auto ID is never given twice. */
+  everLogged<K extends Kind>(kind: K): Stored<K>[] {
+    return this.index.everLogged(kind);
+  }
+
+  headsOf(kind: Kind, id: string): readonly AnyRecord[] {
+    return this.index.headsOf(kind, id);
+  }
+
+  allHeads(): AnyRecord[] {
+    return this.index.allHeads();
+  }
+
+  newId(): string {
+    return this.author.newId();
+  }
+
+  /** The listener gets the versions of each commit, once they are on disk. */
+  readonly subscribe = (listener: (versions: readonly AnyRecord[]) => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  async save<K extends Kind>(kind: K, id: string, fields: Fields<K>): Promise<Stored<K>> {
+    await this.saveAll([{ kind, id, fields } as Change]);
+    return this.index.latest(kind, id) as Stored<K>;
+  }
+
+  /** Saves in one step: all or nothing. An unchanged record gets no new version. */
+  saveAll(changes: readonly Change[], onProgress?: OnProgress): Promise<void> {
+    return this.commit(
+      async (stamp) => {
+        const pace = pacer(stage(onProgress, 0, 0.4));
+        // By id, since a record gets one version in a commit.
+        const versions = new Map<string, AnyRecord>();
+        for (let done = 0; done < changes.length; done++) {
+          if (done % 256 === 255) await pace(done, changes.length);
+          const change = changes[done];
+          const side = this.leadingSide(change.kind, change.id);
+          const version = stamp(change, side);
+          const unchanged = side[0]?.deleted === false && sameContent(fieldsOf(side[0]), fieldsOf(version));
+          if (unchanged) versions.delete(change.id);
+          else versions.set(change.id, version);
+        }
+        return Array.from(versions.values());
+      },
+      stage(onProgress, 0.4, 1),
+    );
+  }
+
+  /** Marks a record as deleted, with all that belongs to it. Its content stays, so `restore` can undo this. */
+  remove(id: string): Promise<void> {
+    return this.commit((stamp) => {
+      const root = KINDS.flatMap((kind) => this.get(kind, id) ?? []);
+      return [...root, ...this.descendantsOf(id)].map((record) =>
+        stamp(changeOf(record), this.leadingSide(record.kind, record.id), {
+          deleted: true,
+          ...(record.id !== id && { deletedWith: id }),
+        }),
+      );
+    });
+  }
+
+  /** Brings back a deleted record, and what was deleted with it. */
+  restore(id: string): Promise<void> {
+    return this.commit((stamp) =>
+      KINDS.flatMap((kind) => this.everLogged(kind))
+        .filter((record) => record.deleted && (record.id === id || record.deletedWith === id))
+        .map((record) => stamp(changeOf(record), this.leadingSide(record.kind, record.id))),
+    );
+  }
+
+  /** Resolves when nothing is being written. */
+  async settled(): Promise<void> {
+    await this.commits;
+    await this.compaction;
+  }
+
+  private descendantsOf(id: string): AnyRecord[] {
+    return KINDS.flatMap((kind) => this.childrenOf(kind, id)).flatMap((child) => [
+      child,
+      ...this.descendantsOf(child.id),
+    ]);
+  }
+
+  /** The heads that an edit replaces: the one on show, and any that say the same. */
+  private leadingSide(kind: Kind, id: string): readonly AnyRecord[] {
+    const heads = this.index.headsOf(kind, id);
+    if (heads.length < 2) return heads;
+    const leading = leadingVersion(heads);
+    return heads.filter((head) => saySame(head, leading));
+  }
+
+  /** Commits take turns, and each is built from the state that the one before it left. */
+  private commit(
+    build: (stamp: Stamp) => AnyRecord[] | Promise<AnyRecord[]>,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    const turn = this.commits.then(async () => {
+      const stamp = stampFor(this.author, this.id);
+      const built = await build(stamp);
+      if (built.length === 0) return;
+      const versions = built.concat(this.introduction(stamp));
+      await this.journal.append(versions, onProgress);
+      this.index.add(versions);
+      this.revision++;
+      this.listeners.forEach((listener) => listener(versions));
+      if (this.journal.needsCompaction) this.compactInBackground();
+    });
+    this.commits = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /** This device's name travels with its first change, so that other devices can say who logged what. */
+  private introduction(stamp: Stamp): AnyRecord[] {
+    const { deviceId } = this.author;
+    const name = this.author.deviceName();
+    if (this.get('device', deviceId)?.name === name) return [];
+    return [stamp({ kind: 'device', id: deviceId, fields: { name } }, this.headsOf('device', deviceId))];
+  }
+
+  private compactInBackground(): void {
+    // A failed compaction loses nothing: the journals stay, and a later save tries again.
+    this.compaction ??= this.journal
+      .compact(this.allHeads())
+      .catch(() => undefined)
+      .finally(() => (this.compaction = null));
+  }
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { projectSchema } from '@/geology/project';
+import { fieldsOf, KINDS } from '@/geology/records';
+
+import type { OpenProject } from './openProject';
+
+/** What the projects list shows, kept beside the records so that listing opens no project. */
+export const projectSummarySchema = z.object({
+  settings: projectSchema,
+  pointCount: z.number(),
+  holeCount: z.number(),
+  lastEditAt: z.string(),
+});
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
+
+export function summariseProject(project: OpenProject): ProjectSummary {
+  let lastEditAt = '';
+  for (const kind of KINDS) {
+    for (const { updatedAt } of project.everLogged(kind)) if (updatedAt > lastEditAt) lastEditAt = updatedAt;
+  }
+  return {
+    settings: fieldsOf<'project'>(project.settings),
+    pointCount: project.all('point').length,
+    holeCount: project.all('hole').length,
+    lastEditAt,
+  };
+}
