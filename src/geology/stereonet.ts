@@ -1,6 +1,6 @@
 // Nets are lower hemisphere, of radius 1, with x east and y north. Schmidt keeps areas, Wulff angles.
 // A line's trend is clockwise from true north and its plunge is downward, both in degrees.
-import { type Plane, RADIANS_PER_DEGREE } from './orientation';
+import { type Plane, RADIANS_PER_DEGREE, type Vector } from './orientation';
 
 export type Net = 'schmidt' | 'wulff';
 
@@ -24,11 +24,32 @@ export function poleOf({ dipDirDeg, dipDeg }: Plane): Line {
   return { trendDeg: (dipDirDeg + 180) % 360, plungeDeg: 90 - dipDeg };
 }
 
-export function projectLine(net: Net, { trendDeg, plungeDeg }: Line): NetPoint {
+/** The unit vector along a line. */
+export function towards({ trendDeg, plungeDeg }: Line): Vector {
   const trend = trendDeg * RADIANS_PER_DEGREE;
   const plunge = plungeDeg * RADIANS_PER_DEGREE;
   const level = Math.cos(plunge);
-  return project(net, level * Math.sin(trend), level * Math.cos(trend), Math.sin(plunge));
+  return { east: level * Math.sin(trend), north: level * Math.cos(trend), up: -Math.sin(plunge) };
+}
+
+export function projectLine(net: Net, line: Line): NetPoint {
+  const { east, north, up } = towards(line);
+  return project(net, east, north, -up);
+}
+
+/** Where a plane's great circle passes closest to a direction. */
+export function nearestOnTrace(net: Net, plane: Plane, direction: Vector): NetPoint {
+  const pole = towards(poleOf(plane));
+  const offPlane = pole.east * direction.east + pole.north * direction.north + pole.up * direction.up;
+  const length = Math.sqrt(1 - offPlane * offPlane);
+  // The pole itself is equally far from the whole trace.
+  if (!(length > 1e-6)) return projectLine(net, { trendDeg: plane.dipDirDeg, plungeDeg: plane.dipDeg });
+  return project(
+    net,
+    (direction.east - offPlane * pole.east) / length,
+    (direction.north - offPlane * pole.north) / length,
+    Math.max(0, (offPlane * pole.up - direction.up) / length),
+  );
 }
 
 /** The line that plots at a place on the net. A place outside it counts as on its edge. */
