@@ -1,0 +1,87 @@
+// The commands behind `npm start`, `npm test` and the rest. Each installs what is missing first.
+const { spawn } = require('node:child_process');
+const { rmSync } = require('node:fs');
+const path = require('node:path');
+
+const { inRoot, installMissing, run, runTool } = require('./support/commands');
+const { serve } = require('./support/server');
+const { buildWeb, DIST } = require('./support/webBuild');
+
+// Fixed, because a browser keeps projects by address: on another port they would seem to be gone.
+const DEFAULT_PORT = 4180;
+
+function openBrowser(url) {
+  const opener = { darwin: 'open', win32: 'explorer' }[process.platform] ?? 'xdg-open';
+  spawn(opener, [url], { stdio: 'ignore', detached: true })
+    .on('error', () => console.log('Open that address in a browser.'))
+    .unref();
+}
+
+async function start(args) {
+  buildWeb();
+  const port = Number(process.env.PORT ?? DEFAULT_PORT);
+  const { url } = await serve(DIST, port).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    console.error(`Port ${port} is in use. Stop what uses it, or set PORT (each port has its own projects).`);
+    process.exit(1);
+  });
+  console.log(`Geological Field Logging is at ${url} (Ctrl+C stops it)`);
+  if (!args.includes('--no-open')) openBrowser(url);
+}
+
+function e2e(args) {
+  buildWeb();
+  runTool('@playwright/test', ['test', ...args]);
+}
+
+function lint() {
+  runTool('eslint', ['.', '--max-warnings', '0']);
+  runTool('typescript', ['--noEmit']);
+}
+
+/** The phone bundles catch imports that only a browser accepts. */
+function bundlePhones() {
+  const platforms = ['--platform', 'android', '--platform', 'ios'];
+  runTool('expo', ['export', ...platforms, '--no-bytecode', '--output-dir', inRoot('.cache/phone-bundles')]);
+}
+
+function test() {
+  lint();
+  runTool('jest', []);
+  e2e([]);
+  bundlePhones();
+}
+
+/** Bundles a TypeScript program and runs it in the folder where the user typed the command. */
+function runTypeScript(entry, args, nodeFlags = []) {
+  // A file of its own for each run, as several may run at once.
+  const bundle = inRoot('.cache', `${path.basename(entry, '.ts')}-${process.pid}.js`);
+  require('esbuild').buildSync({
+    entryPoints: [inRoot(entry)],
+    outfile: bundle,
+    bundle: true,
+    platform: 'node',
+    external: ['@playwright/test'],
+  });
+  process.on('exit', () => rmSync(bundle));
+  run(process.execPath, [...nodeFlags, bundle, ...args], { cwd: process.env.INIT_CWD ?? process.cwd() });
+}
+
+const TASKS = {
+  start,
+  test,
+  lint,
+  e2e,
+  'build:web': buildWeb,
+  'bundle:phones': bundlePhones,
+  android: (args) => runTool('expo', ['run:android', ...args]),
+  ios: (args) => runTool('expo', ['run:ios', ...args]),
+  tables: (args) => runTypeScript('scripts/tables.ts', args),
+  icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),
+  // Phones run Hermes, which has no JIT.
+  bench: (args) => runTypeScript('bench/main.ts', args, ['--jitless', '--no-expose-wasm', '--expose-gc']),
+};
+
+const [task, ...args] = process.argv.slice(2);
+installMissing();
+TASKS[task](args);
