@@ -1,0 +1,41 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'org.geologicalfieldlogging.app';
+const IMAGES = './src/assets/images';
+// palette.screen. Expo loads this file without the app's modules; a test keeps the two equal.
+const BACKGROUND = '#0E2432';
+
+const config: ExpoConfig = {
+  name: 'Geological Field Logging',
+  slug: 'geological-field-logging',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND,
+  icon: `${IMAGES}/icon.png`,
+  updates: { enabled: false },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: `${IMAGES}/emblem.png`, backgroundColor: BACKGROUND },
+    // Android would otherwise copy every project to the owner's cloud account.
+    allowBackup: false,
+    permissions: ['android.permission.ACCESS_COARSE_LOCATION', 'android.permission.ACCESS_FINE_LOCATION'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACTIVITY_RECOGNITION'],
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      NSLocationWhenInUseUsageDescription:
+        'Your position locates field points and drillhole collars. It is stored only on this device.',
+    },
+  },
+  web: { output: 'single', favicon: `${IMAGES}/icon.png`, themeColor: BACKGROUND },
+  plugins: [
+    ['expo-splash-screen', { image: `${IMAGES}/emblem.png`, imageWidth: 240, backgroundColor: BACKGROUND }],
+    'expo-font',
+    '@rnmapbox/maps',
+    './plugins/withoutIosBackup',
+  ],
+};
+
+export default config;

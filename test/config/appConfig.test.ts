@@ -1,0 +1,77 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+import { palette } from '@/assets/theme';
+
+import withoutIosBackup from '../../plugins/withoutIosBackup';
+
+const root = path.join(__dirname, '../..');
+
+describe('the native settings that Expo generates', () => {
+  let config, manifest, infoPlist;
+
+  beforeAll(() => {
+    const args = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+    const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    config = JSON.parse(execFileSync(process.execPath, args, { cwd: root, env, encoding: 'utf8' }));
+    manifest = config._internal.modResults.android.manifest.manifest;
+    infoPlist = config._internal.modResults.ios.infoPlist;
+  });
+
+  const permission = (name) =>
+    manifest['uses-permission'].find(({ $ }) => $['android:name'] === `android.permission.${name}`)?.$;
+
+  test('keep projects out of Android backups', () => {
+    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  test('keep projects out of iOS backups', () => {
+    expect(config.plugins).toContain('./plugins/withoutIosBackup');
+  });
+
+  test.each(['SYSTEM_ALERT_WINDOW', 'ACTIVITY_RECOGNITION'])('remove the permission %s', (name) => {
+    expect(permission(name)['tools:node']).toBe('remove');
+  });
+
+  test('never check for updates', () => {
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
+    });
+    expect(config._internal.modResults.ios.expoPlist.EXUpdatesEnabled).toBe(false);
+  });
+
+  test('ask for a precise position, and say why', () => {
+    expect(permission('ACCESS_FINE_LOCATION')).toEqual({ 'android:name': expect.any(String) });
+    expect(infoPlist.NSLocationWhenInUseUsageDescription).toMatch(/field points/);
+  });
+
+  test("start dark, on the theme's background", () => {
+    expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
+    expect(config.backgroundColor).toBe(palette.screen);
+  });
+});
+
+describe('the iOS backup plugin', () => {
+  async function applyTo(contents) {
+    const { mods } = withoutIosBackup({ name: 'app', slug: 'app' });
+    const result = await mods.ios.appDelegate({
+      modRequest: {},
+      modResults: { language: 'swift', contents },
+    });
+    return result.modResults.contents;
+  }
+
+  test("excludes Documents at launch in Expo's own template, once", async () => {
+    const template = path.join(root, 'node_modules/expo/template.tgz');
+    const original = execFileSync('tar', ['-xzOf', template, 'package/ios/HelloWorld/AppDelegate.swift']);
+    const edited = await applyTo(original.toString());
+    expect(edited).toMatch(
+      /-> Bool \{\n {4}var documents[^}]*isExcludedFromBackup = true[^}]*startReactNative/,
+    );
+    expect(await applyTo(edited)).toBe(edited);
+  });
+
+  test('stops the build where it cannot', async () => {
+    await expect(applyTo('class AppDelegate {}')).rejects.toThrow('AppDelegate has changed');
+  });
+});
