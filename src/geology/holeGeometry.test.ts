@@ -1,0 +1,26 @@
+import { toeOffset } from './holeGeometry';
+
+test('100 m at 090, 60 down ends 50.0 m east and 86.6 m lower', () => {
+  expect(toeOffset({ azimuthDeg: 90, dipDeg: -60, totalDepthM: 100 })).toEqual({
+    eastM: expect.closeTo(50, 6),
+    northM: expect.closeTo(0, 6),
+    upM: expect.closeTo(-86.6, 1),
+  });
+});
+
+test('an up-hole ends higher', () => {
+  expect(toeOffset({ azimuthDeg: 180, dipDeg: 30, totalDepthM: 100 })).toMatchObject({
+    northM: expect.closeTo(-86.6, 1),
+    upM: expect.closeTo(50, 6),
+  });
+});
+
+test('only a vertical hole has a toe without an azimuth', () => {
+  expect(toeOffset({ azimuthDeg: null, dipDeg: -90, totalDepthM: 40 })).toEqual({
+    eastM: 0,
+    northM: 0,
+    upM: -40,
+  });
+  expect(toeOffset({ azimuthDeg: null, dipDeg: -60, totalDepthM: 40 })).toBeNull();
+  expect(toeOffset({ azimuthDeg: 90, dipDeg: -60, totalDepthM: null })).toBeNull();
+});
