@@ -23,8 +23,8 @@ export const RECORD_SCHEMAS = {
 
 export type Kind = keyof typeof RECORD_SCHEMAS;
 export type Fields<K extends Kind> = z.infer<(typeof RECORD_SCHEMAS)[K]>;
-export type Stored<K extends Kind> = { [P in K]: Envelope & { kind: P } & Fields<P> }[K];
-export type AnyRecord = Stored<Kind>;
+export type AnyRecord = { [K in Kind]: Envelope & { kind: K } & Fields<K> }[Kind];
+export type Stored<K extends Kind> = Extract<AnyRecord, { kind: K }>;
 
 export type Project = Stored<'project'>;
 export type Point = Stored<'point'>;
@@ -49,8 +49,10 @@ export function parentIdOf(record: AnyRecord): string | null {
 const ENVELOPE_KEYS = new Set(['kind', ...Object.keys(envelopeSchema.shape)]);
 
 /** A record's content, without its envelope. */
-export function fieldsOf<K extends Kind>(record: Stored<K>): Fields<K> {
-  return Object.fromEntries(Object.entries(record).filter(([key]) => !ENVELOPE_KEYS.has(key))) as Fields<K>;
+export function fieldsOf<R extends AnyRecord>(record: R): Fields<R['kind']> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => !ENVELOPE_KEYS.has(key))) as Fields<
+    R['kind']
+  >;
 }
 
 /** Reading access to a project's live records. Arrays keep their identity until their content changes. */

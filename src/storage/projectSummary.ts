@@ -20,7 +20,7 @@ export function summariseProject(project: OpenProject): ProjectSummary {
     for (const { updatedAt } of project.everLogged(kind)) if (updatedAt > lastEditAt) lastEditAt = updatedAt;
   }
   return {
-    settings: fieldsOf<'project'>(project.settings),
+    settings: fieldsOf(project.settings),
     pointCount: project.all('point').length,
     holeCount: project.all('hole').length,
     lastEditAt,

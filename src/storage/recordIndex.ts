@@ -38,7 +38,7 @@ export class RecordIndex implements RecordSource {
 
   all<K extends Kind>(kind: K): readonly Stored<K>[] {
     const table = this.tables[kind];
-    table.live ??= this.everLogged(kind).filter((record) => !record.deleted) as AnyRecord[];
+    table.live ??= this.everLogged(kind).filter((record) => !record.deleted);
     return table.live as Stored<K>[];
   }
 
@@ -49,7 +49,7 @@ export class RecordIndex implements RecordSource {
 
   childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[] {
     const table = this.tables[kind];
-    table.families ??= groupByParent(this.all<Kind>(kind));
+    table.families ??= groupByParent(this.all(kind));
     return (table.families.get(parentId) as Stored<K>[] | undefined) ?? NONE;
   }
 
