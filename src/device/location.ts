@@ -1,0 +1,98 @@
+// One GPS watch, shared by every listener, and running only while there is one.
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
+import { AppState, type NativeEventSubscription, Platform } from 'react-native';
+
+import type { Fix } from '@/coordinates/fix';
+
+import { hasLocationAccess } from './locationAccess';
+
+export interface GpsState {
+  /** The latest fix, which may have grown old. */
+  fix: Fix | null;
+  /** Unavailable: location is switched off, or no satellites are in view. */
+  problem: 'denied' | 'unavailable' | null;
+}
+
+const SEARCHING: GpsState = { fix: null, problem: null };
+const DENIED: GpsState = { fix: null, problem: 'denied' };
+// The library's default reports only after every 100 m moved.
+const WATCH_OPTIONS = { enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0 };
+
+const listeners = new Set<(state: GpsState) => void>();
+let state = SEARCHING;
+let watchId: number | null = null;
+let appStateWatch: NativeEventSubscription | null = null;
+/** Counts stops, so that a start that waited for a permission can tell that it is no longer wanted. */
+let stops = 0;
+
+function publish(next: GpsState): void {
+  state = next;
+  listeners.forEach((listener) => listener(next));
+}
+
+function onPosition({ coords, timestamp }: GeolocationResponse): void {
+  // iOS marks what it could not measure with a negative accuracy; Android gives a missing altitude as 0.
+  if (coords.accuracy < 0) return;
+  const android = Platform.OS === 'android';
+  const noAltitude = android ? coords.altitude === 0 : (coords.altitudeAccuracy ?? 0) < 0;
+  const fix = {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: Math.round(coords.accuracy * 1000) / 1000,
+    elevM: noAltitude ? null : coords.altitude,
+    // Android's fixes are live but in satellite time, and would all look stale on a phone whose clock is fast.
+    timeMs: android ? Date.now() : timestamp,
+  };
+  publish({ fix, problem: null });
+}
+
+function onError(error: GeolocationError): void {
+  publish(error.code === error.PERMISSION_DENIED ? DENIED : { fix: state.fix, problem: 'unavailable' });
+}
+
+function stop(): void {
+  stops += 1;
+  if (watchId !== null) Geolocation.clearWatch(watchId);
+  watchId = null;
+}
+
+async function start(mayAsk: boolean): Promise<void> {
+  stop();
+  const stopsAtStart = stops;
+  const allowed = await hasLocationAccess(mayAsk);
+  if (stops !== stopsAtStart) return;
+  publish(allowed ? { fix: state.fix, problem: null } : DENIED);
+  if (allowed) watchId = Geolocation.watchPosition(onPosition, onError, WATCH_OPTIONS);
+}
+
+export function gpsState(): GpsState {
+  return state;
+}
+
+/** Starts again after a problem, asking for the permission if the phone still allows that. */
+export function retryGps(): void {
+  if (listeners.size > 0) void start(true);
+}
+
+/** Calls the listener at every fix and problem. Returns the function that stops listening. */
+export function watchGps(listener: (state: GpsState) => void): () => void {
+  listeners.add(listener);
+  if (!appStateWatch) {
+    appStateWatch = AppState.addEventListener('change', (appState) => {
+      // The user may be back from the phone's settings. Asking here would loop: a prompt also changes the state.
+      if (appState === 'active' && state.problem) void start(false);
+    });
+    void start(true);
+  }
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size > 0) return;
+    stop();
+    appStateWatch?.remove();
+    appStateWatch = null;
+    state = SEARCHING;
+  };
+}
