@@ -1,22 +1,17 @@
 // The library's own JavaScript runs; only its native module is a stand-in.
-import { AppState, DeviceEventEmitter, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
-import { gpsState, retryGps, watchGps } from './location';
+const native = {
+  setConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
+  startObserving: jest.fn(),
+  stopObserving: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+NativeModules.RNCGeolocation = native;
+const { gpsState, retryGps, watchGps } = require('./location');
 
-jest.mock('@react-native-community/geolocation/js/nativeInterface', () => ({
-  __esModule: true,
-  default: {
-    GeolocationEventEmitter: require('react-native').DeviceEventEmitter,
-    RNCGeolocation: {
-      setConfiguration: jest.fn(),
-      getCurrentPosition: jest.fn(),
-      startObserving: jest.fn(),
-      stopObserving: jest.fn(),
-    },
-  },
-}));
-
-const native = require('@react-native-community/geolocation/js/nativeInterface').default.RNCGeolocation;
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
 
