@@ -71,3 +71,17 @@ export const rqdColors = {
   good: '#36B97C',
   excellent: '#25A0E2',
 } as const;
+export const DISABLED_OPACITY = 0.45;
+export const RIPPLE = 'rgba(255, 255, 255, 0.14)';
+
+export type Tone = keyof typeof palette;
+
+/** Sheets and dialogs are lighter than cards, so these tones are lifted there to keep a contrast of 4.5. */
+export const raisedPalette: Record<Tone, string> = {
+  ...palette,
+  label: palette.sheetText,
+  hint: palette.sheetText,
+  accent: '#7FDDB1',
+  secondAccent: '#8CCFF3',
+  error: '#FFB4AD',
+};

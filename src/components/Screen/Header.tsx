@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import { IconAction } from '@/components/IconAction';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  onMenu?: () => void;
+  /** IconActions, drawn before the menu. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack, onMenu, actions }: HeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <View style={styles.slot}>
+          {onBack && <IconAction filled icon="arrow-back" label="Back" onPress={onBack} />}
+        </View>
+      </View>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="meta" tone="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.side, styles.end]}>
+        {actions}
+        {onMenu && <IconAction icon="menu" label="Menu" onPress={onMenu} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingHorizontal: 16, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  side: { flexGrow: 1, minWidth: size.smallControl, flexDirection: 'row' },
+  slot: { width: size.smallControl },
+  end: { justifyContent: 'flex-end' },
+  titles: { flexShrink: 1, alignItems: 'center' },
+});

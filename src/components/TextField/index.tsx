@@ -1,0 +1,111 @@
+import {
+  type ReactElement,
+  type Ref,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { palette, size, typeScale } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import {
+  borderColorOf,
+  FieldFrame,
+  type FieldNotes,
+  fieldStyles,
+  useFormField,
+} from '@/components/FieldFrame';
+import { FormFields, type Keypad } from '@/components/FormScreen/fieldWalker';
+
+export interface TextFieldProps extends FieldNotes, Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  unit?: string;
+  ref?: Ref<TextInput>;
+  /** Set by NumberField: shows the form's keypad bar, with these keys. Keep its identity stable. */
+  keys?: Omit<Keypad, 'field'>;
+}
+
+export function TextField({
+  label,
+  error,
+  warning,
+  hint,
+  unit,
+  keys,
+  ref,
+  ...input
+}: TextFieldProps): ReactElement {
+  const walker = useContext(FormFields);
+  const inputRef = useRef<TextInput>(null);
+  const field = useFormField(inputRef);
+  const [focused, setFocused] = useState(false);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  useEffect(() => (focused ? walker?.focus(field) : undefined), [focused, walker, field]);
+  useEffect(() => {
+    if (!focused || !keys) return;
+    walker?.showKeypad({ field, ...keys });
+    return () => walker?.showKeypad(null);
+  }, [focused, walker, field, keys]);
+
+  const walks = walker && !input.multiline;
+  return (
+    <FieldFrame label={label} error={error} warning={warning} hint={hint} field={field}>
+      <View style={[fieldStyles.box, { borderColor: borderColorOf({ error, warning }, focused) }]}>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error || warning || hint || unit}
+          autoComplete="off"
+          // Autocorrect turns rock names and IDs into other words.
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={1.6}
+          placeholderTextColor={palette.hint}
+          selectionColor={palette.secondAccent}
+          // iOS would stack a bar of its own over a number pad that names a return key.
+          returnKeyType={walks && !keys ? 'next' : undefined}
+          blurOnSubmit={walks ? false : undefined}
+          onSubmitEditing={walks ? () => walker.next(field) : undefined}
+          {...input}
+          onChangeText={(text) => {
+            walker?.typed();
+            input.onChangeText(text);
+          }}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[
+            fieldStyles.input,
+            styles.text,
+            !!unit && styles.beforeUnit,
+            input.multiline && styles.multiline,
+          ]}
+        />
+        {!!unit && (
+          <AppText variant="label" tone="hint" style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { ...typeScale.cardTitle, paddingHorizontal: size.gap + 2 },
+  beforeUnit: { paddingRight: 4 },
+  multiline: { ...typeScale.body, minHeight: 104, paddingVertical: size.gap, textAlignVertical: 'top' },
+  unit: { paddingRight: size.gap },
+});

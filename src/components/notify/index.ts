@@ -1,0 +1,24 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
+export type NoticeKind = 'saved' | 'failed' | 'info';
+
+const GLANCE_MS = 2500;
+const READ_MS = 7000;
+
+function show(kind: NoticeKind, text: string, action?: NoticeAction): void {
+  const visibilityTime = kind === 'saved' && !action ? GLANCE_MS : READ_MS;
+  Toast.show({ type: kind, text1: text, props: { action }, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export const notify = {
+  saved: (text: string, action?: NoticeAction): void => show('saved', text, action),
+  failed: (text: string): void => show('failed', text),
+  info: (text: string, action?: NoticeAction): void => show('info', text, action),
+};

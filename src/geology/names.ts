@@ -1,0 +1,82 @@
+// Names of points, holes and samples. Order is natural (P-2 before P-10) and ignores case.
+// It avoids Intl, whose collator is far too slow on Hermes for ten thousand names.
+
+const sortKeys = new Map<string, string>();
+
+/** Each run of digits is led by its length, so that plain string order is numeric order. */
+function sortKey(name: string): string {
+  let key = sortKeys.get(name);
+  if (key === undefined) {
+    key = name
+      .toLowerCase()
+      .replace(/0*(\d+)/g, (_, digits: string) => `0${String.fromCharCode(digits.length)}${digits}`);
+    sortKeys.set(name, key);
+  }
+  return key;
+}
+
+export function compareNames(a: string, b: string): number {
+  const keyA = sortKey(a);
+  const keyB = sortKey(b);
+  if (keyA !== keyB) return keyA < keyB ? -1 : 1;
+  return a === b ? 0 : a < b ? -1 : 1;
+}
+
+const sortedLists = new WeakMap<object, readonly unknown[]>();
+
+/** The records in name order, worked out once for each array. */
+export function inNameOrder<T extends { name: string }>(records: readonly T[]): readonly T[] {
+  if (!sortedLists.has(records)) {
+    const sorted = [...records].sort((a, b) => compareNames(a.name, b.name));
+    sortedLists.set(records, sorted);
+  }
+  return sortedLists.get(records) as readonly T[];
+}
+
+/** Names that differ only in case or outer spaces would be one name on a bag or in a spreadsheet. */
+export function sameName(a: string, b: string): boolean {
+  return a.trim().toLowerCase() === b.trim().toLowerCase();
+}
+
+export interface NameSeries {
+  /** Starts the first series: P gives P-001. */
+  prefix: string;
+  initials?: string;
+}
+
+const NUMBERED = /^(.*?)(\d{1,15})$/;
+
+/**
+ * Continues the series of the latest numbered name, from the highest number that it ever had.
+ * Pass every name ever used, deleted ones too, oldest first. With initials, only a series that
+ * starts with them is continued.
+ */
+export function nextName(existingNames: readonly string[], { prefix, initials = '' }: NameSeries): string {
+  const logger = initials.trim().toUpperCase();
+  let stem = `${logger && `${logger}-`}${prefix.replace(/-$/, '')}-`;
+  let width = 3;
+  for (let index = existingNames.length - 1; index >= 0; index--) {
+    const name = existingNames[index].trim();
+    const parts = bearsInitials(name, logger) && NUMBERED.exec(name);
+    if (!parts) continue;
+    stem = parts[1];
+    width = parts[2].length;
+    break;
+  }
+
+  const series = stem.toLowerCase();
+  let highest = 0;
+  for (const existing of existingNames) {
+    const name = existing.trim().toLowerCase();
+    const digits = name.startsWith(series) ? name.slice(series.length) : '';
+    if (/^\d{1,15}$/.test(digits)) highest = Math.max(highest, Number(digits));
+  }
+  return stem + String(highest + 1).padStart(width, '0');
+}
+
+/** AB-001 and AB7 bear AB; ABC-001 is someone else's. */
+function bearsInitials(name: string, initials: string): boolean {
+  if (initials === '') return true;
+  const following = name.charAt(initials.length);
+  return name.toUpperCase().startsWith(initials) && following.toUpperCase() === following.toLowerCase();
+}
