@@ -1,4 +1,4 @@
-import { createContext, type RefObject } from 'react';
+import { createContext, type Dispatch, type RefObject, type SetStateAction } from 'react';
 import { Keyboard, type ScrollView, type TextInput, type View } from 'react-native';
 
 export const KEYPAD_BAR_HEIGHT = 52;
@@ -39,7 +39,7 @@ export class FieldWalker {
   private offset = 0;
   private height = 0;
 
-  constructor(readonly showKeypad: (keypad: Keypad | null) => void) {}
+  constructor(private readonly setKeypad: Dispatch<SetStateAction<Keypad | null>>) {}
 
   readonly attachScroller = (scroller: ScrollView | null): void => {
     this.scroller = scroller;
@@ -69,6 +69,12 @@ export class FieldWalker {
     return () => {
       if (this.focused === field) this.focused = null;
     };
+  }
+
+  showKeypad(keypad: Keypad): () => void {
+    this.setKeypad(keypad);
+    // The next field's focus may be reported before this one's blur.
+    return () => this.setKeypad((shown) => (shown === keypad ? null : shown));
   }
 
   typed(): void {

@@ -49,8 +49,7 @@ export function TextField({
   useEffect(() => (focused ? walker?.focus(field) : undefined), [focused, walker, field]);
   useEffect(() => {
     if (!focused || !keys) return;
-    walker?.showKeypad({ field, ...keys });
-    return () => walker?.showKeypad(null);
+    return walker?.showKeypad({ field, ...keys });
   }, [focused, walker, field, keys]);
 
   const walks = walker && !input.multiline;
