@@ -1,0 +1,36 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+
+import { pickFile } from './filePicker';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+function userPicks(name, bytes) {
+  const copy = new File(Paths.cache, 'picked-copy');
+  copy.write(new Uint8Array(bytes));
+  // Android may leave the size out.
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ name, uri: copy.uri }] });
+  return copy;
+}
+
+test('backing out gives no file', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickFile()).toBeNull();
+});
+
+test('a file is read in ranges, in any order, up to its end', async () => {
+  userPicks('collars.csv', [1, 2, 3, 4, 5]);
+  const file = await pickFile();
+  expect(file).toMatchObject({ name: 'collars.csv', size: 5 });
+  expect([...(await file.read(3, 100))]).toEqual([4, 5]);
+  expect([...(await file.read(0, 2))]).toEqual([1, 2]);
+  expect([...(await file.read(9, 2))]).toEqual([]);
+});
+
+test('releasing removes the copy, and may be repeated', async () => {
+  const copy = userPicks('pit.zip', [1]);
+  const file = await pickFile();
+  file.release();
+  file.release();
+  expect(copy.exists).toBe(false);
+});
