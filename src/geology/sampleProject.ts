@@ -1,0 +1,71 @@
+// A synthetic project, for trying the app and for measuring it. The same size gives the same values.
+import type { HoleFields } from './hole';
+import { BLANK_PROJECT, type ProjectFields } from './project';
+import type { Fields, Kind } from './records';
+import type { RunFields } from './run';
+import { Chance, rounded } from './sample/chance';
+import { inventHole, inventRuns, runCounts } from './sample/holes';
+import { inventPoint } from './sample/points';
+import { inventReading, onCore } from './sample/structures';
+
+export interface ProjectSize {
+  points: number;
+  holes: number;
+  runs: number;
+  structures: number;
+  lithologies: number;
+}
+
+export const PROJECT_SIZES = {
+  sample: { points: 40, holes: 6, runs: 180, structures: 90, lithologies: 6 },
+  usual: { points: 1_000, holes: 50, runs: 5_000, structures: 2_000, lithologies: 12 },
+  large: { points: 10_000, holes: 500, runs: 50_000, structures: 20_000, lithologies: 30 },
+} satisfies Record<string, ProjectSize>;
+
+export const SAMPLE_PROJECT: ProjectFields = {
+  ...BLANK_PROJECT,
+  name: 'Sample project',
+  crs: 'UTM',
+  zone: 51,
+  hemisphere: 'S',
+  synthetic: true,
+};
+
+type NewRecord = { [K in Kind]: { kind: K; id: string; fields: Fields<K> } }[Kind];
+
+/** Parents come before their children, ready for `saveAll`. Half of the structures are on core. */
+export function sampleRecords(size: ProjectSize, newId: () => string, seed = 1): NewRecord[] {
+  const chance = new Chance(seed);
+  const records: NewRecord[] = [];
+
+  const pointIds = Array.from({ length: size.points }, () => newId());
+  pointIds.forEach((id, index) =>
+    records.push({ kind: 'point', id, fields: inventPoint(index, size, chance) }),
+  );
+
+  const core: { hole: HoleFields; run: RunFields }[] = [];
+  runCounts(size.holes, size.runs).forEach((count, index) => {
+    const id = newId();
+    const runs = inventRuns(index, id, count, chance);
+    const hole = inventHole(index, size.holes, runs, chance);
+    records.push({ kind: 'hole', id, fields: hole });
+    for (const run of runs) {
+      records.push({ kind: 'run', id: newId(), fields: run });
+      core.push({ hole, run });
+    }
+  });
+
+  const addStructure = (fields: Fields<'structure'>): number =>
+    records.push({ kind: 'structure', id: newId(), fields });
+  for (let index = 0; index < size.structures; index++) {
+    const reading = inventReading(chance);
+    if (core.length > 0 && (index % 2 === 1 || pointIds.length === 0)) {
+      const { hole, run } = chance.oneOf(core);
+      const depthM = rounded(chance.between(run.fromM, run.toM - 0.1), 2);
+      addStructure({ ...onCore(reading, hole), pointId: null, holeId: run.holeId, depthM });
+    } else {
+      addStructure({ ...reading, pointId: chance.oneOf(pointIds), holeId: null, depthM: null });
+    }
+  }
+  return records;
+}
