@@ -1,0 +1,51 @@
+// A cell holds text, a number in its column's unit, or null for "not recorded", which is not zero.
+// Lengths are metres, whatever unit a file or the user's settings have.
+import { numberText } from '@/geology/typedNumber';
+
+export type Cell = string | number | null;
+/** One row, by column name. */
+export type Cells = Record<string, Cell>;
+
+const DECIMALS = { degrees: 8, length: 3, grid: 3, angle: 1, percent: 1, thickness: 3, number: 3 };
+export type ColumnType = 'text' | keyof typeof DECIMALS;
+
+export interface Column {
+  name: string;
+  type: ColumnType;
+  /** Other headings that import accepts, best first: in lower case, without spaces, punctuation or units. */
+  aliases: string[];
+}
+
+export function column(name: string, type: ColumnType, aliases = ''): Column {
+  return { name, type, aliases: aliases.split(/\s+/).filter(Boolean) };
+}
+
+/** A cell at the precision of an export, before any quoting. */
+export function cellText(cell: Cell | undefined, type: ColumnType): string {
+  if (typeof cell !== 'number') return cell ?? '';
+  if (type === 'text' || type === 'thickness' || type === 'number') return numberText(cell);
+  const text = cell.toFixed(DECIMALS[type]);
+  return cell < 0 && Number(text) === 0 ? text.slice(1) : text;
+}
+
+/** About a centimetre: the same place, once it has been through a grid and back. */
+const SAME_PLACE_DEG = 1e-7;
+
+/** Whether two cells agree as far as a table can tell. */
+export function sameCell(a: Cell, b: Cell, type: ColumnType): boolean {
+  if (a === b) return true;
+  if (type === 'degrees') return Math.abs(Number(a) - Number(b)) <= SAME_PLACE_DEG;
+  return cellText(a, type) === cellText(b, type);
+}
+
+// A spreadsheet runs text that starts with = + - or @, unless an apostrophe comes first. Text that
+// already has apostrophes there gets one more, so that taking one off always gives the original.
+const FORMULA = /^['\s]*[=+\-@]/;
+
+export function guardFormula(text: string): string {
+  return FORMULA.test(text) ? `'${text}` : text;
+}
+
+export function unguardFormula(text: string): string {
+  return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
+}

@@ -1,0 +1,86 @@
+// Finds a file's header, and with it the table and the delimiter. Whatever is above it is a title.
+import Papa from 'papaparse';
+
+import { chooseHeadings, isLength, type Match, matchHeadings, stemOf, unitNamed } from './headings';
+import { IMPORT_TABLES } from './register';
+import { type ImportTable, Refusal } from './table';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_TITLE_LINES = 50;
+const MAX_HEAD_CHARACTERS = 20_000;
+
+export interface Header {
+  table: ImportTable;
+  delimiter: string;
+  /** Where the header starts in the text, and on which line. */
+  offset: number;
+  line: number;
+  headings: string[];
+  matches: Map<string, Match>;
+}
+
+function unmatched(headings: readonly string[], matches: Iterable<Match>): string[] {
+  const used = new Set([...matches].map((match) => match.index));
+  return headings.filter((heading, index) => heading !== '' && !used.has(index));
+}
+
+export function unusedHeadings({ headings, matches }: Header): string[] {
+  return unmatched(headings, matches.values());
+}
+
+export function findHeader(text: string): Header {
+  const head = text.slice(0, MAX_HEAD_CHARACTERS);
+  let nearest: { table: ImportTable; found: string[] } | undefined;
+  let offset = 0;
+  for (const [index, lineText] of head.split('\n', MAX_TITLE_LINES).entries()) {
+    for (const delimiter of DELIMITERS.filter((candidate) => lineText.includes(candidate))) {
+      const [cells] = Papa.parse<string[]>(head.slice(offset), { delimiter, newline: '\n', preview: 1 }).data;
+      const headings = cells.map((cell) => cell.replace(/\s+/g, ' ').trim());
+      for (const table of IMPORT_TABLES) {
+        const matches = matchHeadings(headings, table.columns);
+        const all = [...matches.values()].flat();
+        if (table.fits((name) => matches.has(name), unmatched(headings, all).map(stemOf))) {
+          return { table, delimiter, offset, line: index + 1, headings, matches: chooseHeadings(matches) };
+        }
+        if (matches.size > (nearest?.found.length ?? 1)) nearest = { table, found: [...matches.keys()] };
+      }
+    }
+    offset += lineText.length + 1;
+  }
+  throw new Refusal(
+    nearest
+      ? `The header fits no table that can be imported. It has ${nearest.found.join(', ')}; ${nearest.table.needs}.`
+      : 'No header was found. The file needs a row of column names, such as hole_id, from_m, to_m, rqd, ' +
+          'between commas, semicolons or tabs.',
+  );
+}
+
+/** Takes a row of units under the header, such as "m, m, %". False if the row is something else. */
+export function takeUnitRow({ matches }: Header, cells: readonly string[]): boolean {
+  const unitAt = (index: number): string => (cells[index] ?? '').replace(/[()[\]]/g, '');
+  const numeric = [...matches.values()].filter((match) => match.column.type !== 'text');
+  if (numeric.some(({ index }) => /\d/.test(unitAt(index)))) return false;
+  if (!numeric.some(({ index }) => unitNamed(unitAt(index)))) return false;
+  for (const match of numeric) {
+    const unit = unitNamed(unitAt(match.index));
+    if (unit === null || match.column.type === 'number') continue;
+    const contradicts = match.unit !== null && match.unit !== unit;
+    if (contradicts || isLength(match.column.type) === (unit === '%' || unit === 'deg')) {
+      throw new Refusal(`"${match.heading}" has ${unit} under it. Put its unit in the heading.`);
+    }
+    match.unit = unit;
+  }
+  return true;
+}
+
+/** A length without a unit is metres, unless the file speaks of feet anywhere else. */
+export function checkUnits(header: Header, remarks: string): void {
+  const lengths = [...header.matches.values()].filter((match) => match.column.type === 'length');
+  const bare = lengths.find((match) => match.unit === null);
+  if (bare && (/\b(ft|feet|foot)\b/i.test(remarks) || lengths.some((match) => match.unit === 'ft'))) {
+    throw new Refusal(
+      `The file mentions feet, but "${bare.heading}" has no unit. ` +
+        `Name it "${bare.heading} (ft)" or "${bare.heading} (m)".`,
+    );
+  }
+}

@@ -1,0 +1,65 @@
+// What a table must say about itself to be exported, and what more to be imported.
+import type { CoordinateSystem } from '@/coordinates/system';
+import type { Fields, Hole, Point, RecordSource } from '@/geology/records';
+import type { Pace } from '@/storage/pacing';
+
+import type { Cells, Column } from './columns';
+import type { Row } from './row';
+import type { Staging } from './staging';
+
+/** Why a file or a row cannot be imported. The message says what to do. */
+export class Refusal extends Error {}
+
+export interface ExportSource {
+  records: RecordSource;
+  system: CoordinateSystem;
+  /** The points and holes to export, by name. Children follow their parent. */
+  sites<K extends 'point' | 'hole'>(kind: K): readonly (K extends 'point' ? Point : Hole)[];
+}
+
+export interface ExportTable {
+  /** Ends the file's name. */
+  name: string;
+  title: string;
+  columns: readonly Column[];
+  /** One lazy batch of rows for each point or hole, so that an export can pause between them. */
+  batches(source: ExportSource): (() => Cells[])[];
+}
+
+export type ImportKind = 'point' | 'hole' | 'run' | 'structure';
+
+/** Whether a file has a column. */
+export type Has = (columnName: string) => boolean;
+
+export interface ImportTable<K extends ImportKind = ImportKind> {
+  kind: K;
+  title: string;
+  columns: readonly Column[];
+  /** For the message about a header that fits no table. */
+  needs: string;
+  /** `unused` holds the other headings, in the form of an alias. */
+  fits(has: Has, unused: readonly string[]): boolean;
+  /** Throws a Refusal for a row that cannot be read. */
+  read(row: Row, staging: Staging): Fields<K>;
+  /** What makes two rows the same record. Ids are derived from it, so it must never change. */
+  key(fields: Fields<K>, staging: Staging, has: Has): string;
+  /** Whether rows with one key are separate records, as two identical joints are. */
+  keyRepeats?: boolean;
+  label(fields: Fields<K>, staging: Staging): string;
+  /** The cells that a row and a record are compared on. */
+  cells(fields: Fields<K>, staging: Staging): Cells;
+  /** The columns that count in that comparison. Without this, all that the file has. */
+  compares?(columnName: string, fields: Fields<K>, has: Has): boolean;
+  /** Stages whatever the new records need beside them, and returns notes for the preview. */
+  finish?(added: readonly Fields<K>[], staging: Staging, pace: Pace): string[] | Promise<string[]>;
+}
+
+/** Rule checks block forms only: a row that breaks one is imported. */
+export function flaggedNote(count: number): string[] {
+  if (count === 0) return [];
+  return [
+    count === 1
+      ? '1 row breaks a logging rule. It is kept as it is, and flagged.'
+      : `${count} rows break a logging rule. They are kept as they are, and flagged.`,
+  ];
+}
