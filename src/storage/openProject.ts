@@ -146,7 +146,7 @@ export class OpenProject implements RecordSource {
     await this.compaction;
   }
 
-  private descendantsOf(id: string): AnyRecord[] {
+  descendantsOf(id: string): AnyRecord[] {
     return KINDS.flatMap((kind) => this.childrenOf(kind, id)).flatMap((child) => [
       child,
       ...this.descendantsOf(child.id),

@@ -1,0 +1,31 @@
+import type { AnyRecord } from './records';
+import { STRUCTURE_TYPE_LABELS } from './structure';
+import { lengthLabel, lengthText, type LengthUnit } from './units';
+
+export function intervalLabel({ fromM, toM }: { fromM: number; toM: number }, unit: LengthUnit): string {
+  return `${lengthText(fromM, unit)}–${lengthLabel(toM, unit)}`;
+}
+
+/** How a record is named inside a sentence: "Saved run 10.00–13.00 m". */
+export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
+  switch (record.kind) {
+    case 'project':
+      return `project ${record.name}`;
+    case 'device':
+      return `device ${record.name}`;
+    case 'point':
+      return `point ${record.name}`;
+    case 'hole':
+      return `hole ${record.name}`;
+    case 'run':
+      return `run ${intervalLabel(record, unit)}`;
+    case 'structure': {
+      const type = record.type === 'other' ? 'structure' : STRUCTURE_TYPE_LABELS[record.type].toLowerCase();
+      return record.depthM === null ? type : `${type} at ${lengthLabel(record.depthM, unit)}`;
+    }
+    case 'code':
+      return `code ${record.code}`;
+    case 'markerStyle':
+      return `marker style ${record.name}`;
+  }
+}

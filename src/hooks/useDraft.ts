@@ -1,0 +1,49 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+
+import { type Draft, draftDropped, draftKept } from '@/state/drafts';
+import { store } from '@/state/store';
+
+import { useWorkspace } from './useWorkspace';
+
+type DraftContent<V> = { recordId: string; values: V };
+
+/** The draft that a kill left for this screen, if any. */
+export function useInterruptedDraft<V>(): DraftContent<V> | undefined {
+  const { key } = useRoute();
+  return useState(() => store.getState().drafts[key] as DraftContent<V> | undefined)[0];
+}
+
+/** Keeps a screen's unsaved values on disk. The function that it returns keeps even unchanged ones, and waits. */
+export function useDraft<V extends object>(recordId: string, values: V, unsaved: boolean): () => Promise<void> {
+  const { key } = useRoute();
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+
+  const keep = useCallback(() => {
+    const stack = navigation.getState()?.routes ?? [];
+    const routes = stack
+      .slice(0, stack.findIndex((route) => route.key === key) + 1)
+      .map((route) => ({ key: route.key, name: route.name, params: route.params }));
+    store.dispatch(draftKept({ key, draft: { recordId, values, routes } as Draft }));
+  }, [key, navigation, recordId, values]);
+
+  useEffect(() => {
+    if (unsaved) keep();
+    else store.dispatch(draftDropped(key));
+  }, [keep, key, unsaved]);
+
+  // Dropped on leaving, not on unmounting: a screen that crashes unmounts too.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!event.defaultPrevented) store.dispatch(draftDropped(key));
+      }),
+    [key, navigation],
+  );
+
+  return () => {
+    keep();
+    return workspace.flush();
+  };
+}

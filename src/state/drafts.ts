@@ -1,0 +1,41 @@
+// What is typed in each open form. A draft that is still here at launch was interrupted by a kill.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { projectOpened } from './projectOpened';
+
+const draftSchema = z.object({
+  recordId: z.string(),
+  values: z.record(z.string(), z.unknown()),
+  /** The screens from the project's home up to this form. */
+  routes: z.array(z.object({ key: z.string(), name: z.string(), params: z.looseObject({}).optional() })),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+/** By the form's route key. */
+export const draftsSchema = z.record(z.string(), draftSchema);
+export type Drafts = z.infer<typeof draftsSchema>;
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {} as Drafts,
+  reducers: {
+    draftKept: (drafts, { payload }: PayloadAction<{ key: string; draft: Draft }>) => {
+      drafts[payload.key] = payload.draft;
+    },
+    draftDropped: (drafts, { payload: key }: PayloadAction<string>) => {
+      delete drafts[key];
+    },
+  },
+  extraReducers: (builder) => builder.addCase(projectOpened, (_, { payload }) => (payload.drafts ?? {}) as Drafts),
+});
+
+export const { draftKept, draftDropped } = draftsSlice.actions;
+
+/** The screens to reopen so that every interrupted form is back. */
+export function interruptedRoutes(drafts: Drafts): Draft['routes'] {
+  return Object.values(drafts).reduce<Draft['routes']>(
+    (longest, { routes }) => (routes.length > longest.length ? routes : longest),
+    [],
+  );
+}

@@ -1,0 +1,46 @@
+import type { ComponentProps } from 'react';
+import type Ionicons from '@expo/vector-icons/Ionicons';
+
+export interface Question {
+  title: string;
+  message: string;
+  icon?: ComponentProps<typeof Ionicons>['name'];
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export interface OpenQuestion extends Question {
+  answer(confirmed: boolean): void;
+}
+
+let open: OpenQuestion | null = null;
+const listeners = new Set<() => void>();
+
+function show(question: OpenQuestion | null): void {
+  open = question;
+  listeners.forEach((listener) => listener());
+}
+
+/** Asks in a dialog. False if it is dismissed, or gives way to another question. */
+export function ask(question: Question): Promise<boolean> {
+  open?.answer(false);
+  return new Promise((resolve) =>
+    show({
+      ...question,
+      answer(confirmed) {
+        show(null);
+        resolve(confirmed);
+      },
+    }),
+  );
+}
+
+/** For the dialog that shows the questions. */
+export const questions = {
+  current: (): OpenQuestion | null => open,
+  subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};

@@ -1,0 +1,23 @@
+// This device's settings. What belongs to a project, such as its declination, is in the project record.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+/** Each setting falls back on its own, so that one bad value does not reset the rest. */
+export const settingsSchema = z.object({
+  lengthUnit: z.enum(['m', 'ft']).catch('m'),
+  gpsThresholdM: z.number().positive().catch(10),
+  initials: z.string().catch(''),
+  deviceName: z.string().catch(''),
+  mapboxToken: z.string().catch(''),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: settingsSchema.parse({}),
+  reducers: {
+    settingsChanged: (settings, { payload }: PayloadAction<Partial<Settings>>) => ({ ...settings, ...payload }),
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

@@ -1,0 +1,87 @@
+import { claimFiles, deviceFiles } from '@/device/files';
+import { readPreference, writePreference } from '@/device/preferences';
+import { randomId } from '@/device/randomId';
+import type { OpenProject } from '@/storage/openProject';
+import { ProjectShelf } from '@/storage/projectShelf';
+
+import { keepProjectSlices, type KeptSlices } from './projectSlices';
+import { settingsChanged, settingsSchema } from './settings';
+import { store } from './store';
+
+/** The device's projects, and the one that is open. */
+export class Workspace {
+  project: OpenProject | null = null;
+  private slices: KeptSlices | null = null;
+  private switching: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<() => void>();
+
+  private constructor(
+    readonly shelf: ProjectShelf,
+    private readonly onFailure: (cause: unknown) => void,
+  ) {}
+
+  /** Loads the settings and reopens the last project. `onFailure` hears of faults that no screen is waiting on. */
+  static async start(onWait: () => void, onFailure: (cause: unknown) => void): Promise<Workspace> {
+    await claimFiles(onWait);
+    const deviceId = await loadDeviceId();
+    await keepSettings(deviceId, onFailure);
+    const shelf = new ProjectShelf(deviceFiles, {
+      deviceId,
+      deviceName: () => store.getState().settings.deviceName,
+      now: () => new Date(),
+      newId: randomId,
+    });
+    const workspace = new Workspace(shelf, onFailure);
+    const lastProjectId = await readPreference('lastProjectId');
+    // A project that will not open says why on its card in the list.
+    if (typeof lastProjectId === 'string') await workspace.switchTo(lastProjectId).catch(() => undefined);
+    return workspace;
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Opens a project, or with null goes back to the projects list. */
+  switchTo(projectId: string | null): Promise<void> {
+    const turn = this.switching.then(async () => {
+      const previous = this.project;
+      if (projectId === (previous?.id ?? null)) return;
+      const next = projectId === null ? null : await this.shelf.open(projectId);
+      await this.slices?.release();
+      if (previous) await this.shelf.close(previous.id);
+      this.slices = next && (await keepProjectSlices(next, this.onFailure));
+      this.project = next;
+      await writePreference('lastProjectId', projectId).catch(this.onFailure);
+      this.listeners.forEach((listener) => listener());
+    });
+    this.switching = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /** Resolves when drafts and view state are on disk. */
+  async flush(): Promise<void> {
+    await this.slices?.flush();
+  }
+}
+
+async function loadDeviceId(): Promise<string> {
+  const stored = await readPreference('deviceId');
+  if (typeof stored === 'string') return stored;
+  // Short, since every version of every record carries it twice.
+  const deviceId = randomId().slice(-12);
+  await writePreference('deviceId', deviceId);
+  return deviceId;
+}
+
+async function keepSettings(deviceId: string, onFailure: (cause: unknown) => void): Promise<void> {
+  const stored = settingsSchema.parse({ ...((await readPreference('settings')) as object | null) });
+  store.dispatch(settingsChanged({ ...stored, deviceName: stored.deviceName || `phone-${deviceId.slice(0, 4)}` }));
+  let written = store.getState().settings;
+  store.subscribe(() => {
+    const { settings } = store.getState();
+    if (settings !== written) writePreference('settings', settings).catch(onFailure);
+    written = settings;
+  });
+}
