@@ -1,10 +1,7 @@
+import { intervalLabel } from './intervals';
 import type { AnyRecord } from './records';
 import { STRUCTURE_TYPE_LABELS } from './structure';
-import { lengthLabel, lengthText, type LengthUnit } from './units';
-
-export function intervalLabel({ fromM, toM }: { fromM: number; toM: number }, unit: LengthUnit): string {
-  return `${lengthText(fromM, unit)}–${lengthLabel(toM, unit)}`;
-}
+import { lengthLabel, type LengthUnit } from './units';
 
 /** How a record is named inside a sentence: "Saved run 10.00–13.00 m". */
 export function recordTitle(record: AnyRecord, unit: LengthUnit): string {

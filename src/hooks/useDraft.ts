@@ -33,12 +33,11 @@ export function useDraft<V extends object>(recordId: string, values: V, unsaved:
     else store.dispatch(draftDropped(key));
   }, [keep, key, unsaved]);
 
-  // Dropped on leaving, not on unmounting: a screen that crashes unmounts too.
   useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        if (!event.defaultPrevented) store.dispatch(draftDropped(key));
-      }),
+    () => () => {
+      // A screen that crashes unmounts too, but stays in the stack, and keeps its draft.
+      if (!navigation.getState()?.routes.some((route) => route.key === key)) store.dispatch(draftDropped(key));
+    },
     [key, navigation],
   );
 

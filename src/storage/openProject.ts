@@ -6,6 +6,7 @@ import {
   fieldsOf,
   type Kind,
   KINDS,
+  parentIdOf,
   type Project,
   type RecordSource,
   type Stored,
@@ -131,13 +132,20 @@ export class OpenProject implements RecordSource {
     });
   }
 
-  /** Brings back a deleted record, and what was deleted with it. */
+  /** Brings back a deleted record with what was deleted with it, and likewise any deleted record above it. */
   restore(id: string): Promise<void> {
-    return this.commit((stamp) =>
-      KINDS.flatMap((kind) => this.everLogged(kind))
-        .filter((record) => record.deleted && (record.id === id || record.deletedWith === id))
-        .map((record) => stamp(changeOf(record), this.leadingSide(record.kind, record.id))),
-    );
+    return this.commit((stamp) => {
+      const deleted = new Map(this.deletedRecords().map((record) => [record.id, record]));
+      const roots = new Set<string | undefined>();
+      for (let record = deleted.get(id); record; record = deleted.get(parentIdOf(record) ?? '')) roots.add(record.id);
+      return Array.from(deleted.values())
+        .filter((record) => roots.has(record.id) || roots.has(record.deletedWith))
+        .map((record) => stamp(changeOf(record), this.leadingSide(record.kind, record.id)));
+    });
+  }
+
+  deletedRecords(): AnyRecord[] {
+    return KINDS.flatMap((kind) => this.everLogged(kind).filter((record) => record.deleted));
   }
 
   /** Resolves when nothing is being written. */
