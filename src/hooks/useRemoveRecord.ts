@@ -1,11 +1,20 @@
 import { notify } from '@/components/notify';
 import type { AnyRecord } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
+import { counted } from '@/geology/wording';
 import { ask } from '@/state/questions';
 import { failureText } from '@/storage/failure';
+import type { OpenProject } from '@/storage/openProject';
 
 import { useProject } from './useProject';
 import { useSettings } from './useSettings';
+
+export function restoreRecord(project: OpenProject, id: string, title: string): void {
+  project.restore(id).then(
+    () => notify.saved(`Restored ${title}`),
+    (cause) => notify.failed(`Not restored. ${failureText(cause)}`),
+  );
+}
 
 /** Deletes a record and offers Undo. It asks first where other records would go with it. False if it stays. */
 export function useRemoveRecord(): (record: AnyRecord) => Promise<boolean> {
@@ -19,7 +28,7 @@ export function useRemoveRecord(): (record: AnyRecord) => Promise<boolean> {
       dependants === 0 ||
       (await ask({
         title: `Delete ${title}?`,
-        message: `${dependants === 1 ? 'One record' : `${dependants} records`} logged under it will go too. You can bring them back from Deleted records in the menu.`,
+        message: `${counted(dependants, 'record')} logged under it will go too. You can bring them back from Deleted records in the menu.`,
         icon: 'trash-outline',
         confirmLabel: 'Delete',
         destructive: true,
@@ -31,9 +40,10 @@ export function useRemoveRecord(): (record: AnyRecord) => Promise<boolean> {
       notify.failed(`Not deleted. ${failureText(cause)}`);
       return false;
     }
-    const undo = (): void =>
-      void project.restore(record.id).catch((cause) => notify.failed(`Not restored. ${failureText(cause)}`));
-    notify.info(`Deleted ${title}`, { label: 'Undo', onPress: undo });
+    notify.info(`Deleted ${title}`, {
+      label: 'Undo',
+      onPress: () => restoreRecord(project, record.id, title),
+    });
     return true;
   };
 }

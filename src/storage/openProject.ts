@@ -137,7 +137,8 @@ export class OpenProject implements RecordSource {
     return this.commit((stamp) => {
       const deleted = new Map(this.deletedRecords().map((record) => [record.id, record]));
       const roots = new Set<string | undefined>();
-      for (let record = deleted.get(id); record; record = deleted.get(parentIdOf(record) ?? '')) roots.add(record.id);
+      for (let record = deleted.get(id); record; record = deleted.get(parentIdOf(record) ?? ''))
+        roots.add(record.id);
       return Array.from(deleted.values())
         .filter((record) => roots.has(record.id) || roots.has(record.deletedWith))
         .map((record) => stamp(changeOf(record), this.leadingSide(record.kind, record.id)));
@@ -152,6 +153,14 @@ export class OpenProject implements RecordSource {
   async settled(): Promise<void> {
     await this.commits;
     await this.compaction;
+  }
+
+  /** Even if it is deleted. */
+  parentOf(record: AnyRecord): AnyRecord | undefined {
+    const parentId = parentIdOf(record);
+    return parentId === null
+      ? undefined
+      : KINDS.flatMap((kind) => this.index.latest(kind, parentId) ?? [])[0];
   }
 
   descendantsOf(id: string): AnyRecord[] {

@@ -1,0 +1,69 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { palette } from '@/assets/theme';
+import { AppTheme } from '@/components/AppTheme';
+import { NoticeHost } from '@/components/NoticeHost';
+import { notify } from '@/components/notify';
+import { QuestionHost } from '@/components/QuestionHost';
+import { ProjectContext } from '@/hooks/useProject';
+import { WorkspaceContext } from '@/hooks/useWorkspace';
+import { ProjectStack } from '@/navigation/ProjectStack';
+import { ShelfStack } from '@/navigation/ShelfStack';
+import { CrashBoundary } from '@/screens/startup/CrashBoundary';
+import { StartupMessage } from '@/screens/startup/StartupMessage';
+import { store } from '@/state/store';
+import { Workspace } from '@/state/workspace';
+import { failureText } from '@/storage/failure';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactElement {
+  const [workspace, setWorkspace] = useState<Workspace | null>(null);
+  const [obstacle, setObstacle] = useState<string | null>(null);
+
+  useEffect(() => {
+    Workspace.start(
+      () => setObstacle('The app is open in another tab. Close that one to carry on here.'),
+      (cause) => notify.failed(`Drafts and view settings are not being kept. ${failureText(cause)}`),
+    )
+      .then(setWorkspace, (cause) => setObstacle(`The app cannot reach its storage. ${failureText(cause)}`))
+      .finally(SplashScreen.hide);
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider>
+        <Provider store={store}>
+          {workspace ? (
+            <RunningApp workspace={workspace} />
+          ) : (
+            <AppTheme>{obstacle && <StartupMessage message={obstacle} />}</AppTheme>
+          )}
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RunningApp({ workspace }: { workspace: Workspace }): ReactElement {
+  const project = useSyncExternalStore(workspace.subscribe, () => workspace.project);
+  return (
+    <WorkspaceContext value={workspace}>
+      <ProjectContext value={project}>
+        {/* The key clears any sheet of the last project along with its screens. */}
+        <AppTheme key={project?.id}>
+          <CrashBoundary workspace={workspace}>{project ? <ProjectStack /> : <ShelfStack />}</CrashBoundary>
+          <QuestionHost />
+        </AppTheme>
+        <NoticeHost />
+      </ProjectContext>
+    </WorkspaceContext>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: palette.screen } });

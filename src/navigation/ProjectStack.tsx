@@ -1,0 +1,32 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { type ReactElement, useState } from 'react';
+
+import { navigationTheme } from '@/components/AppTheme';
+import { DeletedScreen } from '@/screens/deleted';
+import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
+import { interruptedRoutes } from '@/state/drafts';
+import { store } from '@/state/store';
+
+import { ProjectTabs } from './ProjectTabs';
+import type { Routes } from './routes';
+import { FIXED_DOCUMENT_TITLE, STACK_OPTIONS } from './stackOptions';
+
+const Stack = createStackNavigator<Routes>();
+
+export function ProjectStack(): ReactElement {
+  const [routes] = useState(() => interruptedRoutes(store.getState().drafts));
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={FIXED_DOCUMENT_TITLE}
+      initialState={routes.length > 0 ? { routes } : undefined}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Home" component={ProjectTabs} />
+        <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
+        <Stack.Screen name="Deleted" component={DeletedScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { fonts, palette } from '@/assets/theme';
+import { Icon, type IconName } from '@/components/Icon';
+
+import type { TabRoutes } from './routes';
+
+interface ProjectTab {
+  name: keyof TabRoutes;
+  /** Short enough for six tabs at 360 wide. */
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+  component: ComponentType;
+}
+
+const TABS: ProjectTab[] = [];
+
+const BAR_HEIGHT = 64;
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function ProjectTabs(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: palette.accent,
+        tabBarInactiveTintColor: palette.label,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 16 },
+        tabBarItemStyle: { paddingTop: 4 },
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, borderTopWidth: 0 },
+      }}
+    >
+      {TABS.map(({ name, label, icon, activeIcon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarLabel: label,
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? activeIcon : icon} size={24} tone={focused ? 'accent' : 'label'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

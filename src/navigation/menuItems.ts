@@ -1,0 +1,15 @@
+import type { IconName } from '@/components/Icon';
+
+import type { Routes } from './routes';
+
+type RouteWithoutParams = {
+  [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
+}[keyof Routes];
+
+export interface MenuItem {
+  route: RouteWithoutParams;
+  label: string;
+  icon: IconName;
+}
+
+export const MENU_ITEMS: MenuItem[] = [{ route: 'Deleted', label: 'Deleted records', icon: 'trash-outline' }];

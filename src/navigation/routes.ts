@@ -1,0 +1,37 @@
+// Params must survive JSON: a form's draft stores them, to reopen the form after a kill.
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+import type { Position } from '@/coordinates/position';
+
+/** The screens outside any project. */
+export type ShelfRoutes = {
+  Projects: undefined;
+  ProjectEditor: { projectId?: string };
+};
+
+export type TabRoutes = {
+  Points: undefined;
+  Drillholes: undefined;
+};
+
+/** The screens of the open project. */
+export type Routes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Menu: undefined;
+  Deleted: undefined;
+  PointEditor: { pointId?: string; position?: Position };
+  HoleEditor: { holeId?: string };
+  HoleLog: { holeId: string };
+  RunEditor: { holeId: string; runId?: string };
+  StructureEditor: { pointId?: string; holeId?: string; structureId?: string };
+  Stereonet: { holeId?: string; pointId?: string } | undefined;
+  Tables: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+export type ShelfScreenProps<Name extends keyof ShelfRoutes> = StackScreenProps<ShelfRoutes, Name>;
+
+export function useAppNavigation(): StackNavigationProp<Routes> {
+  return useNavigation<StackNavigationProp<Routes>>();
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconAction } from '@/components/IconAction';
+import { RecordCard } from '@/components/RecordCard';
+import { RecordList } from '@/components/RecordList';
+import { Screen } from '@/components/Screen';
+import { recordTitle } from '@/geology/recordTitle';
+import { capitalised, momentLabel } from '@/geology/wording';
+import { useProject, useProjectRevision } from '@/hooks/useProject';
+import { restoreRecord } from '@/hooks/useRemoveRecord';
+import { useSettings } from '@/hooks/useSettings';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>): ReactElement {
+  const project = useProject();
+  const revision = useProjectRevision();
+  const { lengthUnit } = useSettings();
+  const records = useMemo(
+    () =>
+      project
+        .deletedRecords()
+        .filter((record) => !record.deletedWith)
+        .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
+    [project, revision],
+  );
+
+  return (
+    <Screen title="Deleted records" onBack={navigation.goBack}>
+      <RecordList
+        items={records}
+        keyOf={(record) => record.id}
+        empty={
+          <EmptyState message="Nothing has been deleted. What you delete waits here, and can be brought back." />
+        }
+        renderItem={(record) => {
+          const title = recordTitle(record, lengthUnit);
+          const parent = project.parentOf(record);
+          return (
+            <RecordCard
+              title={capitalised(title)}
+              subtitle={parent && capitalised(recordTitle(parent, lengthUnit))}
+              facts={[{ icon: 'trash-outline', text: momentLabel(record.updatedAt) }]}
+              trailing={
+                <IconAction
+                  icon="arrow-undo"
+                  tone="accent"
+                  label={`Restore ${title}`}
+                  onPress={() => restoreRecord(project, record.id, title)}
+                />
+              }
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

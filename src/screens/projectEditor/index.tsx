@@ -1,0 +1,131 @@
+import sameContent from 'fast-deep-equal';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { ButtonRow } from '@/components/ButtonRow';
+import { FormScreen } from '@/components/FormScreen';
+import { notify } from '@/components/notify';
+import { NumberField } from '@/components/NumberField';
+import { Segmented } from '@/components/Segmented';
+import { TextField } from '@/components/TextField';
+import { type Crs, CRS_LABELS } from '@/coordinates/system';
+import { readForm } from '@/geology/formRules';
+import { BLANK_PROJECT, type ProjectFields } from '@/geology/project';
+import { projectFormRules, type ProjectValues } from '@/geology/projectForm';
+import { fieldsOf } from '@/geology/records';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { ShelfScreenProps } from '@/navigation/routes';
+import { failureText } from '@/storage/failure';
+
+const SYSTEMS = (Object.keys(CRS_LABELS) as Crs[]).map((value) => ({ value, label: CRS_LABELS[value] }));
+const HEMISPHERES = [
+  { value: 'N', label: 'North' },
+  { value: 'S', label: 'South' },
+] as const;
+
+export function ProjectEditorScreen({
+  navigation,
+  route,
+}: ShelfScreenProps<'ProjectEditor'>): ReactElement | null {
+  const { projectId } = route.params;
+  const { shelf } = useWorkspace();
+  const [start, setStart] = useState(projectId ? null : BLANK_PROJECT);
+
+  useEffect(() => {
+    if (!projectId) return;
+    shelf.open(projectId).then(
+      (project) => setStart(fieldsOf(project.settings)),
+      (cause) => {
+        notify.failed(failureText(cause));
+        navigation.goBack();
+      },
+    );
+    return () => void shelf.close(projectId).catch(() => undefined);
+  }, [navigation, projectId, shelf]);
+
+  async function store(fields: ProjectFields): Promise<void> {
+    if (projectId) await (await shelf.open(projectId)).save('project', projectId, fields);
+    else await shelf.create(fields);
+  }
+
+  const title = projectId ? 'Edit project' : 'New project';
+  return start && <ProjectForm title={title} start={start} store={store} onBack={navigation.goBack} />;
+}
+
+interface FormProps {
+  title: string;
+  start: ProjectFields;
+  store: (fields: ProjectFields) => Promise<void>;
+  onBack: () => void;
+}
+
+function ProjectForm({ title, start, store, onBack }: FormProps): ReactElement {
+  const rules = projectFormRules(start);
+  const [values, setValues] = useState(() => rules.toValues(start));
+  const [tried, setTried] = useState(false);
+  const saving = useRef(false);
+  const leave = useLeaveGuard(!sameContent(values, rules.toValues(start)));
+  const reading = readForm(rules, start, values, 'm');
+  const errors = tried ? reading.errors : {};
+  const set = (patch: Partial<ProjectValues>): void => setValues({ ...values, ...patch });
+
+  async function save(): Promise<void> {
+    setTried(true);
+    if (saving.current || Object.keys(reading.errors).length > 0) return;
+    saving.current = true;
+    try {
+      await store(reading.fields);
+      leave();
+    } catch (cause) {
+      saving.current = false;
+      notify.failed(`Not saved. ${failureText(cause)}`);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      onBack={onBack}
+      footer={
+        <ButtonRow>
+          <ActionButton kind="secondary" label="Cancel" onPress={onBack} />
+          <ActionButton label="Save" onPress={save} />
+        </ButtonRow>
+      }
+    >
+      <TextField
+        label="Project name"
+        autoFocus={start.name === ''}
+        value={values.name}
+        onChangeText={(name) => set({ name })}
+        error={errors.name}
+      />
+      <Segmented
+        label="Coordinate system"
+        hint="For typing, display and export. Changing it later moves nothing."
+        options={SYSTEMS}
+        value={values.crs}
+        onChange={(crs) => set({ crs })}
+      />
+      {values.crs !== 'WGS84' && (
+        <NumberField
+          label="Zone"
+          hint="Leave it blank and each position takes its own zone."
+          value={values.zone}
+          onChangeText={(zone) => set({ zone })}
+          error={errors.zone}
+        />
+      )}
+      {values.crs === 'UTM' && values.zone.trim() !== '' && (
+        <Segmented
+          label="Hemisphere"
+          options={HEMISPHERES}
+          value={values.hemisphere}
+          onChange={(hemisphere) => set({ hemisphere })}
+          error={errors.hemisphere}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { IconAction } from '@/components/IconAction';
+import { type CardFact, RecordCard } from '@/components/RecordCard';
+import { systemLabel } from '@/coordinates/system';
+import { counted, momentLabel } from '@/geology/wording';
+import type { ShelfEntry } from '@/storage/projectShelf';
+
+interface Props {
+  entry: ShelfEntry;
+  onOpen: () => void;
+  onOptions: () => void;
+}
+
+export function nameOf({ id, summary }: ShelfEntry): string {
+  return summary?.settings.name ?? `Project ${id.slice(0, 8)}`;
+}
+
+function factsOf(entry: ShelfEntry): CardFact[] {
+  if (entry.problem !== null) return [{ icon: 'alert-circle', tone: 'error', text: entry.problem }];
+  const { pointCount, holeCount, lastEditAt, settings } = entry.summary;
+  const facts: CardFact[] = [
+    { icon: 'location-outline', text: counted(pointCount, 'point') },
+    { icon: 'arrow-down-circle-outline', text: counted(holeCount, 'hole') },
+    { icon: 'calendar-outline', text: momentLabel(lastEditAt) },
+  ];
+  if (settings.synthetic) facts.push({ icon: 'flask-outline', tone: 'warning', text: 'Synthetic data' });
+  return facts;
+}
+
+export function ProjectEntry({ entry, onOpen, onOptions }: Props): ReactElement {
+  return (
+    <RecordCard
+      title={nameOf(entry)}
+      subtitle={entry.summary ? systemLabel(entry.summary.settings) : undefined}
+      facts={factsOf(entry)}
+      onPress={onOpen}
+      onLongPress={onOptions}
+      trailing={
+        <IconAction icon="ellipsis-vertical" label={`Options for ${nameOf(entry)}`} onPress={onOptions} />
+      }
+    />
+  );
+}

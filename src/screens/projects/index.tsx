@@ -1,0 +1,74 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size } from '@/assets/theme';
+import { ActionButton } from '@/components/ActionButton';
+import { AddButton } from '@/components/AddButton';
+import { EmptyState } from '@/components/EmptyState';
+import { notify } from '@/components/notify';
+import { RecordList } from '@/components/RecordList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { ShelfScreenProps } from '@/navigation/routes';
+import { failureText } from '@/storage/failure';
+import type { ShelfEntry } from '@/storage/projectShelf';
+
+import { nameOf, ProjectEntry } from './components/ProjectEntry';
+import { ProjectOptions } from './components/ProjectOptions';
+
+/** Fewer projects than this fit on one screen. */
+const SEARCH_FROM = 6;
+
+export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): ReactElement {
+  const workspace = useWorkspace();
+  const [entries, setEntries] = useState<ShelfEntry[] | null>(null);
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<ShelfEntry | null>(null);
+
+  const refresh = useCallback(() => {
+    workspace.shelf.list().then(setEntries, (cause) => notify.failed(failureText(cause)));
+  }, [workspace]);
+  useFocusEffect(refresh);
+
+  const create = (): void => navigation.navigate('ProjectEditor', {});
+  const open = (id: string): void =>
+    void workspace.switchTo(id).catch((cause) => notify.failed(failureText(cause)));
+  const wanted = search.trim().toLowerCase();
+
+  return (
+    <Screen title="Projects">
+      {entries && (entries.length >= SEARCH_FROM || search !== '') && (
+        <View style={styles.search}>
+          <SearchField label="Search projects" value={search} onChangeText={setSearch} />
+        </View>
+      )}
+      {entries?.length === 0 ? (
+        <EmptyState icon="folder-open-outline" message="No projects – create or import one">
+          <ActionButton label="Create a project" onPress={create} />
+        </EmptyState>
+      ) : (
+        <RecordList
+          items={entries?.filter((entry) => nameOf(entry).toLowerCase().includes(wanted)) ?? []}
+          keyOf={(entry) => entry.id}
+          empty={entries && <EmptyState message="No project has that name." />}
+          renderItem={(entry) => (
+            <ProjectEntry entry={entry} onOpen={() => open(entry.id)} onOptions={() => setChosen(entry)} />
+          )}
+        />
+      )}
+      <AddButton label="New project" onPress={create} />
+      {chosen && (
+        <ProjectOptions
+          entry={chosen}
+          onClose={() => setChosen(null)}
+          onEdit={() => navigation.navigate('ProjectEditor', { projectId: chosen.id })}
+          onChanged={refresh}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: size.gutter, paddingBottom: size.gap } });
