@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { inclinedHole, structureWith } from '@test/support/structures';
 
-import type { RecordSource } from './records';
 import { greatCircle } from './stereonet';
 import {
   ALL_HOLES,
@@ -11,9 +10,10 @@ import {
   selectForStereonet,
   type StereonetFilter,
   structuresNear,
+  WHOLE_PROJECT,
 } from './stereonetPlot';
 
-const source = { get: (_: string, id: string | null) => (id ? inclinedHole() : undefined) } as RecordSource;
+const holes = [inclinedHole({ id: 'A' }), inclinedHole({ id: 'B' })];
 const structures = [
   structureWith({ id: 'vein', type: 'vein', dipDirDeg: 120, dipDeg: 45 }),
   structureWith({ id: 'bed', type: 'bedding', dipDirDeg: 122, dipDeg: 45 }),
@@ -21,7 +21,7 @@ const structures = [
   structureWith({ id: 'alpha-only', holeId: 'B', alphaDeg: 45 }),
 ];
 const select = (filter: Partial<StereonetFilter> = {}) =>
-  selectForStereonet(structures, source, { parent: null, hiddenTypes: [], ...filter });
+  selectForStereonet(structures, holes, { parent: WHOLE_PROJECT, hiddenTypes: [], ...filter });
 const ids = (plotted: readonly { structure: { id: string } }[]) =>
   plotted.map(({ structure }) => structure.id);
 const plane = (dipDirDeg: number, dipDeg: number) => ({

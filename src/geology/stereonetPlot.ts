@@ -1,6 +1,6 @@
 // What a stereonet shows, and what lies under a finger. Places and distances are in net radii.
 import { type Plane, planeOf, RADIANS_PER_DEGREE } from './orientation';
-import type { RecordSource, Structure } from './records';
+import type { Hole, Structure } from './records';
 import { lineAt, type Net, type NetPoint, nearestOnTrace, poleOf, projectLine, towards } from './stereonet';
 import type { StructureType } from './structure';
 
@@ -12,8 +12,8 @@ export interface PlottedStructure {
 }
 
 export interface StereonetFilter {
-  /** One hole or point, every hole, every point, or null for the whole project. */
-  parent: string | typeof ALL_HOLES | typeof ALL_POINTS | null;
+  /** The id of one hole or point, or one of the three constants below. */
+  parent: string;
   hiddenTypes: readonly StructureType[];
 }
 
@@ -24,24 +24,26 @@ export interface StereonetSelection {
   countsByType: Partial<Record<StructureType, number>>;
 }
 
+export const WHOLE_PROJECT = 'whole-project';
 export const ALL_HOLES = 'all-holes';
 export const ALL_POINTS = 'all-points';
 
-function belongsTo({ holeId, pointId }: Structure, parent: StereonetFilter['parent']): boolean {
+function belongsTo({ holeId, pointId }: Structure, parent: string): boolean {
   if (parent === ALL_HOLES) return holeId !== null;
   if (parent === ALL_POINTS) return holeId === null;
-  return parent === null || holeId === parent || pointId === parent;
+  return parent === WHOLE_PROJECT || holeId === parent || pointId === parent;
 }
 
 export function selectForStereonet(
   structures: readonly Structure[],
-  source: Pick<RecordSource, 'get'>,
+  holes: readonly Hole[],
   { parent, hiddenTypes }: StereonetFilter,
 ): StereonetSelection {
+  const holesById = new Map<string | null, Hole>(holes.map((hole) => [hole.id, hole]));
   const selection: StereonetSelection = { plotted: [], unorientedCount: 0, countsByType: {} };
   for (const structure of structures) {
     if (!belongsTo(structure, parent)) continue;
-    const plane = planeOf(structure, source.get('hole', structure.holeId));
+    const plane = planeOf(structure, holesById.get(structure.holeId));
     selection.countsByType[structure.type] = (selection.countsByType[structure.type] ?? 0) + (plane ? 1 : 0);
     if (hiddenTypes.includes(structure.type)) continue;
     if (plane) selection.plotted.push({ structure, plane });

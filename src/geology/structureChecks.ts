@@ -1,17 +1,18 @@
 // One set of checks serves the form, where an error blocks saving, and records that arrived by
 // import or merge, where the same error is a flag. Each message reads well in both places.
 import type { HoleFields } from './hole';
+import { belowTotalDepthMessage, isDeeper } from './intervals';
 import { isInclination, isMeasuredOnCore, isVertical } from './orientation';
 import type { StructureFields } from './structure';
-import { lengthLabel, type LengthUnit, wholeMm } from './units';
+import type { LengthUnit } from './units';
 
 export type StructureErrors = Partial<Record<keyof StructureFields, string>>;
 
 function depthError(depthM: number | null, hole: HoleFields, unit: LengthUnit): string | undefined {
   if (depthM === null) return 'Type the depth down the hole';
   if (depthM < 0) return 'Depth must be 0 or more';
-  if (hole.totalDepthM !== null && wholeMm(depthM) > wholeMm(hole.totalDepthM)) {
-    return `Below the hole's total depth of ${lengthLabel(hole.totalDepthM, unit)}`;
+  if (hole.totalDepthM !== null && isDeeper(depthM, hole.totalDepthM)) {
+    return belowTotalDepthMessage(hole.totalDepthM, unit);
   }
   return undefined;
 }

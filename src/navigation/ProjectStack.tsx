@@ -5,6 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { navigationTheme } from '@/components/AppTheme';
 import { DeletedScreen } from '@/screens/deleted';
 import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
+import { StereonetScreen } from '@/screens/stereonet';
+import { StructureEditorScreen } from '@/screens/structureEditor';
 import { interruptedRoutes } from '@/state/drafts';
 import { store } from '@/state/store';
 
@@ -26,6 +28,8 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="Home" component={ProjectTabs} />
         <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
+        <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
+        <Stack.Screen name="Stereonet" component={StereonetScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

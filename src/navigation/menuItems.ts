@@ -12,4 +12,7 @@ export interface MenuItem {
   icon: IconName;
 }
 
-export const MENU_ITEMS: MenuItem[] = [{ route: 'Deleted', label: 'Deleted records', icon: 'trash-outline' }];
+export const MENU_ITEMS: MenuItem[] = [
+  { route: 'Stereonet', label: 'Stereonet', icon: 'globe-outline' },
+  { route: 'Deleted', label: 'Deleted records', icon: 'trash-outline' },
+];

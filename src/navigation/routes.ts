@@ -35,3 +35,11 @@ export type ShelfScreenProps<Name extends keyof ShelfRoutes> = StackScreenProps<
 export function useAppNavigation(): StackNavigationProp<Routes> {
   return useNavigation<StackNavigationProp<Routes>>();
 }
+
+// Types `useNavigation()` for shared controls, which may not import from this folder.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

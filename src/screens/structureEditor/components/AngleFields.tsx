@@ -1,0 +1,69 @@
+import type { ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Detail } from '@/components/Detail';
+import { FieldRow } from '@/components/FieldRow';
+import { NumberField } from '@/components/NumberField';
+import { Segmented } from '@/components/Segmented';
+import { planeLabel, planeOf } from '@/geology/orientation';
+import type { Hole } from '@/geology/records';
+import { whyUnoriented } from '@/geology/structureChecks';
+import type { StructureValues } from '@/geology/structureForm';
+import type { RecordForm } from '@/hooks/useRecordForm';
+
+const MODES = [
+  { value: 'core', label: 'Alpha and beta' },
+  { value: 'dip', label: 'Dip and direction' },
+] as const;
+
+interface Props {
+  form: RecordForm<'structure', StructureValues>;
+  hole: Hole | undefined;
+  /** The first angle's field. */
+  ref?: Ref<TextInput>;
+}
+
+export function AngleFields({ form, hole, ref }: Props): ReactElement {
+  const { fields, values } = form;
+  const onCore = values.mode === 'core';
+  const plane = planeOf(fields, hole);
+  const hasInclination = (fields.alphaDeg ?? fields.dipDeg) !== null;
+  return (
+    <>
+      {(hole || onCore) && (
+        <Segmented
+          label="Measured as"
+          hideLabel
+          options={MODES}
+          value={values.mode}
+          onChange={(mode) => form.set({ mode })}
+        />
+      )}
+      {onCore ? (
+        <FieldRow key="core">
+          <NumberField ref={ref} label="Alpha" unit="°" hint="To the core axis" {...form.field('alphaDeg')} />
+          <NumberField
+            label="Beta"
+            unit="°"
+            hint={`From the ${hole?.coreLine ?? 'bottom'} line`}
+            {...form.field('betaDeg')}
+          />
+        </FieldRow>
+      ) : (
+        <FieldRow key="dip">
+          <NumberField
+            ref={ref}
+            label="Dip direction"
+            unit="°"
+            hint="From true north"
+            {...form.field('dipDirDeg')}
+          />
+          <NumberField label="Dip" unit="°" hint="0 to 90" {...form.field('dipDeg')} />
+        </FieldRow>
+      )}
+      {onCore && plane && <Detail large label="Dip direction / dip" value={planeLabel(plane)} />}
+      {hole && hasInclination && !plane && <Banner message={`Unoriented. ${whyUnoriented(fields, hole)}`} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { ButtonRow } from '@/components/ButtonRow';
+import { FieldRow } from '@/components/FieldRow';
+import { FormScreen } from '@/components/FormScreen';
+import { IconAction } from '@/components/IconAction';
+import { NumberField } from '@/components/NumberField';
+import { PickerField } from '@/components/PickerField';
+import { TextField } from '@/components/TextField';
+import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/geology/structure';
+import { blankStructure, showsVeinFields, structureRules, usualEntry } from '@/geology/structureForm';
+import { useProject, useRecord } from '@/hooks/useProject';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSettings } from '@/hooks/useSettings';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AngleFields } from './components/AngleFields';
+
+const TYPE_OPTIONS = STRUCTURE_TYPES.map((value) => ({ value, label: STRUCTURE_TYPE_LABELS[value] }));
+
+export function StructureEditorScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'StructureEditor'>): ReactElement {
+  const project = useProject();
+  const { lengthUnit } = useSettings();
+  const [{ parent, usual }] = useState(() => {
+    const { pointId = null, holeId = null } = project.get('structure', params.structureId) ?? params;
+    const siblings = project.childrenOf('structure', holeId ?? pointId ?? '');
+    return { parent: { pointId, holeId }, usual: usualEntry(siblings, holeId !== null) };
+  });
+  const hole = useRecord('hole', parent.holeId);
+  const point = useRecord('point', parent.pointId);
+  const form = useRecordForm({
+    kind: 'structure',
+    recordId: params.structureId,
+    blank: () => blankStructure(parent, usual.type),
+    rules: structureRules({ parent, hole, unit: lengthUnit, usualMode: usual.mode }),
+  });
+  const firstField = useRef<TextInput>(null);
+
+  async function saveAndNext(): Promise<void> {
+    const { mode } = form.values;
+    if (!(await form.saveAndNext(({ type }) => blankStructure(parent, type)))) return;
+    form.adopt({ mode });
+    firstField.current?.focus();
+  }
+
+  return (
+    <FormScreen
+      title={form.record ? 'Edit structure' : 'New structure'}
+      subtitle={(hole ?? point)?.name}
+      onBack={navigation.goBack}
+      actions={
+        form.record && <IconAction icon="trash-outline" label="Delete structure" onPress={form.remove} />
+      }
+      footer={
+        <ButtonRow>
+          <ActionButton kind="secondary" label="Save" onPress={form.saveAndClose} />
+          <ActionButton label="Save & next" onPress={saveAndNext} />
+        </ButtonRow>
+      }
+    >
+      <FieldRow>
+        <PickerField
+          label="Type"
+          options={TYPE_OPTIONS}
+          value={form.values.type}
+          onChange={(type) => form.set({ type })}
+        />
+        {hole && <NumberField ref={firstField} label="Depth" unit={lengthUnit} {...form.field('depthM')} />}
+      </FieldRow>
+      <AngleFields form={form} hole={hole} ref={hole ? undefined : firstField} />
+      {showsVeinFields(form.values) && (
+        <>
+          <FieldRow>
+            <NumberField label="Thickness" unit="cm" {...form.field('veinThicknessCm')} />
+            <NumberField label="Density" unit="per m" {...form.field('veinDensityPerM')} />
+          </FieldRow>
+          <TextField label="Mineralogy" placeholder="Quartz, pyrite" {...form.field('veinMineralogy')} />
+        </>
+      )}
+      <TextField label="Notes" multiline {...form.field('notes')} />
+    </FormScreen>
+  );
+}
