@@ -7,7 +7,7 @@ import weathering from '@/assets/codes/weathering.json';
 
 import type { CodeField, CodeFields } from './code';
 import type { Envelope } from './envelope';
-import { sameName } from './names';
+import { nameKey, sameName } from './names';
 
 function listOf(field: CodeField, labels: Record<string, string>): readonly CodeFields[] {
   return Object.entries(labels).map(([code, label]) => ({ field, code, label }));
@@ -22,14 +22,13 @@ export const BUILT_IN_CODES: Record<CodeField, readonly CodeFields[]> = {
 
 const NO_CODES: readonly CodeFields[] = [];
 const indexes = new WeakMap<readonly CodeFields[], Partial<Record<CodeField, Map<string, CodeFields>>>>();
-const keyOf = (code: string): string => code.trim().toLowerCase();
 
 function indexOf(field: CodeField, custom: readonly CodeFields[]): Map<string, CodeFields> {
   const byField = indexes.get(custom) ?? {};
   indexes.set(custom, byField);
   return (byField[field] ??= new Map(
     [...BUILT_IN_CODES[field], ...custom.filter((entry) => entry.field === field)].map((entry) => [
-      keyOf(entry.code),
+      nameKey(entry.code),
       entry,
     ]),
   ));
@@ -41,7 +40,7 @@ export function codesFor(field: CodeField, custom = NO_CODES): CodeFields[] {
 }
 
 export function findCode(field: CodeField, code: string, custom = NO_CODES): CodeFields | undefined {
-  return indexOf(field, custom).get(keyOf(code));
+  return indexOf(field, custom).get(nameKey(code));
 }
 
 /** "Granite" for GRT. A code with no label stands for itself. */

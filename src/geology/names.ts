@@ -34,8 +34,29 @@ export function inNameOrder<T extends { name: string }>(records: readonly T[]): 
 }
 
 /** Names that differ only in case or outer spaces would be one name on a bag or in a spreadsheet. */
+export function nameKey(name: string): string {
+  return name.trim().toLowerCase();
+}
+
 export function sameName(a: string, b: string): boolean {
-  return a.trim().toLowerCase() === b.trim().toLowerCase();
+  return nameKey(a) === nameKey(b);
+}
+
+const nameIndexes = new WeakMap<object, Map<string, unknown[]>>();
+
+/** The records that bear a name. Forms ask at every keystroke, so each array is indexed once. */
+export function namesakes<T extends { name: string }>(records: readonly T[], name: string): readonly T[] {
+  let index = nameIndexes.get(records);
+  if (!index) {
+    nameIndexes.set(records, (index = new Map()));
+    for (const record of records) {
+      const key = nameKey(record.name);
+      const bearers = index.get(key);
+      if (bearers) bearers.push(record);
+      else index.set(key, [record]);
+    }
+  }
+  return (index.get(nameKey(name)) ?? []) as T[];
 }
 
 export interface NameSeries {
@@ -44,7 +65,8 @@ export interface NameSeries {
   initials?: string;
 }
 
-const NUMBERED = /^(.*?)(\d{1,15})$/;
+// Longer numbers are not exact in floating point, so their first digits count as part of the stem.
+const NUMBERED = /^(.*?)(\d{1,14})$/;
 
 /**
  * Continues the series of the latest numbered name, from the highest number that it ever had.
@@ -67,7 +89,7 @@ export function nextName(existingNames: readonly string[], { prefix, initials = 
   const series = stem.toLowerCase();
   let highest = 0;
   for (const existing of existingNames) {
-    const name = existing.trim().toLowerCase();
+    const name = nameKey(existing);
     const digits = name.startsWith(series) ? name.slice(series.length) : '';
     if (/^\d{1,15}$/.test(digits)) highest = Math.max(highest, Number(digits));
   }

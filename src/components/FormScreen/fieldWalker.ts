@@ -43,7 +43,6 @@ export class FieldWalker {
 
   readonly attachScroller = (scroller: ScrollView | null): void => {
     this.scroller = scroller;
-    this.offset = 0;
   };
 
   readonly attachContent = (content: View | null): void => {
@@ -84,6 +83,11 @@ export class FieldWalker {
   footerPressed(): void {
     this.typing = false;
     void this.revealFirstError();
+  }
+
+  rewind(): void {
+    this.offset = 0;
+    this.scroller?.scrollTo({ y: 0, animated: false });
   }
 
   scrolled(offset: number): void {

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
@@ -10,13 +10,15 @@ import { KeypadBar } from './KeypadBar';
 interface Props extends Omit<ScreenProps, 'scroll'> {
   /** Stays in sight above the fields: the steps, or live results. */
   pinned?: ReactNode;
-  /** A new value starts the form again from its top. */
+  /** A new value scrolls the form back to its top. */
   step?: string | number;
 }
 
 export function FormScreen({ pinned, step, footer, children, ...screen }: Props): ReactElement {
   const [keypad, setKeypad] = useState<Keypad | null>(null);
   const [walker] = useState(() => new FieldWalker(setKeypad));
+  const { attachScroller, attachContent } = walker;
+  useLayoutEffect(() => walker.rewind(), [walker, step]);
 
   function noticeFooterPress(): boolean {
     walker.footerPressed();
@@ -36,14 +38,13 @@ export function FormScreen({ pinned, step, footer, children, ...screen }: Props)
     >
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
       <ScrollView
-        key={step}
-        ref={walker.attachScroller}
+        ref={attachScroller}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={(event) => walker.scrolled(event.nativeEvent.contentOffset.y)}
         onLayout={(event) => walker.resized(event.nativeEvent.layout.height)}
       >
-        <View ref={walker.attachContent} collapsable={false} style={styles.content}>
+        <View ref={attachContent} collapsable={false} style={styles.content}>
           <FormFields value={walker}>{children}</FormFields>
         </View>
       </ScrollView>

@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+
+import { compareNames, inNameOrder, namesakes, nextName, sameName } from './names';
+
+describe('name order', () => {
+  it('is natural, and ignores case and padding', () => {
+    const ordered = ['7', 'BH2', 'bh03', 'BH10', 'BH10A', 'P-0', 'P-9', 'P-999', 'P-1000'];
+    expect([...ordered].reverse().sort(compareNames)).toEqual(ordered);
+  });
+
+  it('follows the numbers within a series', () => {
+    fc.assert(
+      fc.property(fc.nat(), fc.nat(), fc.nat(12), (a, b, width) => {
+        fc.pre(a !== b);
+        expect(compareNames(`P-${String(a).padStart(width, '0')}`, `P-${b}`)).toBe(Math.sign(a - b));
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('leaves the given array as it was', () => {
+    const records = [{ name: 'B' }, { name: 'A' }];
+    expect(inNameOrder(records)).toEqual([{ name: 'A' }, { name: 'B' }]);
+    expect(records[0].name).toBe('B');
+  });
+});
+
+it('finds namesakes whatever their case', () => {
+  const records = [{ name: 'P-1' }, { name: 'P-10' }, { name: 'p-1' }];
+  expect(namesakes(records, ' P-1 ')).toEqual([records[0], records[2]]);
+  expect(namesakes(records, 'P-2')).toEqual([]);
+});
+
+describe('the next auto ID', () => {
+  it.each([
+    [[], '', 'P-001'],
+    [['P-999'], '', 'P-1000'],
+    [['A00099'], '', 'A00100'],
+    [['P-007', 'P-002'], '', 'P-008'],
+    [['P-004', 'Old adit'], '', 'P-005'],
+    [['P-004', 'ST12'], '', 'ST13'],
+    [['P-004'], 'ab', 'AB-P-001'],
+    [['AB-P-001', 'JS-P-009'], 'AB', 'AB-P-002'],
+    [['AB24-007', 'ABC-050'], 'AB', 'AB24-008'],
+  ])('after %j with initials "%s" is %s', (names, initials, expected) => {
+    expect(nextName(names, { prefix: 'P', initials })).toBe(expected);
+  });
+
+  it('never repeats a name', () => {
+    const name = fc.stringMatching(/^(AB-)?[Pp]?-?[019]{0,18}$/);
+    fc.assert(
+      fc.property(fc.array(name), fc.constantFrom('', 'AB'), (names, initials) => {
+        for (let turn = 0; turn < 3; turn++) {
+          const next = nextName(names, { prefix: 'P', initials });
+          expect(names.filter((used) => sameName(used, next))).toEqual([]);
+          names = [...names, next];
+        }
+      }),
+      { seed: 1, numRuns: 500, examples: [[[`P-${'9'.repeat(15)}`], '']] },
+    );
+  });
+});
