@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { navigationTheme } from '@/components/AppTheme';
 import { DeletedScreen } from '@/screens/deleted';
 import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
+import { PointEditorScreen } from '@/screens/pointEditor';
 import { StereonetScreen } from '@/screens/stereonet';
 import { StructureEditorScreen } from '@/screens/structureEditor';
 import { interruptedRoutes } from '@/state/drafts';
@@ -26,6 +27,7 @@ export function ProjectStack(): ReactElement {
     >
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Home" component={ProjectTabs} />
+        <Stack.Screen name="PointEditor" component={PointEditorScreen} />
         <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fonts, palette } from '@/assets/theme';
 import { Icon, type IconName } from '@/components/Icon';
+import { PointsScreen } from '@/screens/points';
 
 import type { TabRoutes } from './routes';
 
@@ -16,7 +17,15 @@ interface ProjectTab {
   component: ComponentType;
 }
 
-const TABS: ProjectTab[] = [];
+const TABS: ProjectTab[] = [
+  {
+    name: 'Points',
+    label: 'Points',
+    icon: 'location-outline',
+    activeIcon: 'location',
+    component: PointsScreen,
+  },
+];
 
 const BAR_HEIGHT = 64;
 const Tabs = createBottomTabNavigator<TabRoutes>();
