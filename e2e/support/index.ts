@@ -1,3 +1,4 @@
 export * from './app';
+export * from './projects';
 export * from './test';
 export * from './seed';

@@ -3,8 +3,11 @@ import os from 'node:os';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
+import { SAMPLE_PROJECT } from '@/geology/sampleProject';
+
 import { type SizeName, writeSampleProject } from '../../scripts/support/sampleOnDisk';
 import { serve } from '../../scripts/support/server';
+import { openProject } from './projects';
 
 /** Copies a data folder that `desktopShelf` wrote into the browser's storage, and starts the app on it. */
 export async function seedFolder(page: Page, root: string): Promise<void> {
@@ -45,5 +48,5 @@ export async function openSeededProject(page: Page, size: SizeName): Promise<voi
   } finally {
     fs.rmSync(root, { recursive: true });
   }
-  await page.getByRole('button', { name: /^Sample project/ }).click();
+  await openProject(page, SAMPLE_PROJECT.name);
 }
