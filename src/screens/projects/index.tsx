@@ -15,6 +15,7 @@ import type { ShelfScreenProps } from '@/navigation/routes';
 import { failureText } from '@/storage/failure';
 import type { ShelfEntry } from '@/storage/projectShelf';
 
+import { OpenSample } from './components/OpenSample';
 import { nameOf, ProjectEntry } from './components/ProjectEntry';
 import { ProjectOptions } from './components/ProjectOptions';
 
@@ -47,6 +48,7 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
       {entries?.length === 0 ? (
         <EmptyState icon="folder-open-outline" message="No projects – create or import one">
           <ActionButton label="Create a project" onPress={create} />
+          <OpenSample />
         </EmptyState>
       ) : (
         <RecordList
