@@ -2,9 +2,8 @@
 import type { Fields } from '@/geology/records';
 
 import { cellText, sameCell } from './columns';
-import { quoted } from './row';
 import { addTo, type Staged, type Staging } from './staging';
-import type { Has, ImportKind, ImportTable } from './table';
+import { type Has, type ImportKind, type ImportTable, quoted } from './table';
 
 type AnyFields = Fields<ImportKind>;
 

@@ -100,6 +100,7 @@ function readPlace(row: Row, system: CoordinateSystem): LatLon {
   const [lat, lon] = [row.number('lat', -90, 90), row.number('lon', -180, 180)];
   if (lat !== null && lon !== null) return { lat, lon };
   if (row.word('easting') || row.word('northing')) return readGrid(row, system);
+  if (lat !== null || lon !== null) row.requiredNumber(lat === null ? 'lat' : 'lon');
   throw new Refusal(`The row has no position. Give ${POSITION_NEEDS}.`);
 }
 

@@ -4,15 +4,11 @@ import { unguardFormula } from './columns';
 import { isLength, type LengthName, type Match, METRES_PER, unitNamed } from './headings';
 import { parseCellNumber } from './numbers';
 import type { Sheet } from './sheet';
-import { Refusal } from './table';
+import { quoted, Refusal } from './table';
 
 /** What spreadsheets, databases and people write where there is no value. */
 const NO_VALUE = /^(-+|–|—|n\/?a|#n\/a|nan|null|none|\\n)$/i;
 const WITH_UNIT = /^(.*\d)\s*([a-z]+|[%°º])$/i;
-
-export function quoted(text: string): string {
-  return `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
-}
 
 /** Reads one row's cells by column name. What cannot be read throws a Refusal. */
 export class Row {
@@ -74,6 +70,7 @@ export class Row {
   }
 
   private refuseBlank(name: string): never {
+    if (this.text(name)) this.refuse(name, 'is not a number');
     throw new Refusal(`${this.heading(name)} has no value. Fill it in.`);
   }
 

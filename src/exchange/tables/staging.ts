@@ -4,7 +4,7 @@ import type { Fields, Kind } from '@/geology/records';
 import type { Change, OpenProject } from '@/storage/openProject';
 
 import { derivedId } from './derivedId';
-import { Refusal } from './table';
+import { quoted, Refusal } from './table';
 
 export type ImportTarget = Pick<OpenProject, 'id' | 'settings' | 'get' | 'all' | 'childrenOf' | 'everLogged'>;
 export type Staged<K extends Kind> = Fields<K> & { id: string };
@@ -83,7 +83,7 @@ export class Staging {
     throw new Refusal(
       renamed
         ? `The ${kind} ${name} is now named ${renamed.name}. Use that name in the file.`
-        : `There is no ${kind} named ${name}. Import the ${kind}s table with this one, or add the ${kind}.`,
+        : `There is no ${kind} named ${quoted(name)}. Import the ${kind}s table with this one, or add the ${kind}.`,
     );
   }
 }

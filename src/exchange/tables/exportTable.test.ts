@@ -1,0 +1,182 @@
+import { memoryProject } from '@test/support/projects';
+import { exportedRows, exportedTables, exportedText, importTables, tableFile } from '@test/support/tables';
+import fc from 'fast-check';
+
+import { planImport } from './importPlan';
+
+const POSITION = 'lat,lon,easting,northing,zone,hemisphere,elev_m,accuracy_m,source';
+const HOLES = 'hole_id,lat,lon,azimuth,dip\nDD10,-30.75,121.47,90,-60\nDD2,55.7558,37.6173,,';
+
+test('each table has its columns, after a byte-order mark', async () => {
+  const project = await memoryProject();
+  expect([...(await exportedTables(project)), await exportedText(project, 'survey')]).toEqual(
+    [
+      `point_id,${POSITION},lithology,mineralization,alteration,weathering,description`,
+      `hole_id,${POSITION},azimuth,dip,total_depth_m,core_line`,
+      'hole_id,from_m,to_m,recovered_m,solid_m,pieces_m,tcr,scr,rqd,flags',
+      'point_id,hole_id,depth_m,type,dip,dip_dir,alpha,beta,vein_thickness_cm,vein_mineralogy,vein_density_per_m,notes',
+      'hole_id,depth_m,azimuth,dip',
+    ].map((header) => `\ufeff${header}\r\n`),
+  );
+});
+
+test('numbers have fixed decimals, blanks are empty, and -60 stays a number', async () => {
+  const project = await memoryProject();
+  await importTables(project, HOLES);
+  expect(await exportedText(project, 'holes')).toContain(
+    '\nDD10,-30.75000000,121.47000000,353548.897,6597103.888,51,S,,,manual,90.0,-60.0,,bottom\r',
+  );
+  expect(await exportedText(project, 'survey')).toContain('\nDD10,0.000,90.0,-60.0\r');
+});
+
+test("grid columns use the project's system and zone", async () => {
+  const firstHole = async (fields) => {
+    const project = await memoryProject(fields);
+    await importTables(project, HOLES);
+    return (await exportedRows(project, 'holes'))[0];
+  };
+  expect(await firstHole({ crs: 'GK' })).toMatchObject({
+    easting: '7413305.557',
+    northing: '6182341.067',
+    zone: '7',
+    hemisphere: '',
+  });
+  expect(await firstHole({})).toMatchObject({ zone: '37', hemisphere: 'N' });
+  expect(await firstHole({ zone: 36, hemisphere: 'N' })).toMatchObject({ zone: '36' });
+});
+
+test('rows come by name and then depth, and children follow their parent out of an export', async () => {
+  const project = await memoryProject();
+  await importTables(project, HOLES, 'hole_id,from,to\nDD10,0,3\nDD2,10,13\nDD2,7,10');
+  const runs = async (options?) =>
+    (await exportedRows(project, 'runs', options)).map((run) => `${run.hole_id} ${run.from_m}`);
+  expect(await runs()).toEqual(['DD2 7.000', 'DD2 10.000', 'DD10 0.000']);
+  expect(await runs({ includes: (site) => site.name === 'DD10' })).toEqual(['DD10 0.000']);
+});
+
+test.each(['=SUM(A1)', '+1', '-2 m thick', '@x'])('the text %s stays text in a spreadsheet', async (text) => {
+  const project = await memoryProject();
+  await importTables(project, `point_id,lat,lon,description\nP,1,2,${text}`);
+  expect((await exportedRows(project, 'points'))[0].description).toBe(`'${text}`);
+});
+
+test('any project comes back from its tables, and differs from none of its own rows', async () => {
+  const pieces = [...'=+-@\'",;\t\n|é石😀 #a1', '""', 'n/a', 'feet'];
+  const text = fc.array(fc.constantFrom(...pieces), { maxLength: 8 }).map((parts) => parts.join('').trim());
+  const scaled = (min, max, per) => fc.integer({ min: min * per, max: max * per }).map((n) => n / per);
+  const position = {
+    lat: scaled(-80, 80, 1e10),
+    lon: scaled(-179, 179, 1e10),
+    elevM: fc.option(scaled(-100, 5000, 1e4)),
+    accuracyM: fc.option(scaled(0, 50, 10)),
+    source: fc.constantFrom('gps', 'manual'),
+    styleId: fc.constant('style'),
+  };
+  const [length, pct] = [fc.option(scaled(0, 4, 1000)), fc.option(scaled(0, 110, 10))];
+  const site = fc.record({
+    name: text,
+    point: fc.record({ ...position, description: text }),
+    hole: fc.record({
+      ...position,
+      azimuthDeg: fc.option(scaled(0, 359, 10)),
+      dipDeg: fc.option(scaled(-90, 0, 10)),
+    }),
+    runs: fc.array(fc.record({ recoveredM: length, solidM: length, piecesM: length, givenRqdPct: pct }), {
+      maxLength: 3,
+    }),
+    structures: fc.array(
+      fc.record({
+        onCore: fc.boolean(),
+        steep: scaled(0, 90, 10),
+        round: scaled(0, 359, 10),
+        notes: text,
+        veinMineralogy: text,
+      }),
+      { maxLength: 3 },
+    ),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(site, { maxLength: 4 }),
+      fc.constantFrom('UTM', 'GK', 'WGS84'),
+      async (sites, crs) => {
+        const project = await memoryProject({ crs });
+        const add = async (kind, fields) => (await project.save(kind, project.newId(), fields)).id;
+        for (const [index, { point, hole, runs, structures, ...rest }] of sites.entries()) {
+          const name = `${rest.name}x${index}`;
+          const codes = {
+            lithology: rest.name || null,
+            mineralization: null,
+            alteration: null,
+            weathering: null,
+          };
+          const pointId = await add('point', { ...point, ...codes, name });
+          const holeId = await add('hole', {
+            ...hole,
+            name,
+            totalDepthM: 5,
+            coreLine: index % 2 ? 'top' : 'bottom',
+          });
+          for (const [n, run] of runs.entries()) {
+            await add('run', {
+              ...run,
+              holeId,
+              fromM: 3 * n,
+              toM: 3 * n + 3,
+              givenTcrPct: null,
+              givenScrPct: null,
+            });
+          }
+          for (const { onCore, steep, round, ...texts } of structures) {
+            const measured = onCore
+              ? {
+                  pointId: null,
+                  holeId,
+                  depthM: 1.5,
+                  alphaDeg: steep,
+                  betaDeg: round,
+                  dipDeg: null,
+                  dipDirDeg: null,
+                }
+              : {
+                  pointId,
+                  holeId: null,
+                  depthM: null,
+                  alphaDeg: null,
+                  betaDeg: null,
+                  dipDeg: steep,
+                  dipDirDeg: round,
+                };
+            await add('structure', {
+              ...measured,
+              ...texts,
+              type: 'vein',
+              compass: null,
+              veinThicknessCm: 0.25,
+              veinDensityPerM: null,
+            });
+          }
+        }
+        const tables = await exportedTables(project);
+        const again = await planImport(
+          tables.map((table) => tableFile(table)),
+          project,
+        );
+        expect(again.records).toEqual([]);
+        expect(again.files).toMatchObject(tables.map(() => ({ refusal: null, refused: [], different: [] })));
+
+        const copy = await memoryProject({ crs });
+        await importTables(copy, ...tables);
+        expect(await exportedTables(copy)).toEqual(tables);
+        const texts = (source) =>
+          source
+            .all('point')
+            .map(({ name, description }) => [name, description])
+            .sort();
+        expect(texts(copy)).toEqual(texts(project));
+      },
+    ),
+    { numRuns: 150 },
+  );
+});
