@@ -8,6 +8,7 @@ import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
 import { PointEditorScreen } from '@/screens/pointEditor';
 import { StereonetScreen } from '@/screens/stereonet';
 import { StructureEditorScreen } from '@/screens/structureEditor';
+import { TablesScreen } from '@/screens/tables';
 import { interruptedRoutes } from '@/state/drafts';
 import { store } from '@/state/store';
 
@@ -32,6 +33,7 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
         <Stack.Screen name="Stereonet" component={StereonetScreen} />
+        <Stack.Screen name="Tables" component={TablesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

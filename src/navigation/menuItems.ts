@@ -14,5 +14,6 @@ export interface MenuItem {
 
 export const MENU_ITEMS: MenuItem[] = [
   { route: 'Stereonet', label: 'Stereonet', icon: 'globe-outline' },
+  { route: 'Tables', label: 'Tables', icon: 'grid-outline' },
   { route: 'Deleted', label: 'Deleted records', icon: 'trash-outline' },
 ];

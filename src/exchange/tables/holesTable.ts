@@ -92,6 +92,7 @@ export const holesTable: ExportTable & ImportTable<'hole'> = {
 export const surveyTable: ExportTable = {
   name: 'survey',
   title: 'Survey',
+  kind: 'hole',
   columns: [HOLE_ID, column('depth_m', 'length'), AZIMUTH, DIP],
   batches: ({ sites }) => sites('hole').map((hole) => () => [{ ...holeCells(hole), depth_m: 0 }]),
 };

@@ -108,6 +108,7 @@ const READ_COLUMNS = [
 export const runsExport: ExportTable = {
   name: 'runs',
   title: 'Runs',
+  kind: 'run',
   columns: [...READ_COLUMNS, column('flags', 'text')],
   batches: ({ sites, records }) => sites('hole').map((hole) => () => rowsOf(hole, records)),
 };

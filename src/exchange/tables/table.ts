@@ -1,6 +1,6 @@
 // What a table must say about itself to be exported, and what more to be imported.
 import type { CoordinateSystem } from '@/coordinates/system';
-import type { Fields, Hole, Point, RecordSource } from '@/geology/records';
+import type { Fields, Hole, Kind, Point, RecordSource } from '@/geology/records';
 import type { Pace } from '@/storage/pacing';
 
 import type { Cells, Column } from './columns';
@@ -26,6 +26,8 @@ export interface ExportTable {
   /** Ends the file's name. */
   name: string;
   title: string;
+  /** The table has one row for each record of this kind. */
+  kind: Kind;
   columns: readonly Column[];
   /** One lazy batch of rows for each point or hole, so that an export can pause between them. */
   batches(source: ExportSource): (() => Cells[])[];
