@@ -11,6 +11,7 @@ import type { Findings, FormRules } from './formRules';
 import type { HoleFields } from './hole';
 import { isBelowTotalDepth } from './intervals';
 import { DEFAULT_HOLE_STYLE_ID } from './markerStyle';
+import { sameName } from './names';
 import { wrapDirection } from './orientation';
 import { type Hole, KINDS, type RecordSource } from './records';
 import { numberText } from './typedNumber';
@@ -58,10 +59,7 @@ export function deepestRecordM(records: RecordSource, holeId: string): number {
 // A fault that an import or a merge brought only warns, so that the rest of the collar stays editable.
 function checkHole(hole: HoleFields, { records, saved, unit }: HoleContext): Findings<HoleValues> {
   const { errors, warnings }: Findings<HoleValues> = { errors: {}, warnings: {} };
-  const name = hole.name.toLowerCase();
-  const twin = records
-    .all('hole')
-    .find((other) => other.id !== saved?.id && other.name.toLowerCase() === name);
+  const twin = records.all('hole').find((other) => other.id !== saved?.id && sameName(other.name, hole.name));
   if (twin) {
     (hole.name === saved?.name ? warnings : errors).name =
       `There is already a hole ${twin.name}. Type another ID`;

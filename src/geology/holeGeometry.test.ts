@@ -1,4 +1,4 @@
-import { toeOffset } from './holeGeometry';
+import { collarLabel, toeLabel, toeOffset } from './holeGeometry';
 
 test('100 m at 090, 60 down ends 50.0 m east and 86.6 m lower', () => {
   expect(toeOffset({ azimuthDeg: 90, dipDeg: -60, totalDepthM: 100 })).toEqual({
@@ -23,4 +23,11 @@ test('only a vertical hole has a toe without an azimuth', () => {
   });
   expect(toeOffset({ azimuthDeg: null, dipDeg: -60, totalDepthM: 40 })).toBeNull();
   expect(toeOffset({ azimuthDeg: 90, dipDeg: -60, totalDepthM: null })).toBeNull();
+});
+
+test('labels say which way the hole goes, and leave out what is unknown', () => {
+  const hole = { azimuthDeg: 90, dipDeg: -60, totalDepthM: 100 };
+  expect(toeLabel(toeOffset(hole), 'm')).toBe('50.0 m east, 86.6 m lower');
+  expect(collarLabel(hole, 'm')).toBe('090° · 60° down · 100.00 m');
+  expect(collarLabel({ azimuthDeg: null, dipDeg: 12.5, totalDepthM: null }, 'm')).toBe('12.5° up');
 });

@@ -41,6 +41,12 @@ export function rqdClassOf(rqdPct: number): RqdClass {
   return shown >= 25 ? 'poor' : 'veryPoor';
 }
 
+/** "RQD 36.4 poor" */
+export function rqdLabel(rqdPct: number | null): string {
+  const rqdClass = rqdPct === null ? '' : ` ${RQD_CLASS_LABELS[rqdClassOf(rqdPct)].toLowerCase()}`;
+  return `RQD ${percentLabel(rqdPct)}${rqdClass}`;
+}
+
 function share(lengthM: number | null, givenPct: number | null, runLengthM: number): number | null {
   if (lengthM === null) return givenPct;
   // Dividing whole micrometres makes 2.7 of 3 exactly 90.

@@ -4,8 +4,11 @@ import { type ReactElement, useState } from 'react';
 
 import { navigationTheme } from '@/components/AppTheme';
 import { DeletedScreen } from '@/screens/deleted';
+import { HoleEditorScreen } from '@/screens/holeEditor';
+import { HoleLogScreen } from '@/screens/holeLog';
 import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
 import { PointEditorScreen } from '@/screens/pointEditor';
+import { RunEditorScreen } from '@/screens/runEditor';
 import { StereonetScreen } from '@/screens/stereonet';
 import { StructureEditorScreen } from '@/screens/structureEditor';
 import { TablesScreen } from '@/screens/tables';
@@ -29,6 +32,9 @@ export function ProjectStack(): ReactElement {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Home" component={ProjectTabs} />
         <Stack.Screen name="PointEditor" component={PointEditorScreen} />
+        <Stack.Screen name="HoleEditor" component={HoleEditorScreen} />
+        <Stack.Screen name="HoleLog" component={HoleLogScreen} />
+        <Stack.Screen name="RunEditor" component={RunEditorScreen} />
         <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fonts, palette } from '@/assets/theme';
 import { Icon, type IconName } from '@/components/Icon';
+import { HolesScreen } from '@/screens/holes';
 import { PointsScreen } from '@/screens/points';
 
 import type { TabRoutes } from './routes';
@@ -24,6 +25,13 @@ const TABS: ProjectTab[] = [
     icon: 'location-outline',
     activeIcon: 'location',
     component: PointsScreen,
+  },
+  {
+    name: 'Drillholes',
+    label: 'Holes',
+    icon: 'layers-outline',
+    activeIcon: 'layers',
+    component: HolesScreen,
   },
 ];
 

@@ -3,6 +3,7 @@ import { type NavigatorScreenParams, useNavigation } from '@react-navigation/nat
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 import type { Position } from '@/coordinates/position';
+import type { Interval } from '@/geology/intervals';
 
 /** The screens outside any project. */
 export type ShelfRoutes = {
@@ -23,7 +24,7 @@ export type Routes = {
   PointEditor: { pointId?: string; position?: Position };
   HoleEditor: { holeId?: string };
   HoleLog: { holeId: string };
-  RunEditor: { holeId: string; runId?: string };
+  RunEditor: { holeId: string; runId?: string; gap?: Interval };
   StructureEditor: { pointId?: string; holeId?: string; structureId?: string };
   Stereonet: { holeId?: string; pointId?: string } | undefined;
   Tables: undefined;

@@ -1,0 +1,60 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { size } from '@/assets/theme';
+import { FormSteps } from '@/components/FormSteps';
+import { IconAction } from '@/components/IconAction';
+import { Screen } from '@/components/Screen';
+import { collarLabel } from '@/geology/holeGeometry';
+import { useRecord } from '@/hooks/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { HOLE_TABS } from './tabs';
+
+const TABS = HOLE_TABS.map((tab) => ({ value: tab, label: tab.label }));
+
+export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): ReactElement {
+  const { holeId } = route.params;
+  const hole = useRecord('hole', holeId);
+  const { lengthUnit } = useSettings();
+  const [tab, setTab] = useState(HOLE_TABS[0]);
+
+  // Deleting the hole in its editor closes its log too.
+  useFocusEffect(useCallback(() => (hole ? undefined : navigation.goBack()), [hole, navigation]));
+
+  if (!hole) return <Screen title="Drillhole" onBack={navigation.goBack} />;
+  return (
+    <Screen
+      title={hole.name}
+      subtitle={collarLabel(hole, lengthUnit)}
+      onBack={navigation.goBack}
+      actions={
+        <IconAction
+          icon="create-outline"
+          label="Edit collar"
+          onPress={() => navigation.navigate('HoleEditor', { holeId })}
+        />
+      }
+    >
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.tabBar}
+        contentContainerStyle={styles.grow}
+      >
+        <View style={styles.tabs}>
+          <FormSteps steps={TABS} value={tab} onChange={setTab} />
+        </View>
+      </ScrollView>
+      <tab.Content holeId={holeId} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { flexGrow: 0, flexShrink: 0, marginBottom: size.gap },
+  grow: { flexGrow: 1 },
+  tabs: { flexGrow: 1, paddingHorizontal: size.gutter },
+});

@@ -1,0 +1,16 @@
+// The register of a hole's tabs. Each fills the screen under the tab bar, and brings its own plus.
+import type { ComponentType } from 'react';
+
+import { StructureList } from '@/components/StructureList';
+
+import { RunsTab } from './components/RunsTab';
+
+export interface HoleTab {
+  label: string;
+  Content: ComponentType<{ holeId: string }>;
+}
+
+export const HOLE_TABS: readonly HoleTab[] = [
+  { label: 'Runs', Content: RunsTab },
+  { label: 'Structures', Content: StructureList },
+];

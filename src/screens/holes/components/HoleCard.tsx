@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { type CardFact, RecordCard } from '@/components/RecordCard';
+import { RqdBar } from '@/components/RqdBar';
+import { collarLabel } from '@/geology/holeGeometry';
+import {
+  type HoleSummary,
+  LOGGING_STATE_LABELS,
+  type LoggingState,
+  summariseHole,
+} from '@/geology/holeSummary';
+import type { Hole } from '@/geology/records';
+import { rqdLabel } from '@/geology/recovery';
+import { lengthLabel, type LengthUnit } from '@/geology/units';
+import { useChildren } from '@/hooks/useProject';
+import { useSettings } from '@/hooks/useSettings';
+
+const STATE_LOOKS: Record<LoggingState, Required<Omit<CardFact, 'text'>>> = {
+  noRuns: { icon: 'ellipse-outline', tone: 'hint' },
+  partlyLogged: { icon: 'contrast', tone: 'secondAccent' },
+  complete: { icon: 'checkmark-circle', tone: 'accent' },
+  hasGaps: { icon: 'remove-circle', tone: 'warning' },
+};
+
+function factsOf({ runCount, loggedM, rqdPct, gaps, faultyRuns }: HoleSummary, unit: LengthUnit): CardFact[] {
+  if (runCount === 0) return [{ icon: 'layers-outline', text: 'No runs yet' }];
+  const facts: CardFact[] = [
+    { icon: 'layers-outline', text: `${lengthLabel(loggedM, unit)} logged` },
+    { icon: 'stats-chart', text: rqdLabel(rqdPct) },
+  ];
+  if (gaps.length > 0) {
+    facts.push({
+      icon: 'remove-circle',
+      tone: 'warning',
+      text: `${gaps.length} gap${gaps.length === 1 ? '' : 's'}`,
+    });
+  }
+  if (faultyRuns > 0) {
+    facts.push({
+      icon: 'flag',
+      tone: 'error',
+      text: `${faultyRuns} run${faultyRuns === 1 ? '' : 's'} to check`,
+    });
+  }
+  return facts;
+}
+
+export function HoleCard({ hole, onPress }: { hole: Hole; onPress: () => void }): ReactElement {
+  const { lengthUnit } = useSettings();
+  const summary = summariseHole(useChildren('run', hole.id), hole);
+  return (
+    <RecordCard
+      title={hole.name}
+      subtitle={collarLabel(hole, lengthUnit)}
+      status={{ ...STATE_LOOKS[summary.state], text: LOGGING_STATE_LABELS[summary.state] }}
+      facts={factsOf(summary, lengthUnit)}
+      onPress={onPress}
+    >
+      {summary.rqdPct !== null && <RqdBar rqdPct={summary.rqdPct} height={4} />}
+    </RecordCard>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AddButton } from '@/components/AddButton';
+import { EmptyState } from '@/components/EmptyState';
+import { SearchableList } from '@/components/SearchableList';
+import { useNameSearch } from '@/hooks/useNameSearch';
+import { useRecords } from '@/hooks/useProject';
+import { useAppNavigation } from '@/navigation/routes';
+import { TabScreen } from '@/navigation/TabScreen';
+
+import { HoleCard } from './components/HoleCard';
+
+export function HolesScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const holes = useRecords('hole');
+  const search = useNameSearch(holes);
+  return (
+    <TabScreen>
+      <SearchableList
+        noun="drillhole"
+        search={search}
+        total={holes.length}
+        renderItem={(hole) => (
+          <HoleCard hole={hole} onPress={() => navigation.navigate('HoleLog', { holeId: hole.id })} />
+        )}
+        empty={
+          <EmptyState
+            icon="layers-outline"
+            message="No drillholes yet. Tap + to add one, or import planned collars from a table."
+          >
+            <ActionButton
+              kind="secondary"
+              label="Import collars"
+              onPress={() => navigation.navigate('Tables')}
+            />
+          </EmptyState>
+        }
+      />
+      <AddButton label="New drillhole" onPress={() => navigation.navigate('HoleEditor', {})} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,118 @@
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Banner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
+import { ExtendHole } from '@/components/ExtendHole';
+import { FieldRow } from '@/components/FieldRow';
+import { FormScreen } from '@/components/FormScreen';
+import { IconAction } from '@/components/IconAction';
+import { NumberField } from '@/components/NumberField';
+import { blankRun, nextInterval, piecesNote, runRules } from '@/geology/runForm';
+import { useInterruptedDraft } from '@/hooks/useDraft';
+import { useChildren, useProject, useRecord } from '@/hooks/useProject';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSettings } from '@/hooks/useSettings';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { LiveResults } from './components/LiveResults';
+import { MeasureFields } from './components/MeasureFields';
+
+export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>): ReactElement {
+  const { holeId, runId, gap } = route.params;
+  const project = useProject();
+  const hole = useRecord('hole', holeId);
+  const runs = useChildren('run', holeId);
+  const { lengthUnit: unit } = useSettings();
+  const recovered = useRef<TextInput>(null);
+  const [advanced, setAdvanced] = useState(false);
+  // A kill just after the write leaves the draft of a saved run, which must not overlap itself.
+  const draft = useInterruptedDraft();
+  const ownId = advanced ? undefined : (draft?.recordId ?? runId);
+
+  const form = useRecordForm({
+    kind: 'run',
+    recordId: runId,
+    blank: () => blankRun(holeId, gap ?? nextInterval(runs)),
+    rules: runRules({
+      holeId,
+      unit,
+      totalDepthM: hole?.totalDepthM ?? null,
+      otherRuns: runs.filter(({ id }) => id !== ownId),
+    }),
+  });
+  const [startsAtFrom] = useState(form.values.from === '');
+  const { givenTcrPct = null, givenScrPct = null, givenRqdPct = null } = form.record ?? {};
+
+  async function saveAndNext(): Promise<void> {
+    const next = await form.saveAndNext((saved) =>
+      blankRun(holeId, nextInterval(project.childrenOf('run', holeId), saved)),
+    );
+    if (!next) return;
+    setAdvanced(true);
+    recovered.current?.focus();
+  }
+
+  const footer = runId ? (
+    <ActionButton label="Save" onPress={form.saveAndClose} />
+  ) : (
+    <ButtonRow>
+      {/* After the last run, the form holds only defaults, which must not become a run. */}
+      {advanced && !form.unsaved ? (
+        <ActionButton kind="secondary" label="Done" onPress={navigation.goBack} />
+      ) : (
+        <ActionButton kind="secondary" label="Save" onPress={form.saveAndClose} />
+      )}
+      <ActionButton label="Save & next" onPress={saveAndNext} />
+    </ButtonRow>
+  );
+
+  return (
+    <FormScreen
+      title={runId ? 'Edit run' : 'New run'}
+      subtitle={hole?.name}
+      onBack={navigation.goBack}
+      actions={runId && <IconAction icon="trash-outline" label="Delete run" onPress={form.remove} />}
+      pinned={<LiveResults run={form.fields} />}
+      footer={footer}
+    >
+      <FieldRow>
+        <NumberField label="From" unit={unit} autoFocus={startsAtFrom} {...form.field('from')} />
+        <NumberField label="To" unit={unit} {...form.field('to')} />
+      </FieldRow>
+      {!!form.errors.to && <ExtendHole holeId={holeId} depthM={form.fields.toM} />}
+      <MeasureFields
+        unit={unit}
+        fields={[
+          {
+            label: 'Recovered',
+            ref: recovered,
+            autoFocus: !runId && !startsAtFrom,
+            ...form.field('recovered'),
+          },
+          { label: 'Solid', ...form.field('solid') },
+          {
+            label: 'Pieces ≥10 cm',
+            sums: true,
+            hint: piecesNote(form.values.pieces, unit),
+            ...form.field('pieces'),
+          },
+        ]}
+      />
+      {(givenTcrPct ?? givenScrPct ?? givenRqdPct) !== null && (
+        <>
+          <MeasureFields
+            unit="%"
+            fields={[
+              { label: 'Imported TCR', ...form.field('givenTcr') },
+              { label: 'Imported SCR', ...form.field('givenScr') },
+              { label: 'Imported RQD', ...form.field('givenRqd') },
+            ]}
+          />
+          <Banner message="This run was imported as percentages. Each counts until you type its length above." />
+        </>
+      )}
+    </FormScreen>
+  );
+}
