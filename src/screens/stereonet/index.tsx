@@ -82,6 +82,7 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
   const shapes = counted(drawn.length, plotStyle === 'poles' ? 'pole' : 'great circle');
   return (
     <Screen title="Stereonet" subtitle={NET_NOTES[net]} onBack={navigation.goBack} scroll>
+      <ParentFilter pointId={params?.pointId} value={parent} onChange={setParent} />
       <FieldRow>
         <Segmented label="Net" hideLabel options={NETS} value={net} onChange={setNet} />
         <Segmented label="Plot" hideLabel options={PLOT_STYLES} value={plotStyle} onChange={setPlotStyle} />
@@ -107,7 +108,6 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
         hiddenTypes={hiddenTypes}
         onChange={setHiddenTypes}
       />
-      <ParentFilter pointId={params?.pointId} value={parent} onChange={setParent} />
       <StructureChooser choices={choices} onPick={open} onClose={() => setChoices([])} />
     </Screen>
   );

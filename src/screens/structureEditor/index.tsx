@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
+import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
@@ -72,6 +73,7 @@ export function StructureEditorScreen({
         />
         {hole && <NumberField ref={firstField} label="Depth" unit={lengthUnit} {...form.field('depthM')} />}
       </FieldRow>
+      {hole && <ExtendHole holeId={hole.id} depthM={form.fields.depthM} />}
       <AngleFields form={form} hole={hole} ref={hole ? undefined : firstField} />
       {showsVeinFields(form.values) && (
         <>

@@ -75,7 +75,10 @@ const Plot = memo(function Plot({ net, plotStyle, drawn }: Omit<Props, 'summary'
 export function NetDrawing({ net, plotStyle, drawn, summary, onTap }: Props): ReactElement {
   const [sidePx, setSidePx] = useState(0);
 
-  const findTapped = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void => {
+  const findTapped = (event: GestureResponderEvent): void => {
+    // A browser follows a touch with a click, which would land on whatever the touch has just opened.
+    event.preventDefault();
+    const { locationX, locationY } = event.nativeEvent;
     const radiiPerPx = (2 * EXTENT) / NET_RADIUS / sidePx;
     const place = { x: (locationX - sidePx / 2) * radiiPerPx, y: (sidePx / 2 - locationY) * radiiPerPx };
     onTap(structuresNear(drawn, net, plotStyle, place, (size.smallControl / 2) * radiiPerPx));
