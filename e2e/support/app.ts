@@ -1,8 +1,34 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
-/** Ends the app without warning and starts it again: only what it had stored is left. */
+/** Runs in the page. Resolves once its stored files have stopped changing. */
+async function storageAtRest(): Promise<void> {
+  async function stateOf(folder): Promise<string> {
+    let state = '';
+    for await (const entry of folder.values()) {
+      // Chromium writes through a swap file, which is there for as long as the write is.
+      if (entry.name.endsWith('.crswap')) throw new Error('A write is under way');
+      state +=
+        entry.name + (entry.kind === 'file' ? (await entry.getFile()).lastModified : await stateOf(entry));
+    }
+    return state;
+  }
+  const root = await navigator.storage.getDirectory();
+  let before: string | null = null;
+  for (;;) {
+    const now = await stateOf(root).catch(() => null);
+    if (now !== null && now === before) return;
+    before = now;
+    await new Promise((resume) => setTimeout(resume, 250));
+  }
+}
+
+/**
+ * Ends the app without warning and starts it again: only what it had stored is left. Drafts follow
+ * the screen by a moment, so this waits for writes under way. `page.reload()` does not.
+ */
 export async function restart(page: Page): Promise<void> {
+  await page.evaluate(storageAtRest);
   await page.reload();
 }
 
