@@ -1,4 +1,5 @@
 export * from './app';
+export * from './holes';
 export * from './projects';
-export * from './test';
 export * from './seed';
+export * from './test';

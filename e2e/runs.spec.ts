@@ -1,0 +1,224 @@
+import fs from 'node:fs';
+
+import { desktopShelf } from '../scripts/support/desktop';
+import { BLANK_HOLE } from '../src/geology/holeForm';
+import { BLANK_PROJECT } from '../src/geology/project';
+import { givenRun } from '../test/support/runs';
+import {
+  addHole,
+  addRun,
+  createProject,
+  expect,
+  openProject,
+  restart,
+  seedFolder,
+  test,
+  typeInto,
+  typeRun,
+} from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const result = (page, name) => page.getByRole('group', { name, exact: true });
+const runRows = (page) => page.getByRole('button', { name: /^Run / });
+
+async function expectResults(page, tcr, scr, rqd) {
+  for (const name of [`TCR ${tcr}`, `SCR ${scr}`, `RQD ${rqd}`])
+    await expect(result(page, name)).toBeVisible();
+}
+
+test.describe('in a hole 20 m deep', () => {
+  test.beforeEach(async ({ page }) => {
+    await createProject(page);
+    await addHole(page, 'DDH-1', { 'Total depth': '20' });
+  });
+
+  test(
+    'a run shows TCR, SCR and RQD as it is typed, and in the log',
+    { tag: '@check-03' },
+    async ({ page }) => {
+      await button(page, 'New run').click();
+      await expectResults(page, '–', '–', '–');
+      await typeRun(page, '10.0', '13.0', '2.7', '2.4', '1.8');
+      await expectResults(page, 90, 80, 60);
+      await button(page, 'Save').click();
+      await expect(button(page, 'Run 10.00–13.00 m, TCR 90, SCR 80, RQD 60 fair')).toBeVisible();
+      await expect(page.getByText('Not cored')).toBeVisible();
+
+      await page.getByRole('button', { name: /^Summary/ }).click();
+      await expect(page.getByRole('img', { name: /Metres by RQD class.*Fair 3.00 m/ })).toBeVisible();
+      await button(page, 'Back').click();
+      await expect(page.getByRole('button', { name: /DDH-1.*3.00 m logged.*RQD 60 fair/ })).toBeVisible();
+    },
+  );
+
+  test('a run whose To is not below From is blocked on the field', { tag: '@check-04' }, async ({ page }) => {
+    await button(page, 'New run').click();
+    for (const to of ['13', '10']) {
+      await typeRun(page, '13', to, '2.7');
+      await button(page, 'Save').click();
+      await expect(field(page, 'To')).toHaveAttribute('aria-invalid', 'true');
+      await expect(page.getByText('To must be deeper than From')).toBeVisible();
+      await expect(field(page, 'Recovered')).toHaveValue('2.7');
+    }
+    await button(page, 'Back').click();
+    await button(page, 'Discard').click();
+    await expect(page.getByText('No runs yet. Tap +')).toBeVisible();
+  });
+
+  test('a routine run takes at most 16 taps, with everything in sight above the keypad', async ({ page }) => {
+    await addRun(page, '10', '13', '3', '3', '3');
+    // The 260 that a phone's keypad covers, and 24 of status bar.
+    await page.setViewportSize({ width: 360, height: 740 - 260 - 24 });
+    await page.evaluate(() => {
+      window.taps = 0;
+      for (const type of ['pointerdown', 'keydown']) addEventListener(type, () => window.taps++, true);
+    });
+
+    await button(page, 'New run').tap();
+    await expect(field(page, 'Recovered')).toBeFocused();
+    await page.keyboard.type('2.70');
+    await button(page, 'Next').tap();
+    await page.keyboard.type('2.40');
+    await button(page, 'Next').tap();
+    await page.keyboard.type('1.80');
+
+    const bar = await page.getByRole('toolbar').boundingBox();
+    const lengths = ['Recovered', 'Solid', 'Pieces ≥10 cm'].map((name) => field(page, name));
+    for (const shown of [...lengths, ...['TCR 90', 'SCR 80', 'RQD 60'].map((name) => result(page, name))]) {
+      await expect(shown).toBeInViewport({ ratio: 0.99 });
+      const { y, height } = await shown.boundingBox();
+      expect(y + height).toBeLessThanOrEqual(bar.y);
+    }
+    await expect(button(page, 'Save & next')).toBeInViewport({ ratio: 0.99 });
+    await button(page, 'Save & next').tap();
+
+    await expect(field(page, 'From')).toHaveValue('16.00');
+    await expect(field(page, 'To')).toHaveValue('19.00');
+    await expect(field(page, 'Recovered')).toBeFocused();
+    // Twelve keys, two Nexts and the save, plus the one tap that opened the form.
+    expect(await page.evaluate(() => window.taps)).toBe(16);
+    await button(page, 'Done').tap();
+    await expect(button(page, 'Run 13.00–16.00 m, TCR 90, SCR 80, RQD 60 fair')).toBeVisible();
+    await expect(runRows(page)).toHaveCount(2);
+  });
+
+  test('pieces are summed with the plus key, without the short ones', async ({ page }) => {
+    await button(page, 'New run').click();
+    await typeRun(page, '0', '1', '1', '1', '0.10');
+    for (const piece of ['0.09', '0.45']) {
+      await button(page, 'Plus').tap();
+      await page.keyboard.type(piece);
+    }
+    await expectResults(page, 100, 100, 55);
+    await expect(page.getByText('not counted: 0.09')).toBeVisible();
+  });
+
+  test('a little over-recovery warns, and more is blocked', async ({ page }) => {
+    await button(page, 'New run').click();
+    await typeRun(page, '1.1', '4.1', '3.06');
+    await button(page, 'Save').click();
+    await expect(page.getByText('Assign the excess to the run it was drilled in')).toBeVisible();
+    await typeInto(page, { Recovered: '3,05' });
+    await expect(page.getByText('TCR measures 101.7 %')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect(runRows(page)).toHaveAccessibleName(/TCR 100, SCR –, RQD –, TCR measured 101.7/);
+  });
+
+  test('an overlap is blocked, and a gap is a row that can be filled', async ({ page }) => {
+    await addRun(page, '10', '13');
+    await button(page, 'New run').click();
+    await typeRun(page, '12.99', '16');
+    await button(page, 'Save').click();
+    await expect(page.getByText('Overlaps run 10.00–13.00 m')).toBeVisible();
+    await typeRun(page, '13.2');
+    await expect(page.getByText('Leaves a gap of 0.20 m')).toBeVisible();
+    await button(page, 'Save').click();
+
+    const gap = page.getByRole('button', { name: /^Gap of 0.20 m/ });
+    await gap.click();
+    await typeInto(page, { Recovered: '0' });
+    await button(page, 'Save').click();
+    await expect(page.getByRole('button', { name: /^Run 13.00–13.20 m, TCR 0/ })).toBeVisible();
+    await expect(gap).toBeHidden();
+  });
+
+  test('a run below total depth offers to extend the hole, which then cannot be shortened', async ({
+    page,
+  }) => {
+    await button(page, 'New run').click();
+    await typeRun(page, '19', '22', '3');
+    await button(page, 'Save').click();
+    await button(page, 'Extend the hole to 22.00 m').click();
+    await expect(field(page, 'To')).toHaveAttribute('aria-invalid', 'false');
+    await button(page, 'Save').click();
+    await expect(runRows(page)).toHaveAccessibleName('Run 19.00–22.00 m, TCR 100, SCR –, RQD –');
+
+    await button(page, 'Edit collar').click();
+    await page.getByRole('tab', { name: 'Drilling' }).click();
+    await typeInto(page, { 'Total depth': '21' });
+    await button(page, 'Save').click();
+    await expect(page.getByText('This hole is logged to 22.00 m')).toBeVisible();
+  });
+
+  test('a half-typed run comes back after a kill', async ({ page }) => {
+    await button(page, 'New run').click();
+    await typeRun(page, '10', '13', '2.7', '2.');
+    // The draft is written a moment after the last key.
+    await page.waitForTimeout(1500);
+    await restart(page);
+    await expect(field(page, 'Solid')).toHaveValue('2.');
+    await typeInto(page, { Solid: '2.4' });
+    await button(page, 'Save').click();
+    await expect(runRows(page)).toHaveAccessibleName('Run 10.00–13.00 m, TCR 90, SCR 80, RQD –');
+  });
+
+  test('a double tap makes one run', async ({ page }) => {
+    await button(page, 'New run').click();
+    await typeRun(page, '10', '13', '2.7');
+    await button(page, 'Save & next').dblclick({ delay: 60 });
+    await expect(field(page, 'From')).toHaveValue('13.00');
+    await typeInto(page, { Recovered: '3' });
+    await button(page, 'Save').dblclick();
+    await expect(button(page, 'New run')).toBeVisible();
+    await expect(runRows(page)).toHaveCount(2);
+  });
+
+  test('a deleted run can be brought back', async ({ page }) => {
+    await addRun(page, '10', '13');
+    await runRows(page).click();
+    await button(page, 'Delete run').click();
+    await expect(page.getByText('No runs yet. Tap +')).toBeVisible();
+    await button(page, 'Undo').click();
+    await expect(runRows(page)).toHaveCount(1);
+  });
+});
+
+test('a run is typed and shown in feet', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('settings', JSON.stringify({ lengthUnit: 'ft' })));
+  await createProject(page);
+  await addHole(page);
+  await addRun(page, '100', '110', '9', '8', '6');
+  await expect(runRows(page)).toHaveAccessibleName('Run 100.00–110.00 ft, TCR 90, SCR 80, RQD 60 fair');
+});
+
+test('an impossible run that came as percentages is flagged, and keeps them when corrected', async ({
+  page,
+}, info) => {
+  const root = info.outputPath('device');
+  fs.mkdirSync(root, { recursive: true });
+  const project = await desktopShelf(root).create({ ...BLANK_PROJECT, name: 'Imported' });
+  await project.save('hole', 'hole', { ...BLANK_HOLE, name: 'BH-7', lat: 55.9, lon: -4.3 });
+  await project.save('run', 'run', givenRun(17.1, 20.1, 3, 70, 41));
+  await seedFolder(page, root);
+  await openProject(page, 'Imported');
+
+  await page.getByRole('tab', { name: 'Drillholes' }).click();
+  await page.getByRole('button', { name: /BH-7.*1 run to check/ }).click();
+  await page.getByRole('button', { name: /^Run .*SCR over TCR/ }).click();
+  await expectResults(page, 3, 70, 41);
+  await expect(field(page, 'Recovered')).toHaveValue('');
+  await typeInto(page, { 'Imported TCR': '93' });
+  await button(page, 'Save').click();
+  await expect(runRows(page)).toHaveAccessibleName('Run 17.10–20.10 m, TCR 93, SCR 70, RQD 41 poor');
+});
