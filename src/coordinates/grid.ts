@@ -28,6 +28,8 @@ export class GridError extends Error {
   }
 }
 
+export const NO_HEMISPHERE = 'Choose north or south';
+
 const FALSE_EASTING_M = 500_000;
 const ZONE_PREFIX_M = 1_000_000;
 const SOUTH_FALSE_NORTHING_M = 10_000_000;
@@ -99,7 +101,7 @@ function isZone(zone: number | null): zone is number {
 
 function utmGrid({ easting, northing, zone, hemisphere }: GridEntry): Grid {
   if (!isZone(zone)) throw new GridError('zone', 'Give a zone from 1 to 60');
-  if (!hemisphere) throw new GridError('hemisphere', 'Choose north or south');
+  if (!hemisphere) throw new GridError('hemisphere', NO_HEMISPHERE);
   return { easting, northing, zone, hemisphere };
 }
 

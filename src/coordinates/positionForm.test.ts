@@ -4,7 +4,7 @@ import { readForm } from '@/geology/formRules';
 
 import { BLANK_POSITION, parsePosition, positionToValues, withFix, withTyped } from './positionForm';
 import { DEFAULT_PULKOVO_SHIFT } from './system';
-import { coordinatesText, readCoordinates, systemAs } from './typedCoordinates';
+import { coordinatesText, readCoordinates, systemAs, zoneWarning } from './typedCoordinates';
 
 const PROJECT = { crs: 'UTM', zone: 51, hemisphere: 'S', pulkovoShift: DEFAULT_PULKOVO_SHIFT };
 const STORED = {
@@ -111,4 +111,14 @@ test('whatever the fields show can be read back', () => {
     }),
     { numRuns: 500 },
   );
+});
+
+test('a lost digit or sign that leaves the zone is warned of', () => {
+  const warning = (crs, text) => {
+    const { typed } = type(positionToValues(STORED, 'm'), crs, text);
+    return zoneWarning(readCoordinates(typed, PROJECT).place, typed, PROJECT);
+  };
+  expect(warning('UTM', { easting: '353550' })).toBeNull();
+  expect(warning('UTM', { easting: '35354' })).toMatch(/lies in zone 50/);
+  expect(warning('WGS84', { lon: '-121.47' })).toMatch(/far outside the project's UTM zone 51 south/);
 });

@@ -1,10 +1,10 @@
 // Coordinates as the text of a form's fields. Degrees show 8 decimals and metres 3: about a millimetre each.
 import { FieldReader, type Messages } from '@/geology/formRules';
-import { numberText } from '@/geology/typedNumber';
+import { numberText, parseTypedNumber } from '@/geology/typedNumber';
 
-import { fromGrid, GridError, toGrid } from './grid';
+import { fromGrid, GridError, NO_HEMISPHERE, ownZone, toGrid } from './grid';
 import type { LatLon } from './position';
-import type { CoordinateSystem, Crs, Hemisphere } from './system';
+import { type CoordinateSystem, type Crs, type Hemisphere, systemLabel } from './system';
 
 /** Each system uses its own few of these fields, and leaves the rest blank. */
 export interface TypedCoordinates {
@@ -62,6 +62,7 @@ function readPlace(
     zone: typed.crs === 'UTM' ? read.requiredNumber('zone', 'Type the zone') : null,
     hemisphere: typed.hemisphere,
   };
+  if (typed.crs === 'UTM' && !typed.hemisphere) read.fail('hemisphere', NO_HEMISPHERE);
   try {
     return fromGrid(entry, system);
   } catch (error) {
@@ -75,4 +76,20 @@ export function readCoordinates(typed: TypedCoordinates, project: CoordinateSyst
   const read = new FieldReader(typed, 'm');
   const place = readPlace(typed, systemAs(typed.crs, project), read);
   return { place: Object.keys(read.errors).length === 0 ? place : null, errors: read.errors };
+}
+
+/** A place outside its zone can be meant, but is more often a lost digit or minus sign. */
+export function zoneWarning(
+  place: LatLon,
+  typed: TypedCoordinates | null,
+  project: CoordinateSystem,
+): string | null {
+  if (project.crs !== 'WGS84' && project.zone !== null && toGrid(place, project).zone !== project.zone) {
+    return `This is far outside the project's ${systemLabel(project)}. Check the coordinates.`;
+  }
+  if (typed?.crs !== 'UTM') return null;
+  const zone = ownZone(place, systemAs('UTM', project));
+  return zone === parseTypedNumber(typed.zone)
+    ? null
+    : `This lies in zone ${zone}. Check the easting if that is a surprise.`;
 }

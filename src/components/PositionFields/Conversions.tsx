@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { toGrid } from '@/coordinates/grid';
 import type { LatLon } from '@/coordinates/position';
 import { positionLabel } from '@/coordinates/positionLabel';
-import { type CoordinateSystem, type Crs, CRS_LABELS, systemLabel } from '@/coordinates/system';
+import { type CoordinateSystem, type Crs, CRS_LABELS } from '@/coordinates/system';
 import { systemAs } from '@/coordinates/typedCoordinates';
 
 interface Props {
@@ -17,20 +16,14 @@ interface Props {
 /** The place in the two systems that are not on show. */
 export function Conversions({ place, shown, project }: Props): ReactElement {
   const others = (Object.keys(CRS_LABELS) as Crs[]).filter((crs) => crs !== shown);
-  const fixesZone = project.crs !== 'WGS84' && project.zone !== null;
   return (
     <View style={styles.lines}>
       {others.map((crs) => (
-        <AppText key={crs} selectable variant="meta" tone="label">
+        <AppText key={crs} selectable variant="label" tone="label">
           {CRS_LABELS[crs]}{' '}
-          <AppText variant="meta">{positionLabel(place, systemAs(crs, project), 3)}</AppText>
+          <AppText variant="label">{positionLabel(place, systemAs(crs, project), 3)}</AppText>
         </AppText>
       ))}
-      {fixesZone && toGrid(place, project).zone !== project.zone && (
-        <AppText variant="label" tone="warning">
-          {`This is far outside the project's ${systemLabel(project)}. Check the coordinates.`}
-        </AppText>
-      )}
     </View>
   );
 }

@@ -5,9 +5,10 @@ import { size } from '@/assets/theme';
 import { FieldFrame } from '@/components/FieldFrame';
 import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
+import type { Fix } from '@/coordinates/fix';
 import { type PositionValues, readPosition, withFix, withTyped } from '@/coordinates/positionForm';
 import { type Crs, CRS_LABELS } from '@/coordinates/system';
-import { coordinatesText, systemAs } from '@/coordinates/typedCoordinates';
+import { coordinatesText, systemAs, zoneWarning } from '@/coordinates/typedCoordinates';
 import { useProjectSettings } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -37,7 +38,18 @@ export function PositionFields({ value, onChange, onAdopt, error }: Props): Reac
   const typedHere = value.typed?.crs === crs ? value.typed : null;
   const shown = typedHere ?? coordinatesText(position, systemAs(crs, project));
   const blank = !value.exact && !value.typed;
-  const unfinishedElsewhere = !position && value.typed && !typedHere ? CRS_LABELS[value.typed.crs] : null;
+  const warning = position && zoneWarning(position, value.typed, project);
+  const unfinished =
+    !position &&
+    !typedHere &&
+    value.typed &&
+    `Finish the ${CRS_LABELS[value.typed.crs]} coordinates, or type new ones here`;
+
+  function takeGoodFix(fix: Fix): void {
+    // An elevation typed before the fix came is the user's work, and must stay unsaved work.
+    const take = value.elevation === '' ? onAdopt : onChange;
+    take(withFix(value, fix, lengthUnit, true));
+  }
 
   return (
     <View style={styles.fields}>
@@ -45,9 +57,7 @@ export function PositionFields({ value, onChange, onAdopt, error }: Props): Reac
         position={position}
         offersTyping={!value.exact}
         onCapture={(fix) => onChange(withFix(value, fix, lengthUnit))}
-        onGoodFix={
-          blank && !startedTyping ? (fix) => onAdopt(withFix(value, fix, lengthUnit, true)) : undefined
-        }
+        onGoodFix={blank && !startedTyping ? takeGoodFix : undefined}
       />
       <Segmented hideLabel label="Coordinate system" options={SYSTEMS} value={crs} onChange={setCrs} />
       <CoordinateInputs
@@ -67,15 +77,9 @@ export function PositionFields({ value, onChange, onAdopt, error }: Props): Reac
         }
       />
       {position && <Conversions place={position} shown={crs} project={project} />}
+      {!!warning && <FieldFrame warning={warning} />}
       {blank && !!error && <FieldFrame error={error} />}
-      {unfinishedElsewhere && (
-        <FieldFrame
-          {...{
-            [error ? 'error' : 'hint']:
-              `Finish the ${unfinishedElsewhere} coordinates, or type new ones here`,
-          }}
-        />
-      )}
+      {!!unfinished && (error ? <FieldFrame error={unfinished} /> : <FieldFrame hint={unfinished} />)}
     </View>
   );
 }
