@@ -27,6 +27,8 @@ async function save(page) {
 function storedPositions(page) {
   return page.evaluate(async () => {
     async function linesIn(entry) {
+      // Drafts and the card's summary lie beside the records, and change in the background.
+      if (entry.kind === 'file' && !/^(journal|snapshot)/.test(entry.name)) return [];
       if (entry.kind === 'file') return (await (await entry.getFile()).text()).split('\n');
       const lines = [];
       for await (const child of entry.values()) lines.push(...(await linesIn(child)));

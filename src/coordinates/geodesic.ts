@@ -13,9 +13,3 @@ export function courseBetween(from: LatLon, to: LatLon): Course {
   const { s12, azi1 } = Geodesic.WGS84.Inverse(from.lat, from.lon, to.lat, to.lon);
   return { distanceM: s12!, bearingDeg: s12 === 0 ? null : (azi1! + 360) % 360 };
 }
-
-/** The place reached by going a distance along a bearing. */
-export function placeAlong(from: LatLon, bearingDeg: number, distanceM: number): LatLon {
-  const { lat2, lon2 } = Geodesic.WGS84.Direct(from.lat, from.lon, bearingDeg, distanceM);
-  return { lat: lat2!, lon: lon2! };
-}
