@@ -84,3 +84,20 @@ export function checkUnits(header: Header, remarks: string): void {
     );
   }
 }
+
+/** What the preview says about the unit that lengths were read in. */
+export function unitNotes({ matches }: Header): string[] {
+  const lengths = [...matches.values()].filter((match) => isLength(match.column.type));
+  const note = (start: string, applies: (match: Match) => boolean): string[] => {
+    const headings = lengths.filter(applies).map((match) => match.heading);
+    return headings.length > 0 ? [`${start}: ${headings.join(', ')}.`] : [];
+  };
+  return [
+    ...note('Converted from feet', ({ unit }) => unit === 'ft'),
+    ...note('No unit given, so taken as metres', ({ unit, column }) => !unit && column.type === 'length'),
+    ...note(
+      'No unit given, so taken as centimetres',
+      ({ unit, column }) => !unit && column.type === 'thickness',
+    ),
+  ];
+}

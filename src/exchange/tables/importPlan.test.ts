@@ -76,6 +76,7 @@ describe('values', () => {
     const { project, plan } = await imported('Id,HoleID,Latitude,Longitude,MaxDepth,Rig\n7,A,1,2,0,R1');
     expect(project.all('hole')).toMatchObject([{ name: 'A', totalDepthM: null, coreLine: 'bottom' }]);
     expect(plan.unusedColumns).toEqual(['Id', 'Rig']);
+    expect(plan.notes).toEqual(['No unit given, so taken as metres: MaxDepth.']);
   });
 
   test('a percentage is stored as given where it has no length', async () => {

@@ -3,6 +3,7 @@ import type { Fields } from '@/geology/records';
 import type { Change, OpenProject } from '@/storage/openProject';
 import { type OnProgress, pacer, stage } from '@/storage/pacing';
 
+import { unitNotes } from './header';
 import { Matcher } from './matching';
 import { Row } from './row';
 import { readSheet, type Sheet, type SheetRow, type TableFile } from './sheet';
@@ -121,10 +122,7 @@ async function planSheet(
     }
   });
 
-  const inFeet = [...sheet.matches.values()]
-    .filter(({ unit }) => unit === 'ft')
-    .map(({ heading }) => heading);
-  if (inFeet.length > 0) note(`Converted from feet: ${inFeet.join(', ')}.`);
+  unitNotes(sheet).forEach(note);
   if (sheet.rows.length === 0) note('The table has no rows.');
   plan.refused.sort((a, b) => a.line - b.line);
   plan.newCount = added.length;

@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+
+import { hasReference, NO_REFERENCE, referencePath } from '../test/support/reference';
+import { chooseFile, createProject, expect, restart, sharedFile, test } from './support';
+import { addRun } from './support/holes';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const csv = (name: string, text: string) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+
+async function openFromMenu(page: Page, name: string) {
+  await button(page, 'Menu').click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
+async function preview(page: Page, files) {
+  for (const [index, file] of files.entries()) {
+    await chooseFile(page, () => button(page, index ? 'Add another file' : 'Choose a file').click(), file);
+    await expect(button(page, /^Remove /)).toHaveCount(index + 1);
+  }
+}
+
+async function confirmImport(page: Page, rows: string) {
+  await button(page, 'Import').click();
+  await expect(page.getByText(`Imported ${rows}`)).toBeVisible();
+}
+
+const exported = (page: Page, table: string) =>
+  sharedFile(page, () => button(page, new RegExp(`Export ${table}`)).click());
+
+async function exportAll(page: Page) {
+  const files = [];
+  for (const table of ['points', 'drillholes', 'runs', 'structures']) files.push(await exported(page, table));
+  return files;
+}
+
+async function openHole(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Drillholes' }).click();
+  await page.getByRole('searchbox', { name: /Search/ }).fill(name);
+  await page.getByRole('button').getByText(name, { exact: true }).click();
+}
+
+test('the preview says what an import will do, and changes nothing until it is confirmed', async ({
+  page,
+}) => {
+  const collars = csv(
+    'collars.csv',
+    'Planned holes\nBHID;Latitude;Longitude;Dip;Rig\nUG1;-30,75;121,47;20;A',
+  );
+  const runs = csv('runs.csv', 'hole_id,from_m,to_m,rqd\nUG1,0,3,60\nUG1,6,3,60\nUG9,0,3,60');
+  await createProject(page);
+  await openFromMenu(page, 'Tables');
+  await preview(page, [runs]);
+  await expect(button(page, 'Import')).toBeDisabled();
+  await button(page, 'Cancel').click();
+
+  await preview(page, [runs, collars, csv('photo.jpg', '\0')]);
+  await expect(page.getByText('1 new, 2 refused')).toBeVisible();
+  await expect(page.getByText('Line 3: To (3) must be deeper than From (6).')).toBeVisible();
+  await expect(page.getByText('Columns not used: Rig.')).toBeVisible();
+  await expect(page.getByText(/not UTF-8/)).toBeVisible();
+  await button(page, 'Remove photo.jpg').click();
+  await expect(page.getByRole('radio', { name: 'Down' })).toBeChecked();
+  await page.getByRole('radio', { name: 'Up' }).click();
+  await expect(page.getByRole('radio', { name: 'Up' })).toBeChecked();
+  await confirmImport(page, '2 rows');
+
+  await restart(page);
+  await openFromMenu(page, 'Tables');
+  const survey = await exported(page, 'survey');
+  expect(survey.name).toBe('Test-survey.csv');
+  expect(survey.buffer.toString()).toBe('\ufeffhole_id,depth_m,azimuth,dip\r\nUG1,0.000,,20.0\r\n');
+  await preview(page, [collars]);
+  await expect(page.getByText('UG1: dip is -20.0 here and 20.0 in the project.')).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+});
+
+test('it runs on real logs', async ({ page, openAnotherDevice }) => {
+  test.skip(!hasReference, NO_REFERENCE);
+  const cored = ['woolwich', 'm621', 'kelvinside'].flatMap((site) => [`${site}-runs`, `${site}-holes`]);
+  const logs = [...cored, 'hamersley-structures', 'hamersley-points', 'gswa-collars'];
+  await createProject(page);
+  await openFromMenu(page, 'Tables');
+  await preview(
+    page,
+    logs.map((name) => referencePath(`logs/${name}.csv`)),
+  );
+  await expect(page.getByText(/refused|different/i)).toHaveCount(0);
+  await confirmImport(page, `${31 + 337 + 59 + 59 + 50} rows`);
+  await button(page, 'Back').click();
+
+  await openFromMenu(page, 'Stereonet');
+  await expect(page.getByLabel('Schmidt net, 59 poles')).toBeVisible();
+  await button(page, 'Back').click();
+
+  for (const [hole, run] of [
+    ['BH110', /^Run 19.80–21.30 m.*SCR over TCR/],
+    ['BH07', /^Run 19.40–22.20 m.*Overlaps 18.50–20.10 m/],
+    ['RC7', /^Run 17.10–20.10 m.*SCR over TCR/],
+  ] as const) {
+    if (hole !== 'BH110') await button(page, 'Back').click();
+    await openHole(page, hole);
+    await expect(button(page, run)).toBeVisible();
+  }
+  await expect(button(page, /Summary.*RQD 36\.4/)).toBeVisible();
+
+  await addRun(page, '1', '4', '2.7', '2.4', '1.8');
+  await button(page, 'Back').click();
+  await openFromMenu(page, 'Tables');
+  const files = await exportAll(page);
+  const tables = files.map(({ buffer }) => buffer.toString());
+  expect(tables.map((table) => table.trim().split('\r\n').length - 1)).toEqual([59, 81, 338, 59]);
+  expect(tables[2]).toContain('\nRC7,1.000,4.000,2.700,2.400,1.800,90.0,80.0,60.0,');
+
+  const other = await openAnotherDevice();
+  await createProject(other);
+  await openFromMenu(other, 'Tables');
+  await preview(other, files);
+  await confirmImport(other, `${59 + 81 + 338 + 59} rows`);
+  expect((await exportAll(other)).map(({ buffer }) => buffer.toString())).toEqual(tables);
+});
