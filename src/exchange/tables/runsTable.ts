@@ -20,7 +20,7 @@ const MEASURE_COLUMNS = [
     'recovered recoveredlength corerecovered recovery:m corerecovery:m rec:m tcr:m',
   ),
   column('solid_m', 'length', 'solid solidlength solidcore scr:m'),
-  column('pieces_m', 'length', 'pieces pieceslength rqdpieces rqdlength sumofpieces rqd:m'),
+  column('pieces_m', 'length', 'pieces pieces10cm pieceslength rqdpieces rqdlength sumofpieces rqd:m'),
   column('tcr', 'percent', 'tcr totalcorerecovery coreprec recovery:% corerecovery:% recovered:% rec:%'),
   column('scr', 'percent', 'scr solidcorerecovery coresrec solid:% solidcore:%'),
   column('rqd', 'percent', 'rqd rockqualitydesignation corerqd'),

@@ -24,7 +24,7 @@ describe('a table as users save it gives the same runs as a clean one', () => {
       'Windows line ends and a byte-order mark': `\ufeff${HEADER}\r\nDD1,10,13,2.7,2.4,1.8\r\n`,
       'old Mac line ends': `${HEADER}\rDD1,10,13,2.7,2.4,1.8\r`,
       'other names and order': 'RQD (m),To,BHID,FROM,Core Recovery [m],Solid core\n1.8,13,dd1,10,2.7,2.4',
-      'a heading on two lines': `HoleID,"From\n(m)",To,Recovered,Solid,Pieces\nDD1,10,13,2.7,2.4,1.8`,
+      'a heading on two lines': `HoleID,"From\n(m)",To,Recovered,Solid,Pieces ≥10 cm\nDD1,10,13,2.7,2.4,1.8`,
       'a row of units': 'Hole,From,To,Recovered,Solid,Pieces\n,m,m,cm,cm,cm\nDD1,10,13,270,240,180',
       'units in the cells': `${HEADER}\nDD1,10 m,13m,2.7,2.4,1.8E+00`,
       'a repeated header': `${HEADER}\n${HEADER}\nDD1,10,13,2.7,2.4,1.8`,
