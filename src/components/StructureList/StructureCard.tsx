@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { type CardFact, RecordCard } from '@/components/RecordCard';
 import { StructureSymbol } from '@/components/StructureSymbol';
 import type { Structure } from '@/geology/records';
@@ -18,15 +20,23 @@ export function StructureCard({
 }): ReactElement {
   const hole = useRecord('hole', structure.holeId);
   const { lengthUnit } = useSettings();
-  const depth = structure.depthM === null ? '' : `${lengthLabel(structure.depthM, lengthUnit)} · `;
   const flags = structureFlags(structure, hole, lengthUnit);
   return (
     <RecordCard
-      leading={<StructureSymbol type={structure.type} />}
-      title={depth + structureTitle(structure, hole)}
+      leading={
+        <View style={structure.depthM !== null && styles.depth}>
+          <StructureSymbol type={structure.type} />
+          {structure.depthM !== null && (
+            <AppText variant="label">{lengthLabel(structure.depthM, lengthUnit)}</AppText>
+          )}
+        </View>
+      }
+      title={structureTitle(structure, hole)}
       subtitle={structureDetails(structure)}
       facts={flags.map((text): CardFact => ({ icon: 'warning', text, tone: 'warning' }))}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({ depth: { minWidth: 62, alignItems: 'center', gap: 4 } });
