@@ -5,7 +5,10 @@ import Papa from 'papaparse';
 import type { Hole, Structure } from '@/geology/records';
 import { blankStructure } from '@/geology/structureForm';
 
-/** A computed table in test/fixtures. An empty cell is null. */
+/**
+ * A table in test/fixtures, computed by other software: mplstereonet 0.6.3 for the nets, and
+ * drillcore-transformations 0.2.6 for oriented core. An empty cell is null.
+ */
 export function orientationTable<Column extends string>(name: string): Record<Column, number>[] {
   const text = readFileSync(path.join(__dirname, '../fixtures', name), 'utf8');
   return Papa.parse<Record<Column, number>>(text, { header: true, skipEmptyLines: true, dynamicTyping: true })
