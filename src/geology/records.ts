@@ -60,4 +60,6 @@ export interface RecordSource {
   get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined;
   all<K extends Kind>(kind: K): readonly Stored<K>[];
   childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[];
+  /** Rises whenever a record of this kind changes. */
+  editionOf(kind: Kind): number;
 }

@@ -27,7 +27,8 @@ export const draftsSlice = createSlice({
       delete drafts[key];
     },
   },
-  extraReducers: (builder) => builder.addCase(projectOpened, (_, { payload }) => (payload.drafts ?? {}) as Drafts),
+  extraReducers: (builder) =>
+    builder.addCase(projectOpened, (_, { payload }) => (payload.drafts ?? {}) as Drafts),
 });
 
 export const { draftKept, draftDropped } = draftsSlice.actions;

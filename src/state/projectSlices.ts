@@ -1,10 +1,8 @@
-import type { z } from 'zod';
-
 import type { OpenProject } from '@/storage/openProject';
 import { SideFile } from '@/storage/sideFile';
 
 import { projectOpened } from './projectOpened';
-import { type AppState, PROJECT_SLICES, store } from './store';
+import { PROJECT_SLICES, store } from './store';
 
 export interface KeptSlices {
   /** Resolves when the present state is on disk. */
@@ -13,9 +11,13 @@ export interface KeptSlices {
 }
 
 /** Loads a project's slices into the store, and from then on writes each one as it changes. */
-export async function keepProjectSlices(project: OpenProject, onFailure: (cause: unknown) => void): Promise<KeptSlices> {
-  const kept = Object.entries<z.ZodType>(PROJECT_SLICES).map(([name, schema]) => ({
-    name: name as keyof AppState,
+export async function keepProjectSlices(
+  project: OpenProject,
+  onFailure: (cause: unknown) => void,
+): Promise<KeptSlices> {
+  const kept = Object.entries(PROJECT_SLICES).map(([name, { schema, select }]) => ({
+    name,
+    select,
     file: new SideFile(project.files, `${project.folder}/${name}`, schema),
   }));
   const loaded = await Promise.all(kept.map(async ({ name, file }) => [name, await file.read()]));
@@ -25,9 +27,9 @@ export async function keepProjectSlices(project: OpenProject, onFailure: (cause:
   let failing = false;
   const unsubscribe = store.subscribe(() => {
     const state = store.getState();
-    for (const { name, file } of kept) {
-      if (state[name] === written[name]) continue;
-      file.write(state[name]).then(
+    for (const { select, file } of kept) {
+      if (select(state) === select(written)) continue;
+      file.write(select(state)).then(
         () => (failing = false),
         (cause) => {
           // Once, not on every keystroke.

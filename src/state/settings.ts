@@ -16,7 +16,10 @@ export const settingsSlice = createSlice({
   name: 'settings',
   initialState: settingsSchema.parse({}),
   reducers: {
-    settingsChanged: (settings, { payload }: PayloadAction<Partial<Settings>>) => ({ ...settings, ...payload }),
+    settingsChanged: (settings, { payload }: PayloadAction<Partial<Settings>>) => ({
+      ...settings,
+      ...payload,
+    }),
   },
 });
 

@@ -1,16 +1,25 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 
+import { visibilitySchema } from '@/visibility/view';
+
 import { draftsSchema, draftsSlice } from './drafts';
 import { settingsSlice } from './settings';
+import { here, visibility } from './visibility';
 
-const reducer = combineSlices(settingsSlice, draftsSlice);
+const reducer = combineSlices(settingsSlice, draftsSlice, { visibility, here });
 
 export type AppState = ReturnType<typeof reducer>;
 
-/** The slices that are kept in the open project's folder, each as a side file of its name. */
-export const PROJECT_SLICES: { [Name in keyof AppState]?: z.ZodType<AppState[Name]> } = {
-  drafts: draftsSchema,
+interface ProjectSlice {
+  schema: z.ZodType;
+  select(state: AppState): unknown;
+}
+
+/** The state that is kept in the open project's folder, each part as a side file of its name. */
+export const PROJECT_SLICES: Record<string, ProjectSlice> = {
+  drafts: { schema: draftsSchema, select: (state) => state.drafts },
+  visibility: { schema: visibilitySchema, select: (state) => state.visibility.present },
 };
 
 export const store = configureStore({

@@ -77,7 +77,9 @@ async function loadDeviceId(): Promise<string> {
 
 async function keepSettings(deviceId: string, onFailure: (cause: unknown) => void): Promise<void> {
   const stored = settingsSchema.parse({ ...((await readPreference('settings')) as object | null) });
-  store.dispatch(settingsChanged({ ...stored, deviceName: stored.deviceName || `phone-${deviceId.slice(0, 4)}` }));
+  store.dispatch(
+    settingsChanged({ ...stored, deviceName: stored.deviceName || `phone-${deviceId.slice(0, 4)}` }),
+  );
   let written = store.getState().settings;
   store.subscribe(() => {
     const { settings } = store.getState();

@@ -6,7 +6,8 @@ import { memoryProject, memoryShelf, reopened } from '@test/support/projects';
 import { failureText } from './failure';
 
 const names = (project) => project.all('point').map((point) => point.name);
-const savePoint = (project, name) => project.save('point', name, pointFields({ name, description: 'Гранит 花' }));
+const savePoint = (project, name) =>
+  project.save('point', name, pointFields({ name, description: 'Гранит 花' }));
 const manyPoints = (prefix, count) =>
   Array.from({ length: count }, (_, n) => ({ kind: 'point', id: `${prefix}${n}`, fields: pointFields() }));
 const pathOf = (project, name) => `${project.folder}/${name}.jsonl`;

@@ -90,7 +90,9 @@ test('any saves, deletions and restarts leave what a plain map would hold', asyn
         const brief = (runs) => runs.map((run) => `${run.id} ${run.holeId} ${run.toM}`).sort();
         const live = [...model.values()].filter((run) => !run.deleted);
         expect(brief(project.all('run'))).toEqual(brief(live));
-        expect(brief(project.childrenOf('run', 'a'))).toEqual(brief(live.filter((run) => run.holeId === 'a')));
+        expect(brief(project.childrenOf('run', 'a'))).toEqual(
+          brief(live.filter((run) => run.holeId === 'a')),
+        );
       }
     }),
   );

@@ -69,6 +69,10 @@ export class OpenProject implements RecordSource {
     return this.index.childrenOf(kind, parentId);
   }
 
+  editionOf(kind: Kind): number {
+    return this.index.editionOf(kind);
+  }
+
   /** Deleted records too, so that an auto ID is never given twice. */
   everLogged<K extends Kind>(kind: K): Stored<K>[] {
     return this.index.everLogged(kind);

@@ -13,16 +13,16 @@ const NONE: readonly never[] = [];
 /** One kind's leading versions, with the lists made from them. Lists are built when first asked for. */
 interface KindTable {
   leading: Map<string, AnyRecord>;
+  edition: number;
   live?: AnyRecord[];
   families?: Map<string, AnyRecord[]>;
 }
 
 /** A project's records in memory. */
 export class RecordIndex implements RecordSource {
-  private readonly tables = Object.fromEntries(KINDS.map((kind) => [kind, { leading: new Map() }])) as Record<
-    Kind,
-    KindTable
-  >;
+  private readonly tables = Object.fromEntries(
+    KINDS.map((kind) => [kind, { leading: new Map(), edition: 0 }]),
+  ) as Record<Kind, KindTable>;
   /** Only the few records with more than one head. */
   private readonly forks = new Map<string, readonly AnyRecord[]>();
 
@@ -53,6 +53,10 @@ export class RecordIndex implements RecordSource {
     return (table.families.get(parentId) as Stored<K>[] | undefined) ?? NONE;
   }
 
+  editionOf(kind: Kind): number {
+    return this.tables[kind].edition;
+  }
+
   headsOf(kind: Kind, id: string): readonly AnyRecord[] {
     const leading = this.tables[kind].leading.get(id);
     return this.forks.get(id) ?? (leading ? [leading] : NONE);
@@ -72,6 +76,7 @@ export class RecordIndex implements RecordSource {
       const after = before ? this.settle(version) : version;
       if (after === before) continue;
       table.leading.set(after.id, after);
+      table.edition++;
       table.live = undefined;
       if (table.families) moveInFamilies(table.families, before, after);
     }

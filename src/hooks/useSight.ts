@@ -1,0 +1,32 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { changeVisibility, currentSight } from '@/state/sights';
+import { store } from '@/state/store';
+import type { VisibilityAction } from '@/visibility/actions';
+import type { Sight } from '@/visibility/sight';
+import type { MarkerKind, Visibility } from '@/visibility/view';
+
+import { useAppState } from './useAppState';
+import { useProject } from './useProject';
+
+/** What is shown of one kind. It redraws when the records or the choices change. */
+export function useSight(kind: MarkerKind): Sight {
+  const project = useProject();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const stops = [project.subscribe(listener), store.subscribe(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [project],
+  );
+  return useSyncExternalStore(subscribe, () => currentSight(project, kind));
+}
+
+export function useVisibility(): Visibility {
+  return useAppState((state) => state.visibility.present);
+}
+
+export function useChangeVisibility(): (action: VisibilityAction) => void {
+  const project = useProject();
+  return useCallback((action) => changeVisibility(project, action), [project]);
+}

@@ -1,0 +1,26 @@
+// Joins the view in the store to the records of the open project.
+import type { RecordSource } from '@/geology/records';
+import type { VisibilityAction } from '@/visibility/actions';
+import { undone, withAction } from '@/visibility/history';
+import { type Sight, sightOf, type Sights } from '@/visibility/sight';
+import type { MarkerKind } from '@/visibility/view';
+
+import { store } from './store';
+import { visibilityChanged } from './visibility';
+
+export function currentSight(source: RecordSource, kind: MarkerKind): Sight {
+  const { visibility, here } = store.getState();
+  return sightOf(source, kind, visibility.present.view.choices[kind], here);
+}
+
+export function currentSights(source: RecordSource): Sights {
+  return { point: currentSight(source, 'point'), hole: currentSight(source, 'hole') };
+}
+
+export function changeVisibility(source: RecordSource, action: VisibilityAction): void {
+  store.dispatch(visibilityChanged(withAction(store.getState().visibility, action, currentSights(source))));
+}
+
+export function undoVisibility(): void {
+  store.dispatch(visibilityChanged(undone(store.getState().visibility)));
+}

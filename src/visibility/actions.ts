@@ -1,0 +1,133 @@
+// Every visibility action, as data, and the one function that applies it. The history is undone
+// by putting an earlier state back, so no action needs an inverse.
+import sameContent from 'fast-deep-equal';
+
+import {
+  withEyes,
+  withFilters,
+  withHiddenValues,
+  withInverted,
+  withMaster,
+  withOnlyThese,
+  withOnlyValue,
+  withValue,
+} from './choiceEdits';
+import type { Group } from './groups';
+import type { Sights } from './sight';
+import {
+  type Choices,
+  type Drawing,
+  type Filters,
+  MARKER_KINDS,
+  type MarkerKind,
+  NOTHING_HIDDEN,
+  type SavedView,
+  type Visibility,
+} from './view';
+
+type ChoiceAction =
+  | { type: 'master'; kind: MarkerKind; on: boolean }
+  | { type: 'value'; kind: MarkerKind; group: Group; value: string; on: boolean }
+  | { type: 'onlyValue'; kind: MarkerKind; group: Group; value: string }
+  | { type: 'wholeGroup'; kind: MarkerKind; group: Group; on: boolean }
+  | { type: 'filters'; kind: MarkerKind; patch: Filters; typed?: boolean }
+  | { type: 'pauseFilters'; kind: MarkerKind; paused: boolean }
+  /** Without a kind, these act on both, and the ids may be of both. */
+  | { type: 'hide' | 'show' | 'invert' | 'onlyThese'; kind?: MarkerKind; ids: readonly string[] }
+  | { type: 'showAll'; kind?: MarkerKind };
+
+type SavedViewAction =
+  | { type: 'saveView' | 'renameView'; id: string; name: string }
+  | { type: 'useView' | 'updateView' | 'deleteView'; id: string };
+
+export type VisibilityAction =
+  ChoiceAction | SavedViewAction | { type: 'drawing'; kind: MarkerKind; patch: Partial<Drawing> };
+
+function nextChoices(action: ChoiceAction, sight: Sights[MarkerKind]): Choices {
+  const { choices } = sight;
+  const ids = 'ids' in action ? action.ids.filter((id) => sight.has(id)) : [];
+  switch (action.type) {
+    case 'master':
+      return withMaster(choices, action.on);
+    case 'value':
+      return withValue(choices, action.group, action.value, action.on);
+    case 'onlyValue':
+      return withOnlyValue(sight, action.group, action.value);
+    case 'wholeGroup':
+      return withHiddenValues(
+        choices,
+        action.group,
+        action.on ? [] : sight.rowsOf(action.group).map((row) => row.value),
+      );
+    case 'filters':
+      return withFilters(choices, action.patch);
+    case 'pauseFilters':
+      return { ...choices, filtersPaused: action.paused };
+    case 'hide':
+      return withEyes(sight, [], ids);
+    case 'show':
+      return withEyes(sight, ids, []);
+    case 'invert':
+      return withInverted(sight, ids);
+    case 'onlyThese':
+      return withOnlyThese(sight, ids);
+    case 'showAll':
+      return NOTHING_HIDDEN;
+  }
+}
+
+function withSavedViews(state: Visibility, action: SavedViewAction): Visibility {
+  const { view, savedViews } = state;
+  const amend = (patch: Partial<SavedView>): SavedView[] =>
+    savedViews.map((saved) => (saved.id === action.id ? { ...saved, ...patch } : saved));
+  switch (action.type) {
+    case 'saveView':
+      return {
+        view,
+        savedViews: [...savedViews, { id: action.id, name: action.name, view }],
+        savedViewId: action.id,
+      };
+    case 'renameView':
+      return { ...state, savedViews: amend({ name: action.name }) };
+    case 'updateView':
+      return { view, savedViews: amend({ view }), savedViewId: action.id };
+    case 'useView': {
+      const saved = savedViews.find(({ id }) => id === action.id);
+      return saved ? { view: saved.view, savedViews, savedViewId: saved.id } : state;
+    }
+    case 'deleteView':
+      return {
+        view,
+        savedViews: savedViews.filter(({ id }) => id !== action.id),
+        savedViewId: state.savedViewId === action.id ? null : state.savedViewId,
+      };
+  }
+}
+
+/** `sights` are those of `state`. A kind that the action leaves alone keeps its very choices, and so its sight. */
+export function applyAction(state: Visibility, action: VisibilityAction, sights: Sights): Visibility {
+  const { view } = state;
+  if ('id' in action) return withSavedViews(state, action);
+  if (action.type === 'drawing') {
+    const drawing = { ...view.drawing, [action.kind]: { ...view.drawing[action.kind], ...action.patch } };
+    return { ...state, view: { ...view, drawing } };
+  }
+  const choices = { ...view.choices };
+  for (const kind of action.kind ? [action.kind] : MARKER_KINDS) {
+    const next = nextChoices(action, sights[kind]);
+    if (!sameContent(next, choices[kind])) choices[kind] = next;
+  }
+  // Showing everything leaves the saved view behind, rather than counting as a change to it.
+  const savedViewId = action.type === 'showAll' && !action.kind ? null : state.savedViewId;
+  return { ...state, view: { ...view, choices }, savedViewId };
+}
+
+/** The saved view in use, and whether the state has moved from it. */
+export function savedViewInUse({
+  view,
+  savedViews,
+  savedViewId,
+}: Visibility): (SavedView & { moved: boolean }) | null {
+  const saved = savedViews.find(({ id }) => id === savedViewId);
+  return saved ? { ...saved, moved: !sameContent(saved.view, view) } : null;
+}

@@ -1,0 +1,142 @@
+// A record must pass every filter. What was not measured passes none that asks about it: an unlogged
+// hole is not RQD 0, and a typed position has no accuracy.
+import { courseBetween } from '@/coordinates/geodesic';
+import type { LatLon } from '@/coordinates/position';
+import { pointSearchText } from '@/geology/pointText';
+import type { Hole, RecordSource } from '@/geology/records';
+import { roundPct } from '@/geology/recovery';
+import { wordMatcher } from '@/geology/search';
+import { numberText } from '@/geology/typedNumber';
+import { fromMetres, type LengthUnit, wholeMm } from '@/geology/units';
+
+import { dayLabel, localDay, summaryOf } from './groups';
+import type { FilterKey, Filters, Marker, MarkerKind } from './view';
+
+export interface Surroundings {
+  source: RecordSource;
+  /** With no fix the distance filter waits, and hides nothing. */
+  here: LatLon | null;
+}
+
+interface Filter<Setting> {
+  holesOnly?: boolean;
+  testFor(setting: Setting, surroundings: Surroundings): (marker: Marker) => boolean;
+  describe(setting: Setting, unit: LengthUnit): string;
+}
+
+interface Range<T> {
+  min: T | null;
+  max: T | null;
+}
+
+function inRange<T>(value: T | null, { min, max }: Range<T>): boolean {
+  return value !== null && (min === null || value >= min) && (max === null || value <= max);
+}
+
+function rangeText<T>({ min, max }: Range<T>, text: (end: T) => string): string {
+  if (min === null) return `up to ${text(max as T)}`;
+  if (max === null) return `from ${text(min)}`;
+  return min === max ? text(min) : `${text(min)} to ${text(max)}`;
+}
+
+const shortLength = (lengthM: number, unit: LengthUnit): string =>
+  `${numberText(fromMetres(lengthM, unit), 2)} ${unit}`;
+const unlessNull = (value: number | null, round: (value: number) => number): number | null =>
+  value === null ? null : round(value);
+
+const MEAN_RADIUS_M = 6371000;
+const RADIANS = Math.PI / 180;
+/** A sphere is never further out than 0.6 %. */
+const SPHERE_MARGIN = 0.01;
+
+/** Geodesic at the edge, where it matters. Elsewhere a sphere gives the same answer many times faster. */
+function isWithin(here: LatLon, place: LatLon, limitM: number): boolean {
+  const haversine =
+    Math.sin(((place.lat - here.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(here.lat * RADIANS) *
+      Math.cos(place.lat * RADIANS) *
+      Math.sin(((place.lon - here.lon) * RADIANS) / 2) ** 2;
+  const roughM = 2 * MEAN_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+  const nearEdge = Math.abs(roughM - limitM) <= limitM * SPHERE_MARGIN;
+  return (nearEdge ? courseBetween(here, place).distanceM : roughM) <= limitM;
+}
+
+const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
+  text: {
+    testFor(text, { source }) {
+      const matches = wordMatcher(text);
+      const codes = source.all('code');
+      return (marker) => matches(marker.kind === 'point' ? pointSearchText(marker, codes) : marker.name);
+    },
+    describe: (text) => `Text "${text}"`,
+  },
+  days: {
+    testFor: (days) => (marker) => inRange(localDay(marker.createdAt), days),
+    describe: (days) => `Logged ${rangeText(days, dayLabel)}`,
+  },
+  maxAccuracyM: {
+    testFor: (max) => (marker) => inRange(marker.accuracyM, { min: null, max }),
+    describe: (maxM, unit) => `GPS within ${shortLength(maxM, unit)}`,
+  },
+  hasStructures: {
+    testFor:
+      (wanted, { source }) =>
+      (marker) =>
+        source.childrenOf('structure', marker.id).length > 0 === wanted,
+    describe: (wanted) => (wanted ? 'With structures' : 'Without structures'),
+  },
+  withinM: {
+    testFor:
+      (limitM, { here }) =>
+      (marker) =>
+        here === null || isWithin(here, marker, limitM),
+    describe: (limitM, unit) => `Within ${shortLength(limitM, unit)} of me`,
+  },
+  totalDepthM: {
+    holesOnly: true,
+    testFor({ min, max }) {
+      const rangeMm = { min: unlessNull(min, wholeMm), max: unlessNull(max, wholeMm) };
+      return (hole) => inRange(unlessNull((hole as Hole).totalDepthM, wholeMm), rangeMm);
+    },
+    describe: (range, unit) => `Total depth ${rangeText(range, (depthM) => shortLength(depthM, unit))}`,
+  },
+  weightedRqdPct: {
+    holesOnly: true,
+    testFor:
+      (range, { source }) =>
+      (hole) =>
+        inRange(unlessNull(summaryOf(hole as Hole, source).rqdPct, roundPct), range),
+    describe: (range) => `Hole RQD ${rangeText(range, String)}`,
+  },
+  anyRunBelowPct: {
+    holesOnly: true,
+    testFor:
+      (limitPct, { source }) =>
+      (hole) =>
+        (unlessNull(summaryOf(hole as Hole, source).lowestRqdPct, roundPct) ?? Infinity) < limitPct,
+    describe: (limitPct) => `Any run below RQD ${limitPct}`,
+  },
+};
+
+export const FILTER_KEYS = Object.keys(FILTERS) as FilterKey[];
+
+export function filterKeysFor(kind: MarkerKind): FilterKey[] {
+  return FILTER_KEYS.filter((key) => kind === 'hole' || !FILTERS[key].holesOnly);
+}
+
+/** The filters that are set, paused or not. */
+export function filtersInUse(kind: MarkerKind, filters: Filters): FilterKey[] {
+  return filterKeysFor(kind).filter((key) => filters[key] !== undefined);
+}
+
+export function filterTest(
+  key: FilterKey,
+  filters: Filters,
+  surroundings: Surroundings,
+): (marker: Marker) => boolean {
+  return (FILTERS[key] as Filter<unknown>).testFor(filters[key], surroundings);
+}
+
+export function describeFilter(key: FilterKey, filters: Filters, unit: LengthUnit): string {
+  return (FILTERS[key] as Filter<unknown>).describe(filters[key], unit);
+}

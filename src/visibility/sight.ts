@@ -1,0 +1,179 @@
+// The one answer to "shown, or hidden for these reasons". The map, taps, lists, counts, the stereonet
+// and exports all ask here. A record is shown when it is pinned, or when nothing hides it.
+import type { LatLon } from '@/coordinates/position';
+import { compareNames } from '@/geology/names';
+import type { RecordSource } from '@/geology/records';
+import type { LengthUnit } from '@/geology/units';
+
+import { type Catalogue, catalogueOf } from './catalogue';
+import { describeFilter, FILTER_KEYS, filtersInUse } from './filters';
+import { type Group, GROUPS, NO_VALUE, valueLabel } from './groups';
+import { type Choices, type Marker, MARKER_KIND_LABELS, type MarkerKind } from './view';
+
+// A record's reasons are the bits of one number.
+const OWN_EYE = 1;
+const MASTER = 2;
+const filterBit = (key: (typeof FILTER_KEYS)[number]): number => 4 << FILTER_KEYS.indexOf(key);
+const groupBit = (place: number): number => 4 << (FILTER_KEYS.length + place);
+
+export interface GroupRow {
+  value: string;
+  label: string;
+  on: boolean;
+  shownCount: number;
+  total: number;
+}
+
+/** What one kind of record looks like under one set of choices. */
+export class Sight {
+  readonly kind: MarkerKind;
+  readonly markers: readonly Marker[];
+  /** 1 for shown, by place in `markers`. */
+  readonly shown: Uint8Array;
+  readonly shownCount: number;
+  private readonly reasons: Int32Array;
+  private readonly rows = new Map<Group, GroupRow[]>();
+
+  constructor(
+    private readonly catalogue: Catalogue,
+    readonly choices: Choices,
+    readonly here: LatLon | null,
+  ) {
+    this.kind = catalogue.kind;
+    this.markers = catalogue.markers;
+    const reasons = (this.reasons = judge(catalogue, choices, here));
+    const shown = (this.shown = new Uint8Array(reasons.length));
+    for (const id of choices.pinnedIds) {
+      const place = catalogue.placeOf(id);
+      if (place !== undefined) shown[place] = 1;
+    }
+    let shownCount = 0;
+    for (let place = 0, total = reasons.length; place < total; place++) {
+      if (reasons[place] === 0) shown[place] = 1;
+      shownCount += shown[place];
+    }
+    this.shownCount = shownCount;
+  }
+
+  get total(): number {
+    return this.markers.length;
+  }
+
+  has(id: string): boolean {
+    return this.catalogue.placeOf(id) !== undefined;
+  }
+
+  isShown(id: string): boolean {
+    return this.shown[this.catalogue.placeOf(id) ?? -1] === 1;
+  }
+
+  /** The switch, a group or a filter is against it, so only a pin can show it. */
+  needsPin(id: string): boolean {
+    return (this.reasons[this.catalogue.placeOf(id) ?? -1] & ~OWN_EYE) !== 0;
+  }
+
+  /** Shown only because of its pin. */
+  isPinned(id: string): boolean {
+    return this.isShown(id) && this.needsPin(id);
+  }
+
+  shownMarkers(): Marker[] {
+    return this.markers.filter((_, place) => this.shown[place] === 1);
+  }
+
+  /** "Lithology GRT", "Drillholes off": what hides the record, or would but for its pin. */
+  reasonsFor(id: string, unit: LengthUnit): string[] {
+    const place = this.catalogue.placeOf(id);
+    if (place === undefined) return [];
+    const bits = this.reasons[place];
+    const { source } = this.catalogue;
+    const groupReason = (group: Group): string => {
+      const values = [...new Set([group.valuesOf(this.markers[place], source) ?? []].flat())];
+      const labels = values.map((value) => group.shortLabelOf?.(value) ?? group.labelOf(value, source));
+      return `${group.title} ${labels.join(', ') || valueLabel(group, NO_VALUE, source)}`;
+    };
+    return [
+      ...(bits & OWN_EYE ? ['Its own eye'] : []),
+      ...GROUPS[this.kind].filter((_, index) => bits & groupBit(index)).map(groupReason),
+      ...FILTER_KEYS.filter((key) => bits & filterBit(key)).map(
+        (key) => `Filter: ${describeFilter(key, this.choices.filters, unit)}`,
+      ),
+      ...(bits & MASTER ? [`${MARKER_KIND_LABELS[this.kind]} off`] : []),
+    ];
+  }
+
+  /** The project's own values, those that are off even if no record has them now, then "(none)". */
+  rowsOf(group: Group): GroupRow[] {
+    let rows = this.rows.get(group);
+    if (!rows) this.rows.set(group, (rows = this.countRows(group)));
+    return rows;
+  }
+
+  private countRows(group: Group): GroupRow[] {
+    const { shown, catalogue } = this;
+    const { placesByValue } = catalogue.membershipOf(group);
+    const off = new Set(this.choices.hiddenValues[group.key]);
+    const values = new Set([...placesByValue.keys(), ...off, ...(group.alwaysSet ? [] : [NO_VALUE])]);
+    return Array.from(values, (value): GroupRow => {
+      const places = placesByValue.get(value) ?? [];
+      let shownCount = 0;
+      for (let index = places.length - 1; index >= 0; index--) shownCount += shown[places[index]];
+      return {
+        value,
+        label: catalogue.labelOf(group, value),
+        on: !off.has(value),
+        shownCount,
+        total: places.length,
+      };
+    }).sort(
+      (a, b) =>
+        Number(a.value === NO_VALUE) - Number(b.value === NO_VALUE) ||
+        (group.compare ? group.compare(a.value, b.value) : compareNames(a.label, b.label)),
+    );
+  }
+}
+
+function judge(catalogue: Catalogue, choices: Choices, here: LatLon | null): Int32Array {
+  const reasons = new Int32Array(catalogue.markers.length).fill(choices.on ? 0 : MASTER);
+  const mark = (places: readonly number[], bit: number): void => {
+    for (let index = places.length - 1; index >= 0; index--) reasons[places[index]] |= bit;
+  };
+
+  GROUPS[catalogue.kind].forEach((group, index) => {
+    const off = new Set(choices.hiddenValues[group.key]);
+    if (off.size === 0) return;
+    const bit = groupBit(index);
+    const { placesByValue, overlaps } = catalogue.membershipOf(group);
+    off.forEach((value) => mark(placesByValue.get(value) ?? [], bit));
+    if (!overlaps) return;
+    placesByValue.forEach((places, value) => {
+      if (!off.has(value)) for (const place of places) reasons[place] &= ~bit;
+    });
+  });
+
+  if (!choices.filtersPaused) {
+    for (const key of filtersInUse(catalogue.kind, choices.filters)) {
+      mark(catalogue.failing(key, choices.filters, here), filterBit(key));
+    }
+  }
+  mark(catalogue.placesOf(choices.hiddenIds), OWN_EYE);
+  return reasons;
+}
+
+const latest = new WeakMap<Catalogue, Sight>();
+
+/** The same object for the same records, choices and place, however many screens ask. */
+export function sightOf(source: RecordSource, kind: MarkerKind, choices: Choices, fix: LatLon | null): Sight {
+  const catalogue = catalogueOf(source, kind);
+  const here = usesDistance(choices) ? fix : null;
+  let sight = latest.get(catalogue);
+  if (sight?.choices !== choices || sight.here !== here)
+    latest.set(catalogue, (sight = new Sight(catalogue, choices, here)));
+  return sight;
+}
+
+export function usesDistance({ filters, filtersPaused }: Choices): boolean {
+  return filters.withinM !== undefined && !filtersPaused;
+}
+
+export type Sights = Record<MarkerKind, Sight>;
