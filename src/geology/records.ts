@@ -60,6 +60,10 @@ export interface RecordSource {
   get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined;
   all<K extends Kind>(kind: K): readonly Stored<K>[];
   childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[];
+}
+
+/** A source that tells when work done on its records is out of date. */
+export interface LiveRecords extends RecordSource {
   /** Rises whenever a record of this kind changes. */
   editionOf(kind: Kind): number;
 }

@@ -1,5 +1,5 @@
 // Joins the view in the store to the records of the open project.
-import type { RecordSource } from '@/geology/records';
+import type { LiveRecords } from '@/geology/records';
 import type { VisibilityAction } from '@/visibility/actions';
 import { undone, withAction } from '@/visibility/history';
 import { type Sight, sightOf, type Sights } from '@/visibility/sight';
@@ -8,16 +8,16 @@ import type { MarkerKind } from '@/visibility/view';
 import { store } from './store';
 import { visibilityChanged } from './visibility';
 
-export function currentSight(source: RecordSource, kind: MarkerKind): Sight {
+export function currentSight(source: LiveRecords, kind: MarkerKind): Sight {
   const { visibility, here } = store.getState();
   return sightOf(source, kind, visibility.present.view.choices[kind], here);
 }
 
-export function currentSights(source: RecordSource): Sights {
+export function currentSights(source: LiveRecords): Sights {
   return { point: currentSight(source, 'point'), hole: currentSight(source, 'hole') };
 }
 
-export function changeVisibility(source: RecordSource, action: VisibilityAction): void {
+export function changeVisibility(source: LiveRecords, action: VisibilityAction): void {
   store.dispatch(visibilityChanged(withAction(store.getState().visibility, action, currentSights(source))));
 }
 

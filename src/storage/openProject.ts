@@ -8,7 +8,7 @@ import {
   KINDS,
   parentIdOf,
   type Project,
-  type RecordSource,
+  type LiveRecords,
   type Stored,
 } from '@/geology/records';
 import { leadingVersion, saySame } from '@/geology/versions';
@@ -22,7 +22,7 @@ import { RecordIndex } from './recordIndex';
 export type { Change };
 
 /** The repository of one project. Memory changes only after the disk has: what is shown is saved. */
-export class OpenProject implements RecordSource {
+export class OpenProject implements LiveRecords {
   /** Rises with every change to the records. */
   revision = 0;
   private readonly index = new RecordIndex();

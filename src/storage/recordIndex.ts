@@ -3,7 +3,7 @@ import {
   type Kind,
   KINDS,
   parentIdOf,
-  type RecordSource,
+  type LiveRecords,
   type Stored,
 } from '@/geology/records';
 import { leadingVersion, withVersion } from '@/geology/versions';
@@ -19,7 +19,7 @@ interface KindTable {
 }
 
 /** A project's records in memory. */
-export class RecordIndex implements RecordSource {
+export class RecordIndex implements LiveRecords {
   private readonly tables = Object.fromEntries(
     KINDS.map((kind) => [kind, { leading: new Map(), edition: 0 }]),
   ) as Record<Kind, KindTable>;

@@ -1,7 +1,7 @@
 // What visibility needs to know about the records, worked out once and reused for every switch.
 // Records are referred to by their place in `markers`, so that a switch is a few passes over numbers.
 import type { LatLon } from '@/coordinates/position';
-import type { Kind, RecordSource } from '@/geology/records';
+import type { Kind, LiveRecords } from '@/geology/records';
 
 import { filterTest } from './filters';
 import { type Group, NO_VALUE, valueLabel } from './groups';
@@ -25,7 +25,7 @@ export class Catalogue {
   >();
 
   constructor(
-    readonly source: RecordSource,
+    readonly source: LiveRecords,
     readonly kind: MarkerKind,
   ) {
     this.markers = source.all(kind);
@@ -97,12 +97,12 @@ const READS: Record<MarkerKind, Kind[]> = {
 };
 
 const kept = new WeakMap<
-  RecordSource,
+  LiveRecords,
   Partial<Record<MarkerKind, { edition: number; catalogue: Catalogue }>>
 >();
 
 /** The same catalogue until a record that it reads changes. */
-export function catalogueOf(source: RecordSource, kind: MarkerKind): Catalogue {
+export function catalogueOf(source: LiveRecords, kind: MarkerKind): Catalogue {
   const edition = READS[kind].reduce((sum, read) => sum + source.editionOf(read), 0);
   const byKind = kept.get(source) ?? {};
   kept.set(source, byKind);

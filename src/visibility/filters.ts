@@ -29,7 +29,7 @@ interface Range<T> {
   max: T | null;
 }
 
-function inRange<T>(value: T | null, { min, max }: Range<T>): boolean {
+function inRange<T extends string | number>(value: T | null, { min, max }: Range<T>): boolean {
   return value !== null && (min === null || value >= min) && (max === null || value <= max);
 }
 

@@ -2,7 +2,7 @@
 // and exports all ask here. A record is shown when it is pinned, or when nothing hides it.
 import type { LatLon } from '@/coordinates/position';
 import { compareNames } from '@/geology/names';
-import type { RecordSource } from '@/geology/records';
+import type { LiveRecords } from '@/geology/records';
 import type { LengthUnit } from '@/geology/units';
 
 import { type Catalogue, catalogueOf } from './catalogue';
@@ -163,7 +163,7 @@ function judge(catalogue: Catalogue, choices: Choices, here: LatLon | null): Int
 const latest = new WeakMap<Catalogue, Sight>();
 
 /** The same object for the same records, choices and place, however many screens ask. */
-export function sightOf(source: RecordSource, kind: MarkerKind, choices: Choices, fix: LatLon | null): Sight {
+export function sightOf(source: LiveRecords, kind: MarkerKind, choices: Choices, fix: LatLon | null): Sight {
   const catalogue = catalogueOf(source, kind);
   const here = usesDistance(choices) ? fix : null;
   let sight = latest.get(catalogue);

@@ -1,0 +1,31 @@
+import { GROUPS } from '@/visibility/groups';
+import { historyFrom, undone, withAction } from '@/visibility/history';
+import { sightOf } from '@/visibility/sight';
+import { FIRST_VISIBILITY } from '@/visibility/view';
+
+export const groupOf = (kind, key) => GROUPS[kind].find((group) => group.key === key);
+
+/** Someone working the visibility controls of a project. */
+export class Viewer {
+  history = historyFrom(FIRST_VISIBILITY);
+  here = null;
+
+  constructor(private readonly project) {}
+
+  get sights() {
+    const sight = (kind) => sightOf(this.project, kind, this.history.present.view.choices[kind], this.here);
+    return { point: sight('point'), hole: sight('hole') };
+  }
+
+  do(...actions) {
+    for (const action of actions) this.history = withAction(this.history, action, this.sights);
+  }
+
+  undo() {
+    this.history = undone(this.history);
+  }
+
+  shown(kind) {
+    return this.sights[kind].shownMarkers().map((marker) => marker.id);
+  }
+}
