@@ -27,6 +27,23 @@ async function expectResults(page, tcr, scr, rqd) {
     await expect(result(page, name)).toBeVisible();
 }
 
+/** A browser shows no keypad, so take away the 260 that it covers, and 24 of status bar. */
+const openKeypad = (page) => page.setViewportSize({ width: 360, height: 740 - 260 - 24 });
+
+/** A field selects its text one tick after it takes the cursor, which only a robot can outrun. */
+async function keyIn(page, digits) {
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await page.keyboard.type(digits);
+}
+
+async function expectAboveKeypad(page, shown) {
+  await expect(shown).toBeInViewport({ ratio: 0.99 });
+  await expect(async () => {
+    const { y, height } = await shown.boundingBox();
+    expect(y + height).toBeLessThanOrEqual((await page.getByRole('toolbar').boundingBox()).y);
+  }).toPass({ timeout: 5000 });
+}
+
 test.describe('in a hole 20 m deep', () => {
   test.beforeEach(async ({ page }) => {
     await createProject(page);
@@ -68,8 +85,7 @@ test.describe('in a hole 20 m deep', () => {
 
   test('a routine run takes at most 16 taps, with everything in sight above the keypad', async ({ page }) => {
     await addRun(page, '10', '13', '3', '3', '3');
-    // The 260 that a phone's keypad covers, and 24 of status bar.
-    await page.setViewportSize({ width: 360, height: 740 - 260 - 24 });
+    await openKeypad(page);
     await page.evaluate(() => {
       window.taps = 0;
       for (const type of ['pointerdown', 'keydown']) addEventListener(type, () => window.taps++, true);
@@ -77,18 +93,15 @@ test.describe('in a hole 20 m deep', () => {
 
     await button(page, 'New run').tap();
     await expect(field(page, 'Recovered')).toBeFocused();
-    await page.keyboard.type('2.70');
+    await keyIn(page, '2.70');
     await button(page, 'Next').tap();
-    await page.keyboard.type('2.40');
+    await keyIn(page, '2.40');
     await button(page, 'Next').tap();
-    await page.keyboard.type('1.80');
+    await keyIn(page, '1.80');
 
-    const bar = await page.getByRole('toolbar').boundingBox();
     const lengths = ['Recovered', 'Solid', 'Pieces ≥10 cm'].map((name) => field(page, name));
     for (const shown of [...lengths, ...['TCR 90', 'SCR 80', 'RQD 60'].map((name) => result(page, name))]) {
-      await expect(shown).toBeInViewport({ ratio: 0.99 });
-      const { y, height } = await shown.boundingBox();
-      expect(y + height).toBeLessThanOrEqual(bar.y);
+      await expectAboveKeypad(page, shown);
     }
     await expect(button(page, 'Save & next')).toBeInViewport({ ratio: 0.99 });
     await button(page, 'Save & next').tap();
@@ -108,7 +121,7 @@ test.describe('in a hole 20 m deep', () => {
     await typeRun(page, '0', '1', '1', '1', '0.10');
     for (const piece of ['0.09', '0.45']) {
       await button(page, 'Plus').tap();
-      await page.keyboard.type(piece);
+      await keyIn(page, piece);
     }
     await expectResults(page, 100, 100, 55);
     await expect(page.getByText('not counted: 0.09')).toBeVisible();
@@ -116,11 +129,12 @@ test.describe('in a hole 20 m deep', () => {
 
   test('a little over-recovery warns, and more is blocked', async ({ page }) => {
     await button(page, 'New run').click();
+    await openKeypad(page);
     await typeRun(page, '1.1', '4.1', '3.06');
     await button(page, 'Save').click();
-    await expect(page.getByText('Assign the excess to the run it was drilled in')).toBeVisible();
+    await expectAboveKeypad(page, page.getByText('Assign the excess to the run it was drilled in'));
     await typeInto(page, { Recovered: '3,05' });
-    await expect(page.getByText('TCR measures 101.7 %')).toBeVisible();
+    await expectAboveKeypad(page, page.getByText('TCR measures 101.7 %'));
     await button(page, 'Save').click();
     await expect(runRows(page)).toHaveAccessibleName(/TCR 100, SCR –, RQD –, TCR measured 101.7/);
   });

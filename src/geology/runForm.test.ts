@@ -89,9 +89,7 @@ test('pieces over solid only warns', () => {
 describe('a sum of pieces', () => {
   test('leaves out terms under 0.10 m, and says so', () => {
     expect(typing({ from: '0', to: '1', pieces: '0.10+0.09+0.45' }).shown[2]).toBe(55);
-    expect(piecesNote('0.10+0.09+0.45', 'm')).toBe(
-      'Pieces add up to 0.55 m. Under 0.10 m, not counted: 0.09',
-    );
+    expect(piecesNote('0.10+0.09+0.45', 'm')).toBe('Sum 0.55 m. Under 0.10 m, not counted: 0.09');
   });
   test('keeps the 0.10 m limit in feet', () => {
     expect(typing({ from: '0', to: '10', pieces: '0.3+0.5+2' }, { unit: 'ft' }).shown[2]).toBe(25);

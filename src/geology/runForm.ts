@@ -52,7 +52,7 @@ export function nextInterval(runs: readonly Interval[], justSaved?: Interval): I
 export function piecesNote(text: string, unit: LengthUnit): string | undefined {
   const sum = sumPieces(text, unit);
   if (!sum || (sum.counted < 2 && sum.tooShortM.length === 0)) return undefined;
-  const total = `Pieces add up to ${lengthLabel(sum.piecesM, unit)}`;
+  const total = `Sum ${lengthLabel(sum.piecesM, unit)}`;
   if (sum.tooShortM.length === 0) return total;
   const tooShort = sum.tooShortM.map((lengthM) => lengthText(lengthM, unit)).join(', ');
   return `${total}. Under ${lengthLabel(SHORTEST_PIECE_M, unit)}, not counted: ${tooShort}`;

@@ -29,7 +29,7 @@ export function RqdClassChart({ metresByClass, unit }: Props): ReactElement {
       aria-label={`${title}: ${spoken.join(', ')}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <AppText variant="label" tone="label">
+      <AppText variant="label" tone="label" style={styles.title}>
         {title}
       </AppText>
       {width > 0 && (
@@ -70,6 +70,7 @@ export function RqdClassChart({ metresByClass, unit }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  title: { marginBottom: 6 },
   legend: { flexDirection: 'row' },
   entry: { flex: 1, alignItems: 'center' },
   name: { textAlign: 'center' },

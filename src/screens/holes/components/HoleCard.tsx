@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { type CardFact, RecordCard } from '@/components/RecordCard';
 import { RqdBar } from '@/components/RqdBar';
 import { collarLabel } from '@/geology/holeGeometry';
@@ -22,12 +24,9 @@ const STATE_LOOKS: Record<LoggingState, Required<Omit<CardFact, 'text'>>> = {
   hasGaps: { icon: 'remove-circle', tone: 'warning' },
 };
 
-function factsOf({ runCount, loggedM, rqdPct, gaps, faultyRuns }: HoleSummary, unit: LengthUnit): CardFact[] {
+function factsOf({ runCount, loggedM, gaps, faultyRuns }: HoleSummary, unit: LengthUnit): CardFact[] {
   if (runCount === 0) return [{ icon: 'layers-outline', text: 'No runs yet' }];
-  const facts: CardFact[] = [
-    { icon: 'layers-outline', text: `${lengthLabel(loggedM, unit)} logged` },
-    { icon: 'stats-chart', text: rqdLabel(rqdPct) },
-  ];
+  const facts: CardFact[] = [{ icon: 'layers-outline', text: `${lengthLabel(loggedM, unit)} logged` }];
   if (gaps.length > 0) {
     facts.push({
       icon: 'remove-circle',
@@ -56,7 +55,22 @@ export function HoleCard({ hole, onPress }: { hole: Hole; onPress: () => void })
       facts={factsOf(summary, lengthUnit)}
       onPress={onPress}
     >
-      {summary.rqdPct !== null && <RqdBar rqdPct={summary.rqdPct} height={4} />}
+      {summary.runCount > 0 && (
+        <View style={styles.rqd}>
+          <AppText variant="label" style={styles.rqdText}>
+            {rqdLabel(summary.rqdPct)}
+          </AppText>
+          <View style={styles.bar}>
+            <RqdBar rqdPct={summary.rqdPct} />
+          </View>
+        </View>
+      )}
     </RecordCard>
   );
 }
+
+const styles = StyleSheet.create({
+  rqd: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  rqdText: { minWidth: 128 },
+  bar: { flex: 1 },
+});

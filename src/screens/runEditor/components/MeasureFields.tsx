@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { size } from '@/assets/theme';
-import { FieldFrame } from '@/components/FieldFrame';
+import { FieldFrame, type FieldNotes } from '@/components/FieldFrame';
 import { NumberField } from '@/components/NumberField';
 import type { FieldProps } from '@/hooks/useRecordForm';
 
@@ -17,8 +17,13 @@ export interface MeasureField extends FieldProps {
 /** Three numbers side by side. A column is too narrow for a sentence, so their notes run under the row. */
 export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: string }): ReactElement {
   const summing = fields.some(({ sums, value }) => sums && value.includes('+'));
+  const all = (note: keyof FieldNotes): string => fields.flatMap((field) => field[note] ?? []).join('\n');
   return (
-    <View style={styles.group}>
+    <FieldFrame
+      error={all('error')}
+      warning={all('warning') && [all('warning'), all('hint')].join('\n').trim()}
+      hint={all('hint')}
+    >
       <View style={styles.row}>
         {fields.map(({ error, warning, hint, ...field }) => (
           <View key={field.label} style={[styles.cell, summing && field.sums && styles.wideCell]}>
@@ -31,18 +36,13 @@ export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: 
           </View>
         ))}
       </View>
-      {fields.map(
-        ({ label, error, warning }) =>
-          !!(error ?? warning) && <FieldFrame key={label} error={error} warning={warning} />,
-      )}
-      {fields.map(({ label, hint }) => !!hint && <FieldFrame key={label} hint={hint} />)}
-    </View>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
-  row: { flexDirection: 'row', gap: size.gap },
+  // The form scrolls to its topmost error, which has to be the whole frame, sentence included.
+  row: { marginTop: 1, flexDirection: 'row', gap: size.gap },
   cell: { flex: 1, minWidth: 0 },
   wideCell: { flex: 1.7 },
 });
