@@ -28,3 +28,16 @@ export const BUILT_IN_STYLES: readonly MarkerStyle[] = [
 export function markerStylesOf(stored: readonly MarkerStyle[]): MarkerStyle[] {
   return [...new Map([...BUILT_IN_STYLES, ...stored].map((style) => [style.id, style])).values()];
 }
+
+export const DEFAULT_STYLE_IDS = { point: DEFAULT_POINT_STYLE_ID, hole: DEFAULT_HOLE_STYLE_ID } as const;
+type StyledKind = keyof typeof DEFAULT_STYLE_IDS;
+
+/** A marker whose style was deleted, or has not arrived, is drawn in its kind's default. */
+export function styleOrDefault(
+  styles: readonly MarkerStyle[],
+  styleId: string,
+  kind: StyledKind,
+): MarkerStyle {
+  const withId = (id: string): MarkerStyle | undefined => styles.find((style) => style.id === id);
+  return withId(styleId) ?? withId(DEFAULT_STYLE_IDS[kind]) ?? styles[0];
+}

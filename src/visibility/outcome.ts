@@ -1,0 +1,32 @@
+// What an action on chosen records did, in a few words for a notice.
+import { counted, countText } from '@/geology/wording';
+
+import type { VisibilityAction } from './actions';
+import type { Sights } from './sight';
+import { MARKER_KINDS, type MarkerKind } from './view';
+
+export const MARKER_NOUNS: Record<MarkerKind, string> = { point: 'point', hole: 'drillhole' };
+
+/** "P3", "12 points", "3 points and 1 drillhole" */
+function named(ids: readonly string[], sights: Sights): string {
+  if (ids.length === 1) {
+    const marker = MARKER_KINDS.flatMap((kind) => sights[kind].markers.find(({ id }) => id === ids[0]) ?? []);
+    if (marker.length > 0) return marker[0].name;
+  }
+  return MARKER_KINDS.flatMap((kind) => {
+    const count = ids.filter((id) => sights[kind].has(id)).length;
+    return count > 0 ? counted(count, MARKER_NOUNS[kind]) : [];
+  }).join(' and ');
+}
+
+/** `after` are the sights once the action is done. */
+export function outcomeOf(action: VisibilityAction, after: Sights): string {
+  if (action.type === 'showAll') return 'Showing all';
+  if (!('ids' in action)) return 'View changed';
+  const { type, ids } = action;
+  if (type === 'invert') {
+    const shown = ids.filter((id) => MARKER_KINDS.some((kind) => after[kind].isShown(id))).length;
+    return `Inverted: ${countText(shown)} shown, ${countText(ids.length - shown)} hidden`;
+  }
+  return `${{ hide: 'Hid', show: 'Showing', onlyThese: 'Showing only' }[type]} ${named(ids, after)}`;
+}
