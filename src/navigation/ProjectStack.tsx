@@ -15,9 +15,10 @@ import { TablesScreen } from '@/screens/tables';
 import { interruptedRoutes } from '@/state/drafts';
 import { store } from '@/state/store';
 
+import { projectStackOptions } from './projectStackOptions';
 import { ProjectTabs } from './ProjectTabs';
 import type { Routes } from './routes';
-import { FIXED_DOCUMENT_TITLE, STACK_OPTIONS } from './stackOptions';
+import { FIXED_DOCUMENT_TITLE } from './stackOptions';
 
 const Stack = createStackNavigator<Routes>();
 
@@ -29,7 +30,7 @@ export function ProjectStack(): ReactElement {
       documentTitle={FIXED_DOCUMENT_TITLE}
       initialState={routes.length > 0 ? { routes } : undefined}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={projectStackOptions}>
         <Stack.Screen name="Home" component={ProjectTabs} />
         <Stack.Screen name="PointEditor" component={PointEditorScreen} />
         <Stack.Screen name="HoleEditor" component={HoleEditorScreen} />
