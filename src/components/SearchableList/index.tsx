@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
@@ -22,6 +22,13 @@ interface Props<T> {
   extraData?: unknown;
 }
 
+interface Seen<T> extends Pick<NameSearch<T>, 'matches' | 'query'> {
+  total: number;
+  added: { id: string; index: number } | null;
+}
+
+const ROWS_ABOVE_ADDED = 2;
+
 /** A tab's list: a search field, a count and the cards. */
 export function SearchableList<T extends { id: string }>({
   search,
@@ -32,8 +39,17 @@ export function SearchableList<T extends { id: string }>({
   tools,
   extraData,
 }: Props<T>): ReactElement {
-  if (total === 0) return <View style={styles.top}>{empty}</View>;
   const { text, setText, query, matches } = search;
+  const [seen, setSeen] = useState<Seen<T>>({ total, matches, query, added: null });
+  if (seen.matches !== matches) {
+    // A new record usually sorts last, far out of sight, so the list starts again at it.
+    const grew = total === seen.total + 1 && matches.length === seen.matches.length + 1;
+    const index = grew ? matches.findIndex((record, at) => record.id !== seen.matches[at]?.id) : -1;
+    const earlier = query === seen.query && total > 0 ? seen.added : null;
+    setSeen({ total, matches, query, added: grew ? { id: matches[index].id, index } : earlier });
+  }
+
+  if (total === 0) return <View style={styles.top}>{empty}</View>;
   const counted = `${total} ${noun}${total === 1 ? '' : 's'}`;
   return (
     <>
@@ -47,7 +63,8 @@ export function SearchableList<T extends { id: string }>({
         </View>
       </View>
       <RecordList
-        key={query}
+        key={`${query} ${seen.added?.id}`}
+        initialScrollIndex={seen.added && Math.max(0, seen.added.index - ROWS_ABOVE_ADDED)}
         items={matches}
         keyOf={(record) => record.id}
         renderItem={renderItem}

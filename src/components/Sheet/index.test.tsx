@@ -4,6 +4,9 @@ import { PaperProvider } from 'react-native-paper';
 
 import { Sheet } from '.';
 
+// The icon font loads after these tests have ended.
+jest.mock('@/components/Icon', () => ({ Icon: () => null }));
+
 function open(props = {}) {
   const onClose = jest.fn();
   render(

@@ -1,0 +1,181 @@
+import { createProject, expect, openSeededProject, test } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const picker = (page, name) => page.getByRole('combobox', { name });
+const step = (page, name) => page.getByRole('tab', { name });
+const card = (page, name) => page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+
+const OUTCROP = { latitude: -30.75, longitude: 121.47, accuracy: 4 };
+
+async function openPoints(page) {
+  await createProject(page);
+  await step(page, 'Points').click();
+}
+
+async function startPoint(page) {
+  await button(page, 'New point').click();
+  await expect(page.getByText('GPS fix')).toBeVisible();
+}
+
+async function savePoint(page, name) {
+  await button(page, 'Save').click();
+  await expect(card(page, name)).toBeVisible();
+  await expect(button(page, 'Save')).toHaveCount(0);
+}
+
+async function pickCode(page, name, typed, choice) {
+  await picker(page, name).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill(typed);
+  await page.getByRole('dialog').getByText(choice, { exact: true }).click();
+}
+
+test(
+  'with GPS denied, typed WGS 84 shows as UTM and saves as manual',
+  { tag: '@check-02' },
+  async ({ page }) => {
+    await openPoints(page);
+    await button(page, 'New point').click();
+    await expect(page.getByText('Location is denied')).toBeVisible();
+    await page.getByRole('radio', { name: 'WGS 84' }).click();
+
+    // As on a phone, whose number pad has neither a minus nor a tab key.
+    await field(page, 'Latitude').tap();
+    await button(page, 'Minus').tap();
+    await page.keyboard.type('30.75');
+    await button(page, 'Next').tap();
+    await expect(field(page, 'Longitude')).toBeFocused();
+    await page.keyboard.type('121.47');
+    await expect(page.getByText('51 south, E 353548.897, N 6597103.888')).toBeVisible();
+    await savePoint(page, 'P-001');
+
+    await card(page, 'P-001').click();
+    await expect(page.getByText('Manual position')).toBeVisible();
+    await expect(field(page, 'Easting')).toHaveValue('353548.897');
+    await expect(field(page, 'Northing')).toHaveValue('6597103.888');
+  },
+);
+
+test('a blocked save opens the step at fault and keeps what was typed', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 460 });
+  await openPoints(page);
+  await button(page, 'New point').click();
+  await step(page, 'Geology').click();
+  await field(page, 'Description').fill('Rusty float');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Take a GPS fix, or type the coordinates')).toBeInViewport();
+  await expect(step(page, 'Location, has an error')).toBeVisible();
+  await step(page, 'Geology').click();
+  await expect(field(page, 'Description')).toHaveValue('Rusty float');
+});
+
+test('the 10,000th point is found by search and edited', async ({ page }) => {
+  await openSeededProject(page, 'large');
+  await step(page, 'Points').click();
+  await expect(card(page, 'P-001')).toBeVisible();
+
+  // The list must stay virtualised under an editor too.
+  await card(page, 'P-001').click();
+  await expect(field(page, 'Point ID')).toHaveValue('P-001');
+  expect(await page.getByText(/^P-\d+$/).count()).toBeLessThan(50);
+  await savePoint(page, 'P-001');
+
+  await page.getByRole('searchbox', { name: 'Search points' }).fill('p10000');
+  await card(page, 'P-10000').click();
+  await step(page, 'Geology').click();
+  await pickCode(page, 'Lithology', 'kimb', 'KIM Kimberlite');
+  await savePoint(page, 'P-10000');
+  await expect(card(page, 'P-10000')).toContainText('Kimberlite');
+});
+
+test('the keypad bar moves no button, and keeps the next field in sight', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await openPoints(page);
+  await button(page, 'New point').click();
+  const before = await button(page, 'Save').boundingBox();
+  await field(page, 'Northing').tap();
+  await button(page, 'Next').tap();
+  await expect(field(page, 'Zone')).toBeFocused();
+  const bar = await page.getByRole('toolbar').boundingBox();
+  const zoneBottom = () => field(page, 'Zone').evaluate((input) => input.getBoundingClientRect().bottom);
+  await expect.poll(zoneBottom).toBeLessThanOrEqual(bar.y);
+  expect(await button(page, 'Save').boundingBox()).toEqual(before);
+});
+
+test('a long list shows the point that was just added', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(OUTCROP);
+  await openSeededProject(page, 'large');
+  await step(page, 'Points').click();
+  await startPoint(page);
+  await savePoint(page, 'P-10001');
+  await expect(card(page, 'P-10001')).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('with a GPS fix', () => {
+  test.use({ permissions: ['geolocation'], geolocation: OUTCROP });
+  test.beforeEach(({ page }) => openPoints(page));
+
+  test('a point takes codes, and the next on the same rock takes four taps', async ({ page }) => {
+    await startPoint(page);
+    await button(page, 'Next: Geology').click();
+    await pickCode(page, 'Lithology', 'granite', 'GRT Granite');
+    await pickCode(page, 'Alteration', 'ser', 'SER Sericite');
+    await picker(page, 'Weathering').click();
+    await page.getByRole('radio', { name: 'W2 Slightly weathered' }).click();
+    await savePoint(page, 'P-001');
+    await expect(card(page, 'P-001')).toContainText('Granite · SER · W2');
+
+    await button(page, 'New point').tap();
+    await button(page, 'Next: Geology').tap();
+    await page.getByRole('checkbox', { name: 'GRT Granite' }).tap();
+    await button(page, 'Save').tap();
+    await expect(card(page, 'P-002')).toContainText('Granite');
+
+    await page.getByRole('searchbox', { name: 'Search points' }).fill('sericite');
+    await expect(page.getByText('1 of 2 points')).toBeVisible();
+    await expect(card(page, 'P-001')).toBeVisible();
+  });
+
+  test('a missing code is added, and is offered for the next point', async ({ page }) => {
+    await startPoint(page);
+    await step(page, 'Geology').click();
+    await pickCode(page, 'Lithology', 'QFP Quartz porphyry', 'Add “QFP Quartz porphyry” as a new code');
+    await savePoint(page, 'P-001');
+    await startPoint(page);
+    await step(page, 'Geology').click();
+    await pickCode(page, 'Lithology', 'qfp', 'QFP Quartz porphyry');
+    await expect(picker(page, 'Lithology')).toContainText('QFP Quartz porphyry');
+  });
+
+  test('an ID is never given twice', async ({ page }) => {
+    await startPoint(page);
+    await savePoint(page, 'P-001');
+    await startPoint(page);
+    await field(page, 'Point ID').fill('p-001');
+    await button(page, 'Save').click();
+    await expect(page.getByText('There is already a point P-001')).toBeVisible();
+    await field(page, 'Point ID').fill('P-002');
+    await savePoint(page, 'P-002');
+
+    await card(page, 'P-002').click();
+    await button(page, 'Delete point').click();
+    await expect(page.getByText('1 point', { exact: true })).toBeVisible();
+    await expect(button(page, 'Save')).toHaveCount(0);
+    await startPoint(page);
+    await expect(field(page, 'Point ID')).toHaveValue('P-003');
+  });
+
+  test('adding a structure to a new point saves the point first', async ({ page }) => {
+    await startPoint(page);
+    await step(page, 'Structures').click();
+    await button(page, 'Add structure').click();
+    await field(page, 'Dip direction').fill('120');
+    await field(page, 'Dip').fill('45');
+    await button(page, 'Save').last().click();
+    await expect(page.getByText('Bedding 120/45')).toBeVisible();
+    await expect(button(page, 'Back')).toHaveCount(1);
+    await button(page, 'Back').click();
+    await expect(card(page, 'P-001')).toContainText('1 structure');
+  });
+});
