@@ -8,7 +8,7 @@ import { Provider } from 'react-redux';
 import { palette } from '@/assets/theme';
 import { AppTheme } from '@/components/AppTheme';
 import { NoticeHost } from '@/components/NoticeHost';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { QuestionHost } from '@/components/QuestionHost';
 import { ProjectContext } from '@/hooks/useProject';
 import { WorkspaceContext } from '@/hooks/useWorkspace';

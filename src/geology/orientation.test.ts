@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { inclinedHole, orientationTable, structureWith, turnBetween } from '@test/support/structures';
+import { fixtureTable } from '@test/support/fixtureTable';
+import { inclinedHole, structureWith, turnBetween } from '@test/support/structures';
 
 import { planeFromCore, planeLabel, planeOf, wrapDirection } from './orientation';
 import { poleOf, towards } from './stereonet';
@@ -46,9 +47,7 @@ test('a line on top of the core turns beta by 180', () => {
 });
 
 test('every row of oriented-core.csv matches', () => {
-  const rows = orientationTable<'hole_azimuth' | 'hole_dip' | 'alpha' | 'beta' | 'dip_dir' | 'dip'>(
-    'oriented-core.csv',
-  );
+  const rows = fixtureTable('oriented-core.csv');
   expect(rows).toHaveLength(150);
   for (const row of rows) {
     const hole = inclinedHole({ azimuthDeg: row.hole_azimuth, dipDeg: row.hole_dip });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { orientationTable, turnBetween } from '@test/support/structures';
+import { fixtureTable } from '@test/support/fixtureTable';
+import { turnBetween } from '@test/support/structures';
 
 import { graticule, greatCircle, lineAt, poleOf, projectLine } from './stereonet';
 
@@ -17,7 +18,7 @@ test('120/30 has its pole at 300/60, at radius 0.366 (Schmidt) and 0.268 (Wulff)
 
 describe.each(NETS)('%s', (net) => {
   test('every row of stereonet.csv matches', () => {
-    const rows = orientationTable<Column | 'pole_trend' | 'pole_plunge'>('stereonet.csv');
+    const rows = fixtureTable('stereonet.csv');
     expect(rows).toHaveLength(150);
     for (const row of rows) {
       const pole = poleOf({ dipDirDeg: row.dip_dir, dipDeg: row.dip });
@@ -29,7 +30,7 @@ describe.each(NETS)('%s', (net) => {
   });
 
   test('every row of great-circles.csv matches', () => {
-    const rows = orientationTable<Column | 'index'>('great-circles.csv');
+    const rows = fixtureTable('great-circles.csv');
     expect(rows).toHaveLength(171);
     for (const row of rows) {
       const place = greatCircle(net, { dipDirDeg: row.dip_dir, dipDeg: row.dip }, 18)[row.index]!;

@@ -14,8 +14,15 @@ export function useInterruptedDraft<V>(): DraftContent<V> | undefined {
   return useState(() => store.getState().drafts[key] as DraftContent<V> | undefined)[0];
 }
 
-/** Keeps a screen's unsaved values on disk. The function that it returns keeps even unchanged ones, and waits. */
-export function useDraft<V extends object>(recordId: string, values: V, unsaved: boolean): () => Promise<void> {
+/** Both resolve once the disk has the change. */
+interface DraftControls {
+  /** Keeps the values even if they are unchanged. */
+  keepDraft(): Promise<void>;
+  dropDraft(): Promise<void>;
+}
+
+/** Keeps a screen's unsaved values on disk. */
+export function useDraft<V extends object>(recordId: string, values: V, unsaved: boolean): DraftControls {
   const { key } = useRoute();
   const navigation = useNavigation();
   const workspace = useWorkspace();
@@ -36,13 +43,20 @@ export function useDraft<V extends object>(recordId: string, values: V, unsaved:
   useEffect(
     () => () => {
       // A screen that crashes unmounts too, but stays in the stack, and keeps its draft.
-      if (!navigation.getState()?.routes.some((route) => route.key === key)) store.dispatch(draftDropped(key));
+      if (!navigation.getState()?.routes.some((route) => route.key === key))
+        store.dispatch(draftDropped(key));
     },
     [key, navigation],
   );
 
-  return () => {
-    keep();
-    return workspace.flush();
+  return {
+    keepDraft() {
+      keep();
+      return workspace.flush();
+    },
+    dropDraft() {
+      store.dispatch(draftDropped(key));
+      return workspace.flush();
+    },
   };
 }

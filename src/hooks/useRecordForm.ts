@@ -1,7 +1,7 @@
 import sameContent from 'fast-deep-equal';
 import { useRef, useState } from 'react';
 
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { type FormReading, type FormRules, type Messages, readForm } from '@/geology/formRules';
 import { type Fields, fieldsOf, type Kind, type Stored } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
@@ -19,8 +19,8 @@ interface RecordFormOptions<K extends Kind, V> {
   recordId?: string;
   /** A new record's starting fields. */
   blank: () => Fields<K>;
-  /** The values must survive JSON, since they are the draft. */
-  rules: FormRules<Fields<K>, V>;
+  /** Given the record as it is saved, so that it is not checked against itself. Its values must survive JSON. */
+  rules: (saved: Stored<K> | undefined) => FormRules<Fields<K>, V>;
 }
 
 export interface FieldProps {
@@ -84,7 +84,7 @@ export function useRecordForm<K extends Kind, V extends object>({
   const removeRecord = useRemoveRecord();
 
   const sittingOn = (id: string, start: Fields<K>): Sitting<F, V> => {
-    const values = rules.toValues(start);
+    const values = rules(project.get(kind, id)).toValues(start);
     return { recordId: id, start: start as F, values, clean: values, tried: false };
   };
   const storedFields = (id: string): F | undefined => {
@@ -103,14 +103,21 @@ export function useRecordForm<K extends Kind, V extends object>({
 
   const record = useRecord(kind, sitting.recordId);
   const unsaved = !sameContent(sitting.values, sitting.clean);
-  const keepDraft = useDraft(sitting.recordId, sitting.values, unsaved);
+  const { keepDraft, dropDraft } = useDraft(sitting.recordId, sitting.values, unsaved);
   const leave = useLeaveGuard(unsaved);
 
-  const read = (): FormReading<F, V> => readForm(rules as FormRules<F, V>, sitting.start, sitting.values, lengthUnit);
+  const read = (): FormReading<F, V> =>
+    readForm(
+      rules(project.get(kind, sitting.recordId)) as FormRules<F, V>,
+      sitting.start,
+      sitting.values,
+      lengthUnit,
+    );
   const { fields, errors: liveErrors, warnings } = read();
   const errors: Messages<V> = sitting.tried ? liveErrors : {};
 
-  const set = (patch: Partial<V>): void => setSitting((now) => ({ ...now, values: { ...now.values, ...patch } }));
+  const set = (patch: Partial<V>): void =>
+    setSitting((now) => ({ ...now, values: { ...now.values, ...patch } }));
 
   async function save(): Promise<Stored<K> | null> {
     if (saving.current) return null;
@@ -124,10 +131,14 @@ export function useRecordForm<K extends Kind, V extends object>({
     saving.current = true;
     try {
       // Only what changed here is written over the record, which another screen may have edited meanwhile.
-      const typed = Object.entries(reading.fields).filter(([key, value]) => value !== sitting.start[key as keyof F]);
+      const typed = Object.entries(reading.fields).filter(
+        ([key, value]) => value !== sitting.start[key as keyof F],
+      );
       const merged = { ...sitting.start, ...storedFields(sitting.recordId), ...Object.fromEntries(typed) };
       const before = project.get(kind, sitting.recordId);
       const saved = await project.save(kind, sitting.recordId, merged);
+      // Before "Saved" shows, so that a kill after it does not bring the form back.
+      await dropDraft();
       setSitting((now) => ({ ...now, start: reading.fields, clean: sitting.values, tried: false }));
       if (saved !== before) notify.saved(`Saved ${recordTitle(saved, lengthUnit)}`);
       return saved;
@@ -150,7 +161,11 @@ export function useRecordForm<K extends Kind, V extends object>({
     unsaved,
     set,
     adopt: (patch) =>
-      setSitting((now) => ({ ...now, values: { ...now.values, ...patch }, clean: { ...now.clean, ...patch } })),
+      setSitting((now) => ({
+        ...now,
+        values: { ...now.values, ...patch },
+        clean: { ...now.clean, ...patch },
+      })),
     field: (key) => ({
       value: sitting.values[key] as string,
       onChangeText: (text) => set({ [key]: text } as Partial<V>),

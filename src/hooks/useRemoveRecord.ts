@@ -1,4 +1,4 @@
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import type { AnyRecord } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
 import { counted } from '@/geology/wording';

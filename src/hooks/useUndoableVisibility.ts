@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import type { LiveRecords } from '@/geology/records';
 import { changeVisibility, currentSights, undoVisibility } from '@/state/sights';
 import { store } from '@/state/store';

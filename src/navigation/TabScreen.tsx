@@ -14,11 +14,12 @@ export function TabScreen({ actions, children }: { actions?: ReactNode; children
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const { damagedFiles } = useProject();
-  const { name } = useProjectSettings();
+  const { name, synthetic } = useProjectSettings();
   return (
     <Screen
       aboveTabs
       title={name}
+      subtitle={synthetic ? 'Synthetic data' : undefined}
       actions={actions}
       onBack={() => workspace.switchTo(null)}
       onMenu={() => navigation.navigate('Menu')}

@@ -1,7 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import Papa from 'papaparse';
-
 import type { Hole, Structure } from '@/geology/records';
 import { blankStructure } from '@/geology/structureForm';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
-import type { NoticeAction } from '@/components/notify';
+import type { NoticeAction } from '@/state/notify';
 import { Tappable } from '@/components/Tappable';
 
 const LOOKS = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import type { FieldNotes } from '@/components/FieldFrame';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { PickerField } from '@/components/PickerField';
 import { CODE_FIELD_LABELS, type CodeField, type CodeFields } from '@/geology/code';
 import { codesFor, codeWithLabel, findCode, newCodeFrom, recentCodes } from '@/geology/codeLists';

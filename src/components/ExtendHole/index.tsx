@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { isBelowTotalDepth } from '@/geology/intervals';
 import { fieldsOf } from '@/geology/records';
 import { lengthLabel } from '@/geology/units';

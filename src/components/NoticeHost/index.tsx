@@ -6,7 +6,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { palette, size, type Tone } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
-import type { NoticeAction, NoticeKind } from '@/components/notify';
+import type { NoticeAction, NoticeKind } from '@/state/notify';
 import { Tappable } from '@/components/Tappable';
 
 const LOOKS: Record<NoticeKind, { icon: IconName; tone: Tone }> = {

@@ -34,6 +34,7 @@ export function Header({ title, subtitle, onBack, onMenu, actions }: HeaderProps
       </View>
       <View style={[styles.side, styles.end]}>
         {actions}
+        {!actions && !onMenu && <View style={styles.slot} />}
         {onMenu && <IconAction icon="menu" label="Menu" onPress={onMenu} />}
       </View>
     </View>
@@ -42,7 +43,7 @@ export function Header({ title, subtitle, onBack, onMenu, actions }: HeaderProps
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: 16, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  side: { flexGrow: 1, minWidth: size.smallControl, flexDirection: 'row' },
+  side: { flexGrow: 1, flexBasis: 'auto', flexDirection: 'row' },
   slot: { width: size.smallControl },
   end: { justifyContent: 'flex-end' },
   titles: { flexShrink: 1, alignItems: 'center' },

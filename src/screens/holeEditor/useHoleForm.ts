@@ -1,9 +1,6 @@
-import { useState } from 'react';
-
 import { BLANK_HOLE, holeRules, type HoleValues } from '@/geology/holeForm';
 import { nextName } from '@/geology/names';
-import { useInterruptedDraft } from '@/hooks/useDraft';
-import { useProject, useProjectSettings, useRecord } from '@/hooks/useProject';
+import { useProject, useProjectSettings } from '@/hooks/useProject';
 import { type RecordForm, useRecordForm } from '@/hooks/useRecordForm';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -11,13 +8,10 @@ export function useHoleForm(holeId?: string): RecordForm<'hole', HoleValues> {
   const project = useProject();
   const system = useProjectSettings();
   const { lengthUnit: unit } = useSettings();
-  const draft = useInterruptedDraft();
-  const [recordId] = useState(() => draft?.recordId ?? holeId ?? project.newId());
-  const saved = useRecord('hole', recordId);
 
   return useRecordForm({
     kind: 'hole',
-    recordId,
+    recordId: holeId,
     // Holes are numbered by the drilling programme, so the logger's initials stay out of their IDs.
     blank: () => ({
       ...BLANK_HOLE,
@@ -26,6 +20,6 @@ export function useHoleForm(holeId?: string): RecordForm<'hole', HoleValues> {
         { prefix: 'DH' },
       ),
     }),
-    rules: holeRules({ records: project, saved, system, unit }),
+    rules: (saved) => holeRules({ records: project, saved, system, unit }),
   });
 }

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
 import { FormScreen } from '@/components/FormScreen';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
 import { TextField } from '@/components/TextField';

@@ -6,7 +6,7 @@ import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
 import { AddButton } from '@/components/AddButton';
 import { EmptyState } from '@/components/EmptyState';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -45,21 +45,23 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
           <SearchField label="Search projects" value={search} onChangeText={setSearch} />
         </View>
       )}
-      {entries?.length === 0 ? (
-        <EmptyState icon="folder-open-outline" message="No projects – create or import one">
-          <ActionButton label="Create a project" onPress={create} />
-          <OpenSample />
-        </EmptyState>
-      ) : (
-        <RecordList
-          items={entries?.filter((entry) => nameOf(entry).toLowerCase().includes(wanted)) ?? []}
-          keyOf={(entry) => entry.id}
-          empty={entries && <EmptyState message="No project has that name." />}
-          renderItem={(entry) => (
-            <ProjectEntry entry={entry} onOpen={() => open(entry.id)} onOptions={() => setChosen(entry)} />
-          )}
-        />
-      )}
+      <RecordList
+        items={entries?.filter((entry) => nameOf(entry).toLowerCase().includes(wanted)) ?? []}
+        keyOf={(entry) => entry.id}
+        empty={
+          entries?.length === 0 ? (
+            <EmptyState icon="folder-open-outline" message="No projects – create or import one">
+              <ActionButton label="Create a project" onPress={create} />
+              <OpenSample />
+            </EmptyState>
+          ) : (
+            entries && <EmptyState message="No project has that name." />
+          )
+        }
+        renderItem={(entry) => (
+          <ProjectEntry entry={entry} onOpen={() => open(entry.id)} onOptions={() => setChosen(entry)} />
+        )}
+      />
       <AddButton label="New project" onPress={create} />
       {chosen && (
         <ProjectOptions

@@ -10,7 +10,6 @@ import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
 import { NumberField } from '@/components/NumberField';
 import { blankRun, nextInterval, piecesNote, runRules } from '@/geology/runForm';
-import { useInterruptedDraft } from '@/hooks/useDraft';
 import { useChildren, useProject, useRecord } from '@/hooks/useProject';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSettings } from '@/hooks/useSettings';
@@ -27,20 +26,18 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   const { lengthUnit: unit } = useSettings();
   const recovered = useRef<TextInput>(null);
   const [advanced, setAdvanced] = useState(false);
-  // A kill just after the write leaves the draft of a saved run, which must not overlap itself.
-  const draft = useInterruptedDraft();
-  const ownId = advanced ? undefined : (draft?.recordId ?? runId);
 
   const form = useRecordForm({
     kind: 'run',
     recordId: runId,
     blank: () => blankRun(holeId, gap ?? nextInterval(runs)),
-    rules: runRules({
-      holeId,
-      unit,
-      totalDepthM: hole?.totalDepthM ?? null,
-      otherRuns: runs.filter(({ id }) => id !== ownId),
-    }),
+    rules: (saved) =>
+      runRules({
+        holeId,
+        unit,
+        totalDepthM: hole?.totalDepthM ?? null,
+        otherRuns: runs.filter(({ id }) => id !== saved?.id),
+      }),
   });
   const [startsAtFrom] = useState(form.values.from === '');
   const { givenTcrPct = null, givenScrPct = null, givenRqdPct = null } = form.record ?? {};

@@ -38,7 +38,7 @@ export function StructureEditorScreen({
     kind: 'structure',
     recordId: params.structureId,
     blank: () => blankStructure(parent, usual.type),
-    rules: structureRules({ parent, hole, unit: lengthUnit, usualMode: usual.mode }),
+    rules: () => structureRules({ parent, hole, unit: lengthUnit, usualMode: usual.mode }),
   });
   const firstField = useRef<TextInput>(null);
 

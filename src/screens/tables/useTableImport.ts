@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { pickFile } from '@/device/filePicker';
 import type { PickedFile } from '@/device/pickedFile';
 import { applyImport, type DipSense, type ImportPlan, planImport } from '@/exchange/tables/importPlan';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { PROJECT_SIZES, SAMPLE_PROJECT, sampleRecords } from '@/geology/sampleProject';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { failureText } from '@/storage/failure';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Icon } from '@/components/Icon';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { Sheet } from '@/components/Sheet';
 import { counted } from '@/geology/wording';
 import { useWorkspace } from '@/hooks/useWorkspace';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/Icon';
-import { notify } from '@/components/notify';
+import { notify } from '@/state/notify';
 import { RecordCard } from '@/components/RecordCard';
 import { shareContent } from '@/device/sharing';
 import { exportTable } from '@/exchange/tables/exportTable';
