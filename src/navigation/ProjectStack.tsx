@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 
 import { navigationTheme } from '@/components/AppTheme';
+import { useHereFeed } from '@/hooks/useHereFeed';
 import { DeletedScreen } from '@/screens/deleted';
 import { HoleEditorScreen } from '@/screens/holeEditor';
 import { HoleLogScreen } from '@/screens/holeLog';
@@ -24,6 +25,7 @@ const Stack = createStackNavigator<Routes>();
 
 export function ProjectStack(): ReactElement {
   const [routes] = useState(() => interruptedRoutes(store.getState().drafts));
+  useHereFeed();
   return (
     <NavigationContainer
       theme={navigationTheme}

@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, size } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { SavedViewRow } from '@/components/SavedViewRow';
+import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
+import { inNameOrder } from '@/geology/names';
+import { useChangeVisibility, useVisibility } from '@/hooks/useSight';
+import { savedViewInUse } from '@/visibility/actions';
+
+/** Names the saved view in use, and is two taps from any other. Nothing until a view is saved. */
+export function SavedViewSwitcher(): ReactElement | null {
+  const visibility = useVisibility();
+  const change = useChangeVisibility();
+  const [open, setOpen] = useState(false);
+  if (visibility.savedViews.length === 0) return null;
+
+  const inUse = savedViewInUse(visibility);
+  const state = inUse ? `: ${inUse.name}${inUse.moved ? ', changed' : ''}` : '';
+  return (
+    <>
+      <Tappable aria-label={`Saved views${state}`} onPress={() => setOpen(true)} style={styles.pill}>
+        <Icon name={inUse ? 'bookmark' : 'bookmark-outline'} size={16} tone={inUse ? 'accent' : 'text'} />
+        <View style={styles.name}>
+          <AppText variant="label" numberOfLines={1}>
+            {inUse?.name ?? 'Views'}
+          </AppText>
+          {inUse?.moved && (
+            <AppText variant="meta" tone="warning">
+              Changed
+            </AppText>
+          )}
+        </View>
+        <Icon name="chevron-down" size={16} tone="label" />
+      </Tappable>
+      <Sheet visible={open} title="Saved views" onClose={() => setOpen(false)}>
+        <View role="radiogroup" aria-label="Saved views">
+          {inNameOrder(visibility.savedViews).map((saved) => (
+            <SavedViewRow
+              key={saved.id}
+              saved={saved}
+              inUse={inUse}
+              onPress={() => {
+                change({ type: 'useView', id: saved.id });
+                setOpen(false);
+              }}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: size.smallControl + 2,
+    maxWidth: 200,
+    flexShrink: 1,
+    alignSelf: 'flex-start',
+    paddingHorizontal: size.gap,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: size.dialogRadius,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.bar,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,69 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, size } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { countText } from '@/geology/wording';
+import { useChangeVisibility, useSight, useVisibility } from '@/hooks/useSight';
+import { undoVisibility } from '@/state/sights';
+import { store } from '@/state/store';
+import type { MarkerKind, Visibility } from '@/visibility/view';
+
+const UNDO_OFFER_MS = 15_000;
+
+/** "28 of 40 shown", with Show all and then its Undo. It counts both kinds where none is given. */
+export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | null {
+  const sights = [useSight('point'), useSight('hole')].filter((sight) => !kind || sight.kind === kind);
+  const change = useChangeVisibility();
+  const visibility = useVisibility();
+  const [afterShowAll, setAfterShowAll] = useState<Visibility | null>(null);
+  useEffect(() => {
+    if (!afterShowAll) return;
+    const timer = setTimeout(() => setAfterShowAll(null), UNDO_OFFER_MS);
+    return () => clearTimeout(timer);
+  }, [afterShowAll]);
+
+  const shown = sights.reduce((sum, sight) => sum + sight.shownCount, 0);
+  const total = sights.reduce((sum, sight) => sum + sight.total, 0);
+  const hiding = shown < total;
+  if (!hiding && afterShowAll !== visibility) return null;
+
+  function showAll(): void {
+    change({ type: 'showAll', kind });
+    setAfterShowAll(store.getState().visibility.present);
+  }
+
+  return (
+    <View style={[styles.chip, hiding && styles.hiding]}>
+      <Icon name={hiding ? 'eye-off' : 'eye'} size={16} tone={hiding ? 'warning' : 'accent'} />
+      <AppText variant="label" aria-live="polite" style={styles.count}>
+        {hiding ? `${countText(shown)} of ${countText(total)} shown` : `All ${countText(total)} shown`}
+      </AppText>
+      <Tappable onPress={hiding ? showAll : undoVisibility} style={styles.action}>
+        <AppText variant="strong" tone="accent">
+          {hiding ? 'Show all' : 'Undo'}
+        </AppText>
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    flexShrink: 1,
+    alignSelf: 'flex-start',
+    paddingLeft: size.gap,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: size.dialogRadius,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.bar,
+  },
+  hiding: { borderColor: palette.warning },
+  count: { flexShrink: 1, marginLeft: 6 },
+  action: { minHeight: size.smallControl, paddingHorizontal: size.gap, justifyContent: 'center' },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, size } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import { SwitchTrack } from '@/components/SwitchTrack';
+import { Tappable } from '@/components/Tappable';
+import { useChangeVisibility, useSight } from '@/hooks/useSight';
+import { MARKER_KIND_LABELS, type MarkerKind } from '@/visibility/view';
+import { shareText } from '@/visibility/wording';
+
+interface Props {
+  kind: MarkerKind;
+  chosen: boolean;
+  onChoose: () => void;
+}
+
+/** A folder tab for one kind, which also bears its master switch. */
+export function KindTile({ kind, chosen, onChoose }: Props): ReactElement {
+  const sight = useSight(kind);
+  const change = useChangeVisibility();
+  const label = MARKER_KIND_LABELS[kind];
+  const { on } = sight.choices;
+  return (
+    <View style={[styles.tile, chosen && styles.chosen]}>
+      <Tappable
+        role="radio"
+        aria-label={`${label}, ${shareText(sight)}`}
+        aria-checked={chosen}
+        onPress={onChoose}
+        style={styles.name}
+      >
+        <AppText variant={chosen ? 'strong' : 'body'} tone={chosen ? 'text' : 'label'} numberOfLines={1}>
+          {label}
+        </AppText>
+        <AppText variant="label" tone={sight.shownCount < sight.total ? 'warning' : 'label'}>
+          {shareText(sight)}
+        </AppText>
+      </Tappable>
+      <Tappable
+        role="switch"
+        aria-label={label}
+        aria-checked={on}
+        onPress={() => change({ type: 'master', kind, on: !on })}
+        style={styles.master}
+      >
+        <SwitchTrack on={on} />
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    minHeight: size.control,
+    flexDirection: 'row',
+    borderTopLeftRadius: size.dialogRadius,
+    borderTopRightRadius: size.dialogRadius,
+  },
+  chosen: { backgroundColor: palette.sheet },
+  name: { flex: 1, paddingLeft: 16, justifyContent: 'center' },
+  master: { paddingLeft: 2, paddingRight: 10, justifyContent: 'center' },
+});

@@ -1,0 +1,130 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+import { palette, size } from '@/assets/theme';
+import { Raised } from '@/components/AppTheme/raised';
+import { useSight } from '@/hooks/useSight';
+import type { Group } from '@/visibility/groups';
+import { MARKER_KINDS, type MarkerKind } from '@/visibility/view';
+
+import { DisplaySection } from './DisplaySection';
+import { FiltersSection } from './FiltersSection';
+import { GroupsSection } from './GroupsSection';
+import { KindTile } from './KindTile';
+import { OpenGroup } from './OpenGroup';
+import { type Section, SectionTabs } from './SectionTabs';
+import { Toolbar } from './Toolbar';
+import { ViewsSection } from './ViewsSection';
+
+/** The part of its parent that the sheet covers, unless it is made taller. */
+export const VISIBILITY_SHEET_SHARE = 0.62;
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  /** The kind that it opens on. */
+  kind?: MarkerKind;
+  onZoomToShown?: () => void;
+}
+
+/** Leaves what is behind it usable. Make it the last child of a Screen that does not scroll. */
+export function VisibilitySheet({ visible, ...sheet }: Props): ReactElement | null {
+  return visible ? <OpenVisibilitySheet {...sheet} /> : null;
+}
+
+function useKeyboardIsUp(): boolean {
+  const [up, setUp] = useState(false);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setUp(true)),
+      Keyboard.addListener('keyboardDidHide', () => setUp(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return up;
+}
+
+function OpenVisibilitySheet({
+  onClose,
+  kind: firstKind = 'point',
+  onZoomToShown,
+}: Omit<Props, 'visible'>): ReactElement {
+  const [kind, setKind] = useState(firstKind);
+  const [section, setSection] = useState<Section>('Groups');
+  const [group, setGroup] = useState<Group | null>(null);
+  const [tall, setTall] = useState(false);
+  const typing = useKeyboardIsUp();
+  const sight = useSight(kind);
+
+  useFocusEffect(
+    useCallback(() => {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (group) setGroup(null);
+        else onClose();
+        return true;
+      });
+      return () => listener.remove();
+    }, [group, onClose]),
+  );
+
+  function chooseKind(chosen: MarkerKind): void {
+    setKind(chosen);
+    setGroup(null);
+  }
+
+  function zoom(): void {
+    setTall(false);
+    Keyboard.dismiss();
+    onZoomToShown?.();
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-label="Visibility"
+      onAccessibilityEscape={onClose}
+      style={[styles.sheet, (tall || typing) && styles.tall]}
+    >
+      <Raised value>
+        <View style={styles.kinds}>
+          {MARKER_KINDS.map((each) => (
+            <KindTile key={each} kind={each} chosen={each === kind} onChoose={() => chooseKind(each)} />
+          ))}
+        </View>
+        <View key={kind} style={styles.body}>
+          {group ? (
+            <OpenGroup sight={sight} group={group} onFold={() => setGroup(null)} />
+          ) : (
+            <>
+              <SectionTabs choices={sight.choices} section={section} onChange={setSection} />
+              {section === 'Groups' && <GroupsSection sight={sight} onOpen={setGroup} />}
+              {section === 'Filters' && <FiltersSection sight={sight} />}
+              {section === 'Display' && <DisplaySection kind={kind} />}
+              {section === 'Views' && <ViewsSection />}
+            </>
+          )}
+        </View>
+        <Toolbar tall={tall} onTall={setTall} onZoom={onZoomToShown && zoom} onClose={onClose} />
+      </Raised>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: `${VISIBILITY_SHEET_SHARE * 100}%`,
+    overflow: 'hidden',
+    borderTopLeftRadius: size.dialogRadius,
+    borderTopRightRadius: size.dialogRadius,
+    backgroundColor: palette.sheet,
+  },
+  tall: { height: '100%' },
+  kinds: { flexDirection: 'row', backgroundColor: palette.cardMuted },
+  body: { flex: 1 },
+});
