@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { size } from '@/assets/theme';
 import { Segmented } from '@/components/Segmented';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useChangeVisibility, useVisibility } from '@/hooks/useSight';
@@ -46,4 +47,4 @@ export function DisplaySection({ kind }: { kind: MarkerKind }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: 16, paddingVertical: 8, gap: 4 } });
+const styles = StyleSheet.create({ content: { paddingHorizontal: size.gap, paddingVertical: 8, gap: 4 } });
