@@ -63,6 +63,25 @@ export const structureColours = {
   other: '#D7A8F5',
 } as const;
 
+/** Offered for marker styles. All are bright, to stand out on imagery. */
+export const markerColors = {
+  Yellow: '#FFD60A',
+  Orange: '#FF7A1A',
+  Red: '#FF4545',
+  Pink: '#FF5FA2',
+  Purple: '#B57BFF',
+  Blue: '#25A0E2',
+  Cyan: '#4DE8F0',
+  Green: '#36B97C',
+  Lime: '#B6F03C',
+  Brown: '#C08552',
+  Grey: '#A0A7AE',
+  White: '#FFFFFF',
+} as const;
+
+/** The plain map, scrub, red soil and pale sand, behind a marker style's preview. */
+export const previewGrounds = [palette.cardMuted, '#44573A', '#A2603C', '#DDD0B4'] as const;
+
 /** Always shown beside the class's name or the RQD itself. */
 export const rqdColors = {
   veryPoor: '#FF6B6B',

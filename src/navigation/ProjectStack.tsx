@@ -7,6 +7,8 @@ import { useHereFeed } from '@/hooks/useHereFeed';
 import { DeletedScreen } from '@/screens/deleted';
 import { HoleEditorScreen } from '@/screens/holeEditor';
 import { HoleLogScreen } from '@/screens/holeLog';
+import { MarkerStyleEditorScreen } from '@/screens/markerStyleEditor';
+import { MarkerStylesScreen } from '@/screens/markerStyles';
 import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
 import { PointEditorScreen } from '@/screens/pointEditor';
 import { RunEditorScreen } from '@/screens/runEditor';
@@ -43,6 +45,8 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
         <Stack.Screen name="Stereonet" component={StereonetScreen} />
         <Stack.Screen name="Tables" component={TablesScreen} />
+        <Stack.Screen name="MarkerStyles" component={MarkerStylesScreen} />
+        <Stack.Screen name="MarkerStyleEditor" component={MarkerStyleEditorScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

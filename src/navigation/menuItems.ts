@@ -15,5 +15,6 @@ export interface MenuItem {
 export const MENU_ITEMS: MenuItem[] = [
   { route: 'Stereonet', label: 'Stereonet', icon: 'globe-outline' },
   { route: 'Tables', label: 'Tables', icon: 'grid-outline' },
+  { route: 'MarkerStyles', label: 'Marker styles', icon: 'shapes-outline' },
   { route: 'Deleted', label: 'Deleted records', icon: 'trash-outline' },
 ];

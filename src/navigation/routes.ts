@@ -28,6 +28,9 @@ export type Routes = {
   StructureEditor: { pointId?: string; holeId?: string; structureId?: string };
   Stereonet: { holeId?: string; pointId?: string } | undefined;
   Tables: undefined;
+  MarkerStyles: undefined;
+  /** An id that no style has makes a new one. */
+  MarkerStyleEditor: { styleId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;

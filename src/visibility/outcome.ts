@@ -1,8 +1,9 @@
-// What an action on chosen records did, in a few words for a notice.
+// Visibility in a few words, for notices and rows.
+import type { LengthUnit } from '@/geology/units';
 import { counted, countText } from '@/geology/wording';
 
 import type { VisibilityAction } from './actions';
-import type { Sights } from './sight';
+import type { Sight, Sights } from './sight';
 import { MARKER_KINDS, type MarkerKind } from './view';
 
 export const MARKER_NOUNS: Record<MarkerKind, string> = { point: 'point', hole: 'drillhole' };
@@ -29,4 +30,24 @@ export function outcomeOf(action: VisibilityAction, after: Sights): string {
     return `Inverted: ${countText(shown)} shown, ${countText(ids.length - shown)} hidden`;
   }
   return `${{ hide: 'Hid', show: 'Showing', onlyThese: 'Showing only' }[type]} ${named(ids, after)}`;
+}
+
+/** "Hidden by: Lithology GRT; Points off". Null where nothing is against the record. */
+export function reasonLine(sight: Sight, id: string, unit: LengthUnit): string | null {
+  const reasons = sight.reasonsFor(id, unit).join('; ');
+  if (reasons === '') return null;
+  return sight.isShown(id) ? `Pinned: shown despite ${reasons}` : `Hidden by: ${reasons}`;
+}
+
+/** "2 of the 5 points in this import are hidden". `hiddenIds` are some of `ids`, and at least one. */
+export function hiddenAmongText(
+  hiddenIds: readonly string[],
+  ids: readonly string[],
+  where: string,
+  sights: Sights,
+): string {
+  const all = named(ids, sights);
+  if (ids.length === 1) return `${all} is hidden`;
+  if (hiddenIds.length === ids.length) return `All ${all} ${where} are hidden`;
+  return `${countText(hiddenIds.length)} of the ${all} ${where} ${hiddenIds.length === 1 ? 'is' : 'are'} hidden`;
 }

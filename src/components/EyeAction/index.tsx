@@ -1,20 +1,47 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { size } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
+import { Tappable } from '@/components/Tappable';
 import { useSight } from '@/hooks/useSight';
 import { useUndoableVisibility } from '@/hooks/useUndoableVisibility';
 import type { Marker } from '@/visibility/view';
 
+interface Props {
+  marker: Marker;
+  /** For a row: as tall as the row, and saying "Show" while the record is hidden. */
+  captioned?: boolean;
+}
+
 /** A record's own eye. It is open exactly when the record is on the map, whatever decides that. */
-export function EyeAction({ marker: { id, kind, name } }: { marker: Marker }): ReactElement {
+export function EyeAction({ marker: { id, kind, name }, captioned }: Props): ReactElement {
   const shown = useSight(kind).isShown(id);
   const change = useUndoableVisibility();
+  const icon = shown ? 'eye' : 'eye-off-outline';
+  const label = `${shown ? 'Hide' : 'Show'} ${name}`;
+  const toggle = (): void => change({ type: shown ? 'hide' : 'show', kind, ids: [id] });
+
+  if (!captioned) return <IconAction icon={icon} label={label} onPress={toggle} />;
   return (
-    <IconAction
-      icon={shown ? 'eye' : 'eye-off-outline'}
-      tone={shown ? 'text' : 'hint'}
-      label={`${shown ? 'Hide' : 'Show'} ${name}`}
-      onPress={() => change({ type: shown ? 'hide' : 'show', kind, ids: [id] })}
-    />
+    <Tappable aria-label={label} onPress={toggle} style={styles.column}>
+      <Icon name={icon} size={24} tone={shown ? 'sheetText' : 'hint'} />
+      {!shown && (
+        <AppText variant="label" tone="accent" maxFontSizeMultiplier={1.2}>
+          Show
+        </AppText>
+      )}
+    </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  column: {
+    width: size.smallControl + 4,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -8,6 +8,7 @@ import { Tappable } from '@/components/Tappable';
 import { useSettings } from '@/hooks/useSettings';
 import { useSight } from '@/hooks/useSight';
 import { useUndoableVisibility } from '@/hooks/useUndoableVisibility';
+import { reasonLine } from '@/visibility/outcome';
 import type { Marker } from '@/visibility/view';
 
 interface Props {
@@ -20,14 +21,14 @@ export function HiddenReason({ marker: { id, kind, name }, style }: Props): Reac
   const sight = useSight(kind);
   const { lengthUnit } = useSettings();
   const change = useUndoableVisibility();
-  const reasons = sight.reasonsFor(id, lengthUnit).join('; ');
-  if (reasons === '') return null;
+  const reason = reasonLine(sight, id, lengthUnit);
+  if (!reason) return null;
   const pinned = sight.isShown(id);
   return (
     <View style={[styles.strip, style]}>
       <Icon name={pinned ? 'pin' : 'eye-off-outline'} size={16} tone={pinned ? 'secondAccent' : 'warning'} />
       <AppText variant="meta" tone="sheetText" style={styles.text}>
-        {pinned ? `Pinned: shown despite ${reasons}` : `Hidden by: ${reasons}`}
+        {reason}
       </AppText>
       {!pinned && (
         <Tappable

@@ -18,7 +18,12 @@ interface Look {
   hollow?: boolean;
 }
 
-/** A style's symbol. It needs no open project, so it can be drawn in a modal sheet. */
+/** Such a colour would be lost on a card without a light edge. */
+function isDark(color: string): boolean {
+  const [red, green, blue] = [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
+  return 0.3 * red + 0.6 * green + 0.1 * blue < 100;
+}
+
 export function StyleSymbol({
   look: { shape, color, sizePx },
   box = ROW_BOX,
@@ -32,7 +37,7 @@ export function StyleSymbol({
         <Polygon
           points={corners.join(' ')}
           fill={hollow ? 'none' : color}
-          stroke={hollow ? color : palette.bar}
+          stroke={isDark(color) ? palette.label : hollow ? color : palette.bar}
           strokeWidth={EDGE}
           strokeLinejoin="round"
         />
