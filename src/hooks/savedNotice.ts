@@ -1,7 +1,7 @@
-import { notify } from '@/state/notify';
 import type { AnyRecord, LiveRecords } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
 import type { LengthUnit } from '@/geology/units';
+import { notify } from '@/state/notify';
 import { currentSights } from '@/state/sights';
 import { isHidden, markerIdOf } from '@/visibility/hiddenAmong';
 import { reasonLine } from '@/visibility/outcome';

@@ -1,12 +1,12 @@
 import sameContent from 'fast-deep-equal';
 import { useRef, useState } from 'react';
 
-import { notify } from '@/state/notify';
 import { type FormReading, type FormRules, type Messages, readForm } from '@/geology/formRules';
 import { type Fields, fieldsOf, type Kind, type Stored } from '@/geology/records';
-import { recordTitle } from '@/geology/recordTitle';
+import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
 
+import { prepareSavedNotice } from './savedNotice';
 import { useDraft, useInterruptedDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useProject, useRecord } from './useProject';
@@ -135,12 +135,13 @@ export function useRecordForm<K extends Kind, V extends object>({
         ([key, value]) => value !== sitting.start[key as keyof F],
       );
       const merged = { ...sitting.start, ...storedFields(sitting.recordId), ...Object.fromEntries(typed) };
+      const announce = prepareSavedNotice(project, lengthUnit);
       const before = project.get(kind, sitting.recordId);
       const saved = await project.save(kind, sitting.recordId, merged);
       // Before "Saved" shows, so that a kill after it does not bring the form back.
       await dropDraft();
       setSitting((now) => ({ ...now, start: reading.fields, clean: sitting.values, tried: false }));
-      if (saved !== before) notify.saved(`Saved ${recordTitle(saved, lengthUnit)}`);
+      if (saved !== before) announce(saved);
       return saved;
     } catch (cause) {
       notify.failed(`Not saved. ${failureText(cause)}`);

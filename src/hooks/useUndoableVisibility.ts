@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { notify } from '@/state/notify';
 import type { LiveRecords } from '@/geology/records';
+import { notify } from '@/state/notify';
 import { changeVisibility, currentSights, undoVisibility } from '@/state/sights';
 import { store } from '@/state/store';
 import type { VisibilityAction } from '@/visibility/actions';

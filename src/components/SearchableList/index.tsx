@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
 import { SearchField } from '@/components/SearchField';
+import { counted, countText } from '@/geology/wording';
 import type { NameSearch } from '@/hooks/useNameSearch';
 
 interface Props<T> {
@@ -19,10 +20,25 @@ interface Props<T> {
   empty: ReactElement;
   /** Drawn at the end of the line that counts the records. */
   tools?: ReactNode;
+  besideSearch?: ReactNode;
+  /** Lists only some of the matches. */
+  part?: Part<T>;
   extraData?: unknown;
 }
 
-interface Seen<T> extends Pick<NameSearch<T>, 'matches' | 'query'> {
+interface Part<T> {
+  /** Another name starts the list again from its top. */
+  name: string;
+  rows: readonly T[];
+  /** Above the rows: what has been left out. */
+  note: ReactElement | null;
+  /** Where there are matches, but none in this part. */
+  empty: ReactElement | null;
+}
+
+interface Seen<T> {
+  matches: readonly T[];
+  listing: string;
   total: number;
   added: { id: string; index: number } | null;
 }
@@ -37,42 +53,55 @@ export function SearchableList<T extends { id: string }>({
   renderItem,
   empty,
   tools,
+  besideSearch,
+  part,
   extraData,
 }: Props<T>): ReactElement {
-  const { text, setText, query, matches } = search;
-  const [seen, setSeen] = useState<Seen<T>>({ total, matches, query, added: null });
-  if (seen.matches !== matches) {
+  const { text, setText, query } = search;
+  const matches = part?.rows ?? search.matches;
+  const listing = `${part?.name} ${query}`;
+  const [seen, setSeen] = useState<Seen<T>>({ total, matches, listing, added: null });
+  if (seen.matches !== matches || seen.listing !== listing) {
     // A new record usually sorts last, far out of sight, so the list starts again at it.
     const grew = total === seen.total + 1 && matches.length === seen.matches.length + 1;
     const index = grew ? matches.findIndex((record, at) => record.id !== seen.matches[at]?.id) : -1;
-    const earlier = query === seen.query && total > 0 ? seen.added : null;
-    setSeen({ total, matches, query, added: grew ? { id: matches[index].id, index } : earlier });
+    const earlier = listing === seen.listing && total > 0 ? seen.added : null;
+    setSeen({ total, matches, listing, added: grew ? { id: matches[index].id, index } : earlier });
   }
 
   if (total === 0) return <View style={styles.top}>{empty}</View>;
-  const counted = `${total} ${noun}${total === 1 ? '' : 's'}`;
   return (
     <>
       <View style={styles.top}>
-        <SearchField label={`Search ${noun}s`} value={text} onChangeText={setText} />
+        <View style={styles.search}>
+          <View style={styles.fill}>
+            <SearchField label={`Search ${noun}s`} value={text} onChangeText={setText} />
+          </View>
+          {besideSearch}
+        </View>
         <View style={styles.count}>
-          <AppText variant="label" tone="label" aria-live="polite">
-            {query ? `${matches.length} of ${counted}` : counted}
+          <AppText variant="label" tone="label" aria-live="polite" style={styles.fill}>
+            {query || matches.length < total
+              ? `${countText(matches.length)} of ${counted(total, noun)}`
+              : counted(total, noun)}
           </AppText>
           {tools}
         </View>
       </View>
       <RecordList
-        key={`${query} ${seen.added?.id}`}
+        key={`${listing} ${seen.added?.id}`}
         initialScrollIndex={seen.added && Math.max(0, seen.added.index - ROWS_ABOVE_ADDED)}
         items={matches}
         keyOf={(record) => record.id}
         renderItem={renderItem}
         extraData={extraData}
+        header={part?.note}
         empty={
-          query ? (
+          search.matches.length === 0 ? (
             <EmptyState icon="search" message={`No ${noun} matches “${query}”. Try fewer words.`} />
-          ) : null
+          ) : (
+            part?.empty
+          )
         }
       />
     </>
@@ -81,6 +110,8 @@ export function SearchableList<T extends { id: string }>({
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: size.gutter, paddingTop: 4 },
+  search: { flexDirection: 'row', gap: 8 },
+  fill: { flex: 1 },
   count: {
     minHeight: size.smallControl,
     flexDirection: 'row',

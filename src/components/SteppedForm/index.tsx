@@ -24,10 +24,12 @@ interface Props<V> extends Omit<
   form: { errors: Messages<V>; refusals: number };
   steps: readonly FormStep<V>[];
   onSave: () => void;
+  /** Above the fields of every step. */
+  note?: ReactNode;
 }
 
 /** A long form in short steps, which can be jumped between and saved from any. */
-export function SteppedForm<V>({ form, steps, onSave, ...screen }: Props<V>): ReactElement {
+export function SteppedForm<V>({ form, steps, onSave, note, ...screen }: Props<V>): ReactElement {
   const [place, setPlace] = useState(0);
   const hasError = ({ fields = [] }: FormStep<V>): boolean => fields.some((key) => form.errors[key]);
 
@@ -66,6 +68,7 @@ export function SteppedForm<V>({ form, steps, onSave, ...screen }: Props<V>): Re
         </ButtonRow>
       }
     >
+      {note}
       {steps.map(
         (step, index) =>
           (index === place || step.staysMounted) && (

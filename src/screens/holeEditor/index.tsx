@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
+import { EyeAction } from '@/components/EyeAction';
+import { HiddenReason } from '@/components/HiddenReason';
 import { IconAction } from '@/components/IconAction';
 import { SiteFields } from '@/components/SiteFields';
 import { SteppedForm } from '@/components/SteppedForm';
@@ -12,6 +14,7 @@ import { useHoleForm } from './useHoleForm';
 export function HoleEditorScreen({ navigation, route }: ScreenProps<'HoleEditor'>): ReactElement {
   const holeId = route.params?.holeId;
   const form = useHoleForm(holeId);
+  const hole = holeId ? form.record : undefined;
 
   const createdId = holeId || form.unsaved ? undefined : form.record?.id;
   useEffect(() => {
@@ -22,7 +25,15 @@ export function HoleEditorScreen({ navigation, route }: ScreenProps<'HoleEditor'
     <SteppedForm<HoleValues>
       title={holeId ? (form.record?.name ?? 'Drillhole') : 'New drillhole'}
       onBack={navigation.goBack}
-      actions={holeId && <IconAction icon="trash-outline" label="Delete drillhole" onPress={form.remove} />}
+      actions={
+        hole && (
+          <>
+            <EyeAction marker={hole} />
+            <IconAction icon="trash-outline" label="Delete drillhole" onPress={form.remove} />
+          </>
+        )
+      }
+      note={hole && <HiddenReason marker={hole} />}
       form={form}
       onSave={holeId ? form.saveAndClose : form.save}
       steps={[
@@ -30,7 +41,7 @@ export function HoleEditorScreen({ navigation, route }: ScreenProps<'HoleEditor'
           label: 'Collar',
           fields: ['name', 'position'],
           staysMounted: true,
-          content: <SiteFields idLabel="Hole ID" form={form} />,
+          content: <SiteFields kind="hole" form={form} />,
         },
         {
           label: 'Drilling',

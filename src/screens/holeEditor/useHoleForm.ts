@@ -1,4 +1,5 @@
 import { BLANK_HOLE, holeRules, type HoleValues } from '@/geology/holeForm';
+import { lastUsedStyleId } from '@/geology/markerStyleForm';
 import { nextName } from '@/geology/names';
 import { useProject, useProjectSettings } from '@/hooks/useProject';
 import { type RecordForm, useRecordForm } from '@/hooks/useRecordForm';
@@ -15,6 +16,7 @@ export function useHoleForm(holeId?: string): RecordForm<'hole', HoleValues> {
     // Holes are numbered by the drilling programme, so the logger's initials stay out of their IDs.
     blank: () => ({
       ...BLANK_HOLE,
+      styleId: lastUsedStyleId(project, 'hole', project.author.deviceId),
       name: nextName(
         project.everLogged('hole').map(({ name }) => name),
         { prefix: 'DH' },

@@ -3,7 +3,9 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
+import { EyeAction } from '@/components/EyeAction';
 import { FormSteps } from '@/components/FormSteps';
+import { HiddenReason } from '@/components/HiddenReason';
 import { IconAction } from '@/components/IconAction';
 import { Screen } from '@/components/Screen';
 import { collarLabel } from '@/geology/holeGeometry';
@@ -31,13 +33,17 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
       subtitle={collarLabel(hole, lengthUnit)}
       onBack={navigation.goBack}
       actions={
-        <IconAction
-          icon="create-outline"
-          label="Edit collar"
-          onPress={() => navigation.navigate('HoleEditor', { holeId })}
-        />
+        <>
+          <EyeAction marker={hole} />
+          <IconAction
+            icon="create-outline"
+            label="Edit collar"
+            onPress={() => navigation.navigate('HoleEditor', { holeId })}
+          />
+        </>
       }
     >
+      <HiddenReason marker={hole} style={styles.reason} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -54,6 +60,7 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
 }
 
 const styles = StyleSheet.create({
+  reason: { marginHorizontal: size.gutter },
   tabBar: { flexGrow: 0, flexShrink: 0, marginBottom: size.gap },
   grow: { flexGrow: 1 },
   tabs: { flexGrow: 1, paddingHorizontal: size.gutter },

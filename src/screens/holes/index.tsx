@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
-import { AddButton } from '@/components/AddButton';
 import { EmptyState } from '@/components/EmptyState';
-import { SearchableList } from '@/components/SearchableList';
+import { MarkerList } from '@/components/MarkerList';
 import { useNameSearch } from '@/hooks/useNameSearch';
 import { useRecords } from '@/hooks/useProject';
 import { useAppNavigation } from '@/navigation/routes';
@@ -17,10 +16,9 @@ export function HolesScreen(): ReactElement {
   const search = useNameSearch(holes);
   return (
     <TabScreen>
-      <SearchableList
-        noun="drillhole"
+      <MarkerList
+        kind="hole"
         search={search}
-        total={holes.length}
         renderItem={(hole) => (
           <HoleCard hole={hole} onPress={() => navigation.navigate('HoleLog', { holeId: hole.id })} />
         )}
@@ -36,8 +34,8 @@ export function HolesScreen(): ReactElement {
             />
           </EmptyState>
         }
+        onAdd={() => navigation.navigate('HoleEditor', {})}
       />
-      <AddButton label="New drillhole" onPress={() => navigation.navigate('HoleEditor', {})} />
     </TabScreen>
   );
 }

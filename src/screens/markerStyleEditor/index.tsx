@@ -39,7 +39,7 @@ export function MarkerStyleEditorScreen({
     kind: 'markerStyle',
     recordId: styleId,
     blank: () => rules.toValues(builtIn ?? NEW_STYLE),
-    rules,
+    rules: () => rules,
   });
   // A colour code that is half typed leaves the preview in the colour that the style had.
   const look = { ...form.fields, color: form.fields.color || (form.record ?? builtIn ?? NEW_STYLE).color };

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { EyeAction } from '@/components/EyeAction';
+import { HiddenReason } from '@/components/HiddenReason';
 import { IconAction } from '@/components/IconAction';
 import { SiteFields } from '@/components/SiteFields';
 import { SteppedForm } from '@/components/SteppedForm';
@@ -23,7 +25,15 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
     <SteppedForm<PointValues>
       title={form.record?.name ?? 'New point'}
       onBack={navigation.goBack}
-      actions={form.record && <IconAction icon="trash-outline" label="Delete point" onPress={form.remove} />}
+      actions={
+        form.record && (
+          <>
+            <EyeAction marker={form.record} />
+            <IconAction icon="trash-outline" label="Delete point" onPress={form.remove} />
+          </>
+        )
+      }
+      note={form.record && <HiddenReason marker={form.record} />}
       form={form}
       onSave={form.saveAndClose}
       steps={[
@@ -31,7 +41,7 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
           label: 'Location',
           fields: ['name', 'position'],
           staysMounted: true,
-          content: <SiteFields idLabel="Point ID" form={form} />,
+          content: <SiteFields kind="point" form={form} />,
         },
         { label: 'Geology', fields: [...CODE_FIELDS, 'description'], content: <GeologyStep form={form} /> },
         { label: 'Structures', content: <StructureList pointId={form.recordId} onAdd={addStructure} /> },

@@ -1,4 +1,5 @@
 import type { Position } from '@/coordinates/position';
+import { lastUsedStyleId } from '@/geology/markerStyleForm';
 import { blankPoint, nextPointName, pointRules, type PointValues } from '@/geology/pointForm';
 import { useProject, useProjectSettings, useRecords } from '@/hooks/useProject';
 import { type RecordForm, useRecordForm } from '@/hooks/useRecordForm';
@@ -10,13 +11,16 @@ export function usePointForm(pointId?: string, position?: Position): PointForm {
   const project = useProject();
   const system = useProjectSettings();
   const { lengthUnit: unit, initials } = useSettings();
+  const { deviceId } = project.author;
   const points = useRecords('point');
 
   return useRecordForm({
     kind: 'point',
     recordId: pointId,
-    blank: () =>
-      blankPoint(nextPointName(project.everLogged('point'), project.author.deviceId, initials), position),
+    blank: () => ({
+      ...blankPoint(nextPointName(project.everLogged('point'), deviceId, initials), position),
+      styleId: lastUsedStyleId(project, 'point', deviceId),
+    }),
     rules: (saved) => pointRules({ points, saved, system, unit }),
   });
 }

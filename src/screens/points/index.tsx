@@ -1,8 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 
-import { AddButton } from '@/components/AddButton';
 import { EmptyState } from '@/components/EmptyState';
-import { SearchableList } from '@/components/SearchableList';
+import { MarkerList } from '@/components/MarkerList';
 import { pointSearchText } from '@/geology/pointText';
 import type { Point } from '@/geology/records';
 import { useNameSearch } from '@/hooks/useNameSearch';
@@ -25,14 +24,13 @@ export function PointsScreen(): ReactElement {
 
   return (
     <TabScreen>
-      <SearchableList
+      <MarkerList
         search={search}
-        total={points.length}
-        noun="point"
+        kind="point"
         renderItem={(point) => <PointCard point={point} onOpen={open} />}
         empty={<EmptyState icon="location-outline" message="No points yet. Tap + to log the first one." />}
+        onAdd={() => navigation.navigate('PointEditor', {})}
       />
-      <AddButton label="New point" onPress={() => navigation.navigate('PointEditor', {})} />
     </TabScreen>
   );
 }

@@ -19,11 +19,14 @@ import {
 import type { StructureType } from '@/geology/structure';
 import { counted, countText } from '@/geology/wording';
 import { useRecords } from '@/hooks/useProject';
+import { useSights } from '@/hooks/useSights';
 import type { ScreenProps } from '@/navigation/routes';
+import { withoutHidden } from '@/visibility/hiddenAmong';
 
 import { Legend } from './components/Legend';
 import { NetDrawing } from './components/NetDrawing';
 import { ParentFilter } from './components/ParentFilter';
+import { ShownOnlySwitch } from './components/ShownOnlySwitch';
 import { StructureChooser } from './components/StructureChooser';
 import { MOST_GREAT_CIRCLES } from './netPaths';
 
@@ -48,15 +51,19 @@ function useWhileInSight<T>(value: T): T {
 export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'Stereonet'>): ReactElement {
   const structures = useWhileInSight(useRecords('structure'));
   const holes = useWhileInSight(useRecords('hole'));
+  const sights = useWhileInSight(useSights());
+  const [shownOnly, setShownOnly] = useState(false);
   const [net, setNet] = useState<Net>('schmidt');
   const [plotStyle, setPlotStyle] = useState<PlotStyle>('poles');
   const [parent, setParent] = useState(params?.holeId ?? params?.pointId ?? WHOLE_PROJECT);
   const [hiddenTypes, setHiddenTypes] = useState<StructureType[]>([]);
   const [choices, setChoices] = useState<PlottedStructure[]>([]);
 
+  const shown = useMemo(() => withoutHidden(structures, sights), [structures, sights]);
+  const offered = shownOnly ? shown : structures;
   const { plotted, unorientedCount, countsByType } = useMemo(
-    () => selectForStereonet(structures, holes, { parent, hiddenTypes }),
-    [structures, holes, parent, hiddenTypes],
+    () => selectForStereonet(offered, holes, { parent, hiddenTypes }),
+    [offered, holes, parent, hiddenTypes],
   );
   const drawn = useMemo(
     () => (plotStyle === 'poles' ? plotted : representativePlanes(plotted, MOST_GREAT_CIRCLES)),
@@ -97,6 +104,11 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
       <AppText variant="label" tone="label" aria-live="polite">
         {countText(plotted.length)} plotted · {countText(unorientedCount)} unoriented
       </AppText>
+      <ShownOnlySwitch
+        hiddenCount={structures.length - shown.length}
+        value={shownOnly}
+        onChange={setShownOnly}
+      />
       {drawn.length < plotted.length && (
         <Banner
           message={`Near-parallel planes share a trace: ${drawn.length} are drawn. Filter, or choose Poles, to see every one.`}

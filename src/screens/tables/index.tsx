@@ -4,6 +4,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { ButtonRow } from '@/components/ButtonRow';
+import { HiddenAmong } from '@/components/HiddenAmong';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -17,12 +18,14 @@ import { useTableImport } from './useTableImport';
 
 export function TablesScreen({ navigation }: ScreenProps<'Tables'>): ReactElement {
   const job = useLongJob();
-  const { plan, newCount, addFile, removeFile, answerDips, apply, cancel } = useTableImport(job);
+  const { plan, newCount, importedMarkerIds, addFile, removeFile, answerDips, apply, cancel } =
+    useTableImport(job);
   const failure = job.failure && <Banner kind="error" message={job.failure} />;
 
   if (!plan) {
     return (
       <Screen key="tables" title="Tables" onBack={navigation.goBack} scroll footer={failure}>
+        <HiddenAmong ids={importedMarkerIds} where="in this import" />
         <SectionTitle title="Import" />
         <AppText tone="label">
           CSV tables of points, drillholes, runs or structures. You see a preview first, and nothing is

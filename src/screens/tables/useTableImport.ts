@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { notify } from '@/state/notify';
 import { pickFile } from '@/device/filePicker';
 import type { PickedFile } from '@/device/pickedFile';
 import { applyImport, type DipSense, type ImportPlan, planImport } from '@/exchange/tables/importPlan';
 import { counted } from '@/geology/wording';
 import type { LongJob } from '@/hooks/useLongJob';
 import { useProject } from '@/hooks/useProject';
+import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
+import { markerIdOf } from '@/visibility/hiddenAmong';
 
 interface Choice {
   file: PickedFile;
@@ -18,6 +19,8 @@ export interface TableImport {
   /** Null until a file is chosen. */
   plan: ImportPlan | null;
   newCount: number;
+  /** The points and holes that the last import added, or added to. */
+  importedMarkerIds: readonly string[];
   addFile(): void;
   removeFile(index: number): void;
   answerDips(index: number, dips: DipSense): void;
@@ -29,6 +32,7 @@ export interface TableImport {
 export function useTableImport(job: LongJob): TableImport {
   const project = useProject();
   const [preview, setPreview] = useState<{ choices: Choice[]; plan: ImportPlan } | null>(null);
+  const [importedMarkerIds, setImportedMarkerIds] = useState<string[]>([]);
   const choices = preview?.choices ?? [];
   const newCount = preview?.plan.files.reduce((sum, file) => sum + file.newCount, 0) ?? 0;
 
@@ -60,6 +64,9 @@ export function useTableImport(job: LongJob): TableImport {
       'Importing',
       async (onProgress) => {
         await applyImport(plan, project, onProgress);
+        setImportedMarkerIds(
+          plan.records.flatMap(({ kind, id }) => project.get(kind, id) ?? []).map(markerIdOf),
+        );
         setPreview(null);
         notify.saved(`Imported ${counted(newCount, 'row')}`);
       },
@@ -69,6 +76,7 @@ export function useTableImport(job: LongJob): TableImport {
   return {
     plan: preview?.plan ?? null,
     newCount,
+    importedMarkerIds,
     addFile: () => void addFile().catch((cause) => notify.failed(failureText(cause))),
     removeFile: (index) => void choose(choices.filter((_, at) => at !== index)),
     answerDips: (index, dips) =>

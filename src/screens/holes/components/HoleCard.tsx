@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { type CardFact, RecordCard } from '@/components/RecordCard';
+import { MarkerCard } from '@/components/MarkerList/MarkerCard';
+import type { CardFact } from '@/components/RecordCard';
 import { RqdBar } from '@/components/RqdBar';
 import { collarLabel } from '@/geology/holeGeometry';
 import {
@@ -48,12 +49,12 @@ export function HoleCard({ hole, onPress }: { hole: Hole; onPress: () => void })
   const { lengthUnit } = useSettings();
   const summary = summariseHole(useChildren('run', hole.id), hole);
   return (
-    <RecordCard
-      title={hole.name}
+    <MarkerCard
+      marker={hole}
       subtitle={collarLabel(hole, lengthUnit)}
       status={{ ...STATE_LOOKS[summary.state], text: LOGGING_STATE_LABELS[summary.state] }}
       facts={factsOf(summary, lengthUnit)}
-      onPress={onPress}
+      onOpen={onPress}
     >
       {summary.runCount > 0 && (
         <View style={styles.rqd}>
@@ -65,7 +66,7 @@ export function HoleCard({ hole, onPress }: { hole: Hole; onPress: () => void })
           </View>
         </View>
       )}
-    </RecordCard>
+    </MarkerCard>
   );
 }
 

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
-import { type CardFact, RecordCard } from '@/components/RecordCard';
+import { MarkerCard } from '@/components/MarkerList/MarkerCard';
+import type { CardFact } from '@/components/RecordCard';
 import { positionLabel } from '@/coordinates/positionLabel';
 import { codesLine } from '@/geology/pointText';
 import type { Point } from '@/geology/records';
@@ -26,11 +27,11 @@ export const PointCard = memo(function PointCard({ point, onOpen }: Props): Reac
     facts.push({ icon: 'compass-outline', text: `${structures} structure${structures === 1 ? '' : 's'}` });
   }
   return (
-    <RecordCard
-      title={point.name}
+    <MarkerCard
+      marker={point}
       subtitle={codesLine(point, customCodes) || point.description}
       facts={facts}
-      onPress={() => onOpen(point.id)}
+      onOpen={() => onOpen(point.id)}
     />
   );
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useExportScope } from '@/components/ExportScope';
 import { Icon } from '@/components/Icon';
-import { notify } from '@/state/notify';
 import { RecordCard } from '@/components/RecordCard';
 import { shareContent } from '@/device/sharing';
 import { exportTable } from '@/exchange/tables/exportTable';
@@ -10,27 +10,37 @@ import type { ExportTable } from '@/exchange/tables/table';
 import { counted } from '@/geology/wording';
 import type { LongJob } from '@/hooks/useLongJob';
 import { useProject, useRecords } from '@/hooks/useProject';
+import { notify } from '@/state/notify';
 
 function ExportCard({ table, job }: { table: ExportTable; job: LongJob }): ReactElement {
   const project = useProject();
-  const rowCount = useRecords(table.kind).length;
+  const records = useRecords(table.kind);
+  const rowCount = records.length;
+  const { chooseScope, scopeDialog } = useExportScope();
 
   async function share(): Promise<void> {
     if (rowCount === 0) return notify.info('That table has no rows yet.');
+    const scope = await chooseScope(records, 'row');
+    if (!scope) return;
     await job.run(`Exporting ${table.name}`, async (onProgress) => {
-      const { text } = await exportTable(table, project, { onProgress });
-      await shareContent({ name: `${project.settings.name}-${table.name}.csv`, mimeType: 'text/csv' }, text);
+      const { text } = await exportTable(table, project, { includes: scope.includes, onProgress });
+      const name = `${project.settings.name}-${table.name}${scope.nameSuffix}.csv`;
+      await shareContent({ name, mimeType: 'text/csv' }, text);
     });
   }
 
   return (
-    <RecordCard
-      title={`Export ${table.title.toLowerCase()}`}
-      facts={[{ icon: 'grid-outline', text: counted(rowCount, 'row') }]}
-      leading={<Icon name="share-outline" tone={rowCount > 0 ? 'accent' : 'hint'} />}
-      dimmed={rowCount === 0}
-      onPress={share}
-    />
+    <>
+      {' '}
+      <RecordCard
+        title={`Export ${table.title.toLowerCase()}`}
+        facts={[{ icon: 'grid-outline', text: counted(rowCount, 'row') }]}
+        leading={<Icon name="share-outline" tone={rowCount > 0 ? 'accent' : 'hint'} />}
+        dimmed={rowCount === 0}
+        onPress={share}
+      />
+      {scopeDialog}
+    </>
   );
 }
 
