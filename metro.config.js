@@ -3,6 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The map's glyphs.
+config.resolver.assetExts.push('pbf');
+
 // Settings are written into the modules that Metro caches for every checkout on the machine.
 // Without this, one build's Mapbox token could turn up in another.
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));

@@ -78,6 +78,7 @@ const TASKS = {
   ios: (args) => runTool('expo', ['run:ios', ...args]),
   tables: (args) => runTypeScript('scripts/tables.ts', args),
   icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),
+  'map-art': () => runTypeScript('scripts/mapArt.ts', [inRoot()]),
   // Phones run Hermes, which has no JIT.
   bench: (args) => runTypeScript('bench/main.ts', args, ['--jitless', '--no-expose-wasm', '--expose-gc']),
 };

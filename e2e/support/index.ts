@@ -1,5 +1,6 @@
 export * from './app';
 export * from './holes';
+export * from './map';
 export * from './projects';
 export * from './seed';
 export * from './test';

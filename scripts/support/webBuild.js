@@ -41,6 +41,10 @@ function buildWeb() {
   if (fs.existsSync(WORKER) && fs.readFileSync(WORKER, 'utf8').startsWith(buildLine)) return;
 
   runTool('expo', ['export', '--platform', 'web', '--output-dir', DIST]);
+  // maplibre starts its worker from a file beside its own, so the two are served as they are.
+  for (const name of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
+    fs.cpSync(inRoot('node_modules/maplibre-gl/dist', name), path.join(DIST, 'maplibre', name));
+  }
   // The worker is written last, so it also marks the build as complete.
   const filesLine = `const FILES = ${JSON.stringify(filesUnder(DIST))};\n`;
   fs.writeFileSync(WORKER, buildLine + filesLine + fs.readFileSync(inRoot(WORKER_SOURCE), 'utf8'));

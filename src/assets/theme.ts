@@ -104,3 +104,14 @@ export const raisedPalette: Record<Tone, string> = {
   secondAccent: '#8CCFF3',
   error: '#FFB4AD',
 };
+
+/** Whatever is drawn on the map has a dark casing, so that it reads on bright imagery too. */
+export const mapColors = {
+  ground: '#1B303D',
+  casing: palette.bar,
+  label: palette.text,
+  fix: '#4DB8FF',
+  selection: '#5CFFB0',
+  selectionFill: 'rgba(92, 255, 176, 0.16)',
+  plate: 'rgba(5, 18, 26, 0.86)',
+} as const;

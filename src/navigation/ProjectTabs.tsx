@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, palette } from '@/assets/theme';
 import { Icon, type IconName } from '@/components/Icon';
 import { HolesScreen } from '@/screens/holes';
+import { MapScreen } from '@/screens/map';
 import { PointsScreen } from '@/screens/points';
 
 import type { TabRoutes } from './routes';
@@ -19,6 +20,7 @@ interface ProjectTab {
 }
 
 const TABS: ProjectTab[] = [
+  { name: 'Map', label: 'Map', icon: 'map-outline', activeIcon: 'map', component: MapScreen },
   {
     name: 'Points',
     label: 'Points',
@@ -42,6 +44,9 @@ export function ProjectTabs(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      // Logging needs no token and no location prompt, so a project opens on its points.
+      initialRouteName="Points"
+      backBehavior="initialRoute"
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

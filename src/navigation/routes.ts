@@ -12,6 +12,7 @@ export type ShelfRoutes = {
 };
 
 export type TabRoutes = {
+  Map: undefined;
   Points: undefined;
   Drillholes: undefined;
 };

@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   initials: z.string().catch(''),
   deviceName: z.string().catch(''),
   mapboxToken: z.string().catch(''),
+  /** Where satellite tiles come from. Tests point it at a server of their own. */
+  mapboxAddress: z.string().catch('https://api.mapbox.com'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,0 +1,80 @@
+// What the map really renders, asked of maplibre itself.
+import { expect, type Page } from '@playwright/test';
+
+const LAYERS = {
+  markers: /-markers-/,
+  ghosts: /-ghosts-/,
+  traces: /-traces$/,
+  labels: /-labels$/,
+  symbols: /^symbols$/,
+  dips: /^dips$/,
+  fix: /^fix$/,
+  accuracy: /^accuracy$/,
+};
+export type Drawn = keyof typeof LAYERS;
+
+export interface DrawnFeature {
+  properties: Record<string, any>;
+  /** In the page. For a line, its first end. */
+  x: number;
+  y: number;
+}
+
+/** Waits until the map has drawn all that it was given, and stands still. */
+export async function mapAtRest(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const map = (document.querySelector('[data-testid=map]') as any)?.map;
+    return map?.getSource('labels') && map.loaded() && !map.isMoving();
+  });
+}
+
+export async function openMap(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await mapAtRest(page);
+}
+
+/** The features on screen. One whose paint came out clear is not drawn, though a query still finds it. */
+export async function drawnFeatures(page: Page, what: Drawn): Promise<DrawnFeature[]> {
+  await mapAtRest(page);
+  return page.getByTestId('map').evaluate((element: any, pattern) => {
+    const { map } = element;
+    const { left, top } = element.getBoundingClientRect();
+    const layers = map.getLayersOrder().filter((id) => new RegExp(pattern).test(id));
+    if (layers.length === 0) return [];
+    return map
+      .queryRenderedFeatures({ layers })
+      .filter(({ layer }) =>
+        Object.entries(layer.paint).every(([name, value]) => !name.endsWith('opacity') || value !== 0),
+      )
+      .map(({ properties, geometry }) => {
+        const { x, y } = map.project(geometry.coordinates.flat(2).slice(0, 2));
+        return { properties, x: left + x, y: top + y };
+      });
+  }, LAYERS[what].source);
+}
+
+/** Sorted: the texts of labels and dips, and for the rest their records' names. Use it in `expect.poll`. */
+export async function drawn(page: Page, what: Drawn = 'markers'): Promise<string[]> {
+  const key = what === 'labels' || what === 'dips' ? 'text' : 'name';
+  return [...new Set((await drawnFeatures(page, what)).map(({ properties }) => properties[key]))].sort();
+}
+
+export async function markerOnScreen(
+  page: Page,
+  name: string,
+  what: Drawn = 'markers',
+): Promise<DrawnFeature> {
+  await expect.poll(() => drawn(page, what)).toContain(name);
+  return (await drawnFeatures(page, what)).find(({ properties }) => properties.name === name)!;
+}
+
+export async function tapMarker(page: Page, name: string): Promise<void> {
+  const { x, y } = await markerOnScreen(page, name);
+  await page.touchscreen.tap(x, y);
+}
+
+/** Moves the camera as fingers would, without the wait. */
+export async function zoomMapBy(page: Page, levels: number): Promise<void> {
+  await mapAtRest(page);
+  await page.getByTestId('map').evaluate(({ map }: any, by) => void map.setZoom(map.getZoom() + by), levels);
+}

@@ -1,0 +1,30 @@
+import { mapColors } from '@/assets/theme';
+import type { LatLon } from '@/coordinates/position';
+import type { MapDescription } from '@/mapping/description';
+import type { Camera, CameraGoal, XY } from '@/mapping/viewport';
+
+export interface MapTouch {
+  place: LatLon;
+  at: XY;
+}
+
+/** The map is never tilted, so mapping/viewport.ts converts between places and the screen from the camera alone. */
+export interface MapViewProps {
+  description: MapDescription;
+  /** The camera starts here, and moves to each new object. In between it is the user's. */
+  goal: CameraGoal;
+  /** The direction that is up. Fingers do not turn the map. */
+  bearingDeg?: number;
+  token: string;
+  onCamera: (camera: Camera) => void;
+  onTap: (touch: MapTouch) => void;
+  onLongPress: (touch: MapTouch) => void;
+}
+
+export const MOVE_MS = 350;
+
+/** The style that the description is laid on. It asks nothing of the network. */
+export function bareStyle(glyphs: string): object {
+  const ground = { id: 'ground', type: 'background', paint: { 'background-color': mapColors.ground } };
+  return { version: 8, glyphs, sources: {}, layers: [ground] };
+}

@@ -1,0 +1,64 @@
+import { mapColors } from '@/assets/theme';
+
+import { ICON_SHAPE_PX } from './artwork';
+import type { MapLayer } from './description';
+
+const GHOST_OPACITY = 0.28;
+const COLOR = ['get', 'color'];
+const SIZE = ['get', 'sizePx'];
+
+export function traceLayers(source: string): MapLayer[] {
+  const trace = {
+    type: 'line',
+    source,
+    draws: 'shown',
+    filter: ['==', ['get', 'shape'], 'trace'],
+    layout: { 'line-cap': 'round' },
+  } as const;
+  return [
+    { ...trace, id: `${source}-trace-casings`, paint: { 'line-color': mapColors.casing, 'line-width': 4.5 } },
+    { ...trace, id: `${source}-traces`, paint: { 'line-color': COLOR, 'line-width': 2 } },
+  ];
+}
+
+/** Circles have a layer of their own, as they cost far less to draw than icons. Neither ever thins out. */
+export function markerLayers(source: string, draws: 'shown' | 'hidden'): MapLayer[] {
+  const id = `${source}-${draws === 'shown' ? 'markers' : 'ghosts'}`;
+  const opacity = draws === 'shown' ? 1 : GHOST_OPACITY;
+  return [
+    {
+      id: `${id}-round`,
+      type: 'circle',
+      source,
+      draws,
+      filter: ['==', ['get', 'shape'], 'circle'],
+      paint: {
+        'circle-color': COLOR,
+        'circle-radius': ['*', SIZE, 0.45],
+        'circle-opacity': opacity,
+        'circle-stroke-color': mapColors.casing,
+        'circle-stroke-width': 1.5,
+        'circle-stroke-opacity': opacity,
+      },
+    },
+    {
+      id: `${id}-angular`,
+      type: 'symbol',
+      source,
+      draws,
+      filter: ['match', ['get', 'shape'], ['circle', 'trace'], false, true],
+      layout: {
+        'icon-image': ['get', 'shape'],
+        'icon-size': ['/', SIZE, ICON_SHAPE_PX],
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
+      },
+      paint: {
+        'icon-color': COLOR,
+        'icon-opacity': opacity,
+        'icon-halo-color': mapColors.casing,
+        'icon-halo-width': ['*', SIZE, 0.09],
+      },
+    },
+  ];
+}

@@ -1,0 +1,41 @@
+// Distances and bearings as the map writes them.
+import { courseBetween } from '@/coordinates/geodesic';
+import { wrapDirection } from '@/geology/orientation';
+import { fromMetres, type LengthUnit, toMetres } from '@/geology/units';
+import { countText } from '@/geology/wording';
+
+import { toPlace, type Viewport } from './viewport';
+
+const LONG_UNITS = {
+  m: { name: 'km', holds: 1000, decimals: 3 },
+  ft: { name: 'mi', holds: 5280, decimals: 4 },
+};
+
+/** "84.2 m", "7.984 km": good to a metre at any distance. */
+export function distanceLabel(distanceM: number, unit: LengthUnit): string {
+  const { name, holds, decimals } = LONG_UNITS[unit];
+  const short = fromMetres(distanceM, unit).toFixed(1);
+  return Number(short) < holds
+    ? `${short} ${unit}`
+    : `${(fromMetres(distanceM, unit) / holds).toFixed(decimals)} ${name}`;
+}
+
+/** "046.1°", or a dash from a place to itself. */
+export function bearingLabel(bearingDeg: number | null): string {
+  return bearingDeg === null ? '–' : `${wrapDirection(bearingDeg).toFixed(1).padStart(5, '0')}°`;
+}
+
+/** The longest round length that fits, true at the centre of the map. */
+export function scaleBar(
+  viewport: Viewport,
+  unit: LengthUnit,
+  mostPx: number,
+): { label: string; widthPx: number } {
+  const beside = toPlace(viewport, { x: viewport.width / 2 + 1, y: viewport.height / 2 });
+  const metresPerPx = courseBetween(viewport.centre, beside).distanceM;
+  const most = fromMetres(metresPerPx * mostPx, unit);
+  const { name, holds } = most < LONG_UNITS[unit].holds ? { name: unit, holds: 1 } : LONG_UNITS[unit];
+  const power = 10 ** Math.floor(Math.log10(most / holds));
+  const length = ([5, 2].find((digit) => digit * power <= most / holds) ?? 1) * power;
+  return { label: `${countText(length)} ${name}`, widthPx: toMetres(length * holds, unit) / metresPerPx };
+}

@@ -1,0 +1,120 @@
+// What the map draws besides the records: imagery, the GPS fix and the selection.
+import { mapColors } from '@/assets/theme';
+import type { Fix } from '@/coordinates/fix';
+import { placeAlong } from '@/coordinates/geodesic';
+import type { LatLon } from '@/coordinates/position';
+
+import { lonLat, type MapDescription, type MapLayer, pointFeature, shapeSource } from './description';
+
+const ATTRIBUTION = [
+  ['https://www.mapbox.com/about/maps/', '© Mapbox'],
+  ['https://www.openstreetmap.org/copyright', '© OpenStreetMap'],
+  ['https://www.maxar.com/', '© Maxar'],
+  ['https://www.mapbox.com/contribute/', 'Improve this map'],
+]
+  .map(([address, text]) => `<a href="${address}" target="_blank" rel="noreferrer">${text}</a>`)
+  .join(' ');
+
+export interface MapboxAccess {
+  address: string;
+  token: string;
+}
+
+/** What is wrong with a typed token, if its form alone shows that. */
+export function tokenFault(token: string): string | undefined {
+  if (token.startsWith('sk.')) return 'That is a secret token. Use the public one, which starts with “pk.”';
+  return /^pk\.[\w-]+\.[\w-]+$/.test(token)
+    ? undefined
+    : 'Paste the whole public token, which starts with “pk.”';
+}
+
+export function satelliteTileTemplate({ address, token }: MapboxAccess): string {
+  return `${address}/v4/mapbox.satellite/{z}/{x}/{y}@2x.jpg90?access_token=${encodeURIComponent(token)}`;
+}
+
+export function satellite(access: MapboxAccess): MapDescription {
+  const template = satelliteTileTemplate(access);
+  const id = `satellite-${access.token.slice(-8)}`;
+  return {
+    sources: [
+      { id, type: 'raster', tiles: [template], tileSize: 256, maxzoom: 19, attribution: ATTRIBUTION },
+    ],
+    layers: [{ id, type: 'raster', source: id }],
+  };
+}
+
+const FIX_LAYERS: MapLayer[] = [
+  {
+    id: 'accuracy',
+    type: 'fill',
+    source: 'accuracy',
+    paint: { 'fill-color': mapColors.fix, 'fill-opacity': 0.18 },
+  },
+  {
+    id: 'accuracy-edge',
+    type: 'line',
+    source: 'accuracy',
+    paint: { 'line-color': mapColors.fix, 'line-width': 1 },
+  },
+  {
+    id: 'fix',
+    type: 'circle',
+    source: 'fix',
+    paint: {
+      'circle-radius': 7,
+      'circle-color': ['case', ['get', 'live'], mapColors.fix, mapColors.casing],
+      'circle-stroke-color': mapColors.label,
+      'circle-stroke-width': 3,
+    },
+  },
+];
+
+/** The dot is hollow once the receiver has lost its fix. */
+export function fixOverlay(fix: Fix | null, live: boolean): MapDescription {
+  const fixes = fix ? [fix] : [];
+  const ringOf = (centre: Fix): number[][] =>
+    Array.from({ length: 49 }, (_, step) => lonLat(placeAlong(centre, (step % 48) * -7.5, centre.accuracyM)));
+  return {
+    sources: [
+      shapeSource(
+        'accuracy',
+        fixes.map((centre) => ({
+          type: 'Feature',
+          properties: {},
+          geometry: { type: 'Polygon', coordinates: [ringOf(centre)] },
+        })),
+      ),
+      shapeSource(
+        'fix',
+        fixes.map((centre) => pointFeature(centre, { live })),
+      ),
+    ],
+    layers: FIX_LAYERS,
+  };
+}
+
+const SELECTION_LAYERS: MapLayer[] = [
+  {
+    id: 'selection',
+    type: 'circle',
+    source: 'selection',
+    paint: {
+      'circle-radius': 14,
+      'circle-color': mapColors.selectionFill,
+      'circle-stroke-color': mapColors.selection,
+      'circle-stroke-width': 2.5,
+    },
+  },
+];
+
+export function selectionRings(places: readonly LatLon[]): MapDescription {
+  return {
+    sources: [
+      shapeSource(
+        'selection',
+        places.map((place) => pointFeature(place)),
+      ),
+    ],
+    layers: SELECTION_LAYERS,
+  };
+}

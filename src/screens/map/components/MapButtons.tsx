@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, size } from '@/assets/theme';
+import { AddButton } from '@/components/AddButton';
+import { Icon, type IconName } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { useAppNavigation } from '@/navigation/routes';
+
+const SIDE = 48;
+
+export function MapButton({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Tappable aria-label={label} onPress={() => onPress()} hitSlop={4} style={styles.button}>
+      <Icon name={icon} size={24} />
+    </Tappable>
+  );
+}
+
+/** The plus, and a column that rises from it under the thumb. More buttons than fit start a second column. */
+export function MapButtons({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <View style={styles.column}>{children}</View>
+      <AddButton label="New point here" onPress={() => navigation.navigate('PointEditor', {})} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    position: 'absolute',
+    top: 120,
+    left: 0,
+    right: size.gutter + (size.control - SIDE) / 2,
+    bottom: 16 + size.control + size.gap,
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  button: {
+    width: SIDE,
+    height: SIDE,
+    borderRadius: SIDE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.bar,
+  },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+
+import { notify } from '@/state/notify';
+import { VISIBILITY_SHEET_SHARE, VisibilitySheet } from '@/components/VisibilitySheet';
+import { type GpsState, retryGps } from '@/device/location';
+
+import type { MapCamera } from '../useMapCamera';
+import type { MapFocus } from '../useMapFocus';
+import { BoxSelection } from './BoxSelection';
+import { MapButton, MapButtons } from './MapButtons';
+import { MarkerCard } from './MarkerCard';
+import { PlaceCard } from './PlaceCard';
+import { StackChooser } from './StackChooser';
+
+interface Props {
+  doing: MapFocus;
+  camera: MapCamera;
+  gps: GpsState;
+}
+
+/** The buttons, or the one card, sheet or bar that stands in their place. */
+export function MapFoot({ doing: { focus, turnTo, onBox }, camera, gps }: Props): ReactElement {
+  const close = (): void => turnTo({ on: 'map' });
+
+  function zoomToShown(cover?: number): void {
+    if (!camera.zoomToShown(cover)) notify.info('No point or drillhole is shown to zoom to.');
+  }
+
+  function locate(): void {
+    if (gps.problem) retryGps();
+    if (gps.fix) camera.goTo(gps.fix);
+    else if (gps.problem === 'denied') notify.info('Allow location for this app in the phone’s settings.');
+    else notify.info('No GPS fix yet. Check that location is on, and stand under open sky.');
+  }
+
+  switch (focus.on) {
+    case 'map':
+      return (
+        <MapButtons>
+          <MapButton icon="eye" label="Visibility" onPress={() => turnTo({ on: 'visibility' })} />
+          <MapButton icon="locate" label="Locate me" onPress={locate} />
+          <MapButton icon="expand" label="Zoom to shown" onPress={zoomToShown} />
+          <MapButton
+            icon="crop"
+            label="Select with a box"
+            onPress={() => turnTo({ on: 'selection', markers: [], boxing: true })}
+          />
+        </MapButtons>
+      );
+    case 'visibility':
+      return (
+        <VisibilitySheet visible onClose={close} onZoomToShown={() => zoomToShown(VISIBILITY_SHEET_SHARE)} />
+      );
+    case 'marker':
+      return <MarkerCard chosen={focus.marker} gps={gps} onClose={close} />;
+    case 'stack':
+      return (
+        <StackChooser
+          markers={focus.markers}
+          onChoose={(marker) => turnTo({ on: 'marker', marker })}
+          onClose={close}
+        />
+      );
+    case 'place':
+      return <PlaceCard place={focus.place} gps={gps} onClose={close} />;
+    case 'selection':
+      return (
+        <BoxSelection
+          markers={focus.markers}
+          boxing={focus.boxing}
+          onBox={onBox}
+          onAnotherBox={() => turnTo({ ...focus, boxing: true })}
+          onDone={close}
+        />
+      );
+  }
+}

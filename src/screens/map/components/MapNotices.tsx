@@ -1,0 +1,49 @@
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size } from '@/assets/theme';
+import { Banner } from '@/components/Banner';
+import { SavedViewSwitcher } from '@/components/SavedViewSwitcher';
+import { VisibilityChip } from '@/components/VisibilityChip';
+
+interface Props {
+  /** A card or a sheet is up, and leaves no room for banners. */
+  quiet: boolean;
+  denied: boolean;
+  empty: boolean;
+}
+
+export const MapNotices = memo(function MapNotices({ quiet, denied, empty }: Props): ReactElement {
+  const [dismissed, setDismissed] = useState(false);
+  const warns = denied && !dismissed;
+  return (
+    <View style={styles.notices}>
+      <View style={styles.chips}>
+        <VisibilityChip />
+        <SavedViewSwitcher />
+      </View>
+      {!quiet && warns && (
+        <Banner
+          kind="warning"
+          message="Location is not allowed. Tap + to type coordinates, or hold a place on the map."
+          action={{ label: 'Dismiss', onPress: () => setDismissed(true) }}
+        />
+      )}
+      {!quiet && !warns && empty && (
+        <Banner message="Nothing is logged yet. Tap + for a point where you stand, or hold a place on the map." />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  notices: {
+    position: 'absolute',
+    top: 8,
+    left: size.gap,
+    right: size.gap,
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  chips: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
+});

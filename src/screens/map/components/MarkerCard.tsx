@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { EyeAction } from '@/components/EyeAction';
+import { HiddenReason } from '@/components/HiddenReason';
+import { MarkerSymbol } from '@/components/MarkerSymbol';
+import { Sheet } from '@/components/Sheet';
+import type { GpsState } from '@/device/location';
+import { useProject, useRecord } from '@/hooks/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import { useAppNavigation } from '@/navigation/routes';
+import type { Marker } from '@/visibility/view';
+
+import { markerLine } from '../markerLine';
+import { CourseFromFix } from './CourseFromFix';
+
+interface Props {
+  /** As it was when tapped. It may since have been edited or deleted. */
+  chosen: Marker;
+  gps: GpsState;
+  onClose: () => void;
+}
+
+export function MarkerCard({ chosen, gps, onClose }: Props): ReactElement | null {
+  const navigation = useAppNavigation();
+  const project = useProject();
+  const { lengthUnit } = useSettings();
+  const marker = useRecord(chosen.kind, chosen.id) as Marker | undefined;
+  if (!marker) return null;
+  const { id, kind, name, styleId } = marker;
+  return (
+    <Sheet visible modal={false} title={name} onClose={onClose} actions={<EyeAction marker={marker} />}>
+      <HiddenReason marker={marker} />
+      <View style={styles.summary}>
+        <MarkerSymbol styleId={styleId} kind={kind} />
+        <AppText numberOfLines={3} style={styles.line}>
+          {markerLine(project, marker, lengthUnit)}
+        </AppText>
+      </View>
+      <CourseFromFix to={marker} gps={gps} />
+      {kind === 'point' ? (
+        <ActionButton
+          label="Open point"
+          onPress={() => navigation.navigate('PointEditor', { pointId: id })}
+        />
+      ) : (
+        <ActionButton label="Open log" onPress={() => navigation.navigate('HoleLog', { holeId: id })} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  line: { flex: 1 },
+});

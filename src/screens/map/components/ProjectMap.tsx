@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { MapView } from '@/device/MapView';
+import type { MapSize } from '@/mapping/viewport';
+
+import { useMapCamera } from '../useMapCamera';
+import { useMapDescription } from '../useMapDescription';
+import { useMapFocus } from '../useMapFocus';
+import { useGpsInFront, useScene } from '../useScene';
+import { MapFoot } from './MapFoot';
+import { MapNotices } from './MapNotices';
+import { ScaleBar } from './ScaleBar';
+
+export function ProjectMap({ size, token }: { size: MapSize; token: string }): ReactElement {
+  const inFront = useIsFocused();
+  const scene = useScene();
+  const gps = useGpsInFront();
+  const camera = useMapCamera(size, scene, gps.fix);
+  const doing = useMapFocus(scene.sights, camera);
+  const description = useMapDescription(scene, camera.viewport, gps, doing.ringed);
+  return (
+    <>
+      <MapView
+        description={description}
+        goal={camera.goal}
+        token={token}
+        onCamera={camera.onCamera}
+        onTap={doing.onTap}
+        onLongPress={doing.onLongPress}
+      />
+      {inFront && (
+        <>
+          <ScaleBar viewport={camera.viewport} />
+          <MapNotices
+            quiet={doing.focus.on !== 'map'}
+            denied={gps.problem === 'denied'}
+            empty={scene.sights.point.total + scene.sights.hole.total === 0}
+          />
+          <MapFoot doing={doing} camera={camera} gps={gps} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { mapColors, palette, size } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import { useSettings } from '@/hooks/useSettings';
+import { scaleBar } from '@/mapping/measures';
+import type { Viewport } from '@/mapping/viewport';
+
+const LONGEST_PX = 120;
+
+export function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
+  const { label, widthPx } = scaleBar(viewport, useSettings().lengthUnit, LONGEST_PX);
+  return (
+    <View accessible role="img" aria-label={`Scale bar, ${label}`} style={styles.plate}>
+      <AppText variant="meta">{label}</AppText>
+      <View style={[styles.bar, { width: widthPx }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Above the imagery's logo and credits.
+  plate: {
+    position: 'absolute',
+    left: size.gap,
+    bottom: 46,
+    paddingHorizontal: 8,
+    paddingTop: 3,
+    paddingBottom: 6,
+    borderRadius: 6,
+    backgroundColor: mapColors.plate,
+    pointerEvents: 'none',
+  },
+  bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: palette.text },
+});

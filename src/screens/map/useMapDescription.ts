@@ -1,0 +1,50 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import type { LatLon } from '@/coordinates/position';
+import type { GpsState } from '@/device/location';
+import { useIsOnline, useMapboxAccess } from '@/hooks/useMapbox';
+import { useProject } from '@/hooks/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import { annotationsOf } from '@/mapping/annotations';
+import { type MapDescription, NOTHING, stacked } from '@/mapping/description';
+import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
+import { RecordsMap } from '@/mapping/recordsMap';
+import type { Viewport } from '@/mapping/viewport';
+
+import type { Scene } from './useScene';
+
+/** Labels reach this far past the corners, so that a drag finds them there. */
+const LABEL_MARGIN_PX = 60;
+
+/** Everything on the map, lowest first. Each part is worked out again only when its own inputs change. */
+export function useMapDescription(
+  scene: Scene,
+  { centre: { lat, lon }, zoom, width, height }: Viewport,
+  { fix, problem }: GpsState,
+  ringed: readonly LatLon[],
+): MapDescription {
+  const project = useProject();
+  const { lengthUnit } = useSettings();
+  const access = useMapboxAccess();
+  const online = useIsOnline();
+  const [recordsMap] = useState(() => new RecordsMap(project));
+
+  const imagery = useMemo(() => (access.token && online ? satellite(access) : NOTHING), [access, online]);
+  const { beneath, markers } = useMemo(
+    () => recordsMap.describe(scene.sights, scene.drawing),
+    [recordsMap, scene],
+  );
+  // After a switch the markers go first, and the labels follow.
+  const { sights, drawing } = useDeferredValue(scene);
+  const { symbols, labels } = useMemo(() => {
+    const reachPx = Math.hypot(width, height) / 2 + LABEL_MARGIN_PX;
+    return annotationsOf(project, sights, drawing, lengthUnit, { centre: { lat, lon }, zoom, reachPx });
+  }, [project, sights, drawing, lengthUnit, lat, lon, zoom, width, height]);
+  const here = useMemo(() => fixOverlay(fix, problem === null), [fix, problem]);
+  const rings = useMemo(() => selectionRings(ringed), [ringed]);
+
+  return useMemo(
+    () => stacked([imagery, beneath, rings, symbols, markers, labels, here]),
+    [imagery, beneath, rings, symbols, markers, labels, here],
+  );
+}

@@ -1,0 +1,81 @@
+// What the user is doing on the map. One thing at a time has the foot of the screen.
+import { useMemo, useState } from 'react';
+
+import type { LatLon } from '@/coordinates/position';
+import { VISIBILITY_SHEET_SHARE } from '@/components/VisibilitySheet';
+import type { MapTouch } from '@/device/mapViewProps';
+import { markersAt, markersInBox } from '@/mapping/picking';
+import type { XY } from '@/mapping/viewport';
+import type { Sights } from '@/visibility/sight';
+import type { Marker } from '@/visibility/view';
+
+import type { MapCamera } from './useMapCamera';
+
+export type Focus =
+  | { on: 'map' }
+  | { on: 'visibility' }
+  | { on: 'marker'; marker: Marker }
+  | { on: 'stack'; markers: Marker[] }
+  | { on: 'place'; place: LatLon }
+  | { on: 'selection'; markers: Marker[]; boxing: boolean };
+
+const ON_MAP: Focus = { on: 'map' };
+const CARD_SHARE = 0.46;
+const CHOOSER_SHARE = 0.55;
+const NO_PLACES: LatLon[] = [];
+
+export interface MapFocus {
+  focus: Focus;
+  turnTo: (focus: Focus) => void;
+  /** The places to draw a ring around. */
+  ringed: readonly LatLon[];
+  onTap: (touch: MapTouch) => void;
+  onLongPress: (touch: MapTouch) => void;
+  onBox: (from: XY, to: XY) => void;
+}
+
+function ringedBy(focus: Focus, sights: Sights): LatLon[] {
+  if (focus.on === 'place') return [focus.place];
+  if (focus.on === 'selection') return focus.markers;
+  if (focus.on !== 'marker') return NO_PLACES;
+  const { id, kind } = focus.marker;
+  return sights[kind].isShown(id) ? sights[kind].markers.filter((marker) => marker.id === id) : NO_PLACES;
+}
+
+export function useMapFocus(sights: Sights, camera: MapCamera): MapFocus {
+  const [chosen, setFocus] = useState<Focus>(ON_MAP);
+  // A record may be deleted while its card is open.
+  const focus = chosen.on === 'marker' && !sights[chosen.marker.kind].has(chosen.marker.id) ? ON_MAP : chosen;
+
+  function turnTo(next: Focus): void {
+    if (next.on === 'marker') camera.keepInSight(next.marker, CARD_SHARE);
+    else if (next.on === 'place') camera.keepInSight(next.place, CARD_SHARE);
+    else if (next.on === 'stack') camera.keepInSight(next.markers[0], CHOOSER_SHARE);
+    else if (next.on === 'visibility') camera.makeRoom(VISIBILITY_SHEET_SHARE);
+    else if (focus.on === 'visibility') camera.makeRoom(-VISIBILITY_SHEET_SHARE);
+    setFocus(next);
+  }
+
+  const selected = focus.on === 'selection' ? focus.markers : [];
+  const select = (markers: Marker[]): void =>
+    setFocus({ on: 'selection', markers: [...new Set(markers)], boxing: false });
+
+  return {
+    focus,
+    turnTo,
+    ringed: useMemo(() => ringedBy(focus, sights), [focus, sights]),
+    onTap({ at }) {
+      const markers = markersAt(sights, camera.viewportNow(), at);
+      if (focus.on === 'selection') {
+        const others = selected.filter((marker) => !markers.includes(marker));
+        select(others.length < selected.length ? others : [...selected, ...markers]);
+      } else if (markers.length > 1) turnTo({ on: 'stack', markers });
+      else if (markers.length === 1) turnTo({ on: 'marker', marker: markers[0] });
+      else if (focus.on !== 'visibility') turnTo({ on: 'map' });
+    },
+    onLongPress({ place }) {
+      if (focus.on !== 'selection') turnTo({ on: 'place', place });
+    },
+    onBox: (from, to) => select([...selected, ...markersInBox(sights, camera.viewportNow(), from, to)]),
+  };
+}
