@@ -28,7 +28,7 @@ export const WHOLE_PROJECT = 'whole-project';
 export const ALL_HOLES = 'all-holes';
 export const ALL_POINTS = 'all-points';
 
-function belongsTo({ holeId, pointId }: Structure, parent: string): boolean {
+export function belongsTo({ holeId, pointId }: Structure, parent: string): boolean {
   if (parent === ALL_HOLES) return holeId !== null;
   if (parent === ALL_POINTS) return holeId === null;
   return parent === WHOLE_PROJECT || holeId === parent || pointId === parent;

@@ -17,7 +17,7 @@ interface Props {
   subtitle?: string;
   /** The small icon-and-text line at the foot. */
   facts?: readonly CardFact[];
-  /** An icon at the top right; its text is for screen readers. */
+  /** An icon at the top right, or by the title where a control is there. Its text is for screen readers. */
   status?: Required<CardFact>;
   leading?: ReactNode;
   /** A control of its own beside the card's, such as an IconAction. */
@@ -65,7 +65,7 @@ export function RecordCard(props: Props): ReactElement {
                 variant="cardTitle"
                 tone={dimmed ? 'label' : 'text'}
                 numberOfLines={1}
-                style={styles.fill}
+                style={trailing ? styles.shrink : styles.fill}
               >
                 {title}
               </AppText>

@@ -10,6 +10,7 @@ import { Segmented } from '@/components/Segmented';
 import type { Structure } from '@/geology/records';
 import type { Net } from '@/geology/stereonet';
 import {
+  belongsTo,
   type PlotStyle,
   type PlottedStructure,
   representativePlanes,
@@ -59,8 +60,9 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
   const [hiddenTypes, setHiddenTypes] = useState<StructureType[]>([]);
   const [choices, setChoices] = useState<PlottedStructure[]>([]);
 
-  const shown = useMemo(() => withoutHidden(structures, sights), [structures, sights]);
-  const offered = shownOnly ? shown : structures;
+  const ofParent = useMemo(() => structures.filter((each) => belongsTo(each, parent)), [structures, parent]);
+  const shown = useMemo(() => withoutHidden(ofParent, sights), [ofParent, sights]);
+  const offered = shownOnly ? shown : ofParent;
   const { plotted, unorientedCount, countsByType } = useMemo(
     () => selectForStereonet(offered, holes, { parent, hiddenTypes }),
     [offered, holes, parent, hiddenTypes],
@@ -105,7 +107,7 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
         {countText(plotted.length)} plotted · {countText(unorientedCount)} unoriented
       </AppText>
       <ShownOnlySwitch
-        hiddenCount={structures.length - shown.length}
+        hiddenCount={ofParent.length - shown.length}
         value={shownOnly}
         onChange={setShownOnly}
       />

@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { counted } from '@/geology/wording';
 
 interface Props {
-  /** Structures of the whole project whose point or hole is hidden. */
+  /** Structures whose point or hole is hidden. */
   hiddenCount: number;
   value: boolean;
   onChange: (shownOnly: boolean) => void;
@@ -13,7 +13,7 @@ interface Props {
 export function ShownOnlySwitch({ hiddenCount, ...state }: Props): ReactElement {
   const detail =
     hiddenCount === 0
-      ? 'No structure is hidden'
+      ? 'None of these is hidden'
       : `${counted(hiddenCount, 'structure')} of hidden points and holes ${state.value ? 'left out' : 'included'}`;
   return <SwitchRow label="Shown only" detail={detail} {...state} />;
 }
