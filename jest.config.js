@@ -37,6 +37,7 @@ module.exports = {
       ...shared,
       displayName: 'phone',
       preset: 'jest-expo',
+      transform: { '\\.pbf$': 'jest-expo/src/preset/assetFileTransformer.js' },
       testMatch: ['**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
       transformIgnorePatterns: [
         `/node_modules/(?!(${untranspiled.join('|')}))`,

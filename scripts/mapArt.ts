@@ -39,8 +39,8 @@ const ICONS: Record<string, Figure> = {
   triangle: marker('triangle'),
   square: marker('square'),
   star: marker('star'),
-  inclined: centred(96, 'M-38 0H38M0 0V-27', 4),
-  vertical: centred(96, 'M-38 0H38M0 27V-27', 4),
+  inclined: centred(112, 'M-47 0H47M0 0V-26', 4),
+  vertical: centred(112, 'M-47 0H47M0 26V-26', 4),
   horizontal: centred(96, 'M-25 0H25M0 25V-25M25 0A25 25 0 1 1-25 0A25 25 0 1 1 25 0', 4),
 };
 

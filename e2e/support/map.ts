@@ -1,5 +1,6 @@
 // What the map really renders, asked of maplibre itself.
 import { expect, type Page } from '@playwright/test';
+import type { Map as LibreMap } from 'maplibre-gl';
 
 const LAYERS = {
   markers: /-markers-/,
@@ -37,17 +38,17 @@ export async function openMap(page: Page): Promise<void> {
 export async function drawnFeatures(page: Page, what: Drawn): Promise<DrawnFeature[]> {
   await mapAtRest(page);
   return page.getByTestId('map').evaluate((element: any, pattern) => {
-    const { map } = element;
+    const map: LibreMap = element.map;
     const { left, top } = element.getBoundingClientRect();
     const layers = map.getLayersOrder().filter((id) => new RegExp(pattern).test(id));
     if (layers.length === 0) return [];
     return map
       .queryRenderedFeatures({ layers })
       .filter(({ layer }) =>
-        Object.entries(layer.paint).every(([name, value]) => !name.endsWith('opacity') || value !== 0),
+        Object.entries(layer.paint!).every(([name, value]) => !name.endsWith('opacity') || value !== 0),
       )
       .map(({ properties, geometry }) => {
-        const { x, y } = map.project(geometry.coordinates.flat(2).slice(0, 2));
+        const { x, y } = map.project((geometry as any).coordinates.flat(2).slice(0, 2));
         return { properties, x: left + x, y: top + y };
       });
   }, LAYERS[what].source);

@@ -16,7 +16,7 @@ function updateShapes(
   const was = before?.shown ?? [];
   for (let number = 0; number < Math.max(shown.length, was.length); number++) {
     const hidden = shown[number] === 0;
-    if (hidden !== (was[number] === 0)) map.setFeatureState({ source: id, id: number }, { hidden });
+    if (hidden !== (was[number] === 0)) map.setFeatureState({ source: id, id: number + 1 }, { hidden });
   }
 }
 

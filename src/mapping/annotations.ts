@@ -16,12 +16,14 @@ import { type Drawing, type Marker, MARKER_KINDS, type View } from '@/visibility
 
 import { drawableText, MAP_FONT } from './artwork';
 import { type MapDescription, type MapLayer, pointFeature, shapeSource } from './description';
+import { anchorOf, LABEL_GAP_PX, LABEL_SIZE_PX, LabelRoom, sideTowards } from './labelSides';
 import { shownAround, worldsOf } from './picking';
-import { type CameraGoal, worldWidth } from './viewport';
+import { type CameraGoal, worldWidth, type XY } from './viewport';
 
 /** With more markers than this around the screen, each cell of a grid annotates one. */
 const CROWD = 150;
 const CELL_PX = 72;
+const SYMBOL_PX = 40;
 const LONGEST_LABEL = 24;
 
 export interface Surroundings extends CameraGoal {
@@ -64,17 +66,16 @@ const LABEL_LAYERS: MapLayer[] = [
     type: 'symbol',
     source: 'labels',
     filter: ['==', ['get', 'role'], kind],
-    layout: { ...TEXT, 'text-size': 13, 'text-radial-offset': 0.95, 'text-max-width': LONGEST_LABEL },
+    layout: {
+      ...TEXT,
+      'text-size': LABEL_SIZE_PX,
+      'text-radial-offset': LABEL_GAP_PX / LABEL_SIZE_PX,
+      'text-padding': 0,
+      'text-max-width': LONGEST_LABEL,
+    },
     paint: { ...HALO, 'text-color': mapColors.label },
   })),
 ];
-
-const ANCHORS = ['bottom', 'bottom-left', 'left', 'top-left', 'top', 'top-right', 'right', 'bottom-right'];
-
-/** The anchor that sets a text off in this direction from its marker. */
-function anchorTowards(directionDeg: number): string {
-  return ANCHORS[Math.round(directionDeg / 45) & 7];
-}
 
 function planesAt(records: LiveRecords, marker: Marker): (Plane & { type: StructureType })[] {
   return records.childrenOf('structure', marker.id).flatMap((structure) => {
@@ -84,8 +85,9 @@ function planesAt(records: LiveRecords, marker: Marker): (Plane & { type: Struct
 }
 
 function labelText(records: LiveRecords, marker: Marker, label: Drawing['label'], unit: LengthUnit): string {
+  if (label === 'off') return '';
   if (label === 'id') return marker.name;
-  if ('lithology' in marker) return marker.lithology ?? '';
+  if (marker.kind === 'point') return marker.lithology ?? '';
   if (label === 'depth') {
     return marker.totalDepthM === null
       ? ''
@@ -95,22 +97,85 @@ function labelText(records: LiveRecords, marker: Marker, label: Drawing['label']
   return rqdPct === null ? '' : `RQD ${percentLabel(rqdPct)}`;
 }
 
-/** The grid is fixed to the ground, so the same markers keep their labels as the map is dragged. */
-function thinned(sight: Sight, around: Surroundings, annotate: (marker: Marker) => Feature[]): Feature[] {
-  const places = shownAround(sight, around.centre, around.zoom, around.reachPx);
-  if (places.length <= CROWD) return places.flatMap((place) => annotate(sight.markers[place]));
+/** A shown marker near the screen, in screen points from the world's corner. */
+interface Spot extends XY {
+  marker: Marker;
+}
+
+/** In a crowd, each cell keeps the first marker that has something to draw. */
+function spotsOf(
+  sight: Sight,
+  { centre, zoom, reachPx }: Surroundings,
+  draws: (marker: Marker) => boolean,
+): Spot[] {
+  const places = shownAround(sight, centre, zoom, reachPx);
   const worlds = worldsOf(sight.markers);
-  const cells = Math.ceil(worldWidth(Math.round(around.zoom * 2) / 2) / CELL_PX);
+  const scale = worldWidth(zoom);
+  // The grid is fixed to the ground, so the same markers keep their labels as the map is dragged.
+  const cells = Math.ceil(worldWidth(Math.round(zoom * 2) / 2) / CELL_PX);
   const taken = new Set<number>();
-  const features: Feature[] = [];
+  const spots: Spot[] = [];
   for (const place of places) {
-    const cell = Math.floor(worlds[place].y * cells) * cells + Math.floor(worlds[place].x * cells);
-    if (taken.has(cell)) continue;
-    const own = annotate(sight.markers[place]);
-    if (own.length > 0) taken.add(cell);
-    features.push(...own);
+    const { x, y } = worlds[place];
+    if (places.length > CROWD) {
+      const cell = Math.floor(y * cells) * cells + Math.floor(x * cells);
+      if (taken.has(cell) || !draws(sight.markers[place])) continue;
+      taken.add(cell);
+    }
+    spots.push({ marker: sight.markers[place], x: x * scale, y: y * scale });
   }
-  return features;
+  return spots;
+}
+
+/** Every plane of each point that is clear of the points already drawn. */
+function symbolFeatures(records: LiveRecords, sight: Sight, around: Surroundings): Feature[] {
+  const drawn: Spot[] = [];
+  return spotsOf(sight, around, (marker) => planesAt(records, marker).length > 0).flatMap((spot) => {
+    const { marker, x, y } = spot;
+    const planes = planesAt(records, marker);
+    if (planes.length === 0 || drawn.some((other) => Math.hypot(other.x - x, other.y - y) < SYMBOL_PX))
+      return [];
+    drawn.push(spot);
+    return planes.map(({ dipDeg, dipDirDeg, type }) =>
+      pointFeature(marker, {
+        name: marker.name,
+        role: 'dip',
+        icon: dipDeg === 0 ? 'horizontal' : dipDeg === 90 ? 'vertical' : 'inclined',
+        dipDirDeg,
+        color: structureColours[type],
+        text: dipDeg % 90 === 0 ? '' : String(Math.round(dipDeg)),
+        anchor: anchorOf(sideTowards(dipDirDeg)),
+      }),
+    );
+  });
+}
+
+function labelFeatures(
+  records: LiveRecords,
+  sights: Sights,
+  drawing: View['drawing'],
+  unit: LengthUnit,
+  around: Surroundings,
+): Feature[] {
+  const textOf = (marker: Marker): string => labelText(records, marker, drawing[marker.kind].label, unit);
+  // Holes are few, and have the first claim to room.
+  const spots = [sights.hole, sights.point].flatMap((sight) =>
+    spotsOf(sight, around, (marker) => textOf(marker) !== ''),
+  );
+  const room = new LabelRoom(spots);
+  return spots.flatMap((spot) => {
+    const { marker } = spot;
+    const whole = drawableText(textOf(marker));
+    if (!whole) return [];
+    // The end of a long ID is what tells it from its neighbours.
+    const text = whole.length > LONGEST_LABEL ? `…${whole.slice(1 - LONGEST_LABEL)}` : whole;
+    // A label keeps to the side away from its trace or its dip.
+    const busyDeg = marker.kind === 'hole' ? marker.azimuthDeg : planesAt(records, marker)[0]?.dipDirDeg;
+    const wantedDeg = drawing[marker.kind].orientation ? (busyDeg ?? 270) + 180 : 90;
+    const side = room.claim(spot, text.length, sideTowards(wantedDeg));
+    if (side === null) return [];
+    return [pointFeature(marker, { name: marker.name, role: marker.kind, text, anchor: anchorOf(side) })];
+  });
 }
 
 export interface Annotations {
@@ -126,35 +191,8 @@ export function annotationsOf(
   unit: LengthUnit,
   around: Surroundings,
 ): Annotations {
-  const symbolsOf = (marker: Marker): Feature[] =>
-    planesAt(records, marker).map(({ dipDeg, dipDirDeg, type }) =>
-      pointFeature(marker, {
-        name: marker.name,
-        role: 'dip',
-        icon: dipDeg === 0 ? 'horizontal' : dipDeg === 90 ? 'vertical' : 'inclined',
-        dipDirDeg,
-        color: structureColours[type],
-        text: dipDeg % 90 === 0 ? '' : String(Math.round(dipDeg)),
-        anchor: anchorTowards(dipDirDeg),
-      }),
-    );
-  const symbols = drawing.point.orientation ? thinned(sights.point, around, symbolsOf) : [];
-
-  const labels = MARKER_KINDS.flatMap((kind) => {
-    const { label, orientation } = drawing[kind];
-    if (label === 'off') return [];
-    return thinned(sights[kind], around, (marker) => {
-      const whole = drawableText(labelText(records, marker, label, unit));
-      if (!whole) return [];
-      // The end of a long ID is what tells it from its neighbours.
-      const text = whole.length > LONGEST_LABEL ? `…${whole.slice(1 - LONGEST_LABEL)}` : whole;
-      // A label keeps to the side away from its trace or its dip.
-      const busyDeg = 'azimuthDeg' in marker ? marker.azimuthDeg : planesAt(records, marker)[0]?.dipDirDeg;
-      const anchor = anchorTowards(orientation ? (busyDeg ?? 270) + 180 : 90);
-      return [pointFeature(marker, { name: marker.name, role: kind, text, anchor })];
-    });
-  });
-
+  const symbols = drawing.point.orientation ? symbolFeatures(records, sights.point, around) : [];
+  const labels = labelFeatures(records, sights, drawing, unit, around);
   return {
     symbols: { sources: [shapeSource('symbols', symbols)], layers: SYMBOL_LAYERS },
     labels: { sources: [shapeSource('labels', [...labels, ...symbols])], layers: LABEL_LAYERS },

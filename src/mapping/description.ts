@@ -11,7 +11,10 @@ export interface ShapeSource {
   id: string;
   type: 'geojson';
   data: FeatureCollection;
-  /** 1 for shown, by each feature's number: its `id`, and its property `n`. Changing it sends no data. */
+  /**
+   * 1 for shown, by each feature's property `n`. Changing it sends no data. A feature's `id` is n + 1,
+   * as maplibre loses the state of feature 0.
+   */
   shown?: Uint8Array;
 }
 

@@ -15,7 +15,7 @@ const MOST_RECENT = 200;
 
 /** Above the end of a hole. Null for a point, and for a hole that is vertical or of unknown course. */
 export function toeInPlan(marker: Marker): LatLon | null {
-  if (!('totalDepthM' in marker)) return null;
+  if (marker.kind === 'point') return null;
   const toe = toeOffset(marker);
   const acrossM = toe ? Math.hypot(toe.eastM, toe.northM) : 0;
   return acrossM > 0 ? placeAlong(marker, marker.azimuthDeg!, acrossM) : null;
@@ -81,12 +81,12 @@ export class MarkerSources {
     markers.forEach((marker, n) => {
       const { shape, color, sizePx } = styleOrDefault(styles, marker.styleId, this.kind);
       const { name } = marker;
-      features.push({ ...pointFeature(marker, { n, name, shape, color, sizePx }), id: n });
+      features.push({ ...pointFeature(marker, { n, name, shape, color, sizePx }), id: n + 1 });
       const toe = toeInPlan(marker);
       if (!toe) return;
       features.push({
         type: 'Feature',
-        id: n,
+        id: n + 1,
         properties: { n, name, shape: 'trace', color },
         geometry: { type: 'LineString', coordinates: [lonLat(marker), lonLat(toe)] },
       });

@@ -1,4 +1,6 @@
 // What the map draws besides the records: imagery, the GPS fix and the selection.
+import type { Feature } from 'geojson';
+
 import { mapColors } from '@/assets/theme';
 import type { Fix } from '@/coordinates/fix';
 import { placeAlong } from '@/coordinates/geodesic';
@@ -43,7 +45,7 @@ export function satellite(access: MapboxAccess): MapDescription {
   };
 }
 
-const FIX_LAYERS: MapLayer[] = [
+const ACCURACY_LAYERS: MapLayer[] = [
   {
     id: 'accuracy',
     type: 'fill',
@@ -56,6 +58,9 @@ const FIX_LAYERS: MapLayer[] = [
     source: 'accuracy',
     paint: { 'line-color': mapColors.fix, 'line-width': 1 },
   },
+];
+
+const DOT_LAYERS: MapLayer[] = [
   {
     id: 'fix',
     type: 'circle',
@@ -69,27 +74,21 @@ const FIX_LAYERS: MapLayer[] = [
   },
 ];
 
+function accuracyCircle(fix: Fix): Feature {
+  const ring = Array.from({ length: 49 }, (_, step) =>
+    lonLat(placeAlong(fix, (step % 48) * -7.5, fix.accuracyM)),
+  );
+  return { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [ring] } };
+}
+
 /** The dot is hollow once the receiver has lost its fix. */
-export function fixOverlay(fix: Fix | null, live: boolean): MapDescription {
-  const fixes = fix ? [fix] : [];
-  const ringOf = (centre: Fix): number[][] =>
-    Array.from({ length: 49 }, (_, step) => lonLat(placeAlong(centre, (step % 48) * -7.5, centre.accuracyM)));
+export function fixOverlay(fix: Fix | null, live: boolean): Record<'accuracy' | 'dot', MapDescription> {
   return {
-    sources: [
-      shapeSource(
-        'accuracy',
-        fixes.map((centre) => ({
-          type: 'Feature',
-          properties: {},
-          geometry: { type: 'Polygon', coordinates: [ringOf(centre)] },
-        })),
-      ),
-      shapeSource(
-        'fix',
-        fixes.map((centre) => pointFeature(centre, { live })),
-      ),
-    ],
-    layers: FIX_LAYERS,
+    accuracy: {
+      sources: [shapeSource('accuracy', fix ? [accuracyCircle(fix)] : [])],
+      layers: ACCURACY_LAYERS,
+    },
+    dot: { sources: [shapeSource('fix', fix ? [pointFeature(fix, { live })] : [])], layers: DOT_LAYERS },
   };
 }
 

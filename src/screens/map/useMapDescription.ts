@@ -40,11 +40,11 @@ export function useMapDescription(
     const reachPx = Math.hypot(width, height) / 2 + LABEL_MARGIN_PX;
     return annotationsOf(project, sights, drawing, lengthUnit, { centre: { lat, lon }, zoom, reachPx });
   }, [project, sights, drawing, lengthUnit, lat, lon, zoom, width, height]);
-  const here = useMemo(() => fixOverlay(fix, problem === null), [fix, problem]);
+  const { accuracy, dot } = useMemo(() => fixOverlay(fix, problem === null), [fix, problem]);
   const rings = useMemo(() => selectionRings(ringed), [ringed]);
 
   return useMemo(
-    () => stacked([imagery, beneath, rings, symbols, markers, labels, here]),
-    [imagery, beneath, rings, symbols, markers, labels, here],
+    () => stacked([imagery, accuracy, beneath, rings, symbols, markers, labels, dot]),
+    [imagery, accuracy, beneath, rings, symbols, markers, labels, dot],
   );
 }

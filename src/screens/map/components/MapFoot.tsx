@@ -39,7 +39,7 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, gps }: Props)
         <MapButtons>
           <MapButton icon="eye" label="Visibility" onPress={() => turnTo({ on: 'visibility' })} />
           <MapButton icon="locate" label="Locate me" onPress={locate} />
-          <MapButton icon="expand" label="Zoom to shown" onPress={zoomToShown} />
+          <MapButton icon="scan" label="Zoom to shown" onPress={zoomToShown} />
           <MapButton
             icon="crop"
             label="Select with a box"

@@ -1,0 +1,101 @@
+// The library's own components run, down to the props that they hand to its native views.
+import '@rnmapbox/maps/setup-jest';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+
+import { annotationsOf } from '@/mapping/annotations';
+import { stacked } from '@/mapping/description';
+import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
+import { RecordsMap } from '@/mapping/recordsMap';
+import { FIRST_VISIBILITY } from '@/visibility/view';
+import { holeFields, pointFields } from '@test/support/fields';
+import { memoryProject } from '@test/support/projects';
+import { Viewer } from '@test/support/viewer';
+
+import { MapView } from './MapView';
+
+jest.mock('./mapGlyphs', () => ({ unpackGlyphs: async () => 'file:///cache/{fontstack}-{range}.pbf' }));
+
+// The makers' mock lacks this event, which both native modules export.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'camerachanged';
+
+const goal = { centre: { lat: -30.75, lon: 121.47 }, zoom: 15 };
+const natives = (pattern) =>
+  screen.root.findAll(({ type }) => typeof type === 'string' && pattern.test(type));
+const nativeWithId = (pattern, id) => natives(pattern).find(({ props }) => props.id === id).props;
+
+async function mount() {
+  const project = await memoryProject();
+  await project.saveAll([
+    ...['P1', 'P2', 'P3'].map((id) => ({ kind: 'point', id, fields: pointFields({ name: id }) })),
+    { kind: 'hole', id: 'H1', fields: holeFields({ totalDepthM: 100 }) },
+  ]);
+  const viewer = new Viewer(project);
+  const map = new RecordsMap(project);
+  const { drawing } = FIRST_VISIBILITY.view;
+  const others = [
+    satellite({ address: 'http://127.0.0.1', token: 'pk.a.b' }),
+    selectionRings([goal.centre]),
+    ...Object.values(fixOverlay({ ...goal.centre, accuracyM: 5 }, true)),
+    ...Object.values(annotationsOf(project, viewer.sights, drawing, 'm', { ...goal, reachPx: 400 })),
+  ];
+  const describe = () => stacked([...others, ...Object.values(map.describe(viewer.sights, drawing))]);
+  const handlers = { onCamera: jest.fn(), onTap: jest.fn(), onLongPress: jest.fn() };
+  const element = () => <MapView description={describe()} goal={goal} token="pk.a.b" {...handlers} />;
+  render(element());
+  await act(async () => {});
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 360, height: 616 } } });
+  return { viewer, describe, handlers, redraw: () => screen.rerender(element()) };
+}
+
+test('it starts with the token, without telemetry, on a style that is all local', async () => {
+  await mount();
+  expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.a.b');
+  expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  const { styleURL } = natives(/MapView$/)[0].props;
+  expect(JSON.parse(styleURL)).toMatchObject({
+    glyphs: 'file:///cache/{fontstack}-{range}.pbf',
+    sources: {},
+  });
+});
+
+test('every layer reaches the native map in order, with properties that the library knows', async () => {
+  const { layers } = (await mount()).describe();
+  const sent = natives(/Layer$/).map(({ props }) => props);
+  expect(sent.map(({ id, sourceID }) => [id, sourceID])).toEqual(
+    layers.map(({ id, source }) => [id, source]),
+  );
+  expect(sent.map(({ aboveLayerID }) => aboveLayerID)).toEqual([
+    'ground',
+    ...layers.slice(0, -1).map(({ id }) => id),
+  ]);
+  expect(nativeWithId(/Layer$/, 'point-markers-round').reactStyle).toHaveProperty('circleStrokeWidth');
+});
+
+test('a switch changes a filter, and does not turn the markers into text again', async () => {
+  const { viewer, redraw, describe } = await mount();
+  const { data } = describe().sources.find(({ id }) => id === 'point');
+  const stringify = jest.spyOn(JSON, 'stringify');
+  viewer.do({ type: 'hide', ids: ['P2'] });
+  redraw();
+  expect(stringify.mock.calls.some(([value]) => value === data)).toBe(false);
+  stringify.mockRestore();
+  expect(nativeWithId(/Layer$/, 'point-markers-round').filter).toContainEqual([
+    'match',
+    ['get', 'n'],
+    [1],
+    false,
+    true,
+  ]);
+});
+
+test('a tap gives its place, wrapped, and its point on the screen', async () => {
+  const { handlers } = await mount();
+  const payload = {
+    geometry: { coordinates: [181, -16] },
+    properties: { screenPointX: 10, screenPointY: 20 },
+  };
+  natives(/MapView$/)[0].props.onPress({ nativeEvent: { payload } });
+  expect(handlers.onTap).toHaveBeenCalledWith({ place: { lat: -16, lon: -179 }, at: { x: 10, y: 20 } });
+});
