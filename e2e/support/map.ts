@@ -44,9 +44,16 @@ export async function drawnFeatures(page: Page, what: Drawn): Promise<DrawnFeatu
     if (layers.length === 0) return [];
     return map
       .queryRenderedFeatures({ layers })
-      .filter(({ layer }) =>
-        Object.entries(layer.paint!).every(([name, value]) => !name.endsWith('opacity') || value !== 0),
+      .filter(
+        ({ layer }) =>
+          layer.type === 'symbol' ||
+          Object.entries(layer.paint!).every(([name, value]) => !name.endsWith('opacity') || value !== 0),
       )
+      .filter(({ layer, state }) => {
+        // A query works out an icon's paint without its state, so the layer's own "case" is followed here.
+        const opacity = layer.type === 'symbol' && map.getPaintProperty(layer.id, 'icon-opacity');
+        return !Array.isArray(opacity) || opacity[state.hidden ? 2 : 3] !== 0;
+      })
       .map(({ properties, geometry }) => {
         const { x, y } = map.project((geometry as any).coordinates.flat(2).slice(0, 2));
         return { properties, x: left + x, y: top + y };
