@@ -13,7 +13,7 @@ export interface ShapeSource {
   data: FeatureCollection;
   /**
    * 1 for shown, by each feature's property `n`. Changing it sends no data. A feature's `id` is n + 1,
-   * as maplibre loses the state of feature 0.
+   * as maplibre's queries ignore the state of feature 0.
    */
   shown?: Uint8Array;
 }

@@ -1,11 +1,16 @@
 import { mapColors } from '@/assets/theme';
 
 import { ICON_SHAPE_PX } from './artwork';
-import type { MapLayer } from './description';
+import type { Expression, MapLayer } from './description';
 
 const GHOST_OPACITY = 0.28;
 const COLOR = ['get', 'color'];
 const SIZE = ['get', 'sizePx'];
+
+/** Markers shrink a little from far off, where they would otherwise merge into one blot. */
+function sized(share: number): Expression {
+  return ['interpolate', ['linear'], ['zoom'], 10, ['*', SIZE, share * 0.6], 13, ['*', SIZE, share]];
+}
 
 export function traceLayers(source: string): MapLayer[] {
   const trace = {
@@ -34,10 +39,10 @@ export function markerLayers(source: string, draws: 'shown' | 'hidden'): MapLaye
       filter: ['==', ['get', 'shape'], 'circle'],
       paint: {
         'circle-color': COLOR,
-        'circle-radius': ['*', SIZE, 0.45],
+        'circle-radius': sized(0.45),
         'circle-opacity': opacity,
         'circle-stroke-color': mapColors.casing,
-        'circle-stroke-width': 1.5,
+        'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 10, 1, 13, 1.5],
         'circle-stroke-opacity': opacity,
       },
     },
@@ -49,7 +54,7 @@ export function markerLayers(source: string, draws: 'shown' | 'hidden'): MapLaye
       filter: ['match', ['get', 'shape'], ['circle', 'trace'], false, true],
       layout: {
         'icon-image': ['get', 'shape'],
-        'icon-size': ['/', SIZE, ICON_SHAPE_PX],
+        'icon-size': sized(1 / ICON_SHAPE_PX),
         'icon-allow-overlap': true,
         'icon-ignore-placement': true,
       },
@@ -57,7 +62,7 @@ export function markerLayers(source: string, draws: 'shown' | 'hidden'): MapLaye
         'icon-color': COLOR,
         'icon-opacity': opacity,
         'icon-halo-color': mapColors.casing,
-        'icon-halo-width': ['*', SIZE, 0.09],
+        'icon-halo-width': sized(0.09),
       },
     },
   ];

@@ -20,8 +20,8 @@ import { MARKER_KINDS } from '@/visibility/view';
 import type { Scene } from './useScene';
 
 const WHOLE_WORLD: Camera = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0 };
-/** Clear of the chips, the buttons and the scale bar. */
-const MARGINS = { top: 76, right: 88, bottom: 76, left: 48 };
+/** Clear of the chips and a banner, the buttons and the scale bar. */
+const MARGINS = { top: 136, right: 96, bottom: 76, left: 48 };
 const BESIDE_SHEET = { top: 64, right: 56, bottom: 24, left: 56 };
 const FOLLOW_MS = 250;
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
 import { Banner } from '@/components/Banner';
+import { IconAction } from '@/components/IconAction';
 import { SavedViewSwitcher } from '@/components/SavedViewSwitcher';
 import { VisibilityChip } from '@/components/VisibilityChip';
 
@@ -23,11 +24,12 @@ export const MapNotices = memo(function MapNotices({ quiet, denied, empty }: Pro
         <SavedViewSwitcher />
       </View>
       {!quiet && warns && (
-        <Banner
-          kind="warning"
-          message="Location is not allowed. Tap + to type coordinates, or hold a place on the map."
-          action={{ label: 'Dismiss', onPress: () => setDismissed(true) }}
-        />
+        <View style={styles.warning}>
+          <View style={styles.fill}>
+            <Banner kind="warning" message="Location is not allowed. Tap + to type coordinates." />
+          </View>
+          <IconAction filled icon="close" label="Dismiss" onPress={() => setDismissed(true)} />
+        </View>
       )}
       {!quiet && !warns && empty && (
         <Banner message="Nothing is logged yet. Tap + for a point where you stand, or hold a place on the map." />
@@ -45,5 +47,7 @@ const styles = StyleSheet.create({
     gap: 6,
     pointerEvents: 'box-none',
   },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fill: { flex: 1 },
   chips: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
 });
