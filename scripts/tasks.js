@@ -67,11 +67,17 @@ function runTypeScript(entry, args, nodeFlags = []) {
   run(process.execPath, [...nodeFlags, bundle, ...args], { cwd: process.env.INIT_CWD ?? process.cwd() });
 }
 
+function screenshots(args) {
+  buildWeb();
+  runTypeScript('scripts/screenshots.ts', [DIST, inRoot('docs/manual/images'), ...args]);
+}
+
 const TASKS = {
   start,
   test,
   lint,
   e2e,
+  screenshots,
   'build:web': buildWeb,
   'bundle:phones': bundlePhones,
   android: (args) => runTool('expo', ['run:android', ...args]),

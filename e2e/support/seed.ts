@@ -39,14 +39,19 @@ async function copyIntoStorage({ url, names }: { url: string; names: string[] })
   }
 }
 
-/** Starts the app with a synthetic project on the device, and opens it. */
-export async function openSeededProject(page: Page, size: SizeName): Promise<void> {
+/** Starts the app on the data folder that `write` makes. */
+export async function seedWith(page: Page, write: (root: string) => Promise<unknown>): Promise<void> {
   const root = fs.mkdtempSync(path.join(os.tmpdir(), 'geolog-seed-'));
   try {
-    await writeSampleProject(root, size);
+    await write(root);
     await seedFolder(page, root);
   } finally {
     fs.rmSync(root, { recursive: true });
   }
+}
+
+/** Starts the app with a synthetic project on the device, and opens it. */
+export async function openSeededProject(page: Page, size: SizeName): Promise<void> {
+  await seedWith(page, (root) => writeSampleProject(root, size));
   await openProject(page, SAMPLE_PROJECT.name);
 }

@@ -1,0 +1,62 @@
+// Takes the manual's pictures from the browser build, each in a fresh sample project.
+import path from 'node:path';
+import { chromium, type Page } from '@playwright/test';
+
+import { openSampleProject } from '../e2e/support/projects';
+import { openGroup, openSection, openVisibility, sheetButton, sheetField } from '../e2e/support/visibility';
+import { chromiumOptions } from './support/chromium';
+import { serve } from './support/server';
+
+/** For the map to come to rest, and notices to go. */
+const SETTLE_MS = 3000;
+
+/** By file name, the steps from the sample project's first screen to the picture. */
+const SHOTS: Record<string, (page: Page) => Promise<void>> = {
+  async 'visibility-groups'(page) {
+    await openVisibility(page);
+    await openGroup(page, 'Points', 'Alteration');
+    await page.getByRole('switch', { name: '(none)' }).click();
+    await openSection(page, 'Points', 'Groups');
+    await sheetButton(page, 'Zoom to shown').click();
+  },
+  async 'visibility-lithology'(page) {
+    await openVisibility(page);
+    await openGroup(page, 'Points', 'Lithology');
+    await sheetButton(page, /^Only BAS/).click();
+    await sheetButton(page, 'Zoom to shown').click();
+  },
+  async 'visibility-filters'(page) {
+    await openVisibility(page);
+    await page.getByRole('switch', { name: 'Points' }).click();
+    await openSection(page, 'Drillholes', 'Filters');
+    await sheetField(page, 'Any run below RQD').fill('25');
+    await sheetButton(page, 'Zoom to shown').click();
+  },
+};
+
+async function main([dist, folder, ...prefixes]: string[]): Promise<void> {
+  const { server, url } = await serve(dist, 0);
+  const browser = await chromium.launch(chromiumOptions());
+  try {
+    for (const [name, steps] of Object.entries(SHOTS)) {
+      if (prefixes.length > 0 && !prefixes.some((prefix) => name.startsWith(prefix))) continue;
+      const page = await browser.newPage({
+        baseURL: url,
+        viewport: { width: 360, height: 740 },
+        locale: 'en-GB',
+      });
+      await openSampleProject(page);
+      await steps(page);
+      await page.mouse.move(0, 0);
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: path.join(folder, `${name}.png`) });
+      await page.close();
+      console.log(`${name}.png`);
+    }
+  } finally {
+    await browser.close();
+    server.close();
+  }
+}
+
+void main(process.argv.slice(2));
