@@ -43,7 +43,7 @@ function readEnd(typed: string, measure: Measure, unit: LengthUnit): Reading {
   }
   const number = parseTypedNumber(text) as number;
   if (measure === 'percent')
-    return number >= 0 && number <= 100 ? { value: number } : refused('Type a number from 0 to 100');
+    return number >= 0 && number <= 100 ? { value: number } : refused('Type 0 to 100');
   // As a decimal comma it would make a kilometre one metre.
   if (/^[1-9]\d{0,2},\d{3}$/.test(text)) return refused(`Type ${text.replace(',', '')} or use a point`);
   const lengthM = toMetres(number, unit);

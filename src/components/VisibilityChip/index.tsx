@@ -6,7 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { countText } from '@/geology/wording';
-import { useChangeVisibility, useSight, useVisibility } from '@/hooks/useSight';
+import { useChangeVisibility, useVisibility } from '@/hooks/useSight';
+import { useSights } from '@/hooks/useSights';
 import { undoVisibility } from '@/state/sights';
 import { store } from '@/state/store';
 import type { MarkerKind, Visibility } from '@/visibility/view';
@@ -15,7 +16,7 @@ const UNDO_OFFER_MS = 15_000;
 
 /** "28 of 40 shown", with Show all and then its Undo. It counts both kinds where none is given. */
 export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | null {
-  const sights = [useSight('point'), useSight('hole')].filter((sight) => !kind || sight.kind === kind);
+  const sights = Object.values(useSights()).filter((sight) => !kind || sight.kind === kind);
   const change = useChangeVisibility();
   const visibility = useVisibility();
   const [afterShowAll, setAfterShowAll] = useState<Visibility | null>(null);

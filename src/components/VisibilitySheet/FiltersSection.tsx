@@ -1,15 +1,13 @@
 import sameContent from 'fast-deep-equal';
 import { type ReactElement, useState } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { ActionButton } from '@/components/ActionButton';
 import { Chip, ChipRow } from '@/components/Chip';
 import { FieldRow } from '@/components/FieldRow';
 import { Segmented } from '@/components/Segmented';
-import { retryGps } from '@/device/location';
-import { useGps } from '@/hooks/useGps';
 import { useChangeVisibility } from '@/hooks/useSight';
 import { lastDays, PRESENCE_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
-import { type Sight, usesDistance } from '@/visibility/sight';
+import type { Sight } from '@/visibility/sight';
 import type { Filters, MarkerKind } from '@/visibility/view';
 
 import { SheetForm } from './SheetForm';
@@ -32,10 +30,11 @@ const PRESENCE = [
   { value: false, label: 'Without' },
 ];
 
-export function FiltersSection({ sight: { kind, choices, here } }: { sight: Sight }): ReactElement {
+export function FiltersSection({ sight: { kind, choices } }: { sight: Sight }): ReactElement {
   const change = useChangeVisibility();
   const [openedMs] = useState(Date.now);
   const { filters, filtersPaused } = choices;
+  const inUse = Object.keys(filters);
   const set = (patch: Filters): void => change({ type: 'filters', kind, patch });
   return (
     <SheetForm>
@@ -51,7 +50,7 @@ export function FiltersSection({ sight: { kind, choices, here } }: { sight: Sigh
             />
           );
         })}
-        {Object.keys(filters).length > 0 && (
+        {inUse.length > 0 && (
           <Chip
             icon={filtersPaused ? 'play' : 'pause'}
             label={filtersPaused ? 'Resume' : 'Pause'}
@@ -60,7 +59,6 @@ export function FiltersSection({ sight: { kind, choices, here } }: { sight: Sigh
           />
         )}
       </ChipRow>
-      {filtersPaused && <Banner icon="pause-circle" message="These filters are paused, and hide nothing." />}
       {FIRST_FIELDS[kind].map((key) => (
         <TypedFilter key={key} kind={kind} filter={key} />
       ))}
@@ -68,7 +66,6 @@ export function FiltersSection({ sight: { kind, choices, here } }: { sight: Sigh
         <TypedFilter kind={kind} filter="withinM" />
         <TypedFilter kind={kind} filter="maxAccuracyM" />
       </FieldRow>
-      {usesDistance(choices) && !here && <WaitingForFix />}
       {PRESENCE_FILTERS.map(({ key, label }) => (
         <Segmented
           key={key}
@@ -78,18 +75,12 @@ export function FiltersSection({ sight: { kind, choices, here } }: { sight: Sigh
           onChange={(wanted) => set({ [key]: wanted })}
         />
       ))}
+      <ActionButton
+        kind="secondary"
+        label="Clear filters"
+        disabled={inUse.length === 0}
+        onPress={() => set(Object.fromEntries(inUse.map((key) => [key, undefined])))}
+      />
     </SheetForm>
-  );
-}
-
-function WaitingForFix(): ReactElement {
-  const { problem } = useGps();
-  const advice = { denied: " Allow location in the phone's settings.", unavailable: ' Is location on?' };
-  return (
-    <Banner
-      kind="warning"
-      message={`The distance filter is waiting for a GPS fix, and hides nothing yet.${problem ? advice[problem] : ''}`}
-      action={problem ? { label: 'Try again', onPress: retryGps } : undefined}
-    />
   );
 }

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: size.dialogRadius,
   },
   chosen: { backgroundColor: palette.sheet },
-  name: { flex: 1, paddingLeft: 16, justifyContent: 'center' },
-  master: { paddingLeft: 2, paddingRight: 10, justifyContent: 'center' },
+  name: { flex: 1, paddingLeft: 14, justifyContent: 'center' },
+  master: { paddingRight: 10, justifyContent: 'center' },
 });

@@ -11,6 +11,7 @@ import { TextField } from '@/components/TextField';
 import { randomId } from '@/device/randomId';
 import { inNameOrder } from '@/geology/names';
 import { useChangeVisibility, useVisibility } from '@/hooks/useSight';
+import { useUndoableVisibility } from '@/hooks/useUndoableVisibility';
 import { savedViewInUse } from '@/visibility/actions';
 import type { SavedView } from '@/visibility/view';
 import { viewNameError } from '@/visibility/wording';
@@ -23,6 +24,7 @@ const LONGEST_NAME = 40;
 export function ViewsSection(): ReactElement {
   const visibility = useVisibility();
   const change = useChangeVisibility();
+  const changeAndSay = useUndoableVisibility();
   const [naming, setNaming] = useState<SavedView | 'new' | null>(null);
   if (naming) return <NameForm renamed={naming === 'new' ? null : naming} onDone={() => setNaming(null)} />;
 
@@ -60,7 +62,7 @@ export function ViewsSection(): ReactElement {
                 icon="trash-outline"
                 label={`Delete ${name}`}
                 tone="label"
-                onPress={() => change({ type: 'deleteView', id })}
+                onPress={() => changeAndSay({ type: 'deleteView', id }, `Deleted the view ${name}`)}
               />
             </View>
           );

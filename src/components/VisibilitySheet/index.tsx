@@ -10,6 +10,7 @@ import { MARKER_KINDS, type MarkerKind } from '@/visibility/view';
 
 import { DisplaySection } from './DisplaySection';
 import { FiltersSection } from './FiltersSection';
+import { FilterStatus } from './FilterStatus';
 import { GroupsSection } from './GroupsSection';
 import { KindTile } from './KindTile';
 import { OpenGroup } from './OpenGroup';
@@ -106,6 +107,7 @@ function OpenVisibilitySheet({
             </>
           )}
         </View>
+        <FilterStatus sight={sight} />
         <Toolbar tall={tall} onTall={setTall} onZoom={onZoomToShown && zoom} onClose={onClose} />
       </Raised>
     </View>
@@ -123,8 +125,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: size.dialogRadius,
     borderTopRightRadius: size.dialogRadius,
     backgroundColor: palette.sheet,
+    boxShadow: `0 -1px 0 ${palette.outline}, 0 -4px 16px ${palette.scrim}`,
   },
   tall: { height: '100%' },
-  kinds: { flexDirection: 'row', backgroundColor: palette.cardMuted },
+  kinds: { flexDirection: 'row', backgroundColor: palette.bar },
   body: { flex: 1 },
 });

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { retryGps } from '@/device/location';
+import { useGps } from '@/hooks/useGps';
+import { type Sight, usesDistance } from '@/visibility/sight';
+
+import { WordAction } from './WordAction';
+
+const WAITING = {
+  searching: 'The distance filter is waiting for a GPS fix',
+  unavailable: 'The distance filter is waiting. Is location on?',
+  denied: 'The distance filter is waiting. Allow location in the phone’s settings.',
+};
+
+/** Says why filters that are set hide nothing, whichever section is open. */
+export function FilterStatus({ sight: { choices, here } }: { sight: Sight }): ReactElement | null {
+  if (choices.filtersPaused)
+    return <Strip icon="pause-circle" message="Filters are paused, and hide nothing" />;
+  return usesDistance(choices) && !here ? <WaitingForFix /> : null;
+}
+
+function WaitingForFix(): ReactElement {
+  const { problem } = useGps();
+  return (
+    <Strip icon="locate" message={WAITING[problem ?? 'searching']}>
+      {problem && <WordAction label="Try again" onPress={retryGps} />}
+    </Strip>
+  );
+}
+
+function Strip({
+  icon,
+  message,
+  children,
+}: {
+  icon: IconName;
+  message: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.strip}>
+      <Icon name={icon} size={18} tone="warning" />
+      <AppText variant="label" aria-live="polite" style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    paddingLeft: 16,
+    paddingRight: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    backgroundColor: palette.cardMuted,
+  },
+  message: { flex: 1, paddingVertical: 6 },
+});
