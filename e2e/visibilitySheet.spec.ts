@@ -190,6 +190,7 @@ test.describe('the visibility sheet', { tag: '@visibility' }, () => {
     await saveView(page, 'Basalt');
     await sheetSwitch(page, 'Drillholes').click();
     await restart(page);
+    await openMap(page);
     await expectOnMap(page, ['P3', 'P4']);
     await expect(button(page, 'Saved views: Basalt, changed')).toBeVisible();
     await button(page, 'Back').click();
@@ -204,8 +205,10 @@ test.describe('the visibility sheet', { tag: '@visibility' }, () => {
       await openVisibility(page);
       await sheetSwitch(page, 'Points').click();
       await restart(page);
+      await openMap(page);
       await expectOnMap(page, HOLES);
       await overwriteViewFiles(page, text);
+      await openMap(page);
       await expectOnMap(page, [...POINTS, ...HOLES]);
     });
   }

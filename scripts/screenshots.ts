@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 
+import { openMap } from '../e2e/support/map';
 import { openSampleProject } from '../e2e/support/projects';
 import { openGroup, openSection, openVisibility, sheetButton, sheetField } from '../e2e/support/visibility';
 import { chromiumOptions } from './support/chromium';
@@ -10,7 +11,7 @@ import { serve } from './support/server';
 /** For the map to come to rest, and notices to go. */
 const SETTLE_MS = 3000;
 
-/** By file name, the steps from the sample project's first screen to the picture. */
+/** By file name, the steps from the sample project's map to the picture. */
 const SHOTS: Record<string, (page: Page) => Promise<void>> = {
   async 'visibility-groups'(page) {
     await openVisibility(page);
@@ -46,6 +47,7 @@ async function main([dist, folder, ...prefixes]: string[]): Promise<void> {
         locale: 'en-GB',
       });
       await openSampleProject(page);
+      await openMap(page);
       await steps(page);
       await page.mouse.move(0, 0);
       await page.waitForTimeout(SETTLE_MS);
