@@ -62,6 +62,7 @@ test.describe('the visibility sheet', { tag: '@visibility' }, () => {
   test('a master switch, off and on again, leaves P3 hidden', async ({ page }) => {
     await tapMarker(page, 'P3');
     await button(page, 'Hide P3').click();
+    await button(page, 'Close').click();
     await openVisibility(page);
     await expect(radio(page, 'Points, 5 / 6')).toBeVisible();
     await sheetSwitch(page, 'Points').click();
@@ -117,7 +118,7 @@ test.describe('the visibility sheet', { tag: '@visibility' }, () => {
 
     await openSection(page, 'Drillholes', 'Display');
     await radio(page, 'RQD').click();
-    await expect.poll(async () => (await drawn(page, 'labels')).join()).toContain('55');
+    await expect.poll(() => drawn(page, 'labels')).toContain('RQD 95');
     await expect.poll(() => drawn(page, 'traces')).toContain('H2');
     await sheetSwitch(page, 'Hole traces').click();
     await expect.poll(() => drawn(page, 'traces')).toEqual([]);
