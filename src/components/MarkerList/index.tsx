@@ -14,7 +14,7 @@ import { SelectionBar } from '@/components/SelectionBar';
 import { Tappable } from '@/components/Tappable';
 import { VisibilityChip } from '@/components/VisibilityChip';
 import { VisibilitySheet } from '@/components/VisibilitySheet';
-import { WordAction } from '@/components/VisibilitySheet/WordAction';
+import { WordAction } from '@/components/WordAction';
 import { counted, countText } from '@/geology/wording';
 import type { NameSearch } from '@/hooks/useNameSearch';
 import { useSight } from '@/hooks/useSight';

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import { WordAction } from '@/components/WordAction';
 import { retryGps } from '@/device/location';
 import { useGps } from '@/hooks/useGps';
 import { type Sight, usesDistance } from '@/visibility/sight';
-
-import { WordAction } from './WordAction';
 
 const WAITING = {
   searching: 'The distance filter is waiting for a GPS fix',

@@ -7,13 +7,12 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SearchField } from '@/components/SearchField';
 import { Tappable } from '@/components/Tappable';
+import { WordAction } from '@/components/WordAction';
 import { wordMatcher } from '@/geology/search';
 import { useChangeVisibility } from '@/hooks/useSight';
 import type { Group } from '@/visibility/groups';
 import type { GroupRow, Sight } from '@/visibility/sight';
 import { shareText } from '@/visibility/wording';
-
-import { WordAction } from './WordAction';
 
 const MOST_ROWS_WITHOUT_SEARCH = 8;
 const STAY_AT_TOP = { disabled: true };

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { IconAction } from '@/components/IconAction';
+import { WordAction } from '@/components/WordAction';
 import { useAppState } from '@/hooks/useAppState';
 import { useChangeVisibility, useVisibility } from '@/hooks/useSight';
 import { undoVisibility } from '@/state/sights';
 import { NOTHING_HIDDEN } from '@/visibility/view';
-
-import { WordAction } from './WordAction';
 
 interface Props {
   tall: boolean;
@@ -36,9 +35,9 @@ export function Toolbar({ tall, onTall, onZoom, onClose }: Props): ReactElement 
           onPress={() => change({ type: 'showAll' })}
         />
       </View>
-      {onZoom && <IconAction icon="scan" label="Zoom to shown" onPress={onZoom} />}
+      {onZoom && <IconAction icon="expand" label="Zoom to shown" onPress={onZoom} />}
       <IconAction
-        icon={tall ? 'chevron-collapse' : 'chevron-expand'}
+        icon={tall ? 'chevron-down' : 'chevron-up'}
         label={tall ? 'Make the sheet shorter' : 'Make the sheet taller'}
         onPress={() => onTall(!tall)}
       />

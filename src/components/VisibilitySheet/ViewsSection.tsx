@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { IconAction } from '@/components/IconAction';
 import { SavedViewRow } from '@/components/SavedViewRow';
 import { TextField } from '@/components/TextField';
+import { WordAction } from '@/components/WordAction';
 import { randomId } from '@/device/randomId';
 import { inNameOrder } from '@/geology/names';
 import { useChangeVisibility, useVisibility } from '@/hooks/useSight';
@@ -17,7 +18,6 @@ import type { SavedView } from '@/visibility/view';
 import { viewNameError } from '@/visibility/wording';
 
 import { SheetForm } from './SheetForm';
-import { WordAction } from './WordAction';
 
 const LONGEST_NAME = 40;
 

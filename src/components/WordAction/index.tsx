@@ -15,7 +15,7 @@ interface Props {
   onPress: () => void;
 }
 
-/** A button that is only its word, as the sheet has no room for full ones. */
+/** A button that is only its word, where there is no room for a full one. */
 export function WordAction({ label, accessibleName = label, icon, disabled, onPress }: Props): ReactElement {
   return (
     <Tappable aria-label={accessibleName} disabled={disabled} onPress={() => onPress()} style={styles.action}>
