@@ -29,12 +29,11 @@ export function SavedViewSwitcher(): ReactElement | null {
             {inUse?.name ?? 'Views'}
           </AppText>
           {inUse?.moved && (
-            <AppText variant="meta" tone="warning">
+            <AppText variant="meta" tone="warning" numberOfLines={1}>
               Changed
             </AppText>
           )}
         </View>
-        <Icon name="chevron-down" size={16} tone="label" />
       </Tappable>
       <Sheet visible={open} title="Saved views" onClose={() => setOpen(false)}>
         <View role="radiogroup" aria-label="Saved views">

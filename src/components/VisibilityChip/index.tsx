@@ -53,8 +53,8 @@ export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | 
 
 const styles = StyleSheet.create({
   chip: {
-    maxWidth: '100%',
-    flexShrink: 1,
+    // Long counts take two lines, and leave room for the saved view beside it.
+    maxWidth: 226,
     alignSelf: 'flex-start',
     paddingLeft: size.gap,
     flexDirection: 'row',
