@@ -124,6 +124,7 @@ export function MarkerList<M extends Marker>({
         <SelectionBar kind={kind} ids={[...selection.ids]} onDone={selection.clear}>
           <WordAction
             label={`Select all ${countText(rows.length)}`}
+            disabled={rows.every(({ id }) => selection.ids?.has(id))}
             onPress={() => selection.select(idsOf(rows))}
           />
         </SelectionBar>
