@@ -45,6 +45,8 @@ test(
     await page.keyboard.type('30.75');
     await button(page, 'Next').tap();
     await expect(field(page, 'Longitude')).toBeFocused();
+    // In a browser the field selects its text a tick after the focus, which only a robot can beat.
+    await page.evaluate(() => new Promise((resume) => setTimeout(resume)));
     await page.keyboard.type('121.47');
     await expect(page.getByText('51 south, E 353548.897, N 6597103.888')).toBeVisible();
     await savePoint(page, 'P-001');
