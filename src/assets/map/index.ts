@@ -1,4 +1,5 @@
 // Drawn by `npm run map-art`. The glyphs are made from Inter, under the SIL Open Font License 1.1.
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro takes assets by require. */
 
 /** Signed distance fields, which the map tints and outlines. */
 export const MAP_ICONS: Record<string, number> = {
