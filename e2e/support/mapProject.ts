@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import { BLANK_PROJECT } from '@/geology/project';
+import { blankStructure } from '@/geology/structureForm';
+import { holeFields, pointFields, runFields } from '@test/support/fields';
+
+import { desktopShelf } from '../../scripts/support/desktop';
+import { openProject } from './projects';
+import { seedWith } from './seed';
+
+/** Steps of about 100 m from -30.75, 121.47. */
+export const gridPlace = (east: number, north: number) => ({
+  lat: -30.75 + north * 0.0009,
+  lon: 121.47 + east * 0.00105,
+});
+
+export const point = (name, east, north, fields = {}) => ({
+  kind: 'point',
+  id: name,
+  fields: pointFields({ name, ...gridPlace(east, north), ...fields }),
+});
+
+export const hole = (name, east, north, fields = {}) => ({
+  kind: 'hole',
+  id: name,
+  fields: holeFields({ name, ...gridPlace(east, north), ...fields }),
+});
+
+export const run = (holeId, fromM, toM, piecesM) => ({
+  kind: 'run',
+  id: `${holeId} ${fromM}`,
+  fields: runFields(holeId, fromM, toM, { piecesM }),
+});
+
+export const bedding = (pointId, dipDirDeg, dipDeg) => ({
+  kind: 'structure',
+  id: `${pointId} bedding`,
+  fields: { ...blankStructure({ pointId, holeId: null }, 'bedding'), dipDirDeg, dipDeg },
+});
+
+/** Starts the app on a project of these records, and opens it. */
+export async function openProjectOf(page: Page, records): Promise<void> {
+  await seedWith(page, async (root) => {
+    const shelf = desktopShelf(root);
+    const project = await shelf.create({ ...BLANK_PROJECT, name: 'Mapped', crs: 'WGS84' });
+    await project.saveAll(records);
+    await shelf.close(project.id);
+  });
+  await openProject(page, 'Mapped');
+}
