@@ -72,6 +72,11 @@ function screenshots(args) {
   runTypeScript('scripts/screenshots.ts', [DIST, inRoot('docs/manual/images'), ...args]);
 }
 
+function benchMap(args) {
+  buildWeb();
+  runTypeScript('bench/mapInBrowser.ts', [DIST, ...args]);
+}
+
 const TASKS = {
   start,
   test,
@@ -85,6 +90,7 @@ const TASKS = {
   tables: (args) => runTypeScript('scripts/tables.ts', args),
   icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),
   'map-art': () => runTypeScript('scripts/mapArt.ts', [inRoot()]),
+  'bench:map': benchMap,
   // Phones run Hermes, which has no JIT.
   bench: (args) => runTypeScript('bench/main.ts', args, ['--jitless', '--no-expose-wasm', '--expose-gc']),
 };
