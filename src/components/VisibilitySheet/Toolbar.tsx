@@ -35,7 +35,7 @@ export function Toolbar({ tall, onTall, onZoom, onClose }: Props): ReactElement 
           onPress={() => change({ type: 'showAll' })}
         />
       </View>
-      {onZoom && <IconAction icon="expand" label="Zoom to shown" onPress={onZoom} />}
+      {onZoom && <IconAction icon="scan" label="Zoom to shown" onPress={onZoom} />}
       <IconAction
         icon={tall ? 'chevron-down' : 'chevron-up'}
         label={tall ? 'Make the sheet shorter' : 'Make the sheet taller'}
