@@ -46,6 +46,14 @@ export function parentIdOf(record: AnyRecord): string | null {
   }
 }
 
+/** The files that a record needs, as paths in the project's folder. They travel with it in archives. */
+export function filesOf(record: AnyRecord): string[] {
+  switch (record.kind) {
+    default:
+      return [];
+  }
+}
+
 const ENVELOPE_KEYS = new Set(['kind', ...Object.keys(envelopeSchema.shape)]);
 
 /** A record's content, without its envelope. */
