@@ -10,6 +10,10 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
       return `project ${record.name}`;
     case 'device':
       return `device ${record.name}`;
+    case 'collection':
+      return `collection ${record.name}`;
+    case 'specimen':
+      return `specimen ${record.rockName}`;
     case 'point':
       return `point ${record.name}`;
     case 'hole':

@@ -7,12 +7,15 @@ import { holeSchema } from './hole';
 import { markerStyleSchema } from './markerStyle';
 import { pointSchema } from './point';
 import { deviceSchema, projectSchema } from './project';
+import { collectionSchema, specimenSchema } from './reference';
 import { runSchema } from './run';
 import { structureSchema } from './structure';
 
 export const RECORD_SCHEMAS = {
   project: projectSchema,
   device: deviceSchema,
+  collection: collectionSchema,
+  specimen: specimenSchema,
   point: pointSchema,
   hole: holeSchema,
   run: runSchema,
@@ -27,6 +30,8 @@ export type AnyRecord = { [K in Kind]: Envelope & { kind: K } & Fields<K> }[Kind
 export type Stored<K extends Kind> = Extract<AnyRecord, { kind: K }>;
 
 export type Project = Stored<'project'>;
+export type Collection = Stored<'collection'>;
+export type Specimen = Stored<'specimen'>;
 export type Point = Stored<'point'>;
 export type Hole = Stored<'hole'>;
 export type Run = Stored<'run'>;
@@ -39,6 +44,8 @@ export function parentIdOf(record: AnyRecord): string | null {
   switch (record.kind) {
     case 'run':
       return record.holeId;
+    case 'specimen':
+      return record.collectionId;
     case 'structure':
       return record.holeId ?? record.pointId;
     default:
