@@ -24,6 +24,10 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
       const type = record.type === 'other' ? 'structure' : STRUCTURE_TYPE_LABELS[record.type].toLowerCase();
       return record.depthM === null ? type : `${type} at ${lengthLabel(record.depthM, unit)}`;
     }
+    case 'layer':
+      return `layer ${record.name}`;
+    case 'shape':
+      return `shape ${record.name}`.trim();
     case 'code':
       return `code ${record.code}`;
     case 'markerStyle':

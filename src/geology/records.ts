@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { codeSchema } from './code';
 import { type Envelope, envelopeSchema } from './envelope';
 import { holeSchema } from './hole';
+import { layerSchema, shapeSchema } from './layer';
 import { markerStyleSchema } from './markerStyle';
 import { pointSchema } from './point';
 import { deviceSchema, projectSchema } from './project';
@@ -19,6 +20,8 @@ export const RECORD_SCHEMAS = {
   point: pointSchema,
   hole: holeSchema,
   run: runSchema,
+  layer: layerSchema,
+  shape: shapeSchema,
   structure: structureSchema,
   code: codeSchema,
   markerStyle: markerStyleSchema,
@@ -46,6 +49,8 @@ export function parentIdOf(record: AnyRecord): string | null {
       return record.holeId;
     case 'specimen':
       return record.collectionId;
+    case 'shape':
+      return record.layerId;
     case 'structure':
       return record.holeId ?? record.pointId;
     default:
@@ -56,6 +61,8 @@ export function parentIdOf(record: AnyRecord): string | null {
 /** The files that a record needs, as paths in the project's folder. They travel with it in archives. */
 export function filesOf(record: AnyRecord): string[] {
   switch (record.kind) {
+    case 'layer':
+      return record.pictures.map(({ file }) => file);
     default:
       return [];
   }

@@ -1,13 +1,17 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 
+import { layerViewSchema } from '@/mapping/layerView';
+import { shapeDraftSchema } from '@/mapping/shapeDraft';
 import { visibilitySchema } from '@/visibility/view';
 
 import { draftsSchema, draftsSlice } from './drafts';
+import { drawingSlice } from './drawing';
+import { layersSlice } from './layers';
 import { settingsSlice } from './settings';
 import { here, visibility } from './visibility';
 
-const reducer = combineSlices(settingsSlice, draftsSlice, { visibility, here });
+const reducer = combineSlices(settingsSlice, draftsSlice, layersSlice, drawingSlice, { visibility, here });
 
 export type AppState = ReturnType<typeof reducer>;
 
@@ -19,6 +23,8 @@ interface ProjectSlice {
 /** The state that is kept in the open project's folder, each part as a side file of its name. */
 export const PROJECT_SLICES: Record<string, ProjectSlice> = {
   drafts: { schema: draftsSchema, select: (state) => state.drafts },
+  layers: { schema: layerViewSchema, select: (state) => state.layers },
+  drawing: { schema: shapeDraftSchema.nullable(), select: (state) => state.drawing },
   visibility: { schema: visibilitySchema, select: (state) => state.visibility.present },
 };
 

@@ -22,6 +22,7 @@ export function useMapDescription(
   { centre: { lat, lon }, zoom, width, height }: Viewport,
   { fix, problem }: GpsState,
   ringed: readonly LatLon[],
+  layers: readonly MapDescription[],
 ): MapDescription {
   const project = useProject();
   const { lengthUnit } = useSettings();
@@ -43,8 +44,5 @@ export function useMapDescription(
   const { accuracy, dot } = useMemo(() => fixOverlay(fix, problem === null), [fix, problem]);
   const rings = useMemo(() => selectionRings(ringed), [ringed]);
 
-  return useMemo(
-    () => stacked([imagery, accuracy, beneath, rings, symbols, markers, labels, dot]),
-    [imagery, accuracy, beneath, rings, symbols, markers, labels, dot],
-  );
+  return stacked([imagery, ...layers, accuracy, beneath, rings, symbols, markers, labels, dot]);
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MapView } from '@/device/MapView';
 import type { MapSize } from '@/mapping/viewport';
 
+import { partsOf, useLayerStack } from '../layers/useLayerStack';
 import { useMapCamera } from '../useMapCamera';
 import { useMapDescription } from '../useMapDescription';
 import { useMapFocus } from '../useMapFocus';
@@ -18,7 +19,8 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const gps = useGpsInFront();
   const camera = useMapCamera(size, scene, gps.fix);
   const doing = useMapFocus(scene.sights, camera);
-  const description = useMapDescription(scene, camera.viewport, gps, doing.ringed);
+  const stack = useLayerStack();
+  const description = useMapDescription(scene, camera.viewport, gps, doing.ringed, partsOf(stack));
   return (
     <>
       <MapView

@@ -1,0 +1,25 @@
+import type { IconName } from '@/components/Icon';
+import type { LatLon } from '@/coordinates/position';
+import type { MapDescription } from '@/mapping/description';
+import type { Tier } from '@/mapping/layerView';
+
+/** One row of the layers panel, and what it draws. Order, visibility and opacity are applied for it. */
+export interface LayerEntry {
+  /** The same after a restart. */
+  id: string;
+  name: string;
+  /** The line under the name, such as "12 shapes". */
+  detail: string;
+  icon: IconName;
+  tier: Tier;
+  /** At full opacity. Keep its identity, and that of its sources and layers, while they are unchanged. */
+  description: MapDescription;
+  /** What "Zoom to layer" frames. */
+  places: () => LatLon[];
+  /** A rejection is shown to the user. */
+  rename?: (name: string) => Promise<unknown>;
+  /** Asks, or offers Undo, by itself. */
+  remove?: () => unknown;
+  /** More buttons for the opened row. */
+  actions?: { label: string; icon: IconName; onPress: () => void }[];
+}

@@ -1,0 +1,10 @@
+// The register of what the layers panel lists. Each hook gives its entries, oldest first.
+import type { LayerEntry } from './entry';
+import { useStoredLayers } from './useStoredLayers';
+
+export function useLayerEntries(): LayerEntry[] {
+  return [
+    // Imported files, drawings and spectral scenes.
+    ...useStoredLayers(),
+  ];
+}
