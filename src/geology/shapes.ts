@@ -24,3 +24,7 @@ export function placesOf(shapes: readonly ShapeFields[], pictures: readonly Pict
   const vertices = shapes.flatMap(({ parts }) => parts.flatMap(pathsOf).flat());
   return [...vertices, ...pictures.flatMap(({ corners }) => corners)].map(placeOf);
 }
+
+export type ShapeStyle = Pick<ShapeFields, 'color' | 'widthPx' | 'fillColor' | 'fillOpacity'>;
+
+export const PLAIN_STYLE: ShapeStyle = { color: '#FF7A1A', widthPx: 2, fillColor: '#FF7A1A', fillOpacity: 0.2 };

@@ -1,0 +1,140 @@
+// Reads a KML or KMZ. A link is followed only to a file inside the same KMZ: nothing is fetched.
+import { unzipSync } from 'fflate';
+
+import type { Picture } from '@/geology/layer';
+import { type OnProgress, pacer, stage } from '@/storage/pacing';
+
+import { cornersOf, partsOf } from './geometry';
+import { colorOf, styleReader } from './styles';
+import type { Placemark } from './writeKml';
+import { attributeOf, child, findAll, textOf, type XmlNode, xmlTree } from './xmlTree';
+
+const MAX_KML_BYTES = 50 * 2 ** 20;
+const MAX_KMZ_BYTES = 200 * 2 ** 20;
+const TOO_LARGE = 'It is over the limit of 50 MB of KML, or 200 MB with pictures. Split it, or clip it to your area.';
+
+export interface KmlFile {
+  name: string;
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export type Overlay = Omit<Picture, 'file'> & { bytes: Uint8Array; extension: string; drawOrder: number };
+export type Skip = 'placemark' | 'part' | 'picture' | 'link' | 'screen';
+
+export interface KmlContent {
+  placemarks: Placemark[];
+  overlays: Overlay[];
+  skipped: Partial<Record<Skip, number>>;
+}
+
+interface Bundle {
+  /** In lower case, as Windows ignores it. */
+  names: string[];
+  bytesOf(name: string): Uint8Array;
+}
+
+function unpack(zip: Uint8Array, filter: (name: string, size: number) => boolean): Uint8Array[] {
+  try {
+    return Object.values(unzipSync(zip, { filter: ({ name, originalSize }) => filter(plainPath(name), originalSize) }));
+  } catch {
+    throw new Error('It is a damaged or incomplete KMZ. Copy or export it again.');
+  }
+}
+
+const plainPath = (path: string): string => path.replace(/\\/g, '/').toLowerCase();
+
+async function bundleOf(file: KmlFile): Promise<Bundle> {
+  const [first, second] = await file.read(0, 2);
+  const zipped = first === 0x50 && second === 0x4b;
+  if (file.size > (zipped ? MAX_KMZ_BYTES : MAX_KML_BYTES)) throw new Error(TOO_LARGE);
+  const bytes = await file.read(0, file.size);
+  if (!zipped) return { names: ['doc.kml'], bytesOf: () => bytes };
+
+  const names: string[] = [];
+  let [kmlBytes, allBytes] = [0, 0];
+  unpack(bytes, (name, size) => {
+    if (!name.startsWith('__macosx/')) names.push(name);
+    allBytes += size;
+    if (name.endsWith('.kml')) kmlBytes += size;
+    return false;
+  });
+  if (kmlBytes > MAX_KML_BYTES || allBytes > MAX_KMZ_BYTES) throw new Error(TOO_LARGE);
+  if (names.some((name) => /^\/|(^|\/)\.\.\//.test(name))) throw new Error('It has a path that leaves its folder.');
+  return { names, bytesOf: (wanted) => unpack(bytes, (name) => name === wanted)[0] };
+}
+
+function linked({ names }: Bundle, from: string, href: string): string | undefined {
+  const steps = from.split('/').slice(0, -1);
+  for (const step of plainPath(href).split('/')) {
+    if (step === '..') steps.pop();
+    else if (step !== '.') steps.push(step);
+  }
+  const spellings = [steps.join('/'), plainPath(href)].flatMap((path) => [path, path.replace(/%20/g, ' ')]);
+  return spellings.find((path) => names.includes(path));
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Error('It is not a KML in UTF-8. Open it in Google Earth or QGIS, and save it again.');
+  }
+}
+
+function attributesOf(placemark: XmlNode): Record<string, string> {
+  const cells = findAll(placemark, ['Data', 'SimpleData']);
+  return Object.fromEntries(
+    cells.map((cell) => [attributeOf(cell, 'name'), (child(cell, 'value') ?? cell).text.trim()]),
+  );
+}
+
+const FEATURES = ['Placemark', 'GroundOverlay', 'NetworkLink', 'ScreenOverlay', 'PhotoOverlay', 'Tour'];
+const PICTURE_TYPES: Record<string, string> = { '137,80': 'png', '255,216': 'jpg' };
+
+export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<KmlContent> {
+  const bundle = await bundleOf(file);
+  const kmls = bundle.names.filter((name) => name.endsWith('.kml'));
+  if (kmls.length === 0) throw new Error('It is a zip file with no KML in it.');
+  const content: KmlContent = { placemarks: [], overlays: [], skipped: {} };
+  const skip = (what: Skip): void => void (content.skipped[what] = (content.skipped[what] ?? 0) + 1);
+
+  // Every KML in a KMZ is read once, so a link inside it has nothing left to do, and a loop is harmless.
+  for (const [index, path] of kmls.entries()) {
+    const progress = stage(onProgress, index / kmls.length, (index + 1) / kmls.length);
+    const xml = decode(bundle.bytesOf(path));
+    if (!/<(\w+:)?(kml|Document|Folder|Placemark)[\s>]/.test(xml)) throw new Error('It is not a KML or KMZ file.');
+    const root = await xmlTree(xml, stage(progress, 0, 0.6));
+    const styleOf = styleReader(root);
+    const features = findAll(root, FEATURES);
+    const pace = pacer(stage(progress, 0.6, 1));
+
+    for (const [done, node] of features.entries()) {
+      if (done % 16 === 0) await pace(done, features.length);
+      const name = textOf(node, 'name');
+      const link = child(node, 'Link') ?? child(node, 'Url') ?? child(node, 'Icon');
+      const target = link && linked(bundle, path, textOf(link, 'href'));
+      if (node.name === 'Placemark') {
+        const read = partsOf(node);
+        const parts = read.flatMap((part) => part ?? []);
+        if (parts.length === 0) skip('placemark');
+        else {
+          read.forEach((part) => part || skip('part'));
+          const texts = { name, description: textOf(node, 'description'), attributes: attributesOf(node) };
+          content.placemarks.push({ ...texts, parts, ...styleOf(node, parts) });
+        }
+      } else if (node.name === 'GroundOverlay') {
+        const corners = cornersOf(node);
+        const bytes = target ? bundle.bytesOf(target) : new Uint8Array();
+        const extension = PICTURE_TYPES[`${bytes[0]},${bytes[1]}`];
+        const [opacity, drawOrder] = [colorOf(node)?.opacity ?? 1, Number(textOf(node, 'drawOrder')) || 0];
+        if (corners && extension) content.overlays.push({ name, corners, opacity, bytes, extension, drawOrder });
+        else skip('picture');
+      } else if (node.name !== 'NetworkLink') skip('screen');
+      else if (!target?.endsWith('.kml') || target === path) skip('link');
+    }
+    if (kmls.length > 1) await new Promise((resume) => setTimeout(resume, 0)).then(() => progress(1));
+  }
+  content.overlays.sort((a, b) => a.drawOrder - b.drawOrder);
+  return content;
+}
