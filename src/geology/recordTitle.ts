@@ -28,6 +28,10 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
       return `layer ${record.name}`;
     case 'shape':
       return `shape ${record.name}`.trim();
+    case 'coreBox':
+      return `core box ${record.number}`;
+    case 'media':
+      return record.type;
     case 'code':
       return `code ${record.code}`;
     case 'markerStyle':

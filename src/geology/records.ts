@@ -2,10 +2,12 @@
 import type { z } from 'zod';
 
 import { codeSchema } from './code';
+import { coreBoxSchema } from './coreBox';
 import { type Envelope, envelopeSchema } from './envelope';
 import { holeSchema } from './hole';
 import { layerSchema, shapeSchema } from './layer';
 import { markerStyleSchema } from './markerStyle';
+import { mediaSchema } from './media';
 import { pointSchema } from './point';
 import { deviceSchema, projectSchema } from './project';
 import { collectionSchema, specimenSchema } from './reference';
@@ -23,6 +25,8 @@ export const RECORD_SCHEMAS = {
   layer: layerSchema,
   shape: shapeSchema,
   structure: structureSchema,
+  coreBox: coreBoxSchema,
+  media: mediaSchema,
   code: codeSchema,
   markerStyle: markerStyleSchema,
 };
@@ -37,6 +41,8 @@ export type Collection = Stored<'collection'>;
 export type Specimen = Stored<'specimen'>;
 export type Point = Stored<'point'>;
 export type Hole = Stored<'hole'>;
+export type CoreBox = Stored<'coreBox'>;
+export type Media = Stored<'media'>;
 export type Run = Stored<'run'>;
 export type Structure = Stored<'structure'>;
 
@@ -45,6 +51,9 @@ export const KINDS = Object.keys(RECORD_SCHEMAS) as Kind[];
 /** The record that this one belongs to, and is deleted with. */
 export function parentIdOf(record: AnyRecord): string | null {
   switch (record.kind) {
+    case 'media':
+      return record.ownerId;
+    case 'coreBox':
     case 'run':
       return record.holeId;
     case 'specimen':
@@ -61,6 +70,8 @@ export function parentIdOf(record: AnyRecord): string | null {
 /** The files that a record needs, as paths in the project's folder. They travel with it in archives. */
 export function filesOf(record: AnyRecord): string[] {
   switch (record.kind) {
+    case 'media':
+      return record.file === null ? [] : [record.file];
     case 'layer':
       return record.pictures.map(({ file }) => file);
     default:

@@ -1,0 +1,25 @@
+// A core tray. Its rows are equally long, and read like text: left to right, top to bottom.
+// Its photos are media records that it owns; the newest stands for the box.
+import { z } from 'zod';
+
+import { type Interval, intervalLengthM } from './intervals';
+import { toMetres } from './units';
+
+export const coreBoxSchema = z.object({
+  holeId: z.string(),
+  number: z.number(),
+  fromM: z.number(),
+  toM: z.number(),
+  rows: z.number(),
+});
+export type CoreBoxFields = z.infer<typeof coreBoxSchema>;
+
+export const MOST_ROWS = 20;
+
+/** The depths at the two ends of each row. None for a box whose depths or rows make no sense. */
+export function trayRows(box: Interval & { rows: number }): Interval[] {
+  const rowM = intervalLengthM(box) / box.rows;
+  if (!(rowM > 0 && box.rows >= 1 && box.rows <= MOST_ROWS)) return [];
+  const depthM = (row: number): number => toMetres(box.fromM + row * rowM, 'm');
+  return Array.from({ length: box.rows }, (_, row) => ({ fromM: depthM(row), toM: depthM(row + 1) }));
+}

@@ -1,0 +1,54 @@
+// A project's files are named by their content, `media/<sha256>.<ext>`, so each is stored once.
+import { writeChunks } from './fileStore';
+import type { OpenProject } from './openProject';
+import type { OnProgress } from './pacing';
+import { streamHash } from './streamHash';
+
+type ProjectFolder = Pick<OpenProject, 'files' | 'folder' | 'newId'>;
+
+export interface ByteSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+const CHUNK_BYTES = 512 * 1024;
+
+export function bytesSource(bytes: Uint8Array): ByteSource {
+  return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
+}
+
+/** Copies a file in, and gives the path for its record. A failed copy leaves nothing behind. */
+export async function addProjectFile(
+  project: ProjectFolder,
+  source: ByteSource,
+  extension: string,
+  onProgress?: OnProgress,
+): Promise<string> {
+  const { files, folder } = project;
+  const unfinished = `${folder}/media/${project.newId()}.part`;
+  const hash = streamHash();
+  try {
+    await writeChunks(files, unfinished, 'replace', async (write) => {
+      for (let offset = 0; offset < source.size;) {
+        const chunk = await source.read(offset, CHUNK_BYTES);
+        if (chunk.length === 0) throw new Error('The file ended early. Choose it again.');
+        await write(chunk);
+        await hash.add(chunk);
+        offset += chunk.length;
+        onProgress?.(offset / source.size);
+      }
+    });
+    const file = `media/${hash.finish()}.${/^[a-z0-9]{1,8}$/i.test(extension) ? extension.toLowerCase() : 'bin'}`;
+    if ((await files.sizeOf(`${folder}/${file}`)) === null) await files.move(unfinished, `${folder}/${file}`);
+    return file;
+  } finally {
+    await files.remove(unfinished).catch(() => undefined);
+  }
+}
+
+/** An address for images and players. Never store it: the data folder may move. */
+export async function projectFileUri({ files, folder }: ProjectFolder, file: string): Promise<string> {
+  if ((await files.sizeOf(`${folder}/${file}`)) === null)
+    throw new Error('The file is not on this device. Merge the archive that holds it.');
+  return files.uriOf(`${folder}/${file}`);
+}
