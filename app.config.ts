@@ -19,7 +19,12 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: `${IMAGES}/emblem.png`, backgroundColor: BACKGROUND },
     // Android would otherwise copy every project to the owner's cloud account.
     allowBackup: false,
-    permissions: ['android.permission.ACCESS_COARSE_LOCATION', 'android.permission.ACCESS_FINE_LOCATION'],
+    permissions: [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+      // Without it the compass gets about five samples a second.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+    ],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACTIVITY_RECOGNITION'],
   },
   ios: {
@@ -33,6 +38,10 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-splash-screen', { image: `${IMAGES}/emblem.png`, imageWidth: 240, backgroundColor: BACKGROUND }],
     'expo-font',
+    [
+      'expo-sensors',
+      { motionPermission: 'The motion sensors measure dip and dip direction, and turn the map.' },
+    ],
     '@rnmapbox/maps',
     './plugins/withoutIosBackup',
   ],

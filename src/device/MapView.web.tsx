@@ -34,6 +34,7 @@ async function openMap(container: HTMLElement, goal: CameraGoal): Promise<LibreM
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
     dragRotate: false,
+    bearingSnap: 0,
     boxZoom: false,
     attributionControl: false,
   });
@@ -78,6 +79,7 @@ export function MapView(props: MapViewProps): ReactElement {
   const drawn = useRef(NOTHING);
   const [map, setMap] = useState<LibreMap>();
   const [failed, setFailed] = useState(false);
+  const [touched, setTouched] = useState(false);
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
@@ -108,14 +110,31 @@ export function MapView(props: MapViewProps): ReactElement {
     applyChanges(map, drawn.current, description);
     drawn.current = description;
   }, [map, description]);
-  useEffect(() => void map?.setBearing(bearingDeg), [map, bearingDeg]);
+  // Setting the bearing ends a drag or a glide, so it waits for them.
+  useEffect(() => {
+    if (!map || touched) return;
+    const turn = (): void => {
+      if (!map.isMoving() && Math.round(map.getBearing() - bearingDeg) % 360 !== 0)
+        map.setBearing(bearingDeg);
+    };
+    turn();
+    map.on('idle', turn);
+    return () => void map.off('idle', turn);
+  }, [map, bearingDeg, touched]);
   useEffect(
     () => void map?.easeTo({ center: lonLat(goal.centre), zoom: goal.zoom, duration: MOVE_MS }),
     [map, goal],
   );
 
   return (
-    <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
+    <div
+      ref={container}
+      data-testid="map"
+      onPointerDown={() => setTouched(true)}
+      onPointerUp={() => setTouched(false)}
+      onPointerLeave={() => setTouched(false)}
+      style={{ position: 'absolute', inset: 0, zIndex: 0 }}
+    >
       {failed && (
         <p
           role="alert"

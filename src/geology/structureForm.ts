@@ -1,5 +1,6 @@
 // The structure editor's rules. Only the pair of angles that is on show is stored, and typed
 // directions are from true north.
+import type { CompassReading } from './compass';
 import type { FieldReader, FormRules } from './formRules';
 import type { HoleFields } from './hole';
 import { isMeasuredOnCore, wrapDirection } from './orientation';
@@ -73,6 +74,15 @@ export function usualEntry(
 
 export function showsVeinFields({ type, keepsVeinFields }: StructureValues): boolean {
   return type === 'vein' || keepsVeinFields;
+}
+
+export function readingValues(reading: CompassReading): Partial<StructureValues> {
+  return {
+    mode: 'dip',
+    reading,
+    dipDirDeg: numberText(reading.dipDirDeg),
+    dipDeg: numberText(reading.dipDeg),
+  };
 }
 
 function readDirection(read: FieldReader<StructureValues>, key: 'dipDirDeg' | 'betaDeg'): number | null {

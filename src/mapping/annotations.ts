@@ -18,7 +18,7 @@ import { drawableText, MAP_FONT } from './artwork';
 import { type MapDescription, type MapLayer, pointFeature, shapeSource } from './description';
 import { anchorOf, LABEL_GAP_PX, LABEL_SIZE_PX, LabelRoom, sideTowards } from './labelSides';
 import { shownAround, worldsOf } from './picking';
-import { type CameraGoal, worldWidth, type XY } from './viewport';
+import { type CameraGoal, turned, worldWidth, type XY } from './viewport';
 
 /** With more markers than this around the screen, each cell of a grid annotates one. */
 const CROWD = 150;
@@ -29,6 +29,8 @@ const LONGEST_LABEL = 24;
 export interface Surroundings extends CameraGoal {
   /** How far from the centre to annotate. */
   reachPx: number;
+  /** The direction that is up the screen. Text stays upright, so its sides are the screen's. */
+  upDeg?: number;
 }
 
 const TEXT = { 'text-field': ['get', 'text'], 'text-font': [MAP_FONT], 'text-anchor': ['get', 'anchor'] };
@@ -57,7 +59,7 @@ const LABEL_LAYERS: MapLayer[] = [
     type: 'symbol',
     source: 'labels',
     filter: ['==', ['get', 'role'], 'dip'],
-    layout: { ...TEXT, 'text-size': 11, 'text-radial-offset': 1.5, 'text-rotation-alignment': 'map' },
+    layout: { ...TEXT, 'text-size': 11, 'text-radial-offset': 1.5 },
     paint: { ...HALO, 'text-color': ['get', 'color'] },
   },
   // The upper layer has the first claim to room.
@@ -105,7 +107,7 @@ interface Spot extends XY {
 /** In a crowd, each cell keeps the first marker that has something to draw. */
 function spotsOf(
   sight: Sight,
-  { centre, zoom, reachPx }: Surroundings,
+  { centre, zoom, reachPx, upDeg = 0 }: Surroundings,
   draws: (marker: Marker) => boolean,
 ): Spot[] {
   const places = shownAround(sight, centre, zoom, reachPx);
@@ -122,7 +124,7 @@ function spotsOf(
       if (taken.has(cell) || !draws(sight.markers[place])) continue;
       taken.add(cell);
     }
-    spots.push({ marker: sight.markers[place], x: x * scale, y: y * scale });
+    spots.push({ marker: sight.markers[place], ...turned({ x: x * scale, y: y * scale }, -upDeg) });
   }
   return spots;
 }
@@ -144,7 +146,7 @@ function symbolFeatures(records: LiveRecords, sight: Sight, around: Surroundings
         dipDirDeg,
         color: structureColours[type],
         text: dipDeg % 90 === 0 ? '' : String(Math.round(dipDeg)),
-        anchor: anchorOf(sideTowards(dipDirDeg)),
+        anchor: anchorOf(sideTowards(dipDirDeg - (around.upDeg ?? 0))),
       }),
     );
   });
@@ -171,7 +173,8 @@ function labelFeatures(
     const text = whole.length > LONGEST_LABEL ? `…${whole.slice(1 - LONGEST_LABEL)}` : whole;
     // A label keeps to the side away from its trace or its dip.
     const busyDeg = marker.kind === 'hole' ? marker.azimuthDeg : planesAt(records, marker)[0]?.dipDirDeg;
-    const wantedDeg = drawing[marker.kind].orientation ? (busyDeg ?? 270) + 180 : 90;
+    const busy = drawing[marker.kind].orientation && typeof busyDeg === 'number';
+    const wantedDeg = busy ? busyDeg + 180 - (around.upDeg ?? 0) : 90;
     const side = room.claim(spot, text.length, sideTowards(wantedDeg));
     if (side === null) return [];
     return [pointFeature(marker, { name: marker.name, role: marker.kind, text, anchor: anchorOf(side) })];

@@ -1,5 +1,5 @@
 // Where each label goes: the side of its marker that covers no other marker and no earlier label.
-// Sides count eighths of a turn, clockwise from north. Lengths are screen points, y down.
+// Sides count eighths of a turn, clockwise from the top of the screen. Lengths are screen points, y down.
 import type { XY } from './viewport';
 
 export const LABEL_SIZE_PX = 13;

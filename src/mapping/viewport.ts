@@ -49,7 +49,7 @@ function fromWorld({ x, y }: XY): LatLon {
   return { lat, lon: (x - Math.floor(x) - 0.5) * 360 };
 }
 
-function turned({ x, y }: XY, clockwiseDeg: number): XY {
+export function turned({ x, y }: XY, clockwiseDeg: number): XY {
   const [sine, cosine] = [Math.sin, Math.cos].map((of) => of(clockwiseDeg * RADIANS_PER_DEGREE));
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }

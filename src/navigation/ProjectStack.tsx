@@ -4,14 +4,22 @@ import { type ReactElement, useState } from 'react';
 
 import { navigationTheme } from '@/components/AppTheme';
 import { useHereFeed } from '@/hooks/useHereFeed';
+import { CodeEditorScreen } from '@/screens/codeEditor';
+import { CodeListsScreen } from '@/screens/codeLists';
+import { CompassScreen } from '@/screens/compass';
+import { DeclinationScreen } from '@/screens/declination';
 import { DeletedScreen } from '@/screens/deleted';
+import { DeviceSettingsScreen } from '@/screens/deviceSettings';
 import { HoleEditorScreen } from '@/screens/holeEditor';
 import { HoleLogScreen } from '@/screens/holeLog';
+import { MapboxTokenScreen } from '@/screens/mapboxToken';
 import { MarkerStyleEditorScreen } from '@/screens/markerStyleEditor';
 import { MarkerStylesScreen } from '@/screens/markerStyles';
 import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
 import { PointEditorScreen } from '@/screens/pointEditor';
+import { PulkovoScreen } from '@/screens/pulkovo';
 import { RunEditorScreen } from '@/screens/runEditor';
+import { SettingsScreen } from '@/screens/settings';
 import { StereonetScreen } from '@/screens/stereonet';
 import { StructureEditorScreen } from '@/screens/structureEditor';
 import { TablesScreen } from '@/screens/tables';
@@ -43,6 +51,14 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
+        <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />
+        <Stack.Screen name="CodeLists" component={CodeListsScreen} />
+        <Stack.Screen name="Compass" component={CompassScreen} />
+        <Stack.Screen name="Declination" component={DeclinationScreen} />
+        <Stack.Screen name="DeviceSettings" component={DeviceSettingsScreen} />
+        <Stack.Screen name="MapboxToken" component={MapboxTokenScreen} />
+        <Stack.Screen name="Pulkovo" component={PulkovoScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Stereonet" component={StereonetScreen} />
         <Stack.Screen name="Tables" component={TablesScreen} />
         <Stack.Screen name="MarkerStyles" component={MarkerStylesScreen} />

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fonts, palette } from '@/assets/theme';
 import { Icon, type IconName } from '@/components/Icon';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useWorkspace } from '@/hooks/useWorkspace';
 import { HolesScreen } from '@/screens/holes';
 import { MapScreen } from '@/screens/map';
 import { PointsScreen } from '@/screens/points';
@@ -42,11 +44,13 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function ProjectTabs(): ReactElement {
   const insets = useSafeAreaInsets();
+  const workspace = useWorkspace();
+  useBackButton(() => void workspace.switchTo(null));
   return (
     <Tabs.Navigator
       // Logging needs no token and no location prompt, so a project opens on its points.
       initialRouteName="Points"
-      backBehavior="initialRoute"
+      backBehavior="none"
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

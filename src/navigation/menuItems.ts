@@ -16,5 +16,6 @@ export const MENU_ITEMS: MenuItem[] = [
   { route: 'Stereonet', label: 'Stereonet', icon: 'globe-outline' },
   { route: 'Tables', label: 'Tables', icon: 'grid-outline' },
   { route: 'MarkerStyles', label: 'Marker styles', icon: 'shapes-outline' },
+  { route: 'Settings', label: 'Settings', icon: 'settings-outline' },
   { route: 'Deleted', label: 'Deleted records', icon: 'trash-outline' },
 ];

@@ -3,6 +3,8 @@ import { type NavigatorScreenParams, useNavigation } from '@react-navigation/nat
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 import type { Position } from '@/coordinates/position';
+import type { CodeField } from '@/geology/code';
+import type { CompassReading } from '@/geology/compass';
 import type { Interval } from '@/geology/intervals';
 
 /** The screens outside any project. */
@@ -26,7 +28,17 @@ export type Routes = {
   HoleEditor: { holeId?: string };
   HoleLog: { holeId: string };
   RunEditor: { holeId: string; runId?: string; gap?: Interval };
-  StructureEditor: { pointId?: string; holeId?: string; structureId?: string };
+  StructureEditor: { pointId?: string; holeId?: string; structureId?: string; reading?: CompassReading };
+  /** `overForm`: opened from a structure form, to which it goes back. */
+  Compass: { pointId: string; overForm?: boolean };
+  Settings: undefined;
+  Declination: undefined;
+  Pulkovo: undefined;
+  DeviceSettings: undefined;
+  MapboxToken: undefined;
+  CodeLists: undefined;
+  /** A `code` with no `codeId` is a built-in one. */
+  CodeEditor: { field: CodeField; code?: string; codeId?: string };
   Stereonet: { holeId?: string; pointId?: string } | undefined;
   Tables: undefined;
   MarkerStyles: undefined;

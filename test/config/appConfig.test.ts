@@ -45,6 +45,11 @@ describe('the native settings that Expo generates', () => {
     expect(infoPlist.NSLocationWhenInUseUsageDescription).toMatch(/field points/);
   });
 
+  test('let the compass sample quickly, and say what the motion sensors are for', () => {
+    expect(permission('HIGH_SAMPLING_RATE_SENSORS')).toEqual({ 'android:name': expect.any(String) });
+    expect(infoPlist.NSMotionUsageDescription).toMatch(/dip direction/);
+  });
+
   test("start dark, on the theme's background", () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
     expect(config.backgroundColor).toBe(palette.screen);

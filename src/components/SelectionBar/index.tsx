@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
 import { Tappable } from '@/components/Tappable';
 import { countText } from '@/geology/wording';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useUndoableVisibility } from '@/hooks/useUndoableVisibility';
 import type { MarkerKind } from '@/visibility/view';
 
@@ -31,13 +32,7 @@ interface Props {
 /** What can be done to the selected records. It is drawn where it stands, as wide as its parent. */
 export function SelectionBar({ ids, kind, onDone, children }: Props): ReactElement {
   const change = useUndoableVisibility();
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDone();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onDone]);
+  useBackButton(onDone);
 
   return (
     <View role="toolbar" aria-label="Selection" style={styles.bar}>

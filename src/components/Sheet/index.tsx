@@ -1,13 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useLayoutEffect } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Raised } from '@/components/AppTheme/raised';
 import { FormFields } from '@/components/FormScreen/fieldWalker';
 import { IconAction } from '@/components/IconAction';
+import { useBackButton } from '@/hooks/useBackButton';
 
 interface Props {
   visible: boolean;
@@ -53,13 +46,7 @@ function OpenSheet({
 }: Omit<Props, 'visible'>): ReactElement {
   const insets = useSafeAreaInsets();
   useLayoutEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => listener.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   const panel = (
     <View

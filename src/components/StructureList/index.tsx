@@ -18,13 +18,15 @@ type Parent = { pointId: string; holeId?: undefined } | { holeId: string; pointI
 type Props = Parent & {
   /** Takes over "Add structure", for a parent that has to save itself first. */
   onAdd?: () => void;
+  /** Opens the compass. */
+  onMeasure?: () => void;
 };
 
 /**
  * A point's few structures are plain cards, for a form that scrolls. A hole's hundreds are a
  * virtualised list with a floating plus, which fills a screen that does not.
  */
-export function StructureList({ pointId, holeId, onAdd }: Props): ReactElement {
+export function StructureList({ pointId, holeId, onAdd, onMeasure }: Props): ReactElement {
   const navigation = useNavigation();
   const children = useChildren('structure', holeId ?? pointId);
   const structures = useMemo(() => inLogOrder(children), [children]);
@@ -68,6 +70,9 @@ export function StructureList({ pointId, holeId, onAdd }: Props): ReactElement {
       {structures.map((structure) => (
         <View key={structure.id}>{card(structure)}</View>
       ))}
+      {onMeasure && (
+        <ActionButton kind="secondary" icon="compass-outline" label="Compass" onPress={onMeasure} />
+      )}
       <ActionButton kind="secondary" icon="add" label="Add structure" onPress={add} />
       {stereonetButton}
     </View>

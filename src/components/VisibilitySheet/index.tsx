@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { Raised } from '@/components/AppTheme/raised';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useSight } from '@/hooks/useSight';
 import type { Group } from '@/visibility/groups';
 import { MARKER_KINDS, type MarkerKind } from '@/visibility/view';
@@ -59,16 +59,7 @@ function OpenVisibilitySheet({
   const typing = useKeyboardIsUp();
   const sight = useSight(kind);
 
-  useFocusEffect(
-    useCallback(() => {
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (group) setGroup(null);
-        else onClose();
-        return true;
-      });
-      return () => listener.remove();
-    }, [group, onClose]),
-  );
+  useBackButton(() => (group ? setGroup(null) : onClose()));
 
   function chooseKind(chosen: MarkerKind): void {
     setKind(chosen);

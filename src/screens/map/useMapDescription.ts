@@ -15,11 +15,13 @@ import type { Scene } from './useScene';
 
 /** Labels reach this far past the corners, so that a drag finds them there. */
 const LABEL_MARGIN_PX = 60;
+/** On a turning map, labels are laid out again only at each step. */
+const TURN_STEP_DEG = 15;
 
 /** Everything on the map, lowest first. Each part is worked out again only when its own inputs change. */
 export function useMapDescription(
   scene: Scene,
-  { centre: { lat, lon }, zoom, width, height }: Viewport,
+  { centre: { lat, lon }, zoom, width, height, bearingDeg }: Viewport,
   { fix, problem }: GpsState,
   ringed: readonly LatLon[],
   layers: readonly MapDescription[],
@@ -37,10 +39,16 @@ export function useMapDescription(
   );
   // After a switch the markers go first, and the labels follow.
   const { sights, drawing } = useDeferredValue(scene);
+  const upDeg = Math.round(bearingDeg / TURN_STEP_DEG) * TURN_STEP_DEG;
   const { symbols, labels } = useMemo(() => {
     const reachPx = Math.hypot(width, height) / 2 + LABEL_MARGIN_PX;
-    return annotationsOf(project, sights, drawing, lengthUnit, { centre: { lat, lon }, zoom, reachPx });
-  }, [project, sights, drawing, lengthUnit, lat, lon, zoom, width, height]);
+    return annotationsOf(project, sights, drawing, lengthUnit, {
+      centre: { lat, lon },
+      zoom,
+      reachPx,
+      upDeg,
+    });
+  }, [project, sights, drawing, lengthUnit, lat, lon, zoom, width, height, upDeg]);
   const { accuracy, dot } = useMemo(() => fixOverlay(fix, problem === null), [fix, problem]);
   const rings = useMemo(() => selectionRings(ringed), [ringed]);
 

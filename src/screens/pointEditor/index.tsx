@@ -21,6 +21,11 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
     if (point) navigation.navigate('StructureEditor', { pointId: point.id });
   }
 
+  async function measure(): Promise<void> {
+    const point = form.record ?? (await form.save());
+    if (point) navigation.navigate('Compass', { pointId: point.id });
+  }
+
   return (
     <SteppedForm<PointValues>
       title={form.record?.name ?? 'New point'}
@@ -44,7 +49,10 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
           content: <SiteFields kind="point" form={form} />,
         },
         { label: 'Geology', fields: [...CODE_FIELDS, 'description'], content: <GeologyStep form={form} /> },
-        { label: 'Structures', content: <StructureList pointId={form.recordId} onAdd={addStructure} /> },
+        {
+          label: 'Structures',
+          content: <StructureList pointId={form.recordId} onAdd={addStructure} onMeasure={measure} />,
+        },
       ]}
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -10,8 +10,15 @@ import { IconAction } from '@/components/IconAction';
 import { NumberField } from '@/components/NumberField';
 import { PickerField } from '@/components/PickerField';
 import { TextField } from '@/components/TextField';
+import type { CompassReading } from '@/geology/compass';
 import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/geology/structure';
-import { blankStructure, showsVeinFields, structureRules, usualEntry } from '@/geology/structureForm';
+import {
+  blankStructure,
+  readingValues,
+  showsVeinFields,
+  structureRules,
+  usualEntry,
+} from '@/geology/structureForm';
 import { useProject, useRecord } from '@/hooks/useProject';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSettings } from '@/hooks/useSettings';
@@ -41,6 +48,13 @@ export function StructureEditorScreen({
     rules: () => structureRules({ parent, hole, unit: lengthUnit, usualMode: usual.mode }),
   });
   const firstField = useRef<TextInput>(null);
+
+  // The reading leaves the route once the form has it, or a restored draft would be overwritten by it.
+  const take = useEffectEvent((reading: CompassReading): void => {
+    form.set(readingValues(reading));
+    navigation.setParams({ reading: undefined });
+  });
+  useEffect(() => params.reading && take(params.reading), [params.reading]);
 
   async function saveAndNext(): Promise<void> {
     const { mode } = form.values;
@@ -75,6 +89,14 @@ export function StructureEditorScreen({
       </FieldRow>
       {hole && <ExtendHole holeId={hole.id} depthM={form.fields.depthM} />}
       <AngleFields form={form} hole={hole} ref={hole ? undefined : firstField} />
+      {point && (
+        <ActionButton
+          kind="secondary"
+          icon="compass-outline"
+          label="Measure with compass"
+          onPress={() => navigation.navigate('Compass', { pointId: point.id, overForm: true })}
+        />
+      )}
       {showsVeinFields(form.values) && (
         <>
           <FieldRow>

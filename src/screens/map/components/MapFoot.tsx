@@ -4,6 +4,7 @@ import { notify } from '@/state/notify';
 import { VISIBILITY_SHEET_SHARE, VisibilitySheet } from '@/components/VisibilitySheet';
 import { type GpsState, retryGps } from '@/device/location';
 
+import type { CompassLock } from '../useCompassLock';
 import type { MapCamera } from '../useMapCamera';
 import type { MapFocus } from '../useMapFocus';
 import { BoxSelection } from './BoxSelection';
@@ -15,11 +16,12 @@ import { StackChooser } from './StackChooser';
 interface Props {
   doing: MapFocus;
   camera: MapCamera;
+  lock: CompassLock;
   gps: GpsState;
 }
 
 /** The buttons, or the one card, sheet or bar that stands in their place. */
-export function MapFoot({ doing: { focus, turnTo, onBox }, camera, gps }: Props): ReactElement {
+export function MapFoot({ doing: { focus, turnTo, onBox }, camera, lock, gps }: Props): ReactElement {
   const close = (): void => turnTo({ on: 'map' });
 
   function zoomToShown(cover?: number): void {
@@ -39,6 +41,11 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, gps }: Props)
         <MapButtons>
           <MapButton icon="eye" label="Visibility" onPress={() => turnTo({ on: 'visibility' })} />
           <MapButton icon="locate" label="Locate me" onPress={locate} />
+          <MapButton
+            icon={lock.declinationDeg === null ? 'compass-outline' : 'compass'}
+            label={lock.declinationDeg === null ? 'Compass lock' : 'North up'}
+            onPress={lock.toggle}
+          />
           <MapButton icon="scan" label="Zoom to shown" onPress={zoomToShown} />
           <MapButton
             icon="crop"

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { MapView } from '@/device/MapView';
 import type { MapSize } from '@/mapping/viewport';
 
 import { partsOf, useLayerStack } from '../layers/useLayerStack';
+import { useCompassLock } from '../useCompassLock';
 import { useMapCamera } from '../useMapCamera';
 import { useMapDescription } from '../useMapDescription';
 import { useMapFocus } from '../useMapFocus';
@@ -12,9 +12,11 @@ import { useGpsInFront, useScene } from '../useScene';
 import { MapFoot } from './MapFoot';
 import { MapNotices } from './MapNotices';
 import { ScaleBar } from './ScaleBar';
+import { TurningMap } from './TurningMap';
 
 export function ProjectMap({ size, token }: { size: MapSize; token: string }): ReactElement {
   const inFront = useIsFocused();
+  const lock = useCompassLock();
   const scene = useScene();
   const gps = useGpsInFront();
   const camera = useMapCamera(size, scene, gps.fix);
@@ -23,7 +25,9 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const description = useMapDescription(scene, camera.viewport, gps, doing.ringed, partsOf(stack));
   return (
     <>
-      <MapView
+      <TurningMap
+        lock={lock}
+        still={doing.focus.on === 'selection' && doing.focus.boxing}
         description={description}
         goal={camera.goal}
         token={token}
@@ -35,11 +39,11 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
         <>
           <ScaleBar viewport={camera.viewport} />
           <MapNotices
-            quiet={doing.focus.on !== 'map'}
+            quiet={doing.focus.on !== 'map' || lock.declinationDeg !== null}
             denied={gps.problem === 'denied'}
             empty={scene.sights.point.total + scene.sights.hole.total === 0}
           />
-          <MapFoot doing={doing} camera={camera} gps={gps} />
+          <MapFoot lock={lock} doing={doing} camera={camera} gps={gps} />
         </>
       )}
     </>

@@ -6,6 +6,7 @@ import { Detail } from '@/components/Detail';
 import { FieldRow } from '@/components/FieldRow';
 import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
+import { declinationLabel } from '@/geology/declination';
 import { planeLabel, planeOf } from '@/geology/orientation';
 import type { Hole } from '@/geology/records';
 import { whyUnoriented } from '@/geology/structureChecks';
@@ -61,6 +62,12 @@ export function AngleFields({ form, hole, ref }: Props): ReactElement {
           />
           <NumberField label="Dip" unit="°" hint="0 to 90" {...form.field('dipDeg')} />
         </FieldRow>
+      )}
+      {fields.compass && (
+        <Detail
+          label="Compass reading"
+          value={`${fields.compass.magneticDipDirDeg}° magnetic, declination ${declinationLabel(fields.compass.declinationDeg)}`}
+        />
       )}
       {onCore && plane && <Detail large label="Dip direction / dip" value={planeLabel(plane)} />}
       {hole && hasInclination && !plane && <Banner message={`Unoriented. ${whyUnoriented(fields, hole)}`} />}

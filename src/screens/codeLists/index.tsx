@@ -1,0 +1,47 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { AddButton } from '@/components/AddButton';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Icon } from '@/components/Icon';
+import { PickerField } from '@/components/PickerField';
+import { RecordList } from '@/components/RecordList';
+import { Screen } from '@/components/Screen';
+import { CODE_FIELD_LABELS, CODE_FIELDS, type CodeField, type CodeFields } from '@/geology/code';
+import { BUILT_IN_CODES, codeWithLabel } from '@/geology/codeLists';
+import { sameName } from '@/geology/names';
+import { useRecords } from '@/hooks/useProject';
+import type { ScreenProps } from '@/navigation/routes';
+
+const LISTS = CODE_FIELDS.map((value) => ({ value, label: CODE_FIELD_LABELS[value] }));
+
+export function CodeListsScreen({ navigation }: ScreenProps<'CodeLists'>): ReactElement {
+  const [field, setField] = useState<CodeField>('lithology');
+  const custom = useRecords('code');
+  const entries = useMemo((): (CodeFields & { id?: string })[] => {
+    const own = custom.filter((entry) => entry.field === field).sort((a, b) => a.code.localeCompare(b.code));
+    return [
+      ...own,
+      ...BUILT_IN_CODES[field].filter(({ code }) => !own.some((entry) => sameName(entry.code, code))),
+    ];
+  }, [custom, field]);
+
+  return (
+    <Screen title="Code lists" subtitle="This project" onBack={navigation.goBack}>
+      <RecordList
+        items={entries}
+        gap={0}
+        keyOf={(entry) => entry.id ?? entry.code}
+        header={<PickerField label="List" options={LISTS} value={field} onChange={setField} />}
+        renderItem={(entry) => (
+          <ChoiceRow
+            label={codeWithLabel(entry.field, entry.code, [entry])}
+            detail={entry.id ? 'Custom' : 'Built in'}
+            trailing={<Icon name="chevron-forward" size={20} tone="label" />}
+            onPress={() => navigation.navigate('CodeEditor', { field, code: entry.code, codeId: entry.id })}
+          />
+        )}
+      />
+      <AddButton label="New code" onPress={() => navigation.navigate('CodeEditor', { field })} />
+    </Screen>
+  );
+}

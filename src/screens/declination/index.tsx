@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { DeclinationOffer } from '@/components/DeclinationOffer';
+import { NumberField } from '@/components/NumberField';
+import { SaveForm } from '@/components/SaveForm';
+import { Segmented } from '@/components/Segmented';
+import { declinationRules, declinationValues } from '@/geology/declination';
+import { fieldsOf, type Hole, type Point } from '@/geology/records';
+import { useGps } from '@/hooks/useGps';
+import { useProject } from '@/hooks/useProject';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+const SIDES = [
+  { value: 'west', label: 'West' },
+  { value: 'east', label: 'East' },
+] as const;
+
+function OfferAtFix({ onUse }: { onUse: (declinationDeg: number) => void }): ReactElement {
+  const { fix } = useGps();
+  return fix ? (
+    <DeclinationOffer place={fix} placeName="your position" onUse={onUse} />
+  ) : (
+    <Banner message="The World Magnetic Model can offer a value once there is a GPS fix, a point or a drillhole." />
+  );
+}
+
+export function DeclinationScreen({ navigation }: ScreenProps<'Declination'>): ReactElement {
+  const project = useProject();
+  const blank = fieldsOf(project.settings);
+  const form = useRecordForm({
+    kind: 'project',
+    recordId: project.id,
+    blank: () => blank,
+    rules: () => declinationRules(blank),
+  });
+  // The project's ground, rather than the phone's: it may be set up in an office far away.
+  const [site] = useState(() =>
+    [...project.all('point'), ...project.all('hole')].reduce<Point | Hole | null>(
+      (newest, marker) => (newest && newest.createdAt > marker.createdAt ? newest : marker),
+      null,
+    ),
+  );
+  const fill = (declinationDeg: number): void => form.set(declinationValues(declinationDeg));
+
+  return (
+    <SaveForm
+      title="Declination"
+      subtitle="This project"
+      onBack={navigation.goBack}
+      onSave={form.saveAndClose}
+    >
+      {site ? (
+        <DeclinationOffer place={site} placeName={site.name} onUse={fill} />
+      ) : (
+        <OfferAtFix onUse={fill} />
+      )}
+      <NumberField label="Declination" unit="°" {...form.field('sizeDeg')} />
+      <Segmented
+        label="Magnetic north lies to the"
+        options={SIDES}
+        value={form.values.side}
+        onChange={(side) => form.set({ side })}
+        error={form.errors.side}
+      />
+      <AppText variant="label" tone="label">
+        It corrects new compass readings and the map’s azimuth. Earlier readings and typed angles stay as they
+        are.
+      </AppText>
+    </SaveForm>
+  );
+}

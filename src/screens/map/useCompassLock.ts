@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { useProjectSettings } from '@/hooks/useProject';
+import { useAppNavigation } from '@/navigation/routes';
+import { notify } from '@/state/notify';
+
+export interface CompassLock {
+  /** Null while the map is north-up. */
+  declinationDeg: number | null;
+  toggle: () => void;
+  release: () => void;
+}
+
+export function useCompassLock(): CompassLock {
+  const navigation = useAppNavigation();
+  const { declinationDeg } = useProjectSettings();
+  const [wanted, setWanted] = useState(false);
+  return {
+    declinationDeg: wanted ? declinationDeg : null,
+    release: () => setWanted(false),
+    toggle() {
+      setWanted(declinationDeg === null || !wanted);
+      if (declinationDeg !== null) return;
+      notify.info('The map needs the declination to find true north.');
+      navigation.navigate('Declination');
+    },
+  };
+}

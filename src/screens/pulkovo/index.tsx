@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Banner } from '@/components/Banner';
+import { NumberField } from '@/components/NumberField';
+import { SaveForm } from '@/components/SaveForm';
+import { DEFAULT_PULKOVO_SHIFT } from '@/coordinates/system';
+import { pulkovoRules, SHIFT_PARAMETERS, shiftValues } from '@/geology/pulkovoForm';
+import { fieldsOf } from '@/geology/records';
+import { useProject } from '@/hooks/useProject';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function PulkovoScreen({ navigation }: ScreenProps<'Pulkovo'>): ReactElement {
+  const project = useProject();
+  const blank = fieldsOf(project.settings);
+  const form = useRecordForm({
+    kind: 'project',
+    recordId: project.id,
+    blank: () => blank,
+    rules: () => pulkovoRules(blank),
+  });
+  return (
+    <SaveForm
+      title="Pulkovo parameters"
+      subtitle="This project"
+      onBack={navigation.goBack}
+      onSave={form.saveAndClose}
+    >
+      <Banner message="Pulkovo 1942 to WGS 84, with coordinate-frame rotations as in GOST. A change alters the Gauss-Krüger figures shown, and moves no record." />
+      <ActionButton
+        kind="secondary"
+        icon="refresh"
+        label="Reset to EPSG:5044"
+        onPress={() => form.set(shiftValues(DEFAULT_PULKOVO_SHIFT))}
+      />
+      {SHIFT_PARAMETERS.map(({ key, label, unit }) => (
+        <NumberField key={key} signed label={label} unit={unit} {...form.field(key)} />
+      ))}
+    </SaveForm>
+  );
+}
