@@ -5,6 +5,13 @@ const IMAGES = './src/assets/images';
 // palette.screen. Expo loads this file without the app's modules; a test keeps the two equal.
 const BACKGROUND = '#0E2432';
 
+const cameraPermission =
+  'The camera photographs and films outcrops and core. Pictures are stored only on this device.';
+const microphonePermission =
+  'The microphone records your audio notes and videos. They are stored only on this device.';
+const photosPermission =
+  'The photos and videos that you choose are copied into your project, on this device.';
+
 const config: ExpoConfig = {
   name: 'Geological Field Logging',
   slug: 'geological-field-logging',
@@ -38,6 +45,12 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-splash-screen', { image: `${IMAGES}/emblem.png`, imageWidth: 240, backgroundColor: BACKGROUND }],
     'expo-font',
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    [
+      'expo-audio',
+      { microphonePermission, enableBackgroundPlayback: false, enableBackgroundRecording: false },
+    ],
+    ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
     [
       'expo-sensors',
       { motionPermission: 'The motion sensors measure dip and dip direction, and turn the map.' },

@@ -115,3 +115,14 @@ export const mapColors = {
   selectionFill: 'rgba(92, 255, 176, 0.16)',
   plate: 'rgba(5, 18, 26, 0.86)',
 } as const;
+
+export const sketchColors = { paper: '#FBFAF4', grid: '#C5D3E3' } as const;
+
+/** For sketches and annotations. Each is drawn over a casing, to read on any rock. */
+export const inkColors = {
+  Black: palette.bar,
+  Red: '#E02424',
+  Yellow: markerColors.Yellow,
+  Green: '#168A50',
+  Blue: '#1668DC',
+} as const;

@@ -6,12 +6,15 @@ import type { PickedFile } from './pickedFile';
 /** Null if the user backs out. Any type is offered: phones often mislabel CSV and KMZ files. */
 export async function pickFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
-  if (!assets) return null;
+  return assets && openCopy(assets[0].uri, assets[0].name);
+}
 
-  const copy = new File(assets[0].uri);
+/** A file of the app's own, in its cache. */
+export function openCopy(uri: string, name: string): PickedFile {
+  const copy = new File(uri);
   const { size } = copy;
   return {
-    name: assets[0].name,
+    name,
     size,
     async read(offset, length) {
       const available = Math.min(length, size - offset);

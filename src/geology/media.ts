@@ -51,3 +51,9 @@ export function blankSketch(ownerId: string, capturedAt: string): MediaFields {
 export function newestFirst<T extends { capturedAt: string }>(media: readonly T[]): T[] {
   return [...media].sort((a, b) => Number(a.capturedAt < b.capturedAt) - Number(a.capturedAt > b.capturedAt));
 }
+
+/** "1:05" */
+export function clockText(seconds: number): string {
+  const whole = Number.isFinite(seconds) ? Math.floor(seconds) : 0;
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}

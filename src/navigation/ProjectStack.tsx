@@ -15,6 +15,11 @@ import { HoleLogScreen } from '@/screens/holeLog';
 import { MapboxTokenScreen } from '@/screens/mapboxToken';
 import { MarkerStyleEditorScreen } from '@/screens/markerStyleEditor';
 import { MarkerStylesScreen } from '@/screens/markerStyles';
+import { CoreBoxEditorScreen } from '@/screens/coreBoxEditor';
+import { MarkEditorScreen } from '@/screens/markEditor';
+import { MediaCaptureScreen } from '@/screens/mediaCapture';
+import { MediaViewerScreen } from '@/screens/mediaViewer';
+import { RecordMediaScreen } from '@/screens/recordMedia';
 import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
 import { PointEditorScreen } from '@/screens/pointEditor';
 import { PulkovoScreen } from '@/screens/pulkovo';
@@ -48,6 +53,11 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="HoleEditor" component={HoleEditorScreen} />
         <Stack.Screen name="HoleLog" component={HoleLogScreen} />
         <Stack.Screen name="RunEditor" component={RunEditorScreen} />
+        <Stack.Screen name="CoreBoxEditor" component={CoreBoxEditorScreen} />
+        <Stack.Screen name="MarkEditor" component={MarkEditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="MediaCapture" component={MediaCaptureScreen} />
+        <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+        <Stack.Screen name="RecordMedia" component={RecordMediaScreen} />
         <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />

@@ -8,6 +8,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { HolesScreen } from '@/screens/holes';
 import { MapScreen } from '@/screens/map';
+import { MediaScreen } from '@/screens/media';
 import { PointsScreen } from '@/screens/points';
 
 import type { TabRoutes } from './routes';
@@ -37,6 +38,7 @@ const TABS: ProjectTab[] = [
     activeIcon: 'layers',
     component: HolesScreen,
   },
+  { name: 'Media', label: 'Media', icon: 'images-outline', activeIcon: 'images', component: MediaScreen },
 ];
 
 const BAR_HEIGHT = 64;

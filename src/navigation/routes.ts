@@ -17,6 +17,7 @@ export type TabRoutes = {
   Map: undefined;
   Points: undefined;
   Drillholes: undefined;
+  Media: undefined;
 };
 
 /** The screens of the open project. */
@@ -40,6 +41,12 @@ export type Routes = {
   /** A `code` with no `codeId` is a built-in one. */
   CodeEditor: { field: CodeField; code?: string; codeId?: string };
   Stereonet: { holeId?: string; pointId?: string } | undefined;
+  CoreBoxEditor: { holeId: string; boxId?: string };
+  RecordMedia: { ownerId: string };
+  MediaCapture: { ownerId: string; type: 'photo' | 'video' | 'audio' };
+  MediaViewer: { mediaId: string };
+  /** With no `mediaId`, a new sketch. */
+  MarkEditor: { ownerId: string; mediaId?: string };
   Tables: undefined;
   MarkerStyles: undefined;
   /** An id that no style has makes a new one. */

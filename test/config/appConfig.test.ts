@@ -50,6 +50,16 @@ describe('the native settings that Expo generates', () => {
     expect(infoPlist.NSMotionUsageDescription).toMatch(/dip direction/);
   });
 
+  test('ask for the camera and microphone, say why, and use neither in the background', () => {
+    expect(permission('CAMERA')).toEqual({ 'android:name': expect.any(String) });
+    expect(permission('RECORD_AUDIO')).toEqual({ 'android:name': expect.any(String) });
+    expect(infoPlist.NSCameraUsageDescription).toMatch(/outcrops and core/);
+    expect(infoPlist.NSMicrophoneUsageDescription).toMatch(/audio notes/);
+    expect(infoPlist.NSPhotoLibraryUsageDescription).toMatch(/your project/);
+    expect(infoPlist.UIBackgroundModes ?? []).not.toContain('audio');
+    expect(permission('FOREGROUND_SERVICE_MEDIA_PLAYBACK')).toBeUndefined();
+  });
+
   test("start dark, on the theme's background", () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
     expect(config.backgroundColor).toBe(palette.screen);

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 
 import { StructureList } from '@/components/StructureList';
 
+import { CoreBoxesTab } from './components/CoreBoxesTab';
+import { HoleMediaTab } from './components/HoleMediaTab';
 import { RunsTab } from './components/RunsTab';
 
 export interface HoleTab {
@@ -13,4 +15,6 @@ export interface HoleTab {
 export const HOLE_TABS: readonly HoleTab[] = [
   { label: 'Runs', Content: RunsTab },
   { label: 'Structures', Content: StructureList },
+  { label: 'Core boxes', Content: CoreBoxesTab },
+  { label: 'Media', Content: HoleMediaTab },
 ];

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { EyeAction } from '@/components/EyeAction';
 import { HiddenReason } from '@/components/HiddenReason';
 import { IconAction } from '@/components/IconAction';
+import { MediaStrip } from '@/components/MediaStrip';
 import { SiteFields } from '@/components/SiteFields';
 import { SteppedForm } from '@/components/SteppedForm';
 import { StructureList } from '@/components/StructureList';
@@ -53,6 +54,7 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
           label: 'Structures',
           content: <StructureList pointId={form.recordId} onAdd={addStructure} onMeasure={measure} />,
         },
+        { label: 'Media', content: <MediaStrip ownerId={form.recordId} form={form} /> },
       ]}
     />
   );

@@ -8,6 +8,7 @@ import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
+import { MediaAction } from '@/components/MediaStrip/MediaAction';
 import { NumberField } from '@/components/NumberField';
 import { blankRun, nextInterval, piecesNote, runRules } from '@/geology/runForm';
 import { useChildren, useProject, useRecord } from '@/hooks/useProject';
@@ -70,7 +71,12 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
       title={runId ? 'Edit run' : 'New run'}
       subtitle={hole?.name}
       onBack={navigation.goBack}
-      actions={runId && <IconAction icon="trash-outline" label="Delete run" onPress={form.remove} />}
+      actions={
+        <>
+          <MediaAction form={form} />
+          {runId && <IconAction icon="trash-outline" label="Delete run" onPress={form.remove} />}
+        </>
+      }
       pinned={<LiveResults run={form.fields} />}
       footer={footer}
     >

@@ -7,6 +7,7 @@ import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
+import { MediaStrip } from '@/components/MediaStrip';
 import { NumberField } from '@/components/NumberField';
 import { PickerField } from '@/components/PickerField';
 import { TextField } from '@/components/TextField';
@@ -107,6 +108,7 @@ export function StructureEditorScreen({
         </>
       )}
       <TextField label="Notes" multiline {...form.field('notes')} />
+      <MediaStrip ownerId={form.recordId} form={form} />
     </FormScreen>
   );
 }

@@ -1,0 +1,66 @@
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  type ImagePickerResult,
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { openCaptured } from './capturedFile';
+
+/** A temporary file that is not yet in the project. */
+export interface Capture {
+  uri: string;
+  width?: number;
+  height?: number;
+}
+
+/** expo-camera records no video in a browser. */
+export const RECORDS_VIDEO = Platform.OS !== 'web';
+
+// A browser with no such device rejects, which for the user is the same as a refusal.
+const granted = (asking: Promise<{ granted: boolean }>): Promise<boolean> =>
+  asking.then(
+    (answer) => answer.granted,
+    () => false,
+  );
+
+export const askForCamera = (): Promise<boolean> => granted(Camera.requestCameraPermissionsAsync());
+export const askForMicrophone = (): Promise<boolean> => granted(requestRecordingPermissionsAsync());
+
+function captureOf({ assets }: ImagePickerResult): Capture | null {
+  return assets ? { uri: assets[0].uri, width: assets[0].width, height: assets[0].height } : null;
+}
+
+/** Null if the user backs out. */
+export async function pickMedia(type: 'photo' | 'video'): Promise<Capture | null> {
+  return captureOf(
+    await launchImageLibraryAsync({
+      mediaTypes: type === 'photo' ? 'images' : 'videos',
+      // An iPhone's HEIC would not open on every device that the project reaches.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    }),
+  );
+}
+
+/** What the user picked while Android had ended the app behind the picker. */
+export async function interruptedPick(): Promise<Capture | null> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? captureOf(result) : null;
+}
+
+/** A small JPEG of a picture. */
+export async function shrunkPicture(uri: string, width: number): Promise<Uint8Array> {
+  const context = ImageManipulator.manipulate(uri).resize({ width });
+  const image = await context.renderAsync();
+  try {
+    const file = await openCaptured((await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 })).uri);
+    return await file.read(0, file.size).finally(file.release);
+  } finally {
+    image.release();
+    context.release();
+  }
+}

@@ -1,0 +1,55 @@
+import { type CoreBoxFields, MOST_ROWS } from './coreBox';
+import type { Findings, FormRules } from './formRules';
+import { faultsAmong, intervalAdvice, intervalLabel } from './intervals';
+import { nextInterval } from './runForm';
+import { lengthText, type LengthUnit } from './units';
+
+export type CoreBoxValues = Record<'number' | 'from' | 'to' | 'rows', string>;
+
+const USUAL_ROWS = 4;
+
+/** Follows the hole's last box. The first has NaN depths, which the form shows as blank. */
+export function nextCoreBox(holeId: string, boxes: readonly CoreBoxFields[]): CoreBoxFields {
+  const last = [...boxes].sort((a, b) => b.number - a.number).at(0);
+  const interval = nextInterval(boxes) ?? { fromM: NaN, toM: NaN };
+  return { holeId, number: (last?.number ?? 0) + 1, ...interval, rows: last?.rows ?? USUAL_ROWS };
+}
+
+export function coreBoxRules(
+  holeId: string,
+  others: readonly CoreBoxFields[],
+  totalDepthM: number | null,
+  unit: LengthUnit,
+): FormRules<CoreBoxFields, CoreBoxValues> {
+  const depthText = (depthM: number): string => (Number.isNaN(depthM) ? '' : lengthText(depthM, unit));
+  return {
+    toValues: (box) => ({
+      number: String(box.number),
+      from: depthText(box.fromM),
+      to: depthText(box.toM),
+      rows: String(box.rows),
+    }),
+    parse: (_values, read) => ({
+      holeId,
+      number: read.requiredNumber('number', 'Type the number on the box', { min: 1, whole: true }),
+      fromM: read.requiredLengthM('from', 'Type the depth where the box starts'),
+      toM: read.requiredLengthM('to', 'Type the depth where the box ends'),
+      rows: read.requiredNumber('rows', 'Type how many rows hold core', {
+        min: 1,
+        max: MOST_ROWS,
+        whole: true,
+      }),
+    }),
+    check: (box) => {
+      const findings: Findings<CoreBoxValues> = { errors: {}, warnings: {} };
+      const namesake = others.find(({ number }) => number === box.number);
+      if (namesake)
+        findings.errors.number = `Box ${box.number} already holds ${intervalLabel(namesake, unit)}`;
+      for (const fault of faultsAmong(box, others, totalDepthM)) {
+        const { end, message } = intervalAdvice(fault, box, 'box', unit);
+        (fault.code === 'gap' ? findings.warnings : findings.errors)[end] ??= message;
+      }
+      return findings;
+    },
+  };
+}

@@ -1,0 +1,44 @@
+// Drawing on a sketch or photo. Distances are in the picture's pixels.
+import type { Mark, Spot } from './media';
+
+function distanceToSegment([x, y]: Spot, [ax, ay]: Spot, [bx, by]: Spot): number {
+  const [dx, dy] = [bx - ax, by - ay];
+  const along = Math.min(1, Math.max(0, ((x - ax) * dx + (y - ay) * dy) / (dx * dx + dy * dy || 1)));
+  return Math.hypot(x - ax - along * dx, y - ay - along * dy);
+}
+
+/** The eraser takes whole marks: any that passes within `reach` of the spot. */
+export function erasedAt(marks: readonly Mark[], spot: Spot, reach: number): Mark[] {
+  return marks.filter(({ spots }) =>
+    spots.every((start, place) => distanceToSegment(spot, start, spots[place + 1] ?? start) > reach),
+  );
+}
+
+/** The mark once the finger has moved on to `spot`. */
+export function drawnTo(mark: Mark, spot: Spot): Mark {
+  if (mark.tool === 'text') return { ...mark, spots: [spot] };
+  return { ...mark, spots: mark.tool === 'pen' ? [...mark.spots, spot] : [mark.spots[0], spot] };
+}
+
+/** A tap makes a dot or places a text, but no arrow or scale bar. */
+export function isDrawn({ tool, spots }: Mark, shortest: number): boolean {
+  if (tool === 'pen' || tool === 'text') return true;
+  return spots.length > 1 && distanceToSegment(spots[1], spots[0], spots[0]) >= shortest;
+}
+
+/** A mark's lines as an SVG path. `tip` is the length of an arrow's barbs and of a scale bar's ends. */
+export function markPath({ tool, spots }: Mark, tip: number): string {
+  if (tool === 'text' || spots.length === 0) return '';
+  const line = `M${spots[0]}L${spots.join(' ')}`;
+  if (tool === 'pen' || spots.length < 2) return line;
+  const [start, end] = spots;
+  const heading = Math.atan2(end[1] - start[1], end[0] - start[0]);
+  const off = ([x, y]: Spot, turn: number, length: number): Spot => [
+    x + length * Math.cos(heading + turn),
+    y + length * Math.sin(heading + turn),
+  ];
+  if (tool === 'arrow') return `${line}M${off(end, 2.65, tip)}L${end} ${off(end, -2.65, tip)}`;
+  const cap = (spot: Spot): string =>
+    `M${off(spot, Math.PI / 2, tip / 2)}L${off(spot, -Math.PI / 2, tip / 2)}`;
+  return line + cap(start) + cap(end);
+}

@@ -1,0 +1,18 @@
+import { recordTitle } from '@/geology/recordTitle';
+import { type AnyRecord, KINDS } from '@/geology/records';
+
+import { useFromProject } from './useProject';
+import { useSettings } from './useSettings';
+
+const shortTitle = (title: string): string => title.replace(/^(point|hole) /, '');
+
+/** The record that media belongs to, after its own parent: "DDH-1, core box 3". */
+export function useOwnerTitle(ownerId: string): string {
+  const { lengthUnit } = useSettings();
+  return useFromProject((project) => {
+    const owner = KINDS.map((kind): AnyRecord | undefined => project.get(kind, ownerId)).find(Boolean);
+    return [owner && project.parentOf(owner), owner]
+      .flatMap((record) => (record ? shortTitle(recordTitle(record, lengthUnit)) : []))
+      .join(', ');
+  });
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { ExtendHole } from '@/components/ExtendHole';
+import { FieldRow } from '@/components/FieldRow';
+import { FormScreen } from '@/components/FormScreen';
+import { IconAction } from '@/components/IconAction';
+import { MarkedPicture } from '@/components/MarkedPicture';
+import { MediaStrip } from '@/components/MediaStrip';
+import { NumberField } from '@/components/NumberField';
+import { coreBoxRules, nextCoreBox } from '@/geology/coreBoxForm';
+import { newestFirst } from '@/geology/media';
+import { useChildren, useRecord } from '@/hooks/useProject';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSettings } from '@/hooks/useSettings';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxEditor'>): ReactElement {
+  const { holeId, boxId } = route.params;
+  const hole = useRecord('hole', holeId);
+  const boxes = useChildren('coreBox', holeId);
+  const { lengthUnit: unit } = useSettings();
+  const form = useRecordForm({
+    kind: 'coreBox',
+    recordId: boxId,
+    blank: () => nextCoreBox(holeId, boxes),
+    rules: (saved) =>
+      coreBoxRules(
+        holeId,
+        boxes.filter(({ id }) => id !== saved?.id),
+        hole?.totalDepthM ?? null,
+        unit,
+      ),
+  });
+  const photo = newestFirst(useChildren('media', form.recordId)).at(0);
+
+  return (
+    <FormScreen
+      title={form.record ? `Core box ${form.record.number}` : 'New core box'}
+      subtitle={hole?.name}
+      onBack={navigation.goBack}
+      actions={
+        form.record && <IconAction icon="trash-outline" label="Delete core box" onPress={form.remove} />
+      }
+      footer={<ActionButton label="Save" onPress={form.saveAndClose} />}
+    >
+      <FieldRow>
+        <NumberField label="Box number" {...form.field('number')} />
+        <NumberField label="Rows with core" {...form.field('rows')} />
+      </FieldRow>
+      <FieldRow>
+        <NumberField label="From" unit={unit} {...form.field('from')} />
+        <NumberField label="To" unit={unit} {...form.field('to')} />
+      </FieldRow>
+      {!!form.errors.to && <ExtendHole holeId={holeId} depthM={form.fields.toM} />}
+      {photo && (
+        <View style={{ aspectRatio: (photo.widthPx || 1) / (photo.heightPx || 1) }}>
+          <MarkedPicture media={photo} />
+        </View>
+      )}
+      <MediaStrip ownerId={form.recordId} form={form} types={['photo']} />
+    </FormScreen>
+  );
+}

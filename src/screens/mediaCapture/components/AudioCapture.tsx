@@ -1,0 +1,60 @@
+import { RecordingPresets, setAudioModeAsync, useAudioRecorder, useAudioRecorderState } from 'expo-audio';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size } from '@/assets/theme';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { askForMicrophone } from '@/device/capture';
+import { clockText } from '@/geology/media';
+
+import { useAccess } from '../useAccess';
+import type { CaptureSaving } from '../useCaptureSaving';
+
+export function AudioCapture({ saving }: { saving: CaptureSaving }): ReactElement {
+  const allowed = useAccess(askForMicrophone);
+  const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
+  const { durationMillis, isRecording } = useAudioRecorderState(recorder, 250);
+  const stop = useRef<() => void>(null);
+
+  const record = (): Promise<void> =>
+    saving.take(async () => {
+      const stopped = new Promise<void>((resolve) => (stop.current = resolve));
+      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+      await stopped;
+      await recorder.stop();
+      if (!recorder.uri) throw new Error('Nothing was recorded.');
+      return { uri: recorder.uri };
+    });
+
+  if (allowed === false) {
+    return (
+      <EmptyState
+        icon="mic-off-outline"
+        message="Audio is off, because the microphone is not allowed. Allow it in the device's settings, then come back."
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.clock}>
+        <Icon name="mic" size={64} tone={isRecording ? 'error' : 'label'} />
+        <AppText variant="figure">{clockText(durationMillis / 1000)}</AppText>
+        <AppText tone="label">{isRecording ? 'Recording. Keep the screen on.' : 'Not recording'}</AppText>
+      </View>
+      <ActionButton
+        label={saving.taking ? 'Stop and save' : 'Start recording'}
+        disabled={!allowed}
+        onPress={() => (saving.taking ? stop.current?.() : record())}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: size.gap },
+});

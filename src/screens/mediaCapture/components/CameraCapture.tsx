@@ -1,0 +1,85 @@
+import { CameraView } from 'expo-camera';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size } from '@/assets/theme';
+import { ActionButton } from '@/components/ActionButton';
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { askForCamera, askForMicrophone, pickMedia, RECORDS_VIDEO } from '@/device/capture';
+
+import { useAccess } from '../useAccess';
+import type { CaptureSaving } from '../useCaptureSaving';
+
+export function CameraCapture({
+  type,
+  saving,
+}: {
+  type: 'photo' | 'video';
+  saving: CaptureSaving;
+}): ReactElement {
+  const camera = useRef<CameraView>(null);
+  const video = type === 'video';
+  const supported = !video || RECORDS_VIDEO;
+  const allowed = useAccess(supported ? askForCamera : null);
+  const sound = useAccess(video && allowed ? askForMicrophone : null);
+  const [state, setState] = useState<'starting' | 'ready' | 'recording' | 'broken'>('starting');
+
+  const obstacle =
+    (!supported && 'A browser cannot record video here. Import one from your files.') ||
+    (allowed === false &&
+      `The camera is not allowed. Allow it in the device's settings, or import a ${type} from your files.`) ||
+    (state === 'broken' && `The camera did not start. Import a ${type} from your files.`);
+
+  function shoot(): void {
+    if (state === 'recording') return camera.current?.stopRecording();
+    void saving.take(async () => {
+      if (video) {
+        setState('recording');
+        return camera.current?.recordAsync().finally(() => setState('ready'));
+      }
+      const photo = await camera.current?.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
+      return photo && { uri: photo.uri, width: photo.width, height: photo.height };
+    });
+  }
+
+  return (
+    <>
+      {sound === false && <Banner message="The microphone is not allowed, so the video will be silent." />}
+      <View style={styles.finder}>
+        {obstacle ? (
+          <EmptyState icon="videocam-off-outline" message={obstacle} />
+        ) : (
+          allowed &&
+          (!video || sound !== null) && (
+            <CameraView
+              ref={camera}
+              style={styles.finder}
+              facing="back"
+              mode={video ? 'video' : 'picture'}
+              mute={!sound}
+              responsiveOrientationWhenOrientationLocked
+              onCameraReady={() => setState('ready')}
+              onMountError={() => setState('broken')}
+            />
+          )
+        )}
+      </View>
+      {!obstacle && (
+        <ActionButton
+          label={state === 'recording' ? 'Stop and save' : video ? 'Start recording' : 'Take photo'}
+          disabled={state === 'starting'}
+          onPress={shoot}
+        />
+      )}
+      <ActionButton
+        kind={obstacle ? 'primary' : 'secondary'}
+        label="Import from files"
+        disabled={state === 'recording'}
+        onPress={() => saving.take(() => pickMedia(type))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ finder: { flex: 1, borderRadius: size.radius, overflow: 'hidden' } });
