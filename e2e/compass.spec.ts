@@ -1,12 +1,12 @@
 import { chromiumOptions } from '../scripts/support/chromium';
 import { lyingOn } from '../test/support/compass';
-import { addHole, addRun, createProject, expect, openMap, tapMarker, test, typeInto } from './support';
+import { createProject, expect, openMap, tapMarker, test, typeInto } from './support';
 
 const options = chromiumOptions();
 test.use({
   launchOptions: {
     ...options,
-    args: [...(options.args ?? []), '--enable-blink-features=SensorExtraClasses'],
+    args: [...(options.args ?? []), '--enable-features=GenericSensorExtraClasses'],
   },
 });
 
@@ -15,7 +15,6 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 async function layPhone(page, dipDir, dip) {
   const { up, fieldMicrotesla } = lyingOn(dipDir, dip, { strength: 57 });
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Browser.grantPermissions', { permissions: ['sensors'] });
   const accelerometer = { x: up.x * 9.81, y: up.y * 9.81, z: up.z * 9.81 };
   for (const [type, xyz] of Object.entries({ accelerometer, magnetometer: fieldMicrotesla })) {
     await devtools.send('Emulation.setSensorOverrideEnabled', { enabled: true, type });
@@ -23,7 +22,7 @@ async function layPhone(page, dipDir, dip) {
   }
 }
 
-test('a reading reaches the form, and the map turns with the phone', async ({ page }, info) => {
+test('a reading reaches the form, and the map turns with the phone', async ({ page }) => {
   await createProject(page);
   await page.context().grantPermissions(['accelerometer', 'magnetometer']);
   await layPhone(page, 120, 45);
@@ -39,7 +38,6 @@ test('a reading reaches the form, and the map turns with the phone', async ({ pa
   await page.getByRole('radio', { name: 'East' }).click();
   await button(page, 'Save').click();
   await expect(page.getByTestId('reading')).toHaveText(/^(129|130)/);
-  await page.screenshot({ path: info.outputPath('compass.png') });
   await button(page, 'Accept').click();
   await expect(page.getByText('magnetic, declination 10° east')).toBeVisible();
   await button(page, 'Measure with compass').click();
@@ -52,21 +50,8 @@ test('a reading reaches the form, and the map turns with the phone', async ({ pa
   await button(page, 'Compass lock').click();
   const bearing = () => page.getByTestId('map').evaluate(({ map }: any) => Math.round(map.getBearing()));
   await expect.poll(bearing).toBe(130);
-  await page.screenshot({ path: info.outputPath('map.png') });
   await tapMarker(page, 'P-001');
   await expect(page.getByRole('heading', { name: 'P-001' })).toBeVisible();
   await page.getByRole('button', { name: 'Back to north' }).click();
   await expect.poll(bearing).toBe(0);
-});
-
-test('feet work through the run form', async ({ page }, info) => {
-  await createProject(page);
-  await page.getByRole('button', { name: /menu/i }).click();
-  await page.getByRole('menuitem', { name: 'Settings' }).click();
-  await page.getByRole('radio', { name: 'Feet' }).click();
-  await page.screenshot({ path: info.outputPath('settings.png') });
-  await button(page, 'Back').click();
-  await addHole(page);
-  await addRun(page, '100', '110', '9', '8', '6');
-  await expect(page.getByRole('button', { name: /100.*110.*90.*80.*60/ })).toBeVisible();
 });

@@ -8,9 +8,10 @@ import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Segmented } from '@/components/Segmented';
-import { accuracyLabel } from '@/coordinates/fix';
 import { DEFAULT_PULKOVO_SHIFT } from '@/coordinates/system';
 import { declinationLabel } from '@/geology/declination';
+import { numberText } from '@/geology/typedNumber';
+import { fromMetres } from '@/geology/units';
 import { counted } from '@/geology/wording';
 import { useAppDispatch } from '@/hooks/useAppState';
 import { useMapboxAccess } from '@/hooks/useMapbox';
@@ -75,7 +76,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       />
       <View>
         {row('DeviceSettings', 'Initials and device name', `${initials || 'No initials'}, ${deviceName}`)}
-        {row('DeviceSettings', 'GPS threshold', accuracyLabel(gpsThresholdM, lengthUnit))}
+        {row(
+          'DeviceSettings',
+          'GPS threshold',
+          `${numberText(fromMetres(gpsThresholdM, lengthUnit), 1)} ${lengthUnit}`,
+        )}
         {row(
           'MapboxToken',
           'Mapbox token',

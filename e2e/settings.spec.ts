@@ -1,0 +1,74 @@
+import { addHole, addRun, createProject, expect, restart, test, typeInto } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const row = (page, name) => page.getByRole('button', { name });
+
+async function openSettings(page) {
+  await row(page, /menu/i).click();
+  await page.getByRole('menuitem', { name: 'Settings' }).click();
+}
+
+async function useUnit(page, name) {
+  await button(page, 'Back').click();
+  await openSettings(page);
+  await page.getByRole('radio', { name }).click();
+  await button(page, 'Back').click();
+  await row(page, /^DDH-1/).click();
+}
+
+test('feet work through the run form, and rewrite nothing untouched', async ({ page }) => {
+  await createProject(page);
+  await addHole(page);
+  await addRun(page, '10', '13', '2.7');
+  await useUnit(page, 'Feet');
+  await addRun(page, '100', '110', '9', '8', '6');
+  await expect(row(page, /100.*110.*90.*80.*60/)).toBeVisible();
+  await row(page, /32\.81.*42\.65/).click();
+  await typeInto(page, { Solid: '5' });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  await useUnit(page, 'Metres');
+  await row(page, /10\.00.*13\.00/).click();
+  // 8.86 ft written back would be 2.701.
+  await expect(page.getByRole('textbox', { name: 'Recovered', exact: true })).toHaveValue('2.70');
+});
+
+test('settings are kept', async ({ page }) => {
+  await createProject(page);
+  await openSettings(page);
+  for (const [name, fields] of [
+    ['Pulkovo parameters', { 'Shift X': '25' }],
+    ['GPS threshold', { Initials: 'a.b.', 'GPS threshold': '5' }],
+    ['Mapbox token', { 'Mapbox token': 'pk.test.abcd' }],
+  ] as const) {
+    await row(page, name).click();
+    await typeInto(page, fields);
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toBeHidden();
+  }
+  await row(page, 'Code lists').click();
+  await button(page, 'New code').click();
+  await typeInto(page, { Code: 'grt' });
+  await button(page, 'Save').click();
+  await expect(page.getByText('GRT is in the list already')).toBeVisible();
+  await typeInto(page, { Code: 'ZQP', Meaning: 'Porphyry' });
+  await button(page, 'Save').click();
+  await expect(row(page, 'ZQP Porphyry')).toBeVisible();
+  await restart(page);
+  await openSettings(page);
+  for (const text of ['Custom', '1 custom code', '5 m', 'Ends in abcd', /^AB, /])
+    await expect(page.getByText(text, { exact: true })).toBeVisible();
+});
+
+test('with no sensors the compass offers typing', async ({ page }) => {
+  await createProject(page);
+  await button(page, 'New point').click();
+  await page.getByRole('radio', { name: 'WGS 84' }).click();
+  await typeInto(page, { Latitude: '-30.75', Longitude: '121.47' });
+  await page.getByRole('tab', { name: 'Structures' }).click();
+  await button(page, 'Compass').click();
+  await expect(page.getByText('no compass sensors')).toBeVisible();
+  await expect(button(page, 'Accept')).toBeDisabled();
+  await button(page, 'Type the angles').click();
+  await expect(page.getByRole('heading', { name: 'New structure' })).toBeVisible();
+});
