@@ -89,6 +89,7 @@ const TASKS = {
   ios: (args) => runTool('expo', ['run:ios', ...args]),
   tables: (args) => runTypeScript('scripts/tables.ts', args),
   icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),
+  scenes: (args) => runTypeScript('scripts/scenes.ts', [inRoot('src/assets/scenes'), ...args]),
   'map-art': () => runTypeScript('scripts/mapArt.ts', [inRoot()]),
   'bench:map': benchMap,
   // Phones run Hermes, which has no JIT.

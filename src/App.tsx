@@ -10,6 +10,7 @@ import { AppTheme } from '@/components/AppTheme';
 import { NoticeHost } from '@/components/NoticeHost';
 import { notify } from '@/state/notify';
 import { QuestionHost } from '@/components/QuestionHost';
+import { useImageryDownloads } from '@/hooks/useImagery';
 import { ProjectContext } from '@/hooks/useProject';
 import { WorkspaceContext } from '@/hooks/useWorkspace';
 import { ProjectStack } from '@/navigation/ProjectStack';
@@ -52,6 +53,7 @@ export function App(): ReactElement {
 
 function RunningApp({ workspace }: { workspace: Workspace }): ReactElement {
   const project = useSyncExternalStore(workspace.subscribe, () => workspace.project);
+  useImageryDownloads();
   return (
     <WorkspaceContext value={workspace}>
       <ProjectContext value={project}>

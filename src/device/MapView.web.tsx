@@ -9,6 +9,7 @@ import { palette, typeScale } from '@/assets/theme';
 import { lonLat, NOTHING } from '@/mapping/description';
 import { type CameraGoal, MAX_ZOOM } from '@/mapping/viewport';
 
+import { deviceFiles } from './files';
 import { applyChanges } from './mapChanges.web';
 import { bareStyle, type MapTouch, type MapViewProps, MOVE_MS } from './mapViewProps';
 
@@ -23,6 +24,13 @@ const addressOf = (module: number): string => new URL(Asset.fromModule(module).u
 
 async function openMap(container: HTMLElement, goal: CameraGoal): Promise<LibreMap> {
   const library: typeof import('maplibre-gl') = await import(/* @metro-ignore */ LIBRARY);
+  library.addProtocol('stored', async ({ url }) => {
+    // With a 404 the map draws a coarser tile in its place, and reports nothing.
+    const bytes = await deviceFiles
+      .readBytes(url.replace('stored://', ''))
+      .catch((cause) => Promise.reject(Object.assign(new Error(cause.message), { status: 404 })));
+    return { data: bytes.buffer };
+  });
   const map = new library.Map({
     container,
     style: bareStyle(`${GLYPHS}{fontstack}/{range}`) as StyleSpecification,

@@ -8,7 +8,7 @@ import type { LatLon } from '@/coordinates/position';
 
 import { lonLat, type MapDescription, type MapLayer, pointFeature, shapeSource } from './description';
 
-const ATTRIBUTION = [
+export const ATTRIBUTION = [
   ['https://www.mapbox.com/about/maps/', '© Mapbox'],
   ['https://www.openstreetmap.org/copyright', '© OpenStreetMap'],
   ['https://www.maxar.com/', '© Maxar'],

@@ -21,6 +21,7 @@ import { MediaCaptureScreen } from '@/screens/mediaCapture';
 import { MediaViewerScreen } from '@/screens/mediaViewer';
 import { RecordMediaScreen } from '@/screens/recordMedia';
 import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
+import { OfflineScreen } from '@/screens/offline';
 import { PointEditorScreen } from '@/screens/pointEditor';
 import { PulkovoScreen } from '@/screens/pulkovo';
 import { RunEditorScreen } from '@/screens/runEditor';
@@ -70,6 +71,7 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="Pulkovo" component={PulkovoScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Stereonet" component={StereonetScreen} />
+        <Stack.Screen name="Offline" component={OfflineScreen} />
         <Stack.Screen name="Tables" component={TablesScreen} />
         <Stack.Screen name="MarkerStyles" component={MarkerStylesScreen} />
         <Stack.Screen name="MarkerStyleEditor" component={MarkerStyleEditorScreen} />

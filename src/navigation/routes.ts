@@ -6,6 +6,7 @@ import type { Position } from '@/coordinates/position';
 import type { CodeField } from '@/geology/code';
 import type { CompassReading } from '@/geology/compass';
 import type { Interval } from '@/geology/intervals';
+import type { Viewport } from '@/mapping/viewport';
 
 /** The screens outside any project. */
 export type ShelfRoutes = {
@@ -48,6 +49,7 @@ export type Routes = {
   /** With no `mediaId`, a new sketch. */
   MarkEditor: { ownerId: string; mediaId?: string };
   Tables: undefined;
+  Offline: { viewport: Viewport };
   MarkerStyles: undefined;
   /** An id that no style has makes a new one. */
   MarkerStyleEditor: { styleId: string };

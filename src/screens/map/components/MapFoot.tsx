@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { notify } from '@/state/notify';
 import { VISIBILITY_SHEET_SHARE, VisibilitySheet } from '@/components/VisibilitySheet';
 import { type GpsState, retryGps } from '@/device/location';
+import { useAppNavigation } from '@/navigation/routes';
 
 import type { CompassLock } from '../useCompassLock';
 import type { MapCamera } from '../useMapCamera';
@@ -22,6 +23,7 @@ interface Props {
 
 /** The buttons, or the one card, sheet or bar that stands in their place. */
 export function MapFoot({ doing: { focus, turnTo, onBox }, camera, lock, gps }: Props): ReactElement {
+  const navigation = useAppNavigation();
   const close = (): void => turnTo({ on: 'map' });
 
   function zoomToShown(cover?: number): void {
@@ -51,6 +53,11 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, lock, gps }: 
             icon="crop"
             label="Select with a box"
             onPress={() => turnTo({ on: 'selection', markers: [], boxing: true })}
+          />
+          <MapButton
+            icon="cloud-download-outline"
+            label="Offline download"
+            onPress={() => navigation.navigate('Offline', { viewport: camera.viewportNow() })}
           />
         </MapButtons>
       );

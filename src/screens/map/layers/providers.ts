@@ -1,9 +1,11 @@
 // The register of what the layers panel lists. Each hook gives its entries, oldest first.
 import type { LayerEntry } from './entry';
+import { useRegionLayers } from './useRegionLayers';
 import { useStoredLayers } from './useStoredLayers';
 
 export function useLayerEntries(): LayerEntry[] {
   return [
+    ...useRegionLayers(),
     // Imported files, drawings and spectral scenes.
     ...useStoredLayers(),
   ];

@@ -1,0 +1,44 @@
+// A region of stored imagery belongs to the device. It is no record, and never enters an archive.
+import { z } from 'zod';
+
+import { counted, countText } from '@/geology/wording';
+
+import { bboxSchema, tileCount } from './tiles';
+
+export const MAX_REGION_BYTES = 2e9;
+/** Left free, so that imagery never takes the room that records need. */
+export const RESERVED_BYTES = 200e6;
+/** For the estimate only: real tiles vary with the ground. */
+export const TYPICAL_TILE_BYTES = 70e3;
+export const MAX_TILE_ZOOM = 19;
+
+export const regionSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  bbox: bboxSchema,
+  minZoom: z.int(),
+  maxZoom: z.int(),
+  createdAt: z.iso.datetime(),
+  status: z.enum(['downloading', 'paused', 'complete']),
+  /** Why it paused by itself. */
+  problem: z.string().nullable(),
+  stored: z.int(),
+  /** Tiles that the provider does not have. */
+  missing: z.int(),
+  bytes: z.int(),
+});
+export type Region = z.infer<typeof regionSchema>;
+
+export function regionFolder(id: string): string {
+  return `imagery/${id}`;
+}
+
+export function megabytesText(bytes: number): string {
+  return `${bytes < 10e6 ? (Math.ceil(bytes / 1e5) / 10).toFixed(1) : countText(Math.round(bytes / 1e6))} MB`;
+}
+
+export function progressText(region: Region): string {
+  const { stored, missing, bytes } = region;
+  const skipped = missing > 0 ? `, ${countText(missing)} not available` : '';
+  return `${countText(stored)} of ${counted(tileCount(region), 'tile')}${skipped}, ${megabytesText(bytes)}`;
+}
