@@ -1,0 +1,111 @@
+import { execFileSync } from 'node:child_process';
+
+import { hasReference, NO_REFERENCE, referencePath, referenceText } from '../test/support/reference';
+import { startTileServer } from '../test/support/tileServer';
+import {
+  chooseFile,
+  cutNetwork,
+  expect,
+  mapAtRest,
+  openMap,
+  openSampleProject,
+  restart,
+  test,
+} from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** The share of the map's canvas that has the test tile's magenta. */
+async function magentaShare(page) {
+  await mapAtRest(page);
+  return page.getByTestId('map').evaluate(
+    ({ map }) =>
+      new Promise((resolve) => {
+        map.once('render', () => {
+          const pen = new OffscreenCanvas(60, 100).getContext('2d');
+          pen.drawImage(map.getCanvas(), 0, 0, 60, 100);
+          const { data } = pen.getImageData(0, 0, 60, 100);
+          resolve(
+            data.filter((red, at) => at % 4 === 0 && red > 240 && data[at + 1] < 15 && data[at + 2] > 240)
+              .length / 6000,
+          );
+        });
+        map.triggerRepaint();
+      }),
+  );
+}
+
+test('a downloaded region is drawn after a restart with no network @check-10', async ({ page }) => {
+  const tiles = await startTileServer();
+  try {
+    const settings = JSON.stringify({ mapboxToken: 'pk.test.token', mapboxAddress: tiles.address });
+    await page.addInitScript((text) => localStorage.setItem('settings', text), settings);
+    await openSampleProject(page);
+    await openMap(page);
+    await button(page, 'Offline download').click();
+    await page.getByText('Draw a rectangle', { exact: true }).click();
+    const { x, y, width, height } = await page.getByTestId('map').last().boundingBox();
+    await page.mouse.move(x + width * 0.3, y + height * 0.3);
+    await page.mouse.down();
+    await page.mouse.move(x + width * 0.7, y + height * 0.8, { steps: 5 });
+    await page.mouse.up();
+    const count = parseInt(await page.getByText(/tiles, about/).innerText());
+    await button(page, 'Download').click();
+    await expect(page.getByText(`${count} of ${count} tiles`)).toBeVisible();
+  } finally {
+    tiles.stop();
+  }
+  await cutNetwork(page);
+  await restart(page);
+  await openMap(page);
+  await expect.poll(() => magentaShare(page)).toBeGreaterThan(0.03);
+  await expect(page.getByRole('link', { name: '© Mapbox' })).toBeVisible();
+  await page.getByTestId('map').evaluate(({ map }) => void map.setCenter([122, -31]));
+  await expect.poll(() => magentaShare(page)).toBe(0);
+});
+
+async function openSpectral(page) {
+  await openSampleProject(page);
+  await openMap(page);
+  await button(page, 'Offline download').click();
+  await page.getByRole('radio', { name: 'Spectral' }).click();
+}
+
+async function drawnCorners(page) {
+  await expect(page.getByText(/is in the map’s layers/)).toBeVisible();
+  await restart(page);
+  await openMap(page);
+  const found = await page.waitForFunction(() => {
+    const { map } = document.querySelector('[data-testid=map]');
+    const id = map.getLayersOrder().find((layer) => layer.includes('-picture-'));
+    return id && map.getSource(id).loaded() && map.getSource(id).coordinates;
+  });
+  return found.jsonValue();
+}
+
+test('the bundled scene is named as synthetic, and becomes a layer', async ({ page }) => {
+  await openSpectral(page);
+  await expect(page.getByText('Synthetic: not real ground')).toBeVisible();
+  await button(page, 'Download Synthetic sample').click();
+  expect((await drawnCorners(page))[0]).toEqual([121.438, -30.718]);
+});
+
+test('a real scene made by the script lands on its bounding box', async ({ page }, info) => {
+  test.skip(!hasReference, NO_REFERENCE);
+  const [{ file, date, bbox_wgs84 }] = JSON.parse(referenceText('satellite/scenes.json'));
+  const options = ['--date', date, '--units', 'reflectance', '--out', info.outputDir];
+  const made = execFileSync(process.execPath, [
+    'scripts/tasks.js',
+    'scenes',
+    referencePath(`satellite/${file}`),
+    ...options,
+  ]);
+  await openSpectral(page);
+  await chooseFile(
+    page,
+    () => button(page, 'Import a scene file').click(),
+    String(made).trim().split('\n').pop(),
+  );
+  const [[west, north], , [east, south]] = await drawnCorners(page);
+  [west, south, east, north].forEach((edge, side) => expect(edge).toBeCloseTo(bbox_wgs84[side], 5));
+});
