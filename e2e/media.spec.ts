@@ -75,6 +75,25 @@ test.describe('with a camera and a microphone', () => {
     await expect(tiles(page, 'Photo')).toHaveCount(1);
   });
 
+  test('on a full disk the photo is held until it can be saved', async ({ page }) => {
+    await createProject(page);
+    await startPoint(page);
+    await page.evaluate(() => {
+      const { createWritable } = FileSystemFileHandle.prototype;
+      FileSystemFileHandle.prototype.createWritable = function (options) {
+        if (!this.name.endsWith('.part')) return createWritable.call(this, options);
+        FileSystemFileHandle.prototype.createWritable = createWritable;
+        return Promise.reject(new DOMException('Full', 'QuotaExceededError'));
+      };
+    });
+    await button(page, 'Add photo').click();
+    await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+    await button(page, 'Take photo').click();
+    await expect(page.getByText(/Not saved. The storage is full/)).toBeVisible();
+    await button(page, 'Try again').click();
+    await expect(tiles(page, 'Photo')).toHaveCount(1);
+  });
+
   test('a core box has depth ticks, keeps its earlier photo, and takes a scale bar', async ({ page }) => {
     await createProject(page);
     await addHole(page);
