@@ -30,7 +30,9 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/device/'],
-      transform: { '\\.ts$': '<rootDir>/test/support/esbuildTransform.js' },
+      // geotiff needs quick-lru, which is only an ES module.
+      transform: { '\\.ts$|quick-lru': '<rootDir>/test/support/esbuildTransform.js' },
+      transformIgnorePatterns: ['/node_modules/(?!quick-lru)'],
       setupFiles: ['<rootDir>/test/support/setup.ts'],
     },
     {

@@ -1,5 +1,4 @@
 // Written by `npm run scenes -- --bundle`.
-/* eslint-disable @typescript-eslint/no-require-imports -- A scene is loaded only when it is asked for. */
 export const SCENE_INDEX: unknown = require('./scenes.json');
 
 export const SCENE_FILES: Record<string, () => unknown> = {
