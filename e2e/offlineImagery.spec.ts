@@ -52,6 +52,8 @@ test('a downloaded region is drawn after a restart with no network @check-10', a
     const count = parseInt(await page.getByText(/tiles, about/).innerText());
     await button(page, 'Download').click();
     await expect(page.getByText(`${count} of ${count} tiles`)).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(button(page, 'Offline download')).toBeVisible();
   } finally {
     tiles.stop();
   }

@@ -16,12 +16,12 @@ import { SpectralTab } from './components/SpectralTab';
 const TABS = ['Imagery', 'Spectral'].map((label) => ({ value: label, label }));
 const BUNDLED_SCENES = indexedScenes(SCENE_INDEX, SCENE_FILES);
 
-export function OfflineScreen({ route }: ScreenProps<'Offline'>): ReactElement {
+export function OfflineScreen({ navigation, route }: ScreenProps<'Offline'>): ReactElement {
   const [tab, setTab] = useState('Imagery');
   const [viewport, setViewport] = useState({ ...route.params.viewport, bearingDeg: 0 });
   const [rectangle, setRectangle] = useState<Bbox | null>(null);
   return (
-    <Screen title="Offline download">
+    <Screen title="Offline download" onBack={navigation.goBack}>
       <View style={styles.tabs}>
         <Segmented label="What to download" hideLabel options={TABS} value={tab} onChange={setTab} />
       </View>
