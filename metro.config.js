@@ -6,6 +6,10 @@ const config = getDefaultConfig(__dirname);
 // The map's glyphs.
 config.resolver.assetExts.push('pbf');
 
+// The manual's pages.
+config.resolver.sourceExts.push('md');
+config.transformer.babelTransformerPath = require.resolve('./scripts/support/markdownTransformer');
+
 // Settings are written into the modules that Metro caches for every checkout on the machine.
 // Without this, one build's Mapbox token could turn up in another.
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));

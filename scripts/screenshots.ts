@@ -1,12 +1,10 @@
 // Takes the manual's pictures from the browser build, each in a fresh sample project.
 import path from 'node:path';
-import { chromium, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { openMap } from '../e2e/support/map';
-import { openSampleProject } from '../e2e/support/projects';
 import { openGroup, openSection, openVisibility, sheetButton, sheetField } from '../e2e/support/visibility';
-import { chromiumOptions } from './support/chromium';
-import { serve } from './support/server';
+import { inSampleProjects } from './support/sampleBrowser';
 
 /** For the map to come to rest, and notices to go. */
 const SETTLE_MS = 3000;
@@ -35,30 +33,11 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
   },
 };
 
-async function main([dist, folder, ...prefixes]: string[]): Promise<void> {
-  const { server, url } = await serve(dist, 0);
-  const browser = await chromium.launch(chromiumOptions());
-  try {
-    for (const [name, steps] of Object.entries(SHOTS)) {
-      if (prefixes.length > 0 && !prefixes.some((prefix) => name.startsWith(prefix))) continue;
-      const page = await browser.newPage({
-        baseURL: url,
-        viewport: { width: 360, height: 740 },
-        locale: 'en-GB',
-      });
-      await openSampleProject(page);
-      await openMap(page);
-      await steps(page);
-      await page.mouse.move(0, 0);
-      await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({ path: path.join(folder, `${name}.png`) });
-      await page.close();
-      console.log(`${name}.png`);
-    }
-  } finally {
-    await browser.close();
-    server.close();
-  }
-}
-
-void main(process.argv.slice(2));
+const [dist, folder, ...prefixes] = process.argv.slice(2);
+void inSampleProjects(dist, SHOTS, prefixes, async (page, name, steps) => {
+  await openMap(page);
+  await steps(page);
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_MS);
+  await page.screenshot({ path: path.join(folder, `${name}.png`) });
+});

@@ -72,6 +72,11 @@ function screenshots(args) {
   runTypeScript('scripts/screenshots.ts', [DIST, inRoot('docs/manual/images'), ...args]);
 }
 
+function tutorials(args) {
+  buildWeb();
+  runTypeScript('scripts/tutorials.ts', [DIST, inRoot('docs/manual/videos'), ...args]);
+}
+
 function benchMap(args) {
   buildWeb();
   runTypeScript('bench/mapInBrowser.ts', [DIST, ...args]);
@@ -83,6 +88,7 @@ const TASKS = {
   lint,
   e2e,
   screenshots,
+  tutorials,
   'build:web': buildWeb,
   'bundle:phones': bundlePhones,
   android: (args) => runTool('expo', ['run:android', ...args]),

@@ -20,7 +20,18 @@ async function dropOlderBuilds() {
 async function answer(request, url) {
   const fresh = await fetch(request).catch(() => Response.error());
   if (fresh.ok) return fresh;
-  return (await caches.match(url, { cacheName: CACHE })) ?? fresh;
+  const copy = await caches.match(url, { cacheName: CACHE });
+  return copy ? partOf(copy, request.headers.get('range')) : fresh;
+}
+
+/** A player asks for a video in ranges. Given the whole file instead, it cannot seek. */
+async function partOf(copy, range) {
+  const [, first, last] = /^bytes=(\d+)-(\d*)$/.exec(range ?? '') ?? [];
+  if (!first) return copy;
+  const whole = await copy.blob();
+  const part = whole.slice(Number(first), last ? Number(last) + 1 : whole.size, whole.type);
+  const headers = { 'Content-Range': `bytes ${first}-${Number(first) + part.size - 1}/${whole.size}` };
+  return new Response(part, { status: 206, headers });
 }
 
 self.addEventListener('install', (event) => event.waitUntil(keepBuild()));

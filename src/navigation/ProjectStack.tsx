@@ -13,6 +13,7 @@ import { DeviceSettingsScreen } from '@/screens/deviceSettings';
 import { HoleEditorScreen } from '@/screens/holeEditor';
 import { HoleLogScreen } from '@/screens/holeLog';
 import { MapboxTokenScreen } from '@/screens/mapboxToken';
+import { ManualScreen } from '@/screens/manual';
 import { MarkerStyleEditorScreen } from '@/screens/markerStyleEditor';
 import { MarkerStylesScreen } from '@/screens/markerStyles';
 import { CoreBoxEditorScreen } from '@/screens/coreBoxEditor';
@@ -29,6 +30,7 @@ import { SettingsScreen } from '@/screens/settings';
 import { StereonetScreen } from '@/screens/stereonet';
 import { StructureEditorScreen } from '@/screens/structureEditor';
 import { TablesScreen } from '@/screens/tables';
+import { TutorialScreen } from '@/screens/tutorial';
 import { interruptedRoutes } from '@/state/drafts';
 import { store } from '@/state/store';
 
@@ -60,6 +62,8 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
         <Stack.Screen name="RecordMedia" component={RecordMediaScreen} />
         <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
+        <Stack.Screen name="Manual" component={ManualScreen} />
+        <Stack.Screen name="Tutorial" component={TutorialScreen} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
         <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />

@@ -18,4 +18,5 @@ export const MENU_ITEMS: MenuItem[] = [
   { route: 'MarkerStyles', label: 'Marker styles', icon: 'shapes-outline' },
   { route: 'Settings', label: 'Settings', icon: 'settings-outline' },
   { route: 'Deleted', label: 'Deleted records', icon: 'trash-outline' },
+  { route: 'Manual', label: 'Tutorials and manual', icon: 'help-circle-outline' },
 ];

@@ -8,8 +8,14 @@ import type { CompassReading } from '@/geology/compass';
 import type { Interval } from '@/geology/intervals';
 import type { Viewport } from '@/mapping/viewport';
 
+/** In both stacks. Paths are relative to docs/manual. */
+type HelpRoutes = {
+  Manual: { page: string } | undefined;
+  Tutorial: { video: string; title: string };
+};
+
 /** The screens outside any project. */
-export type ShelfRoutes = {
+export type ShelfRoutes = HelpRoutes & {
   Projects: undefined;
   ProjectEditor: { projectId?: string };
 };
@@ -22,7 +28,7 @@ export type TabRoutes = {
 };
 
 /** The screens of the open project. */
-export type Routes = {
+export type Routes = HelpRoutes & {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Menu: undefined;
   Deleted: undefined;
@@ -56,6 +62,7 @@ export type Routes = {
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+export type HelpScreenProps<Name extends keyof HelpRoutes> = StackScreenProps<HelpRoutes, Name>;
 export type ShelfScreenProps<Name extends keyof ShelfRoutes> = StackScreenProps<ShelfRoutes, Name>;
 
 export function useAppNavigation(): StackNavigationProp<Routes> {

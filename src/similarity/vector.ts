@@ -38,5 +38,5 @@ export function featureVector(pixels: Pixels): number[] {
 export function cosine(a: Vector, b: Vector): number {
   let sum = 0;
   for (let at = 0, end = a.length; at < end; at++) sum += a[at] * b[at];
-  return Math.min(sum, 1);
+  return sum;
 }

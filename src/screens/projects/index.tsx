@@ -6,6 +6,7 @@ import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
 import { AddButton } from '@/components/AddButton';
 import { EmptyState } from '@/components/EmptyState';
+import { IconAction } from '@/components/IconAction';
 import { notify } from '@/state/notify';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
@@ -39,7 +40,7 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
   const wanted = search.trim().toLowerCase();
 
   return (
-    <Screen title="Projects">
+    <Screen title="Projects" actions={<IconAction icon="help-circle-outline" label="Tutorials and manual" onPress={() => navigation.navigate('Manual')} />}>
       {entries && (entries.length >= SEARCH_FROM || search !== '') && (
         <View style={styles.search}>
           <SearchField label="Search projects" value={search} onChangeText={setSearch} />
