@@ -4,7 +4,9 @@ import { createProject, cutNetwork, expect, restart, test } from './support';
 
 const index = readFileSync('docs/manual/README.md', 'utf8');
 const entries = (ending) =>
-  Array.from(index.matchAll(/^- \[(.+)\]\((.+)\)$/gm), ([, title, file]) => ({ title, file })).filter(({ file }) => file.endsWith(ending));
+  Array.from(index.matchAll(/^- \[(.+)\]\((.+)\)$/gm), ([, title, file]) => ({ title, file })).filter(
+    ({ file }) => file.endsWith(ending),
+  );
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const link = (page, name) => page.getByRole('link', { name, exact: true });
 
@@ -21,7 +23,11 @@ test('a fresh install with no network opens every page and plays every video', a
     for (const [, heading] of text.matchAll(/^#+ ([\w ,]+)$/gm)) {
       await expect(page.getByRole('heading', { name: heading, exact: true }).last()).toBeVisible();
     }
-    const loaded = () => page.evaluate(() => [...document.images].filter((image) => /manual/.test(image.src) && image.naturalWidth > 0).length);
+    const loaded = () =>
+      page.evaluate(
+        () =>
+          [...document.images].filter((image) => /manual/.test(image.src) && image.naturalWidth > 0).length,
+      );
     await expect.poll(loaded).toBe(text.split('![').length - 1);
     await button(page, 'Back').last().click();
   }

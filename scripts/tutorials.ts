@@ -91,11 +91,17 @@ void inSampleProjects(
   TUTORIALS,
   prefixes,
   async (page, name, steps) => {
-    const by = (role: keyof Finders) => (label: string | RegExp) => page.getByRole(role, { name: label, exact: true });
+    const by = (role: keyof Finders) => (label: string | RegExp) =>
+      page.getByRole(role, { name: label, exact: true });
     await page.context().grantPermissions(['geolocation']);
     await page.context().setGeolocation(FIX);
     const film = await Film.of(page);
-    await steps(film, page, { button: by('button'), tab: by('tab'), textbox: by('textbox'), radio: by('radio') });
+    await steps(film, page, {
+      button: by('button'),
+      tab: by('tab'),
+      textbox: by('textbox'),
+      radio: by('radio'),
+    });
     film.save(path.join(folder, `${name}.mp4`));
   },
   FILM_SCALE,

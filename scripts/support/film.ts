@@ -11,7 +11,10 @@ import { PHONE } from './sampleBrowser';
 export const FILM_SCALE = 1.5;
 const CAPTION_HEIGHT = 96;
 // The script runs from .cache.
-const FONT = path.join(__dirname, '../node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+const FONT = path.join(
+  __dirname,
+  '../node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+);
 const LONGEST_S = 59;
 /** For sheets and screens to finish sliding. */
 const SETTLE_MS = 600;
@@ -40,7 +43,9 @@ export class Film {
     await page.setViewportSize({ ...PHONE, height: PHONE.height - CAPTION_HEIGHT });
     const stage = await page.context().browser()!.newPage({ viewport: PHONE, deviceScaleFactor: FILM_SCALE });
     const font = readFileSync(FONT, 'base64');
-    await stage.setContent(`<style>@font-face { font-family: Inter; src: url(data:font/ttf;base64,${font}) }</style>${STAGE}`);
+    await stage.setContent(
+      `<style>@font-face { font-family: Inter; src: url(data:font/ttf;base64,${font}) }</style>${STAGE}`,
+    );
     return new Film(page, stage);
   }
 
@@ -71,13 +76,27 @@ export class Film {
   /** H.264 in the profile and pixel format that every phone plays. */
   save(file: string): void {
     const seconds = this.frames.reduce((sum, frame) => sum + frame.seconds, 0);
-    if (seconds > LONGEST_S) throw new Error(`${file} would last ${seconds.toFixed(0)} s. Keep it under a minute.`);
+    if (seconds > LONGEST_S)
+      throw new Error(`${file} would last ${seconds.toFixed(0)} s. Keep it under a minute.`);
     const list = path.join(this.folder, 'frames.txt');
     const entries = this.frames.map((frame) => `file ${frame.file}\nduration ${frame.seconds}\n`);
     // ffmpeg ignores the last entry's duration.
     writeFileSync(list, `${entries.join('')}file ${this.frames.at(-1)?.file}\n`);
-    const encoding = '-vf fps=10,scale=out_range=tv -c:v libx264 -profile:v main -pix_fmt yuv420p -crf 28 -g 100 -movflags +faststart';
-    execFileSync('ffmpeg', ['-y', '-v', 'error', '-f', 'concat', '-i', list, '-t', String(seconds), ...encoding.split(' '), file]);
+    const encoding =
+      '-vf fps=10,scale=out_range=tv -c:v libx264 -profile:v main -pix_fmt yuv420p -crf 28 -g 100 -movflags +faststart';
+    execFileSync('ffmpeg', [
+      '-y',
+      '-v',
+      'error',
+      '-f',
+      'concat',
+      '-i',
+      list,
+      '-t',
+      String(seconds),
+      ...encoding.split(' '),
+      file,
+    ]);
     rmSync(this.folder, { recursive: true });
   }
 

@@ -10,6 +10,9 @@ module.exports = {
   ...upstream,
   transform(file) {
     if (!file.filename.endsWith('.md')) return upstream.transform(file);
-    return upstream.transform({ ...file, src: `module.exports = ${JSON.stringify(lexer(file.src), withoutSource)};` });
+    return upstream.transform({
+      ...file,
+      src: `module.exports = ${JSON.stringify(lexer(file.src), withoutSource)};`,
+    });
   },
 };

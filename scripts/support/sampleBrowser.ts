@@ -19,7 +19,12 @@ export async function inSampleProjects<Scene>(
   try {
     for (const [name, scene] of Object.entries(scenes)) {
       if (prefixes.length > 0 && !prefixes.some((prefix) => name.startsWith(prefix))) continue;
-      const page = await browser.newPage({ baseURL: url, viewport: PHONE, locale: 'en-GB', deviceScaleFactor });
+      const page = await browser.newPage({
+        baseURL: url,
+        viewport: PHONE,
+        locale: 'en-GB',
+        deviceScaleFactor,
+      });
       await openSampleProject(page);
       await take(page, name, scene);
       await page.close();

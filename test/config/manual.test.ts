@@ -16,7 +16,8 @@ test.each(pages)('%s starts with its title, and its links and pictures exist', (
   expect(textOf(page)).toMatch(/^# /);
   expect(linksOf(page).filter((link) => !link.startsWith('http') && !existsSync(inManual(link)))).toEqual([]);
   // The app carries only these.
-  for (const [, picture] of textOf(page).matchAll(/!\[[^\]]*\]\(([^)]+)/g)) expect(picture).toMatch(/^images\/.+\.png$/);
+  for (const [, picture] of textOf(page).matchAll(/!\[[^\]]*\]\(([^)]+)/g))
+    expect(picture).toMatch(/^images\/.+\.png$/);
 });
 
 test('the three videos take under 3 MB in all', () => {

@@ -40,7 +40,16 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
   const wanted = search.trim().toLowerCase();
 
   return (
-    <Screen title="Projects" actions={<IconAction icon="help-circle-outline" label="Tutorials and manual" onPress={() => navigation.navigate('Manual')} />}>
+    <Screen
+      title="Projects"
+      actions={
+        <IconAction
+          icon="help-circle-outline"
+          label="Tutorials and manual"
+          onPress={() => navigation.navigate('Manual')}
+        />
+      }
+    >
       {entries && (entries.length >= SEARCH_FROM || search !== '') && (
         <View style={styles.search}>
           <SearchField label="Search projects" value={search} onChangeText={setSearch} />

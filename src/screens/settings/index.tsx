@@ -86,6 +86,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           'Mapbox token',
           mapboxToken ? `Ends in ${mapboxToken.slice(-4)}` : token ? 'Built into the app' : 'Not set',
         )}
+        {row('Manual', 'Tutorials and manual', 'Work with no network')}
       </View>
     </Screen>
   );

@@ -14,9 +14,18 @@ export function TutorialScreen({ navigation, route }: HelpScreenProps<'Tutorial'
   useEffect(() => player.play(), [player]);
   return (
     <Screen title={title} subtitle="Captioned video, no sound" onBack={navigation.goBack}>
-      <VideoView aria-label={title} player={player} nativeControls playsInline contentFit="contain" style={styles.video} />
+      <VideoView
+        aria-label={title}
+        player={player}
+        nativeControls
+        playsInline
+        contentFit="contain"
+        style={styles.video}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ video: { flex: 1, minHeight: 0, width: '100%', backgroundColor: palette.bar } });
+const styles = StyleSheet.create({
+  video: { flex: 1, minHeight: 0, width: '100%', backgroundColor: palette.bar },
+});

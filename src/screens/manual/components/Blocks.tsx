@@ -104,8 +104,15 @@ function Table({ table: { header, rows } }: { table: Tokens.Table }): ReactNode 
       {cells.map(
         (cell, column) =>
           cell.text !== '' && (
-            <AppText key={column} variant={column === 0 ? 'strong' : 'body'} tone={column === 0 ? 'text' : 'sheetText'} style={styles.prose}>
-              {column > 0 && header[column].text !== '' && <AppText tone="label">{header[column].text}: </AppText>}
+            <AppText
+              key={column}
+              variant={column === 0 ? 'strong' : 'body'}
+              tone={column === 0 ? 'text' : 'sheetText'}
+              style={styles.prose}
+            >
+              {column > 0 && header[column].text !== '' && (
+                <AppText tone="label">{header[column].text}: </AppText>
+              )}
               <Words tokens={cell.tokens} />
             </AppText>
           ),
