@@ -6,6 +6,9 @@ import { navigationTheme } from '@/components/AppTheme';
 import { useHereFeed } from '@/hooks/useHereFeed';
 import { CodeEditorScreen } from '@/screens/codeEditor';
 import { CodeListsScreen } from '@/screens/codeLists';
+import { CollectionScreen } from '@/screens/collection';
+import { CollectionEditorScreen } from '@/screens/collectionEditor';
+import { ComparisonScreen } from '@/screens/comparison';
 import { CompassScreen } from '@/screens/compass';
 import { DeclinationScreen } from '@/screens/declination';
 import { DeletedScreen } from '@/screens/deleted';
@@ -27,6 +30,8 @@ import { PointEditorScreen } from '@/screens/pointEditor';
 import { PulkovoScreen } from '@/screens/pulkovo';
 import { RunEditorScreen } from '@/screens/runEditor';
 import { SettingsScreen } from '@/screens/settings';
+import { SimilarScreen } from '@/screens/similar';
+import { SpecimenEditorScreen } from '@/screens/specimenEditor';
 import { StereonetScreen } from '@/screens/stereonet';
 import { StructureEditorScreen } from '@/screens/structureEditor';
 import { TablesScreen } from '@/screens/tables';
@@ -64,6 +69,11 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="Menu" component={MenuScreen} options={MENU_OPTIONS} />
         <Stack.Screen name="Manual" component={ManualScreen} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
+        <Stack.Screen name="Collection" component={CollectionScreen} />
+        <Stack.Screen name="CollectionEditor" component={CollectionEditorScreen} />
+        <Stack.Screen name="SpecimenEditor" component={SpecimenEditorScreen} />
+        <Stack.Screen name="Similar" component={SimilarScreen} />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
         <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />

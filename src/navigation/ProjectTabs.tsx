@@ -10,6 +10,7 @@ import { HolesScreen } from '@/screens/holes';
 import { MapScreen } from '@/screens/map';
 import { MediaScreen } from '@/screens/media';
 import { PointsScreen } from '@/screens/points';
+import { ReferencesScreen } from '@/screens/references';
 
 import type { TabRoutes } from './routes';
 
@@ -37,6 +38,13 @@ const TABS: ProjectTab[] = [
     icon: 'layers-outline',
     activeIcon: 'layers',
     component: HolesScreen,
+  },
+  {
+    name: 'References',
+    label: 'Refs',
+    icon: 'albums-outline',
+    activeIcon: 'albums',
+    component: ReferencesScreen,
   },
   { name: 'Media', label: 'Media', icon: 'images-outline', activeIcon: 'images', component: MediaScreen },
 ];

@@ -24,6 +24,7 @@ export type TabRoutes = {
   Map: undefined;
   Points: undefined;
   Drillholes: undefined;
+  References: undefined;
   Media: undefined;
 };
 
@@ -32,6 +33,12 @@ export type Routes = HelpRoutes & {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Menu: undefined;
   Deleted: undefined;
+  Collection: { collectionId: string };
+  CollectionEditor: { collectionId?: string };
+  SpecimenEditor: { collectionId: string; specimenId?: string };
+  Similar: { mediaId: string };
+  /** `photoId` is the specimen's photo that `mediaId` scored against. */
+  Comparison: { mediaId: string; photoId: string; score: number };
   PointEditor: { pointId?: string; position?: Position };
   HoleEditor: { holeId?: string };
   HoleLog: { holeId: string };

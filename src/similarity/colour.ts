@@ -2,6 +2,8 @@
 // moves the histogram a little, not a whole bin.
 import type { Pixels } from './pixels';
 
+const { max, min, sqrt } = Math;
+
 const HUES = 18;
 /** Rings of saturation around grey, which has no hue. */
 const RINGS = 4;
@@ -17,8 +19,8 @@ export function colourHistogram({ data }: Pixels): number[] {
     const red = data[at];
     const green = data[at + 1];
     const blue = data[at + 2];
-    const most = Math.max(red, green, blue);
-    const chroma = most - Math.min(red, green, blue);
+    const most = max(red, green, blue);
+    const chroma = most - min(red, green, blue);
 
     const value = (most / 256) * (VALUES - 1);
     const level = value | 0;
@@ -34,7 +36,7 @@ export function colourHistogram({ data }: Pixels): number[] {
     const onward = hue - sector;
 
     // Rocks are pale, so the rings crowd near grey. The offset keeps noise in shadows from being colour.
-    const saturation = Math.sqrt(chroma / (most + 8)) * RINGS;
+    const saturation = sqrt(chroma / (most + 8)) * RINGS;
     const ring = saturation | 0;
     const outward = saturation - ring;
 

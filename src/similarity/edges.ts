@@ -3,6 +3,8 @@
 // or beds, the second for two sets at right angles.
 import type { GreyImage } from './pixels';
 
+const { atan2, PI, round, sqrt } = Math;
+
 /** Over 180 degrees: a vein has no front or back. */
 const DIRECTIONS = 36;
 const HARMONICS = 4;
@@ -18,8 +20,8 @@ function orientationHistogram({ width, height, values }: GreyImage): Float64Arra
       const rising = values[at - width + 1] - values[at + width - 1];
       const across = 3 * (falling + rising) + 10 * (values[at + 1] - values[at - 1]);
       const down = 3 * (falling - rising) + 10 * (values[at + width] - values[at - width]);
-      const direction = Math.round((Math.atan2(down, across) / Math.PI + 1) * DIRECTIONS) % DIRECTIONS;
-      bins[direction] += Math.sqrt(across * across + down * down);
+      const direction = round((atan2(down, across) / PI + 1) * DIRECTIONS) % DIRECTIONS;
+      bins[direction] += sqrt(across * across + down * down);
     }
   }
   return bins;
@@ -29,7 +31,7 @@ export function edgeHarmonics(image: GreyImage): number[] {
   const bins = orientationHistogram(image);
   const total = bins.reduce((sum, strength) => sum + strength, 0) || 1;
   const sizes = Array.from({ length: HARMONICS }, (_, index) => {
-    const turn = (2 * Math.PI * (index + 1)) / DIRECTIONS;
+    const turn = (2 * PI * (index + 1)) / DIRECTIONS;
     const cosine = bins.reduce((sum, strength, bin) => sum + strength * Math.cos(turn * bin), 0);
     const sine = bins.reduce((sum, strength, bin) => sum + strength * Math.sin(turn * bin), 0);
     return Math.hypot(cosine, sine) / total;

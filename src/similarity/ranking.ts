@@ -15,7 +15,8 @@ export function rankSpecimens<C extends Candidate>(query: Vector, candidates: re
   const best = new Map<string, { candidate: C; score: number }>();
   for (const candidate of candidates) {
     const score = cosine(query, candidate.vector);
-    if (score > (best.get(candidate.specimenId)?.score ?? -1)) best.set(candidate.specimenId, { candidate, score });
+    if (score > (best.get(candidate.specimenId)?.score ?? -1))
+      best.set(candidate.specimenId, { candidate, score });
   }
   return Array.from(best.values())
     .sort((a, b) => b.score - a.score)

@@ -3,6 +3,8 @@
 // by its contrast, which tells a smooth rock from a speckled one.
 import type { GreyImage } from './pixels';
 
+const { log2, min } = Math;
+
 const PATTERNS = 10;
 const CONTRASTS = 4;
 /** The lowest contrast level, as a share of the picture's mean grey. Each next one is four times that. */
@@ -32,7 +34,7 @@ export function patternHistogram({ width, height, values }: GreyImage): number[]
         if (step > 0) bits |= 1 << neighbour;
         spread += step > 0 ? step : -step;
       }
-      const contrast = spread > faintest ? Math.min(Math.log2(spread / faintest) / 2, CONTRASTS - 1.001) : 0;
+      const contrast = spread > faintest ? min(log2(spread / faintest) / 2, CONTRASTS - 1.001) : 0;
       const level = contrast | 0;
       const bin = PATTERN_OF[bits] * CONTRASTS + level;
       bins[bin] += 1 - (contrast - level);

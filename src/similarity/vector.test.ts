@@ -2,7 +2,16 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { describeWithReference, referencePath, referenceRows } from '@test/support/reference';
-import { atWorkingSize, cropped, darkened, drawnRock, fromJpeg, ROCK_NAMES, stripes, turned } from '@test/support/rockPictures';
+import {
+  atWorkingSize,
+  cropped,
+  darkened,
+  drawnRock,
+  fromJpeg,
+  ROCK_NAMES,
+  stripes,
+  turned,
+} from '@test/support/rockPictures';
 
 import { edgeHarmonics } from './edges';
 import { greyOf, workingSize } from './pixels';
@@ -24,7 +33,9 @@ test('any picture gives a vector of length 1, with nothing negative', () => {
 });
 
 test('a sliver of a picture still gives numbers', () => {
-  expect(featureVector({ width: 300, height: 1, data: new Uint8Array(1200) }).every(Number.isFinite)).toBe(true);
+  expect(featureVector({ width: 300, height: 1, data: new Uint8Array(1200) }).every(Number.isFinite)).toBe(
+    true,
+  );
 });
 
 test('the working size keeps the shape of the photo', () => {
@@ -43,7 +54,9 @@ test('a banded rock has a stronger first harmonic than a massive one', () => {
 
 test('each drawn rock is found from a cropped and turned picture of it', () => {
   const collection = ROCK_NAMES.map((name) => ({ specimenId: name, vector: vectorOf(drawnRock(name)) }));
-  const found = ROCK_NAMES.map((name) => rankSpecimens(vectorOf(turned(cropped(drawnRock(name), 0.75))), collection)[0]);
+  const found = ROCK_NAMES.map(
+    (name) => rankSpecimens(vectorOf(turned(cropped(drawnRock(name), 0.75))), collection)[0],
+  );
   expect(found.map((match) => match.specimenId)).toEqual(ROCK_NAMES);
 });
 
@@ -66,7 +79,9 @@ describeWithReference('halves of 14 rock photographs', () => {
     ['turned 90 degrees', 13, turned],
     ['20 % darker', 12, (picture) => darkened(picture, 0.2)],
   ])('%s, at least %d find their other half first', (_title, least, change) => {
-    const found = names.filter((name) => rankSpecimens(vectorOf(change(half(name, 'b'))), collection)[0].specimenId === name);
+    const found = names.filter(
+      (name) => rankSpecimens(vectorOf(change(half(name, 'b'))), collection)[0].specimenId === name,
+    );
     expect(names).toHaveLength(14);
     expect(found.length).toBeGreaterThanOrEqual(least);
   });

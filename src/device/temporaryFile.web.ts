@@ -1,0 +1,3 @@
+export function discardTemporary(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

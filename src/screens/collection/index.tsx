@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useMemo } from 'react';
+
+import { AddButton } from '@/components/AddButton';
+import { EmptyState } from '@/components/EmptyState';
+import { IconAction } from '@/components/IconAction';
+import { RecordCard } from '@/components/RecordCard';
+import { ReferencePhoto } from '@/components/ReferencePhoto';
+import { Screen } from '@/components/Screen';
+import { SearchableList } from '@/components/SearchableList';
+import { photosOf, specimenText } from '@/geology/specimens';
+import { counted } from '@/geology/wording';
+import { useNameSearch } from '@/hooks/useNameSearch';
+import { useChildren, useProject, useRecord, useRecords } from '@/hooks/useProject';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'>): ReactElement {
+  const { collectionId } = route.params;
+  const project = useProject();
+  const collection = useRecord('collection', collectionId);
+  const specimens = useChildren('specimen', collectionId);
+  const media = useRecords('media');
+  const named = useMemo(
+    () => specimens.map((specimen) => ({ ...specimen, name: specimen.rockName })),
+    [specimens],
+  );
+  const search = useNameSearch<(typeof named)[number]>(named, specimenText);
+
+  const deleted = useIsFocused() && !collection;
+  useEffect(() => {
+    if (deleted) navigation.goBack();
+  }, [deleted, navigation]);
+
+  return (
+    <Screen
+      title={collection?.name ?? ''}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          <IconAction
+            icon="create-outline"
+            label="Edit collection"
+            onPress={() => navigation.navigate('CollectionEditor', { collectionId })}
+          />
+        </>
+      }
+    >
+      <SearchableList
+        search={search}
+        total={specimens.length}
+        noun="specimen"
+        extraData={media}
+        empty={
+          <EmptyState
+            icon="diamond-outline"
+            message="No specimens yet. Tap the plus to add a known rock and its photos."
+          />
+        }
+        renderItem={({ id, rockName, description }) => {
+          const photos = photosOf(project, id);
+          return (
+            <RecordCard
+              title={rockName}
+              subtitle={description}
+              leading={<ReferencePhoto file={photos[0]?.file} />}
+              facts={[{ icon: 'camera-outline', text: counted(photos.length, 'photo') }]}
+              onPress={() => navigation.navigate('SpecimenEditor', { collectionId, specimenId: id })}
+            />
+          );
+        }}
+      />
+      <AddButton
+        label="New specimen"
+        onPress={() => navigation.navigate('SpecimenEditor', { collectionId })}
+      />
+    </Screen>
+  );
+}

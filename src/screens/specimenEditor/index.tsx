@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { ButtonRow } from '@/components/ButtonRow';
+import { FormScreen } from '@/components/FormScreen';
+import { IconAction } from '@/components/IconAction';
+import { TextField } from '@/components/TextField';
+import { SPECIMEN_RULES } from '@/geology/specimens';
+import { useRecord } from '@/hooks/useProject';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function SpecimenEditorScreen({ navigation, route }: ScreenProps<'SpecimenEditor'>): ReactElement {
+  const { collectionId, specimenId } = route.params;
+  const collection = useRecord('collection', collectionId);
+  const form = useRecordForm({
+    kind: 'specimen',
+    recordId: specimenId,
+    blank: () => ({ collectionId, rockName: '', description: '', notes: '' }),
+    rules: () => SPECIMEN_RULES,
+  });
+  return (
+    <FormScreen
+      title={form.record?.rockName ?? 'New specimen'}
+      subtitle={collection?.name}
+      onBack={navigation.goBack}
+      actions={
+        form.record && <IconAction icon="trash-outline" label="Delete specimen" onPress={form.remove} />
+      }
+      footer={
+        <ButtonRow>
+          <ActionButton kind="secondary" label="Cancel" onPress={navigation.goBack} />
+          <ActionButton label="Save" onPress={form.saveAndClose} />
+        </ButtonRow>
+      }
+    >
+      <TextField label="Rock name" {...form.field('rockName')} />
+      <TextField
+        multiline
+        label="Description"
+        placeholder="Colour, grain size, texture, minerals"
+        {...form.field('description')}
+      />
+      <TextField
+        multiline
+        label="Notes"
+        placeholder="Where it is from, how to tell it apart"
+        {...form.field('notes')}
+      />
+    </FormScreen>
+  );
+}

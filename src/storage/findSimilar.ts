@@ -1,0 +1,46 @@
+import type { RecordSource, Stored } from '@/geology/records';
+import { photosOf } from '@/geology/specimens';
+import { type Candidate, rankSpecimens, type Scored } from '@/similarity/ranking';
+
+import { type OnProgress, pacer } from './pacing';
+import type { PhotoVectors } from './photoVectors';
+
+type SpecimenPhoto = Candidate & { photoId: string };
+
+export interface Similar {
+  matches: Scored<SpecimenPhoto>[];
+  /** The rock names of specimens with a photo that could not be read. */
+  unread: string[];
+}
+
+/** Ranks the specimens of every collection. A specimen's own photo is not matched with that specimen. */
+export async function findSimilar(
+  records: RecordSource,
+  vectors: PhotoVectors,
+  query: Stored<'media'>,
+  onProgress?: OnProgress,
+): Promise<Similar> {
+  await vectors.load();
+  const wanted = await vectors.of(query.file ?? '').catch(() => {
+    throw new Error(
+      'This photo cannot be read: its file is missing or damaged. Take it again, or try another. Nothing was changed.',
+    );
+  });
+
+  const specimens = records.all('specimen').filter(({ id }) => id !== query.ownerId);
+  const candidates: SpecimenPhoto[] = [];
+  const unread = new Set<string>();
+  const pace = pacer(onProgress);
+  for (const [done, specimen] of specimens.entries()) {
+    for (const { id, file } of photosOf(records, specimen.id)) {
+      let vector = vectors.kept(file);
+      if (!vector) {
+        await pace(done, specimens.length);
+        vector = await vectors.of(file).catch(() => undefined);
+      }
+      if (vector) candidates.push({ specimenId: specimen.id, photoId: id, vector });
+      else unread.add(specimen.rockName);
+    }
+  }
+  return { matches: rankSpecimens(wanted, candidates), unread: [...unread] };
+}
