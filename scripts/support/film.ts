@@ -52,7 +52,7 @@ export class Film {
   /** Changes the caption, and leaves time to read it. */
   async say(caption: string): Promise<void> {
     this.caption = caption;
-    await this.frame(1 + caption.length / 35);
+    await this.frame(1 + caption.length / 25);
   }
 
   async tap(target: Locator): Promise<void> {
@@ -62,7 +62,7 @@ export class Film {
     await target.click();
     await this.page.mouse.move(0, 0);
     await this.page.waitForTimeout(SETTLE_MS);
-    await this.frame(0.6);
+    await this.frame(0.9);
   }
 
   async type(field: Locator, text: string): Promise<void> {

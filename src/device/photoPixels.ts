@@ -3,7 +3,7 @@ import { decode } from 'jpeg-js';
 
 import { type Pixels, workingSize } from '@/similarity/pixels';
 
-import { discardTemporary } from './temporaryFile';
+import { openCaptured } from './capturedFile';
 
 /** Any picture that the platform can show, at the working size. It gives no pixels, only a small JPEG. */
 export async function readPhotoPixels(uri: string): Promise<Pixels> {
@@ -16,13 +16,10 @@ export async function readPhotoPixels(uri: string): Promise<Pixels> {
       context.resize({ width: width * times, height: height * times });
     }
     const small = await context.resize({ width, height }).renderAsync();
-    const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.95, base64: true });
+    const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.95 });
     for (const image of [whole, small]) image.release();
-    discardTemporary(saved.uri);
-    return decode(
-      Uint8Array.from(atob(saved.base64 ?? ''), (letter) => letter.charCodeAt(0)),
-      { useTArray: true },
-    );
+    const file = await openCaptured(saved.uri);
+    return decode(await file.read(0, file.size).finally(file.release), { useTArray: true });
   } finally {
     context.release();
   }

@@ -1,10 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { Icon } from '@/components/Icon';
-import { useProject } from '@/hooks/useProject';
-import { projectFileUri } from '@/storage/projectFiles';
+import { useMediaUri } from '@/hooks/useMediaUri';
 
 interface Props {
   file: string | null | undefined;
@@ -13,25 +12,14 @@ interface Props {
 }
 
 export function ReferencePhoto({ file, label }: Props): ReactElement {
-  const project = useProject();
-  const [found, setFound] = useState<{ file: string; uri: string }>();
-  useEffect(() => {
-    let wanted = true;
-    if (file)
-      projectFileUri(project, file).then(
-        (uri) => wanted && setFound({ file, uri }),
-        () => undefined,
-      );
-    return () => void (wanted = false);
-  }, [project, file]);
-
+  const { uri } = useMediaUri(file ?? null, label ? 'original' : 'thumbnail');
   return (
     <View aria-hidden={!label} style={[styles.frame, label ? styles.whole : styles.thumbnail]}>
-      {found && found.file === file ? (
+      {uri ? (
         <Image
           accessible
           aria-label={label}
-          source={{ uri: found.uri }}
+          source={{ uri }}
           resizeMode={label ? 'contain' : 'cover'}
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}

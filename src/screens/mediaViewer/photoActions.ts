@@ -2,5 +2,6 @@
 import type { ComponentType } from 'react';
 
 import type { Media } from '@/geology/records';
+import { FindSimilar } from '@/screens/similar/components/FindSimilar';
 
-export const PHOTO_ACTIONS: readonly ComponentType<{ photo: Media }>[] = [];
+export const PHOTO_ACTIONS: readonly ComponentType<{ photo: Media }>[] = [FindSimilar];

@@ -4,6 +4,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
+import { MediaStrip } from '@/components/MediaStrip';
 import { TextField } from '@/components/TextField';
 import { SPECIMEN_RULES } from '@/geology/specimens';
 import { useRecord } from '@/hooks/useProject';
@@ -35,6 +36,7 @@ export function SpecimenEditorScreen({ navigation, route }: ScreenProps<'Specime
       }
     >
       <TextField label="Rock name" {...form.field('rockName')} />
+      <MediaStrip ownerId={form.recordId} form={form} types={['photo']} />
       <TextField
         multiline
         label="Description"

@@ -1,3 +1,0 @@
-export function discardTemporary(uri: string): void {
-  URL.revokeObjectURL(uri);
-}
