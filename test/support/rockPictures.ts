@@ -75,6 +75,6 @@ export const drawnRock = (name: keyof typeof ROCKS): Pixels => drawn(480, 360, R
 
 /** Even stripes at an angle. */
 export function stripes(angleDeg: number): Pixels {
-  const [cos, sin] = [Math.cos, Math.sin].map((part) => part((angleDeg * Math.PI) / 180));
-  return drawn(256, 256, (x, y) => shaded(GREY, 1 + 0.5 * sin((x * cos + y * sin) / 4)));
+  const [across, down] = [Math.cos, sin].map((part) => part((angleDeg * Math.PI) / 180));
+  return drawn(256, 256, (x, y) => shaded(GREY, 1 + 0.5 * sin((x * across + y * down) / 4)));
 }

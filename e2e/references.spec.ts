@@ -1,0 +1,60 @@
+import { readFileSync } from 'node:fs';
+
+import { hasReference, NO_REFERENCE, referencePath, referenceRows } from '../test/support/reference';
+import { cropped, drawnRock, fromJpeg, ROCK_NAMES, toJpeg, turned } from '../test/support/rockPictures';
+import { createProject, cutNetwork, expect, test } from './support';
+import { addCollection, findSimilarTo, matches, startPointPhotos } from './support/references';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const drawn = (names) => Object.fromEntries(names.map((name) => [name, toJpeg(drawnRock(name))]));
+const retaken = (picture) => toJpeg(turned(cropped(picture, 0.75)));
+
+test(
+  'among five specimens, a cropped and turned photo of one ranks it first',
+  { tag: '@check-12' },
+  async ({ page }) => {
+    await createProject(page);
+    await cutNetwork(page);
+    await addCollection(page, 'Type rocks', drawn(ROCK_NAMES));
+    await page.getByRole('searchbox', { name: 'Search specimens' }).fill('hand gneiss');
+    await expect(page.getByText('1 of 5 specimens')).toBeVisible();
+    await button(page, 'Back').click();
+
+    await startPointPhotos(page);
+    await findSimilarTo(page, retaken(drawnRock('Gneiss')));
+    await expect(matches(page)).toHaveCount(5);
+    await expect(matches(page).first()).toContainText('1. Gneiss');
+
+    await matches(page).first().click();
+    await expect(page.getByRole('group', { name: 'Description Hand specimen of Gneiss' })).toBeVisible();
+    for (const [name, width] of [
+      ['Your photo', 270],
+      ['Reference photo', 480],
+    ]) {
+      await expect(page.getByRole('img', { name })).toHaveJSProperty('naturalWidth', width);
+    }
+  },
+);
+
+test(
+  'a real photo, cropped and turned, finds the other half of its rock',
+  { tag: '@check-12' },
+  async ({ page }) => {
+    test.skip(!hasReference, NO_REFERENCE);
+    const half = (name, side) => readFileSync(referencePath(`photos/${name}-${side}.jpg`));
+    const names = [...new Set(referenceRows('photos/photos.csv').map((row) => row.specimen))].slice(0, 5);
+    await createProject(page);
+    await addCollection(page, 'Textbook', Object.fromEntries(names.map((name) => [name, half(name, 'a')])));
+    await button(page, 'Back').click();
+    await startPointPhotos(page);
+    await findSimilarTo(page, retaken(fromJpeg(half(names[0], 'b'))));
+    await expect(matches(page).first().getByText(`1. ${names[0]}`, { exact: true })).toBeVisible();
+  },
+);
+
+test('with no specimens, Find similar says where to add them', async ({ page }) => {
+  await createProject(page);
+  await startPointPhotos(page);
+  await findSimilarTo(page, toJpeg(drawnRock('Basalt')));
+  await expect(page.getByText(/Add specimens with photos on the References tab/)).toBeVisible();
+});
