@@ -58,6 +58,8 @@ export function CameraCapture({
               facing="back"
               mode={video ? 'video' : 'picture'}
               mute={!sound}
+              // Android otherwise crops the preview, and a tray that fills it would not fill the photo.
+              ratio={video ? undefined : '4:3'}
               responsiveOrientationWhenOrientationLocked
               onCameraReady={() => setState('ready')}
               onMountError={() => setState('broken')}
