@@ -27,4 +27,9 @@ export function placesOf(shapes: readonly ShapeFields[], pictures: readonly Pict
 
 export type ShapeStyle = Pick<ShapeFields, 'color' | 'widthPx' | 'fillColor' | 'fillOpacity'>;
 
-export const PLAIN_STYLE: ShapeStyle = { color: '#FF7A1A', widthPx: 2, fillColor: '#FF7A1A', fillOpacity: 0.2 };
+export const PLAIN_STYLE: ShapeStyle = {
+  color: '#FF7A1A',
+  widthPx: 2,
+  fillColor: '#FF7A1A',
+  fillOpacity: 0.2,
+};

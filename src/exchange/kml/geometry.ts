@@ -8,11 +8,18 @@ import { child, findAll, textOf, type XmlNode } from './xmlTree';
 const numberOf = (text: string): number => (text === '' ? NaN : Number(text));
 
 function isPlace(vertex: Vertex): boolean {
-  return vertex.length <= 3 && vertex.every(Number.isFinite) && Math.abs(vertex[0]) <= 360 && Math.abs(vertex[1]) <= 90;
+  return (
+    vertex.length <= 3 &&
+    vertex.every(Number.isFinite) &&
+    Math.abs(vertex[0]) <= 360 &&
+    Math.abs(vertex[1]) <= 90
+  );
 }
 
 function pathOf(node: XmlNode | undefined): Vertex[] {
-  const tuples = textOf(node, 'coordinates').replace(/\s*,\s*/g, ',').split(/\s+/);
+  const tuples = textOf(node, 'coordinates')
+    .replace(/\s*,\s*/g, ',')
+    .split(/\s+/);
   return tuples.map((tuple) => tuple.replace(/,$/, '').split(',').map(numberOf));
 }
 
@@ -23,7 +30,8 @@ function ringOf(node: XmlNode): Vertex[] {
 }
 
 function checked(type: Part['type'], paths: Vertex[][]): Part | null {
-  const sound = paths.length > 0 && paths.every((path) => path.length >= LEAST_VERTICES[type] && path.every(isPlace));
+  const sound =
+    paths.length > 0 && paths.every((path) => path.length >= LEAST_VERTICES[type] && path.every(isPlace));
   return sound ? partFrom(type, paths) : null;
 }
 
@@ -31,11 +39,21 @@ function partOf(node: XmlNode): Part | null {
   if (node.name === 'Model') return null;
   if (node.name === 'Point') return checked('Point', [pathOf(node)]);
   if (node.name === 'Track') {
-    const path = findAll(node, ['coord']).flatMap(({ text }) => (text.trim() ? [text.trim().split(/[\s,]+/).map(Number)] : []));
+    const path = findAll(node, ['coord']).flatMap(({ text }) =>
+      text.trim()
+        ? [
+            text
+              .trim()
+              .split(/[\s,]+/)
+              .map(Number),
+          ]
+        : [],
+    );
     return checked(path.length === 1 ? 'Point' : 'LineString', [path]);
   }
   if (node.name !== 'Polygon') return checked('LineString', [pathOf(node)]);
-  const rings = (side: string): XmlNode[] => findAll(node, [side]).flatMap((each) => findAll(each, ['LinearRing']));
+  const rings = (side: string): XmlNode[] =>
+    findAll(node, [side]).flatMap((each) => findAll(each, ['LinearRing']));
   const outer = rings('outerBoundaryIs');
   return outer.length === 1 ? checked('Polygon', [...outer, ...rings('innerBoundaryIs')].map(ringOf)) : null;
 }
@@ -54,9 +72,16 @@ export function cornersOf(overlay: XmlNode): Picture['corners'] | null {
 }
 
 function boxCorners(box: XmlNode | undefined): Vertex[] {
-  const [north, south, west, typedEast] = ['north', 'south', 'west', 'east'].map((side) => numberOf(textOf(box, side)));
+  const [north, south, west, typedEast] = ['north', 'south', 'west', 'east'].map((side) =>
+    numberOf(textOf(box, side)),
+  );
   const east = typedEast < west ? typedEast + 360 : typedEast;
-  const corners = [[west, north], [east, north], [east, south], [west, south]];
+  const corners = [
+    [west, north],
+    [east, north],
+    [east, south],
+    [west, south],
+  ];
   const turn = Number(textOf(box, 'rotation')) * RADIANS_PER_DEGREE;
   if (turn === 0) return corners;
   // Anticlockwise, and on the ground, where a degree of longitude is shorter than one of latitude.
@@ -64,6 +89,9 @@ function boxCorners(box: XmlNode | undefined): Vertex[] {
   const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
   return corners.map((corner) => {
     const [x, y] = [(corner[0] - lon) * shrink, corner[1] - lat];
-    return [lon + (x * Math.cos(turn) - y * Math.sin(turn)) / shrink, lat + x * Math.sin(turn) + y * Math.cos(turn)];
+    return [
+      lon + (x * Math.cos(turn) - y * Math.sin(turn)) / shrink,
+      lat + x * Math.sin(turn) + y * Math.cos(turn),
+    ];
   });
 }

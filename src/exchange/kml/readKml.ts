@@ -1,8 +1,8 @@
 // Reads a KML or KMZ. A link is followed only to a file inside the same KMZ: nothing is fetched.
-import { unzipSync } from 'fflate';
-
+import { readZip } from '@/exchange/zip/readZip';
 import type { Picture } from '@/geology/layer';
 import { type OnProgress, pacer, stage } from '@/storage/pacing';
+import type { ByteSource } from '@/storage/projectFiles';
 
 import { cornersOf, partsOf } from './geometry';
 import { colorOf, styleReader } from './styles';
@@ -11,13 +11,10 @@ import { attributeOf, child, findAll, textOf, type XmlNode, xmlTree } from './xm
 
 const MAX_KML_BYTES = 50 * 2 ** 20;
 const MAX_KMZ_BYTES = 200 * 2 ** 20;
-const TOO_LARGE = 'It is over the limit of 50 MB of KML, or 200 MB with pictures. Split it, or clip it to your area.';
+const TOO_LARGE =
+  'It is over the limit of 50 MB of KML, or 200 MB with pictures. Split it, or clip it to your area.';
 
-export interface KmlFile {
-  name: string;
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-}
+export type KmlFile = ByteSource & { name: string };
 
 export type Overlay = Omit<Picture, 'file'> & { bytes: Uint8Array; extension: string; drawOrder: number };
 export type Skip = 'placemark' | 'part' | 'picture' | 'link' | 'screen';
@@ -31,37 +28,26 @@ export interface KmlContent {
 interface Bundle {
   /** In lower case, as Windows ignores it. */
   names: string[];
-  bytesOf(name: string): Uint8Array;
-}
-
-function unpack(zip: Uint8Array, filter: (name: string, size: number) => boolean): Uint8Array[] {
-  try {
-    return Object.values(unzipSync(zip, { filter: ({ name, originalSize }) => filter(plainPath(name), originalSize) }));
-  } catch {
-    throw new Error('It is a damaged or incomplete KMZ. Copy or export it again.');
-  }
+  bytesOf(name: string): Promise<Uint8Array>;
 }
 
 const plainPath = (path: string): string => path.replace(/\\/g, '/').toLowerCase();
 
 async function bundleOf(file: KmlFile): Promise<Bundle> {
   const [first, second] = await file.read(0, 2);
-  const zipped = first === 0x50 && second === 0x4b;
-  if (file.size > (zipped ? MAX_KMZ_BYTES : MAX_KML_BYTES)) throw new Error(TOO_LARGE);
-  const bytes = await file.read(0, file.size);
-  if (!zipped) return { names: ['doc.kml'], bytesOf: () => bytes };
-
-  const names: string[] = [];
-  let [kmlBytes, allBytes] = [0, 0];
-  unpack(bytes, (name, size) => {
-    if (!name.startsWith('__macosx/')) names.push(name);
-    allBytes += size;
-    if (name.endsWith('.kml')) kmlBytes += size;
-    return false;
-  });
-  if (kmlBytes > MAX_KML_BYTES || allBytes > MAX_KMZ_BYTES) throw new Error(TOO_LARGE);
-  if (names.some((name) => /^\/|(^|\/)\.\.\//.test(name))) throw new Error('It has a path that leaves its folder.');
-  return { names, bytesOf: (wanted) => unpack(bytes, (name) => name === wanted)[0] };
+  if (first !== 0x50 || second !== 0x4b) {
+    if (file.size > MAX_KML_BYTES) throw new Error(TOO_LARGE);
+    return { names: ['doc.kml'], bytesOf: () => file.read(0, file.size) };
+  }
+  const entries = new Map([...(await readZip(file))].map(([name, entry]) => [plainPath(name), entry]));
+  const names = [...entries.keys()].filter((name) => !name.startsWith('__macosx/'));
+  const bytesIn = (some: string[]): number => some.reduce((sum, name) => sum + entries.get(name)!.size, 0);
+  if (
+    bytesIn(names.filter((name) => name.endsWith('.kml'))) > MAX_KML_BYTES ||
+    bytesIn(names) > MAX_KMZ_BYTES
+  )
+    throw new Error(TOO_LARGE);
+  return { names, bytesOf: (name) => entries.get(name)!.bytes() };
 }
 
 function linked({ names }: Bundle, from: string, href: string): string | undefined {
@@ -99,11 +85,13 @@ export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<K
   const content: KmlContent = { placemarks: [], overlays: [], skipped: {} };
   const skip = (what: Skip): void => void (content.skipped[what] = (content.skipped[what] ?? 0) + 1);
 
+  const paceFiles = pacer(onProgress);
   // Every KML in a KMZ is read once, so a link inside it has nothing left to do, and a loop is harmless.
   for (const [index, path] of kmls.entries()) {
     const progress = stage(onProgress, index / kmls.length, (index + 1) / kmls.length);
-    const xml = decode(bundle.bytesOf(path));
-    if (!/<(\w+:)?(kml|Document|Folder|Placemark)[\s>]/.test(xml)) throw new Error('It is not a KML or KMZ file.');
+    const xml = decode(await bundle.bytesOf(path));
+    if (!/<(\w+:)?(kml|Document|Folder|Placemark)[\s>]/.test(xml))
+      throw new Error('It is not a KML or KMZ file.');
     const root = await xmlTree(xml, stage(progress, 0, 0.6));
     const styleOf = styleReader(root);
     const features = findAll(root, FEATURES);
@@ -125,15 +113,16 @@ export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<K
         }
       } else if (node.name === 'GroundOverlay') {
         const corners = cornersOf(node);
-        const bytes = target ? bundle.bytesOf(target) : new Uint8Array();
+        const bytes = target ? await bundle.bytesOf(target) : new Uint8Array();
         const extension = PICTURE_TYPES[`${bytes[0]},${bytes[1]}`];
         const [opacity, drawOrder] = [colorOf(node)?.opacity ?? 1, Number(textOf(node, 'drawOrder')) || 0];
-        if (corners && extension) content.overlays.push({ name, corners, opacity, bytes, extension, drawOrder });
+        if (corners && extension)
+          content.overlays.push({ name, corners, opacity, bytes, extension, drawOrder });
         else skip('picture');
       } else if (node.name !== 'NetworkLink') skip('screen');
       else if (!target?.endsWith('.kml') || target === path) skip('link');
     }
-    if (kmls.length > 1) await new Promise((resume) => setTimeout(resume, 0)).then(() => progress(1));
+    await paceFiles(index + 1, kmls.length);
   }
   content.overlays.sort((a, b) => a.drawOrder - b.drawOrder);
   return content;

@@ -4,7 +4,8 @@ import { PLAIN_STYLE, type ShapeStyle } from '@/geology/shapes';
 import { attributeOf, child, findAll, textOf, type XmlNode } from './xmlTree';
 
 export function colorOf(node: XmlNode | undefined): { hex: string; opacity: number } | undefined {
-  const [, alpha = 'ff', blue, green, red] = /^#?(\w\w)?(\w\w)(\w\w)(\w\w)$/.exec(textOf(node, 'color')) ?? [];
+  const [, alpha = 'ff', blue, green, red] =
+    /^#?(\w\w)?(\w\w)(\w\w)(\w\w)$/.exec(textOf(node, 'color')) ?? [];
   if (!/^[\da-f]{8}$/i.test(alpha + blue + green + red)) return undefined;
   return { hex: `#${red}${green}${blue}`.toUpperCase(), opacity: parseInt(alpha, 16) / 255 };
 }
@@ -19,9 +20,14 @@ export function styleReader(root: XmlNode): (placemark: XmlNode, parts: Part[]) 
     if (!node || hops > 5) return [];
     if (node.name === 'Style') return [node];
     if (node.name === 'StyleMap')
-      return stylesOf(node.children.find((pair) => textOf(pair, 'key') === 'normal'), hops + 1);
+      return stylesOf(
+        node.children.find((pair) => textOf(pair, 'key') === 'normal'),
+        hops + 1,
+      );
     const named = shared.get(textOf(node, 'styleUrl').replace(/.*#/, ''));
-    return [child(node, 'Style') ?? child(node, 'StyleMap'), named].flatMap((each) => stylesOf(each, hops + 1));
+    return [child(node, 'Style') ?? child(node, 'StyleMap'), named].flatMap((each) =>
+      stylesOf(each, hops + 1),
+    );
   }
 
   return (placemark, parts) => {
@@ -31,7 +37,8 @@ export function styleReader(root: XmlNode): (placemark: XmlNode, parts: Part[]) 
     const off = (name: string): boolean => ['0', 'false'].includes(textOf(giving('PolyStyle', name), name));
     const all = (type: Part['type']): boolean => parts.every((part) => part.type === type);
 
-    const color = colorOf(giving(all('Point') ? 'IconStyle' : 'LineStyle', 'color'))?.hex ?? PLAIN_STYLE.color;
+    const color =
+      colorOf(giving(all('Point') ? 'IconStyle' : 'LineStyle', 'color'))?.hex ?? PLAIN_STYLE.color;
     const fill = colorOf(giving('PolyStyle', 'color'));
     const width = parseFloat(textOf(giving('LineStyle', 'width'), 'width'));
     const widthPx = width >= 0 ? Math.min(width, 20) : PLAIN_STYLE.widthPx;

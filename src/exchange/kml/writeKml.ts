@@ -26,7 +26,8 @@ function color(hex: string, opacity = 1): string {
 
 function geometry(part: Part): string {
   if (part.type === 'Point') return tag('Point', coordinates([part.coordinates]));
-  if (part.type === 'LineString') return tag('LineString', tag('tessellate', 1) + coordinates(part.coordinates));
+  if (part.type === 'LineString')
+    return tag('LineString', tag('tessellate', 1) + coordinates(part.coordinates));
   const rings = part.coordinates.map((ring, index) =>
     tag(index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs', tag('LinearRing', coordinates(ring))),
   );
@@ -62,7 +63,11 @@ function groundOverlay({ name, file, corners, opacity }: Picture): string {
   return tag('GroundOverlay', tag('name', escaped(name)) + color('#ffffff', opacity) + icon + frame);
 }
 
-export async function kmlText(name: string, folders: readonly KmlFolder[], onProgress?: OnProgress): Promise<string> {
+export async function kmlText(
+  name: string,
+  folders: readonly KmlFolder[],
+  onProgress?: OnProgress,
+): Promise<string> {
   const pace = pacer(onProgress);
   const total = folders.reduce((sum, { placemarks }) => sum + placemarks.length, 0);
   const lines = [

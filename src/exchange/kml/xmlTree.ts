@@ -52,7 +52,8 @@ export async function xmlTree(xml: string, onProgress?: OnProgress): Promise<Xml
       if (name !== node.name) throw broken(`</${name}> does not close <${node.name}>`);
       open.pop();
     } else {
-      if (open.length > MAX_DEPTH) throw new Error(`It is nested deeper than ${MAX_DEPTH}. Flatten its folders.`);
+      if (open.length > MAX_DEPTH)
+        throw new Error(`It is nested deeper than ${MAX_DEPTH}. Flatten its folders.`);
       const element = { name, attributes, text: '', children: [] };
       node.children.push(element);
       if (!empty) open.push(element);

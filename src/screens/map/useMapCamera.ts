@@ -21,7 +21,7 @@ import type { Scene } from './useScene';
 
 const WHOLE_WORLD: Camera = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0 };
 /** Clear of the chips and a banner, the buttons and the scale bar. */
-const MARGINS = { top: 136, right: 96, bottom: 76, left: 48 };
+const MARGINS = { top: 136, right: 96, bottom: 76, left: 76 };
 const BESIDE_SHEET = { top: 64, right: 56, bottom: 24, left: 56 };
 const FOLLOW_MS = 250;
 
@@ -35,6 +35,8 @@ export interface MapCamera {
   /** A cover is the part of the map's height that a sheet takes. False where nothing is shown. */
   zoomToShown: (cover?: number) => boolean;
   goTo: (place: LatLon) => void;
+  /** Shows all the places above a cover. */
+  showAll: (places: readonly LatLon[], cover: number) => void;
   /** Moves the map only if the place would be under the cover. */
   keepInSight: (place: LatLon, cover: number) => void;
   /** Slides the map by half of a cover that comes (positive) or goes, so its middle stays in the middle. */
@@ -42,8 +44,11 @@ export interface MapCamera {
 }
 
 export function useMapCamera(size: MapSize, { sights, drawing }: Scene, fix: LatLon | null): MapCamera {
-  function fitting(camera: Camera, cover = 0): CameraGoal | null {
-    const places = shownPlaces(sights, drawing);
+  function fitting(
+    camera: Camera,
+    cover = 0,
+    places: readonly LatLon[] = shownPlaces(sights, drawing),
+  ): CameraGoal | null {
     const margins = cover ? { ...BESIDE_SHEET, bottom: BESIDE_SHEET.bottom + cover * size.height } : MARGINS;
     return places.length > 0 ? cameraFitting({ ...camera, ...size }, places, margins) : null;
   }
@@ -86,6 +91,7 @@ export function useMapCamera(size: MapSize, { sights, drawing }: Scene, fix: Lat
       if (fitted) setGoal(fitted);
       return fitted !== null;
     },
+    showAll: (places, cover) => setGoal(fitting(exact.current, cover, places) ?? goal),
     goTo: (centre) => setGoal({ centre, zoom: Math.max(exact.current.zoom, OUTCROP_ZOOM) }),
     keepInSight(place, cover) {
       const { x, y } = toScreen(viewportNow(), place);

@@ -7,13 +7,15 @@ import type { MapTouch } from '@/device/mapViewProps';
 import { markersAt, markersInBox } from '@/mapping/picking';
 import type { XY } from '@/mapping/viewport';
 import type { Sights } from '@/visibility/sight';
-import type { Marker } from '@/visibility/view';
+import type { Marker, MarkerKind } from '@/visibility/view';
 
 import type { MapCamera } from './useMapCamera';
 
 export type Focus =
   | { on: 'map' }
-  | { on: 'visibility' }
+  | { on: 'visibility'; kind?: MarkerKind }
+  | { on: 'layers' }
+  | { on: 'draw' }
   | { on: 'marker'; marker: Marker }
   | { on: 'stack'; markers: Marker[] }
   | { on: 'place'; place: LatLon }
@@ -71,7 +73,7 @@ export function useMapFocus(sights: Sights, camera: MapCamera): MapFocus {
         select(others.length < selected.length ? others : [...selected, ...markers]);
       } else if (markers.length > 1) turnTo({ on: 'stack', markers });
       else if (markers.length === 1) turnTo({ on: 'marker', marker: markers[0] });
-      else if (focus.on !== 'visibility') turnTo({ on: 'map' });
+      else if (focus.on !== 'visibility' && focus.on !== 'layers') turnTo({ on: 'map' });
     },
     onLongPress({ place }) {
       if (focus.on !== 'selection') turnTo({ on: 'place', place });

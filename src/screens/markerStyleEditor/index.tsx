@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { ask } from '@/state/questions';
 
 import { StylePreview } from './components/StylePreview';
-import { Swatches } from './components/Swatches';
+import { Swatches } from '@/components/Swatches';
 
 const SIZES = [
   { value: 10, label: 'Tiny' },

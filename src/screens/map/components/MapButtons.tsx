@@ -25,12 +25,13 @@ export function MapButton({
   );
 }
 
-/** The plus, and a column that rises from it under the thumb. More buttons than fit start a second column. */
-export function MapButtons({ children }: { children: ReactNode }): ReactElement {
+/** What changes the view rises from the plus, under the thumb. The tools stand along the other edge. */
+export function MapButtons({ children, tools }: { children: ReactNode; tools: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
       <View style={styles.column}>{children}</View>
+      <View style={[styles.column, styles.tools]}>{tools}</View>
       <AddButton label="New point here" onPress={() => navigation.navigate('PointEditor', {})} />
     </>
   );
@@ -49,6 +50,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
+  tools: { left: size.gap, flexWrap: 'wrap' },
   button: {
     width: SIDE,
     height: SIDE,

@@ -5,6 +5,9 @@ import { VISIBILITY_SHEET_SHARE, VisibilitySheet } from '@/components/Visibility
 import { type GpsState, retryGps } from '@/device/location';
 import { useAppNavigation } from '@/navigation/routes';
 
+import { DrawChooser } from '../layers/DrawChooser';
+import { LayersPanel } from '../layers/LayersPanel';
+import type { StackedLayer } from '../layers/useLayerStack';
 import type { CompassLock } from '../useCompassLock';
 import type { MapCamera } from '../useMapCamera';
 import type { MapFocus } from '../useMapFocus';
@@ -14,7 +17,10 @@ import { MarkerCard } from './MarkerCard';
 import { PlaceCard } from './PlaceCard';
 import { StackChooser } from './StackChooser';
 
+const LAYERS_SHARE = 0.55;
+
 interface Props {
+  stack: readonly StackedLayer[];
   doing: MapFocus;
   camera: MapCamera;
   lock: CompassLock;
@@ -22,7 +28,7 @@ interface Props {
 }
 
 /** The buttons, or the one card, sheet or bar that stands in their place. */
-export function MapFoot({ doing: { focus, turnTo, onBox }, camera, lock, gps }: Props): ReactElement {
+export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, gps }: Props): ReactElement {
   const navigation = useAppNavigation();
   const close = (): void => turnTo({ on: 'map' });
 
@@ -40,8 +46,25 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, lock, gps }: 
   switch (focus.on) {
     case 'map':
       return (
-        <MapButtons>
+        <MapButtons
+          tools={
+            <>
+              <MapButton icon="pencil" label="Draw" onPress={() => turnTo({ on: 'draw' })} />
+              <MapButton
+                icon="crop"
+                label="Select with a box"
+                onPress={() => turnTo({ on: 'selection', markers: [], boxing: true })}
+              />
+              <MapButton
+                icon="cloud-download-outline"
+                label="Offline download"
+                onPress={() => navigation.navigate('Offline', { viewport: camera.viewportNow() })}
+              />
+            </>
+          }
+        >
           <MapButton icon="eye" label="Visibility" onPress={() => turnTo({ on: 'visibility' })} />
+          <MapButton icon="layers" label="Layers" onPress={() => turnTo({ on: 'layers' })} />
           <MapButton icon="locate" label="Locate me" onPress={locate} />
           <MapButton
             icon={lock.declinationDeg === null ? 'compass-outline' : 'compass'}
@@ -49,22 +72,28 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, lock, gps }: 
             onPress={lock.toggle}
           />
           <MapButton icon="scan" label="Zoom to shown" onPress={zoomToShown} />
-          <MapButton
-            icon="crop"
-            label="Select with a box"
-            onPress={() => turnTo({ on: 'selection', markers: [], boxing: true })}
-          />
-          <MapButton
-            icon="cloud-download-outline"
-            label="Offline download"
-            onPress={() => navigation.navigate('Offline', { viewport: camera.viewportNow() })}
-          />
         </MapButtons>
       );
     case 'visibility':
       return (
-        <VisibilitySheet visible onClose={close} onZoomToShown={() => zoomToShown(VISIBILITY_SHEET_SHARE)} />
+        <VisibilitySheet
+          visible
+          kind={focus.kind}
+          onClose={close}
+          onZoomToShown={() => zoomToShown(VISIBILITY_SHEET_SHARE)}
+        />
       );
+    case 'layers':
+      return (
+        <LayersPanel
+          stack={stack}
+          onFrame={(places) => camera.showAll(places, LAYERS_SHARE)}
+          onVisibility={(kind) => turnTo({ on: 'visibility', kind })}
+          onClose={close}
+        />
+      );
+    case 'draw':
+      return <DrawChooser onClose={close} />;
     case 'marker':
       return <MarkerCard chosen={focus.marker} gps={gps} onClose={close} />;
     case 'stack':

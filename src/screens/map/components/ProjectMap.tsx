@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { MapSize } from '@/mapping/viewport';
 
+import { ShapeEditor } from '../layers/ShapeEditor';
+import { useDrawing } from '../layers/useDrawing';
 import { partsOf, useLayerStack } from '../layers/useLayerStack';
 import { useCompassLock } from '../useCompassLock';
 import { useMapCamera } from '../useMapCamera';
@@ -22,28 +24,37 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const camera = useMapCamera(size, scene, gps.fix);
   const doing = useMapFocus(scene.sights, camera);
   const stack = useLayerStack();
-  const description = useMapDescription(scene, camera.viewport, gps, doing.ringed, partsOf(stack));
+  const drawing = useDrawing(stack, camera);
+  const draws = drawing.draft !== null || doing.focus.on === 'draw';
+  const description = useMapDescription(scene, camera.viewport, gps, doing.ringed, [
+    ...partsOf(stack),
+    drawing.description,
+  ]);
   return (
     <>
       <TurningMap
         lock={lock}
-        still={doing.focus.on === 'selection' && doing.focus.boxing}
+        still={draws || (doing.focus.on === 'selection' && doing.focus.boxing)}
         description={description}
         goal={camera.goal}
         token={token}
         onCamera={camera.onCamera}
-        onTap={doing.onTap}
-        onLongPress={doing.onLongPress}
+        onTap={draws ? drawing.onTap : doing.onTap}
+        onLongPress={draws ? drawing.onTap : doing.onLongPress}
       />
       {inFront && (
         <>
           <ScaleBar viewport={camera.viewport} />
           <MapNotices
-            quiet={doing.focus.on !== 'map' || lock.declinationDeg !== null}
+            quiet={draws || doing.focus.on !== 'map' || lock.declinationDeg !== null}
             denied={gps.problem === 'denied'}
             empty={scene.sights.point.total + scene.sights.hole.total === 0}
           />
-          <MapFoot lock={lock} doing={doing} camera={camera} gps={gps} />
+          {drawing.draft ? (
+            <ShapeEditor draft={drawing.draft} />
+          ) : (
+            <MapFoot stack={stack} lock={lock} doing={doing} camera={camera} gps={gps} />
+          )}
         </>
       )}
     </>

@@ -1,0 +1,132 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { ProgressDialog } from '@/components/ProgressDialog';
+import { Sheet } from '@/components/Sheet';
+import { WordAction } from '@/components/WordAction';
+import type { LatLon } from '@/coordinates/position';
+import { pickFile } from '@/device/filePicker';
+import { shareContent } from '@/device/sharing';
+import { importLayer, layerKmz } from '@/exchange/kml/layerFiles';
+import { KMZ_TYPE } from '@/exchange/kml/writeKml';
+import { placesOf } from '@/geology/shapes';
+import { useAppDispatch } from '@/hooks/useAppState';
+import { useLongJob } from '@/hooks/useLongJob';
+import { useProject } from '@/hooks/useProject';
+import { useChangeVisibility, useSight } from '@/hooks/useSight';
+import { moved } from '@/mapping/layerView';
+import { layerLookSet, layersOrdered } from '@/state/layers';
+import { MARKER_KIND_LABELS, MARKER_KINDS, type MarkerKind } from '@/visibility/view';
+import { shareText } from '@/visibility/wording';
+
+import { LayerOptions } from './LayerOptions';
+import { LayerRow } from './LayerRow';
+import type { StackedLayer } from './useLayerStack';
+
+interface Props {
+  stack: readonly StackedLayer[];
+  onFrame: (places: LatLon[]) => void;
+  onVisibility: (kind: MarkerKind) => void;
+  onClose: () => void;
+}
+
+function MarkerRow({ kind, onPress }: { kind: MarkerKind; onPress: () => void }): ReactElement {
+  const sight = useSight(kind);
+  const change = useChangeVisibility();
+  return (
+    <LayerRow
+      name={MARKER_KIND_LABELS[kind]}
+      detail={`${shareText(sight)} shown`}
+      icon={kind === 'point' ? 'ellipse' : 'triangle'}
+      on={sight.choices.on}
+      onSwitch={(on) => change({ type: 'master', kind, on })}
+      onPress={onPress}
+    />
+  );
+}
+
+export function LayersPanel({ stack, onFrame, onVisibility, onClose }: Props): ReactElement {
+  const project = useProject();
+  const dispatch = useAppDispatch();
+  const job = useLongJob();
+  const [openId, setOpenId] = useState<string>();
+  const [outcome, setOutcome] = useState('');
+  const [failed, setFailed] = useState('');
+  const ids = stack.map(({ id }) => id);
+  const move = (from: number, by: number): void => void dispatch(layersOrdered(moved(ids, from, from + by)));
+
+  const importFile = (): Promise<void> =>
+    job.run('Importing the layer', async (onProgress) => {
+      setOutcome('');
+      const file = await pickFile();
+      if (!file) return;
+      setFailed(`${file.name} was not imported.`);
+      const { layerId, summary } = await importLayer(project, file, onProgress).finally(() => file.release());
+      setOutcome(`${file.name}: ${summary}`);
+      onFrame(placesOf(project.childrenOf('shape', layerId), project.get('layer', layerId)!.pictures));
+    });
+
+  const exportLayer = ({ id, name }: StackedLayer): Promise<void> =>
+    job.run('Writing the KMZ', async (onProgress) => {
+      setFailed(`${name} was not exported.`);
+      await shareContent(
+        { name: `${name}.kmz`, mimeType: KMZ_TYPE },
+        await layerKmz(project, id, onProgress),
+      );
+    });
+
+  return (
+    <Sheet
+      visible
+      modal={false}
+      title="Layers"
+      onClose={onClose}
+      actions={
+        <WordAction icon="add" label="Import KMZ" accessibleName="Import KMZ or KML" onPress={importFile} />
+      }
+    >
+      {job.failure ? (
+        <Banner kind="error" message={`${failed} ${job.failure}`} />
+      ) : (
+        !!outcome && <Banner message={outcome} />
+      )}
+      <View role="list" style={styles.list}>
+        {MARKER_KINDS.map((kind) => (
+          <MarkerRow key={kind} kind={kind} onPress={() => onVisibility(kind)} />
+        ))}
+        {stack.map((layer, index) => (
+          <LayerRow
+            key={layer.id}
+            name={layer.name}
+            detail={layer.detail}
+            icon={layer.icon}
+            on={layer.visible}
+            onSwitch={(visible) => dispatch(layerLookSet({ id: layer.id, visible }))}
+            onPress={() => setOpenId(openId === layer.id ? undefined : layer.id)}
+            drag={{ onLift: () => setOpenId(undefined), onDrop: (rows) => move(index, rows) }}
+          >
+            {openId === layer.id && (
+              <LayerOptions
+                layer={layer}
+                onZoom={() => onFrame(layer.places())}
+                onRaise={index > 0 ? () => move(index, -1) : undefined}
+                onLower={index < stack.length - 1 ? () => move(index, 1) : undefined}
+                onExport={project.get('layer', layer.id) && (() => exportLayer(layer))}
+              />
+            )}
+          </LayerRow>
+        ))}
+      </View>
+      {stack.length === 0 && (
+        <AppText variant="label" tone="label">
+          Import a KMZ or KML, or draw on the map. Tracks and downloads are listed here too.
+        </AppText>
+      )}
+      <ProgressDialog {...job.dialog} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { marginHorizontal: -10 } });

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+
+import type { MapTouch } from '@/device/mapViewProps';
+import { fieldsOf } from '@/geology/records';
+import { useAppDispatch, useAppState } from '@/hooks/useAppState';
+import { useProject } from '@/hooks/useProject';
+import { type MapDescription, NOTHING } from '@/mapping/description';
+import { inDrawingOrder } from '@/mapping/layerDrawing';
+import type { ShapeDraft } from '@/mapping/shapeDraft';
+import { afterTap, draftMap, draftOf, shapeAt } from '@/mapping/shapeEditing';
+import { drawingKept } from '@/state/drawing';
+
+import type { MapCamera } from '../useMapCamera';
+import type { StackedLayer } from './useLayerStack';
+
+interface Drawing {
+  draft: ShapeDraft | null;
+  description: MapDescription;
+  /** Edits the shape in hand, or takes up the one that is tapped. */
+  onTap: (touch: MapTouch) => void;
+}
+
+export function useDrawing(stack: readonly StackedLayer[], camera: MapCamera): Drawing {
+  const project = useProject();
+  const dispatch = useAppDispatch();
+  const draft = useAppState((state) => state.drawing);
+  return {
+    draft,
+    description: useMemo(() => (draft ? draftMap(draft) : NOTHING), [draft]),
+    onTap({ at }) {
+      const viewport = camera.viewportNow();
+      if (draft) {
+        dispatch(drawingKept(afterTap(draft, !project.get('shape', draft.shapeId), viewport, at)));
+        return;
+      }
+      const shapes = stack.flatMap(({ id, visible }) =>
+        visible ? inDrawingOrder(project.childrenOf('shape', id)).reverse() : [],
+      );
+      const shape = shapeAt(shapes, viewport, at);
+      if (shape) dispatch(drawingKept(draftOf(shape.id, fieldsOf(shape))));
+    },
+  };
+}
