@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
 
+import { fieldsOf } from '@/geology/records';
 import { placesOf } from '@/geology/shapes';
 import { bytesSource } from '@/storage/projectFiles';
 import { memoryProject } from '@test/support/projects';
@@ -91,4 +92,17 @@ describeWithReference('real KML and KMZ files', () => {
       expect(bbox).toEqual(ogrinfo.bbox.map((side) => expect.closeTo(side, 6)));
     },
   );
+});
+
+test.each(['\r\n', '\r'])('line ends of %j read as any other', async (end) => {
+  const { placemarks } = await readKml(file(kml(point('1,2', `<description>a${end}b</description>`))));
+  expect(placemarks[0].description).toBe('a\nb');
+});
+
+test('edits to different shapes write versions of different records', async () => {
+  const project = await memoryProject();
+  await importLayer(project, file(kml(point('1,2') + point('3,4'))));
+  const [layer, [first, second]] = [project.all('layer')[0], project.all('shape')];
+  await project.save('shape', first.id, { ...fieldsOf(first), name: 'Moved' });
+  expect([project.get('layer', layer.id), project.get('shape', second.id)]).toEqual([layer, second]);
 });

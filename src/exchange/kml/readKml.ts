@@ -62,7 +62,7 @@ function linked({ names }: Bundle, from: string, href: string): string | undefin
 
 function decode(bytes: Uint8Array): string {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
   } catch {
     throw new Error('It is not a KML in UTF-8. Open it in Google Earth or QGIS, and save it again.');
   }

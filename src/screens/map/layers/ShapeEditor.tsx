@@ -30,7 +30,7 @@ function hintFor({ held, parts }: ShapeDraft, isNew: boolean): string {
   if (held) return 'Tap where this vertex should go.';
   if (parts.length === 1 && parts[0].type === 'Point') return 'Tap where the point should be.';
   return isNew
-    ? 'Tap the map for each vertex. Tap a vertex to move it.'
+    ? 'Tap to add a vertex. Tap one to move it.'
     : 'Tap a vertex to move it, or an edge to add one.';
 }
 

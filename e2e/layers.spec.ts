@@ -1,0 +1,138 @@
+import { startTileServer } from '../test/support/tileServer';
+import { chooseFile, cutNetwork, expect, mapAtRest, openMap, restart, sharedFile, test } from './support';
+import { openProjectOf, point } from './support/mapProject';
+import { strToU8, zipSync } from 'fflate';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const GREEN = [0, 255, 0];
+const MAGENTA = [255, 0, 255];
+const upload = (name, bytes) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+const GEOLOGY = zipSync({
+  'doc.kml': strToU8(`<kml><Placemark><Style><PolyStyle><color>ff00ff00</color></PolyStyle></Style>
+    <Polygon><outerBoundaryIs><LinearRing><coordinates>
+    121.4696,-30.7504 121.4704,-30.7504 121.4704,-30.7496 121.4696,-30.7496
+    </coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark><Placemark/></kml>`),
+});
+
+/** The canvas's own pixel inside the polygon, clear of the marker. */
+async function expectPixel(page, colour) {
+  const pixel = () =>
+    page.getByTestId('map').evaluate(async ({ map }) => {
+      return new Promise((done) => {
+        map.once('render', () => {
+          const { x, y } = map.project([121.4697, -30.7503]);
+          const [canvas, copy] = [map.getCanvas(), new OffscreenCanvas(1, 1).getContext('2d')];
+          const scale = canvas.width / canvas.clientWidth;
+          copy.drawImage(canvas, -Math.round(x * scale), -Math.round(y * scale));
+          done([...copy.getImageData(0, 0, 1, 1).data.slice(0, 3)]);
+        });
+        map.triggerRepaint();
+      });
+    });
+  await expect.poll(pixel).toEqual(colour.map((channel) => expect.closeTo(channel, -1)));
+}
+
+async function dragRow(page, name, rows) {
+  const handle = page.getByTestId(`handle ${name}`);
+  await handle.hover();
+  const { x, y, height } = await handle.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 22, y + height / 2 + rows * (height + 10), { steps: 12 });
+  await page.mouse.up();
+}
+
+test('a KMZ is drawn, reordered against imagery, faded and hidden @check-09', async ({ page }) => {
+  const tiles = await startTileServer();
+  try {
+    const settings = JSON.stringify({ mapboxToken: 'pk.test.token', mapboxAddress: tiles.address });
+    await page.addInitScript((text) => localStorage.setItem('settings', text), settings);
+    await openProjectOf(page, [point('P1', 0, 0)]);
+    await openMap(page);
+    await button(page, 'Offline download').click();
+    await page.getByText('Draw a rectangle', { exact: true }).click();
+    const { x, y, width, height } = await page.getByTestId('map').last().boundingBox();
+    await page.mouse.move(x + width * 0.1, y + height * 0.25);
+    await page.mouse.down();
+    await page.mouse.move(x + width * 0.9, y + height * 0.9, { steps: 5 });
+    await page.mouse.up();
+    const count = parseInt(await page.getByText(/tiles?, about/).innerText());
+    await button(page, 'Download').click();
+    await expect(page.getByText(`${count} of ${count} tile`)).toBeVisible();
+    await button(page, 'Back').click();
+  } finally {
+    tiles.stop();
+  }
+  await cutNetwork(page);
+  await button(page, 'Layers').click();
+  const choose = (file) => chooseFile(page, () => button(page, 'Import KMZ or KML').click(), file);
+  await choose(upload('Cut.kml', '<kml><Placemark>'));
+  await expect(page.getByText(/Cut.kml was not imported/)).toBeVisible();
+  await choose(upload('Geology.kmz', GEOLOGY));
+  await expect(page.getByText(/1 imported, 1 skipped/)).toBeVisible();
+  await expectPixel(page, GREEN);
+
+  await page.getByRole('button', { name: /^Geology,/ }).click();
+  await button(page, 'Move down').click();
+  await expectPixel(page, MAGENTA);
+  await dragRow(page, 'Geology', -1);
+  await expectPixel(page, GREEN);
+
+  await page.getByRole('button', { name: /^Geology,/ }).click();
+  await page.getByRole('slider', { name: 'Opacity' }).click();
+  await expectPixel(page, [128, 128, 128]);
+  await page.getByRole('switch', { name: 'Geology' }).click();
+  await expectPixel(page, MAGENTA);
+});
+
+test('a drawing survives a kill, and is saved, edited, exported and deleted', async ({ page }) => {
+  const tap = async (x, y) => {
+    await mapAtRest(page);
+    await page.touchscreen.tap(x, y);
+    // Two quick taps would zoom.
+    await page.waitForTimeout(550);
+  };
+  const namesAt = (x, y) =>
+    page.getByTestId('map').evaluate(
+      (element, at) => {
+        const found = element.map.queryRenderedFeatures([at.x, at.y - element.getBoundingClientRect().top]);
+        return found
+          .filter(({ layer }) => layer.id.endsWith('-fills'))
+          .map(({ properties }) => properties.name);
+      },
+      { x, y },
+    );
+  await openProjectOf(page, [point('P1', 0, 0)]);
+  await openMap(page);
+  await button(page, 'Draw').click();
+  await button(page, 'Polygon').click();
+  await tap(100, 150);
+  await tap(200, 150);
+  await expect(button(page, 'Save')).toBeDisabled();
+  await restart(page);
+  await openMap(page);
+  await tap(100, 250);
+  await button(page, 'Name, colour').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Gossan');
+  await page.getByRole('radio', { name: 'Red' }).click();
+  await button(page, 'Save').last().click();
+  await expect.poll(() => namesAt(125, 175)).toEqual(['Gossan']);
+  expect(await namesAt(190, 200)).toEqual([]);
+
+  await button(page, 'Draw').click();
+  await tap(125, 175);
+  await tap(100, 250);
+  await tap(220, 260);
+  await button(page, 'Save').click();
+  await expect.poll(() => namesAt(190, 200)).toEqual(['Gossan']);
+
+  await button(page, 'Layers').click();
+  await page.getByRole('button', { name: 'Drawing 1, 1 shape' }).click();
+  const kmz = await sharedFile(page, () => button(page, 'Export as KMZ').click());
+  expect(kmz.name).toBe('Drawing 1.kmz');
+  expect(kmz.buffer.toString()).toMatch(/<name>Gossan<.*ff4545ff/);
+  await button(page, 'Close').click();
+  await button(page, 'Draw').click();
+  await tap(190, 200);
+  await button(page, 'Delete shape').click();
+  await expect.poll(() => namesAt(190, 200)).toEqual([]);
+});
