@@ -9,6 +9,8 @@ import {
 import { leadingVersion, withVersion } from '@/geology/versions';
 
 const NONE: readonly never[] = [];
+/** Each move copies a family, so a layer of thousands of shapes is quicker grouped afresh. */
+const MOST_MOVED_ONE_BY_ONE = 256;
 
 /** One kind's leading versions, with the lists made from them. Lists are built when first asked for. */
 interface KindTable {
@@ -78,6 +80,7 @@ export class RecordIndex implements LiveRecords {
       table.leading.set(after.id, after);
       table.edition++;
       table.live = undefined;
+      if (versions.length > MOST_MOVED_ONE_BY_ONE) table.families = undefined;
       if (table.families) moveInFamilies(table.families, before, after);
     }
   }
