@@ -31,6 +31,8 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_FINE_LOCATION',
       // Without it the compass gets about five samples a second.
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      // expo-task-manager hands over a track's fixes as persisted jobs, which throw without it.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACTIVITY_RECOGNITION'],
   },
@@ -38,7 +40,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     infoPlist: {
       NSLocationWhenInUseUsageDescription:
-        'Your position locates field points and drillhole collars. It is stored only on this device.',
+        'Your position locates field points and drillhole collars, and draws the tracks that you record. It is stored only on this device.',
     },
   },
   web: { output: 'single', favicon: `${IMAGES}/icon.png`, themeColor: BACKGROUND },
@@ -54,6 +56,16 @@ const config: ExpoConfig = {
     [
       'expo-sensors',
       { motionPermission: 'The motion sensors measure dip and dip direction, and turn the map.' },
+    ],
+    [
+      'expo-location',
+      {
+        // A track is started in the open app, so "while using the app" covers the screen being off.
+        isAndroidForegroundServiceEnabled: true,
+        isIosBackgroundLocationEnabled: true,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
     ],
     '@rnmapbox/maps',
     './plugins/withoutIosBackup',

@@ -111,6 +111,7 @@ export const mapColors = {
   casing: palette.bar,
   label: palette.text,
   fix: '#4DB8FF',
+  track: '#FF7A1A',
   selection: '#5CFFB0',
   selectionFill: 'rgba(92, 255, 176, 0.16)',
   plate: 'rgba(5, 18, 26, 0.86)',

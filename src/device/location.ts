@@ -33,20 +33,32 @@ function publish(next: GpsState): void {
   listeners.forEach((listener) => listener(next));
 }
 
-function onPosition({ coords, timestamp }: GeolocationResponse): void {
+interface Reading {
+  coords: Pick<GeolocationResponse['coords'], 'latitude' | 'longitude' | 'altitude' | 'altitudeAccuracy'> & {
+    accuracy: number | null;
+  };
+  timestamp: number;
+}
+
+/** Null for a reading that is no fix. `ageMs` is for the older readings of a batch. */
+export function fixOf({ coords, timestamp }: Reading, ageMs = 0): Fix | null {
   // iOS marks what it could not measure with a negative accuracy; Android gives a missing altitude as 0.
-  if (coords.accuracy < 0) return;
+  if (coords.accuracy === null || coords.accuracy < 0) return null;
   const android = Platform.OS === 'android';
   const noAltitude = android ? coords.altitude === 0 : (coords.altitudeAccuracy ?? 0) < 0;
-  const fix = {
+  return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: Math.round(coords.accuracy * 1000) / 1000,
     elevM: noAltitude ? null : coords.altitude,
     // Android's fixes are live but in satellite time, and would all look stale on a phone whose clock is fast.
-    timeMs: android ? Date.now() : timestamp,
+    timeMs: android ? Date.now() - ageMs : timestamp,
   };
-  publish({ fix, problem: null });
+}
+
+function onPosition(reading: GeolocationResponse): void {
+  const fix = fixOf(reading);
+  if (fix) publish({ fix, problem: null });
 }
 
 function onError(error: GeolocationError): void {

@@ -34,6 +34,8 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
       return record.type;
     case 'code':
       return `code ${record.code}`;
+    case 'track':
+      return `track ${record.name}`;
     case 'markerStyle':
       return `marker style ${record.name}`;
   }

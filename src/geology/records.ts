@@ -13,6 +13,7 @@ import { deviceSchema, projectSchema } from './project';
 import { collectionSchema, specimenSchema } from './reference';
 import { runSchema } from './run';
 import { structureSchema } from './structure';
+import { trackSchema } from './track';
 
 export const RECORD_SCHEMAS = {
   project: projectSchema,
@@ -29,6 +30,7 @@ export const RECORD_SCHEMAS = {
   media: mediaSchema,
   code: codeSchema,
   markerStyle: markerStyleSchema,
+  track: trackSchema,
 };
 
 export type Kind = keyof typeof RECORD_SCHEMAS;

@@ -36,6 +36,8 @@ import { StereonetScreen } from '@/screens/stereonet';
 import { StructureEditorScreen } from '@/screens/structureEditor';
 import { TablesScreen } from '@/screens/tables';
 import { TutorialScreen } from '@/screens/tutorial';
+import { TracksScreen } from '@/screens/tracks';
+import { TrackVerticesScreen } from '@/screens/trackVertices';
 import { interruptedRoutes } from '@/state/drafts';
 import { store } from '@/state/store';
 
@@ -87,6 +89,8 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="Stereonet" component={StereonetScreen} />
         <Stack.Screen name="Offline" component={OfflineScreen} />
         <Stack.Screen name="Tables" component={TablesScreen} />
+        <Stack.Screen name="Tracks" component={TracksScreen} />
+        <Stack.Screen name="TrackVertices" component={TrackVerticesScreen} />
         <Stack.Screen name="MarkerStyles" component={MarkerStylesScreen} />
         <Stack.Screen name="MarkerStyleEditor" component={MarkerStyleEditorScreen} />
       </Stack.Navigator>

@@ -55,7 +55,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function ProjectTabs(): ReactElement {
   const insets = useSafeAreaInsets();
   const workspace = useWorkspace();
-  useBackButton(() => void workspace.switchTo(null));
+  useBackButton(() => void workspace.leave());
   return (
     <Tabs.Navigator
       // Logging needs no token and no location prompt, so a project opens on its points.

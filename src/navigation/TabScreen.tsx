@@ -21,7 +21,7 @@ export function TabScreen({ actions, children }: { actions?: ReactNode; children
       title={name}
       subtitle={synthetic ? 'Synthetic data' : undefined}
       actions={actions}
-      onBack={() => workspace.switchTo(null)}
+      onBack={() => workspace.leave()}
       onMenu={() => navigation.navigate('Menu')}
     >
       {damagedFiles.length > 0 && (

@@ -14,6 +14,7 @@ export interface MenuItem {
 
 export const MENU_ITEMS: MenuItem[] = [
   { route: 'Stereonet', label: 'Stereonet', icon: 'globe-outline' },
+  { route: 'Tracks', label: 'Tracks', icon: 'footsteps-outline' },
   { route: 'Tables', label: 'Tables', icon: 'grid-outline' },
   { route: 'MarkerStyles', label: 'Marker styles', icon: 'shapes-outline' },
   { route: 'Settings', label: 'Settings', icon: 'settings-outline' },

@@ -62,6 +62,8 @@ export type Routes = HelpRoutes & {
   /** With no `mediaId`, a new sketch. */
   MarkEditor: { ownerId: string; mediaId?: string };
   Tables: undefined;
+  Tracks: undefined;
+  TrackVertices: { trackId: string };
   Offline: { viewport: Viewport };
   MarkerStyles: undefined;
   /** An id that no style has makes a new one. */

@@ -7,6 +7,7 @@ import { ProjectShelf } from '@/storage/projectShelf';
 import { keepProjectSlices, type KeptSlices } from './projectSlices';
 import { settingsChanged, settingsSchema } from './settings';
 import { store } from './store';
+import { keepInterruptedTracks, mayStopTrack, stopTrack } from './trackRecording';
 
 /** The device's projects, and the one that is open. */
 export class Workspace {
@@ -49,6 +50,8 @@ export class Workspace {
       const previous = this.project;
       if (projectId === (previous?.id ?? null)) return;
       const next = projectId === null ? null : await this.shelf.open(projectId);
+      await stopTrack();
+      if (next) await keepInterruptedTracks(next);
       await this.slices?.release();
       if (previous) await this.shelf.close(previous.id);
       this.slices = next && (await keepProjectSlices(next, this.onFailure));
@@ -58,6 +61,11 @@ export class Workspace {
     });
     this.switching = turn.catch(() => undefined);
     return turn;
+  }
+
+  /** Goes back to the projects list, unless the user would rather go on with a track. */
+  async leave(): Promise<void> {
+    if (await mayStopTrack('Leaving the project stops the track, and saves it.')) await this.switchTo(null);
   }
 
   /** Resolves when drafts and view state are on disk. */

@@ -45,6 +45,15 @@ describe('the native settings that Expo generates', () => {
     expect(infoPlist.NSLocationWhenInUseUsageDescription).toMatch(/field points/);
   });
 
+  test('let a track go on with the screen off, without asking for location at all times', () => {
+    for (const name of ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_LOCATION', 'RECEIVE_BOOT_COMPLETED'])
+      expect(permission(name)).toEqual({ 'android:name': expect.any(String) });
+    expect(permission('ACCESS_BACKGROUND_LOCATION')).toBeUndefined();
+    expect(infoPlist.UIBackgroundModes).toContain('location');
+    expect(Object.keys(infoPlist).filter((key) => key.startsWith('NSLocationAlways'))).toEqual([]);
+    expect(infoPlist.NSLocationWhenInUseUsageDescription).toMatch(/tracks/);
+  });
+
   test('let the compass sample quickly, and say what the motion sensors are for', () => {
     expect(permission('HIGH_SAMPLING_RATE_SENSORS')).toEqual({ 'android:name': expect.any(String) });
     expect(infoPlist.NSMotionUsageDescription).toMatch(/dip direction/);

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, size } from '@/assets/theme';
+import { RecordingStrip } from '@/components/RecordingStrip';
 
 import { Header, type HeaderProps } from './Header';
 
@@ -29,6 +30,7 @@ export function Screen({ footer, scroll, aboveTabs, children, ...header }: Scree
         ]}
       >
         <Header {...header} />
+        <RecordingStrip />
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

@@ -9,6 +9,7 @@ import { HiddenReason } from '@/components/HiddenReason';
 import { IconAction } from '@/components/IconAction';
 import { Screen } from '@/components/Screen';
 import { collarLabel } from '@/geology/holeGeometry';
+import { usePrintHoleLog } from '@/hooks/usePrintHoleLog';
 import { useRecord } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
@@ -21,6 +22,7 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
   const { holeId } = route.params;
   const hole = useRecord('hole', holeId);
   const { lengthUnit } = useSettings();
+  const print = usePrintHoleLog();
   const [tab, setTab] = useState(HOLE_TABS[0]);
 
   // Deleting the hole in its editor closes its log too.
@@ -35,6 +37,7 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
       actions={
         <>
           <EyeAction marker={hole} />
+          <IconAction icon="print-outline" label="PDF log" onPress={() => print(hole)} />
           <IconAction
             icon="create-outline"
             label="Edit collar"

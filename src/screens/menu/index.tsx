@@ -51,7 +51,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
           {MENU_ITEMS.map(({ route, label, icon }) => (
             <MenuRow key={route} icon={icon} label={label} onPress={() => navigation.replace(route)} />
           ))}
-          <MenuRow icon="folder-open-outline" label="All projects" onPress={() => workspace.switchTo(null)} />
+          <MenuRow icon="folder-open-outline" label="All projects" onPress={() => workspace.leave()} />
         </ScrollView>
       </View>
     </View>

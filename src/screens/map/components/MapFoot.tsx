@@ -16,6 +16,7 @@ import { MapButton, MapButtons } from './MapButtons';
 import { MarkerCard } from './MarkerCard';
 import { PlaceCard } from './PlaceCard';
 import { StackChooser } from './StackChooser';
+import { TrackButton } from './TrackButton';
 
 const LAYERS_SHARE = 0.55;
 
@@ -71,6 +72,7 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, 
             label={lock.declinationDeg === null ? 'Compass lock' : 'North up'}
             onPress={lock.toggle}
           />
+          <TrackButton />
           <MapButton icon="scan" label="Zoom to shown" onPress={zoomToShown} />
         </MapButtons>
       );

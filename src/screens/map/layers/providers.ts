@@ -2,11 +2,13 @@
 import type { LayerEntry } from './entry';
 import { useRegionLayers } from './useRegionLayers';
 import { useStoredLayers } from './useStoredLayers';
+import { useTrackLayers } from './useTrackLayers';
 
 export function useLayerEntries(): LayerEntry[] {
   return [
     ...useRegionLayers(),
     // Imported files, drawings and spectral scenes.
     ...useStoredLayers(),
+    ...useTrackLayers(),
   ];
 }

@@ -1,0 +1,46 @@
+import { createProject, expect, mapAtRest, openMap, restart, test } from './support';
+
+const START = { latitude: -30.75, longitude: 121.47, accuracy: 3 };
+test.use({ geolocation: START, permissions: ['geolocation'] });
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function rendered(page, part: 'line' | 'vertices') {
+  await mapAtRest(page);
+  return page.getByTestId('map').evaluate(({ map }, end) => {
+    const layers = map.getLayersOrder().filter((id) => id.startsWith('track-') && id.endsWith(end));
+    return layers.length > 0 ? map.queryRenderedFeatures({ layers }).map(({ properties }) => properties) : [];
+  }, part);
+}
+const accuracies = async (page) =>
+  [...new Set((await rendered(page, 'vertices')).map(({ accuracyM }) => accuracyM))].sort();
+
+test('a walk is drawn with the accuracy of each vertex, and survives a kill @check-07', async ({
+  page,
+  context,
+}) => {
+  await createProject(page);
+  await openMap(page);
+  await button(page, 'Record a track').click();
+  const strip = page.getByRole('group', { name: 'Track recording' }).filter({ visible: true });
+  await expect(strip).toContainText('1 vertex');
+  // A minute's walk of 66 m, in steps of 11 m.
+  for (let step = 1; step <= 6; step++) {
+    await context.setGeolocation({ ...START, latitude: -30.75 + step / 10_000, accuracy: 3 + step });
+    await expect(strip).toContainText(`${step + 1} vertices`);
+  }
+  await expect.poll(() => accuracies(page)).toEqual([3, 4, 5, 6, 7, 8, 9]);
+  expect(await rendered(page, 'line')).not.toEqual([]);
+  await context.setGeolocation({ ...START, accuracy: 25 });
+  await expect(strip).toContainText('Waiting for a better fix than ±25.0 m');
+
+  await restart(page);
+  await expect(page.getByText('The track stopped')).toBeVisible();
+  await button(page, 'Close').click();
+  await openMap(page);
+  await expect.poll(() => accuracies(page)).toEqual([3, 4, 5, 6, 7, 8, 9]);
+  await page.getByRole('button', { name: /menu/i }).click();
+  await page.getByRole('menuitem', { name: 'Tracks' }).click();
+  await page.getByText('67 m · 7 vertices').click();
+  await expect(page.getByText('±9.0 m')).toBeVisible();
+});

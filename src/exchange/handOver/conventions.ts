@@ -1,0 +1,17 @@
+import { type CoordinateSystem, systemLabel } from '@/coordinates/system';
+
+export function gridNote(system: CoordinateSystem): string {
+  const zone = system.zone === null ? ', each row in the zone given beside it' : '';
+  if (system.crs !== 'GK') return `${systemLabel({ ...system, crs: 'UTM' })} on WGS 84${zone}.`;
+  const shift = Object.entries(system.pulkovoShift).map(([name, value]) => `${name} ${value}`);
+  return `${systemLabel(system)} on Pulkovo 1942 (Krasovsky, 6° zones)${zone}. The easting starts with its zone. Datum shift: ${shift.join(', ')}.`;
+}
+
+export const CONVENTIONS = [
+  'Lengths and depths are in metres, unless a column says otherwise. Depths are measured along the hole.',
+  'Angles are in degrees. Azimuths and dip directions are clockwise from true north.',
+  'A hole’s dip is negative downward. A structure’s dip is 0 to 90.',
+  'Alpha is the angle to the core axis. Beta is clockwise, looking down the hole, from the orientation line to the down-hole end of the ellipse.',
+  'TCR, SCR and RQD are percentages of the run’s length, capped at 100. RQD counts pieces of 10 cm or more.',
+  'A blank means not measured, and is not zero.',
+];

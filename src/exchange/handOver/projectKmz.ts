@@ -1,0 +1,104 @@
+// Every field is an attribute. A placemark's own description is left empty, as viewers read it as HTML.
+import { mapColors } from '@/assets/theme';
+import type { LatLon } from '@/coordinates/position';
+import type { Part } from '@/geology/layer';
+import { type MarkerStyle, markerStylesOf, styleOrDefault } from '@/geology/markerStyle';
+import { inNameOrder } from '@/geology/names';
+import type { Hole, Point } from '@/geology/records';
+import { stretchesOf, type TrackFields } from '@/geology/track';
+import type { OpenProject } from '@/storage/openProject';
+import { type OnProgress, pacer, stage } from '@/storage/pacing';
+
+import { kmlText, type Placemark } from '../kml/writeKml';
+import { holesTable } from '../tables/holesTable';
+import { pointsTable } from '../tables/pointsTable';
+import { zipBytes } from '../zip/writeZip';
+import { markerIcon } from './markerIcon';
+import { siteRows } from './siteRows';
+import type { Includes } from './tablesZip';
+
+/** The marker size that is drawn at a viewer's usual icon size. */
+const USUAL_SIZE_PX = 18;
+
+const vertexOf = ({ lat, lon }: LatLon): number[] => [Number(lon.toFixed(8)), Number(lat.toFixed(8))];
+
+function placemark(
+  name: string,
+  color: string,
+  parts: Part[],
+  attributes: Placemark['attributes'],
+): Placemark {
+  return { name, description: '', attributes, parts, color, widthPx: 3, fillColor: color, fillOpacity: 0 };
+}
+
+function siteMark(project: OpenProject, site: Point | Hole, style: MarkerStyle): Placemark {
+  const [fields] = siteRows(site.kind === 'point' ? pointsTable : holesTable, project, site);
+  const attributes = {
+    ...fields,
+    marker_style: style.name,
+    created_at: site.createdAt,
+    updated_at: site.updatedAt,
+  };
+  return placemark(site.name, style.color, [{ type: 'Point', coordinates: vertexOf(site) }], attributes);
+}
+
+function trackMark({ name, startedAt, endedAt, lengthM, vertices }: TrackFields): Placemark {
+  const parts = stretchesOf(vertices).map((stretch): Part =>
+    stretch.length > 1
+      ? { type: 'LineString', coordinates: stretch.map(vertexOf) }
+      : { type: 'Point', coordinates: vertexOf(stretch[0]) },
+  );
+  return placemark(name, mapColors.track, parts, {
+    started_at: startedAt,
+    ended_at: endedAt ?? '',
+    length_m: lengthM.toFixed(3),
+    vertex_accuracy_m: vertices.map(({ accuracyM }) => accuracyM).join(' '),
+    vertex_elev_m: vertices.map(({ elevM }) => elevM?.toFixed(1) ?? 'none').join(' '),
+    vertex_time: vertices.map(({ timeMs }) => new Date(timeMs).toISOString()).join(' '),
+  });
+}
+
+/** The writer gives each placemark one IconStyle, in order, with the colour alone. */
+function withIcons(kml: string, styles: readonly MarkerStyle[]): string {
+  let place = 0;
+  return kml.replace(/<\/IconStyle>/g, (end) => {
+    const style = styles[place++];
+    if (!style) return end;
+    return `<scale>${(style.sizePx / USUAL_SIZE_PX).toFixed(2)}</scale><Icon><href>${style.shape}.png</href></Icon>${end}`;
+  });
+}
+
+export async function projectKmz(
+  project: OpenProject,
+  includes: Includes,
+  tracks: readonly TrackFields[],
+  onProgress?: OnProgress,
+): Promise<Uint8Array> {
+  const known = markerStylesOf(project.all('markerStyle'));
+  const sites = [...inNameOrder(project.all('point')), ...inNameOrder(project.all('hole'))].filter(includes);
+  const styles = sites.map(({ styleId, kind }) => styleOrDefault(known, styleId, kind));
+  const marks: Record<'point' | 'hole' | 'track', Placemark[]> = { point: [], hole: [], track: [] };
+  const pace = pacer(stage(onProgress, 0, 0.25));
+  for (const [index, site] of sites.entries()) {
+    marks[site.kind].push(siteMark(project, site, styles[index]));
+    await pace(index, sites.length);
+  }
+  for (const track of tracks) {
+    if (track.vertices.length > 0) marks.track.push(trackMark(track));
+    await pace(1, 1);
+  }
+  const folders = [
+    { name: 'Points', placemarks: marks.point },
+    { name: 'Drillholes', placemarks: marks.hole },
+    { name: 'Tracks', placemarks: marks.track },
+  ].filter(({ placemarks }) => placemarks.length > 0);
+  const kml = await kmlText(project.settings.name, folders, stage(onProgress, 0.25, 0.5));
+  const icons = [...new Set(styles.map(({ shape }) => shape))].map((shape) => ({
+    name: `${shape}.png`,
+    content: markerIcon(shape),
+  }));
+  return zipBytes(
+    [{ name: 'doc.kml', content: withIcons(kml, styles), deflate: true }, ...icons],
+    stage(onProgress, 0.5, 1),
+  );
+}

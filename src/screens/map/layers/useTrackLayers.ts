@@ -1,0 +1,35 @@
+import type { Fix } from '@/coordinates/fix';
+import { fieldsOf } from '@/geology/records';
+import { trackDetail } from '@/geology/trackText';
+import { useProject } from '@/hooks/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import { useRemoveTrack, useTracks } from '@/hooks/useTracks';
+import type { MapDescription } from '@/mapping/description';
+import { trackMap } from '@/mapping/trackDrawing';
+
+import type { LayerEntry } from './entry';
+
+const drawn = new WeakMap<readonly Fix[], MapDescription>();
+
+/** A new vertex sends no other track to the map again. */
+function descriptionOf(id: string, vertices: readonly Fix[]): MapDescription {
+  if (!drawn.has(vertices)) drawn.set(vertices, trackMap(id, vertices));
+  return drawn.get(vertices)!;
+}
+
+export function useTrackLayers(): LayerEntry[] {
+  const project = useProject();
+  const remove = useRemoveTrack();
+  const { lengthUnit } = useSettings();
+  return useTracks().map((track) => ({
+    id: track.id,
+    name: track.name,
+    detail: `Track · ${trackDetail(track, lengthUnit)}`,
+    icon: 'footsteps-outline',
+    tier: 'tracks',
+    description: descriptionOf(track.id, track.vertices),
+    places: () => track.vertices,
+    rename: (name) => project.save('track', track.id, { ...fieldsOf(track), name }),
+    remove: () => remove(track),
+  }));
+}
