@@ -11,6 +11,8 @@ import { NoticeHost } from '@/components/NoticeHost';
 import { notify } from '@/state/notify';
 import { QuestionHost } from '@/components/QuestionHost';
 import { useImageryDownloads } from '@/hooks/useImagery';
+import { RecordingStrip } from '@/components/RecordingStrip';
+import { UnderHeaderContext } from '@/components/Screen';
 import { ProjectContext } from '@/hooks/useProject';
 import { WorkspaceContext } from '@/hooks/useWorkspace';
 import { ProjectStack } from '@/navigation/ProjectStack';
@@ -59,7 +61,9 @@ function RunningApp({ workspace }: { workspace: Workspace }): ReactElement {
       <ProjectContext value={project}>
         {/* The key clears any sheet of the last project along with its screens. */}
         <AppTheme key={project?.id}>
-          <CrashBoundary workspace={workspace}>{project ? <ProjectStack /> : <ShelfStack />}</CrashBoundary>
+          <UnderHeaderContext value={<RecordingStrip />}>
+            <CrashBoundary workspace={workspace}>{project ? <ProjectStack /> : <ShelfStack />}</CrashBoundary>
+          </UnderHeaderContext>
           <QuestionHost />
         </AppTheme>
         <NoticeHost />

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, size } from '@/assets/theme';
-import { RecordingStrip } from '@/components/RecordingStrip';
 
 import { Header, type HeaderProps } from './Header';
+
+/** What every screen shows under its header. */
+export const UnderHeaderContext = createContext<ReactNode>(null);
 
 export interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
@@ -18,6 +20,7 @@ export interface ScreenProps extends HeaderProps {
 
 export function Screen({ footer, scroll, aboveTabs, children, ...header }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const underHeader = useContext(UnderHeaderContext);
   const paddingBottom = aboveTabs ? 0 : insets.bottom;
   return (
     // Edge-to-edge Android no longer resizes the window, so both platforms pad. The keyboard
@@ -30,7 +33,7 @@ export function Screen({ footer, scroll, aboveTabs, children, ...header }: Scree
         ]}
       >
         <Header {...header} />
-        <RecordingStrip />
+        {underHeader}
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
