@@ -125,6 +125,7 @@ test('a drawing survives a kill, and is saved, edited, exported and deleted', as
   await button(page, 'Save').click();
   await expect.poll(() => namesAt(190, 200)).toEqual(['Gossan']);
 
+  await button(page, 'Close').click();
   await button(page, 'Layers').click();
   await page.getByRole('button', { name: 'Drawing 1, 1 shape' }).click();
   const kmz = await sharedFile(page, () => button(page, 'Export as KMZ').click());
