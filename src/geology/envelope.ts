@@ -17,5 +17,7 @@ export const envelopeSchema = z.object({
   deleted: z.boolean(),
   /** On a record that went with a deleted ancestor: that ancestor's id. */
   deletedWith: z.string().optional(),
+  /** On a deletion whose content was removed for good. Only its name is left. */
+  purged: z.literal(true).optional(),
 });
 export type Envelope = z.infer<typeof envelopeSchema>;

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import { codeSchema } from './code';
 import { coreBoxSchema } from './coreBox';
+import type { Dispute } from './dispute';
 import { type Envelope, envelopeSchema } from './envelope';
 import { holeSchema } from './hole';
 import { layerSchema, shapeSchema } from './layer';
@@ -52,6 +53,7 @@ export const KINDS = Object.keys(RECORD_SCHEMAS) as Kind[];
 
 /** The record that this one belongs to, and is deleted with. */
 export function parentIdOf(record: AnyRecord): string | null {
+  if (record.purged) return null;
   switch (record.kind) {
     case 'media':
       return record.ownerId;
@@ -71,6 +73,7 @@ export function parentIdOf(record: AnyRecord): string | null {
 
 /** The files that a record needs, as paths in the project's folder. They travel with it in archives. */
 export function filesOf(record: AnyRecord): string[] {
+  if (record.purged) return [];
   switch (record.kind) {
     case 'media':
       return record.file === null ? [] : [record.file];
@@ -92,6 +95,8 @@ export function fieldsOf<R extends AnyRecord>(record: R): Fields<R['kind']> {
 
 /** Reading access to a project's live records. Arrays keep their identity until their content changes. */
 export interface RecordSource {
+  /** What a merge left unsettled about a record. */
+  disputeOf?(id: string): Dispute | undefined;
   get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined;
   all<K extends Kind>(kind: K): readonly Stored<K>[];
   childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[];

@@ -2,10 +2,13 @@
 // This device's own side comes first, and an edit takes the place of the side that it replaces.
 import sameContent from 'fast-deep-equal';
 
+import { envelopeSchema } from './envelope';
 import { type AnyRecord, fieldsOf } from './records';
 
 /** The heads once `incoming` is known. The same array where it brings nothing new. */
 export function withVersion(heads: readonly AnyRecord[], incoming: AnyRecord): readonly AnyRecord[] {
+  const marker = heads.find((head) => head.purged && head.version === incoming.version);
+  if (marker && !incoming.purged) return heads.map((head) => (head === marker ? incoming : head));
   if (heads.some((head) => head.version === incoming.version || head.replaces.includes(incoming.version))) {
     return heads;
   }
@@ -18,7 +21,7 @@ export function withVersion(heads: readonly AnyRecord[], incoming: AnyRecord): r
 
 /** The version that lists, totals and tables use. An edit outlives a deletion made beside it. */
 export function leadingVersion(heads: readonly AnyRecord[]): AnyRecord {
-  return heads.find((head) => !head.deleted) ?? heads[0];
+  return heads.find((head) => !head.deleted) ?? heads.find((head) => !head.purged) ?? heads[0];
 }
 
 export function saySame(a: AnyRecord, b: AnyRecord): boolean {
@@ -28,4 +31,32 @@ export function saySame(a: AnyRecord, b: AnyRecord): boolean {
 /** What a version that replaces all of `heads` must list. */
 export function ancestryOf(heads: readonly AnyRecord[]): string[] {
   return [...new Set(heads.flatMap((head) => [...head.replaces, head.version]))];
+}
+
+/** The heads, with those that say the same put together. */
+export function sidesOf(heads: readonly AnyRecord[]): AnyRecord[][] {
+  const sides: AnyRecord[][] = [];
+  for (const head of heads) {
+    const side = sides.find(([first]) => saySame(first, head));
+    if (side) side.push(head);
+    else sides.push([head]);
+  }
+  return sides;
+}
+
+/** A deletion without its content. The name stays, so that an auto ID is never given twice. */
+export function markerOf(deletion: AnyRecord): AnyRecord {
+  const name = 'name' in deletion && { name: deletion.name };
+  return { ...envelopeSchema.parse(deletion), ...name, kind: deletion.kind, purged: true } as AnyRecord;
+}
+
+/** A purged deletion with its content back, if one of `donors` is that version or one that it replaced. */
+export function refilled(marker: AnyRecord, donors: readonly AnyRecord[]): AnyRecord {
+  const whole = donors.filter((donor) => !donor.purged);
+  const donor =
+    whole.find(({ version }) => version === marker.version) ??
+    whole.find(({ version }) => marker.replaces.includes(version));
+  if (!donor) return marker;
+  const { purged: _, ...envelope } = marker;
+  return { ...envelope, ...fieldsOf(donor) } as AnyRecord;
 }

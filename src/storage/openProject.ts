@@ -1,5 +1,6 @@
 import sameContent from 'fast-deep-equal';
 
+import type { Dispute } from '@/geology/dispute';
 import {
   type AnyRecord,
   type Fields,
@@ -11,13 +12,14 @@ import {
   type LiveRecords,
   type Stored,
 } from '@/geology/records';
-import { leadingVersion, saySame } from '@/geology/versions';
+import { leadingVersion, markerOf, saySame } from '@/geology/versions';
 
 import { type Author, type Change, changeOf, type Stamp, stampFor } from './author';
 import type { FileStore } from './fileStore';
 import { Journal } from './journal';
 import { type OnProgress, pacer, stage } from './pacing';
 import { RecordIndex } from './recordIndex';
+import { keptFamilies, stampEachSide } from './sides';
 
 export type { Change };
 
@@ -25,7 +27,8 @@ export type { Change };
 export class OpenProject implements LiveRecords {
   /** Rises with every change to the records. */
   revision = 0;
-  private readonly index = new RecordIndex();
+  /** For reading only. */
+  readonly index = new RecordIndex();
   private readonly journal: Journal;
   private readonly listeners = new Set<(versions: readonly AnyRecord[]) => void>();
   private commits: Promise<unknown> = Promise.resolve();
@@ -43,6 +46,7 @@ export class OpenProject implements LiveRecords {
   static async load(files: FileStore, folder: string, id: string, author: Author): Promise<OpenProject> {
     const project = new OpenProject(files, folder, id, author);
     for (const versions of await project.journal.read()) project.index.add(versions);
+    project.index.review();
     if (!project.get('project', id)) {
       throw new Error('The files of this project cannot be read. They have been left as they are.');
     }
@@ -86,6 +90,10 @@ export class OpenProject implements LiveRecords {
     return this.index.allHeads();
   }
 
+  disputeOf(id: string): Dispute | undefined {
+    return this.index.disputeOf(id);
+  }
+
   newId(): string {
     return this.author.newId();
   }
@@ -127,8 +135,8 @@ export class OpenProject implements LiveRecords {
   remove(id: string): Promise<void> {
     return this.commit((stamp) => {
       const root = KINDS.flatMap((kind) => this.get(kind, id) ?? []);
-      return [...root, ...this.descendantsOf(id)].map((record) =>
-        stamp(changeOf(record), this.leadingSide(record.kind, record.id), {
+      return [...root, ...this.descendantsOf(id)].flatMap((record) =>
+        stampEachSide(stamp, this.headsOf(record.kind, record.id), {
           deleted: true,
           ...(record.id !== id && { deletedWith: id }),
         }),
@@ -145,12 +153,52 @@ export class OpenProject implements LiveRecords {
         roots.add(record.id);
       return Array.from(deleted.values())
         .filter((record) => roots.has(record.id) || roots.has(record.deletedWith))
-        .map((record) => stamp(changeOf(record), this.leadingSide(record.kind, record.id)));
+        .flatMap((record) => stampEachSide(stamp, this.headsOf(record.kind, record.id)));
+    });
+  }
+
+  /** Ends a dispute with a version that replaces every side. `copies` are other sides, as new records. */
+  resolve(kept: AnyRecord, copies: readonly Change[] = []): Promise<void> {
+    return this.commit((stamp) => {
+      const gone = kept.deleted ? this.descendantsOf(kept.id) : [];
+      return [
+        stamp(changeOf(kept), this.headsOf(kept.kind, kept.id), { deleted: kept.deleted }),
+        ...copies.map((copy) => stamp(copy, [])),
+        ...gone.flatMap(({ kind, id }) =>
+          stampEachSide(stamp, this.headsOf(kind, id), { deleted: true, deletedWith: kept.id }),
+        ),
+      ];
+    });
+  }
+
+  /** Stores other devices' versions as they are, all or nothing. */
+  takeIn(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    return this.inTurn(() => this.store(versions, onProgress));
+  }
+
+  /** Strips the content of the deleted records whose every head is `allowed`, from both generations. */
+  purge(allowed: (head: AnyRecord) => boolean): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.damagedFiles.length > 0) throw new Error('A project with damaged files cannot be purged.');
+      await this.compaction;
+      const heads = this.deletedRecords().map(({ kind, id }) => this.headsOf(kind, id));
+      const markers = new Map(
+        heads
+          .filter((all) => all.every(allowed))
+          .flat()
+          .map((head) => [head, markerOf(head)]),
+      );
+      await this.journal.compact(this.allHeads().map((head) => markers.get(head) ?? head));
+      this.index.strip(Array.from(markers.values()));
+      this.announce([]);
+      await this.journal.compact(this.allHeads());
     });
   }
 
   deletedRecords(): AnyRecord[] {
-    return KINDS.flatMap((kind) => this.everLogged(kind).filter((record) => record.deleted));
+    return KINDS.flatMap((kind) =>
+      this.everLogged(kind).filter((record) => record.deleted && !record.purged),
+    );
   }
 
   /** Resolves when nothing is being written. */
@@ -161,10 +209,7 @@ export class OpenProject implements LiveRecords {
 
   /** Even if it is deleted. */
   parentOf(record: AnyRecord): AnyRecord | undefined {
-    const parentId = parentIdOf(record);
-    return parentId === null
-      ? undefined
-      : KINDS.flatMap((kind) => this.index.latest(kind, parentId) ?? [])[0];
+    return this.index.find(parentIdOf(record));
   }
 
   descendantsOf(id: string): AnyRecord[] {
@@ -187,17 +232,33 @@ export class OpenProject implements LiveRecords {
     build: (stamp: Stamp) => AnyRecord[] | Promise<AnyRecord[]>,
     onProgress?: OnProgress,
   ): Promise<void> {
-    const turn = this.commits.then(async () => {
+    return this.inTurn(async () => {
       const stamp = stampFor(this.author, this.id);
       const built = await build(stamp);
       if (built.length === 0) return;
-      const versions = built.concat(this.introduction(stamp));
-      await this.journal.append(versions, onProgress);
-      this.index.add(versions);
-      this.revision++;
-      this.listeners.forEach((listener) => listener(versions));
-      if (this.journal.needsCompaction) this.compactInBackground();
+      await this.store(
+        built.concat(keptFamilies(this.index, built, stamp), this.introduction(stamp)),
+        onProgress,
+      );
     });
+  }
+
+  private async store(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    if (versions.length === 0) return;
+    await this.journal.append(versions, onProgress);
+    this.index.add(versions);
+    this.index.review();
+    this.announce(versions);
+    if (this.journal.needsCompaction) this.compactInBackground();
+  }
+
+  private announce(versions: readonly AnyRecord[]): void {
+    this.revision++;
+    this.listeners.forEach((listener) => listener(versions));
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = this.commits.then(work);
     this.commits = turn.catch(() => undefined);
     return turn;
   }

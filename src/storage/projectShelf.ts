@@ -21,7 +21,7 @@ const PROJECTS_FOLDER = 'projects';
 const cachedSummarySchema = z.object({ fingerprint: z.string(), summary: projectSummarySchema });
 type CachedSummary = z.infer<typeof cachedSummarySchema>;
 
-function folderOf(id: string): string {
+export function folderOf(id: string): string {
   return `${PROJECTS_FOLDER}/${id}`;
 }
 
@@ -52,6 +52,10 @@ export class ProjectShelf {
     const first = stampFor(this.author, id)({ kind: 'project', id, fields }, []);
     await new Journal(this.files, folderOf(id)).begin([first]);
     return this.open(id);
+  }
+
+  async has(id: string): Promise<boolean> {
+    return (await this.fingerprintOf(id)) !== '';
   }
 
   open(id: string): Promise<OpenProject> {
@@ -93,7 +97,7 @@ export class ProjectShelf {
     if (cached?.fingerprint === fingerprint) return { id, summary: cached.summary, problem: null };
     try {
       const opening = this.opened.get(id) ?? OpenProject.load(this.files, folderOf(id), id, this.author);
-      const summary = summariseProject(await opening);
+      const summary = await summariseProject(await opening);
       // Only a cache: on a full disk the list must still show.
       await cache.write({ fingerprint, summary }).catch(() => undefined);
       return { id, summary, problem: null };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { projectSchema } from '@/geology/project';
 import { fieldsOf, KINDS } from '@/geology/records';
 
+import { countUnexported } from './exportLog';
 import type { OpenProject } from './openProject';
 
 /** What the projects list shows, kept beside the records so that listing opens no project. */
@@ -11,10 +12,11 @@ export const projectSummarySchema = z.object({
   pointCount: z.number(),
   holeCount: z.number(),
   lastEditAt: z.string(),
+  unexportedCount: z.number(),
 });
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 
-export function summariseProject(project: OpenProject): ProjectSummary {
+export async function summariseProject(project: OpenProject): Promise<ProjectSummary> {
   let lastEditAt = '';
   for (const kind of KINDS) {
     for (const { updatedAt } of project.everLogged(kind)) if (updatedAt > lastEditAt) lastEditAt = updatedAt;
@@ -24,5 +26,6 @@ export function summariseProject(project: OpenProject): ProjectSummary {
     pointCount: project.all('point').length,
     holeCount: project.all('hole').length,
     lastEditAt,
+    unexportedCount: await countUnexported(project),
   };
 }

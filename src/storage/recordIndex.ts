@@ -1,3 +1,4 @@
+import type { Dispute } from '@/geology/dispute';
 import {
   type AnyRecord,
   type Kind,
@@ -6,7 +7,10 @@ import {
   type LiveRecords,
   type Stored,
 } from '@/geology/records';
-import { leadingVersion, withVersion } from '@/geology/versions';
+import { leadingVersion, sidesOf, withVersion } from '@/geology/versions';
+
+/** Families are a few deep. The bound only stops a circle in a faulty archive. */
+const MAX_GENERATIONS = 8;
 
 const NONE: readonly never[] = [];
 /** Each move copies a family, so a layer of thousands of shapes is quicker grouped afresh. */
@@ -27,6 +31,11 @@ export class RecordIndex implements LiveRecords {
   ) as Record<Kind, KindTable>;
   /** Only the few records with more than one head. */
   private readonly forks = new Map<string, readonly AnyRecord[]>();
+  /** The leading version of each record whose every head is a deletion. */
+  private readonly deletions = new Map<string, AnyRecord>();
+  private disputes = new Map<string, Dispute>();
+  private disputedFamilies = new Set<string>();
+  private deletionsInDoubt = false;
 
   /** The leading version, even if it is deleted. */
   latest<K extends Kind>(kind: K, id: string): Stored<K> | undefined {
@@ -60,29 +69,113 @@ export class RecordIndex implements LiveRecords {
   }
 
   headsOf(kind: Kind, id: string): readonly AnyRecord[] {
-    const leading = this.tables[kind].leading.get(id);
+    const leading = this.deletions.get(id) ?? this.tables[kind].leading.get(id);
     return this.forks.get(id) ?? (leading ? [leading] : NONE);
   }
 
   /** Every version that no other replaces: what a snapshot or an archive holds. */
   allHeads(): AnyRecord[] {
     const leading = KINDS.flatMap((kind) => this.everLogged(kind));
-    return this.forks.size === 0 ? leading : leading.flatMap((record) => this.forks.get(record.id) ?? record);
+    if (this.forks.size + this.disputes.size === 0) return leading;
+    return leading.flatMap((record) => this.headsOf(record.kind, record.id));
   }
 
-  /** Takes in versions in any order, any number of times. */
+  /** Takes in versions in any order, any number of times. Call `review` after the last of them. */
   add(versions: readonly AnyRecord[]): void {
     for (const version of versions) {
-      const table = this.tables[version.kind];
-      const before = table.leading.get(version.id);
-      const after = before ? this.settle(version) : version;
-      if (after === before) continue;
-      table.leading.set(after.id, after);
-      table.edition++;
-      table.live = undefined;
-      if (versions.length > MOST_MOVED_ONE_BY_ONE) table.families = undefined;
-      if (table.families) moveInFamilies(table.families, before, after);
+      if (versions.length > MOST_MOVED_ONE_BY_ONE) this.tables[version.kind].families = undefined;
+      const after = this.latest(version.kind, version.id) ? this.settle(version) : version;
+      if (after.deleted) this.deletions.set(after.id, after);
+      else this.deletions.delete(after.id);
+      this.deletionsInDoubt ||= after.deleted || this.deletions.has(parentIdOf(after) ?? '');
+      this.show(after);
     }
+  }
+
+  /** Puts markers in the place of the heads of deleted records. */
+  strip(markers: readonly AnyRecord[]): void {
+    for (const marker of markers) {
+      this.forks.delete(marker.id);
+      this.deletions.set(marker.id, marker);
+      this.show(marker);
+    }
+    this.add(markers);
+  }
+
+  /** Works out the disputes. They are derived and never stored, so archives merge alike in any order. */
+  review(): void {
+    if (!this.deletionsInDoubt && this.forks.size + this.disputes.size === 0) return;
+    this.deletionsInDoubt = false;
+    const disputes = new Map<string, Dispute>();
+    const contested = new Set<string | undefined>();
+    for (const [id, heads] of this.forks) {
+      const live = heads.filter((head) => !head.deleted);
+      if (live.length > 0 && live.length < heads.length) contested.add(id);
+      if (sidesOf(live).length > 1) disputes.set(id, 'conflict');
+      else if (contested.has(id)) disputes.set(id, 'editedAndDeleted');
+    }
+    const deletions = Array.from(this.deletions.values()).filter((deletion) => !deletion.purged);
+    for (const deletion of deletions) {
+      const inUse = KINDS.some((kind) =>
+        this.childrenOf(kind, deletion.id).some((child) => !this.deletions.has(child.id)),
+      );
+      if (!inUse) continue;
+      for (const { id } of this.lineOf(deletion)) if (this.deletions.has(id)) contested.add(id);
+    }
+    for (const deletion of deletions) {
+      const back = contested.has(deletion.id) || contested.has(deletion.deletedWith);
+      if (back) disputes.set(deletion.id, 'broughtBack');
+      const shown = this.latest(deletion.kind, deletion.id);
+      if (shown?.deleted === back) this.show(back ? { ...deletion, deleted: false } : deletion);
+    }
+    this.disputes = disputes;
+    this.disputedFamilies = new Set(
+      this.disputed().flatMap((record) =>
+        this.lineOf(record)
+          .slice(1)
+          .map(({ id }) => id),
+      ),
+    );
+  }
+
+  disputeOf(id: string): Dispute | undefined {
+    return this.disputes.get(id);
+  }
+
+  holdsDispute(id: string): boolean {
+    return this.disputedFamilies.has(id);
+  }
+
+  disputed(): AnyRecord[] {
+    return Array.from(this.disputes.keys()).flatMap((id) => this.find(id) ?? []);
+  }
+
+  forkOf(id: string): readonly AnyRecord[] {
+    return this.forks.get(id) ?? NONE;
+  }
+
+  /** Of any kind, even if it is deleted. */
+  find(id: string | null): AnyRecord | undefined {
+    const kind = id === null ? undefined : KINDS.find((each) => this.tables[each].leading.has(id));
+    return kind && this.latest(kind, id as string);
+  }
+
+  /** The record, then its parent, and so on up. */
+  lineOf(record: AnyRecord): AnyRecord[] {
+    const line: AnyRecord[] = [];
+    let next: AnyRecord | undefined = record;
+    for (; next && line.length < MAX_GENERATIONS; next = this.find(parentIdOf(next))) line.push(next);
+    return line;
+  }
+
+  private show(after: AnyRecord): void {
+    const table = this.tables[after.kind];
+    const before = table.leading.get(after.id);
+    if (after === before) return;
+    table.leading.set(after.id, after);
+    table.edition++;
+    table.live = undefined;
+    if (table.families) moveInFamilies(table.families, before, after);
   }
 
   private settle(version: AnyRecord): AnyRecord {

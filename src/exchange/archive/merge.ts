@@ -1,0 +1,124 @@
+// A merge is the union of both sides' versions, less those that another replaces. It writes no
+// version of its own and reads no clock, so archives give the same result in any order.
+import type { AnyRecord } from '@/geology/records';
+import { refilled, saySame, withVersion } from '@/geology/versions';
+import { Journal } from '@/storage/journal';
+import type { OpenProject } from '@/storage/openProject';
+import { type OnProgress, pacer, stage } from '@/storage/pacing';
+import { folderOf, type ProjectShelf } from '@/storage/projectShelf';
+import { RecordIndex } from '@/storage/recordIndex';
+
+import type { ZipEntry } from '../zip/readZip';
+import { type Archive, type Destination, filesToCopy, withFilesCopied } from './readArchive';
+
+export type Outcome = 'new' | 'identical' | 'updated' | 'deleted' | 'conflicting';
+
+export interface MergePlan {
+  /** Of the archive's records. One that is older than this device's counts as identical. */
+  counts: Record<Outcome, number>;
+  newIds: Set<string>;
+  versions: AnyRecord[];
+  files: ZipEntry[];
+  destination: Destination;
+  projectId: string;
+  /** Null for a project that is new to this device. */
+  project: OpenProject | null;
+}
+
+const STEP = 1000;
+
+function outcomeOf(
+  { kind, id }: AnyRecord,
+  changed: boolean,
+  before: RecordIndex,
+  after: RecordIndex,
+): Outcome {
+  const [was, is] = [before.get(kind, id), after.get(kind, id)];
+  if (after.disputeOf(id) && (changed || !before.disputeOf(id))) return 'conflicting';
+  if (!is) return was ? 'deleted' : 'identical';
+  if (!was) return 'new';
+  return was === is || saySame(was, is) ? 'identical' : 'updated';
+}
+
+/** This device's purged records that arriving work needs back, with the archive's content for them. */
+function neededBack(
+  news: readonly AnyRecord[],
+  incoming: readonly AnyRecord[],
+  before: RecordIndex,
+): AnyRecord[] {
+  const markers = before.allHeads().filter((head) => head.purged);
+  if (markers.length === 0) return [];
+  const theirs = new RecordIndex();
+  theirs.add(incoming);
+  const needed = new Set<string | undefined>(
+    news.flatMap((version) => (version.deleted ? [] : theirs.lineOf(version).map(({ id }) => id))),
+  );
+  return markers
+    .filter(({ id, deletedWith }) => needed.has(id) || needed.has(deletedWith))
+    .map((marker) => refilled(marker, theirs.headsOf(marker.kind, marker.id)))
+    .filter((version) => !version.purged);
+}
+
+/** What merging would do. Into another project, the archive's own settings are left out. */
+export async function planMerge(
+  archive: Archive,
+  into: OpenProject | ProjectShelf,
+  onProgress?: OnProgress,
+): Promise<MergePlan> {
+  const project = 'index' in into ? into : null;
+  const projectId = project?.id ?? archive.manifest.projectId;
+  const before = project?.index ?? new RecordIndex();
+  const incoming = archive.versions
+    .filter(({ kind, id }) => kind !== 'project' || id === projectId)
+    .map((version) => (version.projectId === projectId ? version : { ...version, projectId }));
+  const pace = pacer(onProgress);
+
+  const news: AnyRecord[] = [];
+  for (const [done, version] of incoming.entries()) {
+    if (done % STEP === 0) await pace(done, 3 * incoming.length);
+    const heads = before.headsOf(version.kind, version.id);
+    if ((before.find(version.id) ?? version).kind !== version.kind)
+      throw new Error('The archive is damaged: two different records share an id. Export it again.');
+    const known =
+      heads.some((head) => head.version === version.version) || withVersion(heads, version) === heads;
+    // Another device's purge takes no content from this one.
+    if (!known) news.push(version.purged ? refilled(version, heads) : version);
+  }
+  const versions = news.concat(neededBack(news, incoming, before));
+
+  const after = new RecordIndex();
+  const all = before.allHeads().concat(versions);
+  for (let done = 0; done < all.length; done += STEP) {
+    after.add(all.slice(done, done + STEP));
+    await pace(all.length + done, 3 * all.length);
+  }
+  after.review();
+
+  const counts = { new: 0, identical: 0, updated: 0, deleted: 0, conflicting: 0 };
+  const changedIds = new Set(news.map(({ id }) => id));
+  const [seen, newIds] = [new Set<string>(), new Set<string>()];
+  for (const [done, version] of incoming.entries()) {
+    if (done % STEP === 0) await pace(2 * incoming.length + done, 3 * incoming.length);
+    if (version.kind === 'device' || seen.has(version.id)) continue;
+    seen.add(version.id);
+    const outcome = outcomeOf(version, changedIds.has(version.id), before, after);
+    // The project's own settings are a record only to the user who must choose between two.
+    if (version.kind !== 'project' || outcome === 'updated' || outcome === 'conflicting') counts[outcome]++;
+    if (!before.latest(version.kind, version.id)) newIds.add(version.id);
+  }
+  const destination = { files: into.files, folder: folderOf(projectId) };
+  const files = await filesToCopy(archive, after.allHeads(), destination);
+  return { counts, newIds, versions, files, destination, projectId, project };
+}
+
+/** Files first, then one commit: a kill at any point leaves the records wholly before or wholly after. */
+export async function applyMerge(plan: MergePlan, onProgress?: OnProgress): Promise<void> {
+  const { project, versions, files, destination } = plan;
+  const split = files.length > 0 ? 0.8 : 0;
+  const progress = stage(onProgress, split, 1);
+  const commit = (): Promise<void> =>
+    project
+      ? project.takeIn(versions, progress)
+      : new Journal(destination.files, destination.folder).begin(versions, progress);
+  await withFilesCopied(files, destination, commit, stage(onProgress, 0, split));
+}

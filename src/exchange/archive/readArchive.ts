@@ -1,0 +1,140 @@
+import { strFromU8 } from 'fflate';
+import { z } from 'zod';
+
+import { envelopeSchema } from '@/geology/envelope';
+import { type AnyRecord, filesOf, KINDS, RECORD_SCHEMAS } from '@/geology/records';
+import { type FileStore, writeWhole } from '@/storage/fileStore';
+import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/format';
+import { type OnProgress, pacer } from '@/storage/pacing';
+import type { ByteSource } from '@/storage/projectFiles';
+import { streamHash } from '@/storage/streamHash';
+
+import { checkRoom, NotZipError, readZip, type ZipEntry } from '../zip/readZip';
+import { MANIFEST, type Manifest, manifestSchema, PROJECT_FILE, recordsEntry, VIEW } from './manifest';
+
+export interface Archive {
+  manifest: Manifest;
+  versions: AnyRecord[];
+  /** The exporting device's view, unchecked. */
+  view: unknown;
+  /** Not yet unpacked: the source must stay readable. */
+  files: Map<string, ZipEntry>;
+}
+
+const MAX_JSON_BYTES = 200e6;
+const NOT_AN_ARCHIVE = 'This file is not an archive. Choose a .zip that was exported from this app.';
+
+const headSchema = envelopeSchema.extend({ kind: z.enum(KINDS) });
+const markerSchema = z.object({ name: z.string().optional() });
+
+function damaged(what: string): Error {
+  return new Error(`The archive is damaged: ${what}. Export it again.`);
+}
+
+function versionOf(value: unknown, entryName: string): AnyRecord {
+  const head = headSchema.safeParse(value);
+  if (!head.success || (head.data.purged && !head.data.deleted))
+    throw damaged(`${entryName} holds a record that this version of the app cannot read`);
+  const { kind, purged } = head.data;
+  const fields = (purged ? markerSchema : RECORD_SCHEMAS[kind]).safeParse(value);
+  if (!fields.success)
+    throw damaged(`a ${kind} in ${entryName} has a bad ${fields.error.issues[0].path.join('.')}`);
+  const version = { ...fields.data, ...head.data } as AnyRecord;
+  if (!filesOf(version).every((file) => PROJECT_FILE.test(file)))
+    throw damaged(`a ${kind} names a file outside the media folder`);
+  return version;
+}
+
+/** Reads and checks all the records. It writes nothing. */
+export async function readArchive(source: ByteSource, onProgress?: OnProgress): Promise<Archive> {
+  const entries = await readZip(source).catch((cause) => {
+    throw cause instanceof NotZipError ? new Error(NOT_AN_ARCHIVE) : cause;
+  });
+  if (!entries.has(MANIFEST)) throw new Error(NOT_AN_ARCHIVE);
+  const entryOf = (name: string): ZipEntry => {
+    const entry = entries.get(name);
+    if (!entry) throw damaged(`${name} is missing`);
+    return entry;
+  };
+  const jsonOf = async (name: string): Promise<unknown> => {
+    if (entryOf(name).size > MAX_JSON_BYTES) throw damaged(`${name} is too large`);
+    return parseJsonOrNull(strFromU8(await entryOf(name).bytes()));
+  };
+
+  const stated = (await jsonOf(MANIFEST)) as Manifest | null;
+  if (stated && stated.format > FORMAT_VERSION) throw new NewerFormatError(stated.format);
+  const manifest = manifestSchema.safeParse(stated).data;
+  if (!manifest) throw damaged(`${MANIFEST} cannot be read`);
+  const files = new Map(manifest.files.map((file) => [file, entryOf(file)]));
+
+  const pace = pacer(onProgress);
+  const versions: AnyRecord[] = [];
+  for (let place = 0; place < manifest.recordEntries; place++) {
+    const name = recordsEntry(place);
+    const values = await jsonOf(name);
+    if (!Array.isArray(values)) throw damaged(`${name} cannot be read`);
+    for (const [done, value] of values.entries()) {
+      versions.push(versionOf(value, name));
+      if (done % 128 === 0) await pace(place + done / values.length, manifest.recordEntries);
+    }
+  }
+  const hasSettings = versions.some(
+    ({ kind, id, deleted }) => kind === 'project' && id === manifest.projectId && !deleted,
+  );
+  if (manifest.content === 'project' && !hasSettings) throw damaged('the project’s settings are missing');
+  return { manifest, versions, files, view: await jsonOf(VIEW) };
+}
+
+export interface Destination {
+  files: FileStore;
+  folder: string;
+}
+
+/** The archive's files that these versions list and the folder lacks. */
+export async function filesToCopy(
+  archive: Archive,
+  versions: readonly AnyRecord[],
+  { files, folder }: Destination,
+): Promise<ZipEntry[]> {
+  const wanted: ZipEntry[] = [];
+  for (const file of new Set(versions.flatMap(filesOf))) {
+    const entry = archive.files.get(file);
+    if (entry && (await files.sizeOf(`${folder}/${file}`)) === null) wanted.push(entry);
+  }
+  return wanted;
+}
+
+/** Copies files in, each checked against the hash in its name, then commits. A failed copy leaves none. */
+export async function withFilesCopied(
+  entries: readonly ZipEntry[],
+  { files, folder }: Destination,
+  commit: () => Promise<unknown>,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const totalBytes = entries.reduce((sum, { size }) => sum + size, 0);
+  checkRoom(totalBytes, await files.freeBytes());
+  const pace = pacer(onProgress);
+  const copied: string[] = [];
+  let doneBytes = 0;
+  try {
+    for (const entry of entries) {
+      const path = `${folder}/${entry.name}`;
+      await writeWhole(files, path, async (write) => {
+        const hash = streamHash();
+        await entry.stream(async (bytes) => {
+          await hash.add(bytes);
+          await write(bytes);
+          await pace((doneBytes += bytes.length), totalBytes);
+        });
+        if (hash.finish() !== PROJECT_FILE.exec(entry.name)?.[1])
+          throw damaged(`${entry.name} has been altered`);
+      });
+      copied.push(path);
+    }
+  } catch (cause) {
+    for (const path of copied) await files.remove(path).catch(() => undefined);
+    throw cause;
+  }
+  // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
+  await commit();
+}

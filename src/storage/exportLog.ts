@@ -1,0 +1,70 @@
+// Which versions have left this device in an archive. The versions of one commit share their id.
+import { z } from 'zod';
+
+import { type AnyRecord, filesOf } from '@/geology/records';
+
+import type { OpenProject } from './openProject';
+import { SideFile } from './sideFile';
+
+const logSchema = z.object({ full: z.array(z.string()), database: z.array(z.string()) });
+type ExportLog = z.infer<typeof logSchema>;
+export type ArchiveScope = keyof ExportLog;
+
+const NEVER_EXPORTED: ExportLog = { full: [], database: [] };
+
+function logFile({ files, folder }: OpenProject): SideFile<ExportLog> {
+  return new SideFile(files, `${folder}/exported`, logSchema);
+}
+
+export async function noteExport(
+  project: OpenProject,
+  scope: ArchiveScope,
+  versions: readonly AnyRecord[],
+): Promise<void> {
+  const file = logFile(project);
+  const before = await file.read();
+  const ids = [...new Set(versions.map(({ version }) => version))];
+  await file.write({
+    full: scope === 'full' ? ids : (before?.full ?? []),
+    database: scope === 'full' ? [] : ids,
+  });
+  // The card's summary is otherwise made again only when the records change.
+  for (const slot of ['a', 'b']) await project.files.remove(`${project.folder}/summary.${slot}.json`);
+}
+
+/** Records that this device changed and no archive holds. A database archive does not save a photo. */
+export async function countUnexported(project: OpenProject): Promise<number> {
+  const log = (await logFile(project).read()) ?? NEVER_EXPORTED;
+  const [full, database] = [new Set(log.full), new Set(log.database)];
+  const isUnexported = (head: AnyRecord): boolean =>
+    head.kind !== 'device' &&
+    head.deviceId === project.author.deviceId &&
+    !full.has(head.version) &&
+    (!database.has(head.version) || filesOf(head).length > 0);
+  return new Set(
+    project
+      .allHeads()
+      .filter(isUnexported)
+      .map(({ id }) => id),
+  ).size;
+}
+
+async function inFullArchive(project: OpenProject): Promise<(head: AnyRecord) => boolean> {
+  const full = new Set((await logFile(project).read())?.full);
+  return ({ version }) => full.has(version);
+}
+
+/** The deleted records that the last full archive holds. */
+export async function countPurgeable(project: OpenProject): Promise<number> {
+  const allowed = await inFullArchive(project);
+  return project.deletedRecords().filter(({ kind, id }) => project.headsOf(kind, id).every(allowed)).length;
+}
+
+/** Removes their content for good, then their files unless another record lists them. */
+export async function purgeDeleted(project: OpenProject): Promise<void> {
+  const listedBefore = new Set(project.allHeads().flatMap(filesOf));
+  await project.purge(await inFullArchive(project));
+  const listed = new Set(project.allHeads().flatMap(filesOf));
+  for (const file of listedBefore)
+    if (!listed.has(file)) await project.files.remove(`${project.folder}/${file}`);
+}
