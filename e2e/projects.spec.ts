@@ -42,6 +42,7 @@ test('a project is renamed, reopened after a restart, and deleted', async ({ pag
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Options for Second' }).click();
   await page.getByRole('button', { name: 'Delete project' }).click();
+  await page.getByRole('button', { name: 'Skip' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByText('No projects – create or import one')).toBeVisible();
 });

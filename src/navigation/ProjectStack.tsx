@@ -11,7 +11,10 @@ import { CollectionEditorScreen } from '@/screens/collectionEditor';
 import { ComparisonScreen } from '@/screens/comparison';
 import { CompassScreen } from '@/screens/compass';
 import { DeclinationScreen } from '@/screens/declination';
+import { CompareScreen } from '@/screens/compare';
 import { DeletedScreen } from '@/screens/deleted';
+import { ExportMergeScreen } from '@/screens/exportMerge';
+import { ReviewScreen } from '@/screens/review';
 import { DeviceSettingsScreen } from '@/screens/deviceSettings';
 import { HoleEditorScreen } from '@/screens/holeEditor';
 import { HoleLogScreen } from '@/screens/holeLog';
@@ -76,6 +79,9 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="SpecimenEditor" component={SpecimenEditorScreen} />
         <Stack.Screen name="Similar" component={SimilarScreen} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="ExportMerge" component={ExportMergeScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
         <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />

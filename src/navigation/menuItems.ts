@@ -13,6 +13,7 @@ export interface MenuItem {
 }
 
 export const MENU_ITEMS: MenuItem[] = [
+  { route: 'ExportMerge', label: 'Export/Merge', icon: 'swap-horizontal-outline' },
   { route: 'Stereonet', label: 'Stereonet', icon: 'globe-outline' },
   { route: 'Tracks', label: 'Tracks', icon: 'footsteps-outline' },
   { route: 'Tables', label: 'Tables', icon: 'grid-outline' },

@@ -33,6 +33,9 @@ export type Routes = HelpRoutes & {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Menu: undefined;
   Deleted: undefined;
+  ExportMerge: undefined;
+  Review: undefined;
+  Compare: { recordId: string };
   Collection: { collectionId: string };
   CollectionEditor: { collectionId?: string };
   SpecimenEditor: { collectionId: string; specimenId?: string };

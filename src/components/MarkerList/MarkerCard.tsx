@@ -1,5 +1,6 @@
 import { type ComponentProps, createContext, type ReactElement, useContext } from 'react';
 
+import { useDisputeText } from '@/components/DisputeFlag';
 import { EyeAction } from '@/components/EyeAction';
 import { MarkerSymbol } from '@/components/MarkerSymbol';
 import { type CardFact, RecordCard } from '@/components/RecordCard';
@@ -7,6 +8,8 @@ import { useSettings } from '@/hooks/useSettings';
 import { useSight } from '@/hooks/useSight';
 import { reasonLine } from '@/visibility/outcome';
 import type { Marker } from '@/visibility/view';
+
+import { OtherSides } from './OtherSides';
 
 export interface Selection {
   /** Null until a long press starts a selection. */
@@ -30,6 +33,7 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
   const { ids: selectedIds, toggle } = useContext(SelectionContext);
   const { lengthUnit } = useSettings();
   const sight = useSight(kind);
+  const dispute = useDisputeText(id);
   const hidden = !sight.isShown(id);
   const reason = reasonLine(sight, id, lengthUnit);
 
@@ -41,16 +45,23 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
       ]
     : facts;
   return (
-    <RecordCard
-      {...card}
-      title={marker.name}
-      facts={shownFacts}
-      dimmed={hidden}
-      selected={selectedIds?.has(id)}
-      leading={<MarkerSymbol styleId={marker.styleId} kind={kind} hollow={hidden} />}
-      trailing={!selectedIds && <EyeAction marker={marker} captioned />}
-      onPress={selectedIds ? () => toggle(id) : onOpen}
-      onLongPress={() => toggle(id)}
-    />
+    <>
+      <RecordCard
+        {...card}
+        title={marker.name}
+        facts={
+          dispute
+            ? [...shownFacts, { icon: 'git-compare-outline', tone: 'warning', text: dispute }]
+            : shownFacts
+        }
+        dimmed={hidden}
+        selected={selectedIds?.has(id)}
+        leading={<MarkerSymbol styleId={marker.styleId} kind={kind} hollow={hidden} />}
+        trailing={!selectedIds && <EyeAction marker={marker} captioned />}
+        onPress={selectedIds ? () => toggle(id) : onOpen}
+        onLongPress={() => toggle(id)}
+      />
+      {dispute && <OtherSides id={id} />}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 // A length wins over a percentage. A percentage without its length is kept as given: no length is invented.
+import { DISPUTE_LABELS } from '@/geology/dispute';
 import { downTheHole, intervalLabel, isDeeper } from '@/geology/intervals';
 import type { Hole, RecordSource } from '@/geology/records';
 import { roundPct, runPercentages } from '@/geology/recovery';
@@ -52,10 +53,17 @@ function runCells(run: RunFields): Cells {
 function rowsOf(hole: Hole, records: RecordSource): Cells[] {
   const runs = downTheHole(records.childrenOf('run', hole.id));
   const flags = runFlags(runs, hole);
+  const disputed = (id: string): string | string[] => {
+    const dispute = records.disputeOf?.(id);
+    return dispute ? DISPUTE_LABELS[dispute] : [];
+  };
   return runs.map((run) => ({
     hole_id: hole.name,
     ...runCells(run),
-    flags: (flags.get(run) ?? []).map((flag) => runFlagLabel(flag, 'm')).join('; '),
+    flags: (flags.get(run) ?? [])
+      .map((flag) => runFlagLabel(flag, 'm'))
+      .concat(disputed(run.id))
+      .join('; '),
   }));
 }
 

@@ -40,7 +40,7 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>): ReactElem
           return (
             <RecordCard
               title={capitalised(title)}
-              subtitle={parent && capitalised(recordTitle(parent, lengthUnit))}
+              subtitle={parent && !parent.purged ? capitalised(recordTitle(parent, lengthUnit)) : undefined}
               facts={[{ icon: 'trash-outline', text: momentLabel(record.updatedAt) }]}
               trailing={
                 <IconAction

@@ -5,17 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
 import { AddButton } from '@/components/AddButton';
+import { Banner } from '@/components/Banner';
+import { IconAction } from '@/components/IconAction';
+import { ProgressDialog } from '@/components/ProgressDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
 import { notify } from '@/state/notify';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useLongJob } from '@/hooks/useLongJob';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ShelfScreenProps } from '@/navigation/routes';
 import { failureText } from '@/storage/failure';
 import type { ShelfEntry } from '@/storage/projectShelf';
 
+import { MergePreview } from '../exportMerge/components/MergePreview';
+import { exportProject } from '../exportMerge/exportProject';
+import { useArchiveImport } from '../exportMerge/useArchiveImport';
 import { OpenSample } from './components/OpenSample';
 import { nameOf, ProjectEntry } from './components/ProjectEntry';
 import { ProjectOptions } from './components/ProjectOptions';
@@ -28,6 +35,8 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
   const [entries, setEntries] = useState<ShelfEntry[] | null>(null);
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<ShelfEntry | null>(null);
+  const job = useLongJob();
+  const importing = useArchiveImport(job);
 
   const refresh = useCallback(() => {
     workspace.shelf.list().then(setEntries, (cause) => notify.failed(failureText(cause)));
@@ -62,6 +71,7 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
           entries?.length === 0 ? (
             <EmptyState icon="folder-open-outline" message="No projects – create or import one">
               <ActionButton label="Create a project" onPress={create} />
+              <ActionButton kind="secondary" label="Import an archive" onPress={importing.choose} />
               <OpenSample />
             </EmptyState>
           ) : (
@@ -79,6 +89,7 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
           onClose={() => setChosen(null)}
           onEdit={() => navigation.navigate('ProjectEditor', { projectId: chosen.id })}
           onChanged={refresh}
+          onExport={() => exportFull(chosen.id)}
         />
       )}
     </Screen>

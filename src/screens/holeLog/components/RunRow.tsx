@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
+import { useDisputeText } from '@/components/DisputeFlag';
 import { Icon } from '@/components/Icon';
 import { RqdBar } from '@/components/RqdBar';
 import { Tappable } from '@/components/Tappable';
@@ -46,6 +47,8 @@ export function RunRow({ run, flags, unit, onPress }: Props): ReactElement {
   const { tcrPct, scrPct, rqdPct } = runPercentages(run);
   const [tcr, scr] = [percentLabel(tcrPct), percentLabel(scrPct)];
   const remarks = flags.map((flag) => runFlagLabel(flag, unit));
+  const dispute = useDisputeText(run.id);
+  if (dispute) remarks.push(dispute);
   const spoken = [
     `Run ${intervalLabel(run, unit)}`,
     `TCR ${tcr}`,
@@ -82,15 +85,16 @@ export function RunRow({ run, flags, unit, onPress }: Props): ReactElement {
           <RqdBar rqdPct={rqdPct} />
         </View>
       </View>
-      {flags.map((flag, index) => {
-        const [icon, tone] = blocksSaving(flag)
-          ? (['flag', 'error'] as const)
-          : (['warning', 'warning'] as const);
+      {remarks.map((remark, index) => {
+        const [icon, tone] =
+          index < flags.length && blocksSaving(flags[index])
+            ? (['flag', 'error'] as const)
+            : (['warning', 'warning'] as const);
         return (
           <View key={index} style={styles.flag}>
             <Icon name={icon} size={14} tone={tone} />
             <AppText variant="label" tone={tone} style={styles.shrink}>
-              {remarks[index]}
+              {remark}
             </AppText>
           </View>
         );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
+import { DisputeFlag } from '@/components/DisputeFlag';
 import { EyeAction } from '@/components/EyeAction';
 import { HiddenReason } from '@/components/HiddenReason';
 import { MarkerSymbol } from '@/components/MarkerSymbol';
@@ -33,6 +34,7 @@ export function MarkerCard({ chosen, gps, onClose }: Props): ReactElement | null
   return (
     <Sheet visible modal={false} title={name} onClose={onClose} actions={<EyeAction marker={marker} />}>
       <HiddenReason marker={marker} />
+      <DisputeFlag id={id} />
       <View style={styles.summary}>
         <MarkerSymbol styleId={styleId} kind={kind} />
         <AppText numberOfLines={3} style={styles.line}>

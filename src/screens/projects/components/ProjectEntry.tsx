@@ -18,12 +18,18 @@ export function nameOf({ id, summary }: ShelfEntry): string {
 
 function factsOf(entry: ShelfEntry): CardFact[] {
   if (entry.problem !== null) return [{ icon: 'alert-circle', tone: 'error', text: entry.problem }];
-  const { pointCount, holeCount, lastEditAt, settings } = entry.summary;
+  const { pointCount, holeCount, lastEditAt, settings, unexportedCount } = entry.summary;
   const facts: CardFact[] = [
     { icon: 'location-outline', text: counted(pointCount, 'point') },
     { icon: 'arrow-down-circle-outline', text: counted(holeCount, 'hole') },
     { icon: 'calendar-outline', text: momentLabel(lastEditAt) },
   ];
+  if (unexportedCount > 0)
+    facts.push({
+      icon: 'share-outline',
+      tone: 'warning',
+      text: `${counted(unexportedCount, 'change')} not exported`,
+    });
   if (settings.synthetic) facts.push({ icon: 'flask-outline', tone: 'warning', text: 'Synthetic data' });
   return facts;
 }

@@ -17,14 +17,26 @@ interface Props {
   onClose: () => void;
   onEdit: () => void;
   onChanged: () => void;
+  /** Resolves to whether the archive was written. */
+  onExport: () => Promise<boolean>;
 }
 
-export function ProjectOptions({ entry, onClose, onEdit, onChanged }: Props): ReactElement {
+export function ProjectOptions({ entry, onClose, onEdit, onChanged, onExport }: Props): ReactElement {
   const { shelf } = useWorkspace();
   const { summary } = entry;
 
   async function remove(): Promise<void> {
     onClose();
+    if (summary && entry.problem === null && summary.unexportedCount > 0) {
+      const exportFirst = await ask({
+        title: 'Export it first?',
+        message: `${nameOf(entry)} has ${counted(summary.unexportedCount, 'change')} that no archive holds.`,
+        icon: 'share-outline',
+        confirmLabel: 'Export',
+        cancelLabel: 'Skip',
+      });
+      if (exportFirst && !(await onExport())) return;
+    }
     const content = summary
       ? `Its ${counted(summary.pointCount, 'point')} and ${counted(summary.holeCount, 'hole')}`
       : 'Its files';
@@ -49,6 +61,15 @@ export function ProjectOptions({ entry, onClose, onEdit, onChanged }: Props): Re
         onPress={() => {
           onClose();
           onEdit();
+        }}
+      />
+      <ChoiceRow
+        label="Export full archive"
+        leading={<Icon name="share-outline" />}
+        disabled={entry.problem !== null}
+        onPress={() => {
+          onClose();
+          void onExport();
         }}
       />
       <ChoiceRow

@@ -1,0 +1,240 @@
+import fc from 'fast-check';
+
+import { blankMedia } from '@/geology/media';
+import { countPurgeable, countUnexported, purgeDeleted } from '@/storage/exportLog';
+import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+import { FIRST_VISIBILITY, NOTHING_HIDDEN } from '@/visibility/view';
+import { SideFile } from '@/storage/sideFile';
+import { z } from 'zod';
+
+import { cloned, exported, merged, send, versionsOf } from '../../../test/support/archives';
+import { holeFields, pointFields, runFields } from '../../../test/support/fields';
+import { memoryProject, reopened } from '../../../test/support/projects';
+import { withArrivingMarkers } from './projectArchive';
+import { findingsOf, separateCopy } from './review';
+
+const edit = (project, description, id = 'p') =>
+  project.save('point', id, pointFields({ name: 'P-012', description }));
+const said = (project) => project.headsOf('point', 'p').map((head) => head.description);
+const runIds = (project) =>
+  project
+    .childrenOf('run', 'h')
+    .map(({ id }) => id)
+    .sort();
+const hiding = (hiddenIds) => ({
+  ...FIRST_VISIBILITY,
+  view: {
+    ...FIRST_VISIBILITY.view,
+    choices: { hole: NOTHING_HIDDEN, point: { ...NOTHING_HIDDEN, hiddenIds } },
+  },
+});
+
+async function addPhoto(project, ownerId) {
+  const file = await addProjectFile(project, bytesSource(Buffer.from('pixels')), 'jpg');
+  await project.save('media', 'm', { ...blankMedia(ownerId, 'photo', '2026-01-01T00:00:00Z'), file });
+  return `${project.folder}/${file}`;
+}
+
+async function team() {
+  const a = await memoryProject();
+  await edit(a, 'first');
+  await a.save('hole', 'h', holeFields());
+  await a.save('run', 'r1', runFields('h', 0, 3));
+  return [a, await cloned(a, 'tablet-2', () => new Date('2001-01-01')), await cloned(a, 'phone-3')];
+}
+
+test('an edit wins though its clock is slow, and the same or an older archive changes nothing', async () => {
+  const [a, b] = await team();
+  const older = await exported(b);
+  await edit(b, 'second');
+  expect((await send(b, a)).counts).toEqual({ new: 0, identical: 2, updated: 1, deleted: 0, conflicting: 0 });
+  expect([(await send(b, a)).versions, (await merged(older, a)).versions, said(a)]).toEqual([
+    [],
+    [],
+    ['second'],
+  ]);
+});
+
+test('A to B to C to A with an edit at each hop makes no conflict, nor does the same edit twice', async () => {
+  const [a, b, c] = await team();
+  for (const [from, to] of [
+    [a, b],
+    [b, c],
+    [c, a],
+  ]) {
+    await edit(from, from.author.deviceName());
+    await send(from, to);
+  }
+  expect(said(a)).toEqual(['phone-3']);
+  await edit(a, 'same');
+  await edit(c, 'same');
+  expect((await send(c, a)).counts.conflicting).toBe(0);
+});
+
+test('a conflict keeps both, counts mine once, survives an edit and Undo, and resolves everywhere', async () => {
+  const [a, b] = await team();
+  await edit(a, 'mine');
+  await edit(b, 'theirs');
+  expect((await send(b, a)).counts.conflicting).toBe(1);
+  await edit(a, 'mine again');
+  await a.remove('p');
+  expect(a.all('point')).toEqual([]);
+  await a.restore('p');
+  expect([said(await reopened(a)), a.all('point').length]).toEqual([['mine again', 'theirs'], 1]);
+  const [mine, theirs] = a.headsOf('point', 'p');
+  await a.resolve(mine, [separateCopy(a, { ...theirs, deviceId: b.author.deviceId })]);
+  await send(a, b);
+  expect(b.all('point').map(({ name }) => name)).toEqual(['P-012', 'P-012 (tablet-2)']);
+  expect(findingsOf(b, 'm')).toEqual([]);
+  expect(separateCopy(a, { ...theirs, kind: 'sample' } as never).fields).toMatchObject({ name: 'P-012' });
+});
+
+test('a deletion travels, and a third device does not bring the record back', async () => {
+  const [a, b, c] = await team();
+  await a.remove('p');
+  expect((await send(a, b)).counts.deleted).toBe(1);
+  await send(c, b);
+  expect(b.all('point')).toEqual([]);
+});
+
+test('an edit outlives a deletion, flagged, and an edited hole keeps its runs', async () => {
+  const [a, b] = await team();
+  await a.remove('h');
+  await b.save('hole', 'h', holeFields({ name: 'Renamed' }));
+  await send(b, a);
+  expect([a.disputeOf('h'), runIds(a)]).toEqual(['editedAndDeleted', ['r1']]);
+  await a.resolve(a.get('hole', 'h')!);
+  expect([a.index.disputed(), runIds(a)]).toEqual([[], ['r1']]);
+});
+
+test.each([false, true])(
+  'a deleted hole that meets new runs is there with all its runs (purged: %s)',
+  async (purged) => {
+    const [a, b] = await team();
+    await a.remove('h');
+    await exported(a);
+    if (purged) await purgeDeleted(a);
+    await b.save('run', 'r2', runFields('h', 3, 6));
+    const fromB = await exported(b);
+    await send(a, b);
+    await merged(fromB, a);
+    for (const project of [a, b, await reopened(a)]) {
+      expect([project.disputeOf('h'), runIds(project)]).toEqual(['broughtBack', ['r1', 'r2']]);
+      expect(project.get('run', 'r1').toM).toBe(3);
+    }
+    await a.remove('r2');
+    expect([a.all('hole').length, runIds(a)]).toEqual([1, ['r1']]);
+  },
+);
+
+test('purging waits for a full archive, clears the disk, and takes nothing from another device', async () => {
+  const [a, b] = await team();
+  await edit(a, 'secret');
+  const photo = await addPhoto(a, 'p');
+  await send(a, b);
+  await a.remove('p');
+  await exported(a, 'database');
+  expect(await countPurgeable(a)).toBe(0);
+  await exported(a);
+  await purgeDeleted(a);
+  await send(a, b);
+  await send(b, a);
+  expect([...(a.files as any).contents.values()].join()).not.toContain('secret');
+  expect([await a.files.sizeOf(photo), await b.files.sizeOf(photo), b.all('point')]).toEqual([null, 6, []]);
+  await b.restore('p');
+  expect(said(b)).toEqual(['secret']);
+});
+
+test('overlaps and shared names are kept and flagged', async () => {
+  const [a, b] = await team();
+  await a.save('run', 'r2', runFields('h', 3, 6));
+  await b.save('run', 'r3', runFields('h', 5, 8));
+  await edit(b, 'namesake', 'q');
+  await send(b, a);
+  expect(findingsOf(a, 'm').map(({ record }) => record.id)).toEqual(expect.arrayContaining(['p', 'q', 'r3']));
+});
+
+test('a database archive removes no photo and does not count as saving one', async () => {
+  const [a, b] = await team();
+  const photo = await addPhoto(a, 'p');
+  await merged(await exported(a, 'database'), b);
+  expect([await countUnexported(a), await b.files.sizeOf(photo)]).toEqual([1, null]);
+  await send(a, b);
+  await merged(await exported(a, 'database'), b);
+  expect([await countUnexported(a), await b.files.sizeOf(photo)]).toEqual([0, 6]);
+});
+
+test('another project merges in without its settings', async () => {
+  const [a] = await team();
+  const other = await memoryProject({ name: 'Other' });
+  await send(a, other);
+  expect(other.all('project').map(({ name }) => name)).toEqual(['Other']);
+  expect(other.get('point', 'p')?.projectId).toBe(other.id);
+});
+
+test('a carried view applies only to what is new', () => {
+  const next = withArrivingMarkers(hiding(['own']), hiding(['old', 'new']), (id) => id === 'new');
+  expect(next.view.choices.point.hiddenIds).toEqual(['own', 'new']);
+});
+
+test('a merge killed at each byte ends wholly before or wholly after', async () => {
+  const [a, b] = await team();
+  await edit(b, 'second');
+  const photo = await addPhoto(b, 'p');
+  const bytes = await exported(b);
+  for (let budget = 0, finished = false; !finished; budget++) {
+    const victim = await reopened(a);
+    Object.assign(victim.files, { budget });
+    finished = await merged(bytes, victim).then(
+      () => true,
+      () => false,
+    );
+    const after = await reopened(victim);
+    expect(versionsOf(after)).toEqual(versionsOf(finished ? b : a));
+    if (finished) expect(await after.files.sizeOf(photo)).toBe(6);
+  }
+}, 120_000);
+
+test('three devices with wrong clocks end with the same versions, and lose no edit', async () => {
+  const step = fc.tuple(
+    fc.constantFrom('edit', 'run', 'delete', 'deleteHole', 'hide', 'merge'),
+    fc.nat(2),
+    fc.nat(2),
+  );
+  const play = async (steps) => {
+    const devices = await team();
+    const written = devices[0].allHeads();
+    devices.forEach((device) => device.subscribe((versions) => written.push(...versions)));
+    for (const [turn, [action, who, which]] of steps.entries()) {
+      const device = devices[who];
+      if (action === 'edit') await edit(device, `edit ${turn}`, `p${which}`);
+      if (action === 'run' && device.get('hole', 'h'))
+        await device.save('run', `r${which}`, runFields('h', turn, turn + 1));
+      if (action === 'delete') await device.remove(`p${which}`);
+      if (action === 'deleteHole') await device.remove('h');
+      if (action === 'hide')
+        await new SideFile(device.files, `${device.folder}/visibility`, z.any()).write(hiding(['p']));
+      if (action === 'merge') await send(devices[which], device);
+    }
+    const archives: Uint8Array[] = [];
+    for (const device of devices) archives.push(await exported(device));
+    for (const [place, device] of devices.entries())
+      for (const next of [1, 2]) await merged(archives[(place + next) % 3], device);
+    const replaced = new Set(
+      written.flatMap(({ id, replaces }) => replaces.map((version) => `${id} ${version}`)),
+    );
+    const expected = [...new Set(written.map(({ id, version }) => `${id} ${version}`))]
+      .filter((key) => !replaced.has(key))
+      .sort();
+    for (const device of devices) {
+      expect(versionsOf(device)).toEqual(expected);
+      expect(runIds(device)).toEqual(runIds(await reopened(devices[0])));
+      expect(device.all('run').length === 0 || device.get('hole', 'h')).toBeTruthy();
+      expect(device.disputeOf('p')).toBeUndefined();
+    }
+  };
+  await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 25, size: 'max' }), play), {
+    seed: 11,
+    numRuns: 40,
+  });
+}, 120_000);

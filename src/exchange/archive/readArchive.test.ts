@@ -1,0 +1,87 @@
+import { execFileSync } from 'node:child_process';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
+import { blankMedia } from '@/geology/media';
+import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+
+import { cloned, exported, merged } from '../../../test/support/archives';
+import { pointFields } from '../../../test/support/fields';
+import { memoryProject } from '../../../test/support/projects';
+import { writeArchive } from './writeArchive';
+
+async function pair() {
+  const a = await memoryProject();
+  await a.save('point', 'p', pointFields({ description: '=SUM(A1) <b>&" кварц' }));
+  const b = await cloned(a, 'tablet-2');
+  for (const fill of [1, 2, 3]) {
+    const file = await addProjectFile(a, bytesSource(new Uint8Array(10_000).fill(fill)), 'jpg');
+    await a.save('media', `m${fill}`, { ...blankMedia('p', 'photo', '2026-01-01T00:00:00Z'), file });
+  }
+  return [a, b];
+}
+
+const repacked = (change) => (bytes) => {
+  const entries = unzipSync(bytes);
+  change(entries, Object.keys(entries).pop());
+  return zipSync(entries);
+};
+const stating = (fields) =>
+  repacked((entries) => {
+    entries['archive.json'] = strToU8(
+      JSON.stringify({ ...JSON.parse(strFromU8(entries['archive.json'])), ...fields }),
+    );
+  });
+
+test.each<[string, (bytes: Uint8Array) => Uint8Array]>([
+  ['cut short', (bytes) => bytes.subarray(0, 5000)],
+  ['not an archive', () => strToU8('hole_id,from')],
+  ['not an archive', () => zipSync({ 'doc.kml': strToU8('<kml/>') })],
+  ['newer version', stating({ format: 2 })],
+  ['archive.json cannot be read', stating({ projectId: '../other' })],
+  ['is missing', repacked((entries, photo) => delete entries[photo])],
+  ['has been altered', repacked((entries, photo) => entries[photo].fill(9))],
+  ['is damaged in this file', (bytes) => bytes.slice().fill(7, 15_000, 15_001)],
+  ['leaves its folder', repacked((entries) => (entries['../note'] = strToU8('x')))],
+])('a bad archive says "%s" and changes nothing', async (message, spoil) => {
+  const [a, b] = await pair();
+  const before = new Map((b.files as any).contents);
+  await expect(merged(spoil(await exported(a)), b)).rejects.toThrow(message);
+  expect((b.files as any).contents).toEqual(before);
+});
+
+test('a full disk is named before anything is copied', async () => {
+  const [a, b] = await pair();
+  Object.assign(b.files, { fault: 'full', budget: 15_000 });
+  await expect(merged(await exported(a), b)).rejects.toThrow('storage is too full');
+  expect(b.all('media')).toEqual([]);
+});
+
+test('past the limit, each part has all the records and a share of the media', async () => {
+  const [a, b] = await pair();
+  const { parts } = await writeArchive(a, {
+    content: 'project',
+    name: 'Test',
+    scope: 'full',
+    versions: a.allHeads(),
+    maxPartBytes: 25_000,
+  });
+  const seen: number[][] = [];
+  for (const { path } of parts.reverse()) {
+    await merged(await a.files.readBytes(path), b);
+    seen.push([b.all('media').length, (await b.files.list(`${b.folder}/media`)).length]);
+  }
+  expect(seen).toEqual([
+    [3, 1],
+    [3, 3],
+  ]);
+});
+
+test('Python’s zipfile reads the archive', async () => {
+  const [a] = await pair();
+  const script = `import io, json, sys, zipfile
+z = zipfile.ZipFile(io.BytesIO(sys.stdin.buffer.read()))
+print(json.dumps([z.testzip(), len(z.namelist()), [r['description'] for r in json.loads(z.read('records/000001.json')) if r['kind'] == 'point']]))`;
+  const output = execFileSync('python3', ['-c', script], { input: await exported(a) });
+  expect(JSON.parse(output.toString())).toEqual([null, 6, ['=SUM(A1) <b>&" кварц']]);
+});
