@@ -7,9 +7,9 @@ import { FIRST_VISIBILITY, NOTHING_HIDDEN } from '@/visibility/view';
 import { SideFile } from '@/storage/sideFile';
 import { z } from 'zod';
 
-import { cloned, exported, merged, send, versionsOf } from '../../../test/support/archives';
-import { holeFields, pointFields, runFields } from '../../../test/support/fields';
-import { memoryProject, reopened } from '../../../test/support/projects';
+import { cloned, exported, merged, send, versionsOf } from '@test/support/archives';
+import { holeFields, pointFields, runFields } from '@test/support/fields';
+import { memoryProject, reopened } from '@test/support/projects';
 import { withArrivingMarkers } from './projectArchive';
 import { findingsOf, separateCopy } from './review';
 

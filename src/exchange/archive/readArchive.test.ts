@@ -5,9 +5,9 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { blankMedia } from '@/geology/media';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 
-import { cloned, exported, merged } from '../../../test/support/archives';
-import { pointFields } from '../../../test/support/fields';
-import { memoryProject } from '../../../test/support/projects';
+import { cloned, exported, merged } from '@test/support/archives';
+import { pointFields } from '@test/support/fields';
+import { memoryProject } from '@test/support/projects';
 import { writeArchive } from './writeArchive';
 
 async function pair() {

@@ -1,0 +1,54 @@
+import { chooseFile, createProject, expect, sharedFile, test } from './support';
+import { button, openFromMenu, openTab, row, typePosition } from './support/markerLists';
+
+async function addPoint(page, name) {
+  await button(page, 'New point').click();
+  await typePosition(page);
+  await button(page, 'Save').click();
+  await expect(row(page, name)).toBeVisible();
+}
+
+async function describePoint(page, text) {
+  await row(page, 'P-001').click();
+  await openTab(page, 'Geology');
+  await page.getByRole('textbox', { name: 'Description' }).fill(text);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveCount(0);
+}
+
+async function exportFrom(page) {
+  await openFromMenu(page, 'Export/Merge');
+  const file = await sharedFile(page, () => button(page, 'Export full archive').click());
+  await expect(page.getByText('not exported')).toBeHidden();
+  await button(page, 'Back').click();
+  return file;
+}
+
+test('a merge keeps both versions of an edited point, and adds what is new', { tag: '@check-11' }, async ({ page: a, openAnotherDevice }) => {
+  test.slow();
+  await createProject(a);
+  await openTab(a, 'Points');
+  await addPoint(a, 'P-001');
+  const b = await openAnotherDevice();
+  await chooseFile(b, () => button(b, 'Import archive').click(), await exportFrom(a));
+  await button(b, 'Import').click();
+  await openTab(b, 'Points');
+  await describePoint(b, 'Basalt, says B');
+  await describePoint(a, 'Dolerite, says A');
+  await addPoint(a, 'P-002');
+
+  await openFromMenu(b, 'Export/Merge');
+  await chooseFile(b, () => button(b, 'Choose an archive').click(), await exportFrom(a));
+  await expect(b.getByText('Both sides of a conflict are kept')).toBeVisible();
+  await button(b, 'Merge').click();
+  await expect(button(b, 'Choose an archive')).toBeVisible();
+  await button(b, 'Back').click();
+  await expect(row(b, 'P-001')).toBeVisible();
+  await expect(row(b, 'P-002')).toBeVisible();
+  await b.getByText(/^P-001 \(phone-/).click();
+  await expect(b.getByText('Dolerite, says A')).toBeVisible();
+  await button(b, 'Keep both').click();
+  await expect(b.getByText('Conflict: two versions')).toHaveCount(0);
+  await expect(row(b, 'P-001')).toContainText('Basalt, says B');
+  await expect(b.getByRole('button', { name: /Dolerite, says A/ })).toBeVisible();
+});
