@@ -24,31 +24,35 @@ async function exportFrom(page) {
   return file;
 }
 
-test('a merge keeps both versions of an edited point, and adds what is new', { tag: '@check-11' }, async ({ page: a, openAnotherDevice }) => {
-  test.slow();
-  await createProject(a);
-  await openTab(a, 'Points');
-  await addPoint(a, 'P-001');
-  const b = await openAnotherDevice();
-  await chooseFile(b, () => button(b, 'Import archive').click(), await exportFrom(a));
-  await button(b, 'Import').click();
-  await openTab(b, 'Points');
-  await describePoint(b, 'Basalt, says B');
-  await describePoint(a, 'Dolerite, says A');
-  await addPoint(a, 'P-002');
+test(
+  'a merge keeps both versions of an edited point, and adds what is new',
+  { tag: '@check-11' },
+  async ({ page: a, openAnotherDevice }) => {
+    test.slow();
+    await createProject(a);
+    await openTab(a, 'Points');
+    await addPoint(a, 'P-001');
+    const b = await openAnotherDevice();
+    await chooseFile(b, () => button(b, 'Import archive').click(), await exportFrom(a));
+    await button(b, 'Import').click();
+    await openTab(b, 'Points');
+    await describePoint(b, 'Basalt, says B');
+    await describePoint(a, 'Dolerite, says A');
+    await addPoint(a, 'P-002');
 
-  await openFromMenu(b, 'Export/Merge');
-  await chooseFile(b, () => button(b, 'Choose an archive').click(), await exportFrom(a));
-  await expect(b.getByText('Both sides of a conflict are kept')).toBeVisible();
-  await button(b, 'Merge').click();
-  await expect(button(b, 'Choose an archive')).toBeVisible();
-  await button(b, 'Back').click();
-  await expect(row(b, 'P-001')).toBeVisible();
-  await expect(row(b, 'P-002')).toBeVisible();
-  await b.getByText(/^P-001 \(phone-/).click();
-  await expect(b.getByText('Dolerite, says A')).toBeVisible();
-  await button(b, 'Keep both').click();
-  await expect(b.getByText('Conflict: two versions')).toHaveCount(0);
-  await expect(row(b, 'P-001')).toContainText('Basalt, says B');
-  await expect(b.getByRole('button', { name: /Dolerite, says A/ })).toBeVisible();
-});
+    await openFromMenu(b, 'Export/Merge');
+    await chooseFile(b, () => button(b, 'Choose an archive').click(), await exportFrom(a));
+    await expect(b.getByText('Both sides of a conflict are kept')).toBeVisible();
+    await button(b, 'Merge').click();
+    await expect(button(b, 'Choose an archive')).toBeVisible();
+    await button(b, 'Back').click();
+    await expect(row(b, 'P-001')).toBeVisible();
+    await expect(row(b, 'P-002')).toBeVisible();
+    await b.getByText(/^P-001 \(phone-/).click();
+    await expect(b.getByText('Dolerite, says A')).toBeVisible();
+    await button(b, 'Keep both').click();
+    await expect(b.getByText('Conflict: two versions')).toHaveCount(0);
+    await expect(row(b, 'P-001')).toContainText('Basalt, says B');
+    await expect(b.getByRole('button', { name: /Dolerite, says A/ })).toBeVisible();
+  },
+);

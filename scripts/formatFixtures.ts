@@ -24,7 +24,9 @@ function exampleOf(shape: Shape, key: string, file: string): unknown {
   if (choices) return inner(choices[0]);
   if (shape.enum || shape.const !== undefined) return shape.const ?? shape.enum?.[0];
   if (shape.type === 'object')
-    return Object.fromEntries(Object.entries(shape.properties ?? {}).map(([name, part]) => [name, inner(part, name)]));
+    return Object.fromEntries(
+      Object.entries(shape.properties ?? {}).map(([name, part]) => [name, inner(part, name)]),
+    );
   if (shape.type === 'array') return (shape.prefixItems ?? [shape.items]).map((part) => inner(part));
   if (shape.type === 'boolean') return false;
   if (shape.type !== 'string') return key === 'toM' ? 2 : 1;
@@ -41,7 +43,10 @@ async function main(): Promise<void> {
   for (const kind of KINDS.filter((each) => each !== 'project' && each !== 'device')) {
     const schema = RECORD_SCHEMAS[kind];
     const fields = schema.parse(exampleOf(z.toJSONSchema(schema), kind, file));
-    await project.saveAll([{ kind, id: kind, fields } as Change, { kind, id: `deleted-${kind}`, fields } as Change]);
+    await project.saveAll([
+      { kind, id: kind, fields } as Change,
+      { kind, id: `deleted-${kind}`, fields } as Change,
+    ]);
     await project.remove(`deleted-${kind}`);
   }
   const { parts } = await writeProjectArchive(project, 'full');

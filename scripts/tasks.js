@@ -94,6 +94,7 @@ const TASKS = {
   android: (args) => runTool('expo', ['run:android', ...args]),
   ios: (args) => runTool('expo', ['run:ios', ...args]),
   tables: (args) => runTypeScript('scripts/tables.ts', args),
+  fixtures: () => runTypeScript('scripts/formatFixtures.ts', [inRoot('test/fixtures')]),
   icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),
   scenes: (args) => runTypeScript('scripts/scenes.ts', [inRoot('src/assets/scenes'), ...args]),
   'map-art': () => runTypeScript('scripts/mapArt.ts', [inRoot()]),

@@ -9,10 +9,14 @@ const ROOT = 'test/fixtures/format-1';
 test('a format 1 project and its archive open with the same records', async () => {
   const files = new MemoryFiles();
   for (const path of fs.readdirSync(ROOT, { recursive: true }) as string[])
-    if (fs.statSync(`${ROOT}/${path}`).isFile()) files.contents.set(path.replaceAll('\\', '/'), fs.readFileSync(`${ROOT}/${path}`));
+    if (fs.statSync(`${ROOT}/${path}`).isFile())
+      files.contents.set(path.replaceAll('\\', '/'), fs.readFileSync(`${ROOT}/${path}`));
   const shelf = memoryShelf();
   const plan = await merged(await files.readBytes('archive.zip'), shelf);
-  const [stored, imported] = [await memoryShelf({ files }).open(plan.projectId), await shelf.open(plan.projectId)];
+  const [stored, imported] = [
+    await memoryShelf({ files }).open(plan.projectId),
+    await shelf.open(plan.projectId),
+  ];
   expect(versionsOf(imported)).toEqual(versionsOf(stored));
   expect(imported.allHeads()).toEqual(stored.allHeads());
   expect(imported.get('point', 'point')?.description).toBe('Synthetic кварц');

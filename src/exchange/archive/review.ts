@@ -4,13 +4,16 @@ import sameContent from 'fast-deep-equal';
 import { DISPUTE_LABELS } from '@/geology/dispute';
 import { type Interval, intervalFaultLabel, intervalFaults } from '@/geology/intervals';
 import { namesakes } from '@/geology/names';
-import { type AnyRecord, fieldsOf } from '@/geology/records';
+import { type AnyRecord, fieldsOf, KINDS } from '@/geology/records';
 import { blocksSaving, runFlagLabel, runFlags } from '@/geology/runFlags';
 import { structureFlags } from '@/geology/structureChecks';
 import type { LengthUnit } from '@/geology/units';
 import { capitalised } from '@/geology/wording';
 import { type Change, changeOf } from '@/storage/author';
 import type { OpenProject } from '@/storage/openProject';
+
+const UNIQUELY_NAMED = KINDS.filter((kind) => ['point', 'hole', 'sample'].includes(kind));
+const DOWN_A_HOLE = KINDS.filter((kind) => ['domain', 'sample', 'coreBox'].includes(kind));
 
 export interface Finding {
   record: AnyRecord;
@@ -27,8 +30,8 @@ export function findingsOf(project: OpenProject, unit: LengthUnit): Finding[] {
     const dispute = project.disputeOf(record.id);
     if (dispute && record.kind !== 'device' && !record.deletedWith) note(record, [DISPUTE_LABELS[dispute]]);
   }
-  for (const kind of ['point', 'hole', 'sample'] as const) {
-    const all = project.all(kind);
+  for (const kind of UNIQUELY_NAMED) {
+    const all = project.all(kind) as readonly (AnyRecord & { name: string })[];
     for (const record of all)
       if (namesakes(all, record.name).length > 1) note(record, [`Another ${kind} has this name`]);
   }
@@ -40,10 +43,10 @@ export function findingsOf(project: OpenProject, unit: LengthUnit): Finding[] {
       );
     for (const structure of project.childrenOf('structure', hole.id))
       note(structure, structureFlags(structure, hole, unit));
-    for (const kind of ['domain', 'sample', 'coreBox'] as const) {
+    for (const kind of DOWN_A_HOLE) {
       const intervals = project
         .childrenOf(kind, hole.id)
-        .filter(({ fromM, toM }) => fromM !== null && toM !== null);
+        .filter((record) => 'fromM' in record && record.fromM !== null && record.toM !== null);
       for (const [record, faults] of intervalFaults(intervals as (AnyRecord & Interval)[], hole.totalDepthM))
         note(
           record,
@@ -61,7 +64,7 @@ export function writerOf(project: OpenProject, { deviceId }: AnyRecord): string 
 /** A side as a record of its own, named after its device. A sample keeps its number, which is on a bag. */
 export function separateCopy(project: OpenProject, side: AnyRecord): Change {
   const renamed =
-    'name' in side && side.kind !== 'sample'
+    'name' in side && (side.kind as string) !== 'sample'
       ? { ...side, name: `${side.name} (${writerOf(project, side)})` }
       : side;
   return { ...changeOf(renamed), id: project.newId() };

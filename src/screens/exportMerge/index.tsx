@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { HandOver } from '@/components/HandOver';
 import { HiddenAmong } from '@/components/HiddenAmong';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
@@ -88,6 +89,7 @@ export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): R
         icon="git-compare-outline"
         onPress={() => navigation.navigate('Review')}
       />
+      <HandOver />
       <ProgressDialog {...job.dialog} />
     </Screen>
   );

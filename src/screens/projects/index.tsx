@@ -6,7 +6,6 @@ import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
 import { AddButton } from '@/components/AddButton';
 import { Banner } from '@/components/Banner';
-import { IconAction } from '@/components/IconAction';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
@@ -48,17 +47,34 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
     void workspace.switchTo(id).catch((cause) => notify.failed(failureText(cause)));
   const wanted = search.trim().toLowerCase();
 
+  async function exportFull(id: string): Promise<boolean> {
+    let written = false;
+    await job.run('Writing the archive', async (onProgress) => {
+      await exportProject(await workspace.shelf.open(id), 'full', onProgress);
+      await workspace.shelf.close(id);
+      written = true;
+    });
+    refresh();
+    return written;
+  }
+
+  if (importing.pending) return <MergePreview pending={importing.pending} importing={importing} job={job} />;
   return (
     <Screen
+      footer={job.failure && <Banner kind="error" message={job.failure} />}
       title="Projects"
       actions={
-        <IconAction
-          icon="help-circle-outline"
-          label="Tutorials and manual"
-          onPress={() => navigation.navigate('Manual')}
-        />
+        <>
+          <IconAction icon="download-outline" label="Import archive" onPress={importing.choose} />
+          <IconAction
+            icon="help-circle-outline"
+            label="Tutorials and manual"
+            onPress={() => navigation.navigate('Manual')}
+          />
+        </>
       }
     >
+      <ProgressDialog {...job.dialog} />
       {entries && (entries.length >= SEARCH_FROM || search !== '') && (
         <View style={styles.search}>
           <SearchField label="Search projects" value={search} onChangeText={setSearch} />
