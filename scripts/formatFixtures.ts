@@ -22,6 +22,7 @@ function exampleOf(shape: Shape, key: string, file: string): unknown {
   if (key === 'file') return file;
   if (key === 'pointId') return null;
   if (choices) return inner(choices[0]);
+  if (Array.isArray(shape.type)) return inner({ ...shape, type: shape.type[0] });
   if (shape.enum || shape.const !== undefined) return shape.const ?? shape.enum?.[0];
   if (shape.type === 'object')
     return Object.fromEntries(
