@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { hasReference, NO_REFERENCE, referencePath, referenceRows } from '../test/support/reference';
 import { cropped, drawnRock, fromJpeg, ROCK_NAMES, toJpeg, turned } from '../test/support/rockPictures';
-import { createProject, cutNetwork, expect, test } from './support';
+import { chooseFile, createProject, cutNetwork, expect, sharedFile, test } from './support';
 import { addCollection, findSimilarTo, matches, startPointPhotos } from './support/references';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -57,4 +57,30 @@ test('with no specimens, Find similar says where to add them', async ({ page }) 
   await startPointPhotos(page);
   await findSimilarTo(page, toJpeg(drawnRock('Basalt')));
   await expect(page.getByText(/Add specimens with photos on the References tab/)).toBeVisible();
+});
+
+test('a collection goes to another device once, and a damaged one not at all', async ({
+  page,
+  openAnotherDevice,
+}) => {
+  await createProject(page);
+  await addCollection(page, 'Type rocks', drawn(['Granite', 'Basalt']));
+  const zip = await sharedFile(page, () => button(page, 'Export collection').click());
+
+  const other = await openAnotherDevice();
+  await createProject(other, { name: 'Elsewhere' });
+  await other.getByRole('tab', { name: 'References' }).click();
+  const bringIn = (file) => chooseFile(other, () => button(other, 'Import a collection').click(), file);
+  await bringIn({ ...zip, buffer: zip.buffer.subarray(0, 5000) });
+  await expect(other.getByText(/^Not imported\./)).toBeVisible();
+  await expect(other.getByText(/No reference collections yet/)).toBeVisible();
+  await bringIn(zip);
+  await expect(other.getByText('Imported Type rocks: 2 new specimens')).toBeVisible();
+  await bringIn(zip);
+  await expect(other.getByText(/Nothing was added/)).toBeVisible();
+  await expect(other.getByText('2 specimens', { exact: true })).toHaveCount(1);
+
+  await startPointPhotos(other);
+  await findSimilarTo(other, retaken(drawnRock('Basalt')));
+  await expect(matches(other).first()).toContainText('1. Basalt');
 });

@@ -13,6 +13,8 @@ import { counted } from '@/geology/wording';
 import { useNameSearch } from '@/hooks/useNameSearch';
 import { useChildren, useProject, useRecord, useRecords } from '@/hooks/useProject';
 import type { ScreenProps } from '@/navigation/routes';
+import { FileJob } from '@/screens/references/components/FileJob';
+import { useCollectionFiles } from '@/screens/references/useCollectionFiles';
 
 export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'>): ReactElement {
   const { collectionId } = route.params;
@@ -25,6 +27,7 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
     [specimens],
   );
   const search = useNameSearch<(typeof named)[number]>(named, specimenText);
+  const { job, exportOne } = useCollectionFiles();
 
   const deleted = useIsFocused() && !collection;
   useEffect(() => {
@@ -38,6 +41,11 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
       actions={
         <>
           <IconAction
+            icon="share-outline"
+            label="Export collection"
+            onPress={() => collection && exportOne(collection)}
+          />
+          <IconAction
             icon="create-outline"
             label="Edit collection"
             onPress={() => navigation.navigate('CollectionEditor', { collectionId })}
@@ -45,6 +53,7 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
         </>
       }
     >
+      <FileJob job={job} whenFailed="Not exported" />
       <SearchableList
         search={search}
         total={specimens.length}

@@ -5,12 +5,16 @@ import { AddButton } from '@/components/AddButton';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordCard } from '@/components/RecordCard';
 import { SearchableList } from '@/components/SearchableList';
+import { WordAction } from '@/components/WordAction';
 import type { Collection } from '@/geology/records';
 import { counted } from '@/geology/wording';
 import { useNameSearch } from '@/hooks/useNameSearch';
 import { useRecords } from '@/hooks/useProject';
 import { useAppNavigation } from '@/navigation/routes';
 import { TabScreen } from '@/navigation/TabScreen';
+
+import { FileJob } from './components/FileJob';
+import { useCollectionFiles } from './useCollectionFiles';
 
 export function ReferencesScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -23,21 +27,25 @@ export function ReferencesScreen(): ReactElement {
   );
   const textOf = useCallback(({ id, name }: Collection) => [name, ...rocksIn(id)].join(' '), [rocksIn]);
   const search = useNameSearch(collections, textOf);
+  const { job, importOne } = useCollectionFiles();
   const create = (): void => navigation.navigate('CollectionEditor', {});
 
   return (
     <TabScreen>
+      <FileJob job={job} whenFailed="Not imported" />
       <SearchableList
         search={search}
         total={collections.length}
         noun="collection"
         extraData={specimens}
+        tools={<WordAction icon="download-outline" label="Import a collection" onPress={importOne} />}
         empty={
           <EmptyState
             icon="albums-outline"
             message="No reference collections yet. Keep photos of known rocks here, to compare field photos with."
           >
             <ActionButton label="Create a collection" onPress={create} />
+            <ActionButton kind="secondary" label="Import a collection" onPress={importOne} />
           </EmptyState>
         }
         renderItem={({ id, name }) => (

@@ -1,0 +1,40 @@
+import { pickFile } from '@/device/filePicker';
+import { shareStoredFile } from '@/device/sharing';
+import { exportCollection, importCollection } from '@/exchange/collections';
+import type { Collection } from '@/geology/records';
+import { counted } from '@/geology/wording';
+import { type LongJob, useLongJob } from '@/hooks/useLongJob';
+import { useProject } from '@/hooks/useProject';
+import { notify } from '@/state/notify';
+import { failureText } from '@/storage/failure';
+
+interface CollectionFiles {
+  job: LongJob;
+  importOne(): Promise<void>;
+  exportOne(collection: Collection): Promise<void>;
+}
+
+export function useCollectionFiles(): CollectionFiles {
+  const project = useProject();
+  const job = useLongJob();
+  return {
+    job,
+    async importOne() {
+      // Outside the job: a browser may never say that its picker was closed.
+      const file = await pickFile().catch((cause) => notify.failed(failureText(cause)));
+      if (!file) return;
+      await job.run('Importing the collection', async (onProgress) =>
+        notify.info(await importCollection(project, file, onProgress)),
+      );
+      file.release();
+    },
+    exportOne: (collection) =>
+      job.run('Exporting the collection', async (onProgress) => {
+        const { parts, absentFiles } = await exportCollection(project, collection, onProgress);
+        for (const { name, path } of parts)
+          await shareStoredFile({ name, mimeType: 'application/zip' }, project.files, path);
+        if (absentFiles > 0)
+          notify.info(`Left out ${counted(absentFiles, 'photo')} that this device does not have`);
+      }),
+  };
+}
