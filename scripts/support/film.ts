@@ -26,7 +26,7 @@ const STAGE = `<style>
   p::after { content: 'Synthetic sample data'; font-size: 11px }
   div { position: fixed; width: 44px; height: 44px; margin: -26px; border: 4px solid ${palette.warning};
     border-radius: 50%; background: #fff4 }
-  </style><img><p></p><div></div>`;
+  </style><p></p><img><div></div>`;
 
 export class Film {
   private readonly folder = mkdtempSync(path.join(tmpdir(), 'tutorial-'));
@@ -38,9 +38,10 @@ export class Film {
     private readonly stage: Page,
   ) {}
 
-  /** Frames are put together on a page of their own, so that a caption covers nothing of the app. */
+  /** Frames are put together on a page of their own, with the caption above the app, clear of a player’s controls. */
   static async of(page: Page): Promise<Film> {
     await page.setViewportSize({ ...PHONE, height: PHONE.height - CAPTION_HEIGHT });
+    await page.mouse.move(0, 0);
     const stage = await page.context().browser()!.newPage({ viewport: PHONE, deviceScaleFactor: FILM_SCALE });
     const font = readFileSync(FONT, 'base64');
     await stage.setContent(
@@ -105,7 +106,8 @@ export class Film {
     await this.stage.evaluate(
       async (shown) => {
         document.querySelector('p')!.textContent = shown.caption;
-        document.querySelector('div')!.style.cssText = `left: ${shown.x}px; top: ${shown.y}px`;
+        document.querySelector('div')!.style.cssText =
+          `left: ${shown.x}px; top: ${shown.y + document.images[0].offsetTop}px`;
         document.images[0].src = `data:image/jpeg;base64,${shown.picture}`;
         await Promise.all([document.images[0].decode(), document.fonts.ready]);
       },
