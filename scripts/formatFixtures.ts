@@ -28,7 +28,8 @@ function exampleOf(shape: Shape, key: string, file: string): unknown {
     return Object.fromEntries(
       Object.entries(shape.properties ?? {}).map(([name, part]) => [name, inner(part, name)]),
     );
-  if (shape.type === 'array') return (shape.prefixItems ?? [shape.items]).map((part) => inner(part));
+  if (shape.type === 'array')
+    return (shape.prefixItems ?? Array(shape.minItems ?? 1).fill(shape.items)).map((part) => inner(part));
   if (shape.type === 'boolean') return false;
   if (shape.type !== 'string') return key === 'toM' ? 2 : 1;
   if (shape.format) return shape.format === 'date' ? '2026-01-01' : '2026-01-01T00:00:00.000Z';
