@@ -35,9 +35,10 @@ test.describe('visibility filters', { tag: '@visibility' }, () => {
     await sheetField(page, 'Text').fill('');
     await sheetField(page, 'GPS accuracy').fill('8');
     await expectOnMap(page, ['P1', 'P2', 'P5']);
-    await page.getByRole('radio', { name: 'Without' }).click();
+    const structures = page.getByRole('radiogroup', { name: 'Structures' });
+    await structures.getByRole('radio', { name: 'Without' }).click();
     await expectOnMap(page, ['P2', 'P5']);
-    await page.getByRole('radio', { name: 'With', exact: true }).click();
+    await structures.getByRole('radio', { name: 'With', exact: true }).click();
     await expectOnMap(page, ['P1']);
 
     await sheetButton(page, 'Pause filters').click();

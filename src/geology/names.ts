@@ -96,6 +96,17 @@ export function nextName(existingNames: readonly string[], { prefix, initials = 
   return stem + String(highest + 1).padStart(width, '0');
 }
 
+/** The first unused name after this one, with its padding: A00099 gives A00100. Null where it ends in no number. */
+export function steppedName(name: string, usedNames: readonly string[]): string | null {
+  const parts = NUMBERED.exec(name.trim());
+  if (!parts) return null;
+  const used = new Set(usedNames.map(nameKey));
+  for (let number = Number(parts[2]) + 1; ; number++) {
+    const stepped = parts[1] + String(number).padStart(parts[2].length, '0');
+    if (!used.has(nameKey(stepped))) return stepped;
+  }
+}
+
 /** AB-001 and AB7 bear AB; ABC-001 is someone else's. */
 function bearsInitials(name: string, initials: string): boolean {
   if (initials === '') return true;

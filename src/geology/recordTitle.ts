@@ -19,7 +19,10 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
     case 'hole':
       return `hole ${record.name}`;
     case 'run':
-      return `run ${intervalLabel(record, unit)}`;
+    case 'domain':
+      return `${record.kind} ${intervalLabel(record, unit)}`;
+    case 'sample':
+      return `sample ${record.name}`;
     case 'structure': {
       const type = record.type === 'other' ? 'structure' : STRUCTURE_TYPE_LABELS[record.type].toLowerCase();
       return record.depthM === null ? type : `${type} at ${lengthLabel(record.depthM, unit)}`;

@@ -4,8 +4,10 @@ import type { z } from 'zod';
 import { codeSchema } from './code';
 import { coreBoxSchema } from './coreBox';
 import type { Dispute } from './dispute';
+import { domainSchema } from './domain';
 import { type Envelope, envelopeSchema } from './envelope';
 import { holeSchema } from './hole';
+import { sampleSchema } from './labSample';
 import { layerSchema, shapeSchema } from './layer';
 import { markerStyleSchema } from './markerStyle';
 import { mediaSchema } from './media';
@@ -27,6 +29,8 @@ export const RECORD_SCHEMAS = {
   layer: layerSchema,
   shape: shapeSchema,
   structure: structureSchema,
+  domain: domainSchema,
+  sample: sampleSchema,
   coreBox: coreBoxSchema,
   media: mediaSchema,
   code: codeSchema,
@@ -46,6 +50,8 @@ export type Point = Stored<'point'>;
 export type Hole = Stored<'hole'>;
 export type CoreBox = Stored<'coreBox'>;
 export type Media = Stored<'media'>;
+export type Domain = Stored<'domain'>;
+export type Sample = Stored<'sample'>;
 export type Run = Stored<'run'>;
 export type Structure = Stored<'structure'>;
 
@@ -58,12 +64,14 @@ export function parentIdOf(record: AnyRecord): string | null {
     case 'media':
       return record.ownerId;
     case 'coreBox':
+    case 'domain':
     case 'run':
       return record.holeId;
     case 'specimen':
       return record.collectionId;
     case 'shape':
       return record.layerId;
+    case 'sample':
     case 'structure':
       return record.holeId ?? record.pointId;
     default:

@@ -5,6 +5,7 @@ import type { Fields, Kind } from './records';
 import type { RunFields } from './run';
 import { Chance, rounded } from './sample/chance';
 import { inventHole, inventRuns, runCounts } from './sample/holes';
+import { inventDomains, inventSample } from './sample/logging';
 import { inventPoint } from './sample/points';
 import { inventReading, onCore } from './sample/structures';
 
@@ -14,10 +15,12 @@ export interface ProjectSize {
   runs: number;
   structures: number;
   lithologies: number;
+  /** The first holes, which also get domains and samples. As many points get a sample. */
+  sampledHoles?: number;
 }
 
 export const PROJECT_SIZES = {
-  sample: { points: 40, holes: 6, runs: 180, structures: 90, lithologies: 6 },
+  sample: { points: 40, holes: 6, runs: 180, structures: 90, lithologies: 6, sampledHoles: 2 },
   usual: { points: 1_000, holes: 50, runs: 5_000, structures: 2_000, lithologies: 12 },
   large: { points: 10_000, holes: 500, runs: 50_000, structures: 20_000, lithologies: 30 },
 } satisfies Record<string, ProjectSize>;
@@ -43,6 +46,12 @@ export function sampleRecords(size: ProjectSize, newId: () => string, seed = 1):
     records.push({ kind: 'point', id, fields: inventPoint(index, size, chance) }),
   );
 
+  let samples = 0;
+  const addSample = (place: Partial<Fields<'sample'>>): number =>
+    records.push({ kind: 'sample', id: newId(), fields: { ...inventSample(samples++), ...place } });
+  const { sampledHoles = 0 } = size;
+  for (const pointId of pointIds.slice(0, sampledHoles)) addSample({ pointId });
+
   const core: { hole: HoleFields; run: RunFields }[] = [];
   runCounts(size.holes, size.runs).forEach((count, index) => {
     const id = newId();
@@ -52,6 +61,11 @@ export function sampleRecords(size: ProjectSize, newId: () => string, seed = 1):
     for (const run of runs) {
       records.push({ kind: 'run', id: newId(), fields: run });
       core.push({ hole, run });
+    }
+    for (const domain of index < sampledHoles ? inventDomains(runs) : []) {
+      const intervalId = newId();
+      records.push({ kind: 'domain', id: intervalId, fields: domain });
+      addSample({ holeId: id, intervalId, fromM: domain.fromM, toM: domain.fromM + 1, type: 'halfCore' });
     }
   });
 

@@ -16,6 +16,7 @@ import { DeletedScreen } from '@/screens/deleted';
 import { ExportMergeScreen } from '@/screens/exportMerge';
 import { ReviewScreen } from '@/screens/review';
 import { DeviceSettingsScreen } from '@/screens/deviceSettings';
+import { DomainEditorScreen } from '@/screens/domainEditor';
 import { HoleEditorScreen } from '@/screens/holeEditor';
 import { HoleLogScreen } from '@/screens/holeLog';
 import { MapboxTokenScreen } from '@/screens/mapboxToken';
@@ -32,6 +33,7 @@ import { OfflineScreen } from '@/screens/offline';
 import { PointEditorScreen } from '@/screens/pointEditor';
 import { PulkovoScreen } from '@/screens/pulkovo';
 import { RunEditorScreen } from '@/screens/runEditor';
+import { SampleEditorScreen } from '@/screens/sampleEditor';
 import { SettingsScreen } from '@/screens/settings';
 import { SimilarScreen } from '@/screens/similar';
 import { SpecimenEditorScreen } from '@/screens/specimenEditor';
@@ -66,6 +68,8 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="HoleEditor" component={HoleEditorScreen} />
         <Stack.Screen name="HoleLog" component={HoleLogScreen} />
         <Stack.Screen name="RunEditor" component={RunEditorScreen} />
+        <Stack.Screen name="DomainEditor" component={DomainEditorScreen} />
+        <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="CoreBoxEditor" component={CoreBoxEditorScreen} />
         <Stack.Screen name="MarkEditor" component={MarkEditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="MediaCapture" component={MediaCaptureScreen} />

@@ -11,6 +11,7 @@ import { MapScreen } from '@/screens/map';
 import { MediaScreen } from '@/screens/media';
 import { PointsScreen } from '@/screens/points';
 import { ReferencesScreen } from '@/screens/references';
+import { SamplesScreen } from '@/screens/samples';
 
 import type { TabRoutes } from './routes';
 
@@ -38,6 +39,13 @@ const TABS: ProjectTab[] = [
     icon: 'layers-outline',
     activeIcon: 'layers',
     component: HolesScreen,
+  },
+  {
+    name: 'Samples',
+    label: 'Samples',
+    icon: 'pricetag-outline',
+    activeIcon: 'pricetag',
+    component: SamplesScreen,
   },
   {
     name: 'References',

@@ -24,6 +24,7 @@ export type TabRoutes = {
   Map: undefined;
   Points: undefined;
   Drillholes: undefined;
+  Samples: undefined;
   References: undefined;
   Media: undefined;
 };
@@ -58,6 +59,9 @@ export type Routes = HelpRoutes & {
   /** A `code` with no `codeId` is a built-in one. */
   CodeEditor: { field: CodeField; code?: string; codeId?: string };
   Stereonet: { holeId?: string; pointId?: string } | undefined;
+  DomainEditor: { holeId: string; domainId?: string };
+  /** With none of these, a new sample whose form asks for its hole or point. */
+  SampleEditor: { sampleId?: string; holeId?: string; pointId?: string };
   CoreBoxEditor: { holeId: string; boxId?: string };
   RecordMedia: { ownerId: string };
   MediaCapture: { ownerId: string; type: 'photo' | 'video' | 'audio' };

@@ -92,8 +92,8 @@ export class Catalogue {
 
 /** The kinds of record that each catalogue's groups and filters read. */
 const READS: Record<MarkerKind, Kind[]> = {
-  point: ['point', 'structure', 'code', 'markerStyle', 'device'],
-  hole: ['hole', 'run', 'structure', 'markerStyle', 'device'],
+  point: ['point', 'structure', 'sample', 'media', 'code', 'markerStyle', 'device'],
+  hole: ['hole', 'run', 'structure', 'domain', 'sample', 'coreBox', 'media', 'markerStyle', 'device'],
 };
 
 const kept = new WeakMap<

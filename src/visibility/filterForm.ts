@@ -1,8 +1,8 @@
 // The filters that are typed: their fields, and the way between a setting and its text.
 // Lengths are typed in the user's unit and kept in metres. A blank leaves that end open.
-import { isMatch } from 'date-fns/isMatch';
 import { subDays } from 'date-fns/subDays';
 
+import { dayError } from '@/geology/typedDay';
 import { numberText, parseTypedNumber } from '@/geology/typedNumber';
 import { fromMetres, type LengthUnit, toMetres } from '@/geology/units';
 
@@ -24,9 +24,11 @@ export const TYPED_FILTERS = {
 export type TypedFilterKey = keyof typeof TYPED_FILTERS;
 
 /** The filters that ask "with or without". */
-export const PRESENCE_FILTERS = [{ key: 'hasStructures', label: 'Structures' }] as const;
-
-export const DAY_MASK = '9999-99-99';
+export const PRESENCE_FILTERS = [
+  { key: 'hasStructures', label: 'Structures' },
+  { key: 'hasSamples', label: 'Samples' },
+  { key: 'hasPhotos', label: 'Photos' },
+] as const;
 
 type End = string | number | null;
 type Reading = { value: End; error?: string };
@@ -38,8 +40,8 @@ function readEnd(typed: string, measure: Measure, unit: LengthUnit): Reading {
   if (text === '') return { value: null };
   if (measure === 'words') return { value: text };
   if (measure === 'day') {
-    if (!/^\d{4}-\d\d-\d\d$/.test(text)) return refused('Type year, month, day: 2026-03-09');
-    return isMatch(text, 'yyyy-MM-dd') ? { value: text } : refused('No such day. Type year, month, day');
+    const error = dayError(text);
+    return error ? refused(error) : { value: text };
   }
   const number = parseTypedNumber(text) as number;
   if (measure === 'percent')

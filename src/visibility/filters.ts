@@ -3,7 +3,7 @@
 import { courseBetween } from '@/coordinates/geodesic';
 import type { LatLon } from '@/coordinates/position';
 import { pointSearchText } from '@/geology/pointText';
-import type { Hole, RecordSource } from '@/geology/records';
+import { type AnyRecord, type Hole, KINDS, parentIdOf, type RecordSource } from '@/geology/records';
 import { roundPct } from '@/geology/recovery';
 import { wordMatcher } from '@/geology/search';
 import { numberText } from '@/geology/typedNumber';
@@ -61,6 +61,20 @@ function isWithin(here: LatLon, place: LatLon, limitM: number): boolean {
   return (nearEdge ? courseBetween(here, place).distanceM : roughM) <= limitM;
 }
 
+/** The ids of the records that have a photo, their own or one of anything logged under them. */
+function photographed(source: RecordSource): Set<string> {
+  const ids = new Set<string>();
+  const parentOf = (id: string): string | null => {
+    const record = KINDS.map((kind): AnyRecord | undefined => source.get(kind, id)).find(Boolean);
+    return record ? parentIdOf(record) : null;
+  };
+  for (const { type, ownerId } of source.all('media')) {
+    if (type !== 'photo') continue;
+    for (let id: string | null = ownerId; id !== null && !ids.has(id); id = parentOf(id)) ids.add(id);
+  }
+  return ids;
+}
+
 const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
   text: {
     testFor(text, { source }) {
@@ -84,6 +98,20 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
       (marker) =>
         source.childrenOf('structure', marker.id).length > 0 === wanted,
     describe: (wanted) => (wanted ? 'With structures' : 'Without structures'),
+  },
+  hasSamples: {
+    testFor:
+      (wanted, { source }) =>
+      (marker) =>
+        source.childrenOf('sample', marker.id).length > 0 === wanted,
+    describe: (wanted) => (wanted ? 'With samples' : 'Without samples'),
+  },
+  hasPhotos: {
+    testFor(wanted, { source }) {
+      const ids = photographed(source);
+      return (marker) => ids.has(marker.id) === wanted;
+    },
+    describe: (wanted) => (wanted ? 'With photos' : 'Without photos'),
   },
   withinM: {
     testFor:

@@ -25,6 +25,8 @@ const filtersSchema = z
     maxAccuracyM: z.number(),
     /** True wants the records with some, false those with none. */
     hasStructures: z.boolean(),
+    hasSamples: z.boolean(),
+    hasPhotos: z.boolean(),
     withinM: z.number(),
     totalDepthM: rangeOf(z.number()),
     weightedRqdPct: rangeOf(z.number()),

@@ -10,12 +10,14 @@ interface Props<T> {
   steps: readonly { value: T; label: string; hasError?: boolean }[];
   value: T;
   onChange: (value: T) => void;
+  /** Rows of three, for more labels than a phone's width holds. */
+  inThrees?: boolean;
 }
 
 /** A long form's steps, or a screen's tabs. Any of them is one tap away. */
-export function FormSteps<T>({ steps, value, onChange }: Props<T>): ReactElement {
+export function FormSteps<T>({ steps, value, onChange, inThrees }: Props<T>): ReactElement {
   return (
-    <View role="tablist" style={styles.steps}>
+    <View role="tablist" style={[styles.steps, inThrees && styles.rows]}>
       {steps.map((step) => {
         const current = step.value === value;
         return (
@@ -25,7 +27,7 @@ export function FormSteps<T>({ steps, value, onChange }: Props<T>): ReactElement
             aria-label={step.hasError ? `${step.label}, has an error` : step.label}
             aria-selected={current}
             onPress={() => onChange(step.value)}
-            style={styles.step}
+            style={[styles.step, inThrees && styles.third]}
           >
             <View style={styles.caption}>
               {step.hasError && <Icon name="alert-circle" size={16} tone="error" />}
@@ -48,8 +50,10 @@ export function FormSteps<T>({ steps, value, onChange }: Props<T>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: 4 },
+  steps: { flexDirection: 'row', columnGap: 4 },
   step: { flexGrow: 1, flexShrink: 1, minWidth: size.smallControl, height: 48 },
+  rows: { flexWrap: 'wrap' },
+  third: { flexBasis: '30%', height: size.smallControl },
   caption: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
   label: { flexShrink: 1 },
   rule: { height: 2, marginVertical: 1, borderRadius: 2, backgroundColor: palette.outline },

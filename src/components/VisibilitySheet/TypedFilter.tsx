@@ -6,16 +6,11 @@ import { FieldRow } from '@/components/FieldRow';
 import { NumberField } from '@/components/NumberField';
 import { TextField } from '@/components/TextField';
 import { useAppState } from '@/hooks/useAppState';
+import { DAY_MASK } from '@/geology/typedDay';
 import { useSettings } from '@/hooks/useSettings';
 import { useChangeVisibility } from '@/hooks/useSight';
 import { store } from '@/state/store';
-import {
-  DAY_MASK,
-  filterTexts,
-  readFilter,
-  TYPED_FILTERS,
-  type TypedFilterKey,
-} from '@/visibility/filterForm';
+import { filterTexts, readFilter, TYPED_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
 import type { VisibilityHistory } from '@/visibility/history';
 import type { MarkerKind } from '@/visibility/view';
 

@@ -1,5 +1,4 @@
 // A length wins over a percentage. A percentage without its length is kept as given: no length is invented.
-import { DISPUTE_LABELS } from '@/geology/dispute';
 import { downTheHole, intervalLabel, isDeeper } from '@/geology/intervals';
 import type { Hole, RecordSource } from '@/geology/records';
 import { roundPct, runPercentages } from '@/geology/recovery';
@@ -12,7 +11,7 @@ import { type Cells, column } from './columns';
 import { HOLE_ID } from './holesTable';
 import type { Row } from './row';
 import { addTo, type Staging } from './staging';
-import { type ExportTable, flaggedNote, type ImportTable, Refusal } from './table';
+import { type ExportTable, flaggedNote, flagsCell, type ImportTable, Refusal } from './table';
 
 const MEASURE_COLUMNS = [
   column(
@@ -53,17 +52,14 @@ function runCells(run: RunFields): Cells {
 function rowsOf(hole: Hole, records: RecordSource): Cells[] {
   const runs = downTheHole(records.childrenOf('run', hole.id));
   const flags = runFlags(runs, hole);
-  const disputed = (id: string): string | string[] => {
-    const dispute = records.disputeOf?.(id);
-    return dispute ? DISPUTE_LABELS[dispute] : [];
-  };
   return runs.map((run) => ({
     hole_id: hole.name,
     ...runCells(run),
-    flags: (flags.get(run) ?? [])
-      .map((flag) => runFlagLabel(flag, 'm'))
-      .concat(disputed(run.id))
-      .join('; '),
+    flags: flagsCell(
+      (flags.get(run) ?? []).map((flag) => runFlagLabel(flag, 'm')),
+      run.id,
+      records,
+    ),
   }));
 }
 

@@ -1,5 +1,6 @@
 // What a table must say about itself to be exported, and what more to be imported.
 import type { CoordinateSystem } from '@/coordinates/system';
+import { DISPUTE_LABELS } from '@/geology/dispute';
 import type { Fields, Hole, Kind, Point, RecordSource } from '@/geology/records';
 import type { Pace } from '@/storage/pacing';
 
@@ -31,6 +32,12 @@ export interface ExportTable {
   columns: readonly Column[];
   /** One lazy batch of rows for each point or hole, so that an export can pause between them. */
   batches(source: ExportSource): (() => Cells[])[];
+}
+
+/** A row's flags, and then what a merge left unsettled about its record. */
+export function flagsCell(flags: readonly string[], id: string, records: RecordSource): string {
+  const dispute = records.disputeOf?.(id);
+  return (dispute ? [...flags, DISPUTE_LABELS[dispute]] : flags).join('; ');
 }
 
 export type ImportKind = 'point' | 'hole' | 'run' | 'structure';

@@ -17,7 +17,9 @@ export function CodeEditorScreen({ navigation, route }: ScreenProps<'CodeEditor'
   const project = useProject();
   const builtIn = findCode(field, code);
   const start = builtIn ?? { field, code, label: '' };
-  const [uses] = useState(() => (code ? codeUses(start, project.all('point')) : 0));
+  const [uses] = useState(() =>
+    code ? codeUses(start, [...project.all('point'), ...project.all('domain')]) : 0,
+  );
   const form = useRecordForm({
     kind: 'code',
     recordId: codeId,

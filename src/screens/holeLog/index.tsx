@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
 import { EyeAction } from '@/components/EyeAction';
@@ -47,16 +47,9 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
       }
     >
       <HiddenReason marker={hole} style={styles.reason} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.tabBar}
-        contentContainerStyle={styles.grow}
-      >
-        <View style={styles.tabs}>
-          <FormSteps steps={TABS} value={tab} onChange={setTab} />
-        </View>
-      </ScrollView>
+      <View style={styles.tabs}>
+        <FormSteps steps={TABS} value={tab} onChange={setTab} inThrees />
+      </View>
       <tab.Content holeId={holeId} />
     </Screen>
   );
@@ -64,7 +57,5 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
 
 const styles = StyleSheet.create({
   reason: { marginHorizontal: size.gutter },
-  tabBar: { flexGrow: 0, flexShrink: 0, marginBottom: size.gap },
-  grow: { flexGrow: 1 },
-  tabs: { flexGrow: 1, paddingHorizontal: size.gutter },
+  tabs: { marginBottom: size.gap, paddingHorizontal: size.gutter },
 });

@@ -1,9 +1,11 @@
 // The register of a hole's tabs. Each fills the screen under the tab bar, and brings its own plus.
 import type { ComponentType } from 'react';
 
+import { HoleSamples } from '@/components/SampleList';
 import { StructureList } from '@/components/StructureList';
 
 import { CoreBoxesTab } from './components/CoreBoxesTab';
+import { DomainsTab } from './components/DomainsTab';
 import { HoleMediaTab } from './components/HoleMediaTab';
 import { RunsTab } from './components/RunsTab';
 
@@ -15,6 +17,8 @@ export interface HoleTab {
 export const HOLE_TABS: readonly HoleTab[] = [
   { label: 'Runs', Content: RunsTab },
   { label: 'Structures', Content: StructureList },
+  { label: 'Domains', Content: DomainsTab },
+  { label: 'Samples', Content: HoleSamples },
   { label: 'Core boxes', Content: CoreBoxesTab },
   { label: 'Media', Content: HoleMediaTab },
 ];

@@ -4,6 +4,7 @@ import { EyeAction } from '@/components/EyeAction';
 import { HiddenReason } from '@/components/HiddenReason';
 import { IconAction } from '@/components/IconAction';
 import { MediaStrip } from '@/components/MediaStrip';
+import { PointSamples } from '@/components/SampleList';
 import { SiteFields } from '@/components/SiteFields';
 import { SteppedForm } from '@/components/SteppedForm';
 import { StructureList } from '@/components/StructureList';
@@ -20,6 +21,11 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
   async function addStructure(): Promise<void> {
     const point = form.record ?? (await form.save());
     if (point) navigation.navigate('StructureEditor', { pointId: point.id });
+  }
+
+  async function addSample(): Promise<void> {
+    const point = form.record ?? (await form.save());
+    if (point) navigation.navigate('SampleEditor', { pointId: point.id });
   }
 
   async function measure(): Promise<void> {
@@ -54,6 +60,7 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
           label: 'Structures',
           content: <StructureList pointId={form.recordId} onAdd={addStructure} onMeasure={measure} />,
         },
+        { label: 'Samples', content: <PointSamples pointId={form.recordId} onAdd={addSample} /> },
         { label: 'Media', content: <MediaStrip ownerId={form.recordId} form={form} /> },
       ]}
     />

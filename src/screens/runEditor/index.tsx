@@ -3,13 +3,14 @@ import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Banner } from '@/components/Banner';
-import { ButtonRow } from '@/components/ButtonRow';
 import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
 import { MediaAction } from '@/components/MediaStrip/MediaAction';
 import { NumberField } from '@/components/NumberField';
+import { SaveAndNext } from '@/components/SaveAndNext';
+import type { Run } from '@/geology/records';
 import { blankRun, nextInterval, piecesNote, runRules } from '@/geology/runForm';
 import { useChildren, useProject, useRecord } from '@/hooks/useProject';
 import { useRecordForm } from '@/hooks/useRecordForm';
@@ -26,7 +27,6 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   const runs = useChildren('run', holeId);
   const { lengthUnit: unit } = useSettings();
   const recovered = useRef<TextInput>(null);
-  const [advanced, setAdvanced] = useState(false);
 
   const form = useRecordForm({
     kind: 'run',
@@ -43,27 +43,18 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   const [startsAtFrom] = useState(form.values.from === '');
   const { givenTcrPct = null, givenScrPct = null, givenRqdPct = null } = form.record ?? {};
 
-  async function saveAndNext(): Promise<void> {
+  async function saveAndNext(): Promise<Run | null> {
     const next = await form.saveAndNext((saved) =>
       blankRun(holeId, nextInterval(project.childrenOf('run', holeId), saved)),
     );
-    if (!next) return;
-    setAdvanced(true);
-    recovered.current?.focus();
+    if (next) recovered.current?.focus();
+    return next;
   }
 
   const footer = runId ? (
     <ActionButton label="Save" onPress={form.saveAndClose} />
   ) : (
-    <ButtonRow>
-      {/* After the last run, the form holds only defaults, which must not become a run. */}
-      {advanced && !form.unsaved ? (
-        <ActionButton kind="secondary" label="Done" onPress={navigation.goBack} />
-      ) : (
-        <ActionButton kind="secondary" label="Save" onPress={form.saveAndClose} />
-      )}
-      <ActionButton label="Save & next" onPress={saveAndNext} />
-    </ButtonRow>
+    <SaveAndNext form={form} onNext={saveAndNext} onDone={navigation.goBack} />
   );
 
   return (

@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { ButtonRow } from '@/components/ButtonRow';
+
+interface Props {
+  form: { unsaved: boolean; saveAndClose: () => void };
+  /** Resolves to the saved record, or to null where the form did not move on. */
+  onNext: () => Promise<object | null>;
+  onDone: () => void;
+}
+
+/** The foot of a form for new records that come in a series. */
+export function SaveAndNext({ form, onNext, onDone }: Props): ReactElement {
+  const [advanced, setAdvanced] = useState(false);
+  async function next(): Promise<void> {
+    if (await onNext()) setAdvanced(true);
+  }
+  return (
+    <ButtonRow>
+      {/* After the last record, the form holds only defaults, which must not become one. */}
+      {advanced && !form.unsaved ? (
+        <ActionButton kind="secondary" label="Done" onPress={onDone} />
+      ) : (
+        <ActionButton kind="secondary" label="Save" onPress={form.saveAndClose} />
+      )}
+      <ActionButton label="Save & next" onPress={next} />
+    </ButtonRow>
+  );
+}

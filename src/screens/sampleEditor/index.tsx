@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { mask } from 'react-native-mask-text';
+
+import { ActionButton } from '@/components/ActionButton';
+import { FieldRow } from '@/components/FieldRow';
+import { FormScreen } from '@/components/FormScreen';
+import { IconAction } from '@/components/IconAction';
+import { MediaAction } from '@/components/MediaStrip/MediaAction';
+import { NumberField } from '@/components/NumberField';
+import { PickerField } from '@/components/PickerField';
+import { SaveAndNext } from '@/components/SaveAndNext';
+import { Segmented } from '@/components/Segmented';
+import { TextField } from '@/components/TextField';
+import { SAMPLE_STATUSES, SAMPLE_TYPE_LABELS, SAMPLE_TYPES, takesDepths } from '@/geology/labSample';
+import { blankSample, nextSampleName, sampleAfter, sampleRules, type SampleSite } from '@/geology/sampleForm';
+import { siteName } from '@/geology/sampleText';
+import { DAY_MASK } from '@/geology/typedDay';
+import { lengthText } from '@/geology/units';
+import { capitalised } from '@/geology/wording';
+import { useProject, useProjectRevision } from '@/hooks/useProject';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useSettings } from '@/hooks/useSettings';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { DepthFields } from './components/DepthFields';
+import { SitePicker } from './components/SitePicker';
+
+const TYPES = SAMPLE_TYPES.map((value) => ({ value, label: SAMPLE_TYPE_LABELS[value] }));
+const STATUSES = SAMPLE_STATUSES.map((value) => ({ value, label: capitalised(value) }));
+
+export function SampleEditorScreen({ route, navigation }: ScreenProps<'SampleEditor'>): ReactElement {
+  const { sampleId, holeId = null, pointId = null } = route.params;
+  const project = useProject();
+  // Extending the hole clears an error here.
+  useProjectRevision();
+  const { lengthUnit: unit, initials } = useSettings();
+  const nextName = (): string =>
+    nextSampleName(project.everLogged('sample'), project.author.deviceId, initials);
+  const form = useRecordForm({
+    kind: 'sample',
+    recordId: sampleId,
+    blank: () => blankSample(nextName(), { holeId, pointId }, project),
+    rules: (saved) => sampleRules({ records: project, saved, unit }),
+  });
+  const { values } = form;
+
+  function moveTo(site: SampleSite): void {
+    const { fromM, toM, type } = blankSample(values.name, site, project);
+    // Only a sample that had no site yet takes the site's defaults.
+    const unplaced = values.holeId === null && values.pointId === null;
+    const defaults = {
+      from: lengthText(fromM, unit),
+      to: lengthText(toM, unit),
+      type: values.type === 'rock' ? type : values.type,
+    };
+    form.set({ ...site, intervalId: null, ...(unplaced && defaults) });
+  }
+
+  return (
+    <FormScreen
+      title={sampleId ? 'Edit sample' : 'New sample'}
+      subtitle={siteName(form.fields, project)}
+      step={form.recordId}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          <MediaAction form={form} />
+          {sampleId && <IconAction icon="trash-outline" label="Delete sample" onPress={form.remove} />}
+        </>
+      }
+      footer={
+        sampleId ? (
+          <ActionButton label="Save" onPress={form.saveAndClose} />
+        ) : (
+          <SaveAndNext
+            form={form}
+            onNext={() => form.saveAndNext((saved) => sampleAfter(saved, nextName(), project))}
+            onDone={navigation.goBack}
+          />
+        )
+      }
+    >
+      <TextField label="Sample ID" autoCapitalize="characters" {...form.field('name')} />
+      {holeId === null && pointId === null && (
+        <SitePicker site={values} error={form.errors.holeId} onChange={moveTo} />
+      )}
+      <PickerField label="Type" options={TYPES} value={values.type} onChange={(type) => form.set({ type })} />
+      {values.holeId !== null && takesDepths(values) && <DepthFields holeId={values.holeId} form={form} />}
+      <FieldRow>
+        <NumberField label="Weight" unit="kg" {...form.field('weight')} />
+        <TextField label="Bag number" autoCapitalize="characters" {...form.field('bagNumber')} />
+      </FieldRow>
+      <FieldRow>
+        <TextField label="Lab" {...form.field('lab')} />
+        <NumberField
+          label="Dispatch date"
+          placeholder="YYYY-MM-DD"
+          keyboardType="number-pad"
+          {...form.field('dispatchedOn')}
+          onChangeText={(text) => form.set({ dispatchedOn: mask(text, DAY_MASK) })}
+        />
+      </FieldRow>
+      <Segmented
+        label="Status"
+        options={STATUSES}
+        value={values.status}
+        warning={form.warnings.status}
+        onChange={(status) => form.set({ status })}
+      />
+      <TextField label="Notes" multiline {...form.field('notes')} />
+    </FormScreen>
+  );
+}
