@@ -31,7 +31,6 @@ function ExportCard({ table, job }: { table: ExportTable; job: LongJob }): React
 
   return (
     <>
-      {' '}
       <RecordCard
         title={`Export ${table.title.toLowerCase()}`}
         facts={[{ icon: 'grid-outline', text: counted(rowCount, 'row') }]}
