@@ -2,6 +2,7 @@ import { shareStoredFile } from '@/device/sharing';
 import { writeProjectArchive } from '@/exchange/archive/projectArchive';
 import { counted } from '@/geology/wording';
 import { notify } from '@/state/notify';
+import { trackRecorder } from '@/state/trackRecording';
 import { type ArchiveScope, noteExport } from '@/storage/exportLog';
 import type { OpenProject } from '@/storage/openProject';
 import type { OnProgress } from '@/storage/pacing';
@@ -12,6 +13,8 @@ export async function exportProject(
   scope: ArchiveScope,
   onProgress: OnProgress,
 ): Promise<void> {
+  // A track that is being recorded has its latest vertices outside its record.
+  await trackRecorder.checkpoint();
   const { parts, absentFiles, versions } = await writeProjectArchive(project, scope, onProgress);
   for (const { name, path } of parts)
     await shareStoredFile({ name, mimeType: 'application/zip' }, project.files, path);
