@@ -6,7 +6,6 @@ import { turnBetween } from '@test/support/structures';
 import { graticule, greatCircle, lineAt, poleOf, projectLine } from './stereonet';
 
 const NETS = ['schmidt', 'wulff'] as const;
-type Column = 'dip_dir' | 'dip' | `${(typeof NETS)[number]}_${'x' | 'y'}`;
 
 test('120/30 has its pole at 300/60, at radius 0.366 (Schmidt) and 0.268 (Wulff)', () => {
   const pole = poleOf({ dipDirDeg: 120, dipDeg: 30 });
