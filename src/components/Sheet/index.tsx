@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Raised } from '@/components/AppTheme/raised';
 import { FormFields } from '@/components/FormScreen/fieldWalker';
 import { IconAction } from '@/components/IconAction';
+import { Rising } from '@/components/Rising';
 import { useBackButton } from '@/hooks/useBackButton';
 
 interface Props {
@@ -49,7 +50,7 @@ function OpenSheet({
   useBackButton(onClose);
 
   const panel = (
-    <View
+    <Rising
       role="dialog"
       aria-label={title}
       aria-modal={modal}
@@ -77,7 +78,7 @@ function OpenSheet({
           </FormFields>
         </Raised>
       </View>
-    </View>
+    </Rising>
   );
   if (!modal) return panel;
 

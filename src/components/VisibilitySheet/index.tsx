@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { Raised } from '@/components/AppTheme/raised';
+import { Rising } from '@/components/Rising';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSight } from '@/hooks/useSight';
 import type { Group } from '@/visibility/groups';
@@ -73,7 +74,7 @@ function OpenVisibilitySheet({
   }
 
   return (
-    <View
+    <Rising
       role="dialog"
       aria-label="Visibility"
       onAccessibilityEscape={onClose}
@@ -101,7 +102,7 @@ function OpenVisibilitySheet({
         <FilterStatus sight={sight} />
         <Toolbar tall={tall} onTall={setTall} onZoom={onZoomToShown && zoom} onClose={onClose} />
       </Raised>
-    </View>
+    </Rising>
   );
 }
 
