@@ -51,15 +51,17 @@ test.describe('visibility filters', { tag: '@visibility' }, () => {
   });
 
   test('days, in one tap or typed, by the phone’s time zone', async ({ page }) => {
-    await page.clock.setSystemTime(PROSPECT_TODAY);
+    await page.clock.install({ time: PROSPECT_TODAY });
     await filter(page, 'Points');
     await page.getByRole('checkbox', { name: 'Today' }).click();
     await expectOnMap(page, ['P1', 'P2']);
     await page.getByRole('checkbox', { name: 'Last 7 days' }).click();
     await expectOnMap(page, ['P1', 'P2', 'P3']);
-    await expect(sheetField(page, 'Logged from')).toHaveValue('2026-03-14');
 
-    await sheetField(page, 'Logged from').clear();
+    // A week on, with nothing touched, those points are no longer recent.
+    await page.clock.fastForward(7 * 24 * 3600_000);
+    await expectOnMap(page, []);
+
     await sheetField(page, 'Logged from').pressSequentially('20260309', { delay: 50 });
     await expect(sheetField(page, 'Logged from')).toHaveValue('2026-03-09');
     await sheetField(page, 'Logged to').fill('2026-03-13');

@@ -9,12 +9,15 @@ import type { MarkerKind, Visibility } from '@/visibility/view';
 import { useAppState } from './useAppState';
 import { useProject } from './useProject';
 
-/** What is shown of one kind. It redraws when the records or the choices change. */
+const MINUTE_MS = 60_000;
+
+/** What is shown of one kind. It redraws when the records, the choices or the day change. */
 export function useSight(kind: MarkerKind): Sight {
   const project = useProject();
   const subscribe = useCallback(
     (listener: () => void) => {
-      const stops = [project.subscribe(listener), store.subscribe(listener)];
+      const clock = setInterval(listener, MINUTE_MS);
+      const stops = [project.subscribe(listener), store.subscribe(listener), () => clearInterval(clock)];
       return () => stops.forEach((stop) => stop());
     },
     [project],

@@ -1,6 +1,7 @@
 // Joins the view in the store to the records of the open project.
 import type { LiveRecords } from '@/geology/records';
 import type { VisibilityAction } from '@/visibility/actions';
+import { localDay } from '@/visibility/groups';
 import { undone, withAction } from '@/visibility/history';
 import { type Sight, sightOf, type Sights } from '@/visibility/sight';
 import type { MarkerKind } from '@/visibility/view';
@@ -10,7 +11,7 @@ import { visibilityChanged } from './visibility';
 
 export function currentSight(source: LiveRecords, kind: MarkerKind): Sight {
   const { visibility, here } = store.getState();
-  return sightOf(source, kind, visibility.present.view.choices[kind], here);
+  return sightOf(source, kind, visibility.present.view.choices[kind], { here, today: localDay(Date.now()) });
 }
 
 export function currentSights(source: LiveRecords): Sights {

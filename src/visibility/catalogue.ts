@@ -1,9 +1,8 @@
 // What visibility needs to know about the records, worked out once and reused for every switch.
 // Records are referred to by their place in `markers`, so that a switch is a few passes over numbers.
-import type { LatLon } from '@/coordinates/position';
 import type { Kind, LiveRecords } from '@/geology/records';
 
-import { filterTest } from './filters';
+import { answersAlike, filterTest, type Standpoint } from './filters';
 import { type Group, NO_VALUE, valueLabel } from './groups';
 import type { FilterKey, Filters, Marker, MarkerKind } from './view';
 
@@ -21,7 +20,7 @@ export class Catalogue {
   private readonly memberships = new Map<Group, Membership>();
   private readonly failures = new Map<
     FilterKey,
-    { setting: unknown; here: LatLon | null; places: number[] }
+    { setting: unknown; standpoint: Standpoint; places: number[] }
   >();
 
   constructor(
@@ -59,14 +58,14 @@ export class Catalogue {
   }
 
   /** The places of the records that one filter turns away. */
-  failing(key: FilterKey, filters: Filters, fix: LatLon | null): number[] {
-    const here = key === 'withinM' ? fix : null;
+  failing(key: FilterKey, filters: Filters, standpoint: Standpoint): number[] {
     const known = this.failures.get(key);
-    if (known && known.setting === filters[key] && known.here === here) return known.places;
-    const passes = filterTest(key, filters, { source: this.source, here });
+    if (known && known.setting === filters[key] && answersAlike(key, known.standpoint, standpoint))
+      return known.places;
+    const passes = filterTest(key, filters, { source: this.source, ...standpoint });
     const places: number[] = [];
     this.markers.forEach((marker, place) => passes(marker) || places.push(place));
-    this.failures.set(key, { setting: filters[key], here, places });
+    this.failures.set(key, { setting: filters[key], standpoint, places });
     return places;
   }
 

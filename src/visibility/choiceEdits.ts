@@ -39,7 +39,11 @@ export function withFilters(choices: Choices, patch: Filters): Choices {
     typeof setting === 'object'
       ? setting.min !== null || setting.max !== null
       : setting !== undefined && setting !== '';
-  const kept = Object.entries({ ...choices.filters, ...patch }).filter(([, setting]) => isSet(setting));
+  const filters = { ...choices.filters, ...patch };
+  // Two ways to say when: together they would mostly show nothing.
+  if (isSet(patch.days)) delete filters.recentDays;
+  if (isSet(patch.recentDays)) delete filters.days;
+  const kept = Object.entries(filters).filter(([, setting]) => isSet(setting));
   const filtersPaused = choices.filtersPaused && kept.length > 0 && !Object.values(patch).some(isSet);
   return { ...choices, filters: Object.fromEntries(kept), filtersPaused };
 }

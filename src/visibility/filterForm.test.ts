@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { filterTexts, lastDays, readFilter } from './filterForm';
+import { filterTexts, readFilter } from './filterForm';
 
 describe('typed filters', () => {
   test.each([
@@ -40,11 +40,5 @@ describe('typed filters', () => {
       }),
       { seed: 3 },
     );
-  });
-
-  test('the last 7 days count today', () => {
-    const earlyMs = new Date(2026, 2, 3, 0, 5).getTime();
-    expect(lastDays(7, earlyMs)).toEqual({ min: '2026-02-25', max: '2026-03-03' });
-    expect(lastDays(1, earlyMs)).toEqual({ min: '2026-03-03', max: '2026-03-03' });
   });
 });

@@ -1,12 +1,9 @@
 // The filters that are typed: their fields, and the way between a setting and its text.
 // Lengths are typed in the user's unit and kept in metres. A blank leaves that end open.
-import { subDays } from 'date-fns/subDays';
-
 import { dayError } from '@/geology/typedDay';
 import { numberText, parseTypedNumber } from '@/geology/typedNumber';
 import { fromMetres, type LengthUnit, toMetres } from '@/geology/units';
 
-import { localDay } from './groups';
 import type { Filters } from './view';
 
 export type Measure = 'words' | 'day' | 'length' | 'percent';
@@ -82,9 +79,4 @@ export function readFilter(
       errors: [undefined, `Type ${texts[0].trim()} or ${measure === 'day' ? 'later' : 'more'}`],
     };
   return { patch: { [key]: { min, max } }, errors };
-}
-
-/** The last `count` days, today among them. */
-export function lastDays(count: number, nowMs: number): NonNullable<Filters['days']> {
-  return { min: localDay(subDays(nowMs, count - 1).getTime()), max: localDay(nowMs) };
 }

@@ -1,5 +1,8 @@
 // A record must pass every filter. What was not measured passes none that asks about it: an unlogged
 // hole is not RQD 0, and a typed position has no accuracy.
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
+
 import { courseBetween } from '@/coordinates/geodesic';
 import type { LatLon } from '@/coordinates/position';
 import { pointSearchText } from '@/geology/pointText';
@@ -12,14 +15,22 @@ import { fromMetres, type LengthUnit, wholeMm } from '@/geology/units';
 import { dayLabel, localDay, summaryOf } from './groups';
 import type { FilterKey, Filters, Marker, MarkerKind } from './view';
 
-export interface Surroundings {
-  source: RecordSource;
+/** Where and when the user is. */
+export interface Standpoint {
   /** With no fix the distance filter waits, and hides nothing. */
   here: LatLon | null;
+  /** YYYY-MM-DD in the phone's time zone. */
+  today: string;
+}
+
+export interface Surroundings extends Standpoint {
+  source: RecordSource;
 }
 
 interface Filter<Setting> {
   holesOnly?: boolean;
+  /** Its answer changes with this, though no record does. */
+  follows?: keyof Standpoint;
   testFor(setting: Setting, surroundings: Surroundings): (marker: Marker) => boolean;
   describe(setting: Setting, unit: LengthUnit): string;
 }
@@ -88,6 +99,14 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
     testFor: (days) => (marker) => inRange(localDay(marker.createdAt), days),
     describe: (days) => `Logged ${rangeText(days, dayLabel)}`,
   },
+  recentDays: {
+    follows: 'today',
+    testFor(count, { today }) {
+      const days = { min: localDay(subDays(parseISO(today), count - 1).getTime()), max: today };
+      return (marker) => inRange(localDay(marker.createdAt), days);
+    },
+    describe: (count) => (count === 1 ? 'Logged today' : `Logged in the last ${count} days`),
+  },
   maxAccuracyM: {
     testFor: (max) => (marker) => inRange(marker.accuracyM, { min: null, max }),
     describe: (maxM, unit) => `GPS within ${shortLength(maxM, unit)}`,
@@ -114,6 +133,7 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
     describe: (wanted) => (wanted ? 'With photos' : 'Without photos'),
   },
   withinM: {
+    follows: 'here',
     testFor:
       (limitM, { here }) =>
       (marker) =>
@@ -155,6 +175,12 @@ export function filterKeysFor(kind: MarkerKind): FilterKey[] {
 /** The filters that are set, paused or not. */
 export function filtersInUse(kind: MarkerKind, filters: Filters): FilterKey[] {
   return filterKeysFor(kind).filter((key) => filters[key] !== undefined);
+}
+
+/** Whether moving between two standpoints leaves a filter's answer as it was. */
+export function answersAlike(key: FilterKey, a: Standpoint, b: Standpoint): boolean {
+  const { follows } = FILTERS[key];
+  return !follows || a[follows] === b[follows];
 }
 
 export function filterTest(

@@ -1,19 +1,18 @@
 // The one answer to "shown, or hidden for these reasons". The map, taps, lists, counts, the stereonet
 // and exports all ask here. A record is shown when it is pinned, or when nothing hides it.
-import type { LatLon } from '@/coordinates/position';
 import { compareNames } from '@/geology/names';
 import type { LiveRecords } from '@/geology/records';
 import type { LengthUnit } from '@/geology/units';
 
 import { type Catalogue, catalogueOf } from './catalogue';
-import { describeFilter, FILTER_KEYS, filtersInUse } from './filters';
+import { answersAlike, describeFilter, FILTER_KEYS, filtersInUse, type Standpoint } from './filters';
 import { type Group, GROUPS, NO_VALUE, valueLabel } from './groups';
-import { type Choices, type Marker, MARKER_KIND_LABELS, type MarkerKind } from './view';
+import { type Choices, type FilterKey, type Marker, MARKER_KIND_LABELS, type MarkerKind } from './view';
 
 // A record's reasons are the bits of one number.
 const OWN_EYE = 1;
 const MASTER = 2;
-const filterBit = (key: (typeof FILTER_KEYS)[number]): number => 4 << FILTER_KEYS.indexOf(key);
+const filterBit = (key: FilterKey): number => 4 << FILTER_KEYS.indexOf(key);
 const groupBit = (place: number): number => 4 << (FILTER_KEYS.length + place);
 
 export interface GroupRow {
@@ -37,11 +36,11 @@ export class Sight {
   constructor(
     private readonly catalogue: Catalogue,
     readonly choices: Choices,
-    readonly here: LatLon | null,
+    private readonly standpoint: Standpoint,
   ) {
     this.kind = catalogue.kind;
     this.markers = catalogue.markers;
-    const reasons = (this.reasons = judge(catalogue, choices, here));
+    const reasons = (this.reasons = judge(catalogue, choices, standpoint));
     const shown = (this.shown = new Uint8Array(reasons.length));
     for (const id of choices.pinnedIds) {
       const place = catalogue.placeOf(id);
@@ -57,6 +56,14 @@ export class Sight {
 
   get total(): number {
     return this.markers.length;
+  }
+
+  /** Still the answer, though the user may have moved or the day turned. */
+  holdsFor(choices: Choices, standpoint: Standpoint): boolean {
+    return (
+      choices === this.choices &&
+      appliedFilters(this.kind, choices).every((key) => answersAlike(key, this.standpoint, standpoint))
+    );
   }
 
   has(id: string): boolean {
@@ -133,7 +140,11 @@ export class Sight {
   }
 }
 
-function judge(catalogue: Catalogue, choices: Choices, here: LatLon | null): Int32Array {
+function appliedFilters(kind: MarkerKind, { filters, filtersPaused }: Choices): FilterKey[] {
+  return filtersPaused ? [] : filtersInUse(kind, filters);
+}
+
+function judge(catalogue: Catalogue, choices: Choices, standpoint: Standpoint): Int32Array {
   const reasons = new Int32Array(catalogue.markers.length).fill(choices.on ? 0 : MASTER);
   const mark = (places: readonly number[], bit: number): void => {
     for (let index = places.length - 1; index >= 0; index--) reasons[places[index]] |= bit;
@@ -151,10 +162,8 @@ function judge(catalogue: Catalogue, choices: Choices, here: LatLon | null): Int
     });
   });
 
-  if (!choices.filtersPaused) {
-    for (const key of filtersInUse(catalogue.kind, choices.filters)) {
-      mark(catalogue.failing(key, choices.filters, here), filterBit(key));
-    }
+  for (const key of appliedFilters(catalogue.kind, choices)) {
+    mark(catalogue.failing(key, choices.filters, standpoint), filterBit(key));
   }
   mark(catalogue.placesOf(choices.hiddenIds), OWN_EYE);
   return reasons;
@@ -162,13 +171,17 @@ function judge(catalogue: Catalogue, choices: Choices, here: LatLon | null): Int
 
 const latest = new WeakMap<Catalogue, Sight>();
 
-/** The same object for the same records, choices and place, however many screens ask. */
-export function sightOf(source: LiveRecords, kind: MarkerKind, choices: Choices, fix: LatLon | null): Sight {
+/** The same object for the same records, choices and standpoint, however many screens ask. */
+export function sightOf(
+  source: LiveRecords,
+  kind: MarkerKind,
+  choices: Choices,
+  standpoint: Standpoint,
+): Sight {
   const catalogue = catalogueOf(source, kind);
-  const here = usesDistance(choices) ? fix : null;
   let sight = latest.get(catalogue);
-  if (sight?.choices !== choices || sight.here !== here)
-    latest.set(catalogue, (sight = new Sight(catalogue, choices, here)));
+  if (!sight?.holdsFor(choices, standpoint))
+    latest.set(catalogue, (sight = new Sight(catalogue, choices, standpoint)));
   return sight;
 }
 

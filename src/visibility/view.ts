@@ -22,6 +22,8 @@ const filtersSchema = z
     text: z.string(),
     /** Days logged, as YYYY-MM-DD in the phone's time zone. */
     days: rangeOf(z.string()),
+    /** Today and the days before it, so that a saved view still means "today" tomorrow. */
+    recentDays: z.number(),
     maxAccuracyM: z.number(),
     /** True wants the records with some, false those with none. */
     hasStructures: z.boolean(),

@@ -1,5 +1,5 @@
 import { holeFields, pointFields, runFields } from '@test/support/fields';
-import { memoryProject } from '@test/support/projects';
+import { memoryProject, memoryShelf } from '@test/support/projects';
 import { groupOf, Viewer } from '@test/support/viewer';
 
 import { savedViewInUse } from './actions';
@@ -86,6 +86,44 @@ test.each([
   viewer.here = { lat: -30.75, lon: 121.47 };
   viewer.do({ type: 'filters', kind, patch });
   expect(viewer.shown(kind)).toEqual(shown);
+});
+
+describe('recent days', () => {
+  const recent = (recentDays) => ({ type: 'filters', kind: 'point', patch: { recentDays } });
+
+  beforeEach(async () => {
+    let now;
+    project = await memoryProject({}, memoryShelf({ now: () => now ?? new Date(2026, 0, 1) }));
+    const logged = { A: [1, 24, 23, 59], B: [1, 25, 0, 0], C: [2, 3, 0, 5], D: [2, 4, 9, 0] };
+    for (const [name, time] of Object.entries(logged)) {
+      now = new Date(2026, ...time);
+      await project.save('point', name, pointFields({ name }));
+    }
+    viewer = new Viewer(project);
+    viewer.today = '2026-03-03';
+  });
+
+  test('count today, and move on at midnight, also in a saved view', () => {
+    viewer.do(recent(7));
+    expect(viewer.shown('point')).toEqual(['B', 'C']);
+    viewer.do(recent(1), { type: 'saveView', id: 'v', name: 'Today' }, { type: 'showAll' });
+    viewer.do({ type: 'useView', id: 'v' });
+    expect(viewer.shown('point')).toEqual(['C']);
+    viewer.today = '2026-03-04';
+    expect(viewer.shown('point')).toEqual(['D']);
+    expect(viewer.sights.point.reasonsFor('C', 'm')).toEqual(['Filter: Logged today']);
+  });
+
+  test('and typed days replace each other', () => {
+    viewer.do(recent(1), {
+      type: 'filters',
+      kind: 'point',
+      patch: { days: { min: null, max: '2026-02-25' } },
+    });
+    expect(viewer.shown('point')).toEqual(['A', 'B']);
+    viewer.do(recent(1));
+    expect(viewer.shown('point')).toEqual(['C']);
+  });
 });
 
 test('with no fix the distance filter hides nothing', () => {

@@ -9,11 +9,16 @@ export const groupOf = (kind, key) => GROUPS[kind].find((group) => group.key ===
 export class Viewer {
   history = historyFrom(FIRST_VISIBILITY);
   here = null;
+  today = '2026-03-03';
 
   constructor(private readonly project) {}
 
   get sights() {
-    const sight = (kind) => sightOf(this.project, kind, this.history.present.view.choices[kind], this.here);
+    const sight = (kind) =>
+      sightOf(this.project, kind, this.history.present.view.choices[kind], {
+        here: this.here,
+        today: this.today,
+      });
     return { point: sight('point'), hole: sight('hole') };
   }
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { WordAction } from '@/components/WordAction';
 import { retryGps } from '@/device/location';
+import { useAppState } from '@/hooks/useAppState';
 import { useGps } from '@/hooks/useGps';
 import { type Sight, usesDistance } from '@/visibility/sight';
 
@@ -16,10 +17,11 @@ const WAITING = {
 };
 
 /** Says why filters that are set hide nothing, whichever section is open. */
-export function FilterStatus({ sight: { choices, here } }: { sight: Sight }): ReactElement | null {
+export function FilterStatus({ sight: { choices } }: { sight: Sight }): ReactElement | null {
+  const hasFix = useAppState((state) => state.here !== null);
   if (choices.filtersPaused)
     return <Strip icon="pause-circle" message="Filters are paused, and hide nothing" />;
-  return usesDistance(choices) && !here ? <WaitingForFix /> : null;
+  return usesDistance(choices) && !hasFix ? <WaitingForFix /> : null;
 }
 
 function WaitingForFix(): ReactElement {

@@ -1,12 +1,11 @@
-import sameContent from 'fast-deep-equal';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Chip, ChipRow } from '@/components/Chip';
 import { FieldRow } from '@/components/FieldRow';
 import { Segmented } from '@/components/Segmented';
 import { useChangeVisibility } from '@/hooks/useSight';
-import { lastDays, PRESENCE_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
+import { PRESENCE_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
 import type { Sight } from '@/visibility/sight';
 import type { Filters, MarkerKind } from '@/visibility/view';
 
@@ -32,7 +31,6 @@ const PRESENCE = [
 
 export function FiltersSection({ sight: { kind, choices } }: { sight: Sight }): ReactElement {
   const change = useChangeVisibility();
-  const [openedMs] = useState(Date.now);
   const { filters, filtersPaused } = choices;
   const inUse = Object.keys(filters);
   const set = (patch: Filters): void => change({ type: 'filters', kind, patch });
@@ -40,13 +38,13 @@ export function FiltersSection({ sight: { kind, choices } }: { sight: Sight }): 
     <SheetForm>
       <ChipRow>
         {PERIODS.map(({ label, days }) => {
-          const selected = sameContent(filters.days, lastDays(days, openedMs));
+          const selected = filters.recentDays === days;
           return (
             <Chip
               key={label}
               label={label}
               selected={selected}
-              onPress={() => set({ days: selected ? undefined : lastDays(days, Date.now()) })}
+              onPress={() => set({ recentDays: selected ? undefined : days })}
             />
           );
         })}
