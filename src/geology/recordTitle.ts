@@ -1,4 +1,5 @@
 import { intervalLabel } from './intervals';
+import { planeLabel, planeOf } from './orientation';
 import type { AnyRecord } from './records';
 import { STRUCTURE_TYPE_LABELS } from './structure';
 import { lengthLabel, type LengthUnit } from './units';
@@ -25,7 +26,9 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
       return `sample ${record.name}`;
     case 'structure': {
       const type = record.type === 'other' ? 'structure' : STRUCTURE_TYPE_LABELS[record.type].toLowerCase();
-      return record.depthM === null ? type : `${type} at ${lengthLabel(record.depthM, unit)}`;
+      if (record.depthM !== null) return `${type} at ${lengthLabel(record.depthM, unit)}`;
+      const plane = planeOf(record);
+      return plane ? `${type} ${planeLabel(plane)}` : type;
     }
     case 'layer':
       return `layer ${record.name}`;

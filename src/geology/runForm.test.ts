@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { readForm } from './formRules';
 import { runPercentages } from './recovery';
 import { blocksSaving, runFlags } from './runFlags';
-import { blankRun, nextInterval, piecesNote, runRules } from './runForm';
+import { blankRun, nextInterval, piecesNote, runRules, upToTotalDepth } from './runForm';
 
 function typing(typed, { start = blankRun('hole'), otherRuns = [], totalDepthM = null, unit = 'm' } = {}) {
   const rules = runRules({ holeId: 'hole', totalDepthM, otherRuns, unit });
@@ -162,6 +162,12 @@ test('the form blocks exactly the runs that the log would flag as faulty', () =>
 
 describe('the next run', () => {
   const span = (fromM, toM) => ({ fromM, toM });
+  test('stops at the total depth, unless it starts there', () => {
+    expect(upToTotalDepth(span(57, 60), 58.4)).toEqual(span(57, 58.4));
+    expect(upToTotalDepth(span(57, 60), 100)).toEqual(span(57, 60));
+    expect(upToTotalDepth(span(57, 60), null)).toEqual(span(57, 60));
+    expect(upToTotalDepth(span(60, 63), 60)).toEqual(span(60, 63));
+  });
   test('has no default in an empty hole', () => expect(nextInterval([])).toBeUndefined());
   test('starts at the deepest To and repeats that length', () => {
     expect(nextInterval([span(1.1, 4.1), span(0, 1.1)])).toEqual(span(4.1, 7.1));

@@ -48,6 +48,12 @@ export function nextInterval(runs: readonly Interval[], justSaved?: Interval): I
   return { fromM: last.toM, toM: inGap ? Math.min(toM, below.fromM) : toM };
 }
 
+/** The last run of a hole stops at its total depth. One that starts there is left, as the hole may be extended. */
+export function upToTotalDepth(run: Interval | undefined, totalDepthM: number | null): Interval | undefined {
+  if (!run || totalDepthM === null || !isDeeper(totalDepthM, run.fromM)) return run;
+  return { fromM: run.fromM, toM: Math.min(run.toM, totalDepthM) };
+}
+
 /** What became of a typed sum, and of terms that were too short. Nothing for a plain total. */
 export function piecesNote(text: string, unit: LengthUnit): string | undefined {
   const sum = sumPieces(text, unit);

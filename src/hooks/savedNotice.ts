@@ -12,10 +12,14 @@ import { changeWithUndo } from './useUndoableVisibility';
  * Call it before a save, and what it returns after. That says "Saved", and also says so where the record
  * is a hidden marker, or has just hidden its own, as a run can by changing the hole's RQD.
  */
-export function prepareSavedNotice(source: LiveRecords, unit: LengthUnit): (saved: AnyRecord) => void {
+export function prepareSavedNotice(
+  source: LiveRecords,
+  unit: LengthUnit,
+  verb = 'Saved',
+): (saved: AnyRecord) => void {
   const before = currentSights(source);
   return (saved) => {
-    const text = `Saved ${recordTitle(saved, unit)}`;
+    const text = `${verb} ${recordTitle(saved, unit)}`;
     const id = markerIdOf(saved);
     const marker = source.get('point', id) ?? source.get('hole', id);
     const after = currentSights(source);

@@ -1,17 +1,20 @@
-import { notify } from '@/state/notify';
 import type { AnyRecord } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
+import type { LengthUnit } from '@/geology/units';
 import { counted } from '@/geology/wording';
+import { notify } from '@/state/notify';
 import { ask } from '@/state/questions';
 import { failureText } from '@/storage/failure';
 import type { OpenProject } from '@/storage/openProject';
 
+import { prepareSavedNotice } from './savedNotice';
 import { useProject } from './useProject';
 import { useSettings } from './useSettings';
 
-export function restoreRecord(project: OpenProject, id: string, title: string): void {
-  project.restore(id).then(
-    () => notify.saved(`Restored ${title}`),
+export function restoreRecord(project: OpenProject, record: AnyRecord, unit: LengthUnit): void {
+  const announce = prepareSavedNotice(project, unit, 'Restored');
+  project.restore(record.id).then(
+    () => announce(record),
     (cause) => notify.failed(`Not restored. ${failureText(cause)}`),
   );
 }
@@ -42,7 +45,7 @@ export function useRemoveRecord(): (record: AnyRecord) => Promise<boolean> {
     }
     notify.info(`Deleted ${title}`, {
       label: 'Undo',
-      onPress: () => restoreRecord(project, record.id, title),
+      onPress: () => restoreRecord(project, record, lengthUnit),
     });
     return true;
   };

@@ -27,7 +27,13 @@ export function Header({ title, subtitle, onBack, onMenu, actions }: HeaderProps
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="meta" tone="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="meta"
+            tone="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            style={styles.subtitle}
+          >
             {subtitle}
           </AppText>
         )}
@@ -46,5 +52,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 'auto', flexDirection: 'row' },
   slot: { width: size.smallControl },
   end: { justifyContent: 'flex-end' },
+  subtitle: { textAlign: 'center' },
   titles: { flexShrink: 1, alignItems: 'center' },
 });

@@ -47,7 +47,7 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>): ReactElem
                   icon="arrow-undo"
                   tone="accent"
                   label={`Restore ${title}`}
-                  onPress={() => restoreRecord(project, record.id, title)}
+                  onPress={() => restoreRecord(project, record, lengthUnit)}
                 />
               }
             />

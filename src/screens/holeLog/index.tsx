@@ -32,7 +32,7 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
   return (
     <Screen
       title={hole.name}
-      subtitle={collarLabel(hole, lengthUnit)}
+      subtitle={collarLabel(hole, lengthUnit, '\n')}
       onBack={navigation.goBack}
       actions={
         <>

@@ -11,7 +11,7 @@ import { MediaAction } from '@/components/MediaStrip/MediaAction';
 import { NumberField } from '@/components/NumberField';
 import { SaveAndNext } from '@/components/SaveAndNext';
 import type { Run } from '@/geology/records';
-import { blankRun, nextInterval, piecesNote, runRules } from '@/geology/runForm';
+import { blankRun, nextInterval, piecesNote, runRules, upToTotalDepth } from '@/geology/runForm';
 import { useChildren, useProject, useRecord } from '@/hooks/useProject';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSettings } from '@/hooks/useSettings';
@@ -26,17 +26,18 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   const hole = useRecord('hole', holeId);
   const runs = useChildren('run', holeId);
   const { lengthUnit: unit } = useSettings();
+  const totalDepthM = hole?.totalDepthM ?? null;
   const recovered = useRef<TextInput>(null);
 
   const form = useRecordForm({
     kind: 'run',
     recordId: runId,
-    blank: () => blankRun(holeId, gap ?? nextInterval(runs)),
+    blank: () => blankRun(holeId, gap ?? upToTotalDepth(nextInterval(runs), totalDepthM)),
     rules: (saved) =>
       runRules({
         holeId,
         unit,
-        totalDepthM: hole?.totalDepthM ?? null,
+        totalDepthM,
         otherRuns: runs.filter(({ id }) => id !== saved?.id),
       }),
   });
@@ -45,7 +46,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
 
   async function saveAndNext(): Promise<Run | null> {
     const next = await form.saveAndNext((saved) =>
-      blankRun(holeId, nextInterval(project.childrenOf('run', holeId), saved)),
+      blankRun(holeId, upToTotalDepth(nextInterval(project.childrenOf('run', holeId), saved), totalDepthM)),
     );
     if (next) recovered.current?.focus();
     return next;

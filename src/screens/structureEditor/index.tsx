@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { ButtonRow } from '@/components/ButtonRow';
 import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
@@ -10,8 +9,10 @@ import { IconAction } from '@/components/IconAction';
 import { MediaStrip } from '@/components/MediaStrip';
 import { NumberField } from '@/components/NumberField';
 import { PickerField } from '@/components/PickerField';
+import { SaveAndNext } from '@/components/SaveAndNext';
 import { TextField } from '@/components/TextField';
 import type { CompassReading } from '@/geology/compass';
+import type { Structure } from '@/geology/records';
 import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/geology/structure';
 import {
   blankStructure,
@@ -57,11 +58,13 @@ export function StructureEditorScreen({
   });
   useEffect(() => params.reading && take(params.reading), [params.reading]);
 
-  async function saveAndNext(): Promise<void> {
+  async function saveAndNext(): Promise<Structure | null> {
     const { mode } = form.values;
-    if (!(await form.saveAndNext(({ type }) => blankStructure(parent, type)))) return;
+    const saved = await form.saveAndNext(({ type }) => blankStructure(parent, type));
+    if (!saved) return null;
     form.adopt({ mode });
     firstField.current?.focus();
+    return saved;
   }
 
   return (
@@ -72,12 +75,7 @@ export function StructureEditorScreen({
       actions={
         form.record && <IconAction icon="trash-outline" label="Delete structure" onPress={form.remove} />
       }
-      footer={
-        <ButtonRow>
-          <ActionButton kind="secondary" label="Save" onPress={form.saveAndClose} />
-          <ActionButton label="Save & next" onPress={saveAndNext} />
-        </ButtonRow>
-      }
+      footer={<SaveAndNext form={form} onNext={saveAndNext} onDone={navigation.goBack} />}
     >
       <FieldRow>
         <PickerField
@@ -86,7 +84,15 @@ export function StructureEditorScreen({
           value={form.values.type}
           onChange={(type) => form.set({ type })}
         />
-        {hole && <NumberField ref={firstField} label="Depth" unit={lengthUnit} {...form.field('depthM')} />}
+        {hole && (
+          <NumberField
+            ref={firstField}
+            label="Depth"
+            autoFocus={!params.structureId}
+            unit={lengthUnit}
+            {...form.field('depthM')}
+          />
+        )}
       </FieldRow>
       {hole && <ExtendHole holeId={hole.id} depthM={form.fields.depthM} />}
       <AngleFields form={form} hole={hole} ref={hole ? undefined : firstField} />
