@@ -1,7 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { changeVisibility, currentSight } from '@/state/sights';
-import { store } from '@/state/store';
+import { changeVisibility, currentSight, watchSights } from '@/state/sights';
 import type { VisibilityAction } from '@/visibility/actions';
 import type { Sight } from '@/visibility/sight';
 import type { MarkerKind, Visibility } from '@/visibility/view';
@@ -9,19 +8,10 @@ import type { MarkerKind, Visibility } from '@/visibility/view';
 import { useAppState } from './useAppState';
 import { useProject } from './useProject';
 
-const MINUTE_MS = 60_000;
-
 /** What is shown of one kind. It redraws when the records, the choices or the day change. */
 export function useSight(kind: MarkerKind): Sight {
   const project = useProject();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const clock = setInterval(listener, MINUTE_MS);
-      const stops = [project.subscribe(listener), store.subscribe(listener), () => clearInterval(clock)];
-      return () => stops.forEach((stop) => stop());
-    },
-    [project],
-  );
+  const subscribe = useCallback((listener: () => void) => watchSights(project, listener), [project]);
   return useSyncExternalStore(subscribe, () => currentSight(project, kind));
 }
 

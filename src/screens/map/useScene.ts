@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 
 import { gpsState, type GpsState, watchGps } from '@/device/location';
 import { useProject } from '@/hooks/useProject';
-import { currentSights } from '@/state/sights';
+import { currentSights, watchSights } from '@/state/sights';
 import { store } from '@/state/store';
 import type { OpenProject } from '@/storage/openProject';
 import type { Sights } from '@/visibility/sight';
@@ -29,9 +29,8 @@ export function useScene(): Scene {
   useFocusEffect(
     useCallback(() => {
       const update = (): void => setScene((last) => sceneOf(project, last));
-      const stops = [project.subscribe(update), store.subscribe(update)];
       update();
-      return () => stops.forEach((stop) => stop());
+      return watchSights(project, update);
     }, [project]),
   );
   return scene;
