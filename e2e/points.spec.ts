@@ -175,7 +175,7 @@ test.describe('with a GPS fix', () => {
     await field(page, 'Dip direction').fill('120');
     await field(page, 'Dip').fill('45');
     await button(page, 'Save').last().click();
-    await expect(page.getByText('Bedding 120/45')).toBeVisible();
+    await expect(page.getByText('Bedding 120/45', { exact: true })).toBeVisible();
     await expect(button(page, 'Back')).toHaveCount(1);
     await button(page, 'Back').click();
     await expect(card(page, 'P-001')).toContainText('1 structure');

@@ -236,3 +236,19 @@ test('an impossible run that came as percentages is flagged, and keeps them when
   await button(page, 'Save').click();
   await expect(runRows(page)).toHaveAccessibleName('Run 17.10–20.10 m, TCR 93, SCR 70, RQD 41 poor');
 });
+
+test('a key that comes right after the focus replaces the old number, and is kept', async ({ page }) => {
+  await createProject(page);
+  await addHole(page);
+  await addRun(page, '0', '3');
+  await page.getByRole('button', { name: 'New run' }).click();
+  const to = page.getByRole('textbox', { name: 'To', exact: true });
+  // In one task, as on a page too busy to run its timers between the two.
+  await to.evaluate((input) => {
+    input.focus();
+    document.execCommand('insertText', false, '4');
+    return new Promise((resume) => setTimeout(resume, 50));
+  });
+  await page.keyboard.type('.5');
+  await expect(to).toHaveValue('4.5');
+});

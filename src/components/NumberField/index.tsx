@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { FormFields } from '@/components/FormScreen/fieldWalker';
 import { TextField, type TextFieldProps } from '@/components/TextField';
+import { SELECT_ON_FOCUS } from '@/device/selectOnFocus';
 
 interface Props extends Omit<TextFieldProps, 'keys'> {
   /** May be negative: the keypad bar gains a minus. */
@@ -40,7 +41,7 @@ export function NumberField({ signed, sums, ref, ...field }: Props): ReactElemen
     <TextField
       ref={input}
       keyboardType={(signed || sums) && !hasBar ? 'numbers-and-punctuation' : 'decimal-pad'}
-      selectTextOnFocus
+      {...SELECT_ON_FOCUS}
       keys={keys}
       {...field}
     />
