@@ -50,11 +50,20 @@ test('a fresh install with no network opens every page and plays every video', a
   }
 });
 
-test('the project menu opens the manual, and a link leads to another page', async ({ page }) => {
+test('the project menu opens the manual, and links lead to a section and to another page', async ({
+  page,
+}) => {
   await createProject(page);
   await button(page, 'Menu').click();
   await page.getByRole('menuitem', { name: 'Tutorials and manual' }).click();
   const titleOf = (name) => entries(name)[0].title;
+  await link(page, titleOf('references.md')).click();
+  await link(page, 'how far to trust it').click();
+  await expect(page.getByRole('heading', { name: 'How far to trust it' }).last()).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Build a collection' }).last()).not.toBeInViewport();
+  await button(page, 'Back').last().click();
+  await button(page, 'Back').last().click();
+
   await link(page, titleOf('map.md')).click();
   const [, words] = /\[([^\]]+)\]\(visibility\.md\)/.exec(readFileSync('docs/manual/map.md', 'utf8'))!;
   await link(page, words).first().click();

@@ -39,6 +39,15 @@ export const SPECIMEN_RULES: FormRules<SpecimenFields, SpecimenFields> = {
 export const specimenText = ({ rockName, description, notes }: Specimen): string =>
   `${rockName} ${description} ${notes}`;
 
+export function rockNamesByCollection(specimens: readonly Specimen[]): Map<string, string[]> {
+  const names = new Map<string, string[]>();
+  for (const { collectionId, rockName } of specimens) {
+    if (!names.has(collectionId)) names.set(collectionId, []);
+    names.get(collectionId)?.push(rockName);
+  }
+  return names;
+}
+
 export function photosOf(records: RecordSource, ownerId: string): Photo[] {
   return records
     .childrenOf('media', ownerId)

@@ -10,7 +10,7 @@ import type { Viewport } from '@/mapping/viewport';
 
 /** In both stacks. Paths are relative to docs/manual. */
 type HelpRoutes = {
-  Manual: { page: string } | undefined;
+  Manual: { page: string; anchor?: string } | undefined;
   Tutorial: { video: string; title: string };
 };
 

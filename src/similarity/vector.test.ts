@@ -77,7 +77,7 @@ describeWithReference('halves of 14 rock photographs', () => {
   test.each([
     ['as they are', 14, (picture) => picture],
     ['turned 90 degrees', 13, turned],
-    ['20 % darker', 12, (picture) => darkened(picture, 0.2)],
+    ['20 % darker', 13, (picture) => darkened(picture, 0.2)],
   ])('%s, at least %d find their other half first', (_title, least, change) => {
     const found = names.filter(
       (name) => rankSpecimens(vectorOf(change(half(name, 'b'))), collection)[0].specimenId === name,

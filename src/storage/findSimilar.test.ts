@@ -3,7 +3,7 @@ import { MemoryFiles } from '@test/support/memoryFiles';
 import { atWorkingSize, cropped, drawnRock, turned } from '@test/support/rockPictures';
 
 import { writeFile } from './fileStore';
-import { findSimilar } from './findSimilar';
+import { findSimilar, readSpecimens } from './findSimilar';
 import { PhotoVectors } from './photoVectors';
 
 const fileOf = (letter) => `media/${letter.repeat(64)}.jpg`;
@@ -59,6 +59,12 @@ test('each photo is described once, across restarts', async () => {
   const first = await search(files);
   expect(first.decoded).toHaveLength(3);
   expect(await search(files)).toEqual({ ...first, decoded: [] });
+});
+
+test('with the specimens read ahead, a search reads only the field photo', async () => {
+  const files = new MemoryFiles();
+  await readSpecimens(records, new PhotoVectors(files, 'p', async (file) => PICTURES[file]), records.all());
+  expect((await search(files)).decoded).toEqual([fileOf('c')]);
 });
 
 test('a cut write costs only its own entry', async () => {

@@ -1,4 +1,4 @@
-import type { RecordSource, Stored } from '@/geology/records';
+import type { RecordSource, Specimen, Stored } from '@/geology/records';
 import { photosOf } from '@/geology/specimens';
 import { type Candidate, rankSpecimens, type Scored } from '@/similarity/ranking';
 
@@ -11,6 +11,31 @@ export interface Similar {
   matches: Scored<SpecimenPhoto>[];
   /** The rock names of specimens with a photo that could not be read. */
   unread: string[];
+}
+
+/** The vectors of these specimens' photos. Only a photo that this device has not read before takes time. */
+export async function readSpecimens(
+  records: RecordSource,
+  vectors: PhotoVectors,
+  specimens: readonly Specimen[],
+  onProgress?: OnProgress,
+): Promise<{ photos: SpecimenPhoto[]; unread: string[] }> {
+  await vectors.load();
+  const photos: SpecimenPhoto[] = [];
+  const unread = new Set<string>();
+  const pace = pacer(onProgress);
+  for (const [done, specimen] of specimens.entries()) {
+    for (const { id, file } of photosOf(records, specimen.id)) {
+      let vector = vectors.kept(file);
+      if (!vector) {
+        await pace(done, specimens.length);
+        vector = await vectors.of(file).catch(() => undefined);
+      }
+      if (vector) photos.push({ specimenId: specimen.id, photoId: id, vector });
+      else unread.add(specimen.rockName);
+    }
+  }
+  return { photos, unread: [...unread] };
 }
 
 /** Ranks the specimens of every collection. A specimen's own photo is not matched with that specimen. */
@@ -28,19 +53,6 @@ export async function findSimilar(
   });
 
   const specimens = records.all('specimen').filter(({ id }) => id !== query.ownerId);
-  const candidates: SpecimenPhoto[] = [];
-  const unread = new Set<string>();
-  const pace = pacer(onProgress);
-  for (const [done, specimen] of specimens.entries()) {
-    for (const { id, file } of photosOf(records, specimen.id)) {
-      let vector = vectors.kept(file);
-      if (!vector) {
-        await pace(done, specimens.length);
-        vector = await vectors.of(file).catch(() => undefined);
-      }
-      if (vector) candidates.push({ specimenId: specimen.id, photoId: id, vector });
-      else unread.add(specimen.rockName);
-    }
-  }
-  return { matches: rankSpecimens(wanted, candidates), unread: [...unread] };
+  const { photos, unread } = await readSpecimens(records, vectors, specimens, onProgress);
+  return { matches: rankSpecimens(wanted, photos), unread };
 }

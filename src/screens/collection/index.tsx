@@ -8,6 +8,7 @@ import { RecordCard } from '@/components/RecordCard';
 import { ReferencePhoto } from '@/components/ReferencePhoto';
 import { Screen } from '@/components/Screen';
 import { SearchableList } from '@/components/SearchableList';
+import { WordAction } from '@/components/WordAction';
 import { photosOf, specimenText } from '@/geology/specimens';
 import { counted } from '@/geology/wording';
 import { useNameSearch } from '@/hooks/useNameSearch';
@@ -39,18 +40,11 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
       title={collection?.name ?? ''}
       onBack={navigation.goBack}
       actions={
-        <>
-          <IconAction
-            icon="share-outline"
-            label="Export collection"
-            onPress={() => collection && exportOne(collection)}
-          />
-          <IconAction
-            icon="create-outline"
-            label="Edit collection"
-            onPress={() => navigation.navigate('CollectionEditor', { collectionId })}
-          />
-        </>
+        <IconAction
+          icon="create-outline"
+          label="Edit collection"
+          onPress={() => navigation.navigate('CollectionEditor', { collectionId })}
+        />
       }
     >
       <FileJob job={job} whenFailed="Not exported" />
@@ -59,6 +53,13 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
         total={specimens.length}
         noun="specimen"
         extraData={media}
+        tools={
+          <WordAction
+            icon="share-outline"
+            label="Export collection"
+            onPress={() => collection && exportOne(collection)}
+          />
+        }
         empty={
           <EmptyState
             icon="diamond-outline"

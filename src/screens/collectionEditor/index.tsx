@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/components/ActionButton';
-import { ButtonRow } from '@/components/ButtonRow';
-import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
+import { SaveForm } from '@/components/SaveForm';
 import { TextField } from '@/components/TextField';
 import { collectionRules } from '@/geology/specimens';
 import { useProject } from '@/hooks/useProject';
@@ -19,20 +17,15 @@ export function CollectionEditorScreen({ navigation, route }: ScreenProps<'Colle
     rules: (saved) => collectionRules(project, saved?.id),
   });
   return (
-    <FormScreen
+    <SaveForm
       title={form.record?.name ?? 'New collection'}
       onBack={navigation.goBack}
       actions={
         form.record && <IconAction icon="trash-outline" label="Delete collection" onPress={form.remove} />
       }
-      footer={
-        <ButtonRow>
-          <ActionButton kind="secondary" label="Cancel" onPress={navigation.goBack} />
-          <ActionButton label="Save" onPress={form.saveAndClose} />
-        </ButtonRow>
-      }
+      onSave={form.saveAndClose}
     >
       <TextField label="Collection name" autoFocus={!form.record} {...form.field('name')} />
-    </FormScreen>
+    </SaveForm>
   );
 }

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { size } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
 import { Detail } from '@/components/Detail';
+import { Icon } from '@/components/Icon';
 import { ReferencePhoto } from '@/components/ReferencePhoto';
 import { Screen } from '@/components/Screen';
+import { Tappable } from '@/components/Tappable';
 import { useRecord } from '@/hooks/useProject';
 import type { ScreenProps } from '@/navigation/routes';
 import { scoreText } from '@/similarity/ranking';
@@ -15,26 +17,37 @@ export function ComparisonScreen({ navigation, route }: ScreenProps<'Comparison'
   const own = useRecord('media', mediaId);
   const reference = useRecord('media', photoId);
   const specimen = useRecord('specimen', reference?.ownerId);
+  const collection = useRecord('collection', specimen?.collectionId);
   const sides = [
-    { label: 'Your photo', file: own?.file },
-    { label: 'Reference photo', file: reference?.file },
+    { label: 'Your photo', photo: own },
+    { label: 'Reference photo', photo: reference },
   ];
   return (
     <Screen scroll title="Compare" onBack={navigation.goBack}>
       <View style={styles.pair}>
-        {sides.map(({ label, file }) => (
-          <View key={label} style={styles.side}>
-            <AppText variant="label" tone="label">
-              {label}
-            </AppText>
-            <ReferencePhoto file={file} label={label} />
-          </View>
+        {sides.map(({ label, photo }) => (
+          <Tappable
+            key={label}
+            aria-label={`Enlarge ${label.toLowerCase()}`}
+            disabled={!photo}
+            onPress={() => photo && navigation.push('MediaViewer', { mediaId: photo.id })}
+            style={styles.side}
+          >
+            <View style={styles.caption}>
+              <AppText variant="label" tone="label">
+                {label}
+              </AppText>
+              <Icon name="expand-outline" size={14} tone="label" />
+            </View>
+            <ReferencePhoto file={photo?.file} label={label} />
+          </Tappable>
         ))}
       </View>
-      <Detail large label="Score" value={scoreText(score)} />
-      <Detail label="Rock name" value={specimen?.rockName ?? ''} />
+      {specimen && <Detail large label="Rock name" value={specimen.rockName} />}
+      <Detail label="Score" value={scoreText(score)} />
       {!!specimen?.description && <Detail label="Description" value={specimen.description} />}
       {!!specimen?.notes && <Detail label="Notes" value={specimen.notes} />}
+      {collection && <Detail label="Collection" value={collection.name} />}
     </Screen>
   );
 }
@@ -42,4 +55,5 @@ export function ComparisonScreen({ navigation, route }: ScreenProps<'Comparison'
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: 4, marginHorizontal: size.gap - size.gutter },
   side: { flex: 1, alignItems: 'center', gap: 6 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AddButton } from '@/components/AddButton';
@@ -7,6 +7,7 @@ import { RecordCard } from '@/components/RecordCard';
 import { SearchableList } from '@/components/SearchableList';
 import { WordAction } from '@/components/WordAction';
 import type { Collection } from '@/geology/records';
+import { rockNamesByCollection } from '@/geology/specimens';
 import { counted } from '@/geology/wording';
 import { useNameSearch } from '@/hooks/useNameSearch';
 import { useRecords } from '@/hooks/useProject';
@@ -20,12 +21,11 @@ export function ReferencesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const collections = useRecords('collection');
   const specimens = useRecords('specimen');
-  const rocksIn = useCallback(
-    (id: string) =>
-      specimens.filter(({ collectionId }) => collectionId === id).map(({ rockName }) => rockName),
-    [specimens],
+  const rocks = useMemo(() => rockNamesByCollection(specimens), [specimens]);
+  const textOf = useCallback(
+    ({ id, name }: Collection) => `${name} ${rocks.get(id)?.join(' ') ?? ''}`,
+    [rocks],
   );
-  const textOf = useCallback(({ id, name }: Collection) => [name, ...rocksIn(id)].join(' '), [rocksIn]);
   const search = useNameSearch(collections, textOf);
   const { job, importOne } = useCollectionFiles();
   const create = (): void => navigation.navigate('CollectionEditor', {});
@@ -51,8 +51,8 @@ export function ReferencesScreen(): ReactElement {
         renderItem={({ id, name }) => (
           <RecordCard
             title={name}
-            subtitle={rocksIn(id).slice(0, 8).join(', ')}
-            facts={[{ icon: 'diamond-outline', text: counted(rocksIn(id).length, 'specimen') }]}
+            subtitle={rocks.get(id)?.slice(0, 8).join(', ')}
+            facts={[{ icon: 'diamond-outline', text: counted(rocks.get(id)?.length ?? 0, 'specimen') }]}
             onPress={() => navigation.navigate('Collection', { collectionId: id })}
           />
         )}

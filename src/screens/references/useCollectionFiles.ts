@@ -5,8 +5,10 @@ import type { Collection } from '@/geology/records';
 import { counted } from '@/geology/wording';
 import { type LongJob, useLongJob } from '@/hooks/useLongJob';
 import { useProject } from '@/hooks/useProject';
+import { vectorsOf } from '@/screens/similar/photoVectors';
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
+import { readSpecimens } from '@/storage/findSimilar';
 
 interface CollectionFiles {
   job: LongJob;
@@ -23,10 +25,16 @@ export function useCollectionFiles(): CollectionFiles {
       // Outside the job: a browser may never say that its picker was closed.
       const file = await pickFile().catch((cause) => notify.failed(failureText(cause)));
       if (!file) return;
-      await job.run('Importing the collection', async (onProgress) =>
-        notify.info(await importCollection(project, file, onProgress)),
-      );
+      let imported = false;
+      await job.run('Importing the collection', async (onProgress) => {
+        notify.info(await importCollection(project, file, onProgress));
+        imported = true;
+      });
       file.release();
+      if (!imported) return;
+      await job.run('Reading photos for Find similar', async (onProgress) => {
+        await readSpecimens(project, vectorsOf(project), project.all('specimen'), onProgress);
+      });
     },
     exportOne: (collection) =>
       job.run('Exporting the collection', async (onProgress) => {

@@ -1,24 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { readPhotoPixels } from '@/device/photoPixels';
 import { useProject } from '@/hooks/useProject';
 import { failureText } from '@/storage/failure';
 import { findSimilar, type Similar } from '@/storage/findSimilar';
-import type { OpenProject } from '@/storage/openProject';
-import { PhotoVectors } from '@/storage/photoVectors';
-import { projectFileUri } from '@/storage/projectFiles';
 
-const caches = new WeakMap<OpenProject, PhotoVectors>();
-
-function vectorsOf(project: OpenProject): PhotoVectors {
-  const vectors =
-    caches.get(project) ??
-    new PhotoVectors(project.files, project.folder, async (file) =>
-      readPhotoPixels(await projectFileUri(project, file)),
-    );
-  caches.set(project, vectors);
-  return vectors;
-}
+import { vectorsOf } from './photoVectors';
 
 interface Search {
   found?: Similar;

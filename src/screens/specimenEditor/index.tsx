@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/components/ActionButton';
-import { ButtonRow } from '@/components/ButtonRow';
-import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
 import { MediaStrip } from '@/components/MediaStrip';
+import { SaveForm } from '@/components/SaveForm';
 import { TextField } from '@/components/TextField';
 import { SPECIMEN_RULES } from '@/geology/specimens';
 import { useRecord } from '@/hooks/useProject';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/routes';
+import { useReadAhead } from '@/screens/similar/photoVectors';
 
 export function SpecimenEditorScreen({ navigation, route }: ScreenProps<'SpecimenEditor'>): ReactElement {
   const { collectionId, specimenId } = route.params;
@@ -20,22 +19,18 @@ export function SpecimenEditorScreen({ navigation, route }: ScreenProps<'Specime
     blank: () => ({ collectionId, rockName: '', description: '', notes: '' }),
     rules: () => SPECIMEN_RULES,
   });
+  useReadAhead(form.recordId);
   return (
-    <FormScreen
+    <SaveForm
       title={form.record?.rockName ?? 'New specimen'}
       subtitle={collection?.name}
       onBack={navigation.goBack}
       actions={
         form.record && <IconAction icon="trash-outline" label="Delete specimen" onPress={form.remove} />
       }
-      footer={
-        <ButtonRow>
-          <ActionButton kind="secondary" label="Cancel" onPress={navigation.goBack} />
-          <ActionButton label="Save" onPress={form.saveAndClose} />
-        </ButtonRow>
-      }
+      onSave={form.saveAndClose}
     >
-      <TextField label="Rock name" {...form.field('rockName')} />
+      <TextField label="Rock name" autoFocus={!specimenId} {...form.field('rockName')} />
       <MediaStrip ownerId={form.recordId} form={form} types={['photo']} />
       <TextField
         multiline
@@ -49,6 +44,6 @@ export function SpecimenEditorScreen({ navigation, route }: ScreenProps<'Specime
         placeholder="Where it is from, how to tell it apart"
         {...form.field('notes')}
       />
-    </FormScreen>
+    </SaveForm>
   );
 }
