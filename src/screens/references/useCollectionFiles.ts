@@ -25,16 +25,16 @@ export function useCollectionFiles(): CollectionFiles {
       // Outside the job: a browser may never say that its picker was closed.
       const file = await pickFile().catch((cause) => notify.failed(failureText(cause)));
       if (!file) return;
-      let imported = false;
+      let outcome = '';
       await job.run('Importing the collection', async (onProgress) => {
-        notify.info(await importCollection(project, file, onProgress));
-        imported = true;
+        outcome = await importCollection(project, file, onProgress);
       });
       file.release();
-      if (!imported) return;
+      if (!outcome) return;
       await job.run('Reading photos for Find similar', async (onProgress) => {
         await readSpecimens(project, vectorsOf(project), project.all('specimen'), onProgress);
       });
+      notify.info(outcome);
     },
     exportOne: (collection) =>
       job.run('Exporting the collection', async (onProgress) => {
