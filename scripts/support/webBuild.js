@@ -7,6 +7,11 @@ const { inRoot, runTool } = require('./commands');
 const DIST = inRoot('dist');
 const WORKER = path.join(DIST, 'sw.js');
 const WORKER_SOURCE = 'scripts/support/serviceWorker.js';
+const BUILD_SCRIPTS = [
+  WORKER_SOURCE,
+  'scripts/support/markdownTransformer.js',
+  'scripts/support/webBuild.js',
+];
 const SOURCE_FOLDERS = ['src', 'public', 'docs/manual'];
 const SOURCE_FILES = /^(index\.ts|package(-lock)?\.json|(app|babel|metro)\.config\.[jt]s|\.env.*)$/;
 
@@ -24,7 +29,7 @@ function filesUnder(folder) {
 function sourceHash() {
   const hash = createHash('sha256');
   const names = [
-    WORKER_SOURCE,
+    ...BUILD_SCRIPTS,
     ...fs.readdirSync(inRoot()).filter((name) => SOURCE_FILES.test(name)),
     ...SOURCE_FOLDERS.flatMap((folder) => filesUnder(inRoot(folder)).map((name) => `${folder}/${name}`)),
   ].filter((name) => !name.includes('.test.'));
