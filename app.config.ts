@@ -6,9 +6,9 @@ const IMAGES = './src/assets/images';
 const BACKGROUND = '#0E2432';
 
 const cameraPermission =
-  'The camera photographs and films outcrops and core. Pictures are stored only on this device.';
+  'The camera photographs and films outcrops and core. Pictures stay on this device unless you export them.';
 const microphonePermission =
-  'The microphone records your audio notes and videos. They are stored only on this device.';
+  'The microphone records your audio notes and videos. They stay on this device unless you export them.';
 const photosPermission =
   'The photos and videos that you choose are copied into your project, on this device.';
 
@@ -34,13 +34,19 @@ const config: ExpoConfig = {
       // expo-task-manager hands over a track's fixes as persisted jobs, which throw without it.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.ACTIVITY_RECOGNITION'],
+    // Expo's template and libraries bring these. Files come and go through the system's pickers.
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   ios: {
     bundleIdentifier: APP_ID,
     infoPlist: {
       NSLocationWhenInUseUsageDescription:
-        'Your position locates field points and drillhole collars, and draws the tracks that you record. It is stored only on this device.',
+        'Your position locates field points and drillhole collars, and draws the tracks that you record. It stays on this device unless you export it, but the online map shows Mapbox the area in view.',
     },
   },
   web: { output: 'single', favicon: `${IMAGES}/icon.png`, themeColor: BACKGROUND },
@@ -68,6 +74,7 @@ const config: ExpoConfig = {
       },
     ],
     '@rnmapbox/maps',
+    './plugins/withoutBackgroundFetch',
     './plugins/withoutIosBackup',
   ],
 };

@@ -27,6 +27,29 @@ const reactOrDevice = {
   message: 'This layer is plain TypeScript, without React or I/O. Put the adapter in src/device.',
 };
 
+// TypeScript, Node and the browser accept all of these, so no other check would notice them.
+const notOnPhones = 'Phones run Hermes, which lacks this.';
+const missingProperties = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((entry) => ({ ...entry, message: notOnPhones }));
+const missingGlobals = ['document', 'crypto', 'localStorage', 'DOMParser', 'Buffer', 'WebAssembly'].map(
+  (name) => ({
+    name,
+    message: notOnPhones,
+  }),
+);
+const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+  name,
+  message: 'Only map tiles use the network: see docs/privacy.md.',
+}));
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'test-results']),
   expo,
@@ -50,6 +73,18 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: oneWayZones }],
       'no-restricted-imports': ['error', { patterns: [nodeOnly] }],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...missingProperties],
+      'no-restricted-globals': ['error', ...missingGlobals, ...networkGlobals],
+    },
+  },
+  {
+    files: ['src/mapping/imagery/fetchTile.ts'],
+    rules: { 'no-restricted-globals': ['error', ...missingGlobals] },
   },
   {
     files: filesOf(LAYERS.slice(-2).flat()),

@@ -1,17 +1,47 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { serve } from '../scripts/support/server';
 import { DIST } from '../scripts/support/webBuild';
-import { cutNetwork, expect, restart, test } from './support';
+import { drawnRock, toJpeg } from '../test/support/rockPictures';
+import { addHole, addRun, createProject, cutNetwork, expect, restart, sharedFile, test } from './support';
+import { button, openFromMenu } from './support/markerLists';
+import { importPhoto, startPointPhotos } from './support/references';
 
 const EMPTY_STATE = 'No projects – create or import one';
 
-test('the app starts again with no network', async ({ page }) => {
-  await page.goto('/');
+test("online, a day's logging asks only for the build's own files, and the app then starts offline", async ({
+  page,
+  context,
+}) => {
+  const requests = [];
+  context.on('request', (request) => requests.push(request));
+  page.on('websocket', (socket) => requests.push({ method: () => 'SOCKET', url: () => socket.url() }));
+
+  await createProject(page, { name: 'Day one' });
+  await startPointPhotos(page);
+  await importPhoto(page, toJpeg(drawnRock('Basalt')));
+  await button(page, 'Save').click();
+  await addHole(page);
+  await addRun(page, '10', '13', '2.7', '2.4', '1.8');
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page.locator('canvas')).toBeVisible();
+  await openFromMenu(page, 'Export/Merge');
+  await sharedFile(page, () => button(page, 'Export full archive').click());
+
+  const { origin } = new URL(page.url());
+  const isOwnFile = (url) =>
+    url.origin === origin && existsSync(path.join(DIST, decodeURIComponent(url.pathname)));
+  const asked = requests.filter((request) => !/^(blob|data):/.test(request.url()));
+  const others = asked.filter((request) => request.method() !== 'GET' || !isOwnFile(new URL(request.url())));
+  expect(asked.length).toBeGreaterThan(0);
+  expect(others.map((request) => request.url())).toEqual([]);
+
   await cutNetwork(page);
   await restart(page);
-  await expect(page.getByText(EMPTY_STATE)).toBeVisible();
+  await page.getByRole('tab', { name: 'Drillholes' }).click();
+  await expect(page.getByRole('button', { name: /^DDH-1/ })).toBeVisible();
 });
 
 test('a new build shows at the next start, and is the one kept when the server stops', async ({

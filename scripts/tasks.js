@@ -91,8 +91,9 @@ const TASKS = {
   tutorials,
   'build:web': buildWeb,
   'bundle:phones': bundlePhones,
-  android: (args) => runTool('expo', ['run:android', ...args]),
-  ios: (args) => runTool('expo', ['run:ios', ...args]),
+  // Release builds: a debug build loads its code from this computer, so it would not start in the field.
+  android: (args) => runTool('expo', ['run:android', '--variant', 'release', ...args]),
+  ios: (args) => runTool('expo', ['run:ios', '--configuration', 'Release', ...args]),
   tables: (args) => runTypeScript('scripts/tables.ts', args),
   fixtures: () => runTypeScript('scripts/formatFixtures.ts', [inRoot('test/fixtures')]),
   icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),
