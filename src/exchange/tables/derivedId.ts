@@ -1,18 +1,21 @@
 // Two phones that import the same row must give it the same id, so none of this may ever change.
-import Hex from 'crypto-js/enc-hex';
-import Utf8 from 'crypto-js/enc-utf8';
-import sha1 from 'crypto-js/sha1';
+import { sha1 } from './sha1';
 
-const IMPORT_NAMESPACE = '6f1d3c0e8b5a4f27a9c4d2e7b1305c68';
+export const namespaceOf = (hex: string): string => unescape(hex.replace(/../g, '%$&'));
+
+const IMPORT_NAMESPACE = namespaceOf('6f1d3c0e8b5a4f27a9c4d2e7b1305c68');
+const BYTE_HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+
+const utf8Of = (text: string): string => unescape(encodeURIComponent(text));
+const high = (word: number): string => BYTE_HEX[word >>> 24] + BYTE_HEX[(word >>> 16) & 255];
+const low = (word: number): string => BYTE_HEX[(word >>> 8) & 255] + BYTE_HEX[word & 255];
 
 /** A name-based uuid (RFC 9562, version 5). The `v5` of react-native-uuid keeps only half of the hash. */
-export function nameUuid(name: string, namespaceHex = IMPORT_NAMESPACE): string {
-  const { words } = sha1(Hex.parse(namespaceHex).concat(Utf8.parse(name)));
-  const hex = (word: number): string => (word >>> 0).toString(16).padStart(8, '0');
-  const version = hex((words[1] & 0xffff0fff) | 0x5000);
-  const variant = hex((words[2] & 0x3fffffff) | 0x80000000);
-  const middle = `${version.slice(0, 4)}-${version.slice(4)}-${variant.slice(0, 4)}-${variant.slice(4)}`;
-  return `${hex(words[0])}-${middle}${hex(words[3])}`;
+export function nameUuid(name: string, namespace = IMPORT_NAMESPACE): string {
+  const [first, second, third, fourth] = sha1(namespace + utf8Of(name));
+  const version = (second & 0xffff0fff) | 0x5000;
+  const variant = (third & 0x3fffffff) | 0x80000000;
+  return `${high(first)}${low(first)}-${high(version)}-${low(version)}-${high(variant)}-${low(variant)}${high(fourth)}${low(fourth)}`;
 }
 
 /** `place` counts the records that have had this key: identical rows, and those deleted since. */

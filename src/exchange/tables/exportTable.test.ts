@@ -1,3 +1,6 @@
+import { toMetres } from '@/geology/units';
+import { cloned, send } from '@test/support/archives';
+import { holeFields, pointFields, runFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 import { exportedRows, exportedTables, exportedText, importTables, tableFile } from '@test/support/tables';
 import fc from 'fast-check';
@@ -11,10 +14,10 @@ test('each table has its columns, after a byte-order mark', async () => {
   const project = await memoryProject();
   expect([...(await exportedTables(project)), await exportedText(project, 'survey')]).toEqual(
     [
-      `point_id,${POSITION},lithology,mineralization,alteration,weathering,description`,
-      `hole_id,${POSITION},azimuth,dip,total_depth_m,core_line`,
+      `point_id,${POSITION},lithology,mineralization,alteration,weathering,description,flags`,
+      `hole_id,${POSITION},azimuth,dip,total_depth_m,core_line,flags`,
       'hole_id,from_m,to_m,recovered_m,solid_m,pieces_m,tcr,scr,rqd,flags',
-      'point_id,hole_id,depth_m,type,dip,dip_dir,alpha,beta,vein_thickness_cm,vein_mineralogy,vein_density_per_m,notes',
+      'point_id,hole_id,depth_m,type,dip,dip_dir,alpha,beta,vein_thickness_cm,vein_mineralogy,vein_density_per_m,notes,flags',
       'hole_id,depth_m,azimuth,dip',
     ].map((header) => `\ufeff${header}\r\n`),
   );
@@ -24,7 +27,7 @@ test('numbers have fixed decimals, blanks are empty, and -60 stays a number', as
   const project = await memoryProject();
   await importTables(project, HOLES);
   expect(await exportedText(project, 'holes')).toContain(
-    '\nDD10,-30.75000000,121.47000000,353548.897,6597103.888,51,S,,,manual,90.0,-60.0,,bottom\r',
+    '\nDD10,-30.75000000,121.47000000,353548.897,6597103.888,51,S,,,manual,90.0,-60.0,,bottom,\r',
   );
   expect(await exportedText(project, 'survey')).toContain('\nDD10,0.000,90.0,-60.0\r');
 });
@@ -59,6 +62,62 @@ test.each(['=SUM(A1)', '+1', '-2 m thick', '@x'])('the text %s stays text in a s
   await importTables(project, `point_id,lat,lon,description\nP,1,2,${text}`);
   expect((await exportedRows(project, 'points'))[0].description).toBe(`'${text}`);
 });
+
+test('a record in conflict goes out once, as this device has it, and flagged', async () => {
+  const project = await memoryProject();
+  await project.save('point', 'p', pointFields());
+  const other = await cloned(project, 'tablet-2');
+  await project.save('point', 'p', pointFields({ description: 'mine' }));
+  await other.save('point', 'p', pointFields({ description: 'theirs' }));
+  await send(other, project);
+  expect(await exportedRows(project, 'points')).toMatchObject([
+    { description: 'mine', flags: 'Conflict: two versions' },
+  ]);
+});
+
+test('runs logged in feet come back with the same percentages, and differ from none of their rows', async () => {
+  const share = fc.oneof(fc.constant(1), fc.option(fc.double({ min: 0, max: 1, noNaN: true })));
+  const run = fc.tuple(fc.integer({ min: 300, max: 20_000 }), share, share, share);
+  const check = async (runs, depth) => {
+    const project = await memoryProject();
+    await project.save('hole', 'h', holeFields());
+    // In thousandths of a foot.
+    const metres = (length) => toMetres(Math.round(length) / 1000, 'ft');
+    for (const [length, tcr, scr, rqd] of runs) {
+      const [recoveredM, solidM, piecesM] = [
+        tcr,
+        scr && scr * (tcr ?? 1),
+        rqd && rqd * (scr ?? 1) * (tcr ?? 1),
+      ].map((part) => part && metres(length * part));
+      await project.save(
+        'run',
+        `r${depth}`,
+        runFields('h', metres(depth), metres((depth += length)), { recoveredM, solidM, piecesM }),
+      );
+    }
+    const tables = await exportedTables(project);
+    expect(await importTables(project, tables[2])).toMatchObject({ newCount: 0, different: [], refused: [] });
+    const copy = await memoryProject();
+    await importTables(copy, ...tables);
+    expect(await exportedText(copy, 'runs')).toBe(tables[2]);
+  };
+  await fc.assert(
+    fc.asyncProperty(fc.array(run, { minLength: 20, maxLength: 30 }), fc.constantFrom(0, 625), check),
+    { seed: 6, numRuns: 100 },
+  );
+});
+
+test.each([
+  ['10,13,1.8,99', 1.8],
+  ['10,11.43,1.36,95', 1.36],
+])(
+  'a percentage that rounding cannot explain, or a rougher one, leaves the length alone: %s',
+  async (row, piecesM) => {
+    const project = await memoryProject();
+    await importTables(project, HOLES, `hole_id,from,to,pieces_m,rqd\nDD2,${row}`);
+    expect(project.all('run')).toMatchObject([{ fromM: 10, piecesM }]);
+  },
+);
 
 test('any project comes back from its tables, and differs from none of its own rows', async () => {
   const pieces = [...'=+-@\'",;\t\n|é石😀 #a1', '""', 'n/a', 'feet'];

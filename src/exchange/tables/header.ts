@@ -2,6 +2,7 @@
 import Papa from 'papaparse';
 
 import { chooseHeadings, isLength, type Match, matchHeadings, stemOf, unitNamed } from './headings';
+import { BARE_NAMES } from './positionColumns';
 import { IMPORT_TABLES } from './register';
 import { type ImportTable, Refusal } from './table';
 
@@ -39,10 +40,14 @@ export function findHeader(text: string): Header {
       for (const table of IMPORT_TABLES) {
         const matches = matchHeadings(headings, table.columns);
         const all = [...matches.values()].flat();
-        if (table.fits((name) => matches.has(name), unmatched(headings, all).map(stemOf))) {
+        const headingOf = (name: string): string => stemOf(matches.get(name)?.[0].heading ?? '');
+        if (table.fits((name) => matches.has(name), unmatched(headings, all).map(stemOf), headingOf)) {
           return { table, delimiter, offset, line: index + 1, headings, matches: chooseHeadings(matches) };
         }
-        if (matches.size > (nearest?.found.length ?? 1)) nearest = { table, found: [...matches.keys()] };
+        // A bare name is no reason to take a table for collars.
+        const named = table.kind === 'hole' && BARE_NAMES.includes(headingOf('hole_id'));
+        if (matches.size - Number(named) > (nearest?.found.length ?? 1))
+          nearest = { table, found: [...matches.keys()] };
       }
     }
     offset += lineText.length + 1;

@@ -5,17 +5,15 @@ import { wrapDirection } from '@/geology/orientation';
 
 import { type Cells, column } from './columns';
 import {
-  comparesPosition,
-  gridCells,
-  hasPosition,
+  BARE_NAMES,
+  derivedCells,
   POSITION_COLUMNS,
-  POSITION_NEEDS,
   positionCells,
   readPosition,
+  siteRules,
 } from './positionColumns';
 import type { Row } from './row';
-import { nameKey } from './staging';
-import type { ExportTable, ImportTable } from './table';
+import type { ExportTable, Has, ImportTable } from './table';
 
 export const HOLE_ID = column(
   'hole_id',
@@ -51,12 +49,21 @@ function holeCells(hole: HoleFields): Cells {
   };
 }
 
+/** Outcrops have a dip and a dip direction too, and soil samples a depth, so neither alone makes a hole. */
+function describesDrilling(has: Has, headingOf: (columnName: string) => string): boolean {
+  const aimed = has('azimuth') && !headingOf('azimuth').startsWith('dipdir');
+  if (!has('total_depth_m')) return aimed && has('dip');
+  return aimed || has('dip') || /^(total|max|final|hole|end|eoh|td|planned)/.test(headingOf('total_depth_m'));
+}
+
+const SITE_RULES = siteRules('hole_id', 'drillholes');
+
 export const holesTable: ExportTable & ImportTable<'hole'> = {
   name: 'holes',
   title: 'Drillholes',
   kind: 'hole',
   columns: [
-    HOLE_ID,
+    { ...HOLE_ID, aliases: [...HOLE_ID.aliases, ...BARE_NAMES] },
     ...POSITION_COLUMNS,
     AZIMUTH,
     DIP,
@@ -66,12 +73,15 @@ export const holesTable: ExportTable & ImportTable<'hole'> = {
       'totaldepth maxdepth finaldepth holedepth enddepth eoh eohdepth td depth length planneddepth',
     ),
     column('core_line', 'text', 'coreline orientationline oriline'),
+    column('flags', 'text'),
   ],
-  batches: ({ sites, system }) =>
-    sites('hole').map((hole) => () => [{ ...holeCells(hole), ...gridCells(hole, system) }]),
+  batches: (source) =>
+    source.sites('hole').map((hole) => () => [{ ...holeCells(hole), ...derivedCells(hole, source) }]),
 
-  needs: `drillholes need hole_id, with ${POSITION_NEEDS}`,
-  fits: (has, unused) => has('hole_id') && hasPosition(has) && !unused.includes('sampleid'),
+  ...SITE_RULES,
+  fits: (has, unused, headingOf) =>
+    SITE_RULES.fits(has, unused, headingOf) &&
+    (!BARE_NAMES.includes(headingOf('hole_id')) || describesDrilling(has, headingOf)),
   read: (row, { system }) => ({
     name: row.requiredText('hole_id'),
     ...readPosition(row, system),
@@ -82,10 +92,7 @@ export const holesTable: ExportTable & ImportTable<'hole'> = {
     coreLine: readCoreLine(row),
     styleId: DEFAULT_HOLE_STYLE_ID,
   }),
-  key: (hole) => nameKey(hole.name),
-  label: (hole) => hole.name,
   cells: holeCells,
-  compares: (name, hole, has) => name !== 'hole_id' && comparesPosition(name, hole, has),
 };
 
 /** Holes are straight, so one station at the collar describes each. */

@@ -3,7 +3,7 @@ import { exportedRows, importTables, tableFile } from '@test/support/tables';
 
 import { fieldsOf } from '@/geology/records';
 
-import { nameUuid } from './derivedId';
+import { namespaceOf, nameUuid } from './derivedId';
 import { planImport } from './importPlan';
 
 const HOLES = 'hole_id,lat,lon,azimuth,dip,total_depth_m\nDD1,-30.75,121.47,90,-60,100';
@@ -159,7 +159,7 @@ describe('rows and records', () => {
   });
 
   test('ids are version 5 uuids, as in the example of RFC 9562', () => {
-    expect(nameUuid('www.example.com', '6ba7b8109dad11d180b400c04fd430c8')).toBe(
+    expect(nameUuid('www.example.com', namespaceOf('6ba7b8109dad11d180b400c04fd430c8'))).toBe(
       '2ed6657d-e927-568b-95e1-2665a8aea6a2',
     );
   });

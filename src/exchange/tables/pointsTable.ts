@@ -5,13 +5,12 @@ import type { PointFields } from '@/geology/point';
 
 import { type Cells, column } from './columns';
 import {
-  comparesPosition,
-  gridCells,
-  hasPosition,
+  BARE_NAMES,
+  derivedCells,
   POSITION_COLUMNS,
-  POSITION_NEEDS,
   positionCells,
   readPosition,
+  siteRules,
 } from './positionColumns';
 import { nameKey, type Staging } from './staging';
 import type { ExportTable, ImportTable } from './table';
@@ -64,19 +63,19 @@ export const pointsTable: ExportTable & ImportTable<'point'> = {
   title: 'Points',
   kind: 'point',
   columns: [
-    column('point_id', 'text', `${POINT_ID_ALIASES} name id`),
+    column('point_id', 'text', `${POINT_ID_ALIASES} ${BARE_NAMES.join(' ')}`),
     ...POSITION_COLUMNS,
     column('lithology', 'text', 'lithology lith lithcode litho rocktype rock'),
     column('mineralization', 'text', 'mineralization mineralisation mincode'),
     column('alteration', 'text', 'alteration altcode'),
     column('weathering', 'text', 'weathering weath weathcode'),
     column('description', 'text', 'description desc notes comments comment remarks'),
+    column('flags', 'text'),
   ],
-  batches: ({ sites, system }) =>
-    sites('point').map((point) => () => [{ ...pointCells(point), ...gridCells(point, system) }]),
+  batches: (source) =>
+    source.sites('point').map((point) => () => [{ ...pointCells(point), ...derivedCells(point, source) }]),
 
-  needs: `points need point_id, with ${POSITION_NEEDS}`,
-  fits: (has, unused) => has('point_id') && hasPosition(has) && !unused.includes('sampleid'),
+  ...siteRules('point_id', 'points'),
   read(row, staging) {
     const code = (field: CodeField): string | null =>
       row.text(field) === '' ? null : (listedCode(field, row.text(field), staging) ?? row.text(field));
@@ -91,9 +90,6 @@ export const pointsTable: ExportTable & ImportTable<'point'> = {
       styleId: DEFAULT_POINT_STYLE_ID,
     };
   },
-  key: (point) => nameKey(point.name),
-  label: (point) => point.name,
   cells: pointCells,
-  compares: (name, point, has) => name !== 'point_id' && comparesPosition(name, point, has),
   finish: addCustomCodes,
 };

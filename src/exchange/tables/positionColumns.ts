@@ -2,10 +2,12 @@
 import { fromGrid, GridError, toGrid } from '@/coordinates/grid';
 import type { LatLon, Position } from '@/coordinates/position';
 import { type CoordinateSystem, type Hemisphere, systemLabel } from '@/coordinates/system';
+import type { Hole, Point } from '@/geology/records';
 
 import { type Cells, cellText, column } from './columns';
 import type { Row } from './row';
-import { type Has, Refusal } from './table';
+import { nameKey } from './staging';
+import { type ExportSource, flagsCell, type ImportTable, Refusal } from './table';
 
 export const POSITION_COLUMNS = [
   column('lat', 'degrees', 'lat latitude latwgs84 latitudewgs84'),
@@ -19,15 +21,27 @@ export const POSITION_COLUMNS = [
   column('source', 'text', 'source positionsource'),
 ];
 
-export const POSITION_NEEDS = 'lat and lon, or easting and northing';
+/** Headings that name a row without saying what it is. */
+export const BARE_NAMES = ['name', 'id'];
 
-export function hasPosition(has: Has): boolean {
-  return (has('lat') && has('lon')) || (has('easting') && has('northing'));
-}
+const POSITION_NEEDS = 'lat and lon, or easting and northing';
 
-/** The place is compared in whichever columns it came. */
-export function comparesPosition(name: string, _fields: unknown, has: Has): boolean {
-  return name === 'lat' || name === 'lon' || has(name);
+/** How a table of named places, points or holes, is recognised and matched with the project's own. */
+export function siteRules(
+  idColumn: string,
+  noun: string,
+): Pick<ImportTable<'point' | 'hole'>, 'needs' | 'fits' | 'key' | 'label' | 'compares'> {
+  return {
+    needs: `${noun} need ${idColumn}, with ${POSITION_NEEDS}`,
+    fits: (has, unused) =>
+      has(idColumn) &&
+      ((has('lat') && has('lon')) || (has('easting') && has('northing'))) &&
+      !unused.includes('sampleid'),
+    key: ({ name }) => nameKey(name),
+    label: ({ name }) => name,
+    // The place is compared in whichever columns it came.
+    compares: (name, _site, has) => name !== idColumn && (name === 'lat' || name === 'lon' || has(name)),
+  };
 }
 
 export function positionCells({ lat, lon, elevM, accuracyM, source }: Position): Cells {
@@ -35,9 +49,14 @@ export function positionCells({ lat, lon, elevM, accuracyM, source }: Position):
 }
 
 /** From the degrees as they are exported, so that a table that is imported exports the same again. */
-export function gridCells({ lat, lon }: LatLon, system: CoordinateSystem): Cells {
+function gridCells({ lat, lon }: LatLon, system: CoordinateSystem): Cells {
   const place = { lat: Number(cellText(lat, 'degrees')), lon: Number(cellText(lon, 'degrees')) };
   return { ...toGrid(place, system) };
+}
+
+/** What an export adds to a point's or a hole's own cells. */
+export function derivedCells(site: Point | Hole, { system, records }: ExportSource): Cells {
+  return { ...gridCells(site, system), flags: flagsCell([], site.id, records) };
 }
 
 const HEMISPHERE = /^(n|s)(?:orth|outh)?(?:ern)?$/;

@@ -9,6 +9,8 @@ import type { Pace } from '@/storage/pacing';
 
 import { type Cells, column } from './columns';
 import { HOLE_ID } from './holesTable';
+import { parseCellNumber } from './numbers';
+import { withStatedPercentages } from './roundedRuns';
 import type { Row } from './row';
 import { addTo, type Staging } from './staging';
 import { type ExportTable, flaggedNote, flagsCell, type ImportTable, Refusal } from './table';
@@ -35,14 +37,19 @@ function percentCell(lengthM: number | null, givenPct: number | null, pct: numbe
   return cell === null ? null : roundPct(cell);
 }
 
+/** Rounded as runs are compared, so that half a millimetre goes the same way in both. */
+function lengthCell(lengthM: number | null): number | null {
+  return lengthM === null ? null : wholeMm(lengthM) / 1000;
+}
+
 function runCells(run: RunFields): Cells {
   const { tcrPct, scrPct, rqdPct } = runPercentages(run);
   return {
-    from_m: run.fromM,
-    to_m: run.toM,
-    recovered_m: run.recoveredM,
-    solid_m: run.solidM,
-    pieces_m: run.piecesM,
+    from_m: lengthCell(run.fromM),
+    to_m: lengthCell(run.toM),
+    recovered_m: lengthCell(run.recoveredM),
+    solid_m: lengthCell(run.solidM),
+    pieces_m: lengthCell(run.piecesM),
     tcr: percentCell(run.recoveredM, run.givenTcrPct, tcrPct),
     scr: percentCell(run.solidM, run.givenScrPct, scrPct),
     rqd: percentCell(run.piecesM, run.givenRqdPct, rqdPct),
@@ -74,7 +81,7 @@ function readRun(row: Row, staging: Staging): RunFields {
     row.number('solid_m'),
     row.number('pieces_m'),
   ];
-  return {
+  const run = {
     holeId: staging.parentId('hole', holeName),
     fromM,
     toM,
@@ -85,6 +92,13 @@ function readRun(row: Row, staging: Staging): RunFields {
     givenScrPct: solidM === null ? row.number('scr') : null,
     givenRqdPct: piecesM === null ? row.number('rqd') : null,
   };
+  // A log to the centimetre with whole percentages is too rough for rounding to be the cause.
+  const precise =
+    /[.,]\d/.test(row.text('tcr') + row.text('scr') + row.text('rqd')) ||
+    [fromM, toM, recoveredM, solidM, piecesM].some((lengthM) => wholeMm(lengthM ?? 0) % 10 !== 0);
+  if (!precise) return run;
+  const [tcrPct, scrPct, rqdPct] = ['tcr', 'scr', 'rqd'].map((name) => parseCellNumber(row.text(name)));
+  return withStatedPercentages(run, { tcrPct, scrPct, rqdPct });
 }
 
 async function noteFlags(added: readonly RunFields[], staging: Staging, pace: Pace): Promise<string[]> {

@@ -126,3 +126,20 @@ test('a long import reports rising progress, and can be cancelled', async () => 
   await expect(planImport(files, project, { onProgress })).rejects.toThrow('cancelled');
   clock.mockRestore();
 });
+
+test.each([
+  ['Name,lat,lon,Azimuth,Dip,Depth', 'Drillholes'],
+  ['ID,lat,lon,Azimuth,Dip,Logger', 'Drillholes'],
+  ['ID,lat,lon,RL,EOH,Logger', 'Drillholes'],
+  ['Name,lat,lon,Dip direction,Dip,Logger', 'Points'],
+  ['Name,lat,lon,RL,Depth,Logger', 'Points'],
+])('a table headed %s holds %s', async (header, title) => {
+  const plan = await importTables(await memoryProject(), `${header}\nA1,-30.75,121.47,90,60,100`);
+  expect([plan.table?.title, plan.newCount]).toEqual([title, 1]);
+});
+
+test('full-width digits are numbers', async () => {
+  const project = await memoryProject();
+  await importTables(project, 'point_id,lat,lon\nA1,－３０．７５,１２１．４７');
+  expect(project.all('point')).toMatchObject([{ lat: -30.75, lon: 121.47 }]);
+});

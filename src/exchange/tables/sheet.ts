@@ -89,6 +89,8 @@ export async function readSheet(file: TableFile, onProgress: OnProgress): Promis
   const remarks = new Set([text.slice(0, header.offset)]);
   const unused = new Set(unusedHeadings(header));
   const numberStyle = new NumberStyle(header.delimiter);
+  // As a Chinese or Japanese keyboard types them.
+  const hasWideDigits = /[\uff10-\uff19]/.test(text);
   const rows: SheetRow[] = [];
   let headerCells: string[] | undefined;
 
@@ -98,6 +100,7 @@ export async function readSheet(file: TableFile, onProgress: OnProgress): Promis
     headerCells ??= cells;
     if (headerCells.every((heading, index) => heading === (cells[index] ?? ''))) return;
     if (cells.every((cell) => cell === '')) return;
+    if (hasWideDigits) for (const { index } of numeric) cells[index] &&= cells[index].normalize('NFKC');
     for (const { index } of numeric) numberStyle.observe(cells[index] ?? '');
     for (const index of unitColumns) remarks.add(cells[index]);
     for (const index of unnamed) if (cells[index]) unused.add(`column ${index + 1} (no heading)`);

@@ -11,7 +11,7 @@ import { HOLE_ID, readDirection } from './holesTable';
 import { POINT_ID_ALIASES } from './pointsTable';
 import type { Row } from './row';
 import type { Staging } from './staging';
-import { type ExportTable, flaggedNote, type Has, type ImportTable, Refusal } from './table';
+import { type ExportTable, flaggedNote, flagsCell, type Has, type ImportTable, Refusal } from './table';
 
 const VALUE_COLUMNS = [
   column('depth_m', 'length', 'depth at distance structuredepth'),
@@ -63,7 +63,8 @@ function rowsOf(site: Point | Hole, records: RecordSource): Cells[] {
     const cells = structureCells(structure, hole);
     // Ties are ordered by content, so that every device exports the same table.
     const order = VALUE_COLUMNS.map(({ name, type }) => cellText(cells[name], type)).join('\n');
-    return { cells, order, depthM: Number(cellText(structure.depthM, 'length')) };
+    const flags = flagsCell(structureFlags(structure, hole, 'm'), structure.id, records);
+    return { cells: { ...cells, flags }, order, depthM: Number(cellText(structure.depthM, 'length')) };
   });
   rows.sort((a, b) => a.depthM - b.depthM || (a.order < b.order ? -1 : 1));
   return rows.map(({ cells }) => ({ [hole ? 'hole_id' : 'point_id']: site.name, ...cells }));
@@ -128,7 +129,7 @@ export const structuresTable: ExportTable & ImportTable<'structure'> = {
   name: 'structures',
   title: 'Structures',
   kind: 'structure',
-  columns: [column('point_id', 'text', POINT_ID_ALIASES), HOLE_ID, ...VALUE_COLUMNS],
+  columns: [column('point_id', 'text', POINT_ID_ALIASES), HOLE_ID, ...VALUE_COLUMNS, column('flags', 'text')],
   batches: ({ sites, records }) =>
     [...sites('point'), ...sites('hole')].map((site) => () => rowsOf(site, records)),
 

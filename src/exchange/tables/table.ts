@@ -51,8 +51,8 @@ export interface ImportTable<K extends ImportKind = ImportKind> {
   columns: readonly Column[];
   /** For the message about a header that fits no table. */
   needs: string;
-  /** `unused` holds the other headings, in the form of an alias. */
-  fits(has: Has, unused: readonly string[]): boolean;
+  /** `unused` holds the other headings. All are in the form of an alias. */
+  fits(has: Has, unused: readonly string[], headingOf: (columnName: string) => string): boolean;
   /** Throws a Refusal for a row that cannot be read. */
   read(row: Row, staging: Staging): Fields<K>;
   /** What makes two rows the same record. Ids are derived from it, so it must never change. */
