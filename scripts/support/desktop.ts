@@ -1,5 +1,5 @@
 // The app's storage over Node's file system, for the command line and the benchmark.
-import { randomUUID } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -40,6 +40,7 @@ export function desktopFiles(root: string): FileStore {
       const { bavail, bsize } = fs.statfsSync(root);
       return bavail * bsize;
     },
+    sha256: (bytes) => subtle.digest('SHA-256', bytes),
     uriOf: async (file) => pathToFileURL(at(file)).href,
   };
 }

@@ -1,9 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { pickFile } from './filePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('./randomId', () => ({ randomId: () => 'id' }));
+afterEach(() => jest.restoreAllMocks());
 
 function userPicks(name, bytes) {
   const copy = new File(Paths.cache, 'picked-copy');
@@ -25,6 +28,16 @@ test('a file is read in ranges, in any order, up to its end', async () => {
   expect([...(await file.read(3, 100))]).toEqual([4, 5]);
   expect([...(await file.read(0, 2))]).toEqual([1, 2]);
   expect([...(await file.read(9, 2))]).toEqual([]);
+});
+
+test('on Android the app makes the copy, and never removes the user’s own file', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const own = userPicks('pit.zip', [1, 2, 3]);
+  const file = await pickFile();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
+  expect([...(await file.read(1, 9))]).toEqual([2, 3]);
+  file.release();
+  expect([own.exists, new File(Paths.cache, 'picked-id').exists]).toEqual([true, false]);
 });
 
 test('releasing removes the copy, and may be repeated', async () => {

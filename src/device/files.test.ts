@@ -23,6 +23,18 @@ test('replacing shortens a file, appending keeps it, and a range can be read', a
   expect([...(await files.readBytes('new/folder/file', 2, 2))]).toEqual([99, 100]);
 });
 
+test('a file moves into a new folder, and a folder goes with all in it', async () => {
+  await writeFile(files, 'from/a.part', 'abc');
+  await files.move('from/a.part', 'to/deep/a');
+  expect([await files.list('from'), await files.list('to'), await files.sizeOf('to/deep/a')]).toEqual([
+    [],
+    ['deep'],
+    3,
+  ]);
+  await files.remove('to');
+  expect(await files.sizeOf('to/deep/a')).toBeNull();
+});
+
 test('what is missing has no size, lists as empty, and can be removed', async () => {
   expect([await files.sizeOf('none'), await files.list('none')]).toEqual([null, []]);
   await expect(files.remove('none')).resolves.toBeUndefined();

@@ -1,10 +1,33 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileStore } from '@/storage/fileStore';
+import type { FileStore, FileWriter, WriteMode } from '@/storage/fileStore';
 
 // Resolved on each call: the iOS documents path changes between app updates.
 const fileAt = (path: string): File => new File(Paths.document, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, path);
+
+/** Up to `length` bytes: both platforms stop at the end of the file. */
+export function readRange(file: File, start: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** A handle throws on a full disk. File.write may stop short in silence on Android, or crash on iOS. */
+export function writerOn(file: File, mode: WriteMode): FileWriter {
+  if (!file.exists) {
+    file.create({ intermediates: true });
+    // iOS does not say when it could not.
+    if (!file.exists) throw new Error('A file could not be created. Free some storage and try again.');
+  }
+  const handle = file.open(mode === 'append' ? FileMode.Append : FileMode.Truncate);
+  return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+}
 
 export const deviceFiles: FileStore = {
   async list(path) {
@@ -21,22 +44,10 @@ export const deviceFiles: FileStore = {
 
   async readBytes(path, start = 0, length) {
     const file = fileAt(path);
-    const handle = file.open(FileMode.ReadOnly);
-    try {
-      handle.offset = start;
-      return handle.readBytes(length ?? file.size - start);
-    } finally {
-      handle.close();
-    }
+    return readRange(file, start, length ?? file.size - start);
   },
 
-  // A handle throws on a full disk, where File.write with `append` raises a native exception on iOS.
-  async openWriter(path, mode) {
-    const file = fileAt(path);
-    if (!file.exists) file.create({ intermediates: true });
-    const handle = file.open(mode === 'append' ? FileMode.Append : FileMode.Truncate);
-    return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
-  },
+  openWriter: async (path, mode) => writerOn(fileAt(path), mode),
 
   async move(from, to) {
     const target = fileAt(to);
@@ -45,11 +56,14 @@ export const deviceFiles: FileStore = {
   },
 
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(fileAt(path).uri);
-    if (exists) (isDirectory ? folderAt(path) : fileAt(path)).delete();
+    // Each exists only if it is of its own type.
+    [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
   },
 
-  freeBytes: async () => Paths.availableDiskSpace,
+  // Null where iOS cannot tell.
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+
+  sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
 
   uriOf: async (path) => fileAt(path).uri,
 };

@@ -69,6 +69,8 @@ export const deviceFiles: FileStore = {
     return quota - usage;
   },
 
+  sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes),
+
   uriOf: async (path) => URL.createObjectURL(await fileAt(path)),
 };
 

@@ -1,6 +1,8 @@
 import { blankMedia } from '@/geology/media';
 import { fieldsOf } from '@/geology/records';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+import { purgeDeleted } from '@/storage/purge';
+import { exported as fullArchive } from '@test/support/archives';
 import { memoryProject, memoryShelf, reopened } from '@test/support/projects';
 
 import { writeArchive } from './archive/writeArchive';
@@ -58,12 +60,19 @@ test('importing twice adds nothing, and a later export adds only what is new', a
   expect(namesIn(other)).toEqual(['Granite', 'Slate']);
 });
 
-test('importing a collection that was deleted brings it back', async () => {
-  const { own, zip } = await twoDevices();
-  await own.remove('c');
-  await importCollection(own, bytesSource(zip));
-  expect(namesIn(own)).toEqual(['Granite', 'Ore']);
-});
+test.each([false, true])(
+  'importing a collection that was deleted brings it back (purged: %s)',
+  async (purged) => {
+    const { own, file, zip } = await twoDevices();
+    await own.remove('c');
+    await fullArchive(own);
+    if (purged) await purgeDeleted(own);
+    expect(await importCollection(own, bytesSource(zip))).toMatch(/^Restored/);
+    const opened = await reopened(own);
+    expect([namesIn(opened), opened.get('media', 'photo')?.file]).toEqual([['Granite', 'Ore'], file]);
+    expect(await opened.files.sizeOf(`${opened.folder}/${file}`)).toBe(PHOTO.length);
+  },
+);
 
 test.each([
   ['cut short', (zip) => zip.slice(0, zip.length - 40)],

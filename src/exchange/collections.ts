@@ -44,15 +44,14 @@ export async function importCollection(
   ) {
     throw new Error('This is a project’s archive, not a collection. Merge it from Export/Merge in the menu.');
   }
-  const plan = await planMerge(archive, project, stage(onProgress, 0.1, 0.2));
+  // A deletion outlives older copies, but whoever imports a collection wants to see it.
+  const wantedBack = project.get('collection', collection.id) ? [] : [collection];
+  const plan = await planMerge(archive, project, stage(onProgress, 0.1, 0.2), wantedBack);
   await applyMerge(plan, stage(onProgress, 0.2, 1));
 
-  // A deletion outlives older copies, but whoever imports a collection wants to see it.
   if (!project.get('collection', collection.id)) {
     await project.restore(collection.id);
-    if (project.get('collection', collection.id))
-      return `Restored collection ${name}, which had been deleted here`;
-    throw new Error(`Collection ${name} was deleted and purged from this project. Import it into another.`);
+    return `Restored collection ${name}, which had been deleted here`;
   }
   if (plan.versions.length === 0 && plan.files.length === 0)
     return `Collection ${name} is already here. Nothing was added`;

@@ -49,22 +49,7 @@ export async function countUnexported(project: OpenProject): Promise<number> {
   ).size;
 }
 
-async function inFullArchive(project: OpenProject): Promise<(head: AnyRecord) => boolean> {
+export async function inFullArchive(project: OpenProject): Promise<(head: AnyRecord) => boolean> {
   const full = new Set((await logFile(project).read())?.full);
   return ({ version }) => full.has(version);
-}
-
-/** The deleted records that the last full archive holds. */
-export async function countPurgeable(project: OpenProject): Promise<number> {
-  const allowed = await inFullArchive(project);
-  return project.deletedRecords().filter(({ kind, id }) => project.headsOf(kind, id).every(allowed)).length;
-}
-
-/** Removes their content for good, then their files unless another record lists them. */
-export async function purgeDeleted(project: OpenProject): Promise<void> {
-  const listedBefore = new Set(project.allHeads().flatMap(filesOf));
-  await project.purge(await inFullArchive(project));
-  const listed = new Set(project.allHeads().flatMap(filesOf));
-  for (const file of listedBefore)
-    if (!listed.has(file)) await project.files.remove(`${project.folder}/${file}`);
 }

@@ -22,6 +22,8 @@ export interface FileStore {
   /** Removes a file, or a folder with all in it, if it exists. */
   remove(path: string): Promise<void>;
   freeBytes(): Promise<number>;
+  /** The platform's own hash, which is far quicker than one in JavaScript but cannot stream. */
+  sha256(bytes: Uint8Array<ArrayBuffer>): Promise<ArrayBuffer>;
   /** An address that images, players and the share sheet can read. Never store it. */
   uriOf(path: string): Promise<string>;
 }
@@ -45,6 +47,11 @@ export async function writeChunks(
     throw cause;
   }
   await writer.close();
+}
+
+export async function sha256Hex(files: FileStore, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+  const hash = new Uint8Array(await files.sha256(bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 export function writeFile(files: FileStore, path: string, content: Chunk): Promise<void> {

@@ -91,11 +91,11 @@ export class Journal {
   }
 
   /** Starts the next generation from `versions`. Appends may go on while the snapshot is written. */
-  async compact(versions: readonly AnyRecord[]): Promise<void> {
+  async compact(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
     const generation = ++this.generation;
     this.lastCommit = 0;
     this.journalBytes = 0;
-    await this.writeSnapshot(generation, versions);
+    await this.writeSnapshot(generation, versions, onProgress);
     const spare = this.snapshotGeneration;
     this.snapshotGeneration = generation;
     for (const name of await this.files.list(this.folder)) {

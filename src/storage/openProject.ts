@@ -177,7 +177,7 @@ export class OpenProject implements LiveRecords {
   }
 
   /** Strips the content of the deleted records whose every head is `allowed`, from both generations. */
-  purge(allowed: (head: AnyRecord) => boolean): Promise<void> {
+  purge(allowed: (head: AnyRecord) => boolean, onProgress?: OnProgress): Promise<void> {
     return this.inTurn(async () => {
       if (this.damagedFiles.length > 0) throw new Error('A project with damaged files cannot be purged.');
       await this.compaction;
@@ -188,10 +188,13 @@ export class OpenProject implements LiveRecords {
           .flat()
           .map((head) => [head, markerOf(head)]),
       );
-      await this.journal.compact(this.allHeads().map((head) => markers.get(head) ?? head));
+      await this.journal.compact(
+        this.allHeads().map((head) => markers.get(head) ?? head),
+        stage(onProgress, 0, 0.5),
+      );
       this.index.strip(Array.from(markers.values()));
       this.announce([]);
-      await this.journal.compact(this.allHeads());
+      await this.journal.compact(this.allHeads(), stage(onProgress, 0.5, 1));
     });
   }
 

@@ -7,6 +7,7 @@ import { failureText } from './failure';
 import type { FileStore } from './fileStore';
 import { Journal, recordFilesIn } from './journal';
 import { OpenProject } from './openProject';
+import { clearOldArchives } from './outbox';
 import { type ProjectSummary, projectSummarySchema, summariseProject } from './projectSummary';
 import { SideFile } from './sideFile';
 
@@ -62,6 +63,7 @@ export class ProjectShelf {
     let opening = this.opened.get(id);
     if (!opening) {
       opening = OpenProject.load(this.files, folderOf(id), id, this.author);
+      void clearOldArchives(this.files, this.author.now()).catch(() => undefined);
       this.opened.set(id, opening);
       opening.catch(() => this.opened.delete(id));
     }

@@ -5,12 +5,12 @@ import { sidesOf } from '@/geology/versions';
 import { changeOf, type Deletion, type Stamp } from './author';
 import type { RecordIndex } from './recordIndex';
 
-/** Deletes or restores each side of a record by itself, so that Undo loses neither. */
+/** Deletes or restores each side of a record by itself, so that Undo loses neither, nor whose it is. */
 export function stampEachSide(stamp: Stamp, heads: readonly AnyRecord[], deletion?: Deletion): AnyRecord[] {
   const markers = heads.filter((head) => head.purged);
   return sidesOf(heads.filter((head) => !head.purged)).map((side, place) => {
     const next = stamp(changeOf(side[0]), [...side, ...markers], deletion);
-    return place === 0 ? next : { ...next, version: `${next.version}-${place}` };
+    return place === 0 ? next : { ...next, version: `${next.version}-${place}`, deviceId: side[0].deviceId };
   });
 }
 

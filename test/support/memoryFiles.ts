@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { FileStore } from '@/storage/fileStore';
 
 /** Files in memory, on a disk that can fill up or lose power after any number of bytes. */
@@ -86,6 +88,10 @@ export class MemoryFiles implements FileStore {
 
   async freeBytes() {
     return this.fault === 'full' ? this.budget : Infinity;
+  }
+
+  async sha256(bytes: Uint8Array) {
+    return new Uint8Array(createHash('sha256').update(bytes).digest()).buffer;
   }
 
   async uriOf(path: string) {

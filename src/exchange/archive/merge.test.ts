@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
 import { blankMedia } from '@/geology/media';
-import { countPurgeable, countUnexported, purgeDeleted } from '@/storage/exportLog';
+import { countUnexported } from '@/storage/exportLog';
+import { writeFile } from '@/storage/fileStore';
+import { countPurgeable, purgeDeleted } from '@/storage/purge';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 import { FIRST_VISIBILITY, NOTHING_HIDDEN } from '@/visibility/view';
 import { SideFile } from '@/storage/sideFile';
@@ -82,11 +84,23 @@ test('a conflict keeps both, counts mine once, survives an edit and Undo, and re
   await a.restore('p');
   expect([said(await reopened(a)), a.all('point').length]).toEqual([['mine again', 'theirs'], 1]);
   const [mine, theirs] = a.headsOf('point', 'p');
-  await a.resolve(mine, [separateCopy(a, { ...theirs, deviceId: b.author.deviceId })]);
+  await a.resolve(mine, [separateCopy(a, theirs)]);
   await send(a, b);
   expect(b.all('point').map(({ name }) => name)).toEqual(['P-012', 'P-012 (tablet-2)']);
   expect(findingsOf(b, 'm')).toEqual([]);
   expect(separateCopy(a, { ...theirs, kind: 'sample' } as never).fields).toMatchObject({ name: 'P-012' });
+});
+
+test('during a conflict, each device’s edit replaces only its own side', async () => {
+  const [a, b] = await team();
+  await edit(a, 'mine');
+  await edit(b, 'theirs');
+  await send(b, a);
+  await send(a, b);
+  await edit(b, 'theirs again');
+  await edit(a, 'mine again');
+  await send(b, a);
+  expect(said(a)).toEqual(['mine again', 'theirs again']);
 });
 
 test('a deletion travels, and a third device does not bring the record back', async () => {
@@ -143,6 +157,34 @@ test('purging waits for a full archive, clears the disk, and takes nothing from 
   expect([await a.files.sizeOf(photo), await b.files.sizeOf(photo), b.all('point')]).toEqual([null, 6, []]);
   await b.restore('p');
   expect(said(b)).toEqual(['secret']);
+});
+
+test('a purge clears thumbnails and stray files, and keeps those of other records', async () => {
+  const [a] = await team();
+  const gone = await addPhoto(a, 'p');
+  const file = await addProjectFile(a, bytesSource(Buffer.from('core')), 'jpg');
+  await a.save('media', 'core', { ...blankMedia('h', 'photo', ''), file });
+  const kept = `${a.folder}/${file}`;
+  const thumbnailOf = (path) => path.replace('/media/', '/thumbnails/');
+  const strays = [`${kept}.part`, `${a.folder}/media/${'0'.repeat(64)}.jpg`, thumbnailOf(gone)];
+  for (const path of [...strays, thumbnailOf(kept)]) await writeFile(a.files, path, 'x');
+  await a.remove('p');
+  await exported(a);
+  await purgeDeleted(a);
+  const left = [...(a.files as any).contents.keys()].filter((path) => /media|thumbnails/.test(path));
+  expect(left).toEqual([kept, thumbnailOf(kept)]);
+});
+
+test('a field duplicate is no overlap, and unsampled ground no gap', async () => {
+  const [a] = await team();
+  const sample = (name, fromM, toM, type = 'halfCore') =>
+    a.save('sample', name, { name, holeId: 'h', pointId: null, intervalId: null, fromM, toM, type } as never);
+  await sample('S1', 0, 1);
+  await sample('S1-dup', 0, 1, 'duplicate');
+  await sample('S2', 2, 3);
+  expect(findingsOf(a, 'm')).toEqual([]);
+  await sample('S3', 2.5, 3);
+  expect(findingsOf(a, 'm').map(({ record }) => record.id)).toEqual(['S2', 'S3']);
 });
 
 test('overlaps and shared names are kept and flagged', async () => {

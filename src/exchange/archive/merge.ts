@@ -2,14 +2,15 @@
 // version of its own and reads no clock, so archives give the same result in any order.
 import type { AnyRecord } from '@/geology/records';
 import { refilled, saySame, withVersion } from '@/geology/versions';
-import { Journal } from '@/storage/journal';
+import { Journal, recordFilesIn } from '@/storage/journal';
 import type { OpenProject } from '@/storage/openProject';
 import { type OnProgress, pacer, stage } from '@/storage/pacing';
 import { folderOf, type ProjectShelf } from '@/storage/projectShelf';
 import { RecordIndex } from '@/storage/recordIndex';
 
 import type { ZipEntry } from '../zip/readZip';
-import { type Archive, type Destination, filesToCopy, withFilesCopied } from './readArchive';
+import { copyFiles, type Destination, filesToCopy } from './copyFiles';
+import type { Archive } from './readArchive';
 
 export type Outcome = 'new' | 'identical' | 'updated' | 'deleted' | 'conflicting';
 
@@ -42,7 +43,7 @@ function outcomeOf(
 
 /** This device's purged records that arriving work needs back, with the archive's content for them. */
 function neededBack(
-  news: readonly AnyRecord[],
+  wanted: readonly AnyRecord[],
   incoming: readonly AnyRecord[],
   before: RecordIndex,
 ): AnyRecord[] {
@@ -51,7 +52,7 @@ function neededBack(
   const theirs = new RecordIndex();
   theirs.add(incoming);
   const needed = new Set<string | undefined>(
-    news.flatMap((version) => (version.deleted ? [] : theirs.lineOf(version).map(({ id }) => id))),
+    wanted.flatMap((version) => (version.deleted ? [] : theirs.lineOf(version).map(({ id }) => id))),
   );
   return markers
     .filter(({ id, deletedWith }) => needed.has(id) || needed.has(deletedWith))
@@ -59,11 +60,15 @@ function neededBack(
     .filter((version) => !version.purged);
 }
 
-/** What merging would do. Into another project, the archive's own settings are left out. */
+/**
+ * What merging would do. Into another project, the archive's own settings are left out. `wantedBack` are
+ * versions in the archive whose content is taken back even though it was purged here.
+ */
 export async function planMerge(
   archive: Archive,
   into: OpenProject | ProjectShelf,
   onProgress?: OnProgress,
+  wantedBack: readonly AnyRecord[] = [],
 ): Promise<MergePlan> {
   const project = 'index' in into ? into : null;
   const projectId = project?.id ?? archive.manifest.projectId;
@@ -84,7 +89,7 @@ export async function planMerge(
     // Another device's purge takes no content from this one.
     if (!known) news.push(version.purged ? refilled(version, heads) : version);
   }
-  const versions = news.concat(neededBack(news, incoming, before));
+  const versions = news.concat(neededBack(news.concat(wantedBack), incoming, before));
 
   const after = new RecordIndex();
   const all = before.allHeads().concat(versions);
@@ -116,9 +121,15 @@ export async function applyMerge(plan: MergePlan, onProgress?: OnProgress): Prom
   const { project, versions, files, destination } = plan;
   const split = files.length > 0 ? 0.8 : 0;
   const progress = stage(onProgress, split, 1);
-  const commit = (): Promise<void> =>
-    project
-      ? project.takeIn(versions, progress)
-      : new Journal(destination.files, destination.folder).begin(versions, progress);
-  await withFilesCopied(files, destination, commit, stage(onProgress, 0, split));
+  await copyFiles(files, destination, stage(onProgress, 0, split));
+  // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
+  if (project) return project.takeIn(versions, progress);
+  try {
+    await new Journal(destination.files, destination.folder).begin(versions, progress);
+  } catch (cause) {
+    // No list shows a folder without records, so nothing else would free its space.
+    if ((await recordFilesIn(destination.files, destination.folder)).length === 0)
+      await destination.files.remove(destination.folder).catch(() => undefined);
+    throw cause;
+  }
 }

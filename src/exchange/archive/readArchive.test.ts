@@ -1,13 +1,15 @@
 import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { blankMedia } from '@/geology/media';
+import { writeFile } from '@/storage/fileStore';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 
 import { cloned, exported, merged } from '@test/support/archives';
 import { pointFields } from '@test/support/fields';
-import { memoryProject } from '@test/support/projects';
+import { memoryProject, memoryShelf } from '@test/support/projects';
 import { writeArchive } from './writeArchive';
 
 async function pair() {
@@ -39,9 +41,10 @@ test.each<[string, (bytes: Uint8Array) => Uint8Array]>([
   ['not an archive', () => zipSync({ 'doc.kml': strToU8('<kml/>') })],
   ['newer version', stating({ format: 2 })],
   ['archive.json cannot be read', stating({ projectId: '../other' })],
-  ['is missing', repacked((entries, photo) => delete entries[photo])],
+  ['a media file is missing', repacked((entries, photo) => delete entries[photo])],
   ['has been altered', repacked((entries, photo) => entries[photo].fill(9))],
-  ['is damaged in this file', (bytes) => bytes.slice().fill(7, 15_000, 15_001)],
+  ['has been altered', (bytes) => bytes.slice().fill(7, 15_000, 15_001)],
+  ['is damaged in this file', (bytes) => bytes.slice().fill(7, 100, 101)],
   ['leaves its folder', repacked((entries) => (entries['../note'] = strToU8('x')))],
 ])('a bad archive says "%s" and changes nothing', async (message, spoil) => {
   const [a, b] = await pair();
@@ -55,6 +58,36 @@ test('a full disk is named before anything is copied', async () => {
   Object.assign(b.files, { fault: 'full', budget: 15_000 });
   await expect(merged(await exported(a), b)).rejects.toThrow('storage is too full');
   expect(b.all('media')).toEqual([]);
+});
+
+test('a project that does not fit leaves nothing on the device', async () => {
+  const [a] = await pair();
+  const shelf = memoryShelf();
+  Object.assign(shelf.files, { fault: 'full', budget: 30_100 });
+  await expect(merged(await exported(a), shelf)).rejects.toThrow('no space');
+  expect(await shelf.files.list('projects')).toEqual([]);
+});
+
+test('a video too large to hold in memory is checked as it streams', async () => {
+  const [a, b] = await pair();
+  const video = Buffer.alloc(24e6 + 1, 5);
+  const file = `media/${createHash('sha256').update(video).digest('hex')}.mp4`;
+  await writeFile(a.files, `${a.folder}/${file}`, video);
+  await a.save('media', 'video', { ...blankMedia('p', 'video', ''), file });
+  const bytes = await exported(a);
+  await expect(merged(bytes.slice().fill(7, 20e6, 20e6 + 1), b)).rejects.toThrow('has been altered');
+  await merged(bytes, b);
+  expect(await b.files.sizeOf(`${b.folder}/${file}`)).toBe(video.length);
+});
+
+test('an archive’s space is freed a day later, when a project is opened', async () => {
+  const [a] = await pair();
+  const keptAfter = async (hours) => {
+    const files = (a.files as any).copy();
+    await memoryShelf({ files, now: () => new Date(Date.now() + hours * 3600e3) }).open(a.id);
+    return (await files.list('outbox')).length;
+  };
+  expect([await keptAfter(23), await keptAfter(25)]).toEqual([1, 0]);
 });
 
 test('past the limit, each part has all the records and a share of the media', async () => {

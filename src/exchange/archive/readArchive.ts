@@ -3,13 +3,11 @@ import { z } from 'zod';
 
 import { envelopeSchema } from '@/geology/envelope';
 import { type AnyRecord, filesOf, KINDS, RECORD_SCHEMAS } from '@/geology/records';
-import { type FileStore, writeWhole } from '@/storage/fileStore';
 import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/format';
 import { type OnProgress, pacer } from '@/storage/pacing';
 import type { ByteSource } from '@/storage/projectFiles';
-import { streamHash } from '@/storage/streamHash';
 
-import { checkRoom, NotZipError, readZip, type ZipEntry } from '../zip/readZip';
+import { NotZipError, readZip, type ZipEntry } from '../zip/readZip';
 import { MANIFEST, type Manifest, manifestSchema, PROJECT_FILE, recordsEntry, VIEW } from './manifest';
 
 export interface Archive {
@@ -27,7 +25,7 @@ const NOT_AN_ARCHIVE = 'This file is not an archive. Choose a .zip that was expo
 const headSchema = envelopeSchema.extend({ kind: z.enum(KINDS) });
 const markerSchema = z.object({ name: z.string().optional() });
 
-function damaged(what: string): Error {
+export function damaged(what: string): Error {
   return new Error(`The archive is damaged: ${what}. Export it again.`);
 }
 
@@ -53,7 +51,7 @@ export async function readArchive(source: ByteSource, onProgress?: OnProgress): 
   if (!entries.has(MANIFEST)) throw new Error(NOT_AN_ARCHIVE);
   const entryOf = (name: string): ZipEntry => {
     const entry = entries.get(name);
-    if (!entry) throw damaged(`${name} is missing`);
+    if (!entry) throw damaged(`${PROJECT_FILE.test(name) ? 'a media file' : name} is missing`);
     return entry;
   };
   const jsonOf = async (name: string): Promise<unknown> => {
@@ -83,58 +81,4 @@ export async function readArchive(source: ByteSource, onProgress?: OnProgress): 
   );
   if (manifest.content === 'project' && !hasSettings) throw damaged('the project’s settings are missing');
   return { manifest, versions, files, view: await jsonOf(VIEW) };
-}
-
-export interface Destination {
-  files: FileStore;
-  folder: string;
-}
-
-/** The archive's files that these versions list and the folder lacks. */
-export async function filesToCopy(
-  archive: Archive,
-  versions: readonly AnyRecord[],
-  { files, folder }: Destination,
-): Promise<ZipEntry[]> {
-  const wanted: ZipEntry[] = [];
-  for (const file of new Set(versions.flatMap(filesOf))) {
-    const entry = archive.files.get(file);
-    if (entry && (await files.sizeOf(`${folder}/${file}`)) === null) wanted.push(entry);
-  }
-  return wanted;
-}
-
-/** Copies files in, each checked against the hash in its name, then commits. A failed copy leaves none. */
-export async function withFilesCopied(
-  entries: readonly ZipEntry[],
-  { files, folder }: Destination,
-  commit: () => Promise<unknown>,
-  onProgress?: OnProgress,
-): Promise<void> {
-  const totalBytes = entries.reduce((sum, { size }) => sum + size, 0);
-  checkRoom(totalBytes, await files.freeBytes());
-  const pace = pacer(onProgress);
-  const copied: string[] = [];
-  let doneBytes = 0;
-  try {
-    for (const entry of entries) {
-      const path = `${folder}/${entry.name}`;
-      await writeWhole(files, path, async (write) => {
-        const hash = streamHash();
-        await entry.stream(async (bytes) => {
-          await hash.add(bytes);
-          await write(bytes);
-          await pace((doneBytes += bytes.length), totalBytes);
-        });
-        if (hash.finish() !== PROJECT_FILE.exec(entry.name)?.[1])
-          throw damaged(`${entry.name} has been altered`);
-      });
-      copied.push(path);
-    }
-  } catch (cause) {
-    for (const path of copied) await files.remove(path).catch(() => undefined);
-    throw cause;
-  }
-  // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
-  await commit();
 }

@@ -1,35 +1,39 @@
 // What needs a person's eye after a merge: disputes, and records that break a rule together.
-import sameContent from 'fast-deep-equal';
-
 import { DISPUTE_LABELS } from '@/geology/dispute';
-import { type Interval, intervalFaultLabel, intervalFaults } from '@/geology/intervals';
+import { type IntervalFault, intervalFaultLabel, intervalFaults } from '@/geology/intervals';
 import { namesakes } from '@/geology/names';
-import { type AnyRecord, fieldsOf, KINDS } from '@/geology/records';
+import { type AnyRecord, KINDS } from '@/geology/records';
 import { blocksSaving, runFlagLabel, runFlags } from '@/geology/runFlags';
+import { depthFaults } from '@/geology/sampleChecks';
 import { structureFlags } from '@/geology/structureChecks';
 import type { LengthUnit } from '@/geology/units';
-import { capitalised } from '@/geology/wording';
 import { type Change, changeOf } from '@/storage/author';
 import type { OpenProject } from '@/storage/openProject';
 
 const UNIQUELY_NAMED = KINDS.filter((kind) => ['point', 'hole', 'sample'].includes(kind));
-const DOWN_A_HOLE = KINDS.filter((kind) => ['domain', 'sample', 'coreBox'].includes(kind));
 
 export interface Finding {
   record: AnyRecord;
   remarks: string[];
 }
 
-/** Disputes come first. What came back with its parent is settled with it, and is not listed. */
+/** What came back with its parent is settled with it, and is not listed. */
+export function disputesOf(project: OpenProject): AnyRecord[] {
+  return project.index.disputed().filter(({ kind, deletedWith }) => kind !== 'device' && !deletedWith);
+}
+
+/** Disputes come first. */
 export function findingsOf(project: OpenProject, unit: LengthUnit): Finding[] {
   const remarks = new Map<AnyRecord, string[]>();
   const note = (record: AnyRecord, texts: string[]): void => {
     if (texts.length > 0) remarks.set(record, [...(remarks.get(record) ?? []), ...texts]);
   };
-  for (const record of project.index.disputed()) {
-    const dispute = project.disputeOf(record.id);
-    if (dispute && record.kind !== 'device' && !record.deletedWith) note(record, [DISPUTE_LABELS[dispute]]);
-  }
+  const noteFaults = (record: AnyRecord, faults: IntervalFault[]): void =>
+    note(
+      record,
+      faults.filter(blocksSaving).map((fault) => intervalFaultLabel(fault, unit)),
+    );
+  for (const record of disputesOf(project)) note(record, [DISPUTE_LABELS[project.disputeOf(record.id)!]]);
   for (const kind of UNIQUELY_NAMED) {
     const all = project.all(kind) as readonly (AnyRecord & { name: string })[];
     for (const record of all)
@@ -43,16 +47,11 @@ export function findingsOf(project: OpenProject, unit: LengthUnit): Finding[] {
       );
     for (const structure of project.childrenOf('structure', hole.id))
       note(structure, structureFlags(structure, hole, unit));
-    for (const kind of DOWN_A_HOLE) {
-      const intervals = project
-        .childrenOf(kind, hole.id)
-        .filter((record) => 'fromM' in record && record.fromM !== null && record.toM !== null);
-      for (const [record, faults] of intervalFaults(intervals as (AnyRecord & Interval)[], hole.totalDepthM))
-        note(
-          record,
-          faults.filter(blocksSaving).map((fault) => intervalFaultLabel(fault, unit)),
-        );
-    }
+    for (const kind of ['domain', 'coreBox'] as const)
+      for (const [record, faults] of intervalFaults(project.childrenOf(kind, hole.id), hole.totalDepthM))
+        noteFaults(record, faults);
+    for (const sample of project.childrenOf('sample', hole.id))
+      noteFaults(sample, depthFaults(sample, sample.id, project));
   }
   return Array.from(remarks, ([record, texts]) => ({ record, remarks: texts }));
 }
@@ -68,46 +67,4 @@ export function separateCopy(project: OpenProject, side: AnyRecord): Change {
       ? { ...side, name: `${side.name} (${writerOf(project, side)})` }
       : side;
   return { ...changeOf(renamed), id: project.newId() };
-}
-
-export interface ComparedField {
-  label: string;
-  texts: string[];
-  differs: boolean;
-}
-
-const UNITS: Record<string, string> = { M: ', m', Cm: ', cm', Deg: ', °', Pct: ', %', Px: ', px' };
-
-function labelOf(key: string): string {
-  const [, stem, unit = ''] = /^(.+?)(M|Cm|Deg|Pct|Px|Id)?$/.exec(key) as RegExpExecArray;
-  return capitalised(stem.replace(/[A-Z]/g, ' $&').toLowerCase()) + (UNITS[unit] ?? '');
-}
-
-function textOf(project: OpenProject, value: unknown): string {
-  if (value === null || value === undefined || value === '') return '–';
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (typeof value === 'number') return String(Number(value.toFixed(8)));
-  if (Array.isArray(value))
-    return value.some((item) => typeof item === 'object')
-      ? `${value.length} in all`
-      : value.join(', ') || '–';
-  if (typeof value === 'object')
-    return Object.entries(value)
-      .map(([key, item]) => `${labelOf(key)}: ${textOf(project, item)}`)
-      .join('\n');
-  const named = project.index.find(String(value));
-  return named && 'name' in named ? named.name : String(value);
-}
-
-/** Each field that holds something, as stored, with those that differ first. */
-export function comparedFields(project: OpenProject, sides: readonly AnyRecord[]): ComparedField[] {
-  const contents = sides.map((side) => fieldsOf(side) as Record<string, unknown>);
-  return Object.keys(contents[0])
-    .map((key) => ({
-      label: labelOf(key),
-      texts: contents.map((content) => textOf(project, content[key])),
-      differs: contents.some((content) => !sameContent(content[key], contents[0][key])),
-    }))
-    .filter(({ texts }) => texts.some((text) => text !== '–'))
-    .sort((a, b) => Number(b.differs) - Number(a.differs));
 }

@@ -2,6 +2,7 @@ import { type AnyRecord, filesOf } from '@/geology/records';
 import { writeWhole } from '@/storage/fileStore';
 import { asciiJson, FORMAT_VERSION } from '@/storage/format';
 import type { OpenProject } from '@/storage/openProject';
+import { OUTBOX, outboxPath } from '@/storage/outbox';
 import { type OnProgress, pacer, stage } from '@/storage/pacing';
 
 import { checkRoom, MAX_UNPACKED_BYTES } from '../zip/readZip';
@@ -15,7 +16,7 @@ export interface ArchiveOrder extends Pick<Manifest, 'content' | 'name' | 'scope
 }
 
 export interface WrittenArchive {
-  /** To share. They stay until the next export, since the receiving app may still be reading. */
+  /** To share. They stay for a day, or until the next export. */
   parts: { name: string; path: string }[];
   /** Files that records list and this device does not have. */
   absentFiles: number;
@@ -26,7 +27,6 @@ interface SizedFile {
   size: number;
 }
 
-const OUTBOX = 'outbox';
 const ENTRY_BYTES = 1e6;
 /** A zip holds 65,535 entries at most. */
 const FILES_PER_PART = 50_000;
@@ -63,8 +63,9 @@ function sharesOf(files: readonly SizedFile[], roomBytes: number): SizedFile[][]
   return shares;
 }
 
+/** At most 80 letters, which any system takes. */
 function fileNameOf({ name, deviceName, exportedAt, scope, part, parts }: Manifest): string {
-  const words = [name.slice(0, 40), deviceName.slice(0, 20), exportedAt.slice(0, 16).replace(':', '')];
+  const words = [name.slice(0, 30), deviceName.slice(0, 15), exportedAt.slice(0, 16).replace(':', '')];
   if (scope === 'database') words.push('database');
   if (parts > 1) words.push(`part ${part} of ${parts}`);
   return `${words.join(' ').replace(/[^\p{L}\p{N}]+/gu, '-')}.zip`;
@@ -79,7 +80,9 @@ export async function writeArchive(
   const texts = await recordTexts(versions, stage(onProgress, 0, 0.1));
   const listed = new Set(about.scope === 'full' ? versions.flatMap(filesOf) : []);
   const present: SizedFile[] = [];
+  const pace = pacer(stage(onProgress, 0.1, 0.1));
   for (const file of listed) {
+    await pace(0, 1);
     const size = await files.sizeOf(`${folder}/${file}`);
     if (size !== null) present.push({ file, size });
   }
@@ -119,7 +122,7 @@ export async function writeArchive(
         })),
       ];
       const name = fileNameOf(manifest);
-      const path = `${OUTBOX}/${name}`;
+      const path = outboxPath(name, new Date(exportedAt));
       const progress = stage(stage(onProgress, 0.1, 1), place / shares.length, (place + 1) / shares.length);
       await writeWhole(files, path, (write) => writeZip(items, write, progress));
       parts.push({ name, path });

@@ -11,7 +11,8 @@ export interface ZipEntry {
   name: string;
   /** Unpacked. An entry that unpacks to any other size is refused. */
   size: number;
-  stream(take: (bytes: Uint8Array) => Promise<void>): Promise<void>;
+  /** The checksum is slow on a phone: a caller with a hash of its own can skip it. */
+  stream(take: (bytes: Uint8Array) => Promise<void>, options?: { skipChecksum: boolean }): Promise<void>;
   /** The whole entry in memory: check `size` first. */
   bytes(): Promise<Uint8Array>;
 }
@@ -49,7 +50,8 @@ export async function readZip(source: ByteSource, freeBytes = Infinity): Promise
     if (/^(\/|[a-z]:)|(^|\/)\.\.(\/|$)/i.test(name))
       throw new Error(`The file holds a path that leaves its folder (${name}), so it was not opened.`);
     if (name.endsWith('/')) continue;
-    const stream: ZipEntry['stream'] = (take) => unpack(source, placement, take);
+    const stream: ZipEntry['stream'] = (take, options) =>
+      unpack(source, placement, take, !options?.skipChecksum);
     const bytes = async (): Promise<Uint8Array> => {
       const chunks: Uint8Array[] = [];
       await stream(async (chunk) => void chunks.push(chunk));
@@ -103,6 +105,7 @@ async function unpack(
   source: ByteSource,
   { name, size, packedSize, deflated, crc, headerOffset }: Placement,
   take: (bytes: Uint8Array) => Promise<void>,
+  checked: boolean,
 ): Promise<void> {
   const damaged = (): Error => new Error(`${name} is damaged in this file. Copy or export the file again.`);
   const header = viewOf(await source.read(headerOffset, 30));
@@ -117,7 +120,7 @@ async function unpack(
   const stepBytes = deflated ? 16 * 1024 : 256 * 1024;
   const pace = pacer();
   let unpackedBytes = 0;
-  for (let offset = 0; offset < packedSize; ) {
+  for (let offset = 0; offset < packedSize;) {
     const chunk = await source.read(start + offset, Math.min(stepBytes, packedSize - offset));
     if (chunk.length === 0) throw damaged();
     offset += chunk.length;
@@ -129,11 +132,11 @@ async function unpack(
     }
     for (const bytes of ready.splice(0)) {
       if ((unpackedBytes += bytes.length) > size) throw damaged();
-      checksum.push(bytes);
+      if (checked) checksum.push(bytes);
       await take(bytes);
     }
     await pace(offset, packedSize);
   }
   checksum.push(new Uint8Array(0), true);
-  if (unpackedBytes !== size || (checksum.crc | 0) !== crc) throw damaged();
+  if (unpackedBytes !== size || (checked && (checksum.crc | 0) !== crc)) throw damaged();
 }

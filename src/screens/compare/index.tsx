@@ -5,19 +5,25 @@ import { palette, size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { ButtonRow } from '@/components/ButtonRow';
 import { EmptyState } from '@/components/EmptyState';
+import { IconAction } from '@/components/IconAction';
 import { Screen } from '@/components/Screen';
-import { comparedFields, separateCopy, writerOf } from '@/exchange/archive/review';
+import { comparedFields } from '@/exchange/archive/comparedFields';
+import { separateCopy, writerOf } from '@/exchange/archive/review';
 import { DISPUTE_LABELS } from '@/geology/dispute';
 import type { AnyRecord } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
 import { sidesOf } from '@/geology/versions';
-import { capitalised, momentLabel } from '@/geology/wording';
+import { capitalised, counted, momentLabel } from '@/geology/wording';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useProject, useProjectRevision } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 import { notify } from '@/state/notify';
+import { ask } from '@/state/questions';
+
+import { editorOpener } from '../review/editorOpener';
 
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
   const project = useProject();
@@ -38,7 +44,11 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
   const live = sidesOf(heads.filter((head) => !head.deleted)).map(([side]) => side);
   const sides = live.length > 0 ? live : [record];
   const deletion = heads.find((head) => head.deleted);
-  const isMine = (side: AnyRecord): boolean => side.deviceId === project.author.deviceId;
+  // The first side is the one that this device shows and edits, whoever wrote it.
+  const ownerOf = (place: number): string => (place === 0 ? 'Mine' : writerOf(project, sides[place]));
+  const held = project.descendantsOf(record.id).length;
+  const inside = held > 0 ? ` It holds ${counted(held, 'record')}, kept or deleted with it.` : '';
+  const edit = editorOpener(navigation, record);
   const keep = (kept: AnyRecord, others: AnyRecord[] = []): Promise<void> =>
     job.run('Saving', async () => {
       await project.resolve(
@@ -48,35 +58,49 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
       notify.saved('Conflict resolved');
       navigation.goBack();
     });
+  // Nothing brings back the side that is dropped, so a slip of a gloved thumb must not be enough.
+  async function choose(kept: AnyRecord): Promise<void> {
+    const dropped = sides.flatMap((side, place) =>
+      side === kept ? [] : [place === 0 ? 'this device' : ownerOf(place)],
+    );
+    const confirmed = await ask({
+      title: 'Keep only this version?',
+      message: `The version from ${dropped.join(' and ')} is dropped, on every device that merges your next archive. This cannot be undone.`,
+      icon: 'git-compare-outline',
+      confirmLabel: 'Keep only it',
+      destructive: true,
+    });
+    if (confirmed) await keep(kept);
+  }
 
   const footer = (
     <>
       {job.failure && <Banner kind="error" message={job.failure} />}
-      {sides.map((side) => (
-        <ActionButton
-          key={side.version}
-          kind="secondary"
-          label={
-            sides.length === 1
-              ? 'Keep it'
-              : isMine(side)
-                ? 'Keep mine'
-                : `Keep theirs (${writerOf(project, side)})`
-          }
-          onPress={() => keep(side)}
-        />
-      ))}
+      {sides.length === 1 ? (
+        <ButtonRow>
+          <ActionButton
+            kind="destructive"
+            label="Delete it"
+            onPress={() => keep({ ...record, deleted: true })}
+          />
+          <ActionButton label="Keep it" onPress={() => keep(record)} />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          {sides.map((side, place) => (
+            <ActionButton
+              key={side.version}
+              kind="secondary"
+              label={`Keep ${place === 0 ? 'mine' : sides.length === 2 ? 'theirs' : ownerOf(place)}`}
+              onPress={() => choose(side)}
+            />
+          ))}
+        </ButtonRow>
+      )}
       {sides.length > 1 && record.kind !== 'project' && (
         <ActionButton
           label={sides.length > 2 ? 'Keep all' : 'Keep both'}
           onPress={() => keep(sides[0], sides.slice(1))}
-        />
-      )}
-      {sides.length === 1 && (
-        <ActionButton
-          kind="destructive"
-          label="Delete it, with all in it"
-          onPress={() => keep({ ...record, deleted: true })}
         />
       )}
     </>
@@ -86,26 +110,27 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
       title="Compare"
       subtitle={capitalised(recordTitle(record, lengthUnit))}
       onBack={navigation.goBack}
+      actions={edit && <IconAction icon="create-outline" label="Edit mine" onPress={edit} />}
       scroll
       footer={footer}
     >
       {deletion && (
         <Banner
           kind="warning"
-          message={`${DISPUTE_LABELS[dispute]}. It was deleted on ${writerOf(project, deletion)}.`}
+          message={`${DISPUTE_LABELS[dispute]}. It was deleted on ${writerOf(project, deletion)}.${inside}`}
         />
       )}
       <View style={[styles.columns, styles.heading]}>
-        {live.map((side) => (
+        {live.map((side, place) => (
           <View key={side.version} style={styles.column}>
-            <AppText variant="strong">{isMine(side) ? 'Mine' : writerOf(project, side)}</AppText>
+            <AppText variant="strong">{sides.length > 1 ? ownerOf(place) : writerOf(project, side)}</AppText>
             <AppText variant="meta" tone="label">
               {momentLabel(side.updatedAt)}
             </AppText>
           </View>
         ))}
       </View>
-      {comparedFields(project, sides).map(({ label, texts, differs }) => (
+      {comparedFields(project, sides, lengthUnit).map(({ label, texts, differs }) => (
         <View key={label} style={styles.field}>
           <AppText variant="label" tone={differs ? 'warning' : 'label'}>
             {differs ? `${label} (differs)` : label}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -8,6 +9,8 @@ import { HiddenAmong } from '@/components/HiddenAmong';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
+import { absentFiles } from '@/exchange/archive/copyFiles';
+import { disputesOf } from '@/exchange/archive/review';
 import { counted } from '@/geology/wording';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useProject, useProjectRevision } from '@/hooks/useProject';
@@ -15,11 +18,24 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { notify } from '@/state/notify';
 import { ask } from '@/state/questions';
-import { type ArchiveScope, countPurgeable, countUnexported, purgeDeleted } from '@/storage/exportLog';
+import { type ArchiveScope, countUnexported } from '@/storage/exportLog';
+import type { OpenProject } from '@/storage/openProject';
+import type { OnProgress } from '@/storage/pacing';
+import { countPurgeable, purgeDeleted } from '@/storage/purge';
 
 import { MergePreview } from './components/MergePreview';
 import { exportProject } from './exportProject';
 import { useArchiveImport } from './useArchiveImport';
+
+const NO_COUNTS = { unexported: 0, purgeable: 0, absent: 0 };
+
+async function countsOf(project: OpenProject): Promise<typeof NO_COUNTS> {
+  return {
+    unexported: await countUnexported(project),
+    purgeable: await countPurgeable(project),
+    absent: (await absentFiles([...project.all('media'), ...project.all('layer')], project)).length,
+  };
+}
 
 export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): ReactElement {
   const workspace = useWorkspace();
@@ -27,10 +43,12 @@ export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): R
   const revision = useProjectRevision();
   const job = useLongJob();
   const importing = useArchiveImport(job);
-  const [[unexported, purgeable], setCounts] = useState([0, 0]);
+  const [{ unexported, purgeable, absent }, setCounts] = useState(NO_COUNTS);
+  const focused = useIsFocused();
+  const conflicts = disputesOf(project).length;
   useEffect(() => {
-    if (!job.busy) void Promise.all([countUnexported(project), countPurgeable(project)]).then(setCounts);
-  }, [project, revision, job.busy]);
+    if (focused && !job.busy) void countsOf(project).then(setCounts);
+  }, [project, revision, focused, job.busy]);
 
   const exportAs = (scope: ArchiveScope): Promise<void> =>
     job.run('Writing the archive', async (onProgress) => {
@@ -48,9 +66,8 @@ export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): R
       destructive: true,
     });
     if (!confirmed) return;
-    const work = async (onProgress: (fraction: number) => void): Promise<void> => {
-      onProgress(0);
-      await purgeDeleted(project);
+    const work = async (onProgress: OnProgress): Promise<void> => {
+      await purgeDeleted(project, onProgress);
       notify.saved('Purged');
     };
     await job.run('Purging', work, { cancellable: false });
@@ -82,6 +99,12 @@ export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): R
       )}
       <SectionTitle title="Merge" />
       <AppText tone="label">Bring in another device’s archive. You see a preview first.</AppText>
+      {conflicts > 0 && <Banner kind="warning" message={`${counted(conflicts, 'conflict')} to resolve`} />}
+      {absent > 0 && (
+        <Banner
+          message={`This device lacks ${counted(absent, 'media file')}. Merge a full archive, with all its parts.`}
+        />
+      )}
       <ActionButton label="Choose an archive" icon="document-outline" onPress={importing.choose} />
       <ActionButton
         kind="secondary"

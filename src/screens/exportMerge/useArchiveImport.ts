@@ -12,6 +12,7 @@ import { layerViewSet } from '@/state/layers';
 import { notify } from '@/state/notify';
 import { store } from '@/state/store';
 import { visibilityChanged } from '@/state/visibility';
+import { failureText } from '@/storage/failure';
 import { type OnProgress, stage } from '@/storage/pacing';
 import { historyFrom } from '@/visibility/history';
 
@@ -43,6 +44,13 @@ function takeView(archive: Archive, { project, newIds }: MergePlan): void {
     : carried.visibility;
   store.dispatch(visibilityChanged(historyFrom(next)));
   store.dispatch(layerViewSet(withArrivals(layers, carried.layers, isNew)));
+}
+
+function announce({ manifest: { name, part, parts } }: Archive, { project, counts }: MergePlan): void {
+  const done = `${project ? 'Merged' : 'Imported'} ${parts > 1 ? `part ${part} of ${parts}` : name}`;
+  if (counts.conflicting > 0) notify.info(`${done}. Resolve its conflicts in Export/Merge.`);
+  else if (parts > 1 && !project) notify.info(`${done}. Merge the other parts in Export/Merge.`);
+  else notify.saved(done);
 }
 
 export function useArchiveImport(job: LongJob): ArchiveImport {
@@ -84,7 +92,8 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
     pending,
     arrivedIds,
     cancel,
-    choose: () => void choose().catch(() => notify.failed('The file could not be opened. Choose it again.')),
+    choose: () =>
+      void choose().catch((cause) => notify.failed(`The file could not be opened. ${failureText(cause)}`)),
     direct: (into) =>
       void job.run('Comparing', async (onProgress) => {
         if (!pending || !workspace.project) return;
@@ -102,9 +111,7 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
         takeView(archive, plan);
         setArrivedIds([...plan.newIds]);
         cancel();
-        const done = plan.project ? 'Merged' : 'Imported';
-        if (plan.counts.conflicting === 0) notify.saved(`${done} ${archive.manifest.name}`);
-        else notify.info(`${done}, with conflicts. Both sides are kept: review them in Export/Merge.`);
+        announce(archive, plan);
       }),
   };
 }

@@ -50,9 +50,8 @@ export function ProjectsScreen({ navigation }: ShelfScreenProps<'Projects'>): Re
   async function exportFull(id: string): Promise<boolean> {
     let written = false;
     await job.run('Writing the archive', async (onProgress) => {
-      await exportProject(await workspace.shelf.open(id), 'full', onProgress);
+      written = await exportProject(await workspace.shelf.open(id), 'full', onProgress);
       await workspace.shelf.close(id);
-      written = true;
     });
     refresh();
     return written;

@@ -12,6 +12,8 @@ import { useProject, useProjectRevision } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { editorOpener } from './editorOpener';
+
 export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
   const project = useProject();
   const revision = useProjectRevision();
@@ -20,13 +22,8 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
   const findings = useMemo(() => findingsOf(project, lengthUnit), [project, revision, lengthUnit]);
 
   function open(record: AnyRecord): void {
-    const { id, kind } = record;
-    const site = project.parentOf(record) ?? record;
-    if (project.disputeOf(id)) navigation.navigate('Compare', { recordId: id });
-    else if (kind === 'hole') navigation.navigate('HoleEditor', { holeId: id });
-    else if (kind === 'run') navigation.navigate('RunEditor', { holeId: site.id, runId: id });
-    else if (site.kind === 'hole') navigation.navigate('HoleLog', { holeId: site.id });
-    else navigation.navigate('PointEditor', { pointId: site.id });
+    if (project.disputeOf(record.id)) navigation.navigate('Compare', { recordId: record.id });
+    else editorOpener(navigation, record)?.();
   }
 
   return (

@@ -4,7 +4,6 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { ButtonRow } from '@/components/ButtonRow';
-import { HandOver } from '@/components/HandOver';
 import { HiddenAmong } from '@/components/HiddenAmong';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
@@ -35,7 +34,6 @@ export function TablesScreen({ navigation }: ScreenProps<'Tables'>): ReactElemen
         <ActionButton label="Choose a file" icon="document-outline" onPress={addFile} />
         <SectionTitle title="Export" />
         <ExportList job={job} />
-        <HandOver />
         <ProgressDialog {...job.dialog} />
       </Screen>
     );

@@ -10,6 +10,7 @@ import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
 import type { Outcome } from '@/exchange/archive/merge';
 import { capitalised, countText, momentLabel } from '@/geology/wording';
+import { useBackButton } from '@/hooks/useBackButton';
 import type { LongJob } from '@/hooks/useLongJob';
 
 import type { ArchiveImport, PendingImport } from '../useArchiveImport';
@@ -24,6 +25,7 @@ interface Props {
 
 export function MergePreview({ pending: { archive, plan, known }, importing, job }: Props): ReactElement {
   const { name, deviceName, exportedAt, scope, part, parts, projectId } = archive.manifest;
+  useBackButton(importing.cancel);
   const foreign = plan !== null && plan.projectId !== projectId;
   const synthetic = archive.versions.some((version) => version.kind === 'project' && version.synthetic);
   const footer = (
