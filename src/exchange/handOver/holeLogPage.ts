@@ -1,24 +1,55 @@
 import { rqdColors } from '@/assets/theme';
 import { positionLabel } from '@/coordinates/positionLabel';
 import { systemLabel } from '@/coordinates/system';
+import type { CodeField, CodeFields } from '@/geology/code';
+import { codeWithLabel } from '@/geology/codeLists';
 import { collarLabel } from '@/geology/holeGeometry';
 import { summariseHole } from '@/geology/holeSummary';
 import { percentLabel, RQD_CLASS_LABELS, rqdClassOf, rqdLabel } from '@/geology/recovery';
 import type { Hole } from '@/geology/records';
+import { structureFlags } from '@/geology/structureChecks';
 import { inLogOrder, structureDetails, structureTitle } from '@/geology/structureSummary';
-import { lengthLabel, lengthText } from '@/geology/units';
+import { lengthLabel } from '@/geology/units';
 import { capitalised } from '@/geology/wording';
 import type { OpenProject } from '@/storage/openProject';
 
-import { EXPORT_TABLES } from '../tables/register';
+import { domainsTable } from '../tables/domainsTable';
 import { runsExport } from '../tables/runsTable';
-import type { ExportTable } from '../tables/table';
+import { samplesTable } from '../tables/samplesTable';
+import { flagsCell } from '../tables/table';
 import { CONVENTIONS } from './conventions';
 import { printedPage, row, section } from './printedPage';
 import { siteRows } from './siteRows';
 
-const INTERVAL_TABLES = ['domains', 'samples'];
-const PLACE_COLUMNS = ['hole_id', 'point_id', 'from_m', 'to_m'];
+type Texts = Record<string, string>;
+
+const DEPTHS = ['From (m)', 'To (m)'];
+const RUN_HEADINGS = [
+  ...DEPTHS,
+  'Recovered (m)',
+  'TCR %',
+  'SCR %',
+  'RQD %',
+  'RQD, 0 to 100',
+  'Class',
+  'Flags',
+];
+const DOMAIN_HEADINGS = [
+  ...DEPTHS,
+  'Lithology',
+  'Strength',
+  'Weathering',
+  'RQD %',
+  'Fractures',
+  'Description',
+];
+const SAMPLE_HEADINGS = [...DEPTHS, 'Sample', 'Type', 'Weight (kg)', 'Status', 'Details'];
+const NOTES = [
+  ...CONVENTIONS,
+  'A domain’s fractures are counted by their angle to the core axis: 0 to <30° / 30 to <60° / 60 to 90°.',
+];
+
+const lines = (...texts: string[]): string => texts.filter(Boolean).join('\n') || ' ';
 
 function header(project: OpenProject, hole: Hole): string {
   const { loggedM, tcrPct, scrPct, rqdPct } = summariseHole(project.childrenOf('run', hole.id), hole);
@@ -37,10 +68,12 @@ function header(project: OpenProject, hole: Hole): string {
       `TCR ${percentLabel(tcrPct)} · SCR ${percentLabel(scrPct)} · ${rqdLabel(rqdPct)}`,
     ],
   ];
+  const flags = flagsCell([], hole.id, project);
+  if (flags) facts.push(['Flags', flags]);
   return `<table>${facts.map(row).join('')}</table>`;
 }
 
-function runRow({ from_m, to_m, recovered_m, tcr, scr, rqd, flags }: Record<string, string>): string {
+function runRow({ from_m, to_m, recovered_m, tcr, scr, rqd, flags }: Texts): string {
   const rqdPct = Math.min(Number(rqd), 100);
   const rqdClass = rqd === '' || rqdPct < 0 ? null : rqdClassOf(rqdPct);
   const bar = rqdClass
@@ -59,38 +92,53 @@ function runRow({ from_m, to_m, recovered_m, tcr, scr, rqd, flags }: Record<stri
   ]);
 }
 
-/** These tables are too wide for a page, so what was filled in is listed beside the depths. */
-function intervalSection(table: ExportTable, project: OpenProject, hole: Hole): string {
-  const rows = siteRows(table, project, hole).map((cells) => {
-    const filled = Object.entries(cells).filter(([name, text]) => text && !PLACE_COLUMNS.includes(name));
-    const details = filled.map(([name, text]) => `${name.replaceAll('_', ' ')}: ${text}`);
-    return row([cells.from_m ?? '', cells.to_m ?? '', details.join(' · ')]);
-  });
-  return section(table.title, ['From (m)', 'To (m)', 'Details'], rows);
+function domainRow(cells: Texts, custom: readonly CodeFields[]): string {
+  const code = (field: CodeField): string => cells[field] && codeWithLabel(field, cells[field], custom);
+  const fractures = [cells.fractures_0_30, cells.fractures_30_60, cells.fractures_60_90];
+  return row([
+    cells.from_m,
+    cells.to_m,
+    code('lithology'),
+    cells.strength_class,
+    code('weathering'),
+    cells.rqd_source === 'typed' ? `${cells.rqd} (typed)` : cells.rqd,
+    fractures.some(Boolean) ? fractures.map((count) => count || '–').join('\u00a0/\u00a0') : '',
+    lines(cells.description, cells.joint_condition && `Joints: ${cells.joint_condition}`, cells.flags),
+  ]);
+}
+
+function sampleRow(cells: Texts): string {
+  const { bag_no, lab, dispatch_date } = cells;
+  const handling = [bag_no && `Bag ${bag_no}`, lab, dispatch_date && `sent ${dispatch_date}`];
+  return row([
+    cells.from_m,
+    cells.to_m,
+    cells.sample_id,
+    capitalised(cells.type),
+    cells.weight_kg,
+    capitalised(cells.status),
+    lines(handling.filter(Boolean).join(' · '), cells.notes, cells.flags),
+  ]);
 }
 
 export function holeLogPage(project: OpenProject, hole: Hole): string {
   const structures = inLogOrder(project.childrenOf('structure', hole.id)).map((structure) =>
-    row([lengthText(structure.depthM, 'm'), structureTitle(structure, hole), structureDetails(structure)]),
+    row([
+      structure.depthM?.toFixed(3) ?? '',
+      structureTitle(structure, hole),
+      lines(
+        structureDetails(structure),
+        flagsCell(structureFlags(structure, hole, 'm'), structure.id, project),
+      ),
+    ]),
   );
-  const runHeadings = [
-    'From (m)',
-    'To (m)',
-    'Recovered (m)',
-    'TCR %',
-    'SCR %',
-    'RQD %',
-    'RQD, 0 to 100',
-    'Class',
-    'Flags',
-  ];
+  const domains = siteRows(domainsTable, project, hole).map((cells) => domainRow(cells, project.all('code')));
   const sections = [
     header(project, hole),
-    section('Runs', runHeadings, siteRows(runsExport, project, hole).map(runRow)),
+    section('Runs', RUN_HEADINGS, siteRows(runsExport, project, hole).map(runRow)),
     section('Structures', ['Depth (m)', 'Type, dip direction/dip', 'Details'], structures),
-    ...EXPORT_TABLES.filter(({ name }) => INTERVAL_TABLES.includes(name)).map((table) =>
-      intervalSection(table, project, hole),
-    ),
+    section('Domains', DOMAIN_HEADINGS, domains),
+    section('Samples', SAMPLE_HEADINGS, siteRows(samplesTable, project, hole).map(sampleRow)),
   ];
-  return printedPage(project, `Drillhole ${hole.name}`, sections, CONVENTIONS);
+  return printedPage(project, `Drillhole ${hole.name}`, sections, NOTES);
 }

@@ -9,6 +9,7 @@ import { counted, countText } from '@/geology/wording';
 import type { OpenProject } from '@/storage/openProject';
 import { type OnProgress, pacer } from '@/storage/pacing';
 
+import { flagsCell } from '../tables/table';
 import { printedPage, row, section } from './printedPage';
 import type { Includes } from './tablesZip';
 
@@ -33,7 +34,12 @@ export async function pointListPage(
         positionLabel(point, project.settings).replaceAll(' ', '\u00a0').replaceAll(',\u00a0', '\n'),
         lengthLabel(point.elevM, 'm').replace(' ', '\u00a0'),
         point.accuracyM === null ? '' : accuracyLabel(point.accuracyM, 'm'),
-        [codesLine(point, project.all('code')), point.description, structures.join(' · ')]
+        [
+          codesLine(point, project.all('code')),
+          point.description,
+          structures.join(' · '),
+          flagsCell([], point.id, project),
+        ]
           .filter(Boolean)
           .join('\n'),
       ]),

@@ -3,6 +3,7 @@ import { counted } from '@/geology/wording';
 import type { OpenProject } from '@/storage/openProject';
 import { type OnProgress, stage } from '@/storage/pacing';
 
+import { disputesOf } from '../archive/review';
 import { exportTable } from '../tables/exportTable';
 import { EXPORT_TABLES } from '../tables/register';
 import { zipBytes, type ZipItem } from '../zip/writeZip';
@@ -13,11 +14,17 @@ export type Includes = (site: Point | Hole) => boolean;
 function note(project: OpenProject, includes: Includes, contents: readonly string[]): string {
   const { settings } = project;
   const leftOut = [...project.all('point'), ...project.all('hole')].filter((site) => !includes(site)).length;
+  const conflicts = disputesOf(project).length;
   return [
     `\ufeff${settings.name}`,
     `Exported ${project.author.now().toISOString()} from ${project.author.deviceName()}.`,
     ...(settings.synthetic ? ['This is a sample project. Its records are synthetic.'] : []),
     ...(leftOut > 0 ? [`Hidden points and drillholes left out, with their records: ${leftOut}.`] : []),
+    ...(conflicts > 0
+      ? [
+          `${counted(conflicts, 'record has', 'records have')} an unresolved merge conflict: see the flags columns. This device’s version is given.`,
+        ]
+      : []),
     '',
     ...contents,
     '',
