@@ -4,7 +4,8 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
-import { askForCamera, askForMicrophone, interruptedPick, pickMedia, shrunkPicture } from './capture';
+import { askForCamera, askForMicrophone, interruptedPick, pickMedia } from './capture';
+import { shrunkPicture } from './shrunkPicture';
 
 jest.mock('expo-audio', () => ({ requestRecordingPermissionsAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
@@ -30,6 +31,11 @@ test('the picker gives a file, or nothing if the user backs out', async () => {
     'images',
     'videos',
   ]);
+});
+
+test('a picked file that is no picture is refused', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ ...asset, width: -1, height: -1 }] });
+  await expect(pickMedia('photo')).rejects.toThrow('not a picture');
 });
 
 test.each([

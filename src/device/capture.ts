@@ -1,6 +1,5 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -8,8 +7,6 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
-
-import { openCaptured } from './capturedFile';
 
 /** A temporary file that is not yet in the project. */
 export interface Capture {
@@ -37,30 +34,20 @@ function captureOf({ assets }: ImagePickerResult): Capture | null {
 
 /** Null if the user backs out. */
 export async function pickMedia(type: 'photo' | 'video'): Promise<Capture | null> {
-  return captureOf(
+  const picked = captureOf(
     await launchImageLibraryAsync({
       mediaTypes: type === 'photo' ? 'images' : 'videos',
       // An iPhone's HEIC would not open on every device that the project reaches.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     }),
   );
+  if (type === 'photo' && picked && !(Number(picked.width) > 0))
+    throw new Error('That file is not a picture that this device can open. Choose a JPEG or a PNG.');
+  return picked;
 }
 
 /** What the user picked while Android had ended the app behind the picker. */
 export async function interruptedPick(): Promise<Capture | null> {
   const result = await getPendingResultAsync();
   return result && 'assets' in result ? captureOf(result) : null;
-}
-
-/** A small JPEG of a picture. */
-export async function shrunkPicture(uri: string, width: number): Promise<Uint8Array> {
-  const context = ImageManipulator.manipulate(uri).resize({ width });
-  const image = await context.renderAsync();
-  try {
-    const file = await openCaptured((await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 })).uri);
-    return await file.read(0, file.size).finally(file.release);
-  } finally {
-    image.release();
-    context.release();
-  }
 }

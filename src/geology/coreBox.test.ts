@@ -18,6 +18,11 @@ test.each([{ rows: 0 }, { rows: 1e9 }, { toM: 12 }])('a merged box with %j has n
   expect(trayRows({ ...first, ...fault })).toEqual([]);
 });
 
+test('a half-filled last row takes half a row’s depth', () => {
+  const rows = trayRows({ fromM: 12, toM: 14.5, rows: 3 }, 50);
+  expect(rows.flatMap(({ fromM, toM }) => [fromM, toM])).toEqual([12, 13, 13, 14, 14, 14.5]);
+});
+
 test('the next box follows the last', () => {
   expect(read({})).toEqual({ fields: { ...first, number: 2, fromM: 16, toM: 20 }, errors: {}, warnings: {} });
 });

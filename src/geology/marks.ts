@@ -7,10 +7,35 @@ function distanceToSegment([x, y]: Spot, [ax, ay]: Spot, [bx, by]: Spot): number
   return Math.hypot(x - ax - along * dx, y - ay - along * dy);
 }
 
-/** The eraser takes whole marks: any that passes within `reach` of the spot. */
-export function erasedAt(marks: readonly Mark[], spot: Spot, reach: number): Mark[] {
-  return marks.filter(({ spots }) =>
-    spots.every((start, place) => distanceToSegment(spot, start, spots[place + 1] ?? start) > reach),
+/** The height of lettering, in hundredths of the picture's width. */
+export const TEXT_EM = 4.5;
+
+/** A letter is about 0.6 of its height wide. */
+const halfLength = (words: string, width: number): number => (words.length * 0.3 * TEXT_EM * width) / 100;
+
+/** Where to centre words that were put at `x`, so that the picture's edge does not cut them. */
+export function wordsMiddle(words: string, x: number, width: number): number {
+  const half = Math.min(halfLength(words, width), width / 2);
+  return Math.min(Math.max(x, half), width - half);
+}
+
+/** The line that a mark covers. */
+function traceOf({ tool, text, spots }: Mark, width: number): Spot[] {
+  if (tool !== 'text') return spots;
+  return spots.flatMap(([x, y]) =>
+    [-1, 1].map((side): Spot => [wordsMiddle(text, x, width) + side * halfLength(text, width), y]),
+  );
+}
+
+/** How near a finger has to come, as a share of the picture's width. */
+const REACH = 0.04;
+
+/** The eraser takes whole marks: any that it touches. */
+export function erasedAt(marks: readonly Mark[], spot: Spot, width: number): Mark[] {
+  return marks.filter((mark) =>
+    traceOf(mark, width).every(
+      (start, place, trace) => distanceToSegment(spot, start, trace[place + 1] ?? start) > REACH * width,
+    ),
   );
 }
 
@@ -21,9 +46,9 @@ export function drawnTo(mark: Mark, spot: Spot): Mark {
 }
 
 /** A tap makes a dot or places a text, but no arrow or scale bar. */
-export function isDrawn({ tool, spots }: Mark, shortest: number): boolean {
+export function isDrawn({ tool, spots }: Mark, width: number): boolean {
   if (tool === 'pen' || tool === 'text') return true;
-  return spots.length > 1 && distanceToSegment(spots[1], spots[0], spots[0]) >= shortest;
+  return spots.length > 1 && distanceToSegment(spots[1], spots[0], spots[0]) >= REACH * width;
 }
 
 /** A mark's lines as an SVG path. `tip` is the length of an arrow's barbs and of a scale bar's ends. */

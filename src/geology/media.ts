@@ -16,6 +16,14 @@ export const markSchema = z.object({
 });
 export type Mark = z.infer<typeof markSchema>;
 
+const trayFrameSchema = z.object({
+  corners: z.tuple([spotSchema, spotSchema, spotSchema, spotSchema]),
+  /** How much of the last row holds core. */
+  lastRowPct: z.number().positive().max(100),
+});
+export type TrayFrame = z.infer<typeof trayFrameSchema>;
+export type Corners = TrayFrame['corners'];
+
 export const mediaSchema = z.object({
   ownerId: z.string(),
   type: z.enum(['photo', 'video', 'audio', 'sketch']),
@@ -29,6 +37,8 @@ export const mediaSchema = z.object({
   capturedAt: z.string(),
   marks: z.array(markSchema),
   grid: z.boolean(),
+  /** On a core box's photo, once its depth ticks are placed. */
+  tray: trayFrameSchema.optional(),
 });
 export type MediaFields = z.infer<typeof mediaSchema>;
 export type MediaType = MediaFields['type'];
@@ -46,6 +56,10 @@ export function blankMedia(ownerId: string, type: MediaType, capturedAt: string)
 
 export function blankSketch(ownerId: string, capturedAt: string): MediaFields {
   return { ...blankMedia(ownerId, 'sketch', capturedAt), widthPx: 1000, heightPx: 1250, grid: true };
+}
+
+export function pictureSize({ widthPx, heightPx }: MediaFields): { width: number; height: number } {
+  return { width: widthPx || 1000, height: heightPx || 1000 };
 }
 
 export function newestFirst<T extends { capturedAt: string }>(media: readonly T[]): T[] {

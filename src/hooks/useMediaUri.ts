@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { shrunkPicture } from '@/device/capture';
+import { shrunkPicture } from '@/device/shrunkPicture';
 import { failureText } from '@/storage/failure';
 import { thumbnailUri } from '@/storage/mediaFiles';
 import { projectFileUri } from '@/storage/projectFiles';

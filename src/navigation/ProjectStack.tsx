@@ -43,6 +43,7 @@ import { TablesScreen } from '@/screens/tables';
 import { TutorialScreen } from '@/screens/tutorial';
 import { TracksScreen } from '@/screens/tracks';
 import { TrackVerticesScreen } from '@/screens/trackVertices';
+import { TrayEditorScreen } from '@/screens/trayEditor';
 import { interruptedRoutes } from '@/state/drafts';
 import { store } from '@/state/store';
 
@@ -72,6 +73,7 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="CoreBoxEditor" component={CoreBoxEditorScreen} />
         <Stack.Screen name="MarkEditor" component={MarkEditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="TrayEditor" component={TrayEditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="MediaCapture" component={MediaCaptureScreen} />
         <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
         <Stack.Screen name="RecordMedia" component={RecordMediaScreen} />

@@ -68,6 +68,7 @@ export type Routes = HelpRoutes & {
   MediaViewer: { mediaId: string };
   /** With no `mediaId`, a new sketch. */
   MarkEditor: { ownerId: string; mediaId?: string };
+  TrayEditor: { mediaId: string };
   Tables: undefined;
   Tracks: undefined;
   TrackVertices: { trackId: string };

@@ -3,40 +3,53 @@ import { G, Path } from 'react-native-svg';
 
 import { inkColors, palette } from '@/assets/theme';
 import { trayRows } from '@/geology/coreBox';
+import type { Spot, TrayFrame } from '@/geology/media';
+import { RADIANS_PER_DEGREE } from '@/geology/orientation';
 import type { CoreBox } from '@/geology/records';
+import { outlinesTray, spotInTray } from '@/geology/trayFrame';
 import { lengthLabel, type LengthUnit } from '@/geology/units';
 
 import { Lettering } from './Lettering';
 
 interface Props {
   box: CoreBox;
-  width: number;
-  height: number;
+  tray: TrayFrame;
+  /** A hundredth of the picture's width. */
+  em: number;
   unit: LengthUnit;
 }
 
-/** A ruler in tenths over each row of a tray that fills the picture, with the depth at both ends. */
-export function DepthTicks({ box, width, height, unit }: Props): ReactElement[] {
-  const rowHeight = height / box.rows;
-  const em = Math.min(width / 100, rowHeight / 8);
-  return trayRows(box).map(({ fromM, toM }, row) => {
-    const y = row * rowHeight;
-    const ticks = Array.from(
-      { length: 11 },
-      (_, tenth) => `M${(tenth * width) / 10},${y}v${(tenth % 5 ? 1.5 : 3) * em}`,
+const TENTHS = Array.from({ length: 11 }, (_, tenth) => tenth);
+const distance = (a: Spot, b: Spot): number => Math.hypot(b[0] - a[0], b[1] - a[1]);
+
+/** A ruler in tenths over each row of the tray, with the depth at both ends of its core. */
+export function DepthTicks({ box, tray, em, unit }: Props): ReactElement[] {
+  if (!outlinesTray(tray.corners)) return [];
+  return trayRows(box, tray.lastRowPct).map(({ fromM, toM }, row) => {
+    const filled = row === box.rows - 1 ? tray.lastRowPct / 100 : 1;
+    const at = (along: number, down: number): Spot =>
+      spotInTray(tray.corners, along, (row + down) / box.rows);
+    const [start, end] = [at(0, 0), at(filled, 0)];
+    const ticks = TENTHS.filter((tenth) => tenth / 10 < filled).map(
+      (tenth) => `M${at(tenth / 10, 0)}L${at(tenth / 10, tenth % 5 ? 0.15 : 0.3)}`,
     );
-    const ruler = `M0,${y}H${width}${ticks.join('')}`;
-    const lettering = { y: y + 6 * em, fontSize: 3.8 * em, color: inkColors.Yellow };
+    const ruler = `${ticks.join('')}M${start}L${end} ${at(filled, 0.3)}`;
+    const fontSize = Math.min(3.8 * em, distance(start, at(0, 0.6)));
+    const turnDeg = Math.atan2(end[1] - start[1], end[0] - start[0]) / RADIANS_PER_DEGREE;
+    const label = (along: number, depthM: number, textAnchor: 'start' | 'end'): ReactElement => (
+      <G transform={`translate(${at(along, 0.8)}) rotate(${turnDeg})`}>
+        <Lettering x={0} y={0} fontSize={fontSize} color={inkColors.Yellow} textAnchor={textAnchor}>
+          {lengthLabel(depthM, unit)}
+        </Lettering>
+      </G>
+    );
     return (
-      <G key={row}>
-        <Path d={ruler} stroke={palette.bar} strokeWidth={0.8 * em} />
-        <Path d={ruler} stroke={inkColors.Yellow} strokeWidth={0.35 * em} />
-        <Lettering {...lettering} x={em} textAnchor="start">
-          {lengthLabel(fromM, unit)}
-        </Lettering>
-        <Lettering {...lettering} x={width - em} textAnchor="end">
-          {lengthLabel(toM, unit)}
-        </Lettering>
+      <G key={row} fill="none">
+        <Path d={ruler} stroke={palette.bar} strokeWidth={0.6 * em} />
+        <Path d={ruler} stroke={inkColors.Yellow} strokeWidth={0.3 * em} />
+        {label(0.01, fromM, 'start')}
+        {/* A short last row has no room for both depths. */}
+        {filled < 0.5 ? label(Math.max(filled, 0.25), toM, 'start') : label(filled - 0.01, toM, 'end')}
       </G>
     );
   });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { markPath } from '@/geology/marks';
+import { markPath, TEXT_EM, wordsMiddle } from '@/geology/marks';
 import type { Mark } from '@/geology/media';
 import { lengthLabel, type LengthUnit } from '@/geology/units';
 
@@ -29,9 +29,9 @@ export const MarkShape = memo(function MarkShape({ mark, em, unit }: Props): Rea
       )}
       {words !== '' && (
         <Lettering
-          x={(start[0] + end[0]) / 2}
+          x={wordsMiddle(words, (start[0] + end[0]) / 2, 100 * em)}
           y={(start[1] + end[1]) / 2 + (mark.tool === 'scale' ? -2.5 : 1.5) * em}
-          fontSize={4.5 * em}
+          fontSize={TEXT_EM * em}
           color={mark.color}
           textAnchor="middle"
         >

@@ -5,17 +5,20 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { sketchColors } from '@/assets/theme';
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
-import type { MediaFields } from '@/geology/media';
+import { type MediaFields, pictureSize } from '@/geology/media';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { useRecord } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 
 import { DepthTicks } from './DepthTicks';
 import { MarkShape } from './MarkShape';
+import { SharpImage } from './SharpImage';
 
 interface Props {
   media: MediaFields;
   thumbnail?: boolean;
+  /** Loads every pixel, for zooming. */
+  sharp?: boolean;
   /** Laid exactly over the picture. `scale` is points on screen to a pixel of the picture. */
   overlay?: (scale: number) => ReactNode;
 }
@@ -26,12 +29,13 @@ function gridPath(width: number, height: number): string {
 }
 
 /** A photo or sketch with its marks, as large as fits its parent. A core box's photo has depth ticks. */
-export function MarkedPicture({ media, thumbnail, overlay }: Props): ReactElement {
+export function MarkedPicture({ media, thumbnail, sharp, overlay }: Props): ReactElement {
   const { uri, failure } = useMediaUri(media.file, thumbnail ? 'thumbnail' : 'original');
   const box = useRecord('coreBox', media.ownerId);
   const { lengthUnit: unit } = useSettings();
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const [width, height] = [media.widthPx || 1000, media.heightPx || 1000];
+  const { width, height } = pictureSize(media);
+  const em = width / 100;
   const scale = (thumbnail ? Math.max : Math.min)(room.width / width, room.height / height);
   const shown = { width: width * scale, height: height * scale };
 
@@ -46,12 +50,13 @@ export function MarkedPicture({ media, thumbnail, overlay }: Props): ReactElemen
       ) : (
         <View style={[styles.picture, shown]}>
           {!!uri && <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />}
+          {!!uri && sharp && <SharpImage {...{ uri, width, height, scale }} />}
           <Svg {...shown} viewBox={`0 0 ${width} ${height}`} style={StyleSheet.absoluteFill}>
             {media.type === 'sketch' && <Rect width={width} height={height} fill={sketchColors.paper} />}
             {media.grid && <Path d={gridPath(width, height)} stroke={sketchColors.grid} strokeWidth={2} />}
-            {box && media.type === 'photo' && !thumbnail && <DepthTicks {...{ box, width, height, unit }} />}
+            {box && media.tray && !thumbnail && <DepthTicks tray={media.tray} {...{ box, em, unit }} />}
             {media.marks.map((mark, place) => (
-              <MarkShape key={place} mark={mark} em={width / 100} unit={unit} />
+              <MarkShape key={place} mark={mark} em={em} unit={unit} />
             ))}
           </Svg>
           {overlay?.(scale)}
@@ -63,5 +68,5 @@ export function MarkedPicture({ media, thumbnail, overlay }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  picture: { position: 'absolute' },
+  picture: { position: 'absolute', overflow: 'hidden' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
+import { Banner } from '@/components/Banner';
 import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
@@ -9,6 +9,7 @@ import { IconAction } from '@/components/IconAction';
 import { MarkedPicture } from '@/components/MarkedPicture';
 import { MediaStrip } from '@/components/MediaStrip';
 import { NumberField } from '@/components/NumberField';
+import { Tappable } from '@/components/Tappable';
 import { coreBoxRules, nextCoreBox } from '@/geology/coreBoxForm';
 import { newestFirst } from '@/geology/media';
 import { useChildren, useRecord } from '@/hooks/useProject';
@@ -55,9 +56,23 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
       </FieldRow>
       {!!form.errors.to && <ExtendHole holeId={holeId} depthM={form.fields.toM} />}
       {photo && (
-        <View style={{ aspectRatio: (photo.widthPx || 1) / (photo.heightPx || 1) }}>
+        <Tappable
+          aria-label="Open the photo"
+          style={{ aspectRatio: (photo.widthPx || 1) / (photo.heightPx || 1) }}
+          onPress={() => navigation.navigate('MediaViewer', { mediaId: photo.id })}
+        >
           <MarkedPicture media={photo} />
-        </View>
+        </Tappable>
+      )}
+      {photo && !photo.tray && (
+        <Banner
+          kind="warning"
+          message="This photo has no depth ticks yet."
+          action={{
+            label: 'Place ticks',
+            onPress: () => navigation.navigate('TrayEditor', { mediaId: photo.id }),
+          }}
+        />
       )}
       <MediaStrip ownerId={form.recordId} form={form} types={['photo']} />
     </FormScreen>

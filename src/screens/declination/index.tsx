@@ -7,10 +7,10 @@ import { NumberField } from '@/components/NumberField';
 import { SaveForm } from '@/components/SaveForm';
 import { Segmented } from '@/components/Segmented';
 import { declinationRules, declinationValues } from '@/geology/declination';
-import { fieldsOf, type Hole, type Point } from '@/geology/records';
+import type { Hole, Point } from '@/geology/records';
 import { useGps } from '@/hooks/useGps';
 import { useProject } from '@/hooks/useProject';
-import { useRecordForm } from '@/hooks/useRecordForm';
+import { useProjectForm } from '@/hooks/useProjectForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 const SIDES = [
@@ -29,13 +29,7 @@ function OfferAtFix({ onUse }: { onUse: (declinationDeg: number) => void }): Rea
 
 export function DeclinationScreen({ navigation }: ScreenProps<'Declination'>): ReactElement {
   const project = useProject();
-  const blank = fieldsOf(project.settings);
-  const form = useRecordForm({
-    kind: 'project',
-    recordId: project.id,
-    blank: () => blank,
-    rules: () => declinationRules(blank),
-  });
+  const form = useProjectForm(declinationRules);
   // The project's ground, rather than the phone's: it may be set up in an office far away.
   const [site] = useState(() =>
     [...project.all('point'), ...project.all('hole')].reduce<Point | Hole | null>(

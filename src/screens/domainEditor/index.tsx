@@ -8,7 +8,7 @@ import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
-import { MediaAction } from '@/components/MediaStrip/MediaAction';
+import { MediaStrip } from '@/components/MediaStrip';
 import { NumberField } from '@/components/NumberField';
 import { PickerField } from '@/components/PickerField';
 import { SaveAndNext } from '@/components/SaveAndNext';
@@ -54,12 +54,7 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
       subtitle={hole?.name}
       step={form.recordId}
       onBack={navigation.goBack}
-      actions={
-        <>
-          <MediaAction form={form} />
-          {domainId && <IconAction icon="trash-outline" label="Delete domain" onPress={form.remove} />}
-        </>
-      }
+      actions={domainId && <IconAction icon="trash-outline" label="Delete domain" onPress={form.remove} />}
       footer={
         domainId ? (
           <ActionButton label="Save" onPress={form.saveAndClose} />
@@ -120,6 +115,7 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
         />
       </FieldRow>
       <TextField label="Description" multiline {...form.field('description')} />
+      <MediaStrip ownerId={form.recordId} form={form} />
     </FormScreen>
   );
 }

@@ -5,19 +5,20 @@ import { inkColors, size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
 import { IconAction } from '@/components/IconAction';
 import { MarkedPicture } from '@/components/MarkedPicture';
+import { DrawingSurface } from '@/components/MarkedPicture/DrawingSurface';
 import { NumberField } from '@/components/NumberField';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { TextField } from '@/components/TextField';
-import { blankSketch, type Mark, type MediaFields, type Spot } from '@/geology/media';
+import { blankSketch, type Mark, type MediaFields, pictureSize, type Spot } from '@/geology/media';
 import { fieldsOf } from '@/geology/records';
 import { parseTypedNumber } from '@/geology/typedNumber';
 import { toMetres } from '@/geology/units';
+import { useOwnerTitle } from '@/hooks/useOwnerTitle';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { DrawingSurface } from './components/DrawingSurface';
 import { InkRow } from './components/InkRow';
 import { useStrokes } from './useStrokes';
 
@@ -54,11 +55,7 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
   const [text, setText] = useState('');
   const [length, setLength] = useState('');
   const [refused, setRefused] = useState<Tool | null>(null);
-  const strokes = useStrokes(
-    marks,
-    (next) => form.set({ marks: next }),
-    (form.fields.widthPx ?? 1000) * 0.04,
-  );
+  const strokes = useStrokes(marks, (next) => form.set({ marks: next }), pictureSize(form.fields).width);
 
   const lengthM = toMetres(parseTypedNumber(length) ?? NaN, unit);
   const lacking = (tool === 'text' && text.trim() === '') || (tool === 'scale' && !(lengthM > 0));
@@ -66,7 +63,8 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
 
   function begin(spot: Spot): void {
     if (lacking) return setRefused(tool);
-    Keyboard.dismiss();
+    // The picture grows as the keyboard goes, which would move it under the finger.
+    if (Keyboard.isVisible()) return Keyboard.dismiss();
     if (tool === 'eraser') return strokes.begin(spot, tool);
     strokes.begin(spot, {
       tool,
@@ -79,6 +77,7 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
   return (
     <Screen
       title={sketch ? 'Sketch' : 'Annotate'}
+      subtitle={useOwnerTitle(params.ownerId)}
       onBack={navigation.goBack}
       actions={
         <>
@@ -135,7 +134,13 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
       <MarkedPicture
         media={{ ...form.fields, marks: strokes.shown }}
         overlay={(scale) => (
-          <DrawingSurface scale={scale} onDown={begin} onMove={strokes.move} onUp={strokes.end} />
+          <DrawingSurface
+            label="Drawing area"
+            scale={scale}
+            onDown={begin}
+            onMove={strokes.move}
+            onUp={strokes.end}
+          />
         )}
       />
     </Screen>

@@ -20,7 +20,7 @@ export interface Strokes {
 }
 
 /** A stroke reaches `onChange`, and so the draft, only when the finger lifts. */
-export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, reach: number): Strokes {
+export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, width: number): Strokes {
   const [past, setPast] = useState<Mark[][]>([]);
   const [shownStroke, setShownStroke] = useState<Stroke | null>(null);
   // Touches can come faster than draws.
@@ -33,7 +33,7 @@ export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, rea
     begin: (spot, style) =>
       update(
         style === 'eraser'
-          ? { marks: erasedAt(marks, spot, reach), drawing: null }
+          ? { marks: erasedAt(marks, spot, width), drawing: null }
           : { marks, drawing: { ...style, spots: [spot] } },
       ),
     move(spot) {
@@ -42,14 +42,14 @@ export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, rea
       update(
         now.drawing
           ? { ...now, drawing: drawnTo(now.drawing, spot) }
-          : { ...now, marks: erasedAt(now.marks, spot, reach) },
+          : { ...now, marks: erasedAt(now.marks, spot, width) },
       );
     },
     end() {
       const done = stroke.current;
       if (!done) return;
       update(null);
-      const next = done.drawing && isDrawn(done.drawing, reach) ? [...done.marks, done.drawing] : done.marks;
+      const next = done.drawing && isDrawn(done.drawing, width) ? [...done.marks, done.drawing] : done.marks;
       if (next.length === marks.length) return;
       setPast([...past, marks]);
       onChange(next);

@@ -16,8 +16,10 @@ import { useCaptureSaving } from './useCaptureSaving';
 
 export function MediaCaptureScreen({ route, navigation }: ScreenProps<'MediaCapture'>): ReactElement {
   const { ownerId, type } = route.params;
-  const saving = useCaptureSaving(ownerId, type);
   const box = useRecord('coreBox', ownerId);
+  const saving = useCaptureSaving(ownerId, type, (mediaId) => {
+    if (box) navigation.navigate('TrayEditor', { mediaId });
+  });
 
   function content(): ReactElement {
     if (!saving.held)
@@ -41,7 +43,7 @@ export function MediaCaptureScreen({ route, navigation }: ScreenProps<'MediaCapt
       <View style={styles.content}>
         {!!saving.failure && <Banner kind="error" message={saving.failure} />}
         {box && !saving.held && (
-          <Banner message="Fill the picture with the rows that hold core, shallowest at the top left." />
+          <Banner message="Get the whole tray in, from straight above. You then lay the depth ticks on it." />
         )}
         {content()}
       </View>

@@ -24,7 +24,11 @@ export interface CaptureSaving {
 }
 
 /** A capture cannot be taken twice, so it is held, in a draft too, until it is saved or given up. */
-export function useCaptureSaving(ownerId: string, type: MediaType): CaptureSaving {
+export function useCaptureSaving(
+  ownerId: string,
+  type: MediaType,
+  onSaved: (mediaId: string) => void,
+): CaptureSaving {
   const project = useProject();
   const draft = useInterruptedDraft<{ held: Held | null }>();
   const [mediaId] = useState(() => draft?.recordId ?? project.newId());
@@ -52,6 +56,7 @@ export function useCaptureSaving(ownerId: string, type: MediaType): CaptureSavin
     await dropDraft();
     notify.saved(`Saved ${type}`);
     leave();
+    onSaved(mediaId);
     file.release();
   }
 

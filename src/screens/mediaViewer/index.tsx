@@ -1,28 +1,42 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { format } from 'date-fns';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { ButtonRow } from '@/components/ButtonRow';
 import { IconAction } from '@/components/IconAction';
 import { MarkedPicture } from '@/components/MarkedPicture';
 import { Screen } from '@/components/Screen';
-import { MEDIA_LABELS } from '@/geology/media';
+import { MEDIA_LABELS, pictureSize } from '@/geology/media';
 import { useOwnerTitle } from '@/hooks/useOwnerTitle';
 import { useRecord } from '@/hooks/useProject';
 import { useRemoveRecord } from '@/hooks/useRemoveRecord';
 import type { ScreenProps } from '@/navigation/routes';
+import { FindSimilar } from '@/screens/similar/components/FindSimilar';
 
 import { Playback } from './components/Playback';
-import { PHOTO_ACTIONS } from './photoActions';
+import { Zoomable } from './components/Zoomable';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
   const media = useRecord('media', route.params.mediaId);
   const ownerTitle = useOwnerTitle(media?.ownerId ?? '');
   const removeRecord = useRemoveRecord();
+  const box = useRecord('coreBox', media?.ownerId);
+  const [zoomed, setZoomed] = useState(false);
   if (!media) return <Screen title="Media" onBack={navigation.goBack} />;
 
   const { type, ownerId } = media;
   const picture = type === 'photo' || type === 'sketch';
+  const { width, height } = pictureSize(media);
+  const annotate = (
+    <ActionButton
+      kind={box ? 'secondary' : 'primary'}
+      icon="brush-outline"
+      label={type === 'photo' ? 'Annotate' : 'Edit sketch'}
+      onPress={() => navigation.navigate('MarkEditor', { ownerId, mediaId: media.id })}
+    />
+  );
   return (
     <Screen
       title={MEDIA_LABELS[type]}
@@ -36,21 +50,35 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         />
       }
       footer={
-        picture && (
-          <View style={styles.actions}>
-            {type === 'photo' && PHOTO_ACTIONS.map((Action, place) => <Action key={place} photo={media} />)}
-            <ActionButton
-              icon="brush-outline"
-              label={type === 'photo' ? 'Annotate' : 'Edit sketch'}
-              onPress={() => navigation.navigate('MarkEditor', { ownerId, mediaId: media.id })}
-            />
-          </View>
-        )
+        <>
+          <AppText variant="meta" tone="label" style={styles.caption}>
+            {format(Date.parse(media.capturedAt) || 0, 'd MMM yyyy, HH:mm')}
+            {picture && '. Pinch or double-tap to zoom.'}
+          </AppText>
+          {type === 'photo' && <FindSimilar photo={media} />}
+          {box ? (
+            <ButtonRow>
+              {annotate}
+              <ActionButton
+                label={media.tray ? 'Move ticks' : 'Place ticks'}
+                onPress={() => navigation.navigate('TrayEditor', { mediaId: media.id })}
+              />
+            </ButtonRow>
+          ) : (
+            picture && annotate
+          )}
+        </>
       }
     >
-      {picture ? <MarkedPicture media={media} /> : <Playback media={media} />}
+      {picture ? (
+        <Zoomable aspect={width / height} onZoom={() => setZoomed(true)}>
+          <MarkedPicture media={media} sharp={zoomed} />
+        </Zoomable>
+      ) : (
+        <Playback media={media} />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: size.gap } });
+const styles = StyleSheet.create({ caption: { textAlign: 'center' } });

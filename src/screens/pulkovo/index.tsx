@@ -6,20 +6,11 @@ import { NumberField } from '@/components/NumberField';
 import { SaveForm } from '@/components/SaveForm';
 import { DEFAULT_PULKOVO_SHIFT } from '@/coordinates/system';
 import { pulkovoRules, SHIFT_PARAMETERS, shiftValues } from '@/geology/pulkovoForm';
-import { fieldsOf } from '@/geology/records';
-import { useProject } from '@/hooks/useProject';
-import { useRecordForm } from '@/hooks/useRecordForm';
+import { useProjectForm } from '@/hooks/useProjectForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function PulkovoScreen({ navigation }: ScreenProps<'Pulkovo'>): ReactElement {
-  const project = useProject();
-  const blank = fieldsOf(project.settings);
-  const form = useRecordForm({
-    kind: 'project',
-    recordId: project.id,
-    blank: () => blank,
-    rules: () => pulkovoRules(blank),
-  });
+  const form = useProjectForm(pulkovoRules);
   return (
     <SaveForm
       title="Pulkovo parameters"

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
-import { MediaAction } from '@/components/MediaStrip/MediaAction';
+import { MediaStrip } from '@/components/MediaStrip';
 import { NumberField } from '@/components/NumberField';
 import { PickerField } from '@/components/PickerField';
 import { SaveAndNext } from '@/components/SaveAndNext';
@@ -62,12 +62,7 @@ export function SampleEditorScreen({ route, navigation }: ScreenProps<'SampleEdi
       subtitle={siteName(form.fields, project)}
       step={form.recordId}
       onBack={navigation.goBack}
-      actions={
-        <>
-          <MediaAction form={form} />
-          {sampleId && <IconAction icon="trash-outline" label="Delete sample" onPress={form.remove} />}
-        </>
-      }
+      actions={sampleId && <IconAction icon="trash-outline" label="Delete sample" onPress={form.remove} />}
       footer={
         sampleId ? (
           <ActionButton label="Save" onPress={form.saveAndClose} />
@@ -108,6 +103,7 @@ export function SampleEditorScreen({ route, navigation }: ScreenProps<'SampleEdi
         onChange={(status) => form.set({ status })}
       />
       <TextField label="Notes" multiline {...form.field('notes')} />
+      <MediaStrip ownerId={form.recordId} form={form} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder, useAudioRecorderState } from 'expo-audio';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
@@ -12,12 +12,15 @@ import { clockText } from '@/geology/media';
 
 import { useAccess } from '../useAccess';
 import type { CaptureSaving } from '../useCaptureSaving';
+import { StopRecording } from './StopRecording';
 
 export function AudioCapture({ saving }: { saving: CaptureSaving }): ReactElement {
   const allowed = useAccess(askForMicrophone);
   const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
   const { durationMillis, isRecording } = useAudioRecorderState(recorder, 250);
   const stop = useRef<() => void>(null);
+  // A browser would keep the microphone on after a recording is discarded.
+  useEffect(() => () => stop.current?.(), []);
 
   const record = (): Promise<void> =>
     saving.take(async () => {
@@ -35,7 +38,7 @@ export function AudioCapture({ saving }: { saving: CaptureSaving }): ReactElemen
     return (
       <EmptyState
         icon="mic-off-outline"
-        message="Audio is off, because the microphone is not allowed. Allow it in the device's settings, then come back."
+        message="Audio is off, because the microphone is not allowed. Allow it in the device's settings, then tap Audio again."
       />
     );
   }
@@ -44,13 +47,13 @@ export function AudioCapture({ saving }: { saving: CaptureSaving }): ReactElemen
       <View style={styles.clock}>
         <Icon name="mic" size={64} tone={isRecording ? 'error' : 'label'} />
         <AppText variant="figure">{clockText(durationMillis / 1000)}</AppText>
-        <AppText tone="label">{isRecording ? 'Recording. Keep the screen on.' : 'Not recording'}</AppText>
+        <AppText tone="label">{isRecording ? 'Recording' : 'Not recording'}</AppText>
       </View>
-      <ActionButton
-        label={saving.taking ? 'Stop and save' : 'Start recording'}
-        disabled={!allowed}
-        onPress={() => (saving.taking ? stop.current?.() : record())}
-      />
+      {saving.taking ? (
+        <StopRecording seconds={durationMillis / 1000} onStop={() => stop.current?.()} />
+      ) : (
+        <ActionButton icon="mic" label="Start recording" disabled={!allowed} onPress={record} />
+      )}
     </>
   );
 }

@@ -4,12 +4,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { askForCamera, askForMicrophone, pickMedia, RECORDS_VIDEO } from '@/device/capture';
+import { clockText } from '@/geology/media';
+import { useNow } from '@/hooks/useNow';
 
 import { useAccess } from '../useAccess';
 import type { CaptureSaving } from '../useCaptureSaving';
+import { StopRecording } from './StopRecording';
+
+function Filming({ onStop }: { onStop: () => void }): ReactElement {
+  const nowMs = useNow();
+  const [startMs] = useState(nowMs);
+  const seconds = (nowMs - startMs) / 1000;
+  return (
+    <>
+      <AppText variant="figure" tone="error" style={styles.clock}>
+        Recording {clockText(seconds)}
+      </AppText>
+      <StopRecording seconds={seconds} onStop={onStop} />
+    </>
+  );
+}
 
 export function CameraCapture({
   type,
@@ -32,11 +50,11 @@ export function CameraCapture({
     (state === 'broken' && `The camera did not start. Import a ${type} from your files.`);
 
   function shoot(): void {
-    if (state === 'recording') return camera.current?.stopRecording();
     void saving.take(async () => {
       if (video) {
         setState('recording');
-        return camera.current?.recordAsync().finally(() => setState('ready'));
+        // H.264, since an iPhone's usual HEVC would not play on every device that the project reaches.
+        return camera.current?.recordAsync({ codec: 'avc1' }).finally(() => setState('ready'));
       }
       const photo = await camera.current?.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
       return photo && { uri: photo.uri, width: photo.width, height: photo.height };
@@ -58,7 +76,7 @@ export function CameraCapture({
               facing="back"
               mode={video ? 'video' : 'picture'}
               mute={!sound}
-              // Android otherwise crops the preview, and a tray that fills it would not fill the photo.
+              // Android otherwise crops the preview, and it would not show what the photo takes in.
               ratio={video ? undefined : '4:3'}
               responsiveOrientationWhenOrientationLocked
               onCameraReady={() => setState('ready')}
@@ -67,21 +85,30 @@ export function CameraCapture({
           )
         )}
       </View>
-      {!obstacle && (
-        <ActionButton
-          label={state === 'recording' ? 'Stop and save' : video ? 'Start recording' : 'Take photo'}
-          disabled={state === 'starting'}
-          onPress={shoot}
-        />
+      {state === 'recording' ? (
+        <Filming onStop={() => camera.current?.stopRecording()} />
+      ) : (
+        <>
+          {!obstacle && (
+            <ActionButton
+              icon={video ? 'videocam' : 'camera'}
+              label={video ? 'Start recording' : 'Take photo'}
+              disabled={state === 'starting'}
+              onPress={shoot}
+            />
+          )}
+          <ActionButton
+            kind={obstacle ? 'primary' : 'secondary'}
+            label="Import from files"
+            onPress={() => saving.take(() => pickMedia(type))}
+          />
+        </>
       )}
-      <ActionButton
-        kind={obstacle ? 'primary' : 'secondary'}
-        label="Import from files"
-        disabled={state === 'recording'}
-        onPress={() => saving.take(() => pickMedia(type))}
-      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ finder: { flex: 1, borderRadius: size.radius, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  finder: { flex: 1, borderRadius: size.radius, overflow: 'hidden' },
+  clock: { minHeight: size.control, textAlign: 'center' },
+});

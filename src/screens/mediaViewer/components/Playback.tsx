@@ -1,6 +1,7 @@
+import { useEvent } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
@@ -12,7 +13,16 @@ import type { Media } from '@/geology/records';
 import { useMediaUri } from '@/hooks/useMediaUri';
 
 function VideoPlayback({ uri }: { uri: string }): ReactElement {
-  return <VideoView player={useVideoPlayer(uri)} nativeControls contentFit="contain" style={styles.video} />;
+  const player = useVideoPlayer(uri);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  if (status === 'error')
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        message="This device cannot play the video. Its file is kept, and goes into archives."
+      />
+    );
+  return <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />;
 }
 
 function AudioPlayback({ uri }: { uri: string }): ReactElement {
@@ -20,8 +30,6 @@ function AudioPlayback({ uri }: { uri: string }): ReactElement {
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
 
   async function play(): Promise<void> {
-    // While recording is allowed, an iPhone plays through its earpiece.
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
     if (duration > 0 && currentTime >= duration - 0.1) await player.seekTo(0);
     player.play();
   }
@@ -43,6 +51,8 @@ function AudioPlayback({ uri }: { uri: string }): ReactElement {
 
 export function Playback({ media }: { media: Media }): ReactElement | null {
   const { uri, failure } = useMediaUri(media.file, 'original');
+  // While recording is allowed, an iPhone plays through its earpiece.
+  useEffect(() => void setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }), []);
   if (failure) return <EmptyState icon="alert-circle-outline" message={failure} />;
   if (!uri) return null;
   return media.type === 'video' ? <VideoPlayback uri={uri} /> : <AudioPlayback uri={uri} />;

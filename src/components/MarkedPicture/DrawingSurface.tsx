@@ -5,14 +5,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Spot } from '@/geology/media';
 
 interface Props {
+  label: string;
   /** Points on screen to a pixel of the picture. */
   scale: number;
   onDown(spot: Spot): void;
   onMove(spot: Spot): void;
-  onUp(): void;
+  onUp?(): void;
 }
 
-export function DrawingSurface({ scale, onDown, onMove, onUp }: Props): ReactElement {
+export function DrawingSurface({ label, scale, onDown, onMove, onUp }: Props): ReactElement {
   const spotOf = ({ x, y }: { x: number; y: number }): Spot => [Math.round(x / scale), Math.round(y / scale)];
   const pen = Gesture.Pan()
     .runOnJS(true)
@@ -20,10 +21,10 @@ export function DrawingSurface({ scale, onDown, onMove, onUp }: Props): ReactEle
     .maxPointers(1)
     .onBegin((touch) => onDown(spotOf(touch)))
     .onUpdate((touch) => onMove(spotOf(touch)))
-    .onFinalize(() => onUp());
+    .onFinalize(() => onUp?.());
   return (
     <GestureDetector gesture={pen}>
-      <View role="img" aria-label="Drawing area" collapsable={false} style={StyleSheet.absoluteFill} />
+      <View role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 }

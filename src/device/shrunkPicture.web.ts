@@ -1,0 +1,9 @@
+/** In a browser expo-image-manipulator resizes in JavaScript, which holds the screen for a large photo. */
+export async function shrunkPicture(uri: string, width: number): Promise<Uint8Array> {
+  const original = await (await fetch(uri)).blob();
+  const small = await createImageBitmap(original, { resizeWidth: width, resizeQuality: 'medium' });
+  const canvas = new OffscreenCanvas(small.width, small.height);
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(small);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.7 });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
