@@ -33,7 +33,7 @@ test('feet work through the run form, and rewrite nothing untouched', async ({ p
   await expect(page.getByRole('textbox', { name: 'Recovered', exact: true })).toHaveValue('2.70');
 });
 
-test('settings are kept', async ({ page }) => {
+test('settings are kept, and can be taken back', async ({ page }) => {
   await createProject(page);
   await openSettings(page);
   for (const [name, fields] of [
@@ -58,6 +58,23 @@ test('settings are kept', async ({ page }) => {
   await openSettings(page);
   for (const text of ['Custom', '1 custom code', '5 m', 'Ends in abcd', /^AB, /])
     await expect(page.getByText(text, { exact: true })).toBeVisible();
+
+  await row(page, 'Pulkovo parameters').click();
+  await button(page, 'Reset to EPSG:5044').click();
+  await button(page, 'Save').click();
+  await expect(row(page, 'Pulkovo parameters')).toContainText('Standard');
+  await row(page, 'Mapbox token').click();
+  await button(page, 'Remove token').click();
+  await button(page, 'Remove').click();
+  await expect(row(page, 'Mapbox token')).not.toContainText('abcd');
+  await row(page, 'Code lists').click();
+  await row(page, 'ZQP Porphyry').click();
+  await typeInto(page, { Meaning: 'Quartz porphyry' });
+  await button(page, 'Save').click();
+  await row(page, 'ZQP Quartz porphyry').click();
+  await button(page, 'Delete code').click();
+  await expect(row(page, 'GRT Granite')).toBeVisible();
+  await expect(row(page, /^ZQP/)).toBeHidden();
 });
 
 test('with no sensors the compass offers typing', async ({ page }) => {

@@ -9,6 +9,8 @@ type ProjectFolder = Pick<OpenProject, 'files' | 'folder' | 'newId'>;
 export interface ByteSource {
   size: number;
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** In lower-case hex, where the platform has a faster way than hashing the copy. */
+  sha256?(): Promise<string>;
 }
 
 const CHUNK_BYTES = 512 * 1024;
@@ -33,12 +35,13 @@ export async function addProjectFile(
         const chunk = await source.read(offset, CHUNK_BYTES);
         if (chunk.length === 0) throw new Error('The file ended early. Choose it again.');
         await write(chunk);
-        await hash.add(chunk);
+        if (!source.sha256) await hash.add(chunk);
         offset += chunk.length;
         onProgress?.(offset / source.size);
       }
     });
-    const file = `media/${hash.finish()}.${/^[a-z0-9]{1,8}$/i.test(extension) ? extension.toLowerCase() : 'bin'}`;
+    const name = (await source.sha256?.()) ?? hash.finish();
+    const file = `media/${name}.${/^[a-z0-9]{1,8}$/i.test(extension) ? extension.toLowerCase() : 'bin'}`;
     if ((await files.sizeOf(`${folder}/${file}`)) === null) await files.move(unfinished, `${folder}/${file}`);
     return file;
   } finally {

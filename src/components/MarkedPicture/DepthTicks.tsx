@@ -7,7 +7,7 @@ import type { Spot, TrayFrame } from '@/geology/media';
 import { RADIANS_PER_DEGREE } from '@/geology/orientation';
 import type { CoreBox } from '@/geology/records';
 import { outlinesTray, spotInTray } from '@/geology/trayFrame';
-import { lengthLabel, type LengthUnit } from '@/geology/units';
+import { fromMetres, type LengthUnit } from '@/geology/units';
 
 import { Lettering } from './Lettering';
 
@@ -34,12 +34,12 @@ export function DepthTicks({ box, tray, em, unit }: Props): ReactElement[] {
       (tenth) => `M${at(tenth / 10, 0)}L${at(tenth / 10, tenth % 5 ? 0.15 : 0.3)}`,
     );
     const ruler = `${ticks.join('')}M${start}L${end} ${at(filled, 0.3)}`;
-    const fontSize = Math.min(3.8 * em, distance(start, at(0, 0.6)));
+    const fontSize = Math.min(3.2 * em, distance(start, at(0, 0.6)));
     const turnDeg = Math.atan2(end[1] - start[1], end[0] - start[0]) / RADIANS_PER_DEGREE;
     const label = (along: number, depthM: number, textAnchor: 'start' | 'end'): ReactElement => (
       <G transform={`translate(${at(along, 0.8)}) rotate(${turnDeg})`}>
         <Lettering x={0} y={0} fontSize={fontSize} color={inkColors.Yellow} textAnchor={textAnchor}>
-          {lengthLabel(depthM, unit)}
+          {`${fromMetres(depthM, unit).toFixed(2)} ${unit}`}
         </Lettering>
       </G>
     );

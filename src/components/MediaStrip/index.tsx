@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
+import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { MEDIA_ICONS, MediaTile } from '@/components/MediaTile';
 import { Tappable } from '@/components/Tappable';
@@ -19,12 +20,14 @@ interface Props {
   form?: OwnerForm;
   /** What can be added. */
   types?: readonly MediaType[];
+  /** Where it has the screen to itself: the tiles wrap into rows. */
+  roomy?: boolean;
 }
 
 const ALL_TYPES = Object.keys(MEDIA_LABELS) as MediaType[];
 
 /** A record's media, newest first, under the buttons that add more. */
-export function MediaStrip({ ownerId, form, types = ALL_TYPES }: Props): ReactElement {
+export function MediaStrip({ ownerId, form, types = ALL_TYPES, roomy }: Props): ReactElement {
   const navigation = useNavigation();
   const whenReady = useOwnerReady(form);
   const owned = newestFirst(useChildren('media', ownerId));
@@ -33,6 +36,12 @@ export function MediaStrip({ ownerId, form, types = ALL_TYPES }: Props): ReactEl
     type === 'sketch'
       ? navigation.navigate('MarkEditor', { ownerId })
       : navigation.navigate('MediaCapture', { ownerId, type });
+
+  const tiles = owned.map((media) => (
+    <View key={media.id} style={roomy ? styles.third : styles.tile}>
+      <MediaTile media={media} caption={format(Date.parse(media.capturedAt) || 0, 'd MMM HH:mm')} />
+    </View>
+  ));
 
   return (
     <View style={styles.strip}>
@@ -49,14 +58,15 @@ export function MediaStrip({ ownerId, form, types = ALL_TYPES }: Props): ReactEl
           </Tappable>
         ))}
       </View>
-      {owned.length > 0 && (
-        <ScrollView horizontal contentContainerStyle={styles.tiles}>
-          {owned.map((media) => (
-            <View key={media.id} style={styles.tile}>
-              <MediaTile media={media} caption={format(Date.parse(media.capturedAt) || 0, 'd MMM HH:mm')} />
-            </View>
-          ))}
-        </ScrollView>
+      {roomy && owned.length === 0 && <EmptyState message="No media yet. Add some with the buttons above." />}
+      {roomy ? (
+        <View style={styles.rows}>{tiles}</View>
+      ) : (
+        owned.length > 0 && (
+          <ScrollView horizontal contentContainerStyle={styles.tiles}>
+            {tiles}
+          </ScrollView>
+        )
       )}
       {form && !form.record && (
         <AppText variant="meta" tone="hint">
@@ -81,4 +91,6 @@ const styles = StyleSheet.create({
   },
   tiles: { gap: 8 },
   tile: { width: 94 },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
+  third: { width: '33.33%', padding: 4 },
 });

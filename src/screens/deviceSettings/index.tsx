@@ -39,7 +39,7 @@ export function DeviceSettingsScreen({ navigation }: ScreenProps<'DeviceSettings
     <SaveForm title="This device" onBack={navigation.goBack} onSave={save}>
       <TextField
         label="Initials"
-        hint="They start your point IDs, so that two loggers never share one."
+        hint="They start your point and sample IDs, so that two loggers never share one."
         autoCapitalize="characters"
         autoCorrect={false}
         {...field('initials')}

@@ -24,11 +24,13 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   const removeRecord = useRemoveRecord();
   const box = useRecord('coreBox', media?.ownerId);
   const [zoomed, setZoomed] = useState(false);
+  const [bare, setBare] = useState(false);
   if (!media) return <Screen title="Media" onBack={navigation.goBack} />;
 
   const { type, ownerId } = media;
   const picture = type === 'photo' || type === 'sketch';
   const { width, height } = pictureSize(media);
+  const covered = type === 'photo' && (media.marks.length > 0 || !!media.tray);
   const annotate = (
     <ActionButton
       kind={box ? 'secondary' : 'primary'}
@@ -43,11 +45,20 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
       subtitle={ownerTitle}
       onBack={navigation.goBack}
       actions={
-        <IconAction
-          icon="trash-outline"
-          label={`Delete ${type}`}
-          onPress={async () => (await removeRecord(media)) && navigation.goBack()}
-        />
+        <>
+          {covered && (
+            <IconAction
+              icon={bare ? 'eye-off-outline' : 'eye-outline'}
+              label={bare ? 'Show marks' : 'Hide marks'}
+              onPress={() => setBare(!bare)}
+            />
+          )}
+          <IconAction
+            icon="trash-outline"
+            label={`Delete ${type}`}
+            onPress={async () => (await removeRecord(media)) && navigation.goBack()}
+          />
+        </>
       }
       footer={
         <>
@@ -72,7 +83,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
     >
       {picture ? (
         <Zoomable aspect={width / height} onZoom={() => setZoomed(true)}>
-          <MarkedPicture media={media} sharp={zoomed} />
+          <MarkedPicture media={bare ? { ...media, marks: [], tray: undefined } : media} sharp={zoomed} />
         </Zoomable>
       ) : (
         <Playback media={media} />

@@ -11,7 +11,7 @@ export function RecordMediaScreen({
 }: ScreenProps<'RecordMedia'>): ReactElement {
   return (
     <Screen scroll title="Media" subtitle={useOwnerTitle(params.ownerId)} onBack={navigation.goBack}>
-      <MediaStrip ownerId={params.ownerId} />
+      <MediaStrip roomy ownerId={params.ownerId} />
     </Screen>
   );
 }

@@ -7,9 +7,9 @@ import { MediaStrip } from '@/components/MediaStrip';
 export function HoleMediaTab({ holeId }: { holeId: string }): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <MediaStrip ownerId={holeId} />
+      <MediaStrip roomy ownerId={holeId} />
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: size.gutter } });
+const styles = StyleSheet.create({ content: { paddingHorizontal: size.gutter, paddingBottom: size.gutter } });
