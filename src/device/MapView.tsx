@@ -1,14 +1,26 @@
-import Mapbox, { type ScreenPointPayload } from '@rnmapbox/maps';
+import Mapbox, { type MapState, type ScreenPointPayload } from '@rnmapbox/maps';
 import type { Feature, Point } from 'geojson';
-import { type ComponentType, memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import {
+  type ComponentType,
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAP_ICONS } from '@/assets/map';
 import { lonLat, type MapLayer, type MapSource, type ShapeSource } from '@/mapping/description';
 import { filterByNumber } from '@/mapping/masking';
-import { MAX_ZOOM } from '@/mapping/viewport';
+import { type CameraGoal, MAX_ZOOM } from '@/mapping/viewport';
 
 import { unpackGlyphs } from './mapGlyphs';
+import { type LayerOrder, nextOrder, placeInOrder } from './mapLayerOrder';
+import { MapTurner, TURN_MS } from './mapTurner';
 import { bareStyle, type MapTouch, type MapViewProps, MOVE_MS } from './mapViewProps';
 
 /** Android's view throws without one, even for a style that is all local. */
@@ -17,6 +29,9 @@ export const MAP_NEEDS_TOKEN: boolean = true;
 const IMAGES = Object.fromEntries(
   Object.entries(MAP_ICONS).map(([name, image]) => [name, { image, sdf: true }]),
 );
+
+const LOGO_POSITION = { top: 3, left: 8 };
+const CREDITS_POSITION = { top: 3, left: 100 };
 
 const LAYERS = {
   raster: Mapbox.RasterLayer,
@@ -81,12 +96,15 @@ function touchOf({ geometry, properties }: Feature<Point, ScreenPointPayload>): 
   };
 }
 
+// Once a run, so that a second map does not overwrite the files that the first is reading.
+let unpacking: Promise<string> | undefined;
+
 async function prepare(token: string): Promise<string> {
   await Mapbox.setAccessToken(token);
   Mapbox.setTelemetryEnabled(false);
   // On a full disk the labels are lost, but not the map.
-  const glyphs = await unpackGlyphs().catch(() => 'file:///{fontstack}-{range}.pbf');
-  return JSON.stringify(bareStyle(glyphs));
+  unpacking ??= unpackGlyphs().catch(() => 'file:///{fontstack}-{range}.pbf');
+  return JSON.stringify(bareStyle(await unpacking));
 }
 
 export function MapView(props: MapViewProps): ReactElement | null {
@@ -95,53 +113,75 @@ export function MapView(props: MapViewProps): ReactElement | null {
   return style ? <PreparedMap {...props} styleJSON={style} /> : null;
 }
 
-function PreparedMap(props: MapViewProps & { styleJSON: string }): ReactElement {
-  const { description, goal, bearingDeg = 0, styleJSON, onCamera, onTap, onLongPress } = props;
-  const { sources, layers } = description;
+/** The library mounts the map's children only after its own layout, so this starts at the goal as it is then. */
+function Lens({ goal, turner }: { goal: CameraGoal; turner: MapTurner }): ReactElement {
   const camera = useRef<Mapbox.Camera>(null);
-  const [start] = useState({
-    centerCoordinate: lonLat(goal.centre),
-    zoomLevel: goal.zoom,
-    heading: bearingDeg,
-  });
-  useEffect(
-    () => camera.current?.setCamera({ heading: bearingDeg, animationMode: 'none', animationDuration: 0 }),
-    [bearingDeg],
-  );
+  const [start] = useState({ centerCoordinate: lonLat(goal.centre), zoomLevel: goal.zoom });
   useEffect(() => {
+    turner.onMove();
     const stop = { centerCoordinate: lonLat(goal.centre), zoomLevel: goal.zoom };
     camera.current?.setCamera({ ...stop, animationMode: 'easeTo', animationDuration: MOVE_MS });
-  }, [goal]);
+  }, [goal, turner]);
+  useEffect(
+    () =>
+      turner.drive((heading) =>
+        camera.current?.setCamera({ heading, animationMode: 'linearTo', animationDuration: TURN_MS }),
+      ),
+    [turner],
+  );
+  return <Mapbox.Camera ref={camera} defaultSettings={start} maxZoomLevel={MAX_ZOOM} />;
+}
 
-  // The library places a layer as it is added, so a new order adds them all again. The sources stay.
-  const order = layers.map(({ id }) => id).join();
+function PreparedMap({ ref, ...props }: MapViewProps & { styleJSON: string }): ReactElement {
+  const { description, goal, styleJSON, onCamera, onTap, onLongPress } = props;
+  const { sources, layers } = description;
+  const [turner] = useState(() => new MapTurner());
+  useImperativeHandle(ref, () => turner, [turner]);
+
+  // The library makes a native call whenever this handler is a new function.
+  const report = useRef(onCamera);
+  useLayoutEffect(() => void (report.current = onCamera));
+  const onCameraChanged = useCallback(
+    ({ properties: { center, zoom, heading } }: MapState) => {
+      const now = { centre: { lon: center[0], lat: center[1] }, zoom, bearingDeg: heading };
+      turner.onCamera(now);
+      report.current(now);
+    },
+    [turner],
+  );
+
+  const [lastOrder, setOrder] = useState<LayerOrder>({ ids: [], shuffles: 0 });
+  const order = nextOrder(
+    lastOrder,
+    layers.map(({ id }) => id),
+  );
+  if (order !== lastOrder) setOrder(order);
+
   return (
     <Mapbox.MapView
       style={StyleSheet.absoluteFill}
       styleJSON={styleJSON}
       projection="mercator"
+      // Android's default surface is drawn outside the view tree, and ignores the screens' transitions.
+      surfaceView={false}
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={{ bottom: 6, left: 12 }}
-      attributionPosition={{ bottom: 6, left: 104 }}
+      logoPosition={LOGO_POSITION}
+      attributionPosition={CREDITS_POSITION}
       onPress={(feature) => onTap(touchOf(feature))}
       onLongPress={(feature) => onLongPress(touchOf(feature))}
-      onCameraChanged={({ properties: { center, zoom, heading } }) =>
-        onCamera({ centre: { lon: center[0], lat: center[1] }, zoom, bearingDeg: heading })
-      }
+      onCameraChanged={onCameraChanged}
     >
-      <Mapbox.Camera ref={camera} defaultSettings={start} maxZoomLevel={MAX_ZOOM} />
+      <Lens goal={goal} turner={turner} />
       <Mapbox.Images images={IMAGES} />
-      {sources.map(sourceElement)}
-      {layers.map((layer, index) => (
-        <Layer
-          key={`${index} ${order}`}
-          layer={layer}
-          above={layers[index - 1]?.id ?? 'ground'}
-          shown={(sources.find(({ id }) => id === layer.source) as ShapeSource).shown}
-        />
-      ))}
+      {/* In a fixed order: a source that moves among its siblings is removed, and sent again whole. */}
+      {[...sources].sort((a, b) => (a.id < b.id ? -1 : 1)).map(sourceElement)}
+      {layers.map((layer, index) => {
+        const { key, above } = placeInOrder(order, index);
+        const { shown } = sources.find(({ id }) => id === layer.source) as ShapeSource;
+        return <Layer key={key} layer={layer} above={above} shown={shown} />;
+      })}
     </Mapbox.MapView>
   );
 }

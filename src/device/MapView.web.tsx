@@ -2,7 +2,15 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Asset } from 'expo-asset';
 import type { Map as LibreMap, MapMouseEvent, MapTouchEvent, StyleSpecification } from 'maplibre-gl';
-import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import { MAP_GLYPHS, MAP_ICONS } from '@/assets/map';
 import { palette, typeScale } from '@/assets/theme';
@@ -11,6 +19,8 @@ import { type CameraGoal, MAX_ZOOM } from '@/mapping/viewport';
 
 import { deviceFiles } from './files';
 import { applyChanges } from './mapChanges.web';
+import { MapCredits } from './MapCredits.web';
+import { MapTurner, TURN_MS } from './mapTurner';
 import { bareStyle, type MapTouch, type MapViewProps, MOVE_MS } from './mapViewProps';
 
 export const MAP_NEEDS_TOKEN: boolean = false;
@@ -48,7 +58,6 @@ async function openMap(container: HTMLElement, goal: CameraGoal): Promise<LibreM
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  map.addControl(new library.AttributionControl({ compact: false }), 'bottom-left');
   await map.once('style.load');
   await Promise.all(
     Object.entries(MAP_ICONS).map(async ([name, module]) =>
@@ -82,12 +91,13 @@ function listen(map: LibreMap, report: (what: 'onTap' | 'onLongPress', touch: Ma
 }
 
 export function MapView(props: MapViewProps): ReactElement {
-  const { description, goal, bearingDeg = 0 } = props;
+  const { description, goal, ref } = props;
   const container = useRef<HTMLDivElement>(null);
   const drawn = useRef(NOTHING);
   const [map, setMap] = useState<LibreMap>();
   const [failed, setFailed] = useState(false);
-  const [touched, setTouched] = useState(false);
+  const [turner] = useState(() => new MapTurner());
+  useImperativeHandle(ref, () => turner, [turner]);
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
@@ -96,14 +106,6 @@ export function MapView(props: MapViewProps): ReactElement {
     opening.then(
       (opened) => {
         listen(opened, (what, touch) => latest()[what](touch));
-        opened.on('move', () => {
-          const { lat, lng } = opened.getCenter();
-          latest().onCamera({
-            centre: { lat, lon: lng },
-            zoom: opened.getZoom(),
-            bearingDeg: opened.getBearing(),
-          });
-        });
         // Browser tests and the benchmark ask the map itself what it has drawn.
         Object.assign(element, { map: opened });
         setMap(opened);
@@ -118,39 +120,47 @@ export function MapView(props: MapViewProps): ReactElement {
     applyChanges(map, drawn.current, description);
     drawn.current = description;
   }, [map, description]);
-  // Setting the bearing ends a drag or a glide, so it waits for them.
   useEffect(() => {
-    if (!map || touched) return;
-    const turn = (): void => {
-      if (!map.isMoving() && Math.round(map.getBearing() - bearingDeg) % 360 !== 0)
-        map.setBearing(bearingDeg);
+    if (!map) return;
+    const moves = map.on('move', () => {
+      const { lat, lng } = map.getCenter();
+      const camera = { centre: { lat, lon: lng }, zoom: map.getZoom(), bearingDeg: map.getBearing() };
+      turner.onCamera(camera);
+      latest().onCamera(camera);
+    });
+    const stop = turner.drive((bearing) =>
+      map.easeTo({ bearing, duration: TURN_MS, easing: (share) => share }),
+    );
+    return () => {
+      moves.unsubscribe();
+      stop();
     };
-    turn();
-    map.on('idle', turn);
-    return () => void map.off('idle', turn);
-  }, [map, bearingDeg, touched]);
-  useEffect(
-    () => void map?.easeTo({ center: lonLat(goal.centre), zoom: goal.zoom, duration: MOVE_MS }),
-    [map, goal],
-  );
+  }, [map, turner]);
+  useEffect(() => {
+    turner.onMove();
+    map?.easeTo({ center: lonLat(goal.centre), zoom: goal.zoom, duration: MOVE_MS });
+  }, [map, turner, goal]);
 
   return (
-    <div
-      ref={container}
-      data-testid="map"
-      onPointerDown={() => setTouched(true)}
-      onPointerUp={() => setTouched(false)}
-      onPointerLeave={() => setTouched(false)}
-      style={{ position: 'absolute', inset: 0, zIndex: 0 }}
-    >
-      {failed && (
-        <p
-          role="alert"
-          style={{ ...typeScale.body, color: palette.text, margin: '160px 80px', textAlign: 'center' }}
-        >
-          This browser cannot draw the map. Turn on WebGL, or use the Points and Holes tabs.
-        </p>
-      )}
-    </div>
+    <>
+      <div
+        ref={container}
+        data-testid="map"
+        onPointerDown={() => turner.onTouch(true)}
+        onPointerUp={() => turner.onTouch(false)}
+        onPointerLeave={() => turner.onTouch(false)}
+        style={{ position: 'absolute', inset: 0, zIndex: 0 }}
+      >
+        {failed && (
+          <p
+            role="alert"
+            style={{ ...typeScale.body, color: palette.text, margin: '160px 80px', textAlign: 'center' }}
+          >
+            This browser cannot draw the map. Turn on WebGL, or use the Points and Holes tabs.
+          </p>
+        )}
+      </div>
+      {description.sources.some((source) => 'attribution' in source) && <MapCredits />}
+    </>
   );
 }

@@ -1,3 +1,5 @@
+import type { Ref } from 'react';
+
 import { mapColors } from '@/assets/theme';
 import type { LatLon } from '@/coordinates/position';
 import type { MapDescription } from '@/mapping/description';
@@ -8,13 +10,17 @@ export interface MapTouch {
   at: XY;
 }
 
+export interface MapHandle {
+  /** Puts a direction up. Fingers do not turn the map. */
+  turnTo(bearingDeg: number): void;
+}
+
 /** The map is never tilted, so mapping/viewport.ts converts between places and the screen from the camera alone. */
 export interface MapViewProps {
   description: MapDescription;
   /** The camera starts here, and moves to each new object. In between it is the user's. */
   goal: CameraGoal;
-  /** The direction that is up. Fingers do not turn the map. */
-  bearingDeg?: number;
+  ref?: Ref<MapHandle>;
   token: string;
   onCamera: (camera: Camera) => void;
   onTap: (touch: MapTouch) => void;
@@ -22,9 +28,12 @@ export interface MapViewProps {
 }
 
 export const MOVE_MS = 350;
+/** The logo and credits lie along the top edge, where no card or sheet covers them. */
+export const CREDITS_HEIGHT = 30;
+export const GROUND = 'ground';
 
 /** The style that the description is laid on. It asks nothing of the network. */
 export function bareStyle(glyphs: string): object {
-  const ground = { id: 'ground', type: 'background', paint: { 'background-color': mapColors.ground } };
+  const ground = { id: GROUND, type: 'background', paint: { 'background-color': mapColors.ground } };
   return { version: 8, glyphs, sources: {}, layers: [ground] };
 }

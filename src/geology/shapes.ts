@@ -20,9 +20,29 @@ export function partFrom(type: Part['type'], paths: readonly Vertex[][]): Part {
 
 export const LEAST_VERTICES = { Point: 1, LineString: 2, Polygon: 3 } as const;
 
+function cornersAround(part: Part): Vertex[] {
+  if (part.type === 'Point') return [part.coordinates];
+  const path = part.type === 'LineString' ? part.coordinates : (part.coordinates[0] ?? []);
+  if (path.length === 0) return [];
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let index = 0; index < path.length; index++) {
+    const lon = path[index][0];
+    const lat = path[index][1];
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+  }
+  return [
+    [west, south],
+    [east, north],
+  ];
+}
+
+/** Enough places to frame them all: two corners of each part, and not its many vertices. */
 export function placesOf(shapes: readonly ShapeFields[], pictures: readonly Picture[]): LatLon[] {
-  const vertices = shapes.flatMap(({ parts }) => parts.flatMap(pathsOf).flat());
-  return [...vertices, ...pictures.flatMap(({ corners }) => corners)].map(placeOf);
+  const corners = shapes.flatMap(({ parts }) => parts.flatMap(cornersAround));
+  return [...corners, ...pictures.flatMap((picture) => picture.corners)].map(placeOf);
 }
 
 export type ShapeStyle = Pick<ShapeFields, 'color' | 'widthPx' | 'fillColor' | 'fillOpacity'>;

@@ -8,14 +8,15 @@ import type { LatLon } from '@/coordinates/position';
 
 import { lonLat, type MapDescription, type MapLayer, pointFeature, shapeSource } from './description';
 
-export const ATTRIBUTION = [
+export const CREDITS = [
   ['https://www.mapbox.com/about/maps/', '© Mapbox'],
   ['https://www.openstreetmap.org/copyright', '© OpenStreetMap'],
   ['https://www.maxar.com/', '© Maxar'],
   ['https://www.mapbox.com/contribute/', 'Improve this map'],
-]
-  .map(([address, text]) => `<a href="${address}" target="_blank" rel="noreferrer">${text}</a>`)
-  .join(' ');
+];
+export const ATTRIBUTION = CREDITS.map(
+  ([address, text]) => `<a href="${address}" target="_blank" rel="noreferrer">${text}</a>`,
+).join(' ');
 
 export interface MapboxAccess {
   address: string;

@@ -72,6 +72,17 @@ export function toPlace(viewport: Viewport, at: XY): LatLon {
   return fromWorld({ x: centre.x + x / scale, y: centre.y + y / scale });
 }
 
+/** True where only the bearing differs, as far as the eye can tell. */
+export function sameGround(a: Camera, b: Camera): boolean {
+  const { x, y } = toScreen({ ...a, width: 0, height: 0 }, b.centre);
+  return Math.hypot(x, y) < 0.05 && Math.abs(a.zoom - b.zoom) < 1e-4;
+}
+
+/** The short way round, clockwise positive. */
+export function turnBetweenDeg(fromDeg: number, toDeg: number): number {
+  return toDeg - fromDeg - 360 * Math.round((toDeg - fromDeg) / 360);
+}
+
 /** The camera that puts a place at a point of the screen. */
 export function cameraWith(viewport: Viewport, place: LatLon, at: XY): CameraGoal {
   const opposite = { x: viewport.width - at.x, y: viewport.height - at.y };

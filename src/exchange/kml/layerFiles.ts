@@ -1,4 +1,5 @@
 // A file becomes a layer in one commit, so a failed or cancelled import adds nothing.
+import { zipBytes, type ZipItem } from '@/exchange/zip/writeZip';
 import type { Picture } from '@/geology/layer';
 import { counted } from '@/geology/wording';
 import { inDrawingOrder } from '@/mapping/layerDrawing';
@@ -7,7 +8,7 @@ import { type OnProgress, stage } from '@/storage/pacing';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 
 import { type KmlContent, type KmlFile, readKml, type Skip } from './readKml';
-import { kmlText, kmzBytes } from './writeKml';
+import { kmlText } from './writeKml';
 
 const SKIPS: Record<Skip, [noun: string, why: string]> = {
   placemark: ['placemark', 'with no usable coordinates'],
@@ -70,7 +71,10 @@ export async function layerKmz(
 ): Promise<Uint8Array> {
   const { name, pictures } = project.get('layer', layerId)!;
   const placemarks = inDrawingOrder(project.childrenOf('shape', layerId));
-  const files: Record<string, Uint8Array> = {};
-  for (const { file } of pictures) files[file] = await project.files.readBytes(`${project.folder}/${file}`);
-  return kmzBytes(await kmlText(name, [{ name, placemarks, pictures }], onProgress), files);
+  const kml = await kmlText(name, [{ name, placemarks, pictures }], stage(onProgress, 0, 0.5));
+  // Nothing is deflated, which takes a phone half a minute for the largest layer.
+  const items: ZipItem[] = [{ name: 'doc.kml', content: kml }];
+  for (const file of new Set(pictures.map((picture) => picture.file)))
+    items.push({ name: file, content: await project.files.readBytes(`${project.folder}/${file}`) });
+  return zipBytes(items, stage(onProgress, 0.5, 1));
 }

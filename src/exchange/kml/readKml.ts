@@ -60,12 +60,26 @@ function linked({ names }: Bundle, from: string, href: string): string | undefin
   return spellings.find((path) => names.includes(path));
 }
 
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
-  } catch {
-    throw new Error('It is not a KML in UTF-8. Open it in Google Earth or QGIS, and save it again.');
+const DECODE_STEP_BYTES = 256 * 1024;
+
+/** In steps: on a phone the decoder is JavaScript. */
+async function decode(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pace = pacer(onProgress);
+  const pieces: string[] = [];
+  for (let start = 0, end; start < bytes.length; start = end) {
+    end = start + DECODE_STEP_BYTES;
+    // The two bytes of a Windows line end stay together.
+    if (bytes[end] === 0x0a) end++;
+    try {
+      const piece = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+      pieces.push(piece.replace(/\r\n?/g, '\n'));
+    } catch {
+      throw new Error('It is not a KML in UTF-8. Open it in Google Earth or QGIS, and save it again.');
+    }
+    await pace(start, bytes.length);
   }
+  return pieces.join('');
 }
 
 function attributesOf(placemark: XmlNode): Record<string, string> {
@@ -89,16 +103,16 @@ export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<K
   // Every KML in a KMZ is read once, so a link inside it has nothing left to do, and a loop is harmless.
   for (const [index, path] of kmls.entries()) {
     const progress = stage(onProgress, index / kmls.length, (index + 1) / kmls.length);
-    const xml = decode(await bundle.bytesOf(path));
+    const xml = await decode(await bundle.bytesOf(path), stage(progress, 0, 0.2));
     if (!/<(\w+:)?(kml|Document|Folder|Placemark)[\s>]/.test(xml))
       throw new Error('It is not a KML or KMZ file.');
-    const root = await xmlTree(xml, stage(progress, 0, 0.6));
+    const root = await xmlTree(xml, stage(progress, 0.2, 0.5));
     const styleOf = styleReader(root);
     const features = findAll(root, FEATURES);
-    const pace = pacer(stage(progress, 0.6, 1));
+    const pace = pacer(stage(progress, 0.5, 1));
 
     for (const [done, node] of features.entries()) {
-      if (done % 16 === 0) await pace(done, features.length);
+      await pace(done, features.length);
       const name = textOf(node, 'name');
       const link = child(node, 'Link') ?? child(node, 'Url') ?? child(node, 'Icon');
       const target = link && linked(bundle, path, textOf(link, 'href'));

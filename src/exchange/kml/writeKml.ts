@@ -1,5 +1,3 @@
-import { strToU8, zipSync } from 'fflate';
-
 import type { Part, Picture, ShapeFields, Vertex } from '@/geology/layer';
 import { type OnProgress, pacer } from '@/storage/pacing';
 
@@ -79,14 +77,9 @@ export async function kmlText(
     lines.push(`<Folder>${tag('name', escaped(folder.name))}`, ...(folder.pictures ?? []).map(groundOverlay));
     for (const mark of folder.placemarks) {
       lines.push(placemark(mark));
-      if (lines.length % 64 === 0) await pace(lines.length, total);
+      await pace(lines.length, total);
     }
     lines.push('</Folder>');
   }
   return `${lines.join('\n')}\n</Document></kml>\n`;
-}
-
-/** `pictures` are by their `file`. Nothing is deflated, which would hold a phone's screen for seconds. */
-export function kmzBytes(kml: string, pictures: Record<string, Uint8Array> = {}): Uint8Array {
-  return zipSync({ 'doc.kml': strToU8(kml), ...pictures }, { level: 0 });
 }

@@ -10,6 +10,7 @@ export interface XmlNode {
 }
 
 const MAX_DEPTH = 100;
+const PACE_LETTERS = 8192;
 const TAG = /<(\/?)(?:[^\s<>/:!?]+:)?([^\s<>/:!?]+)((?:\s+[^\s<>=/]+\s*=\s*(?:"[^"]*"|'[^']*'))*)\s*(\/?)>/y;
 const PASSAGES = [
   ['<![CDATA[', ']]>'],
@@ -20,6 +21,7 @@ const PASSAGES = [
 const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
 
 function decoded(text: string): string {
+  if (!text.includes('&')) return text;
   return text.replace(/&(amp|lt|gt|quot|apos|#\d+|#x[\da-fA-F]+);/g, (whole, name: string) => {
     const code = Number(`0${name.slice(1)}`);
     return ENTITIES[name] ?? (code <= 0x10ffff ? String.fromCodePoint(code) : whole);
@@ -33,8 +35,8 @@ export async function xmlTree(xml: string, onProgress?: OnProgress): Promise<Xml
   const broken = (fault: string): Error =>
     new Error(`It is broken at line ${xml.slice(0, at).split('\n').length}: ${fault}. Export it again.`);
 
-  for (let count = 1, next; (next = xml.indexOf('<', at)) >= 0; count++) {
-    if (count % 256 === 0) await pace(at, xml.length);
+  for (let pacedAt = 0, next; (next = xml.indexOf('<', at)) >= 0;) {
+    if (at - pacedAt > PACE_LETTERS) await pace((pacedAt = at), xml.length);
     const node = open[open.length - 1];
     if (next > at) node.text += decoded(xml.slice(at, next));
     TAG.lastIndex = at = next;

@@ -1,6 +1,8 @@
+import type { Feature } from 'geojson';
+
 import { mapColors } from '@/assets/theme';
 
-import { lonLat, type MapDescription, shapeSource, stacked } from '../description';
+import { lonLat, type MapDescription, type MapLayer, shapeSource, stacked } from '../description';
 import { ATTRIBUTION } from '../overlays';
 import type { Region } from './region';
 import { type Bbox, cornersOf, sidesOf } from './tiles';
@@ -34,27 +36,28 @@ export function regionMap(region: Region, template: string): MapDescription {
   );
 }
 
-export function rectangleMap(bbox: Bbox): MapDescription {
+function outlineFeature(bbox: Bbox): Feature {
   const corners = cornersOf(bbox).map(lonLat);
-  const id = 'rectangle';
   return {
-    sources: [
-      shapeSource(id, [
-        {
-          type: 'Feature',
-          properties: {},
-          geometry: { type: 'LineString', coordinates: [...corners, corners[0]] },
-        },
-      ]),
-    ],
-    layers: [
-      {
-        id: `${id}-casing`,
-        type: 'line',
-        source: id,
-        paint: { 'line-color': mapColors.casing, 'line-width': 5 },
-      },
-      { id, type: 'line', source: id, paint: { 'line-color': mapColors.selection, 'line-width': 2.5 } },
-    ],
+    type: 'Feature',
+    properties: {},
+    geometry: { type: 'LineString', coordinates: [...corners, corners[0]] },
   };
 }
+
+function outliner(id: string, color: string, widthPx: number): (boxes: readonly Bbox[]) => MapDescription {
+  const layers: MapLayer[] = [
+    {
+      id: `${id}-casing`,
+      type: 'line',
+      source: id,
+      paint: { 'line-color': mapColors.casing, 'line-width': widthPx + 2.5 },
+    },
+    { id, type: 'line', source: id, paint: { 'line-color': color, 'line-width': widthPx } },
+  ];
+  return (boxes) => ({ sources: [shapeSource(id, boxes.map(outlineFeature))], layers });
+}
+
+export const chosenOutline = outliner('rectangle', mapColors.selection, 2.5);
+/** While there is a network, stored imagery looks like the rest. */
+export const regionOutlines = outliner('regions', mapColors.label, 1);

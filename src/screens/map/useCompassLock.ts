@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { type RefObject, useEffect, useState } from 'react';
 
+import type { MapHandle } from '@/device/mapViewProps';
 import { useProjectSettings } from '@/hooks/useProject';
 import { useAppNavigation } from '@/navigation/routes';
 import { notify } from '@/state/notify';
@@ -11,10 +12,13 @@ export interface CompassLock {
   release: () => void;
 }
 
-export function useCompassLock(): CompassLock {
+export function useCompassLock(view: RefObject<MapHandle | null>): CompassLock {
   const navigation = useAppNavigation();
   const { declinationDeg } = useProjectSettings();
   const [wanted, setWanted] = useState(false);
+  useEffect(() => {
+    if (!wanted) view.current?.turnTo(0);
+  }, [view, wanted]);
   return {
     declinationDeg: wanted ? declinationDeg : null,
     release: () => setWanted(false),

@@ -11,24 +11,26 @@ import {
   cameraWith,
   type MapSize,
   OUTCROP_ZOOM,
+  sameGround,
   toPlace,
   toScreen,
   type Viewport,
 } from '@/mapping/viewport';
 import { MARKER_KINDS } from '@/visibility/view';
 
+import { labelsUpDeg } from './useMapDescription';
 import type { Scene } from './useScene';
 
 const WHOLE_WORLD: Camera = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0 };
-/** Clear of the chips and a banner, the buttons and the scale bar. */
+/** Clear of the credits, the chips and the buttons. */
 const MARGINS = { top: 136, right: 96, bottom: 76, left: 76 };
-const BESIDE_SHEET = { top: 64, right: 56, bottom: 24, left: 56 };
+const BESIDE_SHEET = { top: 90, right: 56, bottom: 24, left: 56 };
 const FOLLOW_MS = 250;
 
 export interface MapCamera {
   goal: CameraGoal;
   onCamera: (camera: Camera) => void;
-  /** For drawing: it follows a moving map a few times a second. */
+  /** For drawing: it follows a moving map a few times a second, and a turning one in steps. */
   viewport: Viewport;
   /** For touches: exact. */
   viewportNow: () => Viewport;
@@ -56,6 +58,7 @@ export function useMapCamera(size: MapSize, { sights, drawing }: Scene, fix: Lat
   const [goal, setGoal] = useState(() => fitting(WHOLE_WORLD) ?? WHOLE_WORLD);
   const [camera, setCamera] = useState<Camera>({ ...WHOLE_WORLD, ...goal });
   const exact = useRef(camera);
+  const followed = useRef(camera);
   const follow = useThrottledCallback(setCamera, FOLLOW_MS);
   const viewportNow = (): Viewport => ({ ...exact.current, ...size });
 
@@ -84,6 +87,9 @@ export function useMapCamera(size: MapSize, { sights, drawing }: Scene, fix: Lat
     viewportNow,
     onCamera(next) {
       exact.current = next;
+      const last = followed.current;
+      if (sameGround(last, next) && labelsUpDeg(last.bearingDeg) === labelsUpDeg(next.bearingDeg)) return;
+      followed.current = next;
       follow(next);
     },
     zoomToShown(cover) {

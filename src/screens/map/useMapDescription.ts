@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
+import { type Fix, MAX_FIX_AGE_MS } from '@/coordinates/fix';
 import type { LatLon } from '@/coordinates/position';
 import type { GpsState } from '@/device/location';
 import { useIsOnline, useMapboxAccess } from '@/hooks/useMapbox';
@@ -15,8 +16,23 @@ import type { Scene } from './useScene';
 
 /** Labels reach this far past the corners, so that a drag finds them there. */
 const LABEL_MARGIN_PX = 60;
-/** On a turning map, labels are laid out again only at each step. */
 const TURN_STEP_DEG = 15;
+
+/** On a turning map, labels are laid out again only at each step. */
+export function labelsUpDeg(bearingDeg: number): number {
+  return Math.round(bearingDeg / TURN_STEP_DEG) * TURN_STEP_DEG;
+}
+
+/** Android reports no error when the satellites are lost: the fixes just stop. */
+function useIsFresh(fix: Fix | null): boolean {
+  const [stale, setStale] = useState<Fix>();
+  useEffect(() => {
+    if (!fix) return;
+    const timer = setTimeout(() => setStale(fix), fix.timeMs + MAX_FIX_AGE_MS - Date.now());
+    return () => clearTimeout(timer);
+  }, [fix]);
+  return fix !== stale;
+}
 
 /** Everything on the map, lowest first. Each part is worked out again only when its own inputs change. */
 export function useMapDescription(
@@ -39,7 +55,7 @@ export function useMapDescription(
   );
   // After a switch the markers go first, and the labels follow.
   const { sights, drawing } = useDeferredValue(scene);
-  const upDeg = Math.round(bearingDeg / TURN_STEP_DEG) * TURN_STEP_DEG;
+  const upDeg = labelsUpDeg(bearingDeg);
   const { symbols, labels } = useMemo(() => {
     const reachPx = Math.hypot(width, height) / 2 + LABEL_MARGIN_PX;
     return annotationsOf(project, sights, drawing, lengthUnit, {
@@ -49,7 +65,8 @@ export function useMapDescription(
       upDeg,
     });
   }, [project, sights, drawing, lengthUnit, lat, lon, zoom, width, height, upDeg]);
-  const { accuracy, dot } = useMemo(() => fixOverlay(fix, problem === null), [fix, problem]);
+  const live = useIsFresh(fix) && problem === null;
+  const { accuracy, dot } = useMemo(() => fixOverlay(fix, live), [fix, live]);
   const rings = useMemo(() => selectionRings(ringed), [ringed]);
 
   return stacked([imagery, ...layers, accuracy, beneath, rings, symbols, markers, labels, dot]);

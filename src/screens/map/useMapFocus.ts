@@ -24,6 +24,7 @@ export type Focus =
 const ON_MAP: Focus = { on: 'map' };
 const CARD_SHARE = 0.46;
 const CHOOSER_SHARE = 0.55;
+export const LAYERS_SHARE = 0.55;
 const NO_PLACES: LatLon[] = [];
 
 export interface MapFocus {
@@ -34,6 +35,12 @@ export interface MapFocus {
   onTap: (touch: MapTouch) => void;
   onLongPress: (touch: MapTouch) => void;
   onBox: (from: XY, to: XY) => void;
+}
+
+/** A panel's switches change the map, so what was in its middle stays in sight above the panel. */
+function panelShare({ on }: Focus): number {
+  if (on === 'layers') return LAYERS_SHARE;
+  return on === 'visibility' ? VISIBILITY_SHEET_SHARE : 0;
 }
 
 function ringedBy(focus: Focus, sights: Sights): LatLon[] {
@@ -53,8 +60,7 @@ export function useMapFocus(sights: Sights, camera: MapCamera): MapFocus {
     if (next.on === 'marker') camera.keepInSight(next.marker, CARD_SHARE);
     else if (next.on === 'place') camera.keepInSight(next.place, CARD_SHARE);
     else if (next.on === 'stack') camera.keepInSight(next.markers[0], CHOOSER_SHARE);
-    else if (next.on === 'visibility') camera.makeRoom(VISIBILITY_SHEET_SHARE);
-    else if (focus.on === 'visibility') camera.makeRoom(-VISIBILITY_SHEET_SHARE);
+    else if (panelShare(next) !== panelShare(focus)) camera.makeRoom(panelShare(next) - panelShare(focus));
     setFocus(next);
   }
 

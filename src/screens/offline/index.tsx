@@ -18,7 +18,9 @@ const BUNDLED_SCENES = indexedScenes(SCENE_INDEX, SCENE_FILES);
 
 export function OfflineScreen({ navigation, route }: ScreenProps<'Offline'>): ReactElement {
   const [tab, setTab] = useState('Imagery');
-  const [viewport, setViewport] = useState({ ...route.params.viewport, bearingDeg: 0 });
+  // This map is half as high as the one that was left, so it stands back to show the same ground.
+  const left = route.params.viewport;
+  const [viewport, setViewport] = useState({ ...left, zoom: Math.max(0, left.zoom - 1), bearingDeg: 0 });
   const [rectangle, setRectangle] = useState<Bbox | null>(null);
   return (
     <Screen title="Offline download" onBack={navigation.goBack}>

@@ -40,7 +40,7 @@ export function MapButtons({ children, tools }: { children: ReactNode; tools: Re
 const styles = StyleSheet.create({
   column: {
     position: 'absolute',
-    top: 120,
+    top: 140,
     left: 0,
     right: size.gutter + (size.control - SIDE) / 2,
     bottom: 16 + size.control + size.gap,
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
-  tools: { left: size.gap, flexWrap: 'wrap' },
+  tools: { left: size.gap, bottom: 16 + (size.control - SIDE) / 2, flexWrap: 'wrap' },
   button: {
     width: SIDE,
     height: SIDE,

@@ -10,15 +10,13 @@ import { LayersPanel } from '../layers/LayersPanel';
 import type { StackedLayer } from '../layers/useLayerStack';
 import type { CompassLock } from '../useCompassLock';
 import type { MapCamera } from '../useMapCamera';
-import type { MapFocus } from '../useMapFocus';
+import { LAYERS_SHARE, type MapFocus } from '../useMapFocus';
 import { BoxSelection } from './BoxSelection';
 import { MapButton, MapButtons } from './MapButtons';
 import { MarkerCard } from './MarkerCard';
 import { PlaceCard } from './PlaceCard';
 import { StackChooser } from './StackChooser';
 import { TrackButton } from './TrackButton';
-
-const LAYERS_SHARE = 0.55;
 
 interface Props {
   stack: readonly StackedLayer[];

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
@@ -6,15 +6,17 @@ import { Banner } from '@/components/Banner';
 import { IconAction } from '@/components/IconAction';
 import { SavedViewSwitcher } from '@/components/SavedViewSwitcher';
 import { VisibilityChip } from '@/components/VisibilityChip';
+import { CREDITS_HEIGHT } from '@/device/mapViewProps';
 
 interface Props {
   /** A card or a sheet is up, and leaves no room for banners. */
   quiet: boolean;
   denied: boolean;
   empty: boolean;
+  children: ReactNode;
 }
 
-export const MapNotices = memo(function MapNotices({ quiet, denied, empty }: Props): ReactElement {
+export function MapNotices({ quiet, denied, empty, children }: Props): ReactElement {
   const [dismissed, setDismissed] = useState(false);
   const warns = denied && !dismissed;
   return (
@@ -23,6 +25,7 @@ export const MapNotices = memo(function MapNotices({ quiet, denied, empty }: Pro
         <VisibilityChip />
         <SavedViewSwitcher />
       </View>
+      {children}
       {!quiet && warns && (
         <View style={styles.warning}>
           <View style={styles.fill}>
@@ -36,12 +39,12 @@ export const MapNotices = memo(function MapNotices({ quiet, denied, empty }: Pro
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   notices: {
     position: 'absolute',
-    top: 8,
+    top: CREDITS_HEIGHT + 4,
     left: size.gap,
     right: size.gap,
     gap: 6,

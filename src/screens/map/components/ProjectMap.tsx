@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
+import { MapView } from '@/device/MapView';
+import type { MapHandle } from '@/device/mapViewProps';
 import type { MapSize } from '@/mapping/viewport';
 
 import { ShapeEditor } from '../layers/ShapeEditor';
@@ -11,14 +13,15 @@ import { useMapCamera } from '../useMapCamera';
 import { useMapDescription } from '../useMapDescription';
 import { useMapFocus } from '../useMapFocus';
 import { useGpsInFront, useScene } from '../useScene';
+import { AzimuthPlate } from './AzimuthPlate';
 import { MapFoot } from './MapFoot';
 import { MapNotices } from './MapNotices';
 import { ScaleBar } from './ScaleBar';
-import { TurningMap } from './TurningMap';
 
 export function ProjectMap({ size, token }: { size: MapSize; token: string }): ReactElement {
   const inFront = useIsFocused();
-  const lock = useCompassLock();
+  const view = useRef<MapHandle>(null);
+  const lock = useCompassLock(view);
   const scene = useScene();
   const gps = useGpsInFront();
   const camera = useMapCamera(size, scene, gps.fix);
@@ -32,9 +35,8 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   ]);
   return (
     <>
-      <TurningMap
-        lock={lock}
-        still={draws || (doing.focus.on === 'selection' && doing.focus.boxing)}
+      <MapView
+        ref={view}
         description={description}
         goal={camera.goal}
         token={token}
@@ -49,7 +51,16 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
             quiet={draws || doing.focus.on !== 'map' || lock.declinationDeg !== null}
             denied={gps.problem === 'denied'}
             empty={scene.sights.point.total + scene.sights.hole.total === 0}
-          />
+          >
+            {lock.declinationDeg !== null && (
+              <AzimuthPlate
+                declinationDeg={lock.declinationDeg}
+                still={draws || (doing.focus.on === 'selection' && doing.focus.boxing)}
+                onTurn={(bearingDeg) => view.current?.turnTo(bearingDeg)}
+                onRelease={lock.release}
+              />
+            )}
+          </MapNotices>
           {drawing.draft ? (
             <ShapeEditor draft={drawing.draft} />
           ) : (

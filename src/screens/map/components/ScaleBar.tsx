@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { mapColors, palette, size } from '@/assets/theme';
+import { mapColors, palette } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
+import { CREDITS_HEIGHT } from '@/device/mapViewProps';
 import { useSettings } from '@/hooks/useSettings';
 import { scaleBar } from '@/mapping/measures';
 import type { Viewport } from '@/mapping/viewport';
 
-const LONGEST_PX = 120;
+const LONGEST_PX = 100;
 
 export function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
   const { label, widthPx } = scaleBar(viewport, useSettings().lengthUnit, LONGEST_PX);
@@ -20,15 +21,17 @@ export function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Above the imagery's logo and credits.
+  // Beside the imagery's logo and credits.
   plate: {
     position: 'absolute',
-    left: size.gap,
-    bottom: 46,
+    top: 0,
+    right: 0,
+    minHeight: CREDITS_HEIGHT,
+    alignItems: 'flex-end',
     paddingHorizontal: 8,
     paddingTop: 3,
-    paddingBottom: 6,
-    borderRadius: 6,
+    paddingBottom: 5,
+    borderBottomLeftRadius: 6,
     backgroundColor: mapColors.plate,
     pointerEvents: 'none',
   },

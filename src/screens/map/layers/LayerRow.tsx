@@ -40,7 +40,10 @@ export function LayerRow({ name, detail, icon, on, onSwitch, onPress, drag, chil
         offset !== null && { zIndex: 1, transform: [{ translateY: offset }] },
       ]}
     >
-      <View style={styles.row} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View
+        style={styles.row}
+        onLayout={({ nativeEvent }) => children || setHeight(nativeEvent.layout.height)}
+      >
         {drag ? (
           <GestureDetector gesture={pan}>
             <View aria-hidden collapsable={false} testID={`handle ${name}`} style={styles.end}>
@@ -59,7 +62,7 @@ export function LayerRow({ name, detail, icon, on, onSwitch, onPress, drag, chil
           style={styles.name}
         >
           <View style={styles.text}>
-            <AppText numberOfLines={1}>{name}</AppText>
+            <AppText numberOfLines={children ? undefined : 1}>{name}</AppText>
             <AppText variant="meta" tone="label" numberOfLines={1}>
               {drag && <Icon name={icon} size={12} tone="label" />}
               {drag ? ` ${detail}` : detail}
@@ -91,6 +94,6 @@ const styles = StyleSheet.create({
   row: { minHeight: size.control, flexDirection: 'row' },
   end: { width: size.smallControl, alignItems: 'center', justifyContent: 'center' },
   name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2, paddingVertical: 6 },
   toggle: { paddingHorizontal: 10, justifyContent: 'center' },
 });

@@ -5,12 +5,14 @@ import { useThrottledCallback } from 'use-debounce';
 import { mapColors, size } from '@/assets/theme';
 import { Chip } from '@/components/Chip';
 import { MapView } from '@/device/MapView';
+import { useRegions } from '@/hooks/useImagery';
 import { useMapboxAccess } from '@/hooks/useMapbox';
-import { NOTHING, stacked } from '@/mapping/description';
-import { rectangleMap } from '@/mapping/imagery/regionDrawing';
+import { stacked } from '@/mapping/description';
+import { chosenOutline, regionOutlines } from '@/mapping/imagery/regionDrawing';
 import { type Bbox, bboxBetween } from '@/mapping/imagery/tiles';
 import type { Viewport, XY } from '@/mapping/viewport';
 import { BoxDrawer } from '@/screens/map/components/BoxSelection';
+import { ScaleBar } from '@/screens/map/components/ScaleBar';
 import { partsOf, useLayerStack } from '@/screens/map/layers/useLayerStack';
 import { useMapDescription } from '@/screens/map/useMapDescription';
 import { useGpsInFront, useScene } from '@/screens/map/useScene';
@@ -40,7 +42,9 @@ export function AreaMap({ viewport, onViewport, rectangle, onRectangle }: Props)
     NO_PLACES,
     partsOf(useLayerStack()),
   );
-  const outline = useMemo(() => (rectangle ? rectangleMap(rectangle) : NOTHING), [rectangle]);
+  const regions = useRegions();
+  const held = useMemo(() => regionOutlines(regions.map(({ bbox }) => bbox)), [regions]);
+  const outline = useMemo(() => chosenOutline(rectangle ? [rectangle] : []), [rectangle]);
 
   function moved(change: Partial<Viewport>): void {
     exact.current = { ...exact.current, ...change };
@@ -63,13 +67,14 @@ export function AreaMap({ viewport, onViewport, rectangle, onRectangle }: Props)
       }) => height > 0 && moved({ width, height })}
     >
       <MapView
-        description={stacked([ground, outline])}
+        description={stacked([ground, held, outline])}
         goal={goal}
         token={token}
         onCamera={moved}
         onTap={ignore}
         onLongPress={ignore}
       />
+      <ScaleBar viewport={viewport} />
       {drawing && <BoxDrawer onBox={onBox} />}
       <View style={styles.tool}>
         <Chip
@@ -84,5 +89,5 @@ export function AreaMap({ viewport, onViewport, rectangle, onRectangle }: Props)
 
 const styles = StyleSheet.create({
   frame: { height: '42%', overflow: 'hidden', backgroundColor: mapColors.ground },
-  tool: { position: 'absolute', top: 8, left: size.gutter },
+  tool: { position: 'absolute', bottom: 8, left: size.gutter },
 });
