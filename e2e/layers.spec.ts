@@ -82,6 +82,18 @@ test('a KMZ is drawn, reordered against imagery, faded and hidden @check-09', as
   await expectPixel(page, [128, 128, 128]);
   await page.getByRole('switch', { name: 'Geology' }).click();
   await expectPixel(page, MAGENTA);
+  // A trial click fails on anything that is covered.
+  await page.getByRole('link', { name: '© Mapbox' }).click({ trial: true });
+
+  await button(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Layer name' }).fill('Sheet 3136');
+  await button(page, 'Save').click();
+  await page.getByRole('switch', { name: 'Sheet 3136' }).click();
+  await expectPixel(page, [128, 128, 128]);
+  await button(page, 'Delete').click();
+  await expectPixel(page, MAGENTA);
+  await button(page, 'Undo').click();
+  await expectPixel(page, [128, 128, 128]);
 });
 
 test('a drawing survives a kill, and is saved, edited, exported and deleted', async ({ page }) => {

@@ -68,7 +68,10 @@ async function main([bundleFolder, ...args]: string[]): Promise<void> {
   const warped = synthetic
     ? warp(SYNTHETIC_STACK)
     : await readBandStack(file, ZERO_LEVELS[units], values.bands?.split(',').map(Number))
-        .then(warp)
+        .then((stack) => {
+          console.error(`Blue, red, SWIR1 and SWIR2 are read from bands ${stack.bands!.join(', ')}.`);
+          return warp(stack);
+        })
         .catch((cause: Error) => Promise.reject(new Error(`${file} cannot be used. ${cause.message}`)));
   const name = values.name ?? (synthetic ? 'Synthetic sample' : path.parse(file).name);
   const folder = values.bundle ? bundleFolder : (values.out ?? '.');

@@ -1,9 +1,11 @@
+import { join } from 'node:path';
+
 import { SCENE_FILES, SCENE_INDEX } from '@/assets/scenes';
 import { readScene } from '@/mapping/scenes/sceneFile';
 import { addSceneLayer } from '@/mapping/scenes/sceneLayer';
 import { indexedScenes } from '@/mapping/scenes/sceneSource';
 
-import { readBandStack } from '../scripts/scenes/bandStack';
+import { readBandStack, ZERO_LEVELS } from '../scripts/scenes/bandStack';
 import { FORMULAS, warp } from '../scripts/scenes/composites';
 import { memoryProject } from './support/projects';
 import { referencePath, referenceText, testWithReference } from './support/reference';
@@ -23,6 +25,24 @@ testWithReference('real scenes give the reference ratios and bounding boxes', as
     }
     warp(stack).bbox.forEach((edge, side) => expect(edge).toBeCloseTo(bbox_wgs84[side], 4));
   }
+});
+
+describe('a Sentinel-2 stack', () => {
+  // Synthetic, from GDAL. Reflectance is 0.10 in blue, 0.25 in red, 0.36 in SWIR1 and 0.24 in SWIR2.
+  const stackOf = (name, units) => readBandStack(join(__dirname, 'fixtures', name), ZERO_LEVELS[units]);
+
+  test.each([
+    ['in the order of wavelength, with no names', 'sentinel-unnamed.tif'],
+    ['in the order of the file names, where B8A comes last', 'sentinel-named.tif'],
+  ])('%s gives the ratios of its reflectances', async (_, name) => {
+    const pixel = (await stackOf(name, 'sentinel')).at(1, 1);
+    expect(FORMULAS.iron_oxide(pixel)[0]).toBeCloseTo(2.5, 9);
+    expect(FORMULAS.clay(pixel)[0]).toBeCloseTo(1.5, 9);
+  });
+
+  test('is refused under units that its own offset contradicts', async () => {
+    await expect(stackOf('sentinel-named.tif', 'reflectance')).rejects.toThrow('zero reflectance at 1000');
+  });
 });
 
 test('a file that is no GeoTIFF is refused', async () => {

@@ -2,8 +2,12 @@
 import '@rnmapbox/maps/setup-jest';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { NativeModules } from 'react-native';
 
+import { regionMap } from '@/mapping/imagery/regionDrawing';
+import { picturesMap } from '@/mapping/layerDrawing';
+import { writeFile } from '@/storage/fileStore';
 import { annotationsOf } from '@/mapping/annotations';
 import { stacked } from '@/mapping/description';
 import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
@@ -13,7 +17,9 @@ import { holeFields, pointFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 import { Viewer } from '@test/support/viewer';
 
+import { deviceFiles } from './files';
 import { MapView } from './MapView';
+import { storedTileTemplate } from './storedTiles';
 
 jest.mock('./mapGlyphs', () => ({ unpackGlyphs: async () => 'file:///cache/{fontstack}-{range}.pbf' }));
 
@@ -25,7 +31,7 @@ const natives = (pattern) =>
   screen.root.findAll(({ type }) => typeof type === 'string' && pattern.test(type));
 const nativeWithId = (pattern, id) => natives(pattern).find(({ props }) => props.id === id).props;
 
-async function mount() {
+async function mount(beforeLayout = {}) {
   const project = await memoryProject();
   await project.saveAll([
     ...['P1', 'P2', 'P3'].map((id) => ({ kind: 'point', id, fields: pointFields({ name: id }) })),
@@ -42,9 +48,12 @@ async function mount() {
   ];
   const describe = () => stacked([...others, ...Object.values(map.describe(viewer.sights, drawing))]);
   const handlers = { onCamera: jest.fn(), onTap: jest.fn(), onLongPress: jest.fn() };
-  const element = () => <MapView description={describe()} goal={goal} token="pk.a.b" {...handlers} />;
+  const element = (props) => (
+    <MapView description={describe()} goal={goal} token="pk.a.b" {...handlers} {...props} />
+  );
   render(element());
   await act(async () => {});
+  screen.rerender(element(beforeLayout));
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 360, height: 616 } } });
   return { viewer, describe, handlers, redraw: () => screen.rerender(element()) };
 }
@@ -88,6 +97,43 @@ test('a switch changes a filter, and does not turn the markers into text again',
     false,
     true,
   ]);
+});
+
+test('a goal that comes before the layout is where the map starts', async () => {
+  await mount({ goal: { centre: { lat: 1, lon: 2 }, zoom: 3 } });
+  const { defaultStop } = natives(/Camera$/)[0].props;
+  expect(defaultStop.zoom).toBe(3);
+  expect(JSON.parse(defaultStop.centerCoordinate).geometry.coordinates).toEqual([2, 1]);
+});
+
+test('stored tiles and pictures reach the native map by their file addresses', async () => {
+  const region = {
+    id: 'r',
+    status: 'complete',
+    stored: 9,
+    bbox: [121, -31, 122, -30],
+    minZoom: 8,
+    maxZoom: 16,
+  };
+  const corners = [
+    [1, 2],
+    [2, 2],
+    [2, 1],
+    [1, 1],
+  ];
+  const description = stacked([
+    regionMap(region, storedTileTemplate('imagery/r')),
+    picturesMap('l', [{ file: 'a.png', corners, opacity: 1 }], { 'a.png': 'file:///a.png' }),
+  ]);
+  await mount({ description });
+  const { tileUrlTemplates, ...tiles } = natives(/RasterSource$/)[0].props;
+  expect(tiles).toMatchObject({ minZoomLevel: 8, maxZoomLevel: 16, sourceBounds: region.bbox });
+  expect(natives(/ImageSource$/)[0].props).toMatchObject({ url: 'file:///a.png', coordinates: corners });
+
+  await writeFile(deviceFiles, 'imagery/r/8/214/150.jpg', 'tile');
+  const address = tileUrlTemplates[0].replace('{z}', '8').replace('{x}', '214').replace('{y}', '150');
+  expect(address).toMatch(/^file:\/\/\//);
+  expect(await new File(address).text()).toBe('tile');
 });
 
 test('a tap gives its place, wrapped, and its point on the screen', async () => {

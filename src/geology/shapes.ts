@@ -20,7 +20,8 @@ export function partFrom(type: Part['type'], paths: readonly Vertex[][]): Part {
 
 export const LEAST_VERTICES = { Point: 1, LineString: 2, Polygon: 3 } as const;
 
-function cornersAround(part: Part): Vertex[] {
+/** South-west and north-east; for a point, itself. */
+export function cornersAround(part: Part): Vertex[] {
   if (part.type === 'Point') return [part.coordinates];
   const path = part.type === 'LineString' ? part.coordinates : (part.coordinates[0] ?? []);
   if (path.length === 0) return [];

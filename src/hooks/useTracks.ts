@@ -15,8 +15,11 @@ export function useRecording(): Recording | null {
 
 /** Oldest first. The one being recorded has its vertices so far. */
 export function useTracks(): Track[] {
+  return useTracksWith(useRecording());
+}
+
+export function useTracksWith(recording: Recording | null): Track[] {
   const stored = useRecords('track');
-  const recording = useRecording();
   return useMemo(
     () =>
       stored

@@ -2,20 +2,14 @@
 import type { Feature } from 'geojson';
 
 import { mapColors } from '@/assets/theme';
+import type { LatLon } from '@/coordinates/position';
 import type { Part, ShapeFields, Vertex } from '@/geology/layer';
-import { LEAST_VERTICES, partFrom, pathsOf, placeOf } from '@/geology/shapes';
+import { cornersAround, LEAST_VERTICES, partFrom, pathsOf, placeOf } from '@/geology/shapes';
 
-import {
-  lonLat,
-  type MapDescription,
-  type MapLayer,
-  pointFeature,
-  shapeSource,
-  stacked,
-} from './description';
+import { type MapDescription, type MapLayer, pointFeature, shapeSource, stacked } from './description';
 import { shapesMap } from './layerDrawing';
 import type { ShapeDraft } from './shapeDraft';
-import { toPlace, toScreen, type Viewport, type XY } from './viewport';
+import { toPlace, toScreen, type Viewport, worldWidth, type XY } from './viewport';
 
 type Held = NonNullable<ShapeDraft['held']>;
 type Parts = ShapeDraft['parts'];
@@ -68,14 +62,27 @@ function touched(parts: Parts, viewport: Viewport, at: XY): { vertex?: Held; edg
   return found;
 }
 
+/** The copy of a longitude that is nearest another, which may lie past 180. */
+const lonNear = (lon: number, other: number): number => lon + 360 * Math.round((other - lon) / 360);
+
+/** Spares a large layer the projection of all its vertices at each tap. */
+function mayReach(part: Part, { lat, lon }: LatLon, reachDeg: number): boolean {
+  const [low, high = low] = cornersAround(part);
+  if (!low || lat < low[1] - reachDeg || lat > high[1] + reachDeg) return false;
+  const near = lonNear(lon, (low[0] + high[0]) / 2);
+  return near >= low[0] - reachDeg && near <= high[0] + reachDeg;
+}
+
 /** Of shapes listed topmost first: one whose line is tapped wins over a polygon around the tap. */
 export function shapeAt<T extends ShapeFields>(
   shapes: readonly T[],
   viewport: Viewport,
   at: XY,
 ): T | undefined {
+  const [place, reachDeg] = [toPlace(viewport, at), (360 * REACH_PX) / worldWidth(viewport.zoom)];
   let around: T | undefined;
   for (const shape of shapes) {
+    if (!shape.parts.some((part) => mayReach(part, place, reachDeg))) continue;
     const { edge, inside } = touched(opened(shape.parts), viewport, at);
     if (edge && !inside) return shape;
     if (inside) around ??= shape;
@@ -92,7 +99,10 @@ function spliced(draft: ShapeDraft, where: Held, removed: number, ...added: Vert
 /** A new shape grows at its end. A saved one takes a new vertex on an edge, so a stray tap changes nothing. */
 export function afterTap(draft: ShapeDraft, isNew: boolean, viewport: Viewport, at: XY): ShapeDraft {
   const { held, parts } = draft;
-  const here = lonLat(toPlace(viewport, at));
+  const { lat, lon } = toPlace(viewport, at);
+  // A line over the antimeridian runs on past 180, and not back round the world.
+  const start = parts[0].type === 'Point' ? undefined : parts[0].paths[0][0];
+  const here = [lonNear(lon, start?.[0] ?? lon), lat];
   if (held)
     return spliced(draft, held, 1, [...here, ...parts[held.part].paths[held.path][held.vertex].slice(2)]);
   if (parts.length === 1 && parts[0].type === 'Point')

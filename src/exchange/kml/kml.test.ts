@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
 
+import { courseBetween } from '@/coordinates/geodesic';
 import { fieldsOf } from '@/geology/records';
-import { placesOf } from '@/geology/shapes';
+import { placeOf, placesOf } from '@/geology/shapes';
 import { bytesSource } from '@/storage/projectFiles';
+import { cloned, send } from '@test/support/archives';
 import { memoryProject } from '@test/support/projects';
+import { TILE } from '@test/support/tileServer';
 import { describeWithReference, referencePath, referenceText } from '@test/support/reference';
 
 import { importLayer, layerKmz } from './layerFiles';
@@ -28,6 +31,7 @@ test('empty coordinates are skipped and counted, under an undeclared prefix too'
 test.each([
   ['cut short', kml(point('1,2')).slice(0, -17), /ends too soon/],
   ['misnested', '<kml>\n<Folder></kml>', /line 2/],
+  ['empty', '', /is empty/],
   ['a table', 'lat,lon', /not a KML/],
   ['too deep', kml('<Folder>'.repeat(101) + '</Folder>'.repeat(101)), /deeper than 100/],
   ['oversized', new Uint8Array(51 * 2 ** 20), /50 MB/],
@@ -99,10 +103,65 @@ test.each(['\r\n', '\r'])('line ends of %j read as any other', async (end) => {
   expect(placemarks[0].description).toBe('a\nb');
 });
 
-test('edits to different shapes write versions of different records', async () => {
+test('a long file keeps its letters and line ends wherever it is cut for decoding', async () => {
+  // Five bytes, so the cuts fall at every place in it.
+  const text = 'Ж\r\na'.repeat(300_000);
+  const { placemarks } = await readKml(file(kml(point('1,2', `<description>${text}</description>`))));
+  expect(placemarks[0].description === 'Ж\na'.repeat(300_000)).toBe(true);
+});
+
+test('a rotated overlay turns anticlockwise on the ground, and is exported so', async () => {
+  // At 60° south this box is square on the ground.
+  const box = '<north>-59.99</north><south>-60.01</south><west>9.98</west><east>10.02</east>';
+  const overlay = `<GroundOverlay><Icon><href>a.png</href></Icon><LatLonBox>${box}<rotation>30</rotation></LatLonBox></GroundOverlay>`;
   const project = await memoryProject();
-  await importLayer(project, file(kml(point('1,2') + point('3,4'))));
-  const [layer, [first, second]] = [project.all('layer')[0], project.all('shape')];
-  await project.save('shape', first.id, { ...fieldsOf(first), name: 'Moved' });
-  expect([project.get('layer', layer.id), project.get('shape', second.id)]).toEqual([layer, second]);
+  const { layerId } = await importLayer(
+    project,
+    file(zipSync({ 'doc.kml': strToU8(kml(overlay)), 'a.png': TILE })),
+  );
+  const [{ corners }] = project.get('layer', layerId).pictures;
+  const bearings = corners.map((corner) => courseBetween({ lat: -60, lon: 10 }, placeOf(corner)).bearingDeg);
+  expect(bearings).toEqual([285, 15, 105, 195].map((bearing) => expect.closeTo(bearing, 0)));
+  expect((await readKml(file(await layerKmz(project, layerId)))).overlays[0].corners).toEqual(corners);
+});
+
+describe('one layer on two devices', () => {
+  async function pair() {
+    const here = await memoryProject();
+    const marks = point('1,2', '<name>A</name>') + point('3,4', '<name>B</name>');
+    const { layerId } = await importLayer(here, file(kml(marks)));
+    return { here, there: await cloned(here, 'tablet'), layerId };
+  }
+  const named = (project, name) => project.all('shape').find((shape) => shape.name === name);
+  const copy = (project, from, name, id = named(project, from).id) =>
+    project.save('shape', id, { ...fieldsOf(named(project, from)), name });
+  const names = (project, layerId) =>
+    project
+      .childrenOf('shape', layerId)
+      .map(({ name }) => name)
+      .sort();
+
+  test('keeps the shapes that each drew and edited, and a new name', async () => {
+    const { here, there, layerId } = await pair();
+    await copy(here, 'A', 'A edited');
+    await copy(here, 'B', 'Gossan', here.newId());
+    await copy(there, 'B', 'B edited');
+    await copy(there, 'A', 'Fault', there.newId());
+    await there.save('layer', layerId, { ...fieldsOf(there.get('layer', layerId)), name: 'Geology' });
+    await send(there, here);
+    await send(here, there);
+    for (const project of [here, there]) {
+      expect(names(project, layerId)).toEqual(['A edited', 'B edited', 'Fault', 'Gossan']);
+      expect(project.all('layer')).toMatchObject([{ name: 'Geology' }]);
+    }
+  });
+
+  test('comes back whole where one deleted it while the other drew in it', async () => {
+    const { here, there, layerId } = await pair();
+    await here.remove(layerId);
+    await copy(there, 'A', 'Fault', there.newId());
+    await send(there, here);
+    expect(here.get('layer', layerId)).toBeDefined();
+    expect(names(here, layerId)).toEqual(['A', 'B', 'Fault']);
+  });
 });

@@ -34,6 +34,7 @@ interface Bundle {
 const plainPath = (path: string): string => path.replace(/\\/g, '/').toLowerCase();
 
 async function bundleOf(file: KmlFile): Promise<Bundle> {
+  if (file.size === 0) throw new Error('It is empty. Copy it to this device again.');
   const [first, second] = await file.read(0, 2);
   if (first !== 0x50 || second !== 0x4b) {
     if (file.size > MAX_KML_BYTES) throw new Error(TOO_LARGE);

@@ -1,6 +1,4 @@
-// A map that is not in front hears of no save, switch or fix. It catches up when it comes back.
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { gpsState, type GpsState, watchGps } from '@/device/location';
 import { useProject } from '@/hooks/useProject';
@@ -9,6 +7,8 @@ import { store } from '@/state/store';
 import type { OpenProject } from '@/storage/openProject';
 import type { Sights } from '@/visibility/sight';
 import type { View } from '@/visibility/view';
+
+import { useWhileSeen } from './useWhileSeen';
 
 export interface Scene {
   sights: Sights;
@@ -25,25 +25,19 @@ function sceneOf(project: OpenProject, last?: Scene): Scene {
 
 export function useScene(): Scene {
   const project = useProject();
-  const [scene, setScene] = useState(() => sceneOf(project));
-  useFocusEffect(
-    useCallback(() => {
-      const update = (): void => setScene((last) => sceneOf(project, last));
-      update();
-      return watchSights(project, update);
-    }, [project]),
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [project.subscribe(onChange), store.subscribe(onChange)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [project],
   );
-  return scene;
+  return useWhileSeen(
+    subscribe,
+    useCallback((last?: Scene) => sceneOf(project, last), [project]),
+  );
 }
 
 export function useGpsInFront(): GpsState {
-  const [gps, setGps] = useState(gpsState);
-  useFocusEffect(
-    useCallback(() => {
-      const stop = watchGps(setGps);
-      setGps(gpsState());
-      return stop;
-    }, []),
-  );
-  return gps;
+  return useWhileSeen(watchGps, gpsState);
 }

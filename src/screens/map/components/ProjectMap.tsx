@@ -3,6 +3,7 @@ import { type ReactElement, useRef } from 'react';
 
 import { MapView } from '@/device/MapView';
 import type { MapHandle } from '@/device/mapViewProps';
+import { stacked } from '@/mapping/description';
 import type { MapSize } from '@/mapping/viewport';
 
 import { ShapeEditor } from '../layers/ShapeEditor';
@@ -29,15 +30,12 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const stack = useLayerStack();
   const drawing = useDrawing(stack, camera);
   const draws = drawing.draft !== null || doing.focus.on === 'draw';
-  const description = useMapDescription(scene, camera.viewport, gps, doing.ringed, [
-    ...partsOf(stack),
-    drawing.description,
-  ]);
+  const drawn = useMapDescription(scene, camera.viewport, gps, doing.ringed, partsOf(stack));
   return (
     <>
       <MapView
         ref={view}
-        description={description}
+        description={stacked([drawn, drawing.description])}
         goal={camera.goal}
         token={token}
         onCamera={camera.onCamera}

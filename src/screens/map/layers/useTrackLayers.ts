@@ -3,10 +3,12 @@ import { fieldsOf } from '@/geology/records';
 import { trackDetail } from '@/geology/trackText';
 import { useProject } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
-import { useRemoveTrack, useTracks } from '@/hooks/useTracks';
+import { useRemoveTrack, useTracksWith } from '@/hooks/useTracks';
 import type { MapDescription } from '@/mapping/description';
 import { trackMap } from '@/mapping/trackDrawing';
+import { trackRecorder } from '@/state/trackRecording';
 
+import { useWhileSeen } from '../useWhileSeen';
 import type { LayerEntry } from './entry';
 
 const drawn = new WeakMap<readonly Fix[], MapDescription>();
@@ -21,7 +23,8 @@ export function useTrackLayers(): LayerEntry[] {
   const project = useProject();
   const remove = useRemoveTrack();
   const { lengthUnit } = useSettings();
-  return useTracks().map((track) => ({
+  const recording = useWhileSeen(trackRecorder.subscribe, trackRecorder.current);
+  return useTracksWith(recording).map((track) => ({
     id: track.id,
     name: track.name,
     detail: `Track · ${trackDetail(track, lengthUnit)}`,
