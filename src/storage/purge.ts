@@ -9,10 +9,12 @@ const FILE_FOLDERS = ['media', 'thumbnails'];
 
 const hashOf = (name: string): string | undefined => /[0-9a-f]{64}/.exec(name)?.[0];
 
-/** The deleted records that the last full archive holds. */
+/** The deleted records that the last full archive holds. What was deleted with one is not counted again. */
 export async function countPurgeable(project: OpenProject): Promise<number> {
   const allowed = await inFullArchive(project);
-  return project.deletedRecords().filter(({ kind, id }) => project.headsOf(kind, id).every(allowed)).length;
+  return project
+    .deletedRecords()
+    .filter(({ kind, id, deletedWith }) => !deletedWith && project.headsOf(kind, id).every(allowed)).length;
 }
 
 /** Removes their content for good, then every file that no record lists, such as a copy cut short. */

@@ -11,7 +11,7 @@ import { z } from 'zod';
 
 import { cloned, exported, merged, send, versionsOf } from '@test/support/archives';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
-import { memoryProject, reopened } from '@test/support/projects';
+import { memoryProject, memoryShelf, reopened } from '@test/support/projects';
 import { withArrivingMarkers } from './projectArchive';
 import { findingsOf, separateCopy } from './review';
 
@@ -109,13 +109,14 @@ test('a deletion travels, and a third device does not bring the record back', as
   expect((await send(a, b)).counts.deleted).toBe(1);
   await send(c, b);
   expect(b.all('point')).toEqual([]);
+  expect((await send(a, memoryShelf())).counts).toMatchObject({ new: 2, identical: 0, deleted: 0 });
 });
 
 test('an edit outlives a deletion, flagged, and an edited hole keeps its runs', async () => {
   const [a, b] = await team();
   await a.remove('h');
   await b.save('hole', 'h', holeFields({ name: 'Renamed' }));
-  await send(b, a);
+  expect((await send(b, a)).counts.conflicting).toBe(1);
   expect([a.disputeOf('h'), runIds(a)]).toEqual(['editedAndDeleted', ['r1']]);
   await a.resolve(a.get('hole', 'h')!);
   expect([a.index.disputed(), runIds(a)]).toEqual([[], ['r1']]);

@@ -12,7 +12,7 @@ import type { ZipEntry } from '../zip/readZip';
 import { copyFiles, type Destination, filesToCopy } from './copyFiles';
 import type { Archive } from './readArchive';
 
-export type Outcome = 'new' | 'identical' | 'updated' | 'deleted' | 'conflicting';
+type Outcome = 'new' | 'identical' | 'updated' | 'deleted' | 'conflicting';
 
 export interface MergePlan {
   /** Of the archive's records. One that is older than this device's counts as identical. */
@@ -28,15 +28,17 @@ export interface MergePlan {
 
 const STEP = 1000;
 
+/** Null for the deletion of a record that this device never had. */
 function outcomeOf(
   { kind, id }: AnyRecord,
   changed: boolean,
   before: RecordIndex,
   after: RecordIndex,
-): Outcome {
+): Outcome | null {
   const [was, is] = [before.get(kind, id), after.get(kind, id)];
-  if (after.disputeOf(id) && (changed || !before.disputeOf(id))) return 'conflicting';
-  if (!is) return was ? 'deleted' : 'identical';
+  // What came back with its parent is part of the parent's conflict.
+  if (after.disputeOf(id) && !is?.deletedWith && (changed || !before.disputeOf(id))) return 'conflicting';
+  if (!is) return was ? 'deleted' : before.latest(kind, id) ? 'identical' : null;
   if (!was) return 'new';
   return was === is || saySame(was, is) ? 'identical' : 'updated';
 }
@@ -108,7 +110,8 @@ export async function planMerge(
     seen.add(version.id);
     const outcome = outcomeOf(version, changedIds.has(version.id), before, after);
     // The project's own settings are a record only to the user who must choose between two.
-    if (version.kind !== 'project' || outcome === 'updated' || outcome === 'conflicting') counts[outcome]++;
+    const matters = version.kind !== 'project' || outcome === 'updated' || outcome === 'conflicting';
+    if (outcome && matters) counts[outcome]++;
     if (!before.latest(version.kind, version.id)) newIds.add(version.id);
   }
   const destination = { files: into.files, folder: folderOf(projectId) };

@@ -13,5 +13,5 @@ export const CONVENTIONS = [
   'A hole’s dip is negative downward. A structure’s dip is 0 to 90.',
   'Alpha is the angle to the core axis. Beta is clockwise, looking down the hole, from the orientation line to the down-hole end of the ellipse.',
   'TCR, SCR and RQD are percentages of the run’s length, capped at 100. RQD counts pieces of 10 cm or more.',
-  'A blank means not measured, and is not zero.',
+  'A blank or a dash means not measured, and is not zero.',
 ];

@@ -18,12 +18,12 @@ import { runsExport } from '../tables/runsTable';
 import { samplesTable } from '../tables/samplesTable';
 import { flagsCell } from '../tables/table';
 import { CONVENTIONS } from './conventions';
-import { printedPage, row, section } from './printedPage';
+import { idCell, printedPage, row, section } from './printedPage';
 import { siteRows } from './siteRows';
 
 type Texts = Record<string, string>;
 
-const DEPTHS = ['From (m)', 'To (m)'];
+const DEPTHS = ['From\u00a0(m)', 'To\u00a0(m)'];
 const RUN_HEADINGS = [
   ...DEPTHS,
   'Recovered (m)',
@@ -113,7 +113,7 @@ function sampleRow(cells: Texts): string {
   return row([
     cells.from_m,
     cells.to_m,
-    cells.sample_id,
+    idCell(cells.sample_id),
     capitalised(cells.type),
     cells.weight_kg,
     capitalised(cells.status),

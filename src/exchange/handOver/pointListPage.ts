@@ -10,7 +10,7 @@ import type { OpenProject } from '@/storage/openProject';
 import { type OnProgress, pacer } from '@/storage/pacing';
 
 import { flagsCell } from '../tables/table';
-import { printedPage, row, section } from './printedPage';
+import { idCell, printedPage, row, section } from './printedPage';
 import type { Includes } from './tablesZip';
 
 const NOTES = ['Structures are dip direction/dip, in degrees from true north. A dash means not measured.'];
@@ -30,7 +30,7 @@ export async function pointListPage(
     );
     rows.push(
       row([
-        point.name,
+        idCell(point.name),
         positionLabel(point, project.settings).replaceAll(' ', '\u00a0').replaceAll(',\u00a0', '\n'),
         lengthLabel(point.elevM, 'm').replace(' ', '\u00a0'),
         point.accuracyM === null ? '' : accuracyLabel(point.accuracyM, 'm'),

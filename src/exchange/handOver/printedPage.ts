@@ -7,7 +7,7 @@ export interface Markup {
 }
 
 const STYLE = `
-@page { size: A4; margin: 14mm; }
+@page { size: A4; margin: 14mm; @bottom-right { content: counter(page) " of " counter(pages); font: 8pt sans-serif; } }
 body { margin: 0; font: 9pt sans-serif; color: #000; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 h1 { margin: 0; font-size: 18pt; overflow-wrap: anywhere; }
 h2 { margin: 14pt 0 4pt; font-size: 12pt; break-after: avoid; }
@@ -17,12 +17,15 @@ th, td { padding: 2pt 4pt; border-bottom: 0.5pt solid #aaa; text-align: left; ve
 th { background: #e8e8e8; }
 td { white-space: pre-wrap; }
 td:last-child { overflow-wrap: anywhere; }
+.id { width: max-content; max-width: 35mm; overflow-wrap: anywhere; }
 .bar { width: 30mm; height: 8pt; border: 0.5pt solid #555; }
 .bar div { height: 100%; }
 .note { margin: 2pt 0; font-size: 8pt; color: #444; }`;
 
-export const escaped = (text: string): string =>
-  text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+const escaped = (text: string): string => text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+/** An ID is not broken at its hyphen, unless it is very long. */
+export const idCell = (name: string): Markup => ({ html: `<div class="id">${escaped(name)}</div>` });
 
 export function row(cells: readonly (string | Markup)[]): string {
   return `<tr>${cells.map((cell) => `<td>${typeof cell === 'string' ? escaped(cell || '–') : cell.html}</td>`).join('')}</tr>`;

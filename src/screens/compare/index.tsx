@@ -67,7 +67,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
       title: 'Keep only this version?',
       message: `The version from ${dropped.join(' and ')} is dropped, on every device that merges your next archive. This cannot be undone.`,
       icon: 'git-compare-outline',
-      confirmLabel: 'Keep only it',
+      confirmLabel: 'Keep this one',
       destructive: true,
     });
     if (confirmed) await keep(kept);
@@ -119,6 +119,13 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
           kind="warning"
           message={`${DISPUTE_LABELS[dispute]}. It was deleted on ${writerOf(project, deletion)}.${inside}`}
         />
+      )}
+      {sides.length > 1 && (
+        <AppText variant="label" tone="label">
+          {edit
+            ? 'To combine them, edit yours with the pencil, then keep it.'
+            : 'Yours is used until you choose.'}
+        </AppText>
       )}
       <View style={[styles.columns, styles.heading]}>
         {live.map((side, place) => (

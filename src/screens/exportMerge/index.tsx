@@ -60,7 +60,7 @@ export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): R
     const confirmed = await ask({
       title: `Purge ${counted(purgeable, 'deleted record')}?`,
       message:
-        'Their content and media leave this device for good. Check first that your last full archive arrived where you sent it.',
+        'They leave this device for good, with their media and all else in them. Check first that your last full archive arrived where you sent it.',
       icon: 'trash-outline',
       confirmLabel: 'Purge',
       destructive: true,

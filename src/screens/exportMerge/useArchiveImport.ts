@@ -5,6 +5,7 @@ import type { PickedFile } from '@/device/pickedFile';
 import { applyMerge, type MergePlan, planMerge } from '@/exchange/archive/merge';
 import { carriedViewSchema, withArrivingMarkers } from '@/exchange/archive/projectArchive';
 import { type Archive, readArchive } from '@/exchange/archive/readArchive';
+import { counted } from '@/geology/wording';
 import type { LongJob } from '@/hooks/useLongJob';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { withArrivals } from '@/mapping/layerView';
@@ -48,7 +49,7 @@ function takeView(archive: Archive, { project, newIds }: MergePlan): void {
 
 function announce({ manifest: { name, part, parts } }: Archive, { project, counts }: MergePlan): void {
   const done = `${project ? 'Merged' : 'Imported'} ${parts > 1 ? `part ${part} of ${parts}` : name}`;
-  if (counts.conflicting > 0) notify.info(`${done}. Resolve its conflicts in Export/Merge.`);
+  if (counts.conflicting > 0) notify.info(`${done}, with ${counted(counts.conflicting, 'conflict')}`);
   else if (parts > 1 && !project) notify.info(`${done}. Merge the other parts in Export/Merge.`);
   else notify.saved(done);
 }

@@ -1,13 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { RecordCard } from '@/components/RecordCard';
+import { type CardFact, RecordCard } from '@/components/RecordCard';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
-import { findingsOf } from '@/exchange/archive/review';
+import { findingsOf, writerOf } from '@/exchange/archive/review';
 import type { AnyRecord } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
-import { capitalised } from '@/geology/wording';
+import { capitalised, momentLabel } from '@/geology/wording';
 import { useProject, useProjectRevision } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
@@ -34,11 +34,18 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
         empty={<EmptyState icon="checkmark-circle-outline" message="No conflicts, and no flagged records." />}
         renderItem={({ record, remarks }) => {
           const parent = project.parentOf(record);
+          const facts = remarks.map((text): CardFact => ({ icon: 'flag', tone: 'warning', text }));
+          // Two records that clash can look alike in all but who logged them.
+          if (!project.disputeOf(record.id))
+            facts.push({
+              icon: 'phone-portrait-outline',
+              text: `${writerOf(project, record)}, ${momentLabel(record.updatedAt)}`,
+            });
           return (
             <RecordCard
               title={capitalised(recordTitle(record, lengthUnit))}
               subtitle={parent && !parent.purged ? capitalised(recordTitle(parent, lengthUnit)) : undefined}
-              facts={remarks.map((text) => ({ icon: 'flag', tone: 'warning', text }))}
+              facts={facts}
               onPress={() => open(record)}
             />
           );

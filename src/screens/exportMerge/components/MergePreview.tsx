@@ -8,14 +8,17 @@ import { Detail } from '@/components/Detail';
 import { FieldRow } from '@/components/FieldRow';
 import { ProgressDialog } from '@/components/ProgressDialog';
 import { Screen } from '@/components/Screen';
-import type { Outcome } from '@/exchange/archive/merge';
 import { capitalised, countText, momentLabel } from '@/geology/wording';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { LongJob } from '@/hooks/useLongJob';
 
 import type { ArchiveImport, PendingImport } from '../useArchiveImport';
 
-const ROWS: Outcome[][] = [['new', 'identical'], ['updated', 'deleted'], ['conflicting']];
+const ROWS = [
+  ['new', 'identical'],
+  ['updated', 'deleted'],
+  ['conflicting', 'new media files'],
+] as const;
 
 interface Props {
   pending: PendingImport;
@@ -60,12 +63,11 @@ export function MergePreview({ pending: { archive, plan, known }, importing, job
                   key={outcome}
                   large
                   label={capitalised(outcome)}
-                  value={countText(plan.counts[outcome])}
+                  value={countText(outcome === 'new media files' ? plan.files.length : plan.counts[outcome])}
                 />
               ))}
             </FieldRow>
           ))}
-          <Detail label="Media files to copy" value={countText(plan.files.length)} />
           {plan.counts.conflicting > 0 && (
             <Banner
               kind="warning"

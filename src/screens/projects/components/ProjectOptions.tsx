@@ -42,7 +42,7 @@ export function ProjectOptions({ entry, onClose, onEdit, onChanged, onExport }: 
       : 'Its files';
     const confirmed = await ask({
       title: `Delete ${nameOf(entry)}?`,
-      message: `${content} will be removed from this device. This cannot be undone.`,
+      message: `${content} will be removed from this device. This cannot be undone: check that your last archive arrived where you sent it.`,
       icon: 'trash-outline',
       confirmLabel: 'Delete',
       destructive: true,
