@@ -50,9 +50,22 @@ test(
     await expect(row(b, 'P-002')).toBeVisible();
     await b.getByText(/^P-001 \(phone-/).click();
     await expect(b.getByText('Dolerite, says A')).toBeVisible();
+    await button(b, 'Keep theirs').click();
+    await b.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
     await button(b, 'Keep both').click();
     await expect(b.getByText('Conflict: two versions')).toHaveCount(0);
     await expect(row(b, 'P-001')).toContainText('Basalt, says B');
     await expect(b.getByRole('button', { name: /Dolerite, says A/ })).toBeVisible();
+
+    // Deleting the project exports it first, and that archive brings all of it back.
+    await button(b, 'Back').click();
+    await button(b, 'Options for Test').click();
+    await b.getByText('Delete project').click();
+    const backup = await sharedFile(b, () => button(b, 'Export').click());
+    await button(b, 'Delete').click();
+    await chooseFile(b, () => button(b, 'Import an archive').click(), backup);
+    await button(b, 'Import').click();
+    await openTab(b, 'Points');
+    await expect(b.getByText('3 points')).toBeVisible();
   },
 );

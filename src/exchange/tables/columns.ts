@@ -16,6 +16,9 @@ export interface Column {
   aliases: string[];
 }
 
+/** Headings that name a row without saying what it is. */
+export const BARE_NAMES = ['name', 'id'];
+
 export function column(name: string, type: ColumnType, aliases = ''): Column {
   return { name, type, aliases: aliases.split(/\s+/).filter(Boolean) };
 }

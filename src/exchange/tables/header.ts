@@ -1,8 +1,8 @@
 // Finds a file's header, and with it the table and the delimiter. Whatever is above it is a title.
 import Papa from 'papaparse';
 
+import { BARE_NAMES } from './columns';
 import { chooseHeadings, isLength, type Match, matchHeadings, stemOf, unitNamed } from './headings';
-import { BARE_NAMES } from './positionColumns';
 import { IMPORT_TABLES } from './register';
 import { type ImportTable, Refusal } from './table';
 

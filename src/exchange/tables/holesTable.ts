@@ -3,15 +3,8 @@ import type { HoleFields } from '@/geology/hole';
 import { DEFAULT_HOLE_STYLE_ID } from '@/geology/markerStyle';
 import { wrapDirection } from '@/geology/orientation';
 
-import { type Cells, column } from './columns';
-import {
-  BARE_NAMES,
-  derivedCells,
-  POSITION_COLUMNS,
-  positionCells,
-  readPosition,
-  siteRules,
-} from './positionColumns';
+import { BARE_NAMES, type Cells, column } from './columns';
+import { derivedCells, POSITION_COLUMNS, positionCells, readPosition, siteRules } from './positionColumns';
 import type { Row } from './row';
 import type { ExportTable, Has, ImportTable } from './table';
 

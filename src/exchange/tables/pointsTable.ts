@@ -3,15 +3,8 @@ import { findCode } from '@/geology/codeLists';
 import { DEFAULT_POINT_STYLE_ID } from '@/geology/markerStyle';
 import type { PointFields } from '@/geology/point';
 
-import { type Cells, column } from './columns';
-import {
-  BARE_NAMES,
-  derivedCells,
-  POSITION_COLUMNS,
-  positionCells,
-  readPosition,
-  siteRules,
-} from './positionColumns';
+import { BARE_NAMES, type Cells, column } from './columns';
+import { derivedCells, POSITION_COLUMNS, positionCells, readPosition, siteRules } from './positionColumns';
 import { nameKey, type Staging } from './staging';
 import type { ExportTable, ImportTable } from './table';
 

@@ -21,9 +21,6 @@ export const POSITION_COLUMNS = [
   column('source', 'text', 'source positionsource'),
 ];
 
-/** Headings that name a row without saying what it is. */
-export const BARE_NAMES = ['name', 'id'];
-
 const POSITION_NEEDS = 'lat and lon, or easting and northing';
 
 /** How a table of named places, points or holes, is recognised and matched with the project's own. */
