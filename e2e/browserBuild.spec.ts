@@ -10,7 +10,7 @@ import { importPhoto, startPointPhotos } from './support/references';
 
 const EMPTY_STATE = 'No projects – create or import one';
 
-test("online, a day's logging asks only for the build's own files, and the app then starts offline", async ({
+test("with the network on, logging asks only for the build's own files, and the app then starts offline", async ({
   page,
   context,
 }) => {

@@ -7,20 +7,20 @@ import { useMediaUri } from '@/hooks/useMediaUri';
 
 interface Props {
   file: string | null | undefined;
-  /** Given, the whole photo is shown, as wide as there is room. Otherwise it is a card's thumbnail. */
+  /** Given, the photo is as wide as there is room. Otherwise it is a card's thumbnail. */
   label?: string;
 }
 
 export function ReferencePhoto({ file, label }: Props): ReactElement {
   const { uri } = useMediaUri(file ?? null, label ? 'original' : 'thumbnail');
   return (
-    <View aria-hidden={!label} style={[styles.frame, label ? styles.whole : styles.thumbnail]}>
+    <View aria-hidden={!label} style={[styles.frame, label ? styles.large : styles.thumbnail]}>
       {uri ? (
         <Image
           accessible
           aria-label={label}
           source={{ uri }}
-          resizeMode={label ? 'contain' : 'cover'}
+          resizeMode="cover"
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.bar,
   },
   thumbnail: { width: 64, height: 64 },
-  whole: { width: '100%', aspectRatio: 3 / 4 },
+  large: { width: '100%', aspectRatio: 3 / 4 },
 });
