@@ -10,18 +10,21 @@ import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 import { type KmlContent, type KmlFile, readKml, type Skip } from './readKml';
 import { kmlText } from './writeKml';
 
-const SKIPS: Record<Skip, [noun: string, why: string]> = {
+const SKIPS: Record<Skip, [noun: string, why: string, plural?: string]> = {
   placemark: ['placemark', 'with no usable coordinates'],
   part: ['part', 'of a multi-geometry with no usable coordinates'],
   picture: ['ground overlay', 'with no corners, or no PNG or JPEG inside the file'],
   link: ['link', 'to outside the file'],
-  screen: ['screen overlay or tour', 'with no place on the map'],
+  screen: ['screen overlay or tour', 'with no place on the map', 'screen overlays or tours'],
 };
 
 /** "1 imported, 1 skipped: 1 placemark with no usable coordinates." */
 export function importSummary({ placemarks, overlays, skipped }: KmlContent): string {
   const kinds = Object.entries(skipped) as [Skip, number][];
-  const reasons = kinds.map(([kind, count]) => `${counted(count, SKIPS[kind][0])} ${SKIPS[kind][1]}`);
+  const reasons = kinds.map(([kind, count]) => {
+    const [noun, why, plural] = SKIPS[kind];
+    return `${counted(count, noun, plural)} ${why}`;
+  });
   const total = kinds.reduce((sum, [, count]) => sum + count, 0);
   const why = total > 0 ? `: ${reasons.join('; ')}` : '';
   return `${placemarks.length + overlays.length} imported, ${total} skipped${why}.`;

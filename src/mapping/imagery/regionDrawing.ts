@@ -60,4 +60,4 @@ function outliner(id: string, color: string, widthPx: number): (boxes: readonly 
 
 export const chosenOutline = outliner('rectangle', mapColors.selection, 2.5);
 /** While there is a network, stored imagery looks like the rest. */
-export const regionOutlines = outliner('regions', mapColors.label, 1);
+export const regionOutlines = outliner('regions', mapColors.label, 2);

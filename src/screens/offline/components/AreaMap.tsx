@@ -42,8 +42,9 @@ export function AreaMap({ viewport, onViewport, rectangle, onRectangle }: Props)
     NO_PLACES,
     partsOf(useLayerStack()),
   );
-  const regions = useRegions();
-  const held = useMemo(() => regionOutlines(regions.map(({ bbox }) => bbox)), [regions]);
+  // As text, which a download's progress does not change.
+  const boxes = JSON.stringify(useRegions().map(({ bbox }) => bbox));
+  const held = useMemo(() => regionOutlines(JSON.parse(boxes)), [boxes]);
   const outline = useMemo(() => chosenOutline(rectangle ? [rectangle] : []), [rectangle]);
 
   function moved(change: Partial<Viewport>): void {
