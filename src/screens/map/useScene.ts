@@ -25,15 +25,8 @@ function sceneOf(project: OpenProject, last?: Scene): Scene {
 
 export function useScene(): Scene {
   const project = useProject();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [project.subscribe(onChange), store.subscribe(onChange)];
-      return () => stops.forEach((stop) => stop());
-    },
-    [project],
-  );
   return useWhileSeen(
-    subscribe,
+    useCallback((onChange: () => void) => watchSights(project, onChange), [project]),
     useCallback((last?: Scene) => sceneOf(project, last), [project]),
   );
 }
