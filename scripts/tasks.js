@@ -77,9 +77,9 @@ function tutorials(args) {
   runTypeScript('scripts/tutorials.ts', [DIST, inRoot('docs/manual/videos'), ...args]);
 }
 
-function benchMap(args) {
+function benchInBrowser([program, ...args]) {
   buildWeb();
-  runTypeScript('bench/mapInBrowser.ts', [DIST, ...args]);
+  runTypeScript(program, [DIST, ...args]);
 }
 
 const TASKS = {
@@ -99,7 +99,7 @@ const TASKS = {
   icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),
   scenes: (args) => runTypeScript('scripts/scenes.ts', [inRoot('src/assets/scenes'), ...args]),
   'map-art': () => runTypeScript('scripts/mapArt.ts', [inRoot()]),
-  'bench:map': benchMap,
+  'bench:browser': benchInBrowser,
   // Phones run Hermes, which has no JIT.
   bench: (args) => runTypeScript('bench/main.ts', args, ['--jitless', '--no-expose-wasm', '--expose-gc']),
 };
