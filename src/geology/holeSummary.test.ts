@@ -2,7 +2,7 @@ import { describeWithReference, referenceRows } from '@test/support/reference';
 import { givenRun, measuredRun } from '@test/support/runs';
 
 import { summariseHole } from './holeSummary';
-import { blocksSaving, runFlagLabel, runFlags } from './runFlags';
+import { blocksSaving, countFaultyRuns, runFlagLabel, runFlags } from './runFlags';
 import { runLog } from './runLog';
 
 const drilling = { totalDepthM: null };
@@ -16,7 +16,6 @@ test('a hole adds up whatever order its runs are in', () => {
     rqdPct: 50,
     lowestRqdPct: 20,
     withoutRqdM: 2.8,
-    faultyRuns: 0,
     gaps: [{ fromM: 13, toM: 13.2 }],
     metresByClass: { veryPoor: 1, poor: 0, fair: 3, good: 0, excellent: 0 },
   });
@@ -32,10 +31,10 @@ test('an unlogged hole has no RQD, which is not zero', () => {
 });
 
 test('overlapping ground is logged once, and both runs are faulty', () => {
-  expect(summariseHole([measuredRun(0, 3), measuredRun(2, 5)], drilling)).toMatchObject({
-    loggedM: 5,
-    faultyRuns: 2,
-  });
+  const overlapping = [measuredRun(0, 3), measuredRun(2, 5)];
+  expect(summariseHole(overlapping, drilling).loggedM).toBe(5);
+  expect(countFaultyRuns(overlapping, drilling)).toBe(2);
+  expect(countFaultyRuns(runs, drilling)).toBe(0);
 });
 
 test('the logging state follows total depth, and ground above the first run is no gap', () => {

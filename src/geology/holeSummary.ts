@@ -1,5 +1,5 @@
 // What a hole's runs add up to. Means are weighted by length, and flagged runs count as logged.
-import { downTheHole, type Interval, intervalLengthM, isDeeper } from './intervals';
+import { downTheHole, type Interval, intervalFaults, intervalLengthM, isDeeper } from './intervals';
 import {
   type Percentages,
   type RqdClass,
@@ -8,7 +8,6 @@ import {
   runPercentages,
   weightedPercentages,
 } from './recovery';
-import { blocksSaving, runFlags } from './runFlags';
 import { toMetres } from './units';
 
 export const LOGGING_STATES = ['noRuns', 'partlyLogged', 'complete', 'hasGaps'] as const;
@@ -30,8 +29,6 @@ export interface HoleSummary extends Percentages {
   metresByClass: Record<RqdClass, number>;
   withoutRqdM: number;
   lowestRqdPct: number | null;
-  /** Runs that a form would refuse. */
-  faultyRuns: number;
   /** Complete is logged without gaps to a known total depth. */
   state: LoggingState;
 }
@@ -48,18 +45,14 @@ function stateOf(deepestM: number | null, gaps: Interval[], { totalDepthM }: Dep
 
 function summarise(runs: readonly RunMeasures[], hole: Depth): HoleSummary {
   const sorted = downTheHole(runs);
-  const flags = runFlags(sorted, hole);
   const metresByClass = { veryPoor: 0, poor: 0, fair: 0, good: 0, excellent: 0 };
-  const gaps: Interval[] = [];
-  let [loggedM, withoutRqdM, faultyRuns] = [0, 0, 0];
+  const gaps = Array.from(intervalFaults(sorted, null).values())
+    .flat()
+    .flatMap((fault) => (fault.code === 'gap' ? fault.gap : []));
+  let [loggedM, withoutRqdM] = [0, 0];
   let deepestM: number | null = null;
   let lowestRqdPct: number | null = null;
   for (const run of sorted) {
-    const ownFlags = flags.get(run);
-    if (ownFlags) {
-      if (ownFlags.some(blocksSaving)) faultyRuns += 1;
-      for (const flag of ownFlags) if (flag.code === 'gap') gaps.push(flag.gap);
-    }
     const lengthM = intervalLengthM(run);
     if (lengthM <= 0) continue;
     loggedM += Math.max(0, run.toM - Math.max(run.fromM, deepestM ?? run.fromM));
@@ -80,7 +73,6 @@ function summarise(runs: readonly RunMeasures[], hole: Depth): HoleSummary {
     metresByClass,
     withoutRqdM,
     lowestRqdPct,
-    faultyRuns,
     state: stateOf(deepestM, gaps, hole),
   };
 }

@@ -82,6 +82,11 @@ export function runFlags<T extends RunMeasures>(
   return flags;
 }
 
+/** How many of one hole's runs a form would refuse. */
+export function countFaultyRuns(runs: readonly RunMeasures[], hole: { totalDepthM: number | null }): number {
+  return Array.from(runFlags(runs, hole).values()).filter((flags) => flags.some(blocksSaving)).length;
+}
+
 /** The flags that a run in a form would have, once saved among the hole's other runs. */
 export function flagsAmong(
   run: RunMeasures,

@@ -8,6 +8,7 @@ import { BUILT_IN_CODES } from './codeLists';
 import { summariseHole } from './holeSummary';
 import { planeOf } from './orientation';
 import { RECORD_SCHEMAS } from './records';
+import { countFaultyRuns } from './runFlags';
 import { PROJECT_SIZES, SAMPLE_PROJECT, sampleRecords } from './sampleProject';
 
 const fieldsOfKind = (records, kind) =>
@@ -50,7 +51,9 @@ test('every record is one that a form would accept', async () => {
   expect(
     project.allHeads().filter((record) => !RECORD_SCHEMAS[record.kind].safeParse(record).success),
   ).toEqual([]);
-  expect(summaries(project).filter(({ faultyRuns }) => faultyRuns > 0)).toEqual([]);
+  expect(
+    project.all('hole').filter((hole) => countFaultyRuns(project.childrenOf('run', hole.id), hole) > 0),
+  ).toEqual([]);
   for (const structure of project.all('structure')) {
     const hole = project.get('hole', structure.holeId);
     expect(planeOf(structure, hole)).not.toBeNull();

@@ -1,8 +1,10 @@
 // Screens read records through these hooks, and redraw when a save changes what they read.
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext } from 'react';
 
 import type { Kind, Project, Stored } from '@/geology/records';
 import type { OpenProject } from '@/storage/openProject';
+
+import { useWhileInFront } from './useWhileInFront';
 
 export const ProjectContext = createContext<OpenProject | null>(null);
 
@@ -16,7 +18,7 @@ export function useProject(): OpenProject {
 /** `select` must return the same value for the same records. */
 export function useFromProject<T>(select: (project: OpenProject) => T): T {
   const project = useProject();
-  return useSyncExternalStore(project.subscribe, () => select(project));
+  return useWhileInFront(project.subscribe, () => select(project));
 }
 
 export function useProjectSettings(): Project {

@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import { changeVisibility, currentSight, watchSights } from '@/state/sights';
 import type { VisibilityAction } from '@/visibility/actions';
@@ -7,12 +7,13 @@ import type { MarkerKind, Visibility } from '@/visibility/view';
 
 import { useAppState } from './useAppState';
 import { useProject } from './useProject';
+import { useWhileInFront } from './useWhileInFront';
 
 /** What is shown of one kind. It redraws when the records, the choices or the day change. */
 export function useSight(kind: MarkerKind): Sight {
   const project = useProject();
   const subscribe = useCallback((listener: () => void) => watchSights(project, listener), [project]);
-  return useSyncExternalStore(subscribe, () => currentSight(project, kind));
+  return useWhileInFront(subscribe, () => currentSight(project, kind));
 }
 
 export function useVisibility(): Visibility {

@@ -63,7 +63,7 @@ export function SearchableList<T extends { id: string }>({
   const [seen, setSeen] = useState<Seen<T>>({ total, matches, listing, added: null });
   if (seen.matches !== matches || seen.listing !== listing) {
     // A new record usually sorts last, far out of sight, so the list starts again at it.
-    const grew = total === seen.total + 1 && matches.length === seen.matches.length + 1;
+    const grew = total > seen.total && matches.length - seen.matches.length === total - seen.total;
     const index = grew ? matches.findIndex((record, at) => record.id !== seen.matches[at]?.id) : -1;
     const earlier = listing === seen.listing && total > 0 ? seen.added : null;
     setSeen({ total, matches, listing, added: grew ? { id: matches[index].id, index } : earlier });

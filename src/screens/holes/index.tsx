@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
@@ -14,14 +14,13 @@ export function HolesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const holes = useRecords('hole');
   const search = useNameSearch(holes);
+  const open = useCallback((holeId: string) => navigation.navigate('HoleLog', { holeId }), [navigation]);
   return (
     <TabScreen>
       <MarkerList
         kind="hole"
         search={search}
-        renderItem={(hole) => (
-          <HoleCard hole={hole} onPress={() => navigation.navigate('HoleLog', { holeId: hole.id })} />
-        )}
+        renderItem={(hole) => <HoleCard hole={hole} onOpen={open} />}
         empty={
           <EmptyState
             icon="layers-outline"

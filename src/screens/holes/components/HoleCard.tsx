@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,7 +14,9 @@ import {
 } from '@/geology/holeSummary';
 import type { Hole } from '@/geology/records';
 import { rqdLabel } from '@/geology/recovery';
+import { countFaultyRuns } from '@/geology/runFlags';
 import { lengthLabel, type LengthUnit } from '@/geology/units';
+import { counted } from '@/geology/wording';
 import { useChildren } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -25,36 +27,42 @@ const STATE_LOOKS: Record<LoggingState, Required<Omit<CardFact, 'text'>>> = {
   hasGaps: { icon: 'remove-circle', tone: 'warning' },
 };
 
-function factsOf({ runCount, loggedM, gaps, faultyRuns }: HoleSummary, unit: LengthUnit): CardFact[] {
+function factsOf({ runCount, loggedM, gaps }: HoleSummary, faultyRuns: number, unit: LengthUnit): CardFact[] {
   if (runCount === 0) return [{ icon: 'layers-outline', text: 'No runs yet' }];
   const facts: CardFact[] = [{ icon: 'layers-outline', text: `${lengthLabel(loggedM, unit)} logged` }];
   if (gaps.length > 0) {
     facts.push({
       icon: 'remove-circle',
       tone: 'warning',
-      text: `${gaps.length} gap${gaps.length === 1 ? '' : 's'}`,
+      text: counted(gaps.length, 'gap'),
     });
   }
   if (faultyRuns > 0) {
     facts.push({
       icon: 'flag',
       tone: 'error',
-      text: `${faultyRuns} run${faultyRuns === 1 ? '' : 's'} to check`,
+      text: `${counted(faultyRuns, 'run')} to check`,
     });
   }
   return facts;
 }
 
-export function HoleCard({ hole, onPress }: { hole: Hole; onPress: () => void }): ReactElement {
+interface Props {
+  hole: Hole;
+  onOpen: (holeId: string) => void;
+}
+
+export const HoleCard = memo(function HoleCard({ hole, onOpen }: Props): ReactElement {
   const { lengthUnit } = useSettings();
-  const summary = summariseHole(useChildren('run', hole.id), hole);
+  const runs = useChildren('run', hole.id);
+  const summary = summariseHole(runs, hole);
   return (
     <MarkerCard
       marker={hole}
       subtitle={collarLabel(hole, lengthUnit)}
       status={{ ...STATE_LOOKS[summary.state], text: LOGGING_STATE_LABELS[summary.state] }}
-      facts={factsOf(summary, lengthUnit)}
-      onOpen={onPress}
+      facts={factsOf(summary, countFaultyRuns(runs, hole), lengthUnit)}
+      onOpen={() => onOpen(hole.id)}
     >
       {summary.runCount > 0 && (
         <View style={styles.rqd}>
@@ -68,7 +76,7 @@ export function HoleCard({ hole, onPress }: { hole: Hole; onPress: () => void })
       )}
     </MarkerCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rqd: { flexDirection: 'row', alignItems: 'center', gap: 8 },

@@ -5,6 +5,7 @@ import type { CardFact } from '@/components/RecordCard';
 import { positionLabel } from '@/coordinates/positionLabel';
 import { codesLine } from '@/geology/pointText';
 import type { Point } from '@/geology/records';
+import { counted } from '@/geology/wording';
 import { useChildren, useProjectSettings, useRecords } from '@/hooks/useProject';
 
 interface Props {
@@ -24,7 +25,7 @@ export const PointCard = memo(function PointCard({ point, onOpen }: Props): Reac
     },
   ];
   if (structures > 0) {
-    facts.push({ icon: 'compass-outline', text: `${structures} structure${structures === 1 ? '' : 's'}` });
+    facts.push({ icon: 'compass-outline', text: counted(structures, 'structure') });
   }
   return (
     <MarkerCard
