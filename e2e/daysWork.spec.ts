@@ -69,7 +69,10 @@ async function logHole(page) {
   await button(page, 'Add photo').click();
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await button(page, 'Take photo').click();
+  await expect(button(page, 'Turn ticks')).toBeVisible();
+  await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: /^Photo, / })).toHaveCount(1);
+  await expect(button(page, 'Turn ticks')).toBeHidden();
   await button(page, 'Save').click();
   await expect(button(page, 'New core box')).toBeVisible();
   await button(page, 'Back').click();

@@ -49,6 +49,9 @@ export async function writeChunks(
   await writer.close();
 }
 
+/** Any photo or audio note. The platform's hash takes a whole file, so a long video is hashed as it is copied. */
+export const MOST_HASHED_WHOLE_BYTES = 24e6;
+
 export async function sha256Hex(files: FileStore, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
   const hash = new Uint8Array(await files.sha256(bytes));
   return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');

@@ -25,6 +25,7 @@ export function ProgressDialog({ visible, title, message, progress, onCancel }: 
       <View style={styles.bar}>
         <ProgressBar
           aria-label={title}
+          aria-valuenow={progress === undefined ? undefined : Math.round(progress * 100)}
           indeterminate={progress === undefined}
           progress={progress}
           style={styles.bar}

@@ -92,7 +92,8 @@ export function comparedFields(
   unit: LengthUnit,
 ): ComparedField[] {
   const contents = sides.map((side) => fieldsOf(side) as Record<string, unknown>);
-  return Object.keys(contents[0])
+  // An optional field may be on one side only.
+  return [...new Set(contents.flatMap(Object.keys))]
     .map((key) => ({
       label: labelOf(key),
       texts: contents.map((content) => textOf(project, key, content[key], unit)),

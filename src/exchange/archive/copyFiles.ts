@@ -1,6 +1,6 @@
 // An archive's files on their way into a project's folder, each checked against the hash in its name.
 import { type AnyRecord, filesOf } from '@/geology/records';
-import { type FileStore, sha256Hex, writeWhole } from '@/storage/fileStore';
+import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex, writeWhole } from '@/storage/fileStore';
 import { type OnProgress, pacer } from '@/storage/pacing';
 import { streamHash } from '@/storage/streamHash';
 
@@ -17,9 +17,6 @@ interface FileHash {
   add(bytes: Uint8Array): Promise<void> | void;
   finish(): Promise<string> | string;
 }
-
-/** Photos are hashed whole, by the platform. Anything larger is streamed. */
-const MOST_HASHED_WHOLE_BYTES = 24e6;
 
 function wholeHash(files: FileStore, buffer: Uint8Array<ArrayBuffer>): FileHash {
   let filled = 0;

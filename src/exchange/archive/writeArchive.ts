@@ -86,13 +86,16 @@ export async function writeArchive(
     const size = await files.sizeOf(`${folder}/${file}`);
     if (size !== null) present.push({ file, size });
   }
-  const shares = sharesOf(present, maxPartBytes - texts.reduce((sum, { length }) => sum + length, 0));
+  const recordBytes = texts.reduce((sum, { length }) => sum + length, 0);
+  const shares = sharesOf(present, maxPartBytes - recordBytes);
   await files.remove(OUTBOX);
   checkRoom(
-    present.reduce((sum, { size }) => sum + size, 0),
+    present.reduce((sum, { size }) => sum + size, recordBytes * shares.length),
     await files.freeBytes(),
   );
 
+  // Deflating takes ten times as long. It pays where the archive is made small on purpose, for a thin link.
+  const deflate = about.scope === 'database';
   const exportedAt = author.now().toISOString();
   const parts: WrittenArchive['parts'] = [];
   try {
@@ -111,7 +114,7 @@ export async function writeArchive(
       const items: ZipItem[] = [
         { name: MANIFEST, content: asciiJson(manifest), deflate: true },
         { name: VIEW, content: asciiJson(view), deflate: true },
-        ...texts.map((content, entry) => ({ name: recordsEntry(entry), content, deflate: true })),
+        ...texts.map((content, entry) => ({ name: recordsEntry(entry), content, deflate })),
         ...share.map(({ file, size }) => ({
           name: file,
           content: {
