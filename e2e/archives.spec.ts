@@ -1,5 +1,15 @@
-import { chooseFile, createProject, expect, sharedFile, test } from './support';
-import { button, openFromMenu, openTab, row, typePosition } from './support/markerLists';
+import {
+  button,
+  chooseFile,
+  createProject,
+  expect,
+  openFromMenu,
+  openTab,
+  row,
+  sharedFile,
+  test,
+  typePosition,
+} from './support';
 
 async function addPoint(page, name) {
   await button(page, 'New point').click();

@@ -4,8 +4,19 @@ import path from 'node:path';
 import { serve } from '../scripts/support/server';
 import { DIST } from '../scripts/support/webBuild';
 import { drawnRock, toJpeg } from '../test/support/rockPictures';
-import { addHole, addRun, createProject, cutNetwork, expect, restart, sharedFile, test } from './support';
-import { button, openFromMenu } from './support/markerLists';
+import {
+  addHole,
+  addRun,
+  button,
+  createProject,
+  cutNetwork,
+  expect,
+  openFromMenu,
+  openTab,
+  restart,
+  sharedFile,
+  test,
+} from './support';
 import { importPhoto, startPointPhotos } from './support/references';
 
 const EMPTY_STATE = 'No projects – create or import one';
@@ -25,7 +36,7 @@ test("with the network on, logging asks only for the build's own files, and the 
   await addHole(page);
   await addRun(page, '10', '13', '2.7', '2.4', '1.8');
   await button(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Map');
   await expect(page.locator('canvas')).toBeVisible();
   await openFromMenu(page, 'Export/Merge');
   await sharedFile(page, () => button(page, 'Export full archive').click());
@@ -40,7 +51,7 @@ test("with the network on, logging asks only for the build's own files, and the 
 
   await cutNetwork(page);
   await restart(page);
-  await page.getByRole('tab', { name: 'Drillholes' }).click();
+  await openTab(page, 'Drillholes');
   await expect(page.getByRole('button', { name: /^DDH-1/ })).toBeVisible();
 });
 

@@ -1,6 +1,16 @@
 import { chromiumOptions } from '../scripts/support/chromium';
 import { lyingOn } from '../test/support/compass';
-import { createProject, expect, openMap, tapMarker, test, typeInto } from './support';
+import {
+  button,
+  createProject,
+  expect,
+  openMap,
+  openTab,
+  tapMarker,
+  test,
+  typeInto,
+  typePosition,
+} from './support';
 
 const options = chromiumOptions();
 test.use({
@@ -9,8 +19,6 @@ test.use({
     args: [...(options.args ?? []), '--enable-features=GenericSensorExtraClasses'],
   },
 });
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function layPhone(page, dipDir, dip) {
   const { up, fieldMicrotesla } = lyingOn(dipDir, dip, { strength: 57 });
@@ -27,9 +35,8 @@ test('a reading reaches the form, and the map turns with the phone', async ({ pa
   await page.context().grantPermissions(['accelerometer', 'magnetometer']);
   await layPhone(page, 120, 45);
   await button(page, 'New point').click();
-  await page.getByRole('radio', { name: 'WGS 84' }).click();
-  await typeInto(page, { Latitude: '-30.75', Longitude: '121.47' });
-  await page.getByRole('tab', { name: 'Structures' }).click();
+  await typePosition(page);
+  await openTab(page, 'Structures');
   await button(page, 'Compass').click();
   await expect(page.getByTestId('reading')).toHaveText(/^(119|120)/);
   await expect(button(page, 'Accept')).toBeDisabled();

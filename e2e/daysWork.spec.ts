@@ -3,16 +3,20 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
 import {
+  button,
   chooseFile,
   createProject,
   cutNetwork,
   expect,
+  field,
+  openFromMenu,
+  openTab,
   restart,
+  row,
   sharedFile,
   test,
   typeInto,
 } from './support';
-import { button, openFromMenu, openTab, row } from './support/markerLists';
 
 const STATIONS = Array.from({ length: 10 }, (_, index) => ({
   name: `P-${String(index + 1).padStart(3, '0')}`,
@@ -41,7 +45,7 @@ async function logSeries(page, opener, records, clearedField) {
   for (const fields of records) {
     await typeInto(page, fields);
     await button(page, 'Save & next').click();
-    await expect(page.getByRole('textbox', { name: clearedField, exact: true })).toHaveValue('');
+    await expect(field(page, clearedField)).toHaveValue('');
   }
   await button(page, 'Done').click();
 }

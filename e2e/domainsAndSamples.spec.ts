@@ -1,25 +1,20 @@
 import {
   addHole,
   addRun,
+  button,
+  card,
   createProject,
   expect,
+  field,
   openSampleProject,
+  openTab,
+  pick,
   restart,
   sharedFile,
+  tab,
   test,
   typeInto,
 } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const card = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
-
-async function pick(page, label, option) {
-  await page.getByRole('combobox', { name: label }).click();
-  await page.getByRole('radio', { name: option }).click();
-  await expect(page.getByRole('radio', { name: option })).toBeHidden();
-}
 
 async function expectWholeTabs(page, names) {
   for (const name of names) {
@@ -41,7 +36,7 @@ test.describe('in a hole with two runs', () => {
 
   test('domains take RQD from the runs or as typed, refuse an overlap and flag a gap', async ({ page }) => {
     await expectWholeTabs(page, ['Runs', 'Structures', 'Domains', 'Samples', 'Core boxes', 'Media']);
-    await tab(page, 'Domains').click();
+    await openTab(page, 'Domains');
     await button(page, 'New domain').click();
     await typeInto(page, { To: '3.5', '30 to <60°': '4' });
     await pick(page, 'Strength', 'R4 Strong');
@@ -55,14 +50,14 @@ test.describe('in a hole with two runs', () => {
     await button(page, 'Extend the hole to 21.00 m').click();
     await expect(page.getByText("Below the hole's total depth")).toBeHidden();
     await button(page, 'Save').click();
-    await expect(card(page, '0.00–3.50 m')).toContainText(/RQD 85.7 good.*R4/);
-    await expect(card(page, '3.70–21.00 m')).toContainText(/RQD 40 poor, typed.*Gap of 0.20 m/);
+    await expect(card(page, /^0.00–3.50 m/)).toContainText(/RQD 85.7 good.*R4/);
+    await expect(card(page, /^3.70–21.00 m/)).toContainText(/RQD 40 poor, typed.*Gap of 0.20 m/);
   });
 
   test('samples step on, refuse a used ID, come back after a kill and outlive their run', async ({
     page,
   }) => {
-    await tab(page, 'Samples').click();
+    await openTab(page, 'Samples');
     await button(page, 'New sample').click();
     await typeInto(page, {
       'Sample ID': 'A00099',
@@ -89,27 +84,27 @@ test.describe('in a hole with two runs', () => {
     await expect(field(page, 'Sample ID')).toHaveValue('A00101');
     await button(page, 'Save').click();
 
-    await card(page, 'Run 0.00–3.00 m').click();
+    await card(page, /^Run 0.00–3.00 m/).click();
     await button(page, 'Delete run').click();
-    await tab(page, 'Samples').click();
-    await expect(card(page, 'A00101')).toContainText(/2.00–3.00 m.*North.*Linked interval was deleted/);
+    await openTab(page, 'Samples');
+    await expect(card(page, /^A00101/)).toContainText(/2.00–3.00 m.*North.*Linked interval was deleted/);
     await button(page, 'Undo').click();
-    await expect(card(page, 'A00101')).not.toContainText('deleted');
+    await expect(card(page, /^A00101/)).not.toContainText('deleted');
   });
 });
 
 test('samples are added at a point and from their tab, found by search, and exported', async ({ page }) => {
   await openSampleProject(page);
-  await card(page, 'P-003').click();
+  await card(page, /^P-003/).click();
   await expectWholeTabs(page, ['Location', 'Geology', 'Structures', 'Samples', 'Media']);
-  await tab(page, 'Samples').click();
+  await openTab(page, 'Samples');
   await button(page, 'Add sample').click();
   await expect(field(page, 'Sample ID')).toHaveValue('S-009');
   await button(page, 'Save').click();
-  await expect(card(page, 'S-009')).toBeVisible();
+  await expect(card(page, /^S-009/)).toBeVisible();
   await button(page, 'Back').click();
 
-  await tab(page, 'Samples').click();
+  await openTab(page, 'Samples');
   await button(page, 'New sample').click();
   await button(page, 'Save').click();
   await expect(page.getByText('Choose the hole or point')).toBeVisible();
@@ -117,10 +112,10 @@ test('samples are added at a point and from their tab, found by search, and expo
   await typeInto(page, { From: '10', To: '11' });
   await button(page, 'Save').click();
   await page.getByLabel('Search samples').fill('ddh003');
-  await expect(card(page, 'S-0')).toHaveText([/S-010.*DDH-003, 10.00–11.00 m.*Half core/]);
+  await expect(card(page, /^S-0/)).toHaveText([/S-010.*DDH-003, 10.00–11.00 m.*Half core/]);
 
   await button(page, 'Menu').click();
   await page.getByText('Tables', { exact: true }).click();
-  const { buffer } = await sharedFile(page, () => card(page, '.*Export samples').click());
+  const { buffer } = await sharedFile(page, () => card(page, 'Export samples').click());
   expect(buffer.toString()).toContain('\nS-009,P-003,,,,rock chip,');
 });

@@ -1,11 +1,10 @@
 import { unzipSync } from 'fflate';
 
-import { expect, openSampleProject, sharedFile, test } from './support';
+import { expect, openFromMenu, openSampleProject, sharedFile, test } from './support';
 
 test('hands over the tables, the map and a list of points', async ({ page }) => {
   await openSampleProject(page);
-  await page.getByRole('button', { name: /menu/i }).click();
-  await page.getByRole('menuitem', { name: 'Export/Merge' }).click();
+  await openFromMenu(page, 'Export/Merge');
   const namesIn = async (title) =>
     Object.keys(unzipSync((await sharedFile(page, () => page.getByText(title).click())).buffer));
   expect(await namesIn('All tables (CSV)')).toEqual(expect.arrayContaining(['runs.csv', 'README.txt']));

@@ -1,18 +1,24 @@
-import { addRun, chooseFile, expect, sharedFile, test } from './support';
 import {
+  addRun,
   button,
-  expectOffMap,
-  inSheet,
+  chooseFile,
+  expect,
   notice,
-  openFortyPoints,
   openFromMenu,
   openTab,
-  pointNames,
   radio,
   row,
+  sharedFile,
+  test,
+  typePosition,
+} from './support';
+import {
+  expectOffMap,
+  inSheet,
+  openFortyPoints,
+  pointNames,
   selectRows,
   switchOff,
-  typePosition,
 } from './support/markerLists';
 import { countDrawn } from './support/stereonet';
 
@@ -69,7 +75,7 @@ test.describe('hidden is not lost', { tag: '@visibility' }, () => {
     });
     await button(page, 'New point').click();
     await page.getByRole('textbox', { name: 'Point ID' }).fill('P41');
-    await typePosition(page);
+    await typePosition(page, '-30.7465', '121.4725');
     await button(page, 'Save').click();
     await expect(notice(page)).toContainText('Saved point P41. Hidden by: Filter: Text "basalt"');
     await button(notice(page), 'Reveal').click();

@@ -1,14 +1,22 @@
-import { addHole, addRun, createProject, cutNetwork, expect, restart, test, typeInto } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
+import {
+  addHole,
+  addRun,
+  button,
+  createProject,
+  cutNetwork,
+  expect,
+  openTab,
+  restart,
+  test,
+  typeInto,
+} from './support';
 
 test.beforeEach(({ page }) => createProject(page));
 
 test('a collar keeps its dip as down or up, and shows where the toe is', async ({ page }) => {
   await addHole(page, 'DDH-1', { Azimuth: '090', Dip: '60', 'Total depth': '100' });
   await button(page, 'Edit collar').click();
-  await tab(page, 'Drilling').click();
+  await openTab(page, 'Drilling');
   await expect(page.getByText('50.0 m east, 86.6 m lower')).toBeVisible();
   await page.getByRole('radio', { name: 'Up' }).click();
   await expect(page.getByText('50.0 m east, 86.6 m higher')).toBeVisible();
@@ -35,25 +43,25 @@ test('with no network, a point, a hole, a run and a structure are all there afte
   page,
 }) => {
   await cutNetwork(page);
-  await tab(page, 'Points').click();
+  await openTab(page, 'Points');
   await button(page, 'New point').click();
   await page.getByRole('radio', { name: 'WGS 84' }).click();
   await typeInto(page, { 'Point ID': 'OUTCROP-1', Latitude: '-30.7', Longitude: '121.53' });
   await button(page, 'Save').click();
   await addHole(page, 'DDH-1', { Azimuth: '090', Dip: '60' });
   await addRun(page, '10', '13', '2.7', '2.4', '1.8');
-  await tab(page, 'Structures').click();
+  await openTab(page, 'Structures');
   await button(page, 'Add structure').click();
   await typeInto(page, { Depth: '11.5', Alpha: '45', Beta: '0' });
   await button(page, 'Save').click();
   await expect(button(page, 'Show on stereonet')).toBeVisible();
 
   await restart(page);
-  await tab(page, 'Points').click();
+  await openTab(page, 'Points');
   await expect(page.getByRole('button', { name: /^OUTCROP-1/ })).toBeVisible();
-  await tab(page, 'Drillholes').click();
+  await openTab(page, 'Drillholes');
   await page.getByRole('button', { name: /^DDH-1/ }).click();
   await expect(button(page, 'Run 10.00–13.00 m, TCR 90, SCR 80, RQD 60 fair')).toBeVisible();
-  await tab(page, 'Structures').click();
+  await openTab(page, 'Structures');
   await expect(page.getByRole('button', { name: /11.50 m/ })).toContainText('270/75');
 });

@@ -1,9 +1,18 @@
 import { startTileServer } from '../test/support/tileServer';
-import { chooseFile, cutNetwork, expect, mapAtRest, openMap, restart, sharedFile, test } from './support';
+import {
+  button,
+  chooseFile,
+  cutNetwork,
+  expect,
+  mapAtRest,
+  openMap,
+  restart,
+  sharedFile,
+  test,
+} from './support';
 import { openProjectOf, point } from './support/mapProject';
 import { strToU8, zipSync } from 'fflate';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const GREEN = [0, 255, 0];
 const MAGENTA = [255, 0, 255];
 const upload = (name, bytes) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });

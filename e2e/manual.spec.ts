@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { createProject, cutNetwork, expect, restart, test } from './support';
+import { button, createProject, cutNetwork, expect, openFromMenu, restart, test } from './support';
 
 const index = readFileSync('docs/manual/README.md', 'utf8');
 const entries = (ending) =>
   Array.from(index.matchAll(/^- \[(.+)\]\((.+)\)$/gm), ([, title, file]) => ({ title, file })).filter(
     ({ file }) => file.endsWith(ending),
   );
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const link = (page, name) => page.getByRole('link', { name, exact: true });
 
 test('a fresh install with no network opens every page and plays every video', async ({ page }) => {
@@ -54,8 +53,7 @@ test('the project menu opens the manual, and links lead to a section and to anot
   page,
 }) => {
   await createProject(page);
-  await button(page, 'Menu').click();
-  await page.getByRole('menuitem', { name: 'Tutorials and manual' }).click();
+  await openFromMenu(page, 'Tutorials and manual');
   const titleOf = (name) => entries(name)[0].title;
   await link(page, titleOf('references.md')).click();
   await link(page, 'how far to trust it').click();

@@ -3,10 +3,12 @@ import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 
 import {
+  button,
   cutNetwork,
   drawn,
   drawnFeatures,
   expect,
+  field,
   markerOnScreen,
   openMap,
   restart,
@@ -15,8 +17,6 @@ import {
 } from './support';
 import { hole, openProjectOf, point, run } from './support/mapProject';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const FIX = { latitude: -30.75, longitude: 121.47, accuracy: 5 };
 
 test.describe('with a fix', () => {

@@ -1,10 +1,12 @@
 import {
+  button,
   drawn,
   drawnFeatures,
   expect,
   mapAtRest,
   markerOnScreen,
   openMap,
+  radio,
   tapMarker,
   test,
   zoomMapBy,
@@ -20,9 +22,8 @@ import {
   visibilitySheet,
 } from './support/visibility';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const expectDrawn = (page, what, names) => expect.poll(() => drawn(page, what)).toEqual(names);
-const labelBy = (page, name) => visibilitySheet(page).getByRole('radio', { name, exact: true }).click();
+const labelBy = (page, name) => radio(visibilitySheet(page), name).click();
 
 const PROSPECT = [
   point('P1', 0, 0, { lithology: 'GRT' }),

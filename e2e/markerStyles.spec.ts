@@ -1,27 +1,27 @@
 import type { Page } from '@playwright/test';
 
-import { expect, restart, test } from './support';
-import { markerOnScreen, openMap } from './support/map';
 import {
   button,
-  expectOffMap,
+  expect,
+  field,
+  markerOnScreen,
   notice,
-  openFortyPoints,
   openFromMenu,
+  openMap,
   openTab,
+  picker,
   radio,
+  restart,
   row,
-  switchOff,
+  test,
   typePosition,
-} from './support/markerLists';
-
-const picker = (page: Page) => page.getByRole('combobox', { name: 'Marker style' });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+} from './support';
+import { expectOffMap, openFortyPoints, switchOff } from './support/markerLists';
 
 const POINT_LOOK = { shape: 'circle', color: '#FFD60A', sizePx: 14 };
 const GOSSAN_LOOK = { shape: 'star', color: '#FF4545', sizePx: 22 };
 
-async function expectOnMap(page: Page, name: string, look) {
+async function expectLook(page: Page, name: string, look) {
   await openMap(page);
   await expect.poll(async () => (await markerOnScreen(page, name)).properties).toMatchObject(look);
 }
@@ -31,14 +31,14 @@ async function logGossan(page: Page) {
   await openFortyPoints(page);
   await button(page, 'New point').click();
   await field(page, 'Point ID').fill('P41');
-  await typePosition(page);
-  await picker(page).click();
+  await typePosition(page, '-30.7465', '121.4725');
+  await picker(page, 'Marker style').click();
   await button(page, 'New style').click();
   await field(page, 'Style name').fill('Gossan');
   for (const choice of ['Star', 'Large', 'Red']) await radio(page, choice).click();
   await expect(page.getByRole('img', { name: 'Preview: star, #FF4545, size 22' })).toBeVisible();
   await button(page, 'Save').click();
-  await expect(picker(page)).toContainText('Gossan');
+  await expect(picker(page, 'Marker style')).toContainText('Gossan');
   await button(page, 'Save').click();
   await expect(notice(page)).toContainText('Saved point P41');
 }
@@ -47,8 +47,8 @@ test.describe('marker styles', { tag: '@visibility' }, () => {
   test('a style made from the picker is drawn, and the next point starts with it', async ({ page }) => {
     await logGossan(page);
     await expect(row(page, 'P41').getByTestId('symbol star #FF4545')).toBeVisible();
-    await expectOnMap(page, 'P41', GOSSAN_LOOK);
-    await expectOnMap(page, 'P40', POINT_LOOK);
+    await expectLook(page, 'P41', GOSSAN_LOOK);
+    await expectLook(page, 'P40', POINT_LOOK);
 
     await restart(page);
     await openTab(page, 'Points');
@@ -56,11 +56,11 @@ test.describe('marker styles', { tag: '@visibility' }, () => {
     await expectOffMap(page, ['P41'], ['P41']);
     await openTab(page, 'Points');
     await button(page, 'New point').click();
-    await expect(picker(page)).toContainText('Gossan');
+    await expect(picker(page, 'Marker style')).toContainText('Gossan');
     await button(page, 'Back').click();
     await openTab(page, 'Drillholes');
     await button(page, 'New drillhole').click();
-    await expect(picker(page)).toContainText('Drillhole');
+    await expect(picker(page, 'Marker style')).toContainText('Drillhole');
   });
 
   test('deleting a style keeps its markers, and restoring it brings their look back', async ({ page }) => {
@@ -74,12 +74,12 @@ test.describe('marker styles', { tag: '@visibility' }, () => {
     await expect(row(page, 'Target')).toBeVisible();
     await expect(row(page, 'Gossan')).toHaveCount(0);
     await button(page, 'Back').click();
-    await expectOnMap(page, 'P41', POINT_LOOK);
+    await expectLook(page, 'P41', POINT_LOOK);
 
     await openFromMenu(page, 'Deleted records');
     await button(page, 'Restore marker style Gossan').click();
     await button(page, 'Back').click();
-    await expectOnMap(page, 'P41', GOSSAN_LOOK);
+    await expectLook(page, 'P41', GOSSAN_LOOK);
   });
 
   test('a built-in style can be changed, but not deleted', async ({ page }) => {
@@ -99,6 +99,6 @@ test.describe('marker styles', { tag: '@visibility' }, () => {
     await button(page, 'Cancel').click();
     await expect(button(page, 'New style')).toBeVisible();
     await button(page, 'Back').click();
-    await expectOnMap(page, 'DH1', { shape: 'square', color: '#00AAAA', sizePx: 18 });
+    await expectLook(page, 'DH1', { shape: 'square', color: '#00AAAA', sizePx: 18 });
   });
 });

@@ -1,13 +1,23 @@
-import { addHole, chooseFile, createProject, cutNetwork, expect, restart, test, typeInto } from './support';
+import {
+  addHole,
+  button,
+  chooseFile,
+  createProject,
+  cutNetwork,
+  expect,
+  openTab,
+  restart,
+  tab,
+  test,
+  typeInto,
+  typePosition,
+} from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const tiles = (page, type) => page.getByRole('button', { name: new RegExp(`^${type}, `) });
 
 async function startPoint(page) {
   await button(page, 'New point').click();
-  await page.getByRole('radio', { name: 'WGS 84' }).click();
-  await typeInto(page, { Latitude: '-30.75', Longitude: '121.47' });
+  await typePosition(page);
   await tab(page, 'Media').last().click();
 }
 
@@ -59,7 +69,7 @@ test.describe('with a camera and a microphone', () => {
       await expect(button(page, 'New point')).toBeVisible();
 
       await restart(page);
-      await tab(page, 'Media').click();
+      await openTab(page, 'Media');
       await expect(tiles(page, 'Photo').locator('img')).toHaveJSProperty('naturalWidth', 360);
       await expect(tiles(page, 'Sketch').locator('path')).toHaveCount(1);
       await tiles(page, 'Audio').click();
@@ -105,7 +115,7 @@ test.describe('with a camera and a microphone', () => {
   }) => {
     await createProject(page);
     await addHole(page);
-    await tab(page, 'Core boxes').click();
+    await openTab(page, 'Core boxes');
     await button(page, 'New core box').click();
     await typeInto(page, { From: '12', To: '16' });
     await takePhoto(page);

@@ -5,7 +5,7 @@ import { BLANK_PROJECT } from '@/geology/project';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 
 import { desktopShelf } from '../scripts/support/desktop';
-import { expect, openProject, seedWith, test } from './support';
+import { expect, openProject, openTab, seedWith, test } from './support';
 import { point } from './support/mapProject';
 
 test('2,000 photos scroll on thumbnails, after their folder has moved to this device', async ({ page }) => {
@@ -31,7 +31,7 @@ test('2,000 photos scroll on thumbnails, after their folder has moved to this de
     await shelf.close(project.id);
   });
   await openProject(page, 'Photos');
-  await page.getByRole('tab', { name: 'Media' }).click();
+  await openTab(page, 'Media');
   const tiles = page.getByRole('button', { name: /^Photo, / });
   await expect(tiles.first().locator('img')).toHaveJSProperty('naturalWidth', 360);
 

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { hasReference, NO_REFERENCE, referencePath, referenceText } from '../test/support/reference';
 import { startTileServer } from '../test/support/tileServer';
 import {
+  button,
   chooseFile,
   cutNetwork,
   expect,
@@ -12,8 +13,6 @@ import {
   restart,
   test,
 } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** The share of the map's canvas that has the test tile's magenta. */
 async function magentaShare(page) {

@@ -1,16 +1,21 @@
-import { createProject, expect, openSeededProject, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const picker = (page, name) => page.getByRole('combobox', { name });
-const step = (page, name) => page.getByRole('tab', { name });
-const card = (page, name) => page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+import {
+  button,
+  createProject,
+  expect,
+  field,
+  openSeededProject,
+  openTab,
+  picker,
+  row,
+  tab,
+  test,
+} from './support';
 
 const OUTCROP = { latitude: -30.75, longitude: 121.47, accuracy: 4 };
 
 async function openPoints(page) {
   await createProject(page);
-  await step(page, 'Points').click();
+  await openTab(page, 'Points');
 }
 
 async function startPoint(page) {
@@ -20,7 +25,7 @@ async function startPoint(page) {
 
 async function savePoint(page, name) {
   await button(page, 'Save').click();
-  await expect(card(page, name)).toBeVisible();
+  await expect(row(page, name)).toBeVisible();
   await expect(button(page, 'Save')).toHaveCount(0);
 }
 
@@ -51,7 +56,7 @@ test(
     await expect(page.getByText('51 south, E 353548.897, N 6597103.888')).toBeVisible();
     await savePoint(page, 'P-001');
 
-    await card(page, 'P-001').click();
+    await row(page, 'P-001').click();
     await expect(page.getByText('Manual position')).toBeVisible();
     await expect(field(page, 'Easting')).toHaveValue('353548.897');
     await expect(field(page, 'Northing')).toHaveValue('6597103.888');
@@ -62,32 +67,32 @@ test('a blocked save opens the step at fault and keeps what was typed', async ({
   await page.setViewportSize({ width: 360, height: 460 });
   await openPoints(page);
   await button(page, 'New point').click();
-  await step(page, 'Geology').click();
+  await openTab(page, 'Geology');
   await field(page, 'Description').fill('Rusty float');
   await button(page, 'Save').click();
   await expect(page.getByText('Take a GPS fix, or type the coordinates')).toBeInViewport();
-  await expect(step(page, 'Location, has an error')).toBeVisible();
-  await step(page, 'Geology').click();
+  await expect(tab(page, 'Location, has an error')).toBeVisible();
+  await openTab(page, 'Geology');
   await expect(field(page, 'Description')).toHaveValue('Rusty float');
 });
 
 test('the 10,000th point is found by search and edited', async ({ page }) => {
   await openSeededProject(page, 'large');
-  await step(page, 'Points').click();
-  await expect(card(page, 'P-001')).toBeVisible();
+  await openTab(page, 'Points');
+  await expect(row(page, 'P-001')).toBeVisible();
 
   // The list must stay virtualised under an editor too.
-  await card(page, 'P-001').click();
+  await row(page, 'P-001').click();
   await expect(field(page, 'Point ID')).toHaveValue('P-001');
   expect(await page.getByText(/^P-\d+$/).count()).toBeLessThan(50);
   await savePoint(page, 'P-001');
 
   await page.getByRole('searchbox', { name: 'Search points' }).fill('p10000');
-  await card(page, 'P-10000').click();
-  await step(page, 'Geology').click();
+  await row(page, 'P-10000').click();
+  await openTab(page, 'Geology');
   await pickCode(page, 'Lithology', 'kimb', 'KIM Kimberlite');
   await savePoint(page, 'P-10000');
-  await expect(card(page, 'P-10000')).toContainText('Kimberlite');
+  await expect(row(page, 'P-10000')).toContainText('Kimberlite');
 });
 
 test('the keypad bar moves no button, and keeps the next field in sight', async ({ page }) => {
@@ -108,10 +113,10 @@ test('a long list shows the point that was just added', async ({ page, context }
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(OUTCROP);
   await openSeededProject(page, 'large');
-  await step(page, 'Points').click();
+  await openTab(page, 'Points');
   await startPoint(page);
   await savePoint(page, 'P-10001');
-  await expect(card(page, 'P-10001')).toBeInViewport({ ratio: 1 });
+  await expect(row(page, 'P-10001')).toBeInViewport({ ratio: 1 });
 });
 
 test.describe('with a GPS fix', () => {
@@ -126,26 +131,26 @@ test.describe('with a GPS fix', () => {
     await picker(page, 'Weathering').click();
     await page.getByRole('radio', { name: 'W2 Slightly weathered' }).click();
     await savePoint(page, 'P-001');
-    await expect(card(page, 'P-001')).toContainText('Granite · SER · W2');
+    await expect(row(page, 'P-001')).toContainText('Granite · SER · W2');
 
     await button(page, 'New point').tap();
     await button(page, 'Next: Geology').tap();
     await page.getByRole('checkbox', { name: 'GRT Granite' }).tap();
     await button(page, 'Save').tap();
-    await expect(card(page, 'P-002')).toContainText('Granite');
+    await expect(row(page, 'P-002')).toContainText('Granite');
 
     await page.getByRole('searchbox', { name: 'Search points' }).fill('sericite');
     await expect(page.getByText('1 of 2 points')).toBeVisible();
-    await expect(card(page, 'P-001')).toBeVisible();
+    await expect(row(page, 'P-001')).toBeVisible();
   });
 
   test('a missing code is added, and is offered for the next point', async ({ page }) => {
     await startPoint(page);
-    await step(page, 'Geology').click();
+    await openTab(page, 'Geology');
     await pickCode(page, 'Lithology', 'QFP Quartz porphyry', 'Add “QFP Quartz porphyry” as a new code');
     await savePoint(page, 'P-001');
     await startPoint(page);
-    await step(page, 'Geology').click();
+    await openTab(page, 'Geology');
     await pickCode(page, 'Lithology', 'qfp', 'QFP Quartz porphyry');
     await expect(picker(page, 'Lithology')).toContainText('QFP Quartz porphyry');
   });
@@ -160,7 +165,7 @@ test.describe('with a GPS fix', () => {
     await field(page, 'Point ID').fill('P-002');
     await savePoint(page, 'P-002');
 
-    await card(page, 'P-002').click();
+    await row(page, 'P-002').click();
     await button(page, 'Delete point').click();
     await expect(page.getByText('1 point', { exact: true })).toBeVisible();
     await expect(button(page, 'Save')).toHaveCount(0);
@@ -170,7 +175,7 @@ test.describe('with a GPS fix', () => {
 
   test('adding a structure to a new point saves the point first', async ({ page }) => {
     await startPoint(page);
-    await step(page, 'Structures').click();
+    await openTab(page, 'Structures');
     await button(page, 'Add structure').click();
     await field(page, 'Dip direction').fill('120');
     await field(page, 'Dip').fill('45');
@@ -178,6 +183,6 @@ test.describe('with a GPS fix', () => {
     await expect(page.getByText('Bedding 120/45', { exact: true })).toBeVisible();
     await expect(button(page, 'Back')).toHaveCount(1);
     await button(page, 'Back').click();
-    await expect(card(page, 'P-001')).toContainText('1 structure');
+    await expect(row(page, 'P-001')).toContainText('1 structure');
   });
 });

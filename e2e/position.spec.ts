@@ -1,10 +1,7 @@
-import { expect, restart, test } from './support';
+import { button, expect, field, radio, restart, test } from './support';
 
 const KALGOORLIE = { latitude: -30.75, longitude: 121.47 };
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const openPoint = (page) => page.getByRole('button', { name: /^P-001/ }).click();
 
 /** Opens a new point in a new UTM project that fixes no zone. */
@@ -100,7 +97,7 @@ test.describe('with location allowed', () => {
     await save(page);
     await context.setGeolocation({ latitude: -30.7, longitude: 121.53, accuracy: 3 });
     await openPoint(page);
-    await choose(page, 'WGS 84');
+    await radio(page, 'WGS 84').click();
     await expect(page.getByText('GPS now: ±3.0 m')).toBeVisible();
     await expect(field(page, 'Latitude')).toHaveValue('-30.75');
     await button(page, 'Use GPS').click();
@@ -118,7 +115,7 @@ test.describe('with location allowed', () => {
     expect(stored).toEqual([expect.stringContaining('"accuracyM":10,')]);
 
     await openPoint(page);
-    for (const system of ['WGS 84', 'UTM', 'Gauss-Krüger']) await choose(page, system);
+    for (const system of ['WGS 84', 'UTM', 'Gauss-Krüger']) await radio(page, system).click();
     await save(page);
     expect(await storedPositions(page)).toEqual(stored);
 
@@ -143,7 +140,7 @@ test.describe('with location denied', () => {
     await field(page, 'Northing').fill('353548,897');
     await field(page, 'Zone').fill('51');
     await expect(page.getByText('Choose north or south')).toBeVisible();
-    await choose(page, 'South');
+    await radio(page, 'South').click();
     await expect(page.getByText(/that it is not the northing/)).toBeVisible();
 
     await field(page, 'Easting').fill('353548,897');
@@ -155,23 +152,23 @@ test.describe('with location denied', () => {
 
   test('Gauss-Krüger is typed with its zone in the easting', async ({ page }) => {
     await startPoint(page);
-    await choose(page, 'Gauss-Krüger');
+    await radio(page, 'Gauss-Krüger').click();
     await field(page, 'Northing (X)').fill('6182341.067');
     await field(page, 'Easting (Y)').fill('413305.557');
     await button(page, 'Save').click();
     await expect(page.getByText(/^Start the easting with its zone/)).toBeVisible();
 
-    await choose(page, 'WGS 84');
+    await radio(page, 'WGS 84').click();
     await expect(page.getByText(/^Finish the Gauss-Krüger coordinates/)).toBeVisible();
-    await choose(page, 'Gauss-Krüger');
+    await radio(page, 'Gauss-Krüger').click();
     await field(page, 'Easting (Y)').fill('7413305.557');
     await save(page);
 
     await openPoint(page);
-    await choose(page, 'Gauss-Krüger');
+    await radio(page, 'Gauss-Krüger').click();
     await expect(field(page, 'Northing (X)')).toHaveValue('6182341.067');
     await expect(field(page, 'Easting (Y)')).toHaveValue('7413305.557');
-    await choose(page, 'WGS 84');
+    await radio(page, 'WGS 84').click();
     expect(Number(await field(page, 'Latitude').inputValue())).toBeCloseTo(55.7558, 7);
     expect(Number(await field(page, 'Longitude').inputValue())).toBeCloseTo(37.6173, 7);
   });

@@ -1,11 +1,9 @@
-import { expect, restart, test } from './support';
+import { button, card, expect, restart, test } from './support';
 
 async function saveProject(page, name) {
   await page.getByRole('textbox', { name: 'Project name' }).fill(name);
   await page.getByRole('button', { name: 'Save' }).click();
 }
-
-const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -14,8 +12,8 @@ test('a new project appears in the list with 0 points', { tag: '@check-01' }, as
   await page.getByRole('button', { name: 'Create a project' }).click();
   await page.getByRole('radio', { name: 'UTM' }).click();
   await saveProject(page, 'Test');
-  await expect(card(page, 'Test')).toContainText('UTM');
-  await expect(card(page, 'Test')).toContainText('0 points');
+  await expect(card(page, /^Test/)).toContainText('UTM');
+  await expect(card(page, /^Test/)).toContainText('0 points');
 });
 
 test('a fixed UTM zone needs its hemisphere', async ({ page }) => {
@@ -25,7 +23,7 @@ test('a fixed UTM zone needs its hemisphere', async ({ page }) => {
   await expect(page.getByText('Choose north or south of the equator')).toBeVisible();
   await page.getByRole('radio', { name: 'South' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(card(page, 'Kalgoorlie')).toContainText('UTM zone 51 south');
+  await expect(card(page, /^Kalgoorlie/)).toContainText('UTM zone 51 south');
 });
 
 test('a project is renamed, reopened after a restart, and deleted', async ({ page }) => {
@@ -34,7 +32,7 @@ test('a project is renamed, reopened after a restart, and deleted', async ({ pag
   await page.getByRole('button', { name: 'Options for First' }).click();
   await page.getByRole('button', { name: 'Rename or change system' }).click();
   await saveProject(page, 'Second');
-  await card(page, 'Second').click();
+  await card(page, /^Second/).click();
   await expect(page.getByRole('heading', { name: 'Second' })).toBeVisible();
 
   await restart(page);
@@ -43,7 +41,7 @@ test('a project is renamed, reopened after a restart, and deleted', async ({ pag
   await page.getByRole('button', { name: 'Options for Second' }).click();
   await page.getByRole('button', { name: 'Delete project' }).click();
   await page.getByRole('button', { name: 'Skip' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await button(page, 'Delete').click();
   await expect(page.getByText('No projects – create or import one')).toBeVisible();
 });
 

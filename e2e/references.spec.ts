@@ -2,11 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import { hasReference, NO_REFERENCE, referencePath, referenceRows } from '../test/support/reference';
 import { cropped, drawnRock, fromJpeg, ROCK_NAMES, toJpeg, turned } from '../test/support/rockPictures';
-import { chooseFile, createProject, cutNetwork, expect, sharedFile, test } from './support';
+import { button, chooseFile, createProject, cutNetwork, expect, sharedFile, test } from './support';
 import { addCollection, findSimilarTo, matches, startPointPhotos } from './support/references';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const drawn = (names) => Object.fromEntries(names.map((name) => [name, toJpeg(drawnRock(name))]));
+const photosOf = (names) => Object.fromEntries(names.map((name) => [name, toJpeg(drawnRock(name))]));
 const retaken = (picture) => toJpeg(turned(cropped(picture, 0.75)));
 
 test(
@@ -15,7 +14,7 @@ test(
   async ({ page }) => {
     await createProject(page);
     await cutNetwork(page);
-    await addCollection(page, 'Type rocks', drawn(ROCK_NAMES));
+    await addCollection(page, 'Type rocks', photosOf(ROCK_NAMES));
     await page.getByRole('searchbox', { name: 'Search specimens' }).fill('hand gneiss');
     await expect(page.getByText('1 of 5 specimens')).toBeVisible();
     await button(page, 'Back').click();
@@ -64,7 +63,7 @@ test('a collection goes to another device once, and a damaged one not at all', a
   openAnotherDevice,
 }) => {
   await createProject(page);
-  await addCollection(page, 'Type rocks', drawn(['Granite', 'Basalt']));
+  await addCollection(page, 'Type rocks', photosOf(['Granite', 'Basalt']));
   const zip = await sharedFile(page, () => button(page, 'Export collection').click());
 
   const other = await openAnotherDevice();

@@ -7,9 +7,12 @@ import { givenRun } from '../test/support/runs';
 import {
   addHole,
   addRun,
+  button,
   createProject,
   expect,
+  field,
   openProject,
+  openTab,
   restart,
   seedFolder,
   test,
@@ -17,8 +20,6 @@ import {
   typeRun,
 } from './support';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const result = (page, name) => page.getByRole('group', { name, exact: true });
 const runRows = (page) => page.getByRole('button', { name: /^Run / });
 
@@ -169,7 +170,7 @@ test.describe('in a hole 20 m deep', () => {
     await expect(runRows(page)).toHaveAccessibleName('Run 19.00–22.00 m, TCR 100, SCR –, RQD –');
 
     await button(page, 'Edit collar').click();
-    await page.getByRole('tab', { name: 'Drilling' }).click();
+    await openTab(page, 'Drilling');
     await typeInto(page, { 'Total depth': '21' });
     await button(page, 'Save').click();
     await expect(page.getByText('This hole is logged to 22.00 m')).toBeVisible();
@@ -227,7 +228,7 @@ test('an impossible run that came as percentages is flagged, and keeps them when
   await seedFolder(page, root);
   await openProject(page, 'Imported');
 
-  await page.getByRole('tab', { name: 'Drillholes' }).click();
+  await openTab(page, 'Drillholes');
   await page.getByRole('button', { name: /BH-7.*1 run to check/ }).click();
   await page.getByRole('button', { name: /^Run .*SCR over TCR/ }).click();
   await expectResults(page, 3, 70, 41);
@@ -242,7 +243,7 @@ test('a key that comes right after the focus replaces the old number, and is kep
   await addHole(page);
   await addRun(page, '0', '3');
   await page.getByRole('button', { name: 'New run' }).click();
-  const to = page.getByRole('textbox', { name: 'To', exact: true });
+  const to = field(page, 'To');
   // In one task, as on a page too busy to run its timers between the two.
   await to.evaluate((input) => {
     input.focus();

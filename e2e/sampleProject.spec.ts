@@ -1,4 +1,4 @@
-import { expect, openSampleProject, openSeededProject, restart, test } from './support';
+import { button, expect, openSampleProject, openSeededProject, openTab, restart, test } from './support';
 
 const pointCards = (page) => page.getByRole('button', { name: /^P-\d/ });
 
@@ -16,7 +16,7 @@ test('the 10,000th point is found by search and edited, in a list that draws onl
     await page.getByRole('searchbox', { name: 'Search points' }).fill('P-10000');
     await expect(pointCards(page)).toHaveCount(1);
     await pointCards(page).click();
-    await page.getByRole('tab', { name: 'Geology' }).click();
+    await openTab(page, 'Geology');
     return page.getByRole('textbox', { name: 'Description' });
   }
 
@@ -26,7 +26,7 @@ test('the 10,000th point is found by search and edited, in a list that draws onl
   expect(await pointCards(page).count()).toBeLessThan(50);
 
   await (await editLastPoint()).fill('End of the traverse');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await button(page, 'Save').click();
   await expect(page.getByText(/^Saved .*P-10000/)).toBeVisible();
 
   await restart(page);

@@ -1,33 +1,34 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
-import { addHole, typeInto } from './support/holes';
-import { createProject } from './support/projects';
+import {
+  addHole,
+  button,
+  card,
+  createProject,
+  expect,
+  field,
+  openTab,
+  pick,
+  picker,
+  radio,
+  test,
+  typeInto,
+  typePosition,
+} from './support';
 import { countDrawn, drawnPole, stereonet, tapNet } from './support/stereonet';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const card = (page: Page, text: string) => page.getByRole('button', { name: text });
-const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-
-async function pick(page: Page, picker: string, option: string): Promise<void> {
-  await page.getByRole('combobox', { name: picker }).click();
-  await choose(page, option);
-}
 
 async function startOnPoint(page: Page): Promise<void> {
   await createProject(page);
-  await page.getByRole('tab', { name: 'Points' }).click();
+  await openTab(page, 'Points');
   await button(page, 'New point').click();
-  await choose(page, 'WGS 84');
-  await typeInto(page, { Latitude: '-30.75', Longitude: '121.47' });
-  await page.getByRole('tab', { name: 'Structures' }).click();
+  await typePosition(page);
+  await openTab(page, 'Structures');
 }
 
 async function startInHole(page: Page): Promise<void> {
   await createProject(page);
   await addHole(page, 'DDH-1', { Azimuth: '90', Dip: '60', 'Total depth': '100' });
-  await page.getByRole('tab', { name: 'Structures' }).click();
+  await openTab(page, 'Structures');
 }
 
 async function addStructure(page: Page, type: string, fields: Record<string, string>): Promise<void> {
@@ -55,7 +56,7 @@ test('a vein at 120/45 has its pole at 300/45 in both nets', { tag: '@check-05' 
   await expectPole(page, 'vein', 300, 0.541);
   await expectPole(page, 'joint', 300, 0.366);
 
-  await choose(page, 'Wulff');
+  await radio(page, 'Wulff').click();
   await expect(stereonet(page)).toHaveAccessibleName('Wulff net, 2 poles');
   await expectPole(page, 'vein', 300, 0.414);
   await expectPole(page, 'joint', 300, 0.268);
@@ -82,10 +83,10 @@ test('a tap opens a pole or a great circle, and asks where there are several', a
   await button(page, 'Back').click();
 
   await page.getByRole('checkbox', { name: 'Fault 1' }).click();
-  await choose(page, 'Great circles');
+  await radio(page, 'Great circles').click();
   await expect.poll(() => countDrawn(page, 'great-circles')).toBe(2);
   await tapNet(page, 0, 0.541);
-  await expect(page.getByRole('combobox', { name: 'Type' })).toContainText('Joint');
+  await expect(picker(page, 'Type')).toContainText('Joint');
 });
 
 test('alpha and beta give a plane that follows the collar', async ({ page }) => {
@@ -104,7 +105,7 @@ test('alpha and beta give a plane that follows the collar', async ({ page }) => 
     .toBeGreaterThan(0);
 
   await button(page, 'Edit collar').click();
-  await page.getByRole('tab', { name: 'Drilling' }).click();
+  await openTab(page, 'Drilling');
   await field(page, 'Azimuth').fill('0');
   await button(page, 'Save').click();
   await expect(card(page, 'Joint 243.4/52.2')).toContainText('α 45° · β 90°');
@@ -122,7 +123,7 @@ test('bad input is blocked and kept, and Save & next keeps the type and the angl
   await startInHole(page);
   await button(page, 'Add structure').click();
   await pick(page, 'Type', 'Shear zone');
-  await choose(page, 'Dip and direction');
+  await radio(page, 'Dip and direction').click();
   await typeInto(page, { Depth: '104', 'Dip direction': '385', Dip: '91' });
   await button(page, 'Save & next').click();
   await expect(page.getByText('Dip must be 0 to 90')).toBeVisible();
@@ -134,7 +135,7 @@ test('bad input is blocked and kept, and Save & next keeps the type and the angl
   await button(page, 'Save & next').click();
   await expect(field(page, 'Dip direction')).toHaveValue('');
   await expect(field(page, 'Depth')).toBeFocused();
-  await expect(page.getByRole('combobox', { name: 'Type' })).toContainText('Shear zone');
+  await expect(picker(page, 'Type')).toContainText('Shear zone');
 
   await button(page, 'Back').click();
   await expect(card(page, '104.00 m Shear zone 025/81')).toBeVisible();

@@ -1,16 +1,20 @@
 import type { Page } from '@playwright/test';
 
 import { hasReference, NO_REFERENCE, referencePath } from '../test/support/reference';
-import { chooseFile, createProject, expect, restart, sharedFile, test } from './support';
-import { addRun } from './support/holes';
+import {
+  addRun,
+  button,
+  chooseFile,
+  createProject,
+  expect,
+  openFromMenu,
+  openTab,
+  restart,
+  sharedFile,
+  test,
+} from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const csv = (name: string, text: string) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-
-async function openFromMenu(page: Page, name: string) {
-  await button(page, 'Menu').click();
-  await page.getByRole('menuitem', { name }).click();
-}
 
 async function preview(page: Page, files) {
   for (const [index, file] of files.entries()) {
@@ -34,7 +38,7 @@ async function exportAll(page: Page) {
 }
 
 async function openHole(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Drillholes' }).click();
+  await openTab(page, 'Drillholes');
   await page.getByRole('searchbox', { name: /Search/ }).fill(name);
   await page.getByRole('button').getByText(name, { exact: true }).click();
 }

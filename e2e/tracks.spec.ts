@@ -1,9 +1,7 @@
-import { createProject, expect, mapAtRest, openMap, restart, test } from './support';
+import { button, createProject, expect, mapAtRest, openFromMenu, openMap, restart, test } from './support';
 
 const START = { latitude: -30.75, longitude: 121.47, accuracy: 3 };
 test.use({ geolocation: START, permissions: ['geolocation'] });
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function rendered(page, part: 'line' | 'vertices') {
   await mapAtRest(page);
@@ -39,8 +37,7 @@ test('a walk is drawn with the accuracy of each vertex, and survives a kill @che
   await button(page, 'Close').click();
   await openMap(page);
   await expect.poll(() => accuracies(page)).toEqual([3, 4, 5, 6, 7, 8, 9]);
-  await page.getByRole('button', { name: /menu/i }).click();
-  await page.getByRole('menuitem', { name: 'Tracks' }).click();
+  await openFromMenu(page, 'Tracks');
   await page.getByText('67 m · 7 vertices').click();
   await expect(page.getByText('±9.0 m')).toBeVisible();
 });

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { expect, expectOnMap, test } from './support';
 import {
-  expectOnMap,
   openProspect,
   PROSPECT_HOLES as HOLES,
   PROSPECT_POINTS as POINTS,

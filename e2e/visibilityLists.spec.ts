@@ -1,14 +1,9 @@
-import { expect, openSeededProject, restart, test } from './support';
+import { button, expect, notice, openSeededProject, openTab, radio, restart, row, test } from './support';
 import {
-  button,
   expectOffMap,
   inSheet,
-  notice,
   openFortyPoints,
-  openTab,
   pointNames,
-  radio,
-  row,
   selectRows,
   switchOff,
 } from './support/markerLists';

@@ -3,14 +3,19 @@ import type { Page } from '@playwright/test';
 
 import { PROJECT_SIZES, sampleRecords } from '@/geology/sampleProject';
 
-import { expect, openSeededProject, restart, test } from './support';
-import { drawn, openMap, tapMarker } from './support/map';
 import {
+  button,
+  drawn,
+  expect,
   expectOnMap,
-  openProspect,
-  PROSPECT_HOLES as HOLES,
-  PROSPECT_POINTS as POINTS,
-} from './support/prospect';
+  openMap,
+  openSeededProject,
+  radio,
+  restart,
+  tapMarker,
+  test,
+} from './support';
+import { openProspect, PROSPECT_HOLES as HOLES, PROSPECT_POINTS as POINTS } from './support/prospect';
 import {
   openGroup,
   openSection,
@@ -21,9 +26,6 @@ import {
   sheetSwitch,
   visibilitySheet,
 } from './support/visibility';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
 /** Counts what the page itself receives. */
 async function tapsIn(page: Page, steps: () => Promise<void>): Promise<number> {

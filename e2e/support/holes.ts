@@ -1,11 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-/** Fills a form's fields, named by their labels. */
-export async function typeInto(page: Page, fields: Record<string, string>): Promise<void> {
-  for (const [name, text] of Object.entries(fields)) await field(page, name).fill(text);
-}
+import { button, openTab, typeInto, typePosition } from './controls';
 
 /** From a project's tabs to the new hole's log. `drilling` holds fields of the second step. */
 export async function addHole(
@@ -13,13 +8,13 @@ export async function addHole(
   name = 'DDH-1',
   drilling: Record<string, string> = {},
 ): Promise<void> {
-  await page.getByRole('tab', { name: 'Drillholes' }).click();
+  await openTab(page, 'Drillholes');
   await page.getByRole('button', { name: 'New drillhole' }).click();
-  await page.getByRole('radio', { name: 'WGS 84' }).click();
-  await typeInto(page, { 'Hole ID': name, Latitude: '-30.75', Longitude: '121.47' });
-  await page.getByRole('tab', { name: 'Drilling' }).click();
+  await typeInto(page, { 'Hole ID': name });
+  await typePosition(page);
+  await openTab(page, 'Drilling');
   await typeInto(page, drilling);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: 'New run' })).toBeVisible();
 }
 
@@ -33,6 +28,6 @@ export async function typeRun(page: Page, ...texts: string[]): Promise<void> {
 export async function addRun(page: Page, ...texts: string[]): Promise<void> {
   await page.getByRole('button', { name: 'New run' }).click();
   await typeRun(page, ...texts);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'New run' })).toBeHidden();
 }

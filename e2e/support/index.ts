@@ -1,4 +1,5 @@
 export * from './app';
+export * from './controls';
 export * from './holes';
 export * from './map';
 export * from './projects';

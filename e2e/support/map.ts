@@ -2,6 +2,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { Map as LibreMap } from 'maplibre-gl';
 
+import { openTab } from './controls';
+
 const LAYERS = {
   markers: /-markers-/,
   ghosts: /-ghosts-/,
@@ -12,9 +14,9 @@ const LAYERS = {
   fix: /^fix$/,
   accuracy: /^accuracy$/,
 };
-export type Drawn = keyof typeof LAYERS;
+type Drawn = keyof typeof LAYERS;
 
-export interface DrawnFeature {
+interface DrawnFeature {
   properties: Record<string, any>;
   /** In the page. For a line, its first end. */
   x: number;
@@ -30,7 +32,7 @@ export async function mapAtRest(page: Page): Promise<void> {
 }
 
 export async function openMap(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Map');
   await mapAtRest(page);
 }
 
@@ -65,6 +67,11 @@ export async function drawnFeatures(page: Page, what: Drawn): Promise<DrawnFeatu
 export async function drawn(page: Page, what: Drawn = 'markers'): Promise<string[]> {
   const key = what === 'labels' || what === 'dips' ? 'text' : 'name';
   return [...new Set((await drawnFeatures(page, what)).map(({ properties }) => properties[key]))].sort();
+}
+
+/** These markers are drawn, and no others. */
+export async function expectOnMap(page: Page, names: readonly string[]): Promise<void> {
+  await expect.poll(() => drawn(page)).toEqual([...names].sort());
 }
 
 export async function markerOnScreen(

@@ -9,7 +9,7 @@ import { openProject } from './projects';
 import { seedWith } from './seed';
 
 /** Steps of about 100 m from -30.75, 121.47. */
-export const gridPlace = (east: number, north: number) => ({
+const gridPlace = (east: number, north: number) => ({
   lat: -30.75 + north * 0.0009,
   lon: 121.47 + east * 0.00105,
 });
@@ -39,12 +39,13 @@ export const bedding = (pointId, dipDirDeg, dipDeg) => ({
 });
 
 /** Starts the app on a project of these records, and opens it. */
-export async function openProjectOf(page: Page, records): Promise<void> {
+export async function openProjectOf(page: Page, records, settings: object = { crs: 'WGS84' }): Promise<void> {
+  const fields = { ...BLANK_PROJECT, name: 'Mapped', ...settings };
   await seedWith(page, async (root) => {
     const shelf = desktopShelf(root);
-    const project = await shelf.create({ ...BLANK_PROJECT, name: 'Mapped', crs: 'WGS84' });
+    const project = await shelf.create(fields);
     await project.saveAll(records);
     await shelf.close(project.id);
   });
-  await openProject(page, 'Mapped');
+  await openProject(page, fields.name);
 }

@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
+import { button } from './controls';
+
 interface NewProject {
   name?: string;
   system?: 'WGS 84' | 'UTM' | 'Gauss-Krüger';
   zone?: number;
   hemisphere?: 'North' | 'South';
 }
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** From the projects list. */
 export async function openProject(page: Page, name: string): Promise<void> {

@@ -1,7 +1,7 @@
 // A project small enough to work out by hand what each visibility control should leave on the map.
 // Points stand 100 m apart from west to east, and holes in a row 200 m south of them.
 import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { BLANK_HOLE } from '@/geology/holeForm';
 import { blankPoint } from '@/geology/pointForm';
@@ -11,7 +11,7 @@ import { blankStructure } from '@/geology/structureForm';
 import { ProjectShelf } from '@/storage/projectShelf';
 
 import { desktopFiles } from '../../scripts/support/desktop';
-import { drawn, openMap } from './map';
+import { openMap } from './map';
 import { openProject } from './projects';
 import { seedWith } from './seed';
 
@@ -85,9 +85,4 @@ export async function openProspect(page: Page): Promise<void> {
   await seedWith(page, writeProspect);
   await openProject(page, 'Prospect');
   await openMap(page);
-}
-
-/** These markers are drawn, and no others. */
-export async function expectOnMap(page: Page, names: readonly string[]): Promise<void> {
-  await expect.poll(() => drawn(page)).toEqual([...names].sort());
 }

@@ -1,11 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { chooseFile } from './app';
-import { typeInto } from './holes';
+import { button, openTab, tab, typeInto, typePosition } from './controls';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-export const photoTiles = (page: Page) => page.getByRole('button', { name: /^Photo, / });
+const photoTiles = (page: Page) => page.getByRole('button', { name: /^Photo, / });
 export const matches = (page: Page) => page.getByRole('button').filter({ hasText: /Score \d/ });
 
 export async function importPhoto(page: Page, buffer: Buffer): Promise<void> {
@@ -21,7 +19,7 @@ export async function importPhoto(page: Page, buffer: Buffer): Promise<void> {
 
 /** From a project's tabs, to the open collection. `photos` holds a JPEG for each rock name. */
 export async function addCollection(page: Page, name: string, photos: Record<string, Buffer>): Promise<void> {
-  await page.getByRole('tab', { name: 'References' }).click();
+  await openTab(page, 'References');
   await button(page, 'New collection').click();
   await typeInto(page, { 'Collection name': name });
   await button(page, 'Save').click();
@@ -37,11 +35,10 @@ export async function addCollection(page: Page, name: string, photos: Record<str
 
 /** From a project's tabs, to the Media step of a new point. */
 export async function startPointPhotos(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Points' }).click();
+  await openTab(page, 'Points');
   await button(page, 'New point').click();
-  await page.getByRole('radio', { name: 'WGS 84' }).click();
-  await typeInto(page, { Latitude: '-30.75', Longitude: '121.47' });
-  await page.getByRole('tab', { name: 'Media' }).last().click();
+  await typePosition(page);
+  await tab(page, 'Media').last().click();
 }
 
 /** Adds a photo to the open record, and asks for its matches. */

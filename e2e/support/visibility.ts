@@ -1,19 +1,20 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { button, field } from './controls';
+
 export const visibilitySheet = (page: Page): Locator => page.getByRole('dialog', { name: 'Visibility' });
 
 export const sheetButton = (page: Page, name: string | RegExp): Locator =>
-  visibilitySheet(page).getByRole('button', { name, exact: true });
+  button(visibilitySheet(page), name);
 
 export const sheetSwitch = (page: Page, name: string): Locator =>
   visibilitySheet(page).getByRole('switch', { name, exact: true });
 
-export const sheetField = (page: Page, name: string): Locator =>
-  visibilitySheet(page).getByRole('textbox', { name, exact: true });
+export const sheetField = (page: Page, name: string): Locator => field(visibilitySheet(page), name);
 
 /** From the map or a list. */
 export async function openVisibility(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Visibility', exact: true }).click();
+  await button(page, 'Visibility').click();
 }
 
 /** Also folds an open group. */
