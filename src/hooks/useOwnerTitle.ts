@@ -4,7 +4,7 @@ import { type AnyRecord, KINDS } from '@/geology/records';
 import { useFromProject } from './useProject';
 import { useSettings } from './useSettings';
 
-const shortTitle = (title: string): string => title.replace(/^(point|hole) /, '');
+const shortTitle = (title: string): string => title.replace(/^(point|hole|collection|specimen) /, '');
 
 /** The record that media belongs to, after its own parent: "DDH-1, core box 3". */
 export function useOwnerTitle(ownerId: string): string {

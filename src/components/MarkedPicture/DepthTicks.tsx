@@ -34,10 +34,13 @@ export function DepthTicks({ box, tray, em, unit }: Props): ReactElement[] {
       (tenth) => `M${at(tenth / 10, 0)}L${at(tenth / 10, tenth % 5 ? 0.15 : 0.3)}`,
     );
     const ruler = `${ticks.join('')}M${start}L${end} ${at(filled, 0.3)}`;
-    const fontSize = Math.min(3.2 * em, distance(start, at(0, 0.6)));
+    const rowHeight = distance(start, at(0, 1));
+    const fontSize = Math.min(3.2 * em, 0.5 * rowHeight);
+    // Close under its own ruler, or it would be read as the next row's.
+    const baseline = 0.15 + fontSize / rowHeight;
     const turnDeg = Math.atan2(end[1] - start[1], end[0] - start[0]) / RADIANS_PER_DEGREE;
     const label = (along: number, depthM: number, textAnchor: 'start' | 'end'): ReactElement => (
-      <G transform={`translate(${at(along, 0.8)}) rotate(${turnDeg})`}>
+      <G transform={`translate(${at(along, baseline)}) rotate(${turnDeg})`}>
         <Lettering x={0} y={0} fontSize={fontSize} color={inkColors.Yellow} textAnchor={textAnchor}>
           {`${fromMetres(depthM, unit).toFixed(2)} ${unit}`}
         </Lettering>
