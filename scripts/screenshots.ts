@@ -2,15 +2,44 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
-import { openMap } from '../e2e/support/map';
+import { restart } from '../e2e/support/app';
+import { button, openFromMenu, row, tab, typeInto } from '../e2e/support/controls';
+import { openMap, tapMarker, zoomMapBy } from '../e2e/support/map';
 import { openGroup, openSection, openVisibility, sheetButton, sheetField } from '../e2e/support/visibility';
 import { inSampleProjects } from './support/sampleBrowser';
 
 /** For the map to come to rest, and notices to go. */
 const SETTLE_MS = 3000;
+const SCALE = 1.5;
+
+async function openHole(page: Page): Promise<void> {
+  await tab(page, 'Drillholes').click();
+  await row(page, 'DDH-005').click();
+}
 
 /** By file name, the steps from the sample project's map to the picture. */
 const SHOTS: Record<string, (page: Page) => Promise<void>> = {
+  async 'point-geology'(page) {
+    await tab(page, 'Points').click();
+    await row(page, 'P-001').click();
+    await tab(page, 'Geology').click();
+  },
+  'hole-log': openHole,
+  async 'run-form'(page) {
+    await openHole(page);
+    await button(page, 'New run').click();
+    await typeInto(page, { Recovered: '2.7', Solid: '2.4', 'Pieces ≥10 cm': '1.1+0.7' });
+  },
+  stereonet: (page) => openFromMenu(page, 'Stereonet'),
+  async 'map-card'(page) {
+    // A made-up fix, in the sample's invented ground.
+    await page.context().setGeolocation({ latitude: -30.7485, longitude: 121.472, accuracy: 4 });
+    await page.context().grantPermissions(['geolocation']);
+    await restart(page);
+    await openMap(page);
+    await zoomMapBy(page, 1);
+    await tapMarker(page, 'DDH-001');
+  },
   async 'visibility-groups'(page) {
     await openVisibility(page);
     await openGroup(page, 'Points', 'Alteration');
@@ -34,10 +63,16 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
 };
 
 const [dist, folder, ...prefixes] = process.argv.slice(2);
-void inSampleProjects(dist, SHOTS, prefixes, async (page, name, steps) => {
-  await openMap(page);
-  await steps(page);
-  await page.mouse.move(0, 0);
-  await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: path.join(folder, `${name}.png`) });
-});
+void inSampleProjects(
+  dist,
+  SHOTS,
+  prefixes,
+  async (page, name, steps) => {
+    await openMap(page);
+    await steps(page);
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: path.join(folder, `${name}.png`) });
+  },
+  SCALE,
+);

@@ -22,6 +22,7 @@ export async function inSampleProjects<Scene>(
       const page = await browser.newPage({
         baseURL: url,
         viewport: PHONE,
+        hasTouch: true,
         locale: 'en-GB',
         deviceScaleFactor,
       });
