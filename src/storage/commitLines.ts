@@ -2,8 +2,8 @@
 // them are there. Each line starts with its line break, so a cut write never spoils the next one.
 import type { AnyRecord } from '@/geology/records';
 
-import { asciiJson, FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from './format';
-import type { Pace } from './pacing';
+import { asciiJsonLists, FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from './format';
+import { type OnProgress, pacer, stage } from './pacing';
 
 interface Line {
   format: number;
@@ -13,7 +13,6 @@ interface Line {
   parts: number;
 }
 
-const VERSIONS_PER_LINE = 1000;
 const LINE_START = '{"format":';
 const LINE_END = /"parts":\d+\}$/;
 
@@ -21,18 +20,20 @@ export async function writeCommit(
   write: (text: string) => Promise<void>,
   commit: number,
   versions: readonly AnyRecord[],
-  pace: Pace,
+  onProgress?: OnProgress,
 ): Promise<void> {
-  const parts = Math.ceil(versions.length / VERSIONS_PER_LINE);
-  for (let part = 1; part <= parts; part++) {
-    await pace(part - 1, parts);
-    const share = versions.slice((part - 1) * VERSIONS_PER_LINE, part * VERSIONS_PER_LINE);
-    const line: Line = { format: FORMAT_VERSION, commit, versions: share, part, parts };
-    await write(`\n${asciiJson(line)}`);
+  // All are made first, since the first line must say how many there are.
+  const lists = await asciiJsonLists(versions, ',', stage(onProgress, 0, 0.6));
+  const pace = pacer(stage(onProgress, 0.6, 1));
+  for (const [done, list] of lists.entries()) {
+    await pace(done, lists.length);
+    await write(
+      `\n${LINE_START}${FORMAT_VERSION},"commit":${commit},"versions":${list},"part":${done + 1},"parts":${lists.length}}`,
+    );
   }
 }
 
-export interface Commits {
+interface Commits {
   /** The versions of each finished commit, line by line, in order. */
   batches: AnyRecord[][];
   lastCommit: number;
@@ -49,7 +50,8 @@ function isCutShort(text: string): boolean {
 export function readCommits(fileText: string): Commits {
   // A commit that was reported as failed has its number used again, and gives way to the later one.
   const commits = new Map<number, Line[]>();
-  let damaged = false;
+  // The app writes only ASCII, so this is a byte that could not be read.
+  let damaged = fileText.includes('\ufffd');
   for (const text of fileText.split('\n')) {
     const line = parseJsonOrNull(text) as Line | null;
     if (line && line.format > FORMAT_VERSION) throw new NewerFormatError(line.format);

@@ -1,3 +1,5 @@
+import { type OnProgress, pacer } from './pacing';
+
 /** The version of everything that the app stores or archives. See docs/formats.md before raising it. */
 export const FORMAT_VERSION = 1;
 
@@ -9,12 +11,40 @@ export class NewerFormatError extends Error {
   }
 }
 
-/** JSON in plain ASCII. A write cut inside a multi-byte letter would make the whole file unreadable on iOS. */
-export function asciiJson(value: unknown): string {
-  return JSON.stringify(value).replace(
+/** A write cut inside a multi-byte letter would make the whole file unreadable on iOS. */
+function inAscii(json: string): string {
+  return json.replace(
     /[\u0080-\uffff]/g,
     (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
+}
+
+export function asciiJson(value: unknown): string {
+  return inAscii(JSON.stringify(value));
+}
+
+/** Small enough for a phone to encode and write without holding up the screen. */
+const LIST_LETTERS = 500_000;
+
+/** The values as JSON arrays in ASCII. Each ends with the value that fills it. */
+export async function asciiJsonLists(
+  values: readonly unknown[],
+  separator: ',' | ',\n',
+  onProgress?: OnProgress,
+): Promise<string[]> {
+  const pace = pacer(onProgress);
+  const lists: string[] = [];
+  for (let next = 0; next < values.length;) {
+    const texts: string[] = [];
+    for (let letters = 0; letters < LIST_LETTERS && next < values.length; next++) {
+      const text = JSON.stringify(values[next]);
+      texts.push(text);
+      letters += text.length;
+    }
+    lists.push(inAscii(`[${texts.join(separator)}]`));
+    await pace(next, values.length);
+  }
+  return lists;
 }
 
 export function parseJsonOrNull(text: string): unknown {

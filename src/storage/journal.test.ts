@@ -109,7 +109,43 @@ test('a project whose creation is cut at any byte is either absent or whole', as
   }
 });
 
+test('large records get lines of their own, and still count only all together', async () => {
+  const project = await memoryProject();
+  const description = 'x'.repeat(600_000);
+  await project.saveAll(
+    ['a', 'b', 'c'].map((id) => ({ kind: 'point', id, fields: pointFields({ description }) })),
+  );
+  await project.settled();
+  const lines = (await project.files.readText(pathOf(project, 'journal-000001'))).trim().split('\n');
+  expect(lines.map((line) => JSON.parse(line))).toMatchObject(
+    [1, 2, 3, 4].map((part) => ({ format: 1, commit: 1, part, parts: 4, versions: [{}] })),
+  );
+  expect((await reopened(project)).all('point')).toHaveLength(3);
+});
+
+test('a save that reached the disk but was reported as failed gives way to the next', async () => {
+  const project = await memoryProject();
+  const open = project.files.openWriter.bind(project.files);
+  jest.spyOn(project.files, 'openWriter').mockImplementationOnce(async (...args) => ({
+    ...(await open(...args)),
+    close: () => Promise.reject(new Error('EIO')),
+  }));
+  await expect(savePoint(project, 'A')).rejects.toThrow('EIO');
+  await savePoint(project, 'B');
+  const next = await reopened(project);
+  expect([names(next), next.damagedFiles]).toEqual([['B'], []]);
+});
+
 describe('damage', () => {
+  test('a byte that is not text is reported, and the project still opens', async () => {
+    const project = await memoryProject();
+    for (const name of ['A', 'B', 'C']) await savePoint(project, name);
+    const journal = project.files.contents.get(pathOf(project, 'journal-000001'));
+    journal[journal.indexOf('"name":"B"') + 8] = 0xff;
+    const next = await reopened(project);
+    expect([names(next), next.damagedFiles]).toEqual([['A', '\ufffd', 'C'], ['journal-000001.jsonl']]);
+  });
+
   test('a ruined snapshot is rebuilt from the spare generation, and left as it is', async () => {
     const project = await memoryProject();
     await project.saveAll(manyPoints('p', 1500));

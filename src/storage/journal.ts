@@ -4,7 +4,7 @@ import type { AnyRecord } from '@/geology/records';
 
 import { readCommits, writeCommit } from './commitLines';
 import { type FileStore, writeChunks, writeWhole } from './fileStore';
-import { type OnProgress, pacer } from './pacing';
+import type { OnProgress } from './pacing';
 
 interface RecordFile {
   name: string;
@@ -55,7 +55,7 @@ export class Journal {
   private async readFiles(recordFiles: RecordFile[], spare = false): Promise<AnyRecord[][]> {
     const batches: AnyRecord[][][] = [];
     for (const { name, role, generation } of recordFiles) {
-      const text = await this.files.readText(`${this.folder}/${name}`);
+      const text = await this.textOf(name);
       const commits = readCommits(text);
       const damaged = commits.damaged || (role === 'snapshot' && commits.lastCommit !== 1);
       batches.push(damaged ? [...commits.batches, ...commits.leftovers] : commits.batches);
@@ -72,6 +72,14 @@ export class Journal {
     return batches.flat();
   }
 
+  /** iOS refuses a whole file as text for one damaged byte. */
+  private textOf(name: string): Promise<string> {
+    const path = `${this.folder}/${name}`;
+    return this.files
+      .readText(path)
+      .catch(async () => new TextDecoder().decode(await this.files.readBytes(path)));
+  }
+
   /** Stores the versions all together or not at all. One append at a time. */
   async append(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
     const path = `${this.folder}/${fileName('journal', this.generation)}`;
@@ -80,7 +88,7 @@ export class Journal {
         this.journalBytes += text.length;
         return write(text);
       };
-      return writeCommit(counted, this.lastCommit + 1, versions, pacer(onProgress));
+      return writeCommit(counted, this.lastCommit + 1, versions, onProgress);
     });
     this.lastCommit++;
   }
@@ -116,7 +124,7 @@ export class Journal {
     onProgress?: OnProgress,
   ): Promise<void> {
     const path = `${this.folder}/${fileName('snapshot', generation)}`;
-    await writeWhole(this.files, path, (write) => writeCommit(write, 1, versions, pacer(onProgress)));
+    await writeWhole(this.files, path, (write) => writeCommit(write, 1, versions, onProgress));
     this.snapshotBytes = (await this.files.sizeOf(path)) ?? 0;
   }
 }

@@ -4,7 +4,7 @@ import type { Media } from '@/geology/records';
 import { writeWhole } from './fileStore';
 import type { OpenProject } from './openProject';
 import type { OnProgress } from './pacing';
-import { addProjectFile, type ByteSource, projectFileUri } from './projectFiles';
+import { addProjectFile, type ByteSource, projectFileUri, thumbnailOf } from './projectFiles';
 
 /** The file is copied in first, so that no record ever names a file that is not there. */
 export async function saveMedia(
@@ -32,7 +32,7 @@ export async function thumbnailUri(
   wanted: () => boolean,
 ): Promise<string | null> {
   const { files, folder } = project;
-  const path = `${folder}/${file.replace(/^media\/(\w+).*/, 'thumbnails/$1.jpg')}`;
+  const path = `${folder}/${thumbnailOf(file)}`;
   const exists = async (): Promise<boolean> => (await files.sizeOf(path)) !== null;
   if (!(await exists())) {
     const turn = shrinking.then(async () => {

@@ -14,12 +14,14 @@ import {
 } from '@/geology/records';
 import { leadingVersion, markerOf, saySame } from '@/geology/versions';
 
+import { withFieldsOf } from './addedFields';
 import { type Author, type Change, changeOf, type Stamp, stampFor } from './author';
 import type { FileStore } from './fileStore';
 import { Journal } from './journal';
 import { type OnProgress, pacer, stage } from './pacing';
 import { RecordIndex } from './recordIndex';
 import { keptFamilies, stampEachSide } from './sides';
+import { WriteTurns } from './writeTurns';
 
 export type { Change };
 
@@ -31,20 +33,25 @@ export class OpenProject implements LiveRecords {
   readonly index = new RecordIndex();
   private readonly journal: Journal;
   private readonly listeners = new Set<(versions: readonly AnyRecord[]) => void>();
-  private commits: Promise<unknown> = Promise.resolve();
-  private compaction: Promise<void> | null = null;
 
   private constructor(
     readonly files: FileStore,
     readonly folder: string,
     readonly id: string,
     readonly author: Author,
+    private readonly turns: WriteTurns,
   ) {
     this.journal = new Journal(files, folder);
   }
 
-  static async load(files: FileStore, folder: string, id: string, author: Author): Promise<OpenProject> {
-    const project = new OpenProject(files, folder, id, author);
+  static async load(
+    files: FileStore,
+    folder: string,
+    id: string,
+    author: Author,
+    turns = new WriteTurns(),
+  ): Promise<OpenProject> {
+    const project = new OpenProject(files, folder, id, author, turns);
     for (const versions of await project.journal.read()) project.index.add(versions);
     project.index.review();
     if (!project.get('project', id)) {
@@ -120,7 +127,7 @@ export class OpenProject implements LiveRecords {
           if (done % 256 === 255) await pace(done, changes.length);
           const change = changes[done];
           const side = this.leadingSide(change.kind, change.id);
-          const version = stamp(change, side);
+          const version = withFieldsOf(stamp(change, side), side);
           const unchanged = side[0]?.deleted === false && sameContent(fieldsOf(side[0]), fieldsOf(version));
           if (unchanged) versions.delete(change.id);
           else versions.set(change.id, version);
@@ -173,21 +180,16 @@ export class OpenProject implements LiveRecords {
 
   /** Stores other devices' versions as they are, all or nothing. */
   takeIn(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
-    return this.inTurn(() => this.store(versions, onProgress));
+    return this.turns.take(() => this.store(versions, onProgress));
   }
 
-  /** Strips the content of the deleted records whose every head is `allowed`, from both generations. */
-  purge(allowed: (head: AnyRecord) => boolean, onProgress?: OnProgress): Promise<void> {
-    return this.inTurn(async () => {
+  /** Strips the content of deleted records from both generations. `choose` is asked when the turn comes. */
+  purge(choose: () => AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    return this.turns.take(async () => {
       if (this.damagedFiles.length > 0) throw new Error('A project with damaged files cannot be purged.');
-      await this.compaction;
-      const heads = this.deletedRecords().map(({ kind, id }) => this.headsOf(kind, id));
-      const markers = new Map(
-        heads
-          .filter((all) => all.every(allowed))
-          .flat()
-          .map((head) => [head, markerOf(head)]),
-      );
+      await this.turns.backgroundDone();
+      const heads = choose().flatMap(({ kind, id }) => this.headsOf(kind, id));
+      const markers = new Map(heads.map((head) => [head, markerOf(head)]));
       await this.journal.compact(
         this.allHeads().map((head) => markers.get(head) ?? head),
         stage(onProgress, 0, 0.5),
@@ -205,9 +207,8 @@ export class OpenProject implements LiveRecords {
   }
 
   /** Resolves when nothing is being written. */
-  async settled(): Promise<void> {
-    await this.commits;
-    await this.compaction;
+  settled(): Promise<void> {
+    return this.turns.settled();
   }
 
   /** Even if it is deleted. */
@@ -230,12 +231,11 @@ export class OpenProject implements LiveRecords {
     return heads.filter((head) => saySame(head, leading));
   }
 
-  /** Commits take turns, and each is built from the state that the one before it left. */
   private commit(
     build: (stamp: Stamp) => AnyRecord[] | Promise<AnyRecord[]>,
     onProgress?: OnProgress,
   ): Promise<void> {
-    return this.inTurn(async () => {
+    return this.turns.take(async () => {
       const stamp = stampFor(this.author, this.id);
       const built = await build(stamp);
       if (built.length === 0) return;
@@ -252,18 +252,13 @@ export class OpenProject implements LiveRecords {
     this.index.add(versions);
     this.index.review();
     this.announce(versions);
-    if (this.journal.needsCompaction) this.compactInBackground();
+    // A failed compaction loses nothing: the journals stay, and a later save tries again.
+    if (this.journal.needsCompaction) this.turns.startBackground(() => this.journal.compact(this.allHeads()));
   }
 
   private announce(versions: readonly AnyRecord[]): void {
     this.revision++;
     this.listeners.forEach((listener) => listener(versions));
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = this.commits.then(work);
-    this.commits = turn.catch(() => undefined);
-    return turn;
   }
 
   /** This device's name travels with its first change, so that other devices can say who logged what. */
@@ -272,13 +267,5 @@ export class OpenProject implements LiveRecords {
     const name = this.author.deviceName();
     if (this.get('device', deviceId)?.name === name) return [];
     return [stamp({ kind: 'device', id: deviceId, fields: { name } }, this.headsOf('device', deviceId))];
-  }
-
-  private compactInBackground(): void {
-    // A failed compaction loses nothing: the journals stay, and a later save tries again.
-    this.compaction ??= this.journal
-      .compact(this.allHeads())
-      .catch(() => undefined)
-      .finally(() => (this.compaction = null));
   }
 }

@@ -4,13 +4,12 @@ import type { Pixels } from '@/similarity/pixels';
 import { cosine, featureVector, METHOD_VERSION, type Vector } from '@/similarity/vector';
 
 import { type FileStore, writeChunks, writeFile } from './fileStore';
+import { hashOf } from './projectFiles';
 
 const HASH_BYTES = 64;
 const VECTOR_LENGTH = featureVector({ width: 1, height: 1, data: new Uint8Array(4) }).length;
 const ENTRY_BYTES = HASH_BYTES + 4 * VECTOR_LENGTH;
 const FILE_NAME = `v${METHOD_VERSION}.bin`;
-
-const hashOf = (file: string): string => file.slice('media/'.length, 'media/'.length + HASH_BYTES);
 
 export class PhotoVectors {
   private readonly known = new Map<string, Vector>();

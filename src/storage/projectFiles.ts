@@ -1,7 +1,7 @@
 // A project's files are named by their content, `media/<sha256>.<ext>`, so each is stored once.
 import { writeChunks } from './fileStore';
 import type { OpenProject } from './openProject';
-import type { OnProgress } from './pacing';
+import { type OnProgress, stage } from './pacing';
 import { streamHash } from './streamHash';
 
 type ProjectFolder = Pick<OpenProject, 'files' | 'folder' | 'newId'>;
@@ -11,9 +11,23 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Uint8Array>;
   /** In lower-case hex, where the platform has a faster way than hashing the copy. */
   sha256?(): Promise<string>;
+  /** For a file that is still being copied to the app. Reading waits too, but shows no progress. */
+  arrive?(onProgress?: OnProgress): Promise<void>;
 }
 
 const CHUNK_BYTES = 512 * 1024;
+
+/** The only paths that a record, and so an archive, may name in a project's folder. */
+export const PROJECT_FILE = /^media\/([0-9a-f]{64})\.[a-z0-9]{1,8}$/;
+
+export const hashOf = (file: string): string => file.slice('media/'.length, 'media/'.length + 64);
+export const thumbnailOf = (file: string): string => `thumbnails/${hashOf(file)}.jpg`;
+
+/** Waits for a source that is still on its way, as the first half of a job. Gives the progress of the rest. */
+export async function afterArrival(source: ByteSource, onProgress?: OnProgress): Promise<OnProgress> {
+  await source.arrive?.(stage(onProgress, 0, 0.5));
+  return stage(onProgress, source.arrive ? 0.5 : 0, 1);
+}
 
 export function bytesSource(bytes: Uint8Array): ByteSource {
   return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
@@ -42,7 +56,12 @@ export async function addProjectFile(
     });
     const name = (await source.sha256?.()) ?? hash.finish();
     const file = `media/${name}.${/^[a-z0-9]{1,8}$/i.test(extension) ? extension.toLowerCase() : 'bin'}`;
-    if ((await files.sizeOf(`${folder}/${file}`)) === null) await files.move(unfinished, `${folder}/${file}`);
+    const path = `${folder}/${file}`;
+    // A copy of another size is one that a power cut left short.
+    if ((await files.sizeOf(path)) !== source.size) {
+      await files.remove(path);
+      await files.move(unfinished, path);
+    }
     return file;
   } finally {
     await files.remove(unfinished).catch(() => undefined);

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
 import type { ProjectFields } from '@/geology/project';
+import type { AnyRecord } from '@/geology/records';
 
 import { type Author, stampFor } from './author';
 import { failureText } from './failure';
-import type { FileStore } from './fileStore';
+import { type FileStore, writeFile } from './fileStore';
 import { Journal, recordFilesIn } from './journal';
 import { OpenProject } from './openProject';
 import { clearOldArchives } from './outbox';
+import type { OnProgress } from './pacing';
 import { type ProjectSummary, projectSummarySchema, summariseProject } from './projectSummary';
 import { SideFile } from './sideFile';
+import { WriteTurns } from './writeTurns';
 
 export type ShelfEntry =
   | { id: string; summary: ProjectSummary; problem: null }
@@ -17,6 +20,8 @@ export type ShelfEntry =
   | { id: string; summary: ProjectSummary | null; problem: string };
 
 const PROJECTS_FOLDER = 'projects';
+/** An empty file, in a project's folder while its first archive is unpacked there. */
+const IMPORT_MARK = 'importing';
 
 /** `fingerprint` tells which state of the record files the summary was made from. */
 const cachedSummarySchema = z.object({ fingerprint: z.string(), summary: projectSummarySchema });
@@ -28,8 +33,11 @@ export function folderOf(id: string): string {
 
 /** All the projects on this device. The folders are the only list. */
 export class ProjectShelf {
-  /** One instance a project, since two would write over each other's commits. */
   private readonly opened = new Map<string, Promise<OpenProject>>();
+  private readonly closing = new Set<string>();
+  /** Kept after a project closes, so that a late save still lands, until the project is read again. */
+  private readonly writers = new Map<string, WriteTurns>();
+  private tidying: Promise<void> | null = null;
 
   constructor(
     readonly files: FileStore,
@@ -38,6 +46,7 @@ export class ProjectShelf {
 
   /** Latest edit first. */
   async list(): Promise<ShelfEntry[]> {
+    await this.tidied();
     const entries: ShelfEntry[] = [];
     for (const id of await this.files.list(PROJECTS_FOLDER)) {
       const fingerprint = await this.fingerprintOf(id);
@@ -55,14 +64,44 @@ export class ProjectShelf {
     return this.open(id);
   }
 
+  /** Makes a project that is new to this device: its files first, then its records. */
+  async receive(
+    id: string,
+    versions: readonly AnyRecord[],
+    addFiles: () => Promise<void>,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    await this.tidied();
+    const folder = folderOf(id);
+    try {
+      // Files that were there before may be all that is left of a project, so they are never cleared.
+      if ((await this.files.list(folder)).length === 0)
+        await writeFile(this.files, `${folder}/${IMPORT_MARK}`, '');
+      await addFiles();
+      await new Journal(this.files, folder).begin(versions, onProgress);
+    } finally {
+      await this.endImport(id).catch(() => undefined);
+    }
+  }
+
+  /** Once a launch, clears what a kill during an import has left. */
+  tidied(): Promise<void> {
+    const tidy = async (): Promise<void> => {
+      for (const id of await this.files.list(PROJECTS_FOLDER)) await this.endImport(id);
+    };
+    return (this.tidying ??= tidy().catch(() => undefined));
+  }
+
   async has(id: string): Promise<boolean> {
     return (await this.fingerprintOf(id)) !== '';
   }
 
   open(id: string): Promise<OpenProject> {
+    this.closing.delete(id);
     let opening = this.opened.get(id);
     if (!opening) {
-      opening = OpenProject.load(this.files, folderOf(id), id, this.author);
+      opening = this.load(id);
+      void this.tidied();
       void clearOldArchives(this.files, this.author.now()).catch(() => undefined);
       this.opened.set(id, opening);
       opening.catch(() => this.opened.delete(id));
@@ -70,19 +109,35 @@ export class ProjectShelf {
     return opening;
   }
 
-  /** Waits for the project's writes, and lets go of its memory. */
+  /** Waits for the project's writes, and lets go of its memory, unless it is opened meanwhile. */
   async close(id: string): Promise<void> {
+    this.closing.add(id);
     const project = await this.opened.get(id);
     if (!project) return;
     await project.settled();
     await this.entryOf(id, await this.fingerprintOf(id));
-    this.opened.delete(id);
+    if (this.closing.delete(id)) this.opened.delete(id);
   }
 
   /** Removes the project's folder for good. */
   async remove(id: string): Promise<void> {
-    await this.close(id);
+    this.opened.delete(id);
+    await this.writers.get(id)?.end();
     await this.files.remove(folderOf(id));
+  }
+
+  private async load(id: string): Promise<OpenProject> {
+    const [earlier, turns] = [this.writers.get(id), new WriteTurns()];
+    this.writers.set(id, turns);
+    await earlier?.end();
+    return OpenProject.load(this.files, folderOf(id), id, this.author, turns);
+  }
+
+  /** No list shows a folder without records, so nothing else would free its space. */
+  private async endImport(id: string): Promise<void> {
+    const mark = `${folderOf(id)}/${IMPORT_MARK}`;
+    if ((await this.files.sizeOf(mark)) === null) return;
+    await this.files.remove((await this.has(id)) ? mark : folderOf(id));
   }
 
   private async fingerprintOf(id: string): Promise<string> {

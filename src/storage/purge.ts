@@ -1,20 +1,27 @@
 // Purging frees the space of deleted records, once a full archive holds them.
-import { filesOf } from '@/geology/records';
+import { type AnyRecord, filesOf } from '@/geology/records';
 
 import { inFullArchive } from './exportLog';
 import type { OpenProject } from './openProject';
 import { type OnProgress, pacer, stage } from './pacing';
+import { thumbnailOf } from './projectFiles';
 
 const FILE_FOLDERS = ['media', 'thumbnails'];
 
-const hashOf = (name: string): string | undefined => /[0-9a-f]{64}/.exec(name)?.[0];
+/** Whatever stays can be restored whole: it keeps the records above it, and those deleted with them. */
+function purgeable(project: OpenProject, archived: (head: AnyRecord) => boolean): AnyRecord[] {
+  const deleted = project.deletedRecords();
+  const staying = new Set<string | undefined>(
+    deleted
+      .filter(({ kind, id }) => !project.headsOf(kind, id).every(archived))
+      .flatMap((record) => project.index.lineOf(record).map(({ id }) => id)),
+  );
+  return deleted.filter(({ id, deletedWith }) => !staying.has(id) && !staying.has(deletedWith));
+}
 
 /** The deleted records that the last full archive holds. What was deleted with one is not counted again. */
 export async function countPurgeable(project: OpenProject): Promise<number> {
-  const allowed = await inFullArchive(project);
-  return project
-    .deletedRecords()
-    .filter(({ kind, id, deletedWith }) => !deletedWith && project.headsOf(kind, id).every(allowed)).length;
+  return purgeable(project, await inFullArchive(project)).filter(({ deletedWith }) => !deletedWith).length;
 }
 
 /** Removes their content for good, then every file that no record lists, such as a copy cut short. */
@@ -25,11 +32,12 @@ export async function purgeDeleted(project: OpenProject, onProgress?: OnProgress
   for (const name of FILE_FOLDERS)
     for (const file of await files.list(`${folder}/${name}`)) stored.push(`${name}/${file}`);
 
-  await project.purge(await inFullArchive(project), stage(onProgress, 0, 0.9));
+  const archived = await inFullArchive(project);
+  await project.purge(() => purgeable(project, archived), stage(onProgress, 0, 0.9));
   await project.settled();
 
   const listed = project.allHeads().flatMap(filesOf);
-  const kept = new Set([...listed, ...listed.map((file) => `thumbnails/${hashOf(file)}.jpg`)]);
+  const kept = new Set([...listed, ...listed.map(thumbnailOf)]);
   const pace = pacer(stage(onProgress, 0.9, 1));
   for (const [done, file] of stored.entries()) {
     if (!kept.has(file)) await files.remove(`${folder}/${file}`);

@@ -9,6 +9,8 @@ import {
 } from '@/geology/records';
 import { leadingVersion, sidesOf, withVersion } from '@/geology/versions';
 
+import { withFieldsOf } from './addedFields';
+
 /** Families are a few deep. The bound only stops a circle in a faulty archive. */
 const MAX_GENERATIONS = 8;
 
@@ -179,7 +181,9 @@ export class RecordIndex implements LiveRecords {
   }
 
   private settle(version: AnyRecord): AnyRecord {
-    const heads = withVersion(this.headsOf(version.kind, version.id), version);
+    const heads = withVersion(this.headsOf(version.kind, version.id), version).map((head) =>
+      head.version === version.version ? withFieldsOf(head, [version]) : head,
+    );
     if (heads.length > 1) this.forks.set(version.id, heads);
     else this.forks.delete(version.id);
     return leadingVersion(heads);

@@ -45,9 +45,14 @@ export async function recoverTracks(project: OpenProject): Promise<string[]> {
     const vertices = lines.flatMap((line) => vertexSchema.safeParse(line).data ?? []);
     const stored = project.everLogged('track').find(({ id }) => id === trackId);
     if (stored && stored.endedAt === null) {
-      const endedAt = new Date(vertices.at(-1)?.timeMs ?? stored.startedAt).toISOString();
-      const emptied = { ...fieldsOf(stored), endedAt, lengthM: 0, vertices: [] };
-      await saveTrack(project, trackId, withVertices(emptied, vertices));
+      // An export has put the earlier vertices in the record, and a power cut may have taken some from the log.
+      const held = new Set(stored.vertices.map(({ timeMs }) => timeMs));
+      const track = withVertices(
+        fieldsOf(stored),
+        vertices.filter(({ timeMs }) => !held.has(timeMs)),
+      );
+      const endedAt = new Date(track.vertices.at(-1)?.timeMs ?? stored.startedAt).toISOString();
+      await saveTrack(project, trackId, { ...track, endedAt });
       names.push(stored.name);
     } else if (stored || vertices.length === 0) {
       await project.files.remove(logPath(project, trackId));

@@ -2,13 +2,13 @@
 import { type AnyRecord, filesOf } from '@/geology/records';
 import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex, writeWhole } from '@/storage/fileStore';
 import { type OnProgress, pacer } from '@/storage/pacing';
+import { hashOf } from '@/storage/projectFiles';
 import { streamHash } from '@/storage/streamHash';
 
 import { checkRoom, type ZipEntry } from '../zip/readZip';
-import { PROJECT_FILE } from './manifest';
 import { type Archive, damaged } from './readArchive';
 
-export interface Destination {
+interface Destination {
   files: FileStore;
   folder: string;
 }
@@ -69,7 +69,7 @@ export async function copyFiles(
           await pace((doneBytes += bytes.length), totalBytes);
         };
         await entry.stream(take, { skipChecksum: true });
-        if ((await hash.finish()) !== PROJECT_FILE.exec(entry.name)?.[1])
+        if ((await hash.finish()) !== hashOf(entry.name))
           throw damaged('a media file in it has been altered');
       });
       copied.push(path);

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
+import { PROJECT_FILE } from '@/storage/projectFiles';
+
 export const MANIFEST = 'archive.json';
 export const VIEW = 'view.json';
 export const recordsEntry = (place: number): string => `records/${String(place + 1).padStart(6, '0')}.json`;
-
-/** The only paths that an archive may put in a project's folder. */
-export const PROJECT_FILE = /^media\/([0-9a-f]{64})\.[a-z0-9]{1,8}$/;
 
 export const manifestSchema = z.object({
   format: z.number().int().min(1),

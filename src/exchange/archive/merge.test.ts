@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { blankMedia } from '@/geology/media';
+import { fieldsOf } from '@/geology/records';
 import { countUnexported } from '@/storage/exportLog';
 import { writeFile } from '@/storage/fileStore';
 import { countPurgeable, purgeDeleted } from '@/storage/purge';
@@ -213,6 +214,38 @@ test('another project merges in without its settings', async () => {
   await send(a, other);
   expect(other.all('project').map(({ name }) => name)).toEqual(['Other']);
   expect(other.get('point', 'p')?.projectId).toBe(other.id);
+});
+
+test('merging into another project twice, and back again, makes no copy and no conflict', async () => {
+  const [a] = await team();
+  const other = await memoryProject({ name: 'Other' }, memoryShelf({ device: 'tablet-2' }));
+  await send(a, other);
+  expect((await send(a, other)).versions).toEqual([]);
+  await edit(other, 'second');
+  expect((await send(other, a)).counts).toEqual({
+    new: 0,
+    identical: 2,
+    updated: 1,
+    deleted: 0,
+    conflicting: 0,
+  });
+  const back = await reopened(a);
+  expect([said(back), back.all('project').length, findingsOf(back, 'm')]).toEqual([['second'], 1, []]);
+  expect(new Set(back.allHeads().map(({ projectId }) => projectId))).toEqual(new Set([a.id]));
+});
+
+test('in a conflict on the settings, each device keeps its own until one is chosen', async () => {
+  const [a, b] = await team();
+  const declinations = () =>
+    Promise.all([a, b].map(async (each) => (await reopened(each)).settings.declinationDeg));
+  await a.save('project', a.id, { ...fieldsOf(a.settings), declinationDeg: 1 });
+  await b.save('project', a.id, { ...fieldsOf(b.settings), declinationDeg: 2 });
+  expect((await send(b, a)).counts.conflicting).toBe(1);
+  await send(a, b);
+  expect(await declinations()).toEqual([1, 2]);
+  await a.resolve(a.headsOf('project', a.id)[1]);
+  await send(a, b);
+  expect([await declinations(), findingsOf(b, 'm')]).toEqual([[2, 2], []]);
 });
 
 test('a carried view applies only to what is new', () => {

@@ -2,14 +2,14 @@
 // version of its own and reads no clock, so archives give the same result in any order.
 import type { AnyRecord } from '@/geology/records';
 import { refilled, saySame, withVersion } from '@/geology/versions';
-import { Journal, recordFilesIn } from '@/storage/journal';
+import { withFieldsOf } from '@/storage/addedFields';
 import type { OpenProject } from '@/storage/openProject';
 import { type OnProgress, pacer, stage } from '@/storage/pacing';
 import { folderOf, type ProjectShelf } from '@/storage/projectShelf';
 import { RecordIndex } from '@/storage/recordIndex';
 
 import type { ZipEntry } from '../zip/readZip';
-import { copyFiles, type Destination, filesToCopy } from './copyFiles';
+import { copyFiles, filesToCopy } from './copyFiles';
 import type { Archive } from './readArchive';
 
 type Outcome = 'new' | 'identical' | 'updated' | 'deleted' | 'conflicting';
@@ -20,7 +20,7 @@ export interface MergePlan {
   newIds: Set<string>;
   versions: AnyRecord[];
   files: ZipEntry[];
-  destination: Destination;
+  into: OpenProject | ProjectShelf;
   projectId: string;
   /** Null for a project that is new to this device. */
   project: OpenProject | null;
@@ -41,6 +41,23 @@ function outcomeOf(
   if (!is) return was ? 'deleted' : before.latest(kind, id) ? 'identical' : null;
   if (!was) return 'new';
   return was === is || saySame(was, is) ? 'identical' : 'updated';
+}
+
+/** What to store of an arriving version, given this device's heads of its record. Null if it brings nothing. */
+function newsIn(version: AnyRecord, heads: readonly AnyRecord[]): AnyRecord | null {
+  const held = heads.find((head) => head.version === version.version);
+  if (held) {
+    const filled = withFieldsOf(held, [version]);
+    return filled === held ? null : filled;
+  }
+  if (heads.length === 0) return version;
+  if (withVersion(heads, version) === heads) return null;
+  // Another device's purge takes no content from this one.
+  if (version.purged) return refilled(version, heads);
+  return withFieldsOf(
+    version,
+    heads.filter((head) => version.replaces.includes(head.version)),
+  );
 }
 
 /** This device's purged records that arriving work needs back, with the archive's content for them. */
@@ -83,13 +100,10 @@ export async function planMerge(
   const news: AnyRecord[] = [];
   for (const [done, version] of incoming.entries()) {
     if (done % STEP === 0) await pace(done, 3 * incoming.length);
-    const heads = before.headsOf(version.kind, version.id);
     if ((before.find(version.id) ?? version).kind !== version.kind)
       throw new Error('The archive is damaged: two different records share an id. Export it again.');
-    const known =
-      heads.some((head) => head.version === version.version) || withVersion(heads, version) === heads;
-    // Another device's purge takes no content from this one.
-    if (!known) news.push(version.purged ? refilled(version, heads) : version);
+    const fresh = newsIn(version, before.headsOf(version.kind, version.id));
+    if (fresh) news.push(fresh);
   }
   const versions = news.concat(neededBack(news.concat(wantedBack), incoming, before));
 
@@ -114,25 +128,25 @@ export async function planMerge(
     if (outcome && matters) counts[outcome]++;
     if (!before.latest(version.kind, version.id)) newIds.add(version.id);
   }
-  const destination = { files: into.files, folder: folderOf(projectId) };
-  const files = await filesToCopy(archive, after.allHeads(), destination);
-  return { counts, newIds, versions, files, destination, projectId, project };
+  // Files that are about to be cleared away must not be counted on.
+  if (!('index' in into)) await into.tidied();
+  const files = await filesToCopy(archive, after.allHeads(), {
+    files: into.files,
+    folder: folderOf(projectId),
+  });
+  return { counts, newIds, versions, files, into, projectId, project };
 }
 
 /** Files first, then one commit: a kill at any point leaves the records wholly before or wholly after. */
-export async function applyMerge(plan: MergePlan, onProgress?: OnProgress): Promise<void> {
-  const { project, versions, files, destination } = plan;
+export async function applyMerge(
+  { into, projectId, versions, files }: MergePlan,
+  onProgress?: OnProgress,
+): Promise<void> {
   const split = files.length > 0 ? 0.8 : 0;
-  const progress = stage(onProgress, split, 1);
-  await copyFiles(files, destination, stage(onProgress, 0, split));
+  const addFiles = (): Promise<void> =>
+    copyFiles(files, { files: into.files, folder: folderOf(projectId) }, stage(onProgress, 0, split));
+  if (!('index' in into)) return into.receive(projectId, versions, addFiles, stage(onProgress, split, 1));
+  await addFiles();
   // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
-  if (project) return project.takeIn(versions, progress);
-  try {
-    await new Journal(destination.files, destination.folder).begin(versions, progress);
-  } catch (cause) {
-    // No list shows a folder without records, so nothing else would free its space.
-    if ((await recordFilesIn(destination.files, destination.folder)).length === 0)
-      await destination.files.remove(destination.folder).catch(() => undefined);
-    throw cause;
-  }
+  await into.takeIn(versions, stage(onProgress, split, 1));
 }

@@ -5,10 +5,10 @@ import { envelopeSchema } from '@/geology/envelope';
 import { type AnyRecord, filesOf, KINDS, RECORD_SCHEMAS } from '@/geology/records';
 import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/format';
 import { type OnProgress, pacer } from '@/storage/pacing';
-import type { ByteSource } from '@/storage/projectFiles';
+import { afterArrival, type ByteSource, PROJECT_FILE } from '@/storage/projectFiles';
 
 import { NotZipError, readZip, type ZipEntry } from '../zip/readZip';
-import { MANIFEST, type Manifest, manifestSchema, PROJECT_FILE, recordsEntry, VIEW } from './manifest';
+import { MANIFEST, type Manifest, manifestSchema, recordsEntry, VIEW } from './manifest';
 
 export interface Archive {
   manifest: Manifest;
@@ -37,7 +37,8 @@ function versionOf(value: unknown, entryName: string): AnyRecord {
   const fields = (purged ? markerSchema : RECORD_SCHEMAS[kind]).safeParse(value);
   if (!fields.success)
     throw damaged(`a ${kind} in ${entryName} has a bad ${fields.error.issues[0].path.join('.')}`);
-  const version = { ...fields.data, ...head.data } as AnyRecord;
+  // As it came, not as parsed: a later release's fields must pass through this one.
+  const version = value as AnyRecord;
   if (!filesOf(version).every((file) => PROJECT_FILE.test(file)))
     throw damaged(`a ${kind} names a file outside the media folder`);
   return version;
@@ -45,6 +46,7 @@ function versionOf(value: unknown, entryName: string): AnyRecord {
 
 /** Reads and checks all the records. It writes nothing. */
 export async function readArchive(source: ByteSource, onProgress?: OnProgress): Promise<Archive> {
+  const progress = await afterArrival(source, onProgress);
   const entries = await readZip(source).catch((cause) => {
     throw cause instanceof NotZipError ? new Error(NOT_AN_ARCHIVE) : cause;
   });
@@ -65,7 +67,7 @@ export async function readArchive(source: ByteSource, onProgress?: OnProgress): 
   if (!manifest) throw damaged(`${MANIFEST} cannot be read`);
   const files = new Map(manifest.files.map((file) => [file, entryOf(file)]));
 
-  const pace = pacer(onProgress);
+  const pace = pacer(progress);
   const versions: AnyRecord[] = [];
   for (let place = 0; place < manifest.recordEntries; place++) {
     const name = recordsEntry(place);

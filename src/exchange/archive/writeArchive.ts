@@ -1,12 +1,13 @@
 import { type AnyRecord, filesOf } from '@/geology/records';
 import { writeWhole } from '@/storage/fileStore';
-import { asciiJson, FORMAT_VERSION } from '@/storage/format';
+import { asciiJson, asciiJsonLists, FORMAT_VERSION } from '@/storage/format';
 import type { OpenProject } from '@/storage/openProject';
-import { OUTBOX, outboxPath } from '@/storage/outbox';
-import { type OnProgress, pacer, stage } from '@/storage/pacing';
+import { outboxFolder } from '@/storage/outbox';
+import { type OnProgress, stage } from '@/storage/pacing';
 
 import { checkRoom, MAX_UNPACKED_BYTES } from '../zip/readZip';
 import { writeZip, type ZipItem } from '../zip/writeZip';
+import { checkedFiles, sharesOf } from './archivedFiles';
 import { MANIFEST, type Manifest, recordsEntry, VIEW } from './manifest';
 
 export interface ArchiveOrder extends Pick<Manifest, 'content' | 'name' | 'scope'> {
@@ -16,52 +17,14 @@ export interface ArchiveOrder extends Pick<Manifest, 'content' | 'name' | 'scope
 }
 
 export interface WrittenArchive {
-  /** To share. They stay for a day, or until the next export. */
+  /** To share. They stay for a day, or until the next export of the same kind. */
   parts: { name: string; path: string }[];
-  /** Files that records list and this device does not have. */
+  /** Files that records list and this device does not have, or has only damaged. */
   absentFiles: number;
 }
 
-interface SizedFile {
-  file: string;
-  size: number;
-}
-
-const ENTRY_BYTES = 1e6;
-/** A zip holds 65,535 entries at most. */
-const FILES_PER_PART = 50_000;
 /** Room for the manifest and the zip's own headers. */
 const MAX_PART_BYTES = MAX_UNPACKED_BYTES - 50e6;
-
-async function recordTexts(versions: readonly AnyRecord[], onProgress: OnProgress): Promise<string[]> {
-  const pace = pacer(onProgress);
-  const texts: string[] = [];
-  for (let next = 0; next < versions.length;) {
-    const lines: string[] = [];
-    for (let bytes = 0; bytes < ENTRY_BYTES && next < versions.length; next++) {
-      lines.push(asciiJson(versions[next]));
-      bytes += lines[lines.length - 1].length;
-    }
-    texts.push(`[\n${lines.join(',\n')}\n]`);
-    await pace(next, versions.length);
-  }
-  return texts;
-}
-
-function sharesOf(files: readonly SizedFile[], roomBytes: number): SizedFile[][] {
-  const shares: SizedFile[][] = [[]];
-  let usedBytes = 0;
-  for (const file of files) {
-    if (file.size > roomBytes) throw new Error(`${file.file} is too large for an archive, which holds 4 GB.`);
-    if (usedBytes + file.size > roomBytes || shares[shares.length - 1].length === FILES_PER_PART) {
-      shares.push([]);
-      usedBytes = 0;
-    }
-    shares[shares.length - 1].push(file);
-    usedBytes += file.size;
-  }
-  return shares;
-}
 
 /** At most 80 letters, which any system takes. */
 function fileNameOf({ name, deviceName, exportedAt, scope, part, parts }: Manifest): string {
@@ -77,26 +40,18 @@ export async function writeArchive(
   { versions, view = null, maxPartBytes = MAX_PART_BYTES, ...about }: ArchiveOrder,
   onProgress?: OnProgress,
 ): Promise<WrittenArchive> {
-  const texts = await recordTexts(versions, stage(onProgress, 0, 0.1));
-  const listed = new Set(about.scope === 'full' ? versions.flatMap(filesOf) : []);
-  const present: SizedFile[] = [];
-  const pace = pacer(stage(onProgress, 0.1, 0.1));
-  for (const file of listed) {
-    await pace(0, 1);
-    const size = await files.sizeOf(`${folder}/${file}`);
-    if (size !== null) present.push({ file, size });
-  }
+  const texts = await asciiJsonLists(versions, ',\n', stage(onProgress, 0, 0.1));
+  const listed = [...new Set(about.scope === 'full' ? versions.flatMap(filesOf) : [])];
+  const present = await checkedFiles(files, folder, listed, stage(onProgress, 0.1, 0.2));
   const recordBytes = texts.reduce((sum, { length }) => sum + length, 0);
   const shares = sharesOf(present, maxPartBytes - recordBytes);
-  await files.remove(OUTBOX);
-  checkRoom(
-    present.reduce((sum, { size }) => sum + size, recordBytes * shares.length),
-    await files.freeBytes(),
-  );
+  const neededBytes = present.reduce((sum, { size }) => sum + size, recordBytes * shares.length);
+  const now = author.now();
+  const outbox = await outboxFolder(files, `${id}-${about.content}-${about.scope}`, neededBytes, now);
+  checkRoom(neededBytes, await files.freeBytes());
 
   // Deflating takes ten times as long. It pays where the archive is made small on purpose, for a thin link.
   const deflate = about.scope === 'database';
-  const exportedAt = author.now().toISOString();
   const parts: WrittenArchive['parts'] = [];
   try {
     for (const [place, share] of shares.entries()) {
@@ -105,18 +60,19 @@ export async function writeArchive(
         ...about,
         projectId: id,
         deviceName: author.deviceName(),
-        exportedAt,
+        exportedAt: now.toISOString(),
         part: place + 1,
         parts: shares.length,
         recordEntries: texts.length,
-        files: share.map(({ file }) => file),
+        files: share.filter(({ damaged }) => !damaged).map(({ file }) => file),
       };
       const items: ZipItem[] = [
         { name: MANIFEST, content: asciiJson(manifest), deflate: true },
         { name: VIEW, content: asciiJson(view), deflate: true },
         ...texts.map((content, entry) => ({ name: recordsEntry(entry), content, deflate })),
-        ...share.map(({ file, size }) => ({
-          name: file,
+        ...share.map(({ file, size, damaged }) => ({
+          // What is left of a photo may still be worth having.
+          name: damaged ? `damaged/${file}` : file,
           content: {
             size,
             read: (offset: number, length: number) =>
@@ -125,14 +81,14 @@ export async function writeArchive(
         })),
       ];
       const name = fileNameOf(manifest);
-      const path = outboxPath(name, new Date(exportedAt));
-      const progress = stage(stage(onProgress, 0.1, 1), place / shares.length, (place + 1) / shares.length);
+      const path = `${outbox}/${name}`;
+      const progress = stage(stage(onProgress, 0.2, 1), place / shares.length, (place + 1) / shares.length);
       await writeWhole(files, path, (write) => writeZip(items, write, progress));
       parts.push({ name, path });
     }
   } catch (cause) {
-    await files.remove(OUTBOX).catch(() => undefined);
+    await files.remove(outbox).catch(() => undefined);
     throw cause;
   }
-  return { parts, absentFiles: listed.size - present.length };
+  return { parts, absentFiles: listed.length - present.filter(({ damaged }) => !damaged).length };
 }

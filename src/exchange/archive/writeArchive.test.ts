@@ -1,0 +1,66 @@
+import { unzipSync } from 'fflate';
+
+import { blankMedia } from '@/geology/media';
+import { writeFile } from '@/storage/fileStore';
+import { saveMedia } from '@/storage/mediaFiles';
+import { bytesSource } from '@/storage/projectFiles';
+import { cloned, exported } from '@test/support/archives';
+import { memoryProject, memoryShelf } from '@test/support/projects';
+
+import { writeProjectArchive } from './projectArchive';
+
+const addPhoto = (project, id, content = id) =>
+  saveMedia(project, id, blankMedia('p', 'photo', ''), {
+    ...bytesSource(Buffer.from(content)),
+    name: 'a.jpg',
+  });
+
+test.each([
+  ['full', { archive: 8, view: 8, records: 0, media: 0 }],
+  ['database', { archive: 8, view: 8, records: 8 }],
+])('a %s archive stores (0) or deflates (8) its entries: %j', async (scope, expected) => {
+  const project = await memoryProject();
+  await addPhoto(project, 'core');
+  const methods = {};
+  unzipSync(await exported(project, scope), {
+    filter: ({ name, compression }) => void (methods[name.split(/\W/)[0]] = compression),
+  });
+  expect(methods).toEqual(expected);
+});
+
+test('a photo that a power cut left short does not make the whole archive unreadable', async () => {
+  const project = await memoryProject();
+  const [cut, sound] = [await addPhoto(project, 'cut short'), await addPhoto(project, 'sound')];
+  await writeFile(project.files, `${project.folder}/${cut.file}`, 'cut');
+
+  const other = await cloned(project, 'tablet-2');
+  expect(other.all('media')).toHaveLength(2);
+  expect(await other.files.list(`${other.folder}/media`)).toEqual([sound.file.slice('media/'.length)]);
+  expect((await writeProjectArchive(project, 'full')).absentFiles).toBe(1);
+  expect(unzipSync(await exported(project))[`damaged/${cut.file}`]).toHaveLength(3);
+});
+
+test('saving the same photo again mends a copy that was left short', async () => {
+  const project = await memoryProject();
+  const path = `${project.folder}/${(await addPhoto(project, 'pixels')).file}`;
+  await writeFile(project.files, path, '');
+  await addPhoto(project, 'pixels');
+  expect(await project.files.readText(path)).toBe('pixels');
+});
+
+test('an archive that may still be on its way is replaced only by its like, or for room', async () => {
+  let nowMs = 1.8e12;
+  const shelf = memoryShelf({ now: () => new Date((nowMs += 1000)) });
+  const [north, south] = [await memoryProject({}, shelf), await memoryProject({}, shelf)];
+  const paths = [];
+  const keptAfter = async (project, scope) => {
+    paths.push((await writeProjectArchive(project, scope)).parts[0].path);
+    return paths.map((path) => Number(shelf.files.contents.has(path))).join('');
+  };
+  await keptAfter(north, 'full');
+  expect(await keptAfter(north, 'database')).toBe('11');
+  expect(await keptAfter(south, 'full')).toBe('111');
+  expect(await keptAfter(north, 'full')).toBe('0111');
+  shelf.files.freeBytes = async () => ((await shelf.files.list('outbox')).length > 0 ? 0 : 1e6);
+  expect(await keptAfter(south, 'database')).toBe('00001');
+});
