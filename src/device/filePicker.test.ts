@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { readArchive } from '@/exchange/archive/readArchive';
+
 import { pickFile } from './filePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -38,6 +40,41 @@ test('on Android the app makes the copy, and never removes the user’s own file
   expect([...(await file.read(1, 9))]).toEqual([2, 3]);
   file.release();
   expect([own.exists, new File(Paths.cache, 'picked-id').exists]).toEqual([true, false]);
+});
+
+describe('while Android copies a large file', () => {
+  async function halfCopied() {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    getDocumentAsync.mockResolvedValue({ assets: [{ name: 'pit.zip', uri: 'file:///pit.zip', size: 4 }] });
+    const copy = new File(Paths.cache, 'picked-id');
+    const ends = {};
+    jest.spyOn(File.prototype, 'copy').mockImplementation(() => {
+      copy.write(new Uint8Array(2));
+      return new Promise((finish, fail) => Object.assign(ends, { finish, fail }));
+    });
+    return { file: await pickFile(), copy, ...ends };
+  }
+
+  test('reading an archive shows how far it has come, and waits for all of it', async () => {
+    const { file, copy, finish } = await halfCopied();
+    const onProgress = jest.fn(() => {
+      copy.write(new Uint8Array([1, 2, 3, 4, 5]));
+      finish();
+    });
+    await expect(readArchive(file, onProgress)).rejects.toThrow('not an archive');
+    // Half of the copy, which is half of the job.
+    expect(onProgress.mock.calls).toEqual([[0.25]]);
+    expect([...(await file.read(0, file.size))]).toEqual([1, 2, 3, 4, 5]);
+    file.release();
+  });
+
+  test.each(['finish', 'fail'])('a copy that was given up is removed when it comes to %s', async (end) => {
+    const { file, copy, ...ends } = await halfCopied();
+    file.release();
+    ends[end](new Error('ENOSPC'));
+    expect(await file.arrive().catch(({ message }) => message)).toBe(end === 'fail' ? 'ENOSPC' : undefined);
+    expect(copy.exists).toBe(false);
+  });
 });
 
 test('releasing removes the copy, and may be repeated', async () => {

@@ -2,7 +2,7 @@
 import { readZip } from '@/exchange/zip/readZip';
 import type { Picture } from '@/geology/layer';
 import { type OnProgress, pacer, stage } from '@/storage/pacing';
-import type { ByteSource } from '@/storage/projectFiles';
+import { afterArrival, type ByteSource } from '@/storage/projectFiles';
 
 import { cornersOf, partsOf } from './geometry';
 import { colorOf, styleReader } from './styles';
@@ -94,16 +94,17 @@ const FEATURES = ['Placemark', 'GroundOverlay', 'NetworkLink', 'ScreenOverlay', 
 const PICTURE_TYPES: Record<string, string> = { '137,80': 'png', '255,216': 'jpg' };
 
 export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<KmlContent> {
+  const reading = await afterArrival(file, onProgress);
   const bundle = await bundleOf(file);
   const kmls = bundle.names.filter((name) => name.endsWith('.kml'));
   if (kmls.length === 0) throw new Error('It is a zip file with no KML in it.');
   const content: KmlContent = { placemarks: [], overlays: [], skipped: {} };
   const skip = (what: Skip): void => void (content.skipped[what] = (content.skipped[what] ?? 0) + 1);
 
-  const paceFiles = pacer(onProgress);
+  const paceFiles = pacer(reading);
   // Every KML in a KMZ is read once, so a link inside it has nothing left to do, and a loop is harmless.
   for (const [index, path] of kmls.entries()) {
-    const progress = stage(onProgress, index / kmls.length, (index + 1) / kmls.length);
+    const progress = stage(reading, index / kmls.length, (index + 1) / kmls.length);
     const xml = await decode(await bundle.bytesOf(path), stage(progress, 0, 0.2));
     if (!/<(\w+:)?(kml|Document|Folder|Placemark)[\s>]/.test(xml))
       throw new Error('It is not a KML or KMZ file.');

@@ -2,6 +2,7 @@
 import Papa from 'papaparse';
 
 import { type OnProgress, type Pace, pacer } from '@/storage/pacing';
+import { afterArrival, type ByteSource } from '@/storage/projectFiles';
 
 import { checkUnits, findHeader, type Header, takeUnitRow, unusedHeadings } from './header';
 import { stemOf } from './headings';
@@ -12,11 +13,7 @@ export const MAX_TABLE_BYTES = 50 * 1024 * 1024;
 const CHUNK_CHARACTERS = 64 * 1024;
 const SAVE_AS_UTF8 = 'The file is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".';
 
-export interface TableFile {
-  name: string;
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-}
+export type TableFile = ByteSource & { name: string };
 
 export interface SheetRow {
   line: number;
@@ -78,7 +75,7 @@ function parseRows(text: string, header: Header, take: (row: SheetRow) => void, 
 }
 
 export async function readSheet(file: TableFile, onProgress: OnProgress): Promise<Sheet> {
-  const pace = pacer(onProgress);
+  const pace = pacer(await afterArrival(file, onProgress));
   const text = await textOf(file);
   const header = findHeader(text);
   const numeric = [...header.matches.values()].filter((match) => match.column.type !== 'text');
