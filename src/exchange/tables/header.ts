@@ -90,6 +90,23 @@ export function checkUnits(header: Header, remarks: string): void {
   }
 }
 
+/** Remarks in a heading that give an angle another meaning, the columns that they bear on, and what is needed. */
+const OTHER_ANGLES: [remark: RegExp, columns: RegExp, needed: string][] = [
+  [/\b(mag|magn|magnetic|grid)\b/i, /^(azimuth|dip_dir)$/, 'from true north'],
+  [/\b(from vert|core axis|tca\b|apparent)/i, /^dip$/, 'true dips, from the horizontal'],
+  [/\b(gons?|mils|rad|radians)\b/i, /./, 'in degrees'],
+];
+
+export function checkAngles({ matches }: Header): void {
+  for (const { heading, column } of matches.values()) {
+    const other = OTHER_ANGLES.find(([remark, columns]) => remark.test(heading) && columns.test(column.name));
+    if (other && column.type === 'angle')
+      throw new Refusal(
+        `The angles in "${heading}" must be ${other[2]}. Convert them, and rename the column.`,
+      );
+  }
+}
+
 /** What the preview says about the unit that lengths were read in. */
 export function unitNotes({ matches }: Header): string[] {
   const lengths = [...matches.values()].filter((match) => isLength(match.column.type));

@@ -12,7 +12,7 @@ const UNIT_WORDS: [Unit, RegExp][] = [
   ['mm', /^(mm|millimet(re|er)s?)$/],
   ['km', /^km$/],
   ['ft', /^(ft|feet|foot|'|′)$/],
-  ['in', /^(in|inch|inches)$/],
+  ['in', /^(in|inch|inches|"|″)$/],
   ['yd', /^(yd|yards?)$/],
   ['%', /^(%|pct|pc|percent)$/],
   ['deg', /^(°|º|deg|degrees?|dd)$/],
@@ -32,6 +32,8 @@ interface Spelling {
 }
 
 const BRACKETS = /[([{][^)\]}]*[)\]}]/g;
+/** In "RQD (>10 cm)", this is the shortest piece that counts, and not the column's unit. */
+const SHORTEST_PIECE = /\b(10\s*cm|100\s*mm|0[.,]10?\s*m|4\s*(in(ch(es)?)?|"))(?![a-z])/;
 const WORDS = /[a-z0-9\u00c0-\u1fff]+|[%°]/g;
 
 /** "From (ft)", "from_ft" and "FromFt" all have the stem "from". The whole heading comes first. */
@@ -40,8 +42,12 @@ function spellings(heading: string): Spelling[] {
   const remarks = spaced
     .match(BRACKETS)
     ?.join(' ')
+    .replace(SHORTEST_PIECE, '')
     .replace(/\bin (?=\w)/, '');
-  const bracketUnit = (remarks?.match(/[a-z]+|[%°'′]/g) ?? []).map(unitNamed).find(Boolean) ?? null;
+  const bracketUnit =
+    (remarks?.match(/[a-z]+|[%°'′]|["″](?=[)\]])/g) ?? /^[^'′]+(['′])$/.exec(spaced)?.slice(1) ?? [])
+      .map(unitNamed)
+      .find(Boolean) ?? null;
   const words = spaced.replace(BRACKETS, ' ').match(WORDS) ?? [];
   const whole = words.join('');
   const found: Spelling[] = [{ stem: whole, unit: bracketUnit }];

@@ -22,7 +22,10 @@ const DIP = column('dip', 'angle', 'dip inclination incl collardip plunge');
 
 export function readDirection(row: Row, name: string): number | null {
   const directionDeg = row.number(name, -360, 720);
-  return directionDeg === null ? null : wrapDirection(directionDeg);
+  if (directionDeg === null) return null;
+  if (directionDeg < 0)
+    row.note(`${row.heading(name)} has negative values, which are wrapped: -10 becomes 350.`);
+  return wrapDirection(directionDeg);
 }
 
 function readCoreLine(row: Row): HoleFields['coreLine'] {

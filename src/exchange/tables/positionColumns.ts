@@ -112,8 +112,16 @@ function readGrid(row: Row, project: CoordinateSystem): LatLon {
   }
 }
 
+const SOUTH_OR_WEST = /[([]\s*(?:°|º|deg\w*)?\s*(?:s|south|w|west)\s*[)\]]/i;
+
+/** Under "Latitude (S)", 30.75 and -30.75 both lie south. */
+function readDegrees(row: Row, name: 'lat' | 'lon', most: number): number | null {
+  const degrees = row.number(name, -most, most);
+  return degrees && SOUTH_OR_WEST.test(row.heading(name)) ? -Math.abs(degrees) : degrees;
+}
+
 function readPlace(row: Row, system: CoordinateSystem): LatLon {
-  const [lat, lon] = [row.number('lat', -90, 90), row.number('lon', -180, 180)];
+  const [lat, lon] = [readDegrees(row, 'lat', 90), readDegrees(row, 'lon', 180)];
   if (lat !== null && lon !== null) return { lat, lon };
   if (row.word('easting') || row.word('northing')) return readGrid(row, system);
   if (lat !== null || lon !== null) row.requiredNumber(lat === null ? 'lat' : 'lon');

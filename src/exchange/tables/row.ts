@@ -8,6 +8,8 @@ import { quoted, Refusal } from './table';
 
 /** What spreadsheets, databases and people write where there is no value. */
 const NO_VALUE = /^(-+|–|—|n\/?a|#n\/a|nan|null|none|\\n)$/i;
+/** What older databases write instead. An elevation or a longitude can really be -99. */
+const NO_VALUE_CODE = /^-99+$/;
 const WITH_UNIT = /^(.*\d)\s*([a-z]+|[%°º])$/i;
 
 /** Reads one row's cells by column name. What cannot be read throws a Refusal. */
@@ -51,6 +53,12 @@ export class Row {
       value = parseCellNumber(digits);
     }
     if (!(Math.abs(value) < 1e12)) this.refuse(name, 'is not a number');
+    if (
+      value <= (isLength(match.column.type) || match.column.type === 'degrees' ? -999 : -99) &&
+      NO_VALUE_CODE.test(text)
+    ) {
+      this.refuse(name, 'looks like a code for no value. Leave the cell empty');
+    }
     if (this.sheet.numberStyle.isAmbiguous(digits)) {
       this.refuse(name, 'could be thousands or a decimal. Use one decimal mark, and no thousands separator');
     }

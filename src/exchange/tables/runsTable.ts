@@ -12,6 +12,7 @@ import { HOLE_ID } from './holesTable';
 import { parseCellNumber } from './numbers';
 import { withStatedPercentages } from './roundedRuns';
 import type { Row } from './row';
+import { checkRunMeasures } from './runMeasures';
 import { addTo, type Staging } from './staging';
 import { type ExportTable, flaggedNote, flagsCell, type ImportTable, Refusal } from './table';
 
@@ -22,7 +23,11 @@ const MEASURE_COLUMNS = [
     'recovered recoveredlength corerecovered recovery:m corerecovery:m rec:m tcr:m',
   ),
   column('solid_m', 'length', 'solid solidlength solidcore scr:m'),
-  column('pieces_m', 'length', 'pieces pieces10cm pieceslength rqdpieces rqdlength sumofpieces rqd:m'),
+  column(
+    'pieces_m',
+    'length',
+    'pieces:m pieces10cm pieceslength rqdpieces rqdlength sumofpieces rqd:m pieces',
+  ),
   column('tcr', 'percent', 'tcr totalcorerecovery coreprec recovery:% corerecovery:% recovered:% rec:%'),
   column('scr', 'percent', 'scr solidcorerecovery coresrec solid:% solidcore:%'),
   column('rqd', 'percent', 'rqd rockqualitydesignation corerqd'),
@@ -146,6 +151,7 @@ export const runsImport: ImportTable<'run'> = {
     }
     return unused.length === 0 || MEASURE_COLUMNS.some(({ name }) => has(name));
   },
+  checkColumns: checkRunMeasures,
   read: readRun,
   key: (run) => `${run.holeId} ${wholeMm(run.fromM)} ${wholeMm(run.toM)}`,
   label: (run, staging) => `${staging.get('hole', run.holeId)?.name} ${intervalLabel(run, 'm')}`,

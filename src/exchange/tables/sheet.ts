@@ -4,12 +4,12 @@ import Papa from 'papaparse';
 import { type OnProgress, type Pace, pacer } from '@/storage/pacing';
 import { afterArrival, type ByteSource } from '@/storage/projectFiles';
 
-import { checkUnits, findHeader, type Header, takeUnitRow, unusedHeadings } from './header';
+import { checkAngles, checkUnits, findHeader, type Header, takeUnitRow, unusedHeadings } from './header';
 import { stemOf } from './headings';
 import { NumberStyle } from './numbers';
 import { Refusal } from './table';
 
-export const MAX_TABLE_BYTES = 50 * 1024 * 1024;
+const MAX_TABLE_BYTES = 50 * 1024 * 1024;
 const CHUNK_CHARACTERS = 64 * 1024;
 const SAVE_AS_UTF8 = 'The file is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".';
 
@@ -107,5 +107,7 @@ export async function readSheet(file: TableFile, onProgress: OnProgress): Promis
 
   if (rows.length > 0 && takeUnitRow(header, rows[0].cells)) rows.shift();
   checkUnits(header, [...remarks].join(' '));
+  checkAngles(header);
+  header.table.checkColumns?.({ matches: header.matches, rows });
   return { ...header, rows, numberStyle, unused: [...unused] };
 }

@@ -6,6 +6,7 @@ import type { Pace } from '@/storage/pacing';
 
 import type { Cells, Column } from './columns';
 import type { Row } from './row';
+import type { Sheet } from './sheet';
 import type { Staging } from './staging';
 
 /** Why a file or a row cannot be imported. The message says what to do. */
@@ -45,6 +46,8 @@ export type ImportKind = 'point' | 'hole' | 'run' | 'structure';
 /** Whether a file has a column. */
 export type Has = (columnName: string) => boolean;
 
+export type MatchedRows = Pick<Sheet, 'matches' | 'rows'>;
+
 export interface ImportTable<K extends ImportKind = ImportKind> {
   kind: K;
   title: string;
@@ -53,6 +56,8 @@ export interface ImportTable<K extends ImportKind = ImportKind> {
   needs: string;
   /** `unused` holds the other headings. All are in the form of an alias. */
   fits(has: Has, unused: readonly string[], headingOf: (columnName: string) => string): boolean;
+  /** Throws a Refusal for a column whose values cannot be what its heading was taken for. */
+  checkColumns?(sheet: MatchedRows): void;
   /** Throws a Refusal for a row that cannot be read. */
   read(row: Row, staging: Staging): Fields<K>;
   /** What makes two rows the same record. Ids are derived from it, so it must never change. */
