@@ -1,6 +1,6 @@
 import { type CoreBoxFields, MOST_ROWS } from './coreBox';
 import type { Findings, FormRules } from './formRules';
-import { faultsAmong, intervalAdvice, intervalLabel } from './intervals';
+import { faultsAmong, intervalAdvice, intervalLabel, onKnownDepths } from './intervals';
 import { nextInterval } from './runForm';
 import { lengthText, type LengthUnit } from './units';
 
@@ -40,6 +40,7 @@ export function coreBoxRules(
         whole: true,
       }),
     }),
+    exact: (box) => onKnownDepths(box, others, totalDepthM, unit),
     check: (box) => {
       const findings: Findings<CoreBoxValues> = { errors: {}, warnings: {} };
       const namesake = others.find(({ number }) => number === box.number);

@@ -1,6 +1,6 @@
 import type { DomainFields, FractureClass } from './domain';
 import type { Findings, FormRules } from './formRules';
-import { faultsAmong, type Interval, intervalAdvice } from './intervals';
+import { faultsAmong, type Interval, intervalAdvice, onKnownDepths } from './intervals';
 import { numberText } from './typedNumber';
 import { lengthText, type LengthUnit } from './units';
 
@@ -79,6 +79,7 @@ export function domainRules({
       fractures60To90: read.number('fractures60To90', COUNT),
       typedRqdPct: read.number('rqd', { min: 0, max: 100 }),
     }),
+    exact: (domain) => onKnownDepths(domain, others, totalDepthM, unit),
     check: (domain) => {
       const findings: Findings<DomainValues> = { errors: {}, warnings: {} };
       for (const fault of faultsAmong(domain, others, totalDepthM)) {

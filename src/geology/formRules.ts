@@ -16,6 +16,8 @@ export interface FormRules<F, V> {
   toValues(fields: F): V;
   /** Always returns fields. What cannot be read is reported through `read`, and comes back blank. */
   parse(values: V, read: FieldReader<V>): F;
+  /** Exact values for typed fields that only rounding sets apart from something already logged. */
+  exact?(fields: F): Partial<F>;
   /** Rules across fields and records. Runs once everything typed is readable. */
   check?(fields: F): Partial<Findings<V>>;
 }
@@ -94,10 +96,14 @@ export function readForm<F extends object, V>(
   const fields = rules.parse(values, read);
   const startValues = rules.toValues(start);
   const untouched = rules.parse(startValues, new FieldReader(startValues, unit));
+  const typed: (keyof F)[] = [];
   for (const key of Object.keys(fields) as (keyof F)[]) {
     // Blanks are skipped: an unreadable stored value also parses as blank, and must stay clearable.
     if (fields[key] !== null && sameContent(fields[key], untouched[key])) fields[key] = start[key];
+    else typed.push(key);
   }
+  const exact = rules.exact?.(fields);
+  for (const key of typed) fields[key] = exact?.[key] ?? fields[key];
   const findings = Object.keys(read.errors).length === 0 ? rules.check?.(fields) : undefined;
   return { fields, errors: { ...findings?.errors, ...read.errors }, warnings: findings?.warnings ?? {} };
 }

@@ -15,7 +15,7 @@ import { sameName } from './names';
 import { wrapDirection } from './orientation';
 import { type Hole, KINDS, type RecordSource } from './records';
 import { numberText } from './typedNumber';
-import { lengthLabel, lengthText, type LengthUnit } from './units';
+import { knownAsShownM, lengthLabel, lengthText, type LengthUnit } from './units';
 
 export interface HoleValues {
   name: string;
@@ -74,7 +74,7 @@ function checkHole(hole: HoleFields, { records, saved, unit }: HoleContext): Fin
 }
 
 export function holeRules(context: HoleContext): FormRules<HoleFields, HoleValues> {
-  const { system, unit } = context;
+  const { records, saved, system, unit } = context;
   return {
     toValues: (hole) => ({
       name: hole.name,
@@ -101,6 +101,9 @@ export function holeRules(context: HoleContext): FormRules<HoleFields, HoleValue
         styleId: values.styleId,
       };
     },
+    exact: ({ totalDepthM }) => ({
+      totalDepthM: knownAsShownM(totalDepthM, saved ? [deepestRecordM(records, saved.id)] : [], unit),
+    }),
     check: (hole) => checkHole(hole, context),
   };
 }

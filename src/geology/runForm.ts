@@ -1,12 +1,19 @@
 // The run editor's rules. The checks themselves are in runFlags; this says them beside the right field.
 import type { FieldReader, Findings, FormRules } from './formRules';
-import { downTheHole, type Interval, intervalAdvice, intervalLengthM, isDeeper } from './intervals';
+import {
+  downTheHole,
+  type Interval,
+  intervalAdvice,
+  intervalLengthM,
+  isDeeper,
+  onKnownDepths,
+} from './intervals';
 import { SHORTEST_PIECE_M, sumPieces } from './pieces';
 import { percentLabel } from './recovery';
 import type { RunFields } from './run';
 import { blocksSaving, flagsAmong, type Measure, MEASURE_INDEX, type MeasureFault } from './runFlags';
 import { numberText } from './typedNumber';
-import { lengthLabel, lengthText, type LengthUnit, toMetres } from './units';
+import { knownAsShownM, lengthLabel, lengthText, type LengthUnit, toMetres } from './units';
 
 export interface RunValues {
   from: string;
@@ -115,6 +122,12 @@ export function runRules({
       givenTcrPct: read.number('givenTcr', { min: 0 }),
       givenScrPct: read.number('givenScr', { min: 0 }),
       givenRqdPct: read.number('givenRqd', { min: 0 }),
+    }),
+    exact: ({ recoveredM, solidM, piecesM, ...run }) => ({
+      ...onKnownDepths(run, otherRuns, totalDepthM, unit),
+      recoveredM: knownAsShownM(recoveredM, [solidM, piecesM], unit),
+      solidM: knownAsShownM(solidM, [recoveredM, piecesM], unit),
+      piecesM: knownAsShownM(piecesM, [solidM, recoveredM], unit),
     }),
     check: (run) => {
       const findings: Findings<RunValues> = { errors: {}, warnings: {} };

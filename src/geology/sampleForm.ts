@@ -1,6 +1,6 @@
 // The sample editor's rules, and what the next sample takes from the last.
 import type { Findings, FormRules } from './formRules';
-import { intervalAdvice, intervalFaultLabel } from './intervals';
+import { intervalAdvice, intervalFaultLabel, onKnownDepths } from './intervals';
 import { hasDepths, type SampleFields, takesDepths } from './labSample';
 import { namesakes, nextName, steppedName } from './names';
 import type { RecordSource, Sample } from './records';
@@ -90,6 +90,17 @@ function checkSample(sample: SampleFields, { records, saved, unit }: SampleConte
   return { errors, warnings };
 }
 
+function exactDepths(sample: SampleFields, { records, unit }: SampleContext): Partial<SampleFields> {
+  const hole = records.get('hole', sample.holeId);
+  if (!hole || !hasDepths(sample)) return {};
+  const logged = [
+    ...records.childrenOf('sample', hole.id).filter(hasDepths),
+    ...records.childrenOf('run', hole.id),
+    ...records.childrenOf('domain', hole.id),
+  ];
+  return onKnownDepths(sample, logged, hole.totalDepthM, unit);
+}
+
 export function sampleRules(context: SampleContext): FormRules<SampleFields, SampleValues> {
   const { unit } = context;
   return {
@@ -124,6 +135,7 @@ export function sampleRules(context: SampleContext): FormRules<SampleFields, Sam
         notes: read.text('notes'),
       };
     },
+    exact: (sample) => exactDepths(sample, context),
     check: (sample) => checkSample(sample, context),
   };
 }

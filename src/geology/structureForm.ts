@@ -8,7 +8,7 @@ import type { Structure } from './records';
 import type { StructureFields, StructureType } from './structure';
 import { structureErrors } from './structureChecks';
 import { numberText } from './typedNumber';
-import { lengthText, type LengthUnit } from './units';
+import { knownAsShownM, lengthText, type LengthUnit } from './units';
 
 export type AngleMode = 'dip' | 'core';
 export type StructureParent = Pick<StructureFields, 'pointId' | 'holeId'>;
@@ -152,6 +152,8 @@ export function structureRules({
       }
       return structure;
     },
+
+    exact: ({ depthM }) => ({ depthM: knownAsShownM(depthM, [hole?.totalDepthM ?? null], unit) }),
 
     check: (structure) => ({ errors: structureErrors(structure, hole, unit) }),
   };
