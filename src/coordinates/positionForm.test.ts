@@ -120,5 +120,8 @@ test('a lost digit or sign that leaves the zone is warned of', () => {
   };
   expect(warning('UTM', { easting: '353550' })).toBeNull();
   expect(warning('UTM', { easting: '35354' })).toMatch(/lies in zone 50/);
+  expect(warning('WGS84', { lat: '30.75' })).toMatch(/far outside/);
+  expect(warning('UTM', { hemisphere: 'N' })).toMatch(/far outside/);
+  expect(warning('WGS84', { lat: '0.2' })).toBeNull();
   expect(warning('WGS84', { lon: '-121.47' })).toMatch(/far outside the project's UTM zone 51 south/);
 });

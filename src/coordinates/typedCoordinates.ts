@@ -78,13 +78,23 @@ export function readCoordinates(typed: TypedCoordinates, project: CoordinateSyst
   return { place: Object.keys(read.errors).length === 0 ? place : null, errors: read.errors };
 }
 
+/** A project on the equator has ground on both sides of it. */
+const ACROSS_EQUATOR_DEG = 1;
+
+function isFarOutside(place: LatLon, project: CoordinateSystem): boolean {
+  if (project.crs === 'WGS84' || project.zone === null) return false;
+  const acrossDeg =
+    project.crs === 'UTM' && project.hemisphere ? place.lat * (project.hemisphere === 'S' ? 1 : -1) : 0;
+  return acrossDeg > ACROSS_EQUATOR_DEG || toGrid(place, project).zone !== project.zone;
+}
+
 /** A place outside its zone can be meant, but is more often a lost digit or minus sign. */
 export function zoneWarning(
   place: LatLon,
   typed: TypedCoordinates | null,
   project: CoordinateSystem,
 ): string | null {
-  if (project.crs !== 'WGS84' && project.zone !== null && toGrid(place, project).zone !== project.zone) {
+  if (isFarOutside(place, project)) {
     return `This is far outside the project's ${systemLabel(project)}. Check the coordinates.`;
   }
   if (typed?.crs !== 'UTM') return null;
