@@ -253,3 +253,48 @@ test('a key that comes right after the focus replaces the old number, and is kep
   await page.keyboard.type('.5');
   await expect(to).toHaveValue('4.5');
 });
+
+test('Back and keys during a slow save lose nothing unsaid, and Undo ends with its project', async ({
+  page,
+}) => {
+  await createProject(page);
+  await addHole(page);
+  await button(page, 'New run').click();
+  await typeRun(page, '0', '3', '2.7');
+  await page.evaluate(() => {
+    const { createWritable } = FileSystemFileHandle.prototype;
+    FileSystemFileHandle.prototype.createWritable = async function (options) {
+      await (window as any).disk;
+      return createWritable.call(this, options);
+    };
+  });
+  async function whileSaving(label, stray) {
+    await page.evaluate(
+      () => void Object.assign(window, { disk: new Promise((free) => Object.assign(window, { free })) }),
+    );
+    await button(page, label).click();
+    await stray();
+    await page.evaluate(() => (window as any).free());
+  }
+
+  await whileSaving('Save & next', () => typeInto(page, { Recovered: '3' }));
+  await expect(page.getByRole('status')).toContainText('Keys pressed meanwhile were lost');
+  await expect(field(page, 'Recovered')).toHaveAccessibleDescription('m');
+
+  await typeInto(page, { Recovered: '3' });
+  await whileSaving('Save', () => button(page, 'Back').click());
+  await expect(runRows(page)).toHaveCount(2);
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'New run').click();
+  await whileSaving('Save', () => button(page, 'Back').click());
+  await expect(page.getByRole('status')).toContainText('Saved run 6.00–9.00 m');
+  await runRows(page).last().click();
+  await button(page, 'Delete run').click();
+  await expect(runRows(page)).toHaveCount(2);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'New project')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeHidden({ timeout: 1000 });
+});

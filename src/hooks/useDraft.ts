@@ -32,7 +32,8 @@ export function useDraft<V extends object>(recordId: string, values: V, unsaved:
     const routes = stack
       .slice(0, stack.findIndex((route) => route.key === key) + 1)
       .map((route) => ({ key: route.key, name: route.name, params: route.params }));
-    store.dispatch(draftKept({ key, draft: { recordId, values, routes } as Draft }));
+    const unit = store.getState().settings.lengthUnit;
+    store.dispatch(draftKept({ key, draft: { recordId, values, unit, routes } as Draft }));
   }, [key, navigation, recordId, values]);
 
   useEffect(() => {

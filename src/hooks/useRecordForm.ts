@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 
 import { type FormReading, type FormRules, type Messages, readForm } from '@/geology/formRules';
 import { type Fields, fieldsOf, type Kind, type Stored } from '@/geology/records';
+import { recordTitle } from '@/geology/recordTitle';
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
 
@@ -99,6 +100,7 @@ export function useRecordForm<K extends Kind, V extends object>({
   });
   const [refusals, setRefusals] = useState(0);
   const saving = useRef(false);
+  const typedDuringSave = useRef(false);
   const advancedAt = useRef(0);
 
   const record = useRecord(kind, sitting.recordId);
@@ -116,8 +118,10 @@ export function useRecordForm<K extends Kind, V extends object>({
   const { fields, errors: liveErrors, warnings } = read();
   const errors: Messages<V> = sitting.tried ? liveErrors : {};
 
-  const set = (patch: Partial<V>): void =>
+  function set(patch: Partial<V>): void {
+    typedDuringSave.current ||= saving.current;
     setSitting((now) => ({ ...now, values: { ...now.values, ...patch } }));
+  }
 
   async function save(): Promise<Stored<K> | null> {
     if (saving.current) return null;
@@ -129,6 +133,7 @@ export function useRecordForm<K extends Kind, V extends object>({
       return null;
     }
     saving.current = true;
+    typedDuringSave.current = false;
     try {
       // Only what changed here is written over the record, which another screen may have edited meanwhile.
       const typed = Object.entries(reading.fields).filter(
@@ -176,7 +181,8 @@ export function useRecordForm<K extends Kind, V extends object>({
     save,
     async saveAndClose() {
       const saved = await save();
-      if (saved) leave();
+      // What was typed too late for this save stays in the form, unsaved.
+      if (saved && !typedDuringSave.current) leave();
       return saved;
     },
     async saveAndNext(nextBlank) {
@@ -185,6 +191,11 @@ export function useRecordForm<K extends Kind, V extends object>({
       if (!saved) return null;
       advancedAt.current = Date.now();
       setSitting(sittingOn(project.newId(), nextBlank(saved)));
+      // It went into the last record's field. A lost first digit would leave a number that looks right.
+      if (typedDuringSave.current)
+        notify.failed(
+          `Saved ${recordTitle(saved, lengthUnit)}. Keys pressed meanwhile were lost: check what you typed`,
+        );
       return saved;
     },
     async remove() {

@@ -44,7 +44,7 @@ import { TutorialScreen } from '@/screens/tutorial';
 import { TracksScreen } from '@/screens/tracks';
 import { TrackVerticesScreen } from '@/screens/trackVertices';
 import { TrayEditorScreen } from '@/screens/trayEditor';
-import { interruptedRoutes } from '@/state/drafts';
+import { interruptedDraft } from '@/state/drafts';
 import { store } from '@/state/store';
 
 import { projectStackOptions } from './projectStackOptions';
@@ -55,13 +55,13 @@ import { FIXED_DOCUMENT_TITLE } from './stackOptions';
 const Stack = createStackNavigator<Routes>();
 
 export function ProjectStack(): ReactElement {
-  const [routes] = useState(() => interruptedRoutes(store.getState().drafts));
+  const [routes] = useState(() => interruptedDraft(store.getState().drafts)?.routes);
   useHereFeed();
   return (
     <NavigationContainer
       theme={navigationTheme}
       documentTitle={FIXED_DOCUMENT_TITLE}
-      initialState={routes.length > 0 ? { routes } : undefined}
+      initialState={routes && { routes }}
     >
       <Stack.Navigator screenOptions={projectStackOptions}>
         <Stack.Screen name="Home" component={ProjectTabs} />

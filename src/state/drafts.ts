@@ -7,6 +7,8 @@ import { projectOpened } from './projectOpened';
 const draftSchema = z.object({
   recordId: z.string(),
   values: z.record(z.string(), z.unknown()),
+  /** The unit that its lengths were typed in. */
+  unit: z.enum(['m', 'ft']).optional(),
   /** The screens from the project's home up to this form. */
   routes: z.array(z.object({ key: z.string(), name: z.string(), params: z.looseObject({}).optional() })),
 });
@@ -33,10 +35,9 @@ export const draftsSlice = createSlice({
 
 export const { draftKept, draftDropped } = draftsSlice.actions;
 
-/** The screens to reopen so that every interrupted form is back. */
-export function interruptedRoutes(drafts: Drafts): Draft['routes'] {
-  return Object.values(drafts).reduce<Draft['routes']>(
-    (longest, { routes }) => (routes.length > longest.length ? routes : longest),
-    [],
-  );
+/** The topmost interrupted form. Reopening its screens brings back those beneath it too. */
+export function interruptedDraft(drafts: Drafts): Draft | undefined {
+  return Object.values(drafts)
+    .sort((a, b) => b.routes.length - a.routes.length)
+    .at(0);
 }

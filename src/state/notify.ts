@@ -11,8 +11,11 @@ export type NoticeKind = 'saved' | 'failed' | 'info';
 const GLANCE_MS = 2500;
 const READ_MS = 7000;
 
+let offersAction = false;
+
 function show(kind: NoticeKind, text: string, action?: NoticeAction): void {
   const visibilityTime = kind === 'saved' && !action ? GLANCE_MS : READ_MS;
+  offersAction = !!action;
   Toast.show({ type: kind, text1: text, props: { action }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(text);
 }
@@ -21,4 +24,8 @@ export const notify = {
   saved: (text: string, action?: NoticeAction): void => show('saved', text, action),
   failed: (text: string): void => show('failed', text),
   info: (text: string, action?: NoticeAction): void => show('info', text, action),
+  /** Takes away a notice that has an action, and leaves any other. */
+  withdrawAction(): void {
+    if (offersAction) Toast.hide();
+  },
 };

@@ -3,11 +3,19 @@ import { SideFile } from '@/storage/sideFile';
 
 import { projectOpened } from './projectOpened';
 import { PROJECT_SLICES, store } from './store';
+import { interruptedDraft } from './drafts';
+import { settingsChanged } from './settings';
 
 export interface KeptSlices {
   /** Resolves when the present state is on disk. */
   flush(): Promise<void>;
   release(): Promise<void>;
+}
+
+/** A draft holds lengths as they were typed, and the unit may have been switched in another project since. */
+function followDraftUnit(): void {
+  const lengthUnit = interruptedDraft(store.getState().drafts)?.unit;
+  if (lengthUnit) store.dispatch(settingsChanged({ lengthUnit }));
 }
 
 /** Loads a project's slices into the store, and from then on writes each one as it changes. */
@@ -22,6 +30,7 @@ export async function keepProjectSlices(
   }));
   const loaded = await Promise.all(kept.map(async ({ name, file }) => [name, await file.read()]));
   store.dispatch(projectOpened(Object.fromEntries(loaded)));
+  followDraftUnit();
 
   let written = store.getState();
   let failing = false;

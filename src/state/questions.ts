@@ -36,6 +36,11 @@ export function ask(question: Question): Promise<boolean> {
   );
 }
 
+/** Dismisses the question, if it is still open. */
+export function withdraw({ title }: Question): void {
+  if (open?.title === title) open.answer(false);
+}
+
 /** For the dialog that shows the questions. */
 export const questions = {
   current: (): OpenQuestion | null => open,

@@ -8,6 +8,7 @@ import { keepProjectSlices, type KeptSlices } from './projectSlices';
 import { settingsChanged, settingsSchema } from './settings';
 import { store } from './store';
 import { keepInterruptedTracks, mayStopTrack, stopTrack } from './trackRecording';
+import { notify } from './notify';
 
 /** The device's projects, and the one that is open. */
 export class Workspace {
@@ -50,11 +51,16 @@ export class Workspace {
       const previous = this.project;
       if (projectId === (previous?.id ?? null)) return;
       const next = projectId === null ? null : await this.shelf.open(projectId);
+      // An Undo left on the screen would act on the project that was closed.
+      notify.withdrawAction();
       await stopTrack();
       if (next) await keepInterruptedTracks(next);
       await this.slices?.release();
       if (previous) await this.shelf.close(previous.id);
+      const { lengthUnit } = store.getState().settings;
       this.slices = next && (await keepProjectSlices(next, this.onFailure));
+      if (store.getState().settings.lengthUnit !== lengthUnit)
+        notify.info(`Lengths are in ${lengthUnit === 'm' ? 'feet' : 'metres'} again, as this form was typed`);
       this.project = next;
       await writePreference('lastProjectId', projectId).catch(this.onFailure);
       this.listeners.forEach((listener) => listener());

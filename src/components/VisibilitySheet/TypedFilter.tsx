@@ -13,6 +13,7 @@ import { store } from '@/state/store';
 import { filterTexts, readFilter, TYPED_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
 import type { VisibilityHistory } from '@/visibility/history';
 import type { MarkerKind } from '@/visibility/view';
+import type { LengthUnit } from '@/geology/units';
 
 /** Long enough that 1 and 15 do not flash by on the way to 150. */
 const TYPING_PAUSE_MS = 400;
@@ -22,6 +23,8 @@ interface Draft {
   errors: (string | undefined)[];
   /** Any other change, such as Undo or a saved view, ends the draft: the fields show the filter again. */
   typedOn: VisibilityHistory;
+  /** So does a switch of unit. */
+  unit: LengthUnit;
 }
 
 /** The field of one filter, or the two ends of its range. Bad input leaves the filter as it was. */
@@ -31,14 +34,14 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
   const change = useChangeVisibility();
   const history = useAppState((state) => state.visibility);
   const [lastDraft, setDraft] = useState<Draft | null>(null);
-  const draft = lastDraft?.typedOn === history ? lastDraft : null;
+  const draft = lastDraft?.typedOn === history && lastDraft.unit === lengthUnit ? lastDraft : null;
   const texts = draft?.texts ?? filterTexts(filter, history.present.view.choices[kind].filters, lengthUnit);
 
   function apply(typed: Draft): void {
     if (typed.typedOn !== store.getState().visibility) return;
-    const { patch, errors } = readFilter(filter, typed.texts, lengthUnit);
+    const { patch, errors } = readFilter(filter, typed.texts, typed.unit);
     if (patch) change({ type: 'filters', kind, patch, typed: true });
-    setDraft({ texts: typed.texts, errors, typedOn: store.getState().visibility });
+    setDraft({ ...typed, errors, typedOn: store.getState().visibility });
   }
   const applySoon = useDebouncedCallback(apply, TYPING_PAUSE_MS);
   useEffect(() => () => void applySoon.flush(), [applySoon]);
@@ -49,6 +52,7 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
       texts: texts.map((old, at) => (at === place ? text : old)),
       errors: [],
       typedOn: history,
+      unit: lengthUnit,
     };
     setDraft(typed);
     // Half a date is no mistake until the cursor leaves it.
