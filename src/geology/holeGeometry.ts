@@ -42,17 +42,12 @@ export function toeLabel({ eastM, northM, upM }: ToeOffset, unit: LengthUnit): s
 }
 
 /** "090° · 60° down · 100.00 m", leaving out what is unknown. */
-export function collarLabel(
-  { azimuthDeg, dipDeg, totalDepthM }: Drilling,
-  unit: LengthUnit,
-  beforeDepth = ' · ',
-): string {
+export function collarLabel({ azimuthDeg, dipDeg, totalDepthM }: Drilling, unit: LengthUnit): string {
   const parts: string[] = [];
   if (azimuthDeg !== null)
     parts.push(`${numberText(azimuthDeg, 1).replace(/^\d+/, (whole) => whole.padStart(3, '0'))}°`);
   if (dipDeg === 0) parts.push('level');
   else if (dipDeg !== null) parts.push(`${numberText(Math.abs(dipDeg), 1)}° ${dipDeg < 0 ? 'down' : 'up'}`);
-  return [parts.join(' · '), totalDepthM !== null && lengthLabel(totalDepthM, unit)]
-    .filter(Boolean)
-    .join(beforeDepth);
+  if (totalDepthM !== null) parts.push(lengthLabel(totalDepthM, unit));
+  return parts.join(' · ');
 }

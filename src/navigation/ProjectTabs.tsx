@@ -14,6 +14,7 @@ import { ReferencesScreen } from '@/screens/references';
 import { SamplesScreen } from '@/screens/samples';
 
 import type { TabRoutes } from './routes';
+import { useWindowDimensions } from 'react-native';
 
 interface ProjectTab {
   name: keyof TabRoutes;
@@ -62,6 +63,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function ProjectTabs(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const workspace = useWorkspace();
   useBackButton(() => void workspace.leave());
   return (
@@ -76,7 +78,7 @@ export function ProjectTabs(): ReactElement {
         tabBarInactiveTintColor: palette.label,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: width < 340 ? 10 : 11, lineHeight: 16 },
         tabBarItemStyle: { paddingTop: 4 },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom, borderTopWidth: 0 },
       }}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -11,7 +11,11 @@ interface Props extends TextProps {
   children: ReactNode;
 }
 
+/** How far the phone's text size may enlarge what is inside. Narrow columns lower it, so that no digit is cut off. */
+export const MostTextScale = createContext(1.6);
+
 export function AppText({ variant = 'body', tone = 'text', style, ...text }: Props): ReactElement {
+  const mostScale = useContext(MostTextScale);
   const color = useTone(tone);
-  return <Text maxFontSizeMultiplier={1.6} {...text} style={[typeScale[variant], { color }, style]} />;
+  return <Text maxFontSizeMultiplier={mostScale} {...text} style={[typeScale[variant], { color }, style]} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -31,11 +31,14 @@ export function ChoiceRow({
   disabled,
   onPress,
 }: Props): ReactElement {
+  const detailId = useId();
   return (
     <TouchableRipple
       role={role}
       aria-label={label}
       aria-checked={checked}
+      // Phones read the hint, and browsers the description.
+      aria-describedby={detailId}
       accessibilityHint={detail}
       disabled={disabled}
       rippleColor={RIPPLE}
@@ -46,7 +49,7 @@ export function ChoiceRow({
         <View style={styles.text}>
           <AppText>{label}</AppText>
           {!!detail && (
-            <AppText variant="meta" tone="label">
+            <AppText id={detailId} variant="meta" tone="label">
               {detail}
             </AppText>
           )}

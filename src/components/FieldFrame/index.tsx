@@ -23,6 +23,8 @@ interface Props extends FieldNotes {
   label?: string;
   /** Given by a control that also needs its place in the form. */
   field?: FormField;
+  /** For a control that is described by the line below it. */
+  noteId?: string;
   children?: ReactNode;
 }
 
@@ -32,7 +34,7 @@ export function useFormField(input?: RefObject<TextInput | null>): FormField {
 }
 
 /** The label above a control and the line below it. In a FormScreen, its error scrolls into view. */
-export function FieldFrame({ label, error, warning, hint, field, children }: Props): ReactElement {
+export function FieldFrame({ label, error, warning, hint, field, noteId, children }: Props): ReactElement {
   const walker = useContext(FormFields);
   const own = useFormField();
   const member = field ?? own;
@@ -51,6 +53,7 @@ export function FieldFrame({ label, error, warning, hint, field, children }: Pro
       {children}
       {!!note && (
         <AppText
+          id={noteId}
           role={error ? 'alert' : undefined}
           variant={error || warning ? 'label' : 'meta'}
           tone={error ? 'error' : warning ? 'warning' : 'hint'}

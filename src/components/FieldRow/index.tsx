@@ -2,19 +2,22 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from 'rea
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
+import { MostTextScale } from '@/components/AppText';
 
 /** Lays its children side by side, in equal widths. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={styles.row}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child) => (
-          <View key={child.key} style={styles.cell}>
-            {child}
-          </View>
-        ))}
-    </View>
+    <MostTextScale value={1.3}>
+      <View style={styles.row}>
+        {Children.toArray(children)
+          .filter(isValidElement)
+          .map((child) => (
+            <View key={child.key} style={styles.cell}>
+              {child}
+            </View>
+          ))}
+      </View>
+    </MostTextScale>
   );
 }
 

@@ -17,7 +17,7 @@ interface Props<T> {
 /** A long form's steps, or a screen's tabs. Any of them is one tap away. */
 export function FormSteps<T>({ steps, value, onChange, inThrees }: Props<T>): ReactElement {
   return (
-    <View role="tablist" style={[styles.steps, inThrees && styles.rows]}>
+    <View role="tablist" style={styles.steps}>
       {steps.map((step) => {
         const current = step.value === value;
         return (
@@ -50,9 +50,8 @@ export function FormSteps<T>({ steps, value, onChange, inThrees }: Props<T>): Re
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', columnGap: 4 },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
   step: { flexGrow: 1, flexShrink: 1, minWidth: size.smallControl, height: 48 },
-  rows: { flexWrap: 'wrap' },
   third: { flexBasis: '30%', height: size.smallControl },
   caption: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
   label: { flexShrink: 1 },

@@ -28,7 +28,7 @@ export function ScopeSwitch({
           style={styles.target}
         >
           <View style={[styles.pill, scope === value && styles.chosen]}>
-            <AppText variant="label" tone={scope === value ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
+            <AppText variant="label" tone={scope === value ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.2}>
               {scope}
             </AppText>
           </View>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { palette, size, type Tone } from '@/assets/theme';
-import { AppText } from '@/components/AppText';
+import { AppText, MostTextScale } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import type { NoticeAction, NoticeKind } from '@/state/notify';
 import { Tappable } from '@/components/Tappable';
@@ -25,27 +25,29 @@ function renderNotice({
   if (!isVisible) return null;
   const { icon, tone } = LOOKS[type as NoticeKind];
   return (
-    <View role="status" style={[styles.notice, { borderColor: palette[tone] }]}>
-      <View style={styles.message}>
-        <Icon name={icon} size={20} tone={tone} />
-        <AppText variant="label" style={styles.text}>
-          {text1}
-        </AppText>
-      </View>
-      {action && (
-        <Tappable
-          style={styles.action}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        >
-          <AppText variant="strong" tone="accent">
-            {action.label}
+    <MostTextScale value={1.2}>
+      <View role="status" style={[styles.notice, { borderColor: palette[tone] }]}>
+        <View style={styles.message}>
+          <Icon name={icon} size={20} tone={tone} />
+          <AppText variant="label" style={styles.text}>
+            {text1}
           </AppText>
-        </Tappable>
-      )}
-    </View>
+        </View>
+        {action && (
+          <Tappable
+            style={styles.action}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          >
+            <AppText variant="strong" tone="accent">
+              {action.label}
+            </AppText>
+          </Tappable>
+        )}
+      </View>
+    </MostTextScale>
   );
 }
 

@@ -7,6 +7,7 @@ import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
 import type { TypedCoordinates } from '@/coordinates/typedCoordinates';
 import type { Messages } from '@/geology/formRules';
+import { MostTextScale } from '@/components/AppText';
 
 type NumberKey = Exclude<keyof TypedCoordinates, 'crs' | 'hemisphere'>;
 
@@ -59,19 +60,21 @@ export function CoordinateInputs({ value, errors, onChange, onFocus, elevationFi
     <>
       <FieldRow>{AXES[value.crs].map(([key, label]) => field(key, label, unit))}</FieldRow>
       {value.crs === 'UTM' ? (
-        <View style={styles.row}>
-          <View style={styles.zone}>{field('zone', 'Zone')}</View>
-          <View style={styles.hemisphere}>
-            <Segmented
-              label="Hemisphere"
-              options={HEMISPHERES}
-              value={value.hemisphere}
-              error={errors.hemisphere}
-              onChange={(hemisphere) => onChange({ ...value, hemisphere })}
-            />
+        <MostTextScale value={1.1}>
+          <View style={styles.row}>
+            <View style={styles.zone}>{field('zone', 'Zone')}</View>
+            <View style={styles.hemisphere}>
+              <Segmented
+                label="Hemisphere"
+                options={HEMISPHERES}
+                value={value.hemisphere}
+                error={errors.hemisphere}
+                onChange={(hemisphere) => onChange({ ...value, hemisphere })}
+              />
+            </View>
+            <View style={styles.elevation}>{elevationField}</View>
           </View>
-          <View style={styles.elevation}>{elevationField}</View>
-        </View>
+        </MostTextScale>
       ) : (
         <FieldRow>
           {elevationField}

@@ -64,7 +64,7 @@ export function RecordCard(props: Props): ReactElement {
               <AppText
                 variant="cardTitle"
                 tone={dimmed ? 'label' : 'text'}
-                numberOfLines={1}
+                numberOfLines={2}
                 style={trailing ? styles.shrink : styles.fill}
               >
                 {title}
@@ -85,7 +85,7 @@ export function RecordCard(props: Props): ReactElement {
                 {facts.map(({ icon, text, tone = 'label' }, index) => (
                   <View key={index} style={styles.fact}>
                     {icon && <Icon name={icon} size={14} tone={tone} />}
-                    <AppText variant="meta" tone={tone} numberOfLines={2} style={styles.shrink}>
+                    <AppText variant="meta" tone={tone} numberOfLines={3} style={styles.shrink}>
                       {text}
                     </AppText>
                   </View>

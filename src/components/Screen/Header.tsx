@@ -12,9 +12,13 @@ export interface HeaderProps {
   onMenu?: () => void;
   /** IconActions, drawn before the menu. */
   actions?: ReactNode;
+  /** Three actions leave the title half the room. */
+  crowded?: boolean;
 }
 
-export function Header({ title, subtitle, onBack, onMenu, actions }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, onBack, onMenu, actions, crowded }: HeaderProps): ReactElement {
+  // IDs differ at their ends, so a long one is set smaller, on two lines, before any of it is cut.
+  const longestLarge = crowded ? 9 : 20;
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -23,16 +27,22 @@ export function Header({ title, subtitle, onBack, onMenu, actions }: HeaderProps
         </View>
       </View>
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <AppText
+          role="heading"
+          variant={title.length > longestLarge ? 'cardTitle' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.centred}
+        >
           {title}
         </AppText>
         {!!subtitle && (
           <AppText
             variant="meta"
             tone="label"
-            numberOfLines={2}
+            numberOfLines={1}
             maxFontSizeMultiplier={1.2}
-            style={styles.subtitle}
+            style={styles.centred}
           >
             {subtitle}
           </AppText>
@@ -52,6 +62,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 'auto', flexDirection: 'row' },
   slot: { width: size.smallControl },
   end: { justifyContent: 'flex-end' },
-  subtitle: { textAlign: 'center' },
+  centred: { textAlign: 'center' },
   titles: { flexShrink: 1, alignItems: 'center' },
 });

@@ -80,7 +80,13 @@ export function SearchableList<T extends { id: string }>({
           {besideSearch}
         </View>
         <View style={styles.count}>
-          <AppText variant="label" tone="label" aria-live="polite" style={styles.fill}>
+          <AppText
+            variant="label"
+            tone="label"
+            aria-live="polite"
+            maxFontSizeMultiplier={1.2}
+            style={styles.fill}
+          >
             {query || matches.length < total
               ? `${countText(matches.length)} of ${counted(total, noun)}`
               : counted(total, noun)}

@@ -38,7 +38,12 @@ export function Segmented<T>({
               onPress={() => onChange(option.value)}
               style={[styles.segment, chosen && styles.chosen]}
             >
-              <AppText variant="label" tone={chosen ? 'onAccent' : 'text'} style={styles.label}>
+              <AppText
+                variant="label"
+                tone={chosen ? 'onAccent' : 'text'}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}
+              >
                 {option.label}
               </AppText>
             </Tappable>

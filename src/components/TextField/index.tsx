@@ -3,6 +3,7 @@ import {
   type Ref,
   useContext,
   useEffect,
+  useId,
   useImperativeHandle,
   useRef,
   useState,
@@ -10,7 +11,7 @@ import {
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { palette, size, typeScale } from '@/assets/theme';
-import { AppText } from '@/components/AppText';
+import { AppText, MostTextScale } from '@/components/AppText';
 import {
   borderColorOf,
   FieldFrame,
@@ -41,6 +42,8 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const walker = useContext(FormFields);
+  const mostScale = useContext(MostTextScale);
+  const id = useId();
   const inputRef = useRef<TextInput>(null);
   const field = useFormField(inputRef);
   const [focused, setFocused] = useState(false);
@@ -54,18 +57,19 @@ export function TextField({
 
   const walks = walker && !input.multiline;
   return (
-    <FieldFrame label={label} error={error} warning={warning} hint={hint} field={field}>
+    <FieldFrame label={label} error={error} warning={warning} hint={hint} field={field} noteId={`${id}note`}>
       <View style={[fieldStyles.box, { borderColor: borderColorOf({ error, warning }, focused) }]}>
         <TextInput
           ref={inputRef}
           aria-label={label}
+          aria-describedby={`${id}unit ${id}note`}
           aria-invalid={!!error}
           accessibilityHint={error || warning || hint || unit}
           autoComplete="off"
           // Autocorrect turns rock names and IDs into other words.
           autoCorrect={false}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={mostScale}
           placeholderTextColor={palette.hint}
           selectionColor={palette.secondAccent}
           // iOS would stack a bar of its own over a number pad that names a return key.
@@ -93,7 +97,7 @@ export function TextField({
           ]}
         />
         {!!unit && (
-          <AppText variant="label" tone="hint" style={styles.unit}>
+          <AppText id={`${id}unit`} variant="label" tone="hint" style={styles.unit}>
             {unit}
           </AppText>
         )}
@@ -104,7 +108,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   text: { ...typeScale.cardTitle, paddingHorizontal: size.gap + 2 },
-  beforeUnit: { paddingRight: 4 },
+  beforeUnit: { paddingRight: 2 },
   multiline: { ...typeScale.body, minHeight: 104, paddingVertical: size.gap, textAlignVertical: 'top' },
-  unit: { paddingRight: size.gap },
+  unit: { paddingRight: size.gap - 4 },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
-import { AppText } from '@/components/AppText';
+import { AppText, MostTextScale } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { countText } from '@/geology/wording';
@@ -37,17 +37,19 @@ export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | 
   }
 
   return (
-    <View style={[styles.chip, hiding && styles.hiding]}>
-      <Icon name={hiding ? 'eye-off' : 'eye'} size={16} tone={hiding ? 'warning' : 'accent'} />
-      <AppText variant="label" aria-live="polite" style={styles.count}>
-        {hiding ? `${countText(shown)} of ${countText(total)} shown` : `All ${countText(total)} shown`}
-      </AppText>
-      <Tappable onPress={hiding ? showAll : undoVisibility} style={styles.action}>
-        <AppText variant="strong" tone="accent">
-          {hiding ? 'Show all' : 'Undo'}
+    <MostTextScale value={1.2}>
+      <View style={[styles.chip, hiding && styles.hiding]}>
+        <Icon name={hiding ? 'eye-off' : 'eye'} size={16} tone={hiding ? 'warning' : 'accent'} />
+        <AppText variant="label" aria-live="polite" style={styles.count}>
+          {hiding ? `${countText(shown)} of ${countText(total)} shown` : `All ${countText(total)} shown`}
         </AppText>
-      </Tappable>
-    </View>
+        <Tappable onPress={hiding ? showAll : undoVisibility} style={styles.action}>
+          <AppText variant="strong" tone="accent">
+            {hiding ? 'Show all' : 'Undo'}
+          </AppText>
+        </Tappable>
+      </View>
+    </MostTextScale>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
-import { AppText } from '@/components/AppText';
+import { AppText, MostTextScale } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { type Group, GROUPS } from '@/visibility/groups';
@@ -19,38 +19,40 @@ export function GroupsSection({
 }): ReactElement {
   const singledOut = singledOutText(sight);
   return (
-    <ScrollView contentContainerStyle={styles.grid}>
-      {GROUPS[sight.kind].map((group) => {
-        const summary = groupSummary(sight, group);
-        return (
-          <View key={group.key} style={styles.cell}>
-            <Tappable
-              aria-label={summary ? `${group.title}, ${summary}` : group.title}
-              aria-expanded={false}
-              onPress={() => onOpen(group)}
-              style={[styles.panel, !!summary && styles.hiding]}
-            >
-              <View style={styles.titles}>
-                <AppText numberOfLines={1}>{group.title}</AppText>
-                {summary && (
-                  <AppText variant="meta" tone="warning" numberOfLines={1}>
-                    {summary}
-                  </AppText>
-                )}
-              </View>
-              <Icon name="chevron-down" size={16} tone="label" />
-            </Tappable>
+    <MostTextScale value={1.2}>
+      <ScrollView contentContainerStyle={styles.grid}>
+        {GROUPS[sight.kind].map((group) => {
+          const summary = groupSummary(sight, group);
+          return (
+            <View key={group.key} style={styles.cell}>
+              <Tappable
+                aria-label={summary ? `${group.title}, ${summary}` : group.title}
+                aria-expanded={false}
+                onPress={() => onOpen(group)}
+                style={[styles.panel, !!summary && styles.hiding]}
+              >
+                <View style={styles.titles}>
+                  <AppText numberOfLines={1}>{group.title}</AppText>
+                  {summary && (
+                    <AppText variant="meta" tone="warning" numberOfLines={1}>
+                      {summary}
+                    </AppText>
+                  )}
+                </View>
+                <Icon name="chevron-down" size={16} tone="label" />
+              </Tappable>
+            </View>
+          );
+        })}
+        {!!singledOut && (
+          <View style={[styles.cell, styles.note]}>
+            <AppText variant="meta" tone="warning">
+              {singledOut}
+            </AppText>
           </View>
-        );
-      })}
-      {!!singledOut && (
-        <View style={[styles.cell, styles.note]}>
-          <AppText variant="meta" tone="warning">
-            {singledOut}
-          </AppText>
-        </View>
-      )}
-    </ScrollView>
+        )}
+      </ScrollView>
+    </MostTextScale>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
-import { AppText } from '@/components/AppText';
+import { AppText, MostTextScale } from '@/components/AppText';
 import { SwitchTrack } from '@/components/SwitchTrack';
 import { Tappable } from '@/components/Tappable';
 import { useChangeVisibility, useSight } from '@/hooks/useSight';
@@ -22,31 +22,33 @@ export function KindTile({ kind, chosen, onChoose }: Props): ReactElement {
   const label = MARKER_KIND_LABELS[kind];
   const { on } = sight.choices;
   return (
-    <View style={[styles.tile, chosen && styles.chosen]}>
-      <Tappable
-        role="radio"
-        aria-label={`${label}, ${shareText(sight)}`}
-        aria-checked={chosen}
-        onPress={onChoose}
-        style={styles.name}
-      >
-        <AppText variant={chosen ? 'strong' : 'body'} tone={chosen ? 'text' : 'label'} numberOfLines={1}>
-          {label}
-        </AppText>
-        <AppText variant="label" tone={sight.shownCount < sight.total ? 'warning' : 'label'}>
-          {shareText(sight)}
-        </AppText>
-      </Tappable>
-      <Tappable
-        role="switch"
-        aria-label={label}
-        aria-checked={on}
-        onPress={() => change({ type: 'master', kind, on: !on })}
-        style={styles.master}
-      >
-        <SwitchTrack on={on} />
-      </Tappable>
-    </View>
+    <MostTextScale value={1.1}>
+      <View style={[styles.tile, chosen && styles.chosen]}>
+        <Tappable
+          role="radio"
+          aria-label={`${label}, ${shareText(sight)}`}
+          aria-checked={chosen}
+          onPress={onChoose}
+          style={styles.name}
+        >
+          <AppText variant={chosen ? 'strong' : 'body'} tone={chosen ? 'text' : 'label'} numberOfLines={1}>
+            {label}
+          </AppText>
+          <AppText variant="label" tone={sight.shownCount < sight.total ? 'warning' : 'label'}>
+            {shareText(sight)}
+          </AppText>
+        </Tappable>
+        <Tappable
+          role="switch"
+          aria-label={label}
+          aria-checked={on}
+          onPress={() => change({ type: 'master', kind, on: !on })}
+          style={styles.master}
+        >
+          <SwitchTrack on={on} />
+        </Tappable>
+      </View>
+    </MostTextScale>
   );
 }
 

@@ -1,6 +1,6 @@
 import sameContent from 'fast-deep-equal';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { IconAction } from '@/components/IconAction';
@@ -17,9 +17,14 @@ interface Props {
   onClose: () => void;
 }
 
+/** On a narrower screen, the words need the icons' room. */
+const ROOM_FOR_ICONS = 350;
+
 /** At the foot, where it stays under the thumb whatever the sheet's height. */
 export function Toolbar({ tall, onTall, onZoom, onClose }: Props): ReactElement {
   const change = useChangeVisibility();
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOM_FOR_ICONS;
   const canUndo = useAppState((state) => state.visibility.past.length > 0);
   const untouched = Object.values(useVisibility().view.choices).every((choices) =>
     sameContent(choices, NOTHING_HIDDEN),
@@ -27,9 +32,14 @@ export function Toolbar({ tall, onTall, onZoom, onClose }: Props): ReactElement 
   return (
     <View style={styles.bar}>
       <View style={styles.words}>
-        <WordAction icon="arrow-undo" label="Undo" disabled={!canUndo} onPress={undoVisibility} />
         <WordAction
-          icon="eye"
+          icon={roomy ? 'arrow-undo' : undefined}
+          label="Undo"
+          disabled={!canUndo}
+          onPress={undoVisibility}
+        />
+        <WordAction
+          icon={roomy ? 'eye' : undefined}
           label="Show all"
           disabled={untouched}
           onPress={() => change({ type: 'showAll' })}

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     minHeight: size.smallControl,
     minWidth: size.control,
     flexShrink: 1,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -15,6 +15,7 @@ import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { HOLE_TABS } from './tabs';
+import { AppText } from '@/components/AppText';
 
 const TABS = HOLE_TABS.map((tab) => ({ value: tab, label: tab.label }));
 
@@ -29,10 +30,11 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
   useFocusEffect(useCallback(() => (hole ? undefined : navigation.goBack()), [hole, navigation]));
 
   if (!hole) return <Screen title="Drillhole" onBack={navigation.goBack} />;
+  const collar = collarLabel(hole, lengthUnit);
   return (
     <Screen
       title={hole.name}
-      subtitle={collarLabel(hole, lengthUnit, '\n')}
+      crowded
       onBack={navigation.goBack}
       actions={
         <>
@@ -46,6 +48,11 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
         </>
       }
     >
+      {!!collar && (
+        <AppText variant="label" tone="label" maxFontSizeMultiplier={1.2} style={styles.collar}>
+          {collar}
+        </AppText>
+      )}
       <HiddenReason marker={hole} style={styles.reason} />
       <View style={styles.tabs}>
         <FormSteps steps={TABS} value={tab} onChange={setTab} inThrees />
@@ -56,6 +63,7 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
 }
 
 const styles = StyleSheet.create({
+  collar: { marginTop: -2, paddingHorizontal: size.gutter, textAlign: 'center' },
   reason: { marginHorizontal: size.gutter },
   tabs: { marginBottom: size.gap, paddingHorizontal: size.gutter },
 });

@@ -75,7 +75,7 @@ export function RunRow({ run, flags, unit, onPress }: Props): ReactElement {
         </AppText>
         <View style={styles.rqd}>
           <View style={styles.rqdText}>
-            <AppText {...CELL} variant="strong">
+            <AppText {...CELL} variant="strong" style={styles.whole}>
               {percentLabel(rqdPct)}
             </AppText>
             <AppText {...CELL} variant="meta" tone="label" style={styles.shrink}>
@@ -119,5 +119,6 @@ const styles = StyleSheet.create({
   rqd: { flex: 4.6, marginLeft: size.gutter, gap: 4 },
   rqdText: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 4 },
   flag: { paddingHorizontal: size.gap, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  whole: { flexShrink: 0 },
   shrink: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { size } from '@/assets/theme';
 import { FieldFrame, type FieldNotes } from '@/components/FieldFrame';
 import { NumberField } from '@/components/NumberField';
 import type { FieldProps } from '@/hooks/useRecordForm';
+import { MostTextScale } from '@/components/AppText';
 
 export interface MeasureField extends FieldProps {
   label: string;
@@ -24,18 +25,20 @@ export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: 
       warning={all('warning') && [all('warning'), all('hint')].join('\n').trim()}
       hint={all('hint')}
     >
-      <View style={styles.row}>
-        {fields.map(({ error, warning, hint, ...field }) => (
-          <View key={field.label} style={[styles.cell, summing && field.sums && styles.wideCell]}>
-            <NumberField
-              {...field}
-              unit={summing ? undefined : unit}
-              error={error && 'Check this'}
-              accessibilityHint={error ?? warning ?? hint ?? unit}
-            />
-          </View>
-        ))}
-      </View>
+      <MostTextScale value={1.1}>
+        <View style={[styles.row, !all('error') && styles.level]}>
+          {fields.map(({ error, warning, hint, ...field }) => (
+            <View key={field.label} style={[styles.cell, summing && field.sums && styles.wideCell]}>
+              <NumberField
+                {...field}
+                unit={summing ? undefined : unit}
+                error={error && 'Check this'}
+                accessibilityHint={error ?? warning ?? hint ?? unit}
+              />
+            </View>
+          ))}
+        </View>
+      </MostTextScale>
     </FieldFrame>
   );
 }
@@ -43,6 +46,8 @@ export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: 
 const styles = StyleSheet.create({
   // The form scrolls to its topmost error, which has to be the whole frame, sentence included.
   row: { marginTop: 1, flexDirection: 'row', gap: size.gap },
+  // On a narrow phone the longest label takes two lines.
+  level: { alignItems: 'flex-end' },
   cell: { flex: 1, minWidth: 0 },
   wideCell: { flex: 1.7 },
 });
