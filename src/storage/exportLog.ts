@@ -29,7 +29,7 @@ export async function noteExport(
     database: scope === 'full' ? [] : ids,
   });
   // The card's summary is otherwise made again only when the records change.
-  for (const slot of ['a', 'b']) await project.files.remove(`${project.folder}/summary.${slot}.json`);
+  await new SideFile(project.files, `${project.folder}/summary`, z.unknown()).remove();
 }
 
 /** Records that this device changed and no archive holds. A database archive does not save a photo. */

@@ -52,6 +52,10 @@ export class SideFile<T> {
     return turn.written;
   }
 
+  async remove(): Promise<void> {
+    for (const serial of [0, 1]) await this.files.remove(this.pathOf(serial));
+  }
+
   async settled(): Promise<void> {
     await this.writes;
   }

@@ -3,9 +3,10 @@ import { type AnyRecord, filesOf } from '@/geology/records';
 import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex, writeWhole } from '@/storage/fileStore';
 import { type OnProgress, pacer } from '@/storage/pacing';
 import { hashOf } from '@/storage/projectFiles';
+import { checkRoom } from '@/storage/room';
 import { streamHash } from '@/storage/streamHash';
 
-import { checkRoom, type ZipEntry } from '../zip/readZip';
+import type { ZipEntry } from '../zip/readZip';
 import { type Archive, damaged } from './readArchive';
 
 interface Destination {

@@ -26,7 +26,7 @@ export interface MergePlan {
   project: OpenProject | null;
 }
 
-const STEP = 1000;
+const VERSIONS_AT_ONCE = 1000;
 
 /** Null for the deletion of a record that this device never had. */
 function outcomeOf(
@@ -99,7 +99,7 @@ export async function planMerge(
 
   const news: AnyRecord[] = [];
   for (const [done, version] of incoming.entries()) {
-    if (done % STEP === 0) await pace(done, 3 * incoming.length);
+    if (done % VERSIONS_AT_ONCE === 0) await pace(done, 3 * incoming.length);
     if ((before.find(version.id) ?? version).kind !== version.kind)
       throw new Error('The archive is damaged: two different records share an id. Export it again.');
     const fresh = newsIn(version, before.headsOf(version.kind, version.id));
@@ -109,8 +109,8 @@ export async function planMerge(
 
   const after = new RecordIndex();
   const all = before.allHeads().concat(versions);
-  for (let done = 0; done < all.length; done += STEP) {
-    after.add(all.slice(done, done + STEP));
+  for (let done = 0; done < all.length; done += VERSIONS_AT_ONCE) {
+    after.add(all.slice(done, done + VERSIONS_AT_ONCE));
     await pace(all.length + done, 3 * all.length);
   }
   after.review();
@@ -119,7 +119,7 @@ export async function planMerge(
   const changedIds = new Set(news.map(({ id }) => id));
   const [seen, newIds] = [new Set<string>(), new Set<string>()];
   for (const [done, version] of incoming.entries()) {
-    if (done % STEP === 0) await pace(2 * incoming.length + done, 3 * incoming.length);
+    if (done % VERSIONS_AT_ONCE === 0) await pace(2 * incoming.length + done, 3 * incoming.length);
     if (version.kind === 'device' || seen.has(version.id)) continue;
     seen.add(version.id);
     const outcome = outcomeOf(version, changedIds.has(version.id), before, after);

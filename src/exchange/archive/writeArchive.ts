@@ -4,8 +4,9 @@ import { asciiJson, asciiJsonLists, FORMAT_VERSION } from '@/storage/format';
 import type { OpenProject } from '@/storage/openProject';
 import { outboxFolder } from '@/storage/outbox';
 import { type OnProgress, stage } from '@/storage/pacing';
+import { checkRoom } from '@/storage/room';
 
-import { checkRoom, MAX_UNPACKED_BYTES } from '../zip/readZip';
+import { MAX_UNPACKED_BYTES } from '../zip/readZip';
 import { writeZip, type ZipItem } from '../zip/writeZip';
 import { checkedFiles, sharesOf } from './archivedFiles';
 import { MANIFEST, type Manifest, recordsEntry, VIEW } from './manifest';

@@ -19,7 +19,7 @@ const SKIPS: Record<Skip, [noun: string, why: string, plural?: string]> = {
 };
 
 /** "1 imported, 1 skipped: 1 placemark with no usable coordinates." */
-export function importSummary({ placemarks, overlays, skipped }: KmlContent): string {
+function importSummary({ placemarks, overlays, skipped }: KmlContent): string {
   const kinds = Object.entries(skipped) as [Skip, number][];
   const reasons = kinds.map(([kind, count]) => {
     const [noun, why, plural] = SKIPS[kind];

@@ -5,7 +5,7 @@ import type { PointFields } from '@/geology/point';
 
 import { BARE_NAMES, type Cells, column } from './columns';
 import { derivedCells, POSITION_COLUMNS, positionCells, readPosition, siteRules } from './positionColumns';
-import { nameKey, type Staging } from './staging';
+import { importKey, type Staging } from './staging';
 import type { ExportTable, ImportTable } from './table';
 
 export const POINT_ID_ALIASES =
@@ -36,7 +36,7 @@ function addCustomCodes(points: readonly PointFields[], staging: Staging): strin
     for (const field of CODE_FIELDS) {
       const code = point[field];
       if (code === null || listedCode(field, code, staging)) continue;
-      const key = `${field} ${nameKey(code)}`;
+      const key = `${field} ${importKey(code)}`;
       if (!added.has(key)) added.set(key, { field, code });
       point[field] = added.get(key)!.code;
     }

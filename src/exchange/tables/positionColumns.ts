@@ -6,7 +6,7 @@ import type { Hole, Point } from '@/geology/records';
 
 import { type Cells, cellText, column } from './columns';
 import type { Row } from './row';
-import { nameKey } from './staging';
+import { importKey } from './staging';
 import { type ExportSource, flagsCell, type ImportTable, Refusal } from './table';
 
 export const POSITION_COLUMNS = [
@@ -34,7 +34,7 @@ export function siteRules(
       has(idColumn) &&
       ((has('lat') && has('lon')) || (has('easting') && has('northing'))) &&
       !unused.includes('sampleid'),
-    key: ({ name }) => nameKey(name),
+    key: ({ name }) => importKey(name),
     label: ({ name }) => name,
     // The place is compared in whichever columns it came.
     compares: (name, _site, has) => name !== idColumn && (name === 'lat' || name === 'lon' || has(name)),

@@ -9,8 +9,8 @@ import { quoted, Refusal } from './table';
 export type ImportTarget = Pick<OpenProject, 'id' | 'settings' | 'get' | 'all' | 'childrenOf' | 'everLogged'>;
 export type Staged<K extends Kind> = Fields<K> & { id: string };
 
-/** Names match whatever their case. */
-export function nameKey(name: string): string {
+/** Names match whatever their case. Ids are derived from this, so unlike `nameKey` it must never change. */
+export function importKey(name: string): string {
   return name.normalize().toLowerCase();
 }
 
@@ -73,13 +73,13 @@ export class Staging {
   parentId(kind: 'point' | 'hole', name: string): string {
     if (!this.idsByName.has(kind)) {
       const ids = new Map<string, string[]>();
-      for (const site of this.all(kind)) addTo(ids, nameKey(site.name), site.id);
+      for (const site of this.all(kind)) addTo(ids, importKey(site.name), site.id);
       this.idsByName.set(kind, ids);
     }
-    const named = this.idsByName.get(kind)!.get(nameKey(name)) ?? [];
+    const named = this.idsByName.get(kind)!.get(importKey(name)) ?? [];
     if (named.length === 1) return named[0];
     if (named.length > 1) throw new Refusal(`${named.length} ${kind}s are named ${name}. Rename one first.`);
-    const renamed = this.get(kind, this.idFor(kind, nameKey(name), 0));
+    const renamed = this.get(kind, this.idFor(kind, importKey(name), 0));
     throw new Refusal(
       renamed
         ? `The ${kind} ${name} is now named ${renamed.name}. Use that name in the file.`

@@ -38,12 +38,11 @@ export class NotZipError extends Error {}
 
 const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
-/** The files in a zip, by name. Pass `freeBytes` when all of it is to be unpacked to disk. */
-export async function readZip(source: ByteSource, freeBytes = Infinity): Promise<Map<string, ZipEntry>> {
+/** The files in a zip, by name. */
+export async function readZip(source: ByteSource): Promise<Map<string, ZipEntry>> {
   const placements = await readDirectory(source);
   const unpackedBytes = placements.reduce((sum, { size }) => sum + size, 0);
   if (unpackedBytes > MAX_UNPACKED_BYTES) throw new Error(TOO_LARGE);
-  checkRoom(unpackedBytes, freeBytes);
   const entries = new Map<string, ZipEntry>();
   for (const placement of placements) {
     const { name, size } = placement;
@@ -60,12 +59,6 @@ export async function readZip(source: ByteSource, freeBytes = Infinity): Promise
     entries.set(name, { name, size, stream, bytes });
   }
   return entries;
-}
-
-export function checkRoom(neededBytes: number, freeBytes: number): void {
-  if (neededBytes <= freeBytes) return;
-  const shortMb = Math.ceil((neededBytes - freeBytes) / 1e6);
-  throw new Error(`The storage is too full for this. Free at least ${shortMb} MB and try again.`);
 }
 
 async function readDirectory(source: ByteSource): Promise<Placement[]> {
