@@ -3,8 +3,9 @@ import { cloned, exported, send } from '@test/support/archives';
 import { holeFields, runFields } from '@test/support/fields';
 import { memoryProject, reopened } from '@test/support/projects';
 
+import { writeFile } from './fileStore';
 import { saveMedia } from './mediaFiles';
-import { bytesSource } from './projectFiles';
+import { addProjectFile, bytesSource } from './projectFiles';
 import { countPurgeable, purgeDeleted } from './purge';
 
 const addPhoto = (project, id, ownerId) =>
@@ -70,4 +71,20 @@ test('saves made during a purge and an export are kept, with their files', async
   const next = await reopened(a);
   expect([next.all('run').length, next.all('media').length]).toEqual([1, 1]);
   expect(await next.files.sizeOf(`${a.folder}/${again.file}`)).toBe(6);
+});
+
+test('a purge clears thumbnails and stray files, and keeps those of other records', async () => {
+  const [a] = await pair();
+  const gone = `${a.folder}/${(await addPhoto(a, 'm', 'h')).file}`;
+  const file = await addProjectFile(a, bytesSource(Buffer.from('core')), 'jpg');
+  await a.save('media', 'core', { ...blankMedia('h', 'photo', ''), file });
+  const kept = `${a.folder}/${file}`;
+  const thumbnailOf = (path) => path.replace('/media/', '/thumbnails/');
+  const strays = [`${kept}.part`, `${a.folder}/media/${'0'.repeat(64)}.jpg`, thumbnailOf(gone)];
+  for (const path of [...strays, thumbnailOf(kept)]) await writeFile(a.files, path, 'x');
+  await a.remove('m');
+  await exported(a);
+  await purgeDeleted(a);
+  const left = [...(a.files as any).contents.keys()].filter((path) => /media|thumbnails/.test(path));
+  expect(left).toEqual([kept, thumbnailOf(kept)]);
 });

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { blankMedia } from '@/geology/media';
 import { fieldsOf } from '@/geology/records';
 import { countUnexported } from '@/storage/exportLog';
-import { writeFile } from '@/storage/fileStore';
 import { countPurgeable, purgeDeleted } from '@/storage/purge';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 import { FIRST_VISIBILITY, NOTHING_HIDDEN } from '@/visibility/view';
@@ -159,22 +158,6 @@ test('purging waits for a full archive, clears the disk, and takes nothing from 
   expect([await a.files.sizeOf(photo), await b.files.sizeOf(photo), b.all('point')]).toEqual([null, 6, []]);
   await b.restore('p');
   expect(said(b)).toEqual(['secret']);
-});
-
-test('a purge clears thumbnails and stray files, and keeps those of other records', async () => {
-  const [a] = await team();
-  const gone = await addPhoto(a, 'p');
-  const file = await addProjectFile(a, bytesSource(Buffer.from('core')), 'jpg');
-  await a.save('media', 'core', { ...blankMedia('h', 'photo', ''), file });
-  const kept = `${a.folder}/${file}`;
-  const thumbnailOf = (path) => path.replace('/media/', '/thumbnails/');
-  const strays = [`${kept}.part`, `${a.folder}/media/${'0'.repeat(64)}.jpg`, thumbnailOf(gone)];
-  for (const path of [...strays, thumbnailOf(kept)]) await writeFile(a.files, path, 'x');
-  await a.remove('p');
-  await exported(a);
-  await purgeDeleted(a);
-  const left = [...(a.files as any).contents.keys()].filter((path) => /media|thumbnails/.test(path));
-  expect(left).toEqual([kept, thumbnailOf(kept)]);
 });
 
 test('a field duplicate is no overlap, and unsampled ground no gap', async () => {
