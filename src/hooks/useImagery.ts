@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import type { LiveRegion } from '@/mapping/imagery/downloader';
 import type { Region } from '@/mapping/imagery/region';
@@ -8,13 +8,14 @@ import { ask } from '@/state/questions';
 import { failureText } from '@/storage/failure';
 
 import { useIsOnline, useMapboxAccess } from './useMapbox';
+import { useWhileInFront } from './useWhileInFront';
 
 export function reportFailure(cause: unknown): void {
   notify.failed(failureText(cause));
 }
 
 export function useRegions(): readonly LiveRegion[] {
-  return useSyncExternalStore(imagery.subscribe, imagery.regions);
+  return useWhileInFront(imagery.subscribe, imagery.regions);
 }
 
 /** Runs the downloads for as long as the app does, and says when one stops, on whatever screen. */
