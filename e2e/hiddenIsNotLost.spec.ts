@@ -19,7 +19,7 @@ import {
   pointNames,
   selectRows,
   switchOff,
-} from './support/markerLists';
+} from './support/fortyPoints';
 import { countDrawn } from './support/stereonet';
 
 const firstCells = ({ buffer }) =>

@@ -1,4 +1,3 @@
-import { startTileServer } from '../test/support/tileServer';
 import {
   button,
   chooseFile,
@@ -10,7 +9,8 @@ import {
   sharedFile,
   test,
 } from './support';
-import { openProjectOf, point } from './support/mapProject';
+import { downloadRegion } from './support/imagery';
+import { openProjectOf, point } from './support/records';
 import { strToU8, zipSync } from 'fflate';
 
 const GREEN = [0, 255, 0];
@@ -51,26 +51,8 @@ async function dragRow(page, name, rows) {
 }
 
 test('a KMZ is drawn, reordered against imagery, faded and hidden @check-09', async ({ page }) => {
-  const tiles = await startTileServer();
-  try {
-    const settings = JSON.stringify({ mapboxToken: 'pk.test.token', mapboxAddress: tiles.address });
-    await page.addInitScript((text) => localStorage.setItem('settings', text), settings);
-    await openProjectOf(page, [point('P1', 0, 0)]);
-    await openMap(page);
-    await button(page, 'Offline download').click();
-    await page.getByText('Draw a rectangle', { exact: true }).click();
-    const { x, y, width, height } = await page.getByTestId('map').last().boundingBox();
-    await page.mouse.move(x + width * 0.1, y + height * 0.25);
-    await page.mouse.down();
-    await page.mouse.move(x + width * 0.9, y + height * 0.9, { steps: 5 });
-    await page.mouse.up();
-    const count = parseInt(await page.getByText(/tiles?, about/).innerText());
-    await button(page, 'Download').click();
-    await expect(page.getByText(`${count} of ${count} tile`)).toBeVisible();
-    await button(page, 'Back').click();
-  } finally {
-    tiles.stop();
-  }
+  test.slow();
+  await downloadRegion(page, () => openProjectOf(page, [point('P1', 0, 0)]), [0.1, 0.25], [0.9, 0.9]);
   await cutNetwork(page);
   await button(page, 'Layers').click();
   const choose = (file) => chooseFile(page, () => button(page, 'Import KMZ or KML').click(), file);

@@ -15,7 +15,7 @@ import {
   tapMarker,
   test,
 } from './support';
-import { hole, openProjectOf, point, run } from './support/mapProject';
+import { hole, openProjectOf, point, run } from './support/records';
 
 const FIX = { latitude: -30.75, longitude: 121.47, accuracy: 5 };
 

@@ -11,7 +11,7 @@ import {
   test,
   zoomMapBy,
 } from './support';
-import { bedding, hole, openProjectOf, point, run } from './support/mapProject';
+import { bedding, hole, openProjectOf, point, run } from './support/records';
 import {
   openGroup,
   openSection,

@@ -16,7 +16,7 @@ import {
   test,
   typePosition,
 } from './support';
-import { expectOffMap, openFortyPoints, switchOff } from './support/markerLists';
+import { expectOffMap, openFortyPoints, switchOff } from './support/fortyPoints';
 
 const POINT_LOOK = { shape: 'circle', color: '#FFD60A', sizePx: 14 };
 const GOSSAN_LOOK = { shape: 'star', color: '#FF4545', sizePx: 22 };

@@ -6,7 +6,7 @@ import { addProjectFile, bytesSource } from '@/storage/projectFiles';
 
 import { desktopShelf } from '../scripts/support/desktop';
 import { expect, openProject, openTab, seedWith, test } from './support';
-import { point } from './support/mapProject';
+import { point } from './support/records';
 
 test('2,000 photos scroll on thumbnails, after their folder has moved to this device', async ({ page }) => {
   await seedWith(page, async (root) => {

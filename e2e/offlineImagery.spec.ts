@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
 import { hasReference, NO_REFERENCE, referencePath, referenceText } from '../test/support/reference';
-import { startTileServer } from '../test/support/tileServer';
 import {
   button,
   chooseFile,
@@ -13,6 +12,7 @@ import {
   restart,
   test,
 } from './support';
+import { downloadRegion } from './support/imagery';
 
 /** The share of the map's canvas that has the test tile's magenta. */
 async function magentaShare(page) {
@@ -35,27 +35,8 @@ async function magentaShare(page) {
 }
 
 test('a downloaded region is drawn after a restart with no network @check-10', async ({ page }) => {
-  const tiles = await startTileServer();
-  try {
-    const settings = JSON.stringify({ mapboxToken: 'pk.test.token', mapboxAddress: tiles.address });
-    await page.addInitScript((text) => localStorage.setItem('settings', text), settings);
-    await openSampleProject(page);
-    await openMap(page);
-    await button(page, 'Offline download').click();
-    await page.getByText('Draw a rectangle', { exact: true }).click();
-    const { x, y, width, height } = await page.getByTestId('map').last().boundingBox();
-    await page.mouse.move(x + width * 0.3, y + height * 0.3);
-    await page.mouse.down();
-    await page.mouse.move(x + width * 0.7, y + height * 0.8, { steps: 5 });
-    await page.mouse.up();
-    const count = parseInt(await page.getByText(/tiles, about/).innerText());
-    await button(page, 'Download').click();
-    await expect(page.getByText(`${count} of ${count} tiles`)).toBeVisible();
-    await button(page, 'Back').click();
-    await expect(button(page, 'Offline download')).toBeVisible();
-  } finally {
-    tiles.stop();
-  }
+  test.slow();
+  await downloadRegion(page, () => openSampleProject(page), [0.3, 0.3], [0.7, 0.8]);
   await cutNetwork(page);
   await restart(page);
   await openMap(page);

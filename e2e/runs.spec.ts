@@ -1,8 +1,4 @@
-import fs from 'node:fs';
-
-import { desktopShelf } from '../scripts/support/desktop';
 import { BLANK_HOLE } from '../src/geology/holeForm';
-import { BLANK_PROJECT } from '../src/geology/project';
 import { givenRun } from '../test/support/runs';
 import {
   addHole,
@@ -11,14 +7,13 @@ import {
   createProject,
   expect,
   field,
-  openProject,
   openTab,
   restart,
-  seedFolder,
   test,
   typeInto,
   typeRun,
 } from './support';
+import { openProjectOf } from './support/records';
 
 const result = (page, name) => page.getByRole('group', { name, exact: true });
 const runRows = (page) => page.getByRole('button', { name: /^Run / });
@@ -179,8 +174,6 @@ test.describe('in a hole 20 m deep', () => {
   test('a half-typed run comes back after a kill', async ({ page }) => {
     await button(page, 'New run').click();
     await typeRun(page, '10', '13', '2.7', '2.');
-    // The draft is written a moment after the last key.
-    await page.waitForTimeout(1500);
     await restart(page);
     await expect(field(page, 'Solid')).toHaveValue('2.');
     await typeInto(page, { Solid: '2.4' });
@@ -219,14 +212,11 @@ test('a run is typed and shown in feet', async ({ page }) => {
 
 test('an impossible run that came as percentages is flagged, and keeps them when corrected', async ({
   page,
-}, info) => {
-  const root = info.outputPath('device');
-  fs.mkdirSync(root, { recursive: true });
-  const project = await desktopShelf(root).create({ ...BLANK_PROJECT, name: 'Imported' });
-  await project.save('hole', 'hole', { ...BLANK_HOLE, name: 'BH-7', lat: 55.9, lon: -4.3 });
-  await project.save('run', 'run', givenRun(17.1, 20.1, 3, 70, 41));
-  await seedFolder(page, root);
-  await openProject(page, 'Imported');
+}) => {
+  await openProjectOf(page, [
+    { kind: 'hole', id: 'hole', fields: { ...BLANK_HOLE, name: 'BH-7', lat: 55.9, lon: -4.3 } },
+    { kind: 'run', id: 'run', fields: givenRun(17.1, 20.1, 3, 70, 41) },
+  ]);
 
   await openTab(page, 'Drillholes');
   await page.getByRole('button', { name: /BH-7.*1 run to check/ }).click();

@@ -6,7 +6,7 @@ import {
   pointNames,
   selectRows,
   switchOff,
-} from './support/markerLists';
+} from './support/fortyPoints';
 
 test.describe('in the lists', { tag: '@visibility' }, () => {
   test('an eye hides its record from the map, and the row stays and says why', async ({ page }) => {

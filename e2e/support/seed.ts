@@ -10,7 +10,7 @@ import { serve } from '../../scripts/support/server';
 import { openProject } from './projects';
 
 /** Copies a data folder that `desktopShelf` wrote into the browser's storage, and starts the app on it. */
-export async function seedFolder(page: Page, root: string): Promise<void> {
+async function seedFolder(page: Page, root: string): Promise<void> {
   const names = (fs.readdirSync(root, { recursive: true }) as string[])
     .filter((name) => fs.statSync(path.join(root, name)).isFile())
     .map((name) => name.replaceAll(path.sep, '/'));

@@ -44,13 +44,14 @@ export const size = {
   card: 88,
   radius: 10,
   dialogRadius: 24,
-  inset: 24,
   gutter: 20,
   gap: 12,
   sectionGap: 24,
 } as const;
 
 export const PRESSED_OPACITY = 0.65;
+export const DISABLED_OPACITY = 0.45;
+export const RIPPLE = 'rgba(255, 255, 255, 0.14)';
 
 /** Each type also has its own shape, so the colour never stands alone. */
 export const structureColours = {
@@ -90,8 +91,6 @@ export const rqdColors = {
   good: '#36B97C',
   excellent: '#25A0E2',
 } as const;
-export const DISABLED_OPACITY = 0.45;
-export const RIPPLE = 'rgba(255, 255, 255, 0.14)';
 
 export type Tone = keyof typeof palette;
 

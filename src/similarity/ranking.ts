@@ -1,6 +1,6 @@
 import { cosine, type Vector } from './vector';
 
-export const TOP_MATCHES = 10;
+const TOP_MATCHES = 10;
 
 /** One photo of a specimen. */
 export interface Candidate {

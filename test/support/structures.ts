@@ -5,7 +5,7 @@ import { blankStructure } from '@/geology/structureForm';
  * A table in test/fixtures, computed by other software: mplstereonet 0.6.3 for the nets, and
  * drillcore-transformations 0.2.6 for oriented core. An empty cell is null.
  */
-export function orientationTable<Column extends string>(name: string): Record<Column, number>[] {
+function orientationTable<Column extends string>(name: string): Record<Column, number>[] {
   const text = readFileSync(path.join(__dirname, '../fixtures', name), 'utf8');
   return Papa.parse<Record<Column, number>>(text, { header: true, skipEmptyLines: true, dynamicTyping: true })
     .data;

@@ -6,7 +6,7 @@ import { blankStructure } from '@/geology/structureForm';
 
 import { button, openTab, row } from './controls';
 import { expectOnMap, openMap } from './map';
-import { openProjectOf } from './mapProject';
+import { openProjectOf } from './records';
 import { openVisibility, visibilitySheet } from './visibility';
 
 /** P`from` to P`to`. */

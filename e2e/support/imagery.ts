@@ -1,0 +1,40 @@
+import { expect, type Page } from '@playwright/test';
+
+import { startTileServer } from '@test/support/tileServer';
+
+import { button } from './controls';
+import { openMap } from './map';
+
+/** Shares of the map's width and height. */
+type Corner = [x: number, y: number];
+
+/** Starts the app with `open`, and downloads a rectangle from a loopback server. Ends on the map, with the server gone. */
+export async function downloadRegion(
+  page: Page,
+  open: () => Promise<void>,
+  from: Corner,
+  to: Corner,
+): Promise<void> {
+  const tiles = await startTileServer();
+  try {
+    const settings = JSON.stringify({ mapboxToken: 'pk.test.token', mapboxAddress: tiles.address });
+    await page.addInitScript((text) => localStorage.setItem('settings', text), settings);
+    await open();
+    await openMap(page);
+    await button(page, 'Offline download').click();
+    await page.getByText('Draw a rectangle', { exact: true }).click();
+    const { x, y, width, height } = (await page.getByTestId('map').last().boundingBox())!;
+    await page.mouse.move(x + width * from[0], y + height * from[1]);
+    await page.mouse.down();
+    await page.mouse.move(x + width * to[0], y + height * to[1], { steps: 5 });
+    await page.mouse.up();
+    const count = parseInt(await page.getByText(/tiles?, about/).innerText());
+    await button(page, 'Download').click();
+    // Only the test's own limit applies: each tile is a file, which a busy machine is slow to write.
+    await expect(page.getByText(`${count} of ${count} tile`)).toBeVisible({ timeout: 0 });
+    await button(page, 'Back').click();
+    await expect(button(page, 'Offline download')).toBeVisible();
+  } finally {
+    tiles.stop();
+  }
+}
