@@ -53,7 +53,7 @@ async function main(): Promise<void> {
   }
   const { parts } = await writeProjectArchive(project, 'full');
   fs.renameSync(`${root}/${parts[0].path}`, `${root}/archive.zip`);
-  fs.rmdirSync(`${root}/outbox`);
+  fs.rmSync(`${root}/outbox`, { recursive: true });
 }
 
 void main();

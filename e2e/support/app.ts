@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 /** Runs in the page. Resolves once its stored files have stopped changing. */
 async function storageAtRest(): Promise<void> {
-  async function stateOf(folder): Promise<string> {
+  async function stateOf(folder: any): Promise<string> {
     let state = '';
     for await (const entry of folder.values()) {
       // Chromium writes through a swap file, which is there for as long as the write is.

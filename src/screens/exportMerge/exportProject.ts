@@ -40,6 +40,8 @@ export async function exportProject(
     parts.length > 1 ? `Archive written in ${parts.length} parts. Keep them all.` : 'Archive written.';
   if (absentFiles === 0) notify.saved(written);
   else
-    notify.info(`${written} It lacks ${counted(absentFiles, 'media file')} that this device does not have.`);
+    notify.info(
+      `${written} It lacks ${counted(absentFiles, 'media file')} that this device has lost or holds damaged.`,
+    );
   return true;
 }

@@ -42,7 +42,7 @@ export function useCollectionFiles(): CollectionFiles {
         for (const { name, path } of parts)
           await shareStoredFile({ name, mimeType: 'application/zip' }, project.files, path);
         if (absentFiles > 0)
-          notify.info(`Left out ${counted(absentFiles, 'photo')} that this device does not have`);
+          notify.info(`Left out ${counted(absentFiles, 'photo')} that this device has lost or holds damaged`);
       }),
   };
 }
