@@ -2,6 +2,7 @@ import type { Fix } from '@/coordinates/fix';
 import { takesFix, type TrackFields, withVertices } from '@/geology/track';
 import { momentLabel } from '@/geology/wording';
 import { failureText } from '@/storage/failure';
+import { Listeners } from '@/storage/listeners';
 import type { OpenProject } from '@/storage/openProject';
 import { beginTrack, logVertex, saveTrack } from '@/storage/trackLog';
 
@@ -18,14 +19,11 @@ export interface Recording {
 export class TrackRecorder {
   private recording: Recording | null = null;
   private turns: Promise<unknown> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   readonly current = (): Recording | null => this.recording;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   /** False if a track is being recorded already. */
   start(project: OpenProject): Promise<boolean> {
@@ -71,7 +69,7 @@ export class TrackRecorder {
 
   private show(recording: Recording | null): void {
     this.recording = recording;
-    this.listeners.forEach((listener) => listener());
+    this.listeners.tell();
   }
 
   private inTurn<T>(step: (recording: Recording | null) => Promise<T>): Promise<T> {

@@ -1,6 +1,8 @@
 import type { ComponentProps } from 'react';
 import type Ionicons from '@expo/vector-icons/Ionicons';
 
+import { Listeners } from '@/storage/listeners';
+
 export interface Question {
   title: string;
   message: string;
@@ -15,11 +17,11 @@ export interface OpenQuestion extends Question {
 }
 
 let open: OpenQuestion | null = null;
-const listeners = new Set<() => void>();
+const listeners = new Listeners();
 
 function show(question: OpenQuestion | null): void {
   open = question;
-  listeners.forEach((listener) => listener());
+  listeners.tell();
 }
 
 /** Asks in a dialog. False if it is dismissed, or gives way to another question. */
@@ -44,8 +46,5 @@ export function withdraw({ title }: Question): void {
 /** For the dialog that shows the questions. */
 export const questions = {
   current: (): OpenQuestion | null => open,
-  subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  subscribe: listeners.subscribe,
 };

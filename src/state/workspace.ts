@@ -1,6 +1,7 @@
 import { claimFiles, deviceFiles } from '@/device/files';
 import { readPreference, writePreference } from '@/device/preferences';
 import { randomId } from '@/device/randomId';
+import { Listeners } from '@/storage/listeners';
 import type { OpenProject } from '@/storage/openProject';
 import { ProjectShelf } from '@/storage/projectShelf';
 
@@ -15,7 +16,7 @@ export class Workspace {
   project: OpenProject | null = null;
   private slices: KeptSlices | null = null;
   private switching: Promise<unknown> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   private constructor(
     readonly shelf: ProjectShelf,
@@ -40,10 +41,7 @@ export class Workspace {
     return workspace;
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   /** Opens a project, or with null goes back to the projects list. */
   switchTo(projectId: string | null): Promise<void> {
@@ -63,7 +61,7 @@ export class Workspace {
         notify.info(`Lengths are in ${lengthUnit === 'm' ? 'feet' : 'metres'} again, as this form was typed`);
       this.project = next;
       await writePreference('lastProjectId', projectId).catch(this.onFailure);
-      this.listeners.forEach((listener) => listener());
+      this.listeners.tell();
     });
     this.switching = turn.catch(() => undefined);
     return turn;

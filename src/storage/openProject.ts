@@ -18,6 +18,7 @@ import { withFieldsOf } from './addedFields';
 import { type Author, type Change, changeOf, type Stamp, stampFor } from './author';
 import type { FileStore } from './fileStore';
 import { Journal } from './journal';
+import { Listeners } from './listeners';
 import { type OnProgress, pacer, stage } from './pacing';
 import { RecordIndex } from './recordIndex';
 import { keptFamilies, stampEachSide } from './sides';
@@ -32,7 +33,7 @@ export class OpenProject implements LiveRecords {
   /** For reading only. */
   readonly index = new RecordIndex();
   private readonly journal: Journal;
-  private readonly listeners = new Set<(versions: readonly AnyRecord[]) => void>();
+  private readonly listeners = new Listeners<readonly AnyRecord[]>();
 
   private constructor(
     readonly files: FileStore,
@@ -106,10 +107,7 @@ export class OpenProject implements LiveRecords {
   }
 
   /** The listener gets the versions of each commit, once they are on disk. */
-  readonly subscribe = (listener: (versions: readonly AnyRecord[]) => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   async save<K extends Kind>(kind: K, id: string, fields: Fields<K>): Promise<Stored<K>> {
     await this.saveAll([{ kind, id, fields } as Change]);
@@ -258,7 +256,7 @@ export class OpenProject implements LiveRecords {
 
   private announce(versions: readonly AnyRecord[]): void {
     this.revision++;
-    this.listeners.forEach((listener) => listener(versions));
+    this.listeners.tell(versions);
   }
 
   /** This device's name travels with its first change, so that other devices can say who logged what. */

@@ -1,5 +1,6 @@
 import { failureText } from '@/storage/failure';
 import type { FileStore } from '@/storage/fileStore';
+import { Listeners } from '@/storage/listeners';
 import { SideFile } from '@/storage/sideFile';
 
 import type { MapboxAccess } from '../overlays';
@@ -35,7 +36,7 @@ export function tileDownloader(files: FileStore, retryMs = 10_000): ImageryDownl
   let retry: ReturnType<typeof setTimeout> | undefined;
   const notes = new Map<string, SideFile<Region>>();
   const running = new Map<string, Promise<void>>();
-  const listeners = new Set<() => void>();
+  const listeners = new Listeners();
 
   const find = (id: string): LiveRegion | undefined => regions.find((region) => region.id === id);
   const wanted = (id: string): boolean => access !== null && find(id)?.status === 'downloading';
@@ -47,7 +48,7 @@ export function tileDownloader(files: FileStore, retryMs = 10_000): ImageryDownl
 
   function publish(next: readonly LiveRegion[]): void {
     regions = next;
-    listeners.forEach((listener) => listener());
+    listeners.tell();
   }
 
   async function change(id: string, fields: Partial<LiveRegion>): Promise<void> {
@@ -99,10 +100,7 @@ export function tileDownloader(files: FileStore, retryMs = 10_000): ImageryDownl
 
   return {
     regions: () => regions,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     async load() {
       const found = await Promise.all((await files.list('imagery')).map((id) => noteOf(id).read()));
       publish(found.flatMap((region) => region ?? []).sort((a, b) => a.createdAt.localeCompare(b.createdAt)));
