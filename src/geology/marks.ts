@@ -1,11 +1,6 @@
 // Drawing on a sketch or photo. Distances are in the picture's pixels.
+import { clamp, distanceToSegment } from './arithmetic';
 import type { Mark, Spot } from './media';
-
-function distanceToSegment([x, y]: Spot, [ax, ay]: Spot, [bx, by]: Spot): number {
-  const [dx, dy] = [bx - ax, by - ay];
-  const along = Math.min(1, Math.max(0, ((x - ax) * dx + (y - ay) * dy) / (dx * dx + dy * dy || 1)));
-  return Math.hypot(x - ax - along * dx, y - ay - along * dy);
-}
 
 /** The height of lettering, in hundredths of the picture's width. */
 export const TEXT_EM = 4.5;
@@ -16,7 +11,7 @@ const halfLength = (words: string, width: number): number => (words.length * 0.3
 /** Where to centre words that were put at `x`, so that the picture's edge does not cut them. */
 export function wordsMiddle(words: string, x: number, width: number): number {
   const half = Math.min(halfLength(words, width), width / 2);
-  return Math.min(Math.max(x, half), width - half);
+  return clamp(x, half, width - half);
 }
 
 /** The line that a mark covers. */

@@ -3,6 +3,7 @@ import type { Feature } from 'geojson';
 
 import { mapColors } from '@/assets/theme';
 import type { LatLon } from '@/coordinates/position';
+import { distanceToSegment } from '@/geology/arithmetic';
 import type { Part, ShapeFields, Vertex } from '@/geology/layer';
 import { cornersAround, LEAST_VERTICES, partFrom, pathsOf, placeOf } from '@/geology/shapes';
 
@@ -32,9 +33,7 @@ export function shapeOf({ fields, parts }: ShapeDraft): ShapeFields {
 }
 
 function distanceToEdge(at: XY, a: XY, b: XY): number {
-  const [dx, dy] = [b.x - a.x, b.y - a.y];
-  const along = Math.max(0, Math.min(1, ((at.x - a.x) * dx + (at.y - a.y) * dy) / (dx * dx + dy * dy) || 0));
-  return Math.hypot(at.x - a.x - along * dx, at.y - a.y - along * dy);
+  return distanceToSegment([at.x, at.y], [a.x, a.y], [b.x, b.y]);
 }
 
 /** What lies under a tap. An edge is named by the vertex that it ends at. */

@@ -1,6 +1,7 @@
 // Web Mercator, seen from straight above. World units run from 0 to 1, x east and y south; the world
 // is 512 screen points wide at zoom 0. Screen points count from the map's top left corner.
 import type { LatLon } from '@/coordinates/position';
+import { clamp } from '@/geology/arithmetic';
 import { RADIANS_PER_DEGREE } from '@/geology/orientation';
 
 export interface XY {
@@ -40,7 +41,7 @@ export function worldWidth(zoom: number): number {
 }
 
 export function toWorld({ lat, lon }: LatLon): XY {
-  const sine = Math.sin(Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE);
+  const sine = Math.sin(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE);
   return { x: lon / 360 + 0.5, y: 0.5 - Math.atanh(sine) / (2 * Math.PI) };
 }
 
@@ -106,7 +107,7 @@ export function cameraFitting(viewport: Viewport, places: readonly LatLon[], mar
   const width = Math.max(1, viewport.width - margins.left - margins.right);
   const height = Math.max(1, viewport.height - margins.top - margins.bottom);
   const scale = Math.min(...diagonals.flatMap(({ x, y }) => [width / Math.abs(x), height / Math.abs(y)]));
-  const zoom = Math.max(0, Math.min(OUTCROP_ZOOM + 1, Math.log2(scale / worldWidth(0))));
+  const zoom = clamp(Math.log2(scale / worldWidth(0)), 0, OUTCROP_ZOOM + 1);
   const middle = fromWorld({ x: west + span.x / 2, y: north + span.y / 2 });
   return cameraWith({ ...viewport, zoom }, middle, {
     x: margins.left + width / 2,

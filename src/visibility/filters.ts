@@ -5,6 +5,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { courseBetween } from '@/coordinates/geodesic';
 import type { LatLon } from '@/coordinates/position';
+import { RADIANS_PER_DEGREE } from '@/geology/orientation';
 import { pointSearchText } from '@/geology/pointText';
 import { type AnyRecord, type Hole, KINDS, parentIdOf, type RecordSource } from '@/geology/records';
 import { roundPct } from '@/geology/recovery';
@@ -56,17 +57,16 @@ const unlessNull = (value: number | null, round: (value: number) => number): num
   value === null ? null : round(value);
 
 const MEAN_RADIUS_M = 6371000;
-const RADIANS = Math.PI / 180;
 /** A sphere is never further out than 0.6 %. */
 const SPHERE_MARGIN = 0.01;
 
 /** Geodesic at the edge, where it matters. Elsewhere a sphere gives the same answer many times faster. */
 function isWithin(here: LatLon, place: LatLon, limitM: number): boolean {
   const haversine =
-    Math.sin(((place.lat - here.lat) * RADIANS) / 2) ** 2 +
-    Math.cos(here.lat * RADIANS) *
-      Math.cos(place.lat * RADIANS) *
-      Math.sin(((place.lon - here.lon) * RADIANS) / 2) ** 2;
+    Math.sin(((place.lat - here.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(here.lat * RADIANS_PER_DEGREE) *
+      Math.cos(place.lat * RADIANS_PER_DEGREE) *
+      Math.sin(((place.lon - here.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
   const roughM = 2 * MEAN_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
   const nearEdge = Math.abs(roughM - limitM) <= limitM * SPHERE_MARGIN;
   return (nearEdge ? courseBetween(here, place).distanceM : roughM) <= limitM;

@@ -1,3 +1,4 @@
+import { clamp } from '../arithmetic';
 import type { HoleFields } from '../hole';
 import { DEFAULT_HOLE_STYLE_ID } from '../markerStyle';
 import type { RunFields } from '../run';
@@ -45,7 +46,7 @@ export function inventRuns(index: number, holeId: string, count: number, chance:
     if (planOf(index).gap && place === Math.floor(shearAt)) depthM += 0.5;
     const sheared = Math.exp(-(((place - shearAt) / 2) ** 2));
     const ground = soundness * Math.min(1, 0.2 + depthM / freshAtM) * (1 - 0.7 * sheared);
-    const quality = Math.min(1, Math.max(0, chance.around(ground, 0.15)));
+    const quality = clamp(chance.around(ground, 0.15), 0, 1);
     const lengthM = quality < 0.3 ? 1.5 : 3;
     const recoveredM = rounded(lengthM * Math.min(1, chance.around(0.75 + 0.3 * quality, 0.06)), 2);
     const fromM = depthM;

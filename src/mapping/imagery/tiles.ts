@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { LatLon } from '@/coordinates/position';
+import { clamp } from '@/geology/arithmetic';
 
 import { toPlace, toWorld, type Viewport, worldWidth, type XY } from '../viewport';
 
@@ -58,8 +59,8 @@ function gridAt(bbox: Bbox, zoom: number): Record<'left' | 'top' | 'columns' | '
   const side = 2 ** zoom;
   const [from, , to] = cornersOf(bbox).map(toWorld);
   const left = Math.floor(from.x * side);
-  const top = Math.max(0, Math.min(side - 1, Math.floor(from.y * side)));
-  const columns = Math.max(1, Math.min(side, Math.ceil(to.x * side) - left));
+  const top = clamp(Math.floor(from.y * side), 0, side - 1);
+  const columns = clamp(Math.ceil(to.x * side) - left, 1, side);
   return { left, top, columns, rows: Math.max(1, Math.min(side, Math.ceil(to.y * side)) - top) };
 }
 

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
 import { IconAction } from '@/components/IconAction';
+import { clamp } from '@/geology/arithmetic';
 
 const THUMB = 24;
 
@@ -17,7 +18,7 @@ export function OpacitySlider({
 }): ReactElement {
   const [width, setWidth] = useState(1);
   // Never quite clear, so that a layer that is switched on can be seen.
-  const set = (next: number): void => onChange(Math.max(0.1, Math.min(1, Math.round(next * 20) / 20)));
+  const set = (next: number): void => onChange(clamp(Math.round(next * 20) / 20, 0.1, 1));
   const follow = ({ x }: { x: number }): void => set((x - THUMB / 2) / (width - THUMB));
   const gesture = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onUpdate(follow),

@@ -4,6 +4,7 @@ import Svg, { Circle, G, Polygon } from 'react-native-svg';
 
 import { palette, size } from '@/assets/theme';
 import { DrawingSurface } from '@/components/MarkedPicture/DrawingSurface';
+import { clamp } from '@/geology/arithmetic';
 import type { Corners, Spot } from '@/geology/media';
 import { nearestCorner, withCornerAt } from '@/geology/trayFrame';
 
@@ -27,8 +28,7 @@ export function CornerHandles({ corners, width, height, scale, onChange }: Props
 
   function move(spot: Spot): void {
     const { corner, offset } = grip.current;
-    const within = (axis: number, most: number): number =>
-      Math.min(Math.max(spot[axis] + offset[axis], 0), most);
+    const within = (axis: number, most: number): number => clamp(spot[axis] + offset[axis], 0, most);
     const moved = withCornerAt(corners, corner, [within(0, width), within(1, height)]);
     if (moved) onChange(moved);
   }
