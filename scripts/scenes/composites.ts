@@ -23,7 +23,7 @@ const RAMP = [
   [252, 255, 165],
 ];
 
-export interface Warped {
+interface Warped {
   bbox: Bbox;
   width: number;
   height: number;

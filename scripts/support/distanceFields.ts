@@ -1,7 +1,7 @@
 // Signed distance fields as map libraries read them: 191 on the edge, falling by 255 over 8 pixels outward.
 // These functions run in a browser page, so each stands alone.
 
-export interface Field {
+interface Field {
   width: number;
   height: number;
   /** A byte a pixel, in base 64. */

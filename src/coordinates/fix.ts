@@ -12,7 +12,7 @@ export interface Fix extends LatLon {
 
 export const MAX_FIX_AGE_MS = 30_000;
 
-export type FixDoubt = 'inaccurate' | 'stale';
+type FixDoubt = 'inaccurate' | 'stale';
 
 /** Why a fix needs confirming. Empty for one that is accepted as it is. */
 export function fixDoubts(fix: Fix, thresholdM: number, nowMs: number): FixDoubt[] {

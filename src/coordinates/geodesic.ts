@@ -3,7 +3,7 @@ import { Geodesic } from 'geographiclib-geodesic';
 
 import type { LatLon } from './position';
 
-export interface Course {
+interface Course {
   distanceM: number;
   /** At the start. Null where the two places are the same. */
   bearingDeg: number | null;

@@ -7,7 +7,7 @@ import proj4, { type Converter } from 'proj4';
 import type { LatLon } from './position';
 import type { CoordinateSystem, DatumShift, Hemisphere } from './system';
 
-export interface Grid {
+interface Grid {
   easting: number;
   northing: number;
   zone: number;
@@ -16,7 +16,7 @@ export interface Grid {
 }
 
 /** A grid position as typed or imported. A Gauss-Krüger easting carries its zone, so it needs no other. */
-export type GridEntry = Omit<Grid, 'zone'> & { zone: number | null };
+type GridEntry = Omit<Grid, 'zone'> & { zone: number | null };
 
 /** Grid values that cannot be a place. The message says what to do. */
 export class GridError extends Error {

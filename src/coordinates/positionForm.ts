@@ -23,9 +23,9 @@ export interface PositionValues {
   automatic: boolean;
 }
 
-export type PositionMessages = Messages<TypedCoordinates & { elevation: string }>;
+type PositionMessages = Messages<TypedCoordinates & { elevation: string }>;
 
-export interface PositionReading {
+interface PositionReading {
   /** Null while the coordinates are blank or unreadable. */
   position: Position | null;
   errors: PositionMessages;

@@ -17,7 +17,7 @@ export interface TypedCoordinates {
   hemisphere: Hemisphere | null;
 }
 
-export interface CoordinatesReading {
+interface CoordinatesReading {
   place: LatLon | null;
   errors: Messages<TypedCoordinates>;
 }

@@ -5,7 +5,7 @@ import type { FormRules } from './formRules';
 import { sameName } from './names';
 import { counted } from './wording';
 
-export type CodeValues = Pick<CodeFields, 'code' | 'label'>;
+type CodeValues = Pick<CodeFields, 'code' | 'label'>;
 
 export function codeUses(
   { field, code }: CodeFields,

@@ -4,7 +4,7 @@ import { faultsAmong, intervalAdvice, intervalLabel, onKnownDepths } from './int
 import { nextInterval } from './runForm';
 import { lengthText, type LengthUnit } from './units';
 
-export type CoreBoxValues = Record<'number' | 'from' | 'to' | 'rows', string>;
+type CoreBoxValues = Record<'number' | 'from' | 'to' | 'rows', string>;
 
 const USUAL_ROWS = 4;
 

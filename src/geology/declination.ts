@@ -10,7 +10,7 @@ import { numberText } from './typedNumber';
 
 export const MODEL_YEARS = `${MODEL_EPOCH} to ${MODEL_VALID_UNTIL - 1}`;
 
-export interface ModelField {
+interface ModelField {
   declinationDeg: number;
   strengthMicrotesla: number;
   /** The date is outside the years that the model was made for. */
@@ -38,7 +38,7 @@ export function declinationLabel(declinationDeg: number): string {
   return `${numberText(Math.abs(declinationDeg))}°${side}`;
 }
 
-export interface DeclinationValues {
+interface DeclinationValues {
   sizeDeg: string;
   side: 'east' | 'west' | null;
 }

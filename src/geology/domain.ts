@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { type RunMeasures, weightedPercentages } from './recovery';
 
 export const STRENGTHS = ['R0', 'R1', 'R2', 'R3', 'R4', 'R5', 'R6'] as const;
-export type Strength = (typeof STRENGTHS)[number];
+type Strength = (typeof STRENGTHS)[number];
 
 /** The ISRM grades, with the uniaxial compressive strength that each stands for. */
 export const STRENGTH_GRADES: Record<Strength, { label: string; rangeMpa: string }> = {

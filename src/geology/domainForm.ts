@@ -4,10 +4,10 @@ import { faultsAmong, type Interval, intervalAdvice, onKnownDepths } from './int
 import { numberText } from './typedNumber';
 import { lengthText, type LengthUnit } from './units';
 
-export type DomainValues = Pick<DomainFields, 'lithology' | 'strength' | 'weathering'> &
+type DomainValues = Pick<DomainFields, 'lithology' | 'strength' | 'weathering'> &
   Record<'from' | 'to' | 'description' | 'jointCondition' | 'rqd' | FractureClass, string>;
 
-export interface DomainContext {
+interface DomainContext {
   holeId: string;
   totalDepthM: number | null;
   others: readonly Interval[];

@@ -28,7 +28,7 @@ export interface HoleValues {
   styleId: string;
 }
 
-export interface HoleContext {
+interface HoleContext {
   records: RecordSource;
   /** Absent for a new hole. */
   saved?: Hole;
@@ -47,7 +47,7 @@ export const BLANK_HOLE: HoleFields = {
 };
 
 /** The depth of the deepest thing logged in a hole, of any kind. Zero where there is nothing. */
-export function deepestRecordM(records: RecordSource, holeId: string): number {
+function deepestRecordM(records: RecordSource, holeId: string): number {
   let deepestM = 0;
   for (const record of KINDS.flatMap((kind) => records.childrenOf(kind, holeId))) {
     const depthM = 'toM' in record ? record.toM : 'depthM' in record ? record.depthM : null;

@@ -6,7 +6,7 @@ import { fromMetres, lengthLabel, type LengthUnit } from './units';
 
 type Drilling = Pick<HoleFields, 'azimuthDeg' | 'dipDeg' | 'totalDepthM'>;
 
-export interface ToeOffset {
+interface ToeOffset {
   eastM: number;
   northM: number;
   /** Negative where the toe is lower than the collar. */

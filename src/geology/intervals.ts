@@ -91,7 +91,7 @@ export function faultsAmong(
   return intervalFaults([...others, interval], totalDepthM).get(interval) ?? [];
 }
 
-export interface IntervalAdvice {
+interface IntervalAdvice {
   /** The end of the interval that the user has to change. */
   end: 'from' | 'to';
   message: string;

@@ -16,7 +16,7 @@ export const SAMPLE_TYPE_LABELS = {
   blank: 'Blank',
   other: 'Other',
 };
-export type SampleType = keyof typeof SAMPLE_TYPE_LABELS;
+type SampleType = keyof typeof SAMPLE_TYPE_LABELS;
 export const SAMPLE_TYPES = Object.keys(SAMPLE_TYPE_LABELS) as SampleType[];
 
 export const SAMPLE_STATUSES = ['collected', 'dispatched', 'resulted'] as const;

@@ -37,7 +37,7 @@ export const layerSchema = z.object({
     })
     .nullable(),
 });
-export type LayerFields = z.infer<typeof layerSchema>;
+type LayerFields = z.infer<typeof layerSchema>;
 
 const vertexSchema = z.array(z.number()).min(2).max(3);
 export type Vertex = z.infer<typeof vertexSchema>;

@@ -59,7 +59,7 @@ export function namesakes<T extends { name: string }>(records: readonly T[], nam
   return (index.get(nameKey(name)) ?? []) as T[];
 }
 
-export interface NameSeries {
+interface NameSeries {
   /** Starts the first series: P gives P-001. */
   prefix: string;
   initials?: string;

@@ -16,7 +16,7 @@ export interface Vector {
   up: number;
 }
 
-export type StructureAngles = Pick<StructureFields, 'dipDeg' | 'dipDirDeg' | 'alphaDeg' | 'betaDeg'>;
+type StructureAngles = Pick<StructureFields, 'dipDeg' | 'dipDirDeg' | 'alphaDeg' | 'betaDeg'>;
 export type HoleOrientation = Pick<HoleFields, 'azimuthDeg' | 'dipDeg' | 'coreLine'>;
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;

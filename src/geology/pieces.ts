@@ -4,7 +4,7 @@ import { type LengthUnit, toMetres, wholeMm } from './units';
 
 export const SHORTEST_PIECE_M = 0.1;
 
-export interface PiecesSum {
+interface PiecesSum {
   /** Null where nothing is typed. */
   piecesM: number | null;
   counted: number;

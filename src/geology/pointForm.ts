@@ -20,7 +20,7 @@ export interface PointValues extends Pick<PointFields, CodeField | 'name' | 'des
   position: PositionValues;
 }
 
-export interface PointContext {
+interface PointContext {
   points: readonly Point[];
   /** Absent for a new point. */
   saved?: Point;

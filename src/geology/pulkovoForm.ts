@@ -4,7 +4,7 @@ import type { FormRules } from './formRules';
 import type { ProjectFields } from './project';
 import { numberText } from './typedNumber';
 
-export type ShiftValues = Record<keyof DatumShift, string>;
+type ShiftValues = Record<keyof DatumShift, string>;
 
 /** The limits are far past any published shift: they catch a lost decimal point. */
 export const SHIFT_PARAMETERS: { key: keyof DatumShift; label: string; unit: string; limit: number }[] = [

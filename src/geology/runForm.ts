@@ -15,7 +15,7 @@ import { blocksSaving, flagsAmong, type Measure, MEASURE_INDEX, type MeasureFaul
 import { numberText } from './typedNumber';
 import { knownAsShownM, lengthLabel, lengthText, type LengthUnit, toMetres } from './units';
 
-export interface RunValues {
+interface RunValues {
   from: string;
   to: string;
   recovered: string;
@@ -26,7 +26,7 @@ export interface RunValues {
   givenRqd: string;
 }
 
-export interface RunContext {
+interface RunContext {
   holeId: string;
   totalDepthM: number | null;
   otherRuns: readonly Interval[];

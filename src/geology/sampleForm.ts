@@ -15,7 +15,7 @@ export type SampleSite = Pick<SampleFields, 'pointId' | 'holeId'>;
 export type SampleValues = Omit<SampleFields, 'fromM' | 'toM' | 'weightKg' | 'dispatchedOn'> &
   Record<'from' | 'to' | 'weight' | 'dispatchedOn', string>;
 
-export interface SampleContext {
+interface SampleContext {
   records: RecordSource;
   /** Absent for a new sample. */
   saved?: Sample;

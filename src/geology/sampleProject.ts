@@ -9,7 +9,7 @@ import { inventDomains, inventSample } from './sample/logging';
 import { inventPoint } from './sample/points';
 import { inventReading, onCore } from './sample/structures';
 
-export interface ProjectSize {
+interface ProjectSize {
   points: number;
   holes: number;
   runs: number;

@@ -5,7 +5,7 @@ import type { Fields, RecordSource, Specimen, Stored } from './records';
 
 type CollectionFields = Fields<'collection'>;
 type SpecimenFields = Fields<'specimen'>;
-export type Photo = Stored<'media'> & { file: string };
+type Photo = Stored<'media'> & { file: string };
 
 export function collectionRules(
   records: RecordSource,

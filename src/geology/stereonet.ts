@@ -9,7 +9,7 @@ export interface NetPoint {
   y: number;
 }
 
-export interface Line {
+interface Line {
   trendDeg: number;
   plungeDeg: number;
 }

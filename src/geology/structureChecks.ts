@@ -6,7 +6,7 @@ import { isInclination, isMeasuredOnCore, isVertical } from './orientation';
 import type { StructureFields } from './structure';
 import type { LengthUnit } from './units';
 
-export type StructureErrors = Partial<Record<keyof StructureFields, string>>;
+type StructureErrors = Partial<Record<keyof StructureFields, string>>;
 
 function depthError(depthM: number | null, hole: HoleFields, unit: LengthUnit): string | undefined {
   if (depthM === null) return 'Type the depth down the hole';

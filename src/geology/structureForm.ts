@@ -11,7 +11,7 @@ import { numberText } from './typedNumber';
 import { knownAsShownM, lengthText, type LengthUnit } from './units';
 
 export type AngleMode = 'dip' | 'core';
-export type StructureParent = Pick<StructureFields, 'pointId' | 'holeId'>;
+type StructureParent = Pick<StructureFields, 'pointId' | 'holeId'>;
 
 export interface StructureValues {
   type: StructureType;

@@ -49,7 +49,7 @@ export function withCornerAt(corners: Corners, corner: number, spot: Spot): Corn
   return outlinesTray(moved) ? moved : null;
 }
 
-export interface TrayValues {
+interface TrayValues {
   corners: Corners | null;
   lastRowPct: string;
 }

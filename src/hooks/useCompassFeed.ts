@@ -9,7 +9,7 @@ const KEPT_MS = 3000;
 const LIVE_MS = 450;
 
 /** The samples of the last so many milliseconds, three seconds at most. */
-export type Recent = (spanMs?: number) => SensorSample[];
+type Recent = (spanMs?: number) => SensorSample[];
 
 /**
  * Runs the sensors while `on`, and calls `onTick` ten times a second with the live samples, of which

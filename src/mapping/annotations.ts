@@ -26,7 +26,7 @@ const CELL_PX = 72;
 const SYMBOL_PX = 40;
 const LONGEST_LABEL = 24;
 
-export interface Surroundings extends CameraGoal {
+interface Surroundings extends CameraGoal {
   /** How far from the centre to annotate. */
   reachPx: number;
   /** The direction that is up the screen. Text stays upright, so its sides are the screen's. */
@@ -181,7 +181,7 @@ function labelFeatures(
   });
 }
 
-export interface Annotations {
+interface Annotations {
   /** Drawn under the markers. */
   symbols: MapDescription;
   labels: MapDescription;

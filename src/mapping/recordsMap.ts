@@ -8,7 +8,7 @@ import type { MapDescription, MapLayer } from './description';
 import { markerLayers, traceLayers } from './markerLayers';
 import { MarkerSources, toeInPlan } from './markerSources';
 
-export interface RecordParts {
+interface RecordParts {
   /** Ghosts and traces. */
   beneath: MapDescription;
   markers: MapDescription;

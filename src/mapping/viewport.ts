@@ -24,7 +24,7 @@ export interface MapSize {
 export type Viewport = Camera & MapSize;
 export type CameraGoal = Pick<Camera, 'centre' | 'zoom'>;
 
-export interface Margins {
+interface Margins {
   top: number;
   right: number;
   bottom: number;

@@ -16,7 +16,7 @@ export type Draft = z.infer<typeof draftSchema>;
 
 /** By the form's route key. */
 export const draftsSchema = z.record(z.string(), draftSchema);
-export type Drafts = z.infer<typeof draftsSchema>;
+type Drafts = z.infer<typeof draftsSchema>;
 
 export const draftsSlice = createSlice({
   name: 'drafts',

@@ -5,7 +5,7 @@ import type { ShapeDraft } from '@/mapping/shapeDraft';
 
 import { projectOpened } from './projectOpened';
 
-export const drawingSlice = createSlice({
+export const shapeDraftSlice = createSlice({
   name: 'drawing',
   initialState: null as ShapeDraft | null,
   reducers: { drawingKept: (_, { payload }: PayloadAction<ShapeDraft | null>) => payload },
@@ -13,4 +13,4 @@ export const drawingSlice = createSlice({
     builder.addCase(projectOpened, (_, { payload }) => (payload.drawing ?? null) as ShapeDraft | null),
 });
 
-export const { drawingKept } = drawingSlice.actions;
+export const { drawingKept } = shapeDraftSlice.actions;

@@ -12,7 +12,7 @@ export interface Question {
   destructive?: boolean;
 }
 
-export interface OpenQuestion extends Question {
+interface OpenQuestion extends Question {
   answer(confirmed: boolean): void;
 }
 

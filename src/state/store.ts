@@ -6,12 +6,12 @@ import { shapeDraftSchema } from '@/mapping/shapeDraft';
 import { visibilitySchema } from '@/visibility/view';
 
 import { draftsSchema, draftsSlice } from './drafts';
-import { drawingSlice } from './drawing';
+import { shapeDraftSlice } from './drawing';
 import { layersSlice } from './layers';
 import { settingsSlice } from './settings';
 import { here, visibility } from './visibility';
 
-const reducer = combineSlices(settingsSlice, draftsSlice, layersSlice, drawingSlice, { visibility, here });
+const reducer = combineSlices(settingsSlice, draftsSlice, layersSlice, shapeDraftSlice, { visibility, here });
 
 export type AppState = ReturnType<typeof reducer>;
 

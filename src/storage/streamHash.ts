@@ -7,7 +7,7 @@ import { pacer } from './pacing';
 /** About 10 ms of hashing on a phone. */
 const STEP_BYTES = 32 * 1024;
 
-export interface StreamHash {
+interface StreamHash {
   /** Lets the screen draw while it works, however large the chunk. Await each call. */
   add(bytes: Uint8Array): Promise<void>;
   /** The SHA-256 of all that was added, in lower-case hex. */

@@ -6,7 +6,7 @@ import { answersAlike, filterTest, type Standpoint } from './filters';
 import { type Group, NO_VALUE, valueLabel } from './groups';
 import type { FilterKey, Filters, Marker, MarkerKind } from './view';
 
-export interface Membership {
+interface Membership {
   placesByValue: Map<string, number[]>;
   /** Some record has more than one value. */
   overlaps: boolean;

@@ -6,7 +6,7 @@ import { fromMetres, type LengthUnit, toMetres } from '@/geology/units';
 
 import type { Filters } from './view';
 
-export type Measure = 'words' | 'day' | 'length' | 'percent';
+type Measure = 'words' | 'day' | 'length' | 'percent';
 
 /** One label is a single value; two are the ends of a range. */
 export const TYPED_FILTERS = {

@@ -24,7 +24,7 @@ export interface Standpoint {
   today: string;
 }
 
-export interface Surroundings extends Standpoint {
+interface Surroundings extends Standpoint {
   source: RecordSource;
 }
 
@@ -168,7 +168,7 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
 
 export const FILTER_KEYS = Object.keys(FILTERS) as FilterKey[];
 
-export function filterKeysFor(kind: MarkerKind): FilterKey[] {
+function filterKeysFor(kind: MarkerKind): FilterKey[] {
   return FILTER_KEYS.filter((key) => kind === 'hole' || !FILTERS[key].holesOnly);
 }
 

@@ -8,7 +8,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { FormSteps } from '@/components/FormSteps';
 import type { Messages } from '@/geology/formRules';
 
-export interface FormStep<V> {
+interface FormStep<V> {
   label: string;
   /** The values whose errors belong to this step. */
   fields?: readonly (keyof V)[];

@@ -3,7 +3,7 @@ import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex } from '@/storage/fi
 import { type OnProgress, pacer } from '@/storage/pacing';
 import { hashOf } from '@/storage/projectFiles';
 
-export interface ArchivedFile {
+interface ArchivedFile {
   file: string;
   size: number;
   /** It no longer has the hash in its name, as after a power cut. A merge would refuse an archive that listed it. */

@@ -13,7 +13,7 @@ import { lengthLabel, type LengthUnit } from '@/geology/units';
 import { capitalised } from '@/geology/wording';
 import type { OpenProject } from '@/storage/openProject';
 
-export interface ComparedField {
+interface ComparedField {
   label: string;
   texts: string[];
   differs: boolean;

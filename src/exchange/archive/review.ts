@@ -12,7 +12,7 @@ import type { OpenProject } from '@/storage/openProject';
 
 const UNIQUELY_NAMED = KINDS.filter((kind) => ['point', 'hole', 'sample'].includes(kind));
 
-export interface Finding {
+interface Finding {
   record: AnyRecord;
   remarks: string[];
 }

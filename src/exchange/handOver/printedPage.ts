@@ -2,7 +2,7 @@
 import { momentLabel } from '@/geology/wording';
 import type { OpenProject } from '@/storage/openProject';
 
-export interface Markup {
+interface Markup {
   html: string;
 }
 

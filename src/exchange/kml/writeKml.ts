@@ -4,7 +4,7 @@ import { type OnProgress, pacer } from '@/storage/pacing';
 export const KMZ_TYPE = 'application/vnd.google-earth.kmz';
 
 export type Placemark = Omit<ShapeFields, 'layerId' | 'sequence'>;
-export interface KmlFolder {
+interface KmlFolder {
   name: string;
   placemarks: readonly Placemark[];
   pictures?: readonly Picture[];

@@ -13,13 +13,13 @@ const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 const ROWS_AT_ONCE = 200;
 
-export interface ExportOptions {
+interface ExportOptions {
   /** Which points and holes to export. Their runs, structures and other children follow them. */
   includes?: (site: Point | Hole) => boolean;
   onProgress?: OnProgress;
 }
 
-export interface ExportedTable {
+interface ExportedTable {
   text: string;
   rowCount: number;
 }

@@ -38,7 +38,7 @@ export interface ImportPlan {
   records: Change[];
 }
 
-export interface PlanOptions {
+interface PlanOptions {
   /** The answers about positive dips, by the file's place in the list. Down is the default. */
   positiveDips?: Partial<Record<number, DipSense>>;
   onProgress?: OnProgress;

@@ -7,7 +7,7 @@ import { type Has, type ImportKind, type ImportTable, quoted } from './table';
 
 type AnyFields = Fields<ImportKind>;
 
-export type Verdict =
+type Verdict =
   | { is: 'new'; id: string; wasDeleted: boolean }
   | { is: 'same' }
   | { is: 'different' | 'refused'; message: string };

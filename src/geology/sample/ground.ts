@@ -23,7 +23,7 @@ export function positionAt(alongM: number, acrossM: number, chance: Chance): Pos
   };
 }
 
-export interface StructureSet extends Plane {
+interface StructureSet extends Plane {
   type: StructureType;
 }
 

@@ -13,7 +13,7 @@ import type { TileArea } from './tiles';
 export type LiveRegion = Region & { waiting?: boolean };
 
 /** All that the app knows of downloading, so that Mapbox's own offline packs could take its place. */
-export interface ImageryDownloader {
+interface ImageryDownloader {
   /** Oldest first. */
   regions(): readonly LiveRegion[];
   subscribe(listener: () => void): () => void;

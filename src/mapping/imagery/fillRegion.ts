@@ -5,7 +5,7 @@ import { type FileStore, writeFile, writeWhole } from '@/storage/fileStore';
 import { MAX_REGION_BYTES, type Region, regionFolder, RESERVED_BYTES } from './region';
 import { type Tile, tilesOf } from './tiles';
 
-export type Tally = Pick<Region, 'stored' | 'missing' | 'bytes'>;
+type Tally = Pick<Region, 'stored' | 'missing' | 'bytes'>;
 
 interface Job {
   files: FileStore;

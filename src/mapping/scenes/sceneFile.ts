@@ -23,7 +23,7 @@ export const sceneFactsSchema = z.object({
   synthetic: z.boolean(),
   bbox: bboxSchema.refine(([west, south, east, north]) => west !== east && south < north),
 });
-export type SceneFacts = z.infer<typeof sceneFactsSchema>;
+type SceneFacts = z.infer<typeof sceneFactsSchema>;
 
 export interface Scene extends SceneFacts {
   picture: Uint8Array;

@@ -22,7 +22,7 @@ interface Shown {
   held: boolean;
 }
 
-export interface Measurement extends Shown {
+interface Measurement extends Shown {
   missing: boolean;
   average: () => void;
   release: () => void;

@@ -9,7 +9,7 @@ import { DomainsTab } from './components/DomainsTab';
 import { HoleMediaTab } from './components/HoleMediaTab';
 import { RunsTab } from './components/RunsTab';
 
-export interface HoleTab {
+interface HoleTab {
   label: string;
   Content: ComponentType<{ holeId: string }>;
 }

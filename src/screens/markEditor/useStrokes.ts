@@ -9,7 +9,7 @@ interface Stroke {
   drawing: Mark | null;
 }
 
-export interface Strokes {
+interface Strokes {
   /** With the stroke under the finger. */
   shown: Mark[];
   canUndo: boolean;

@@ -2,7 +2,7 @@
 import type { Spot } from '@/geology/media';
 
 // A type, since Reanimated animates only what can be indexed.
-export type ZoomView = { scale: number; x: number; y: number };
+type ZoomView = { scale: number; x: number; y: number };
 
 export const WHOLE: ZoomView = { scale: 1, x: 0, y: 0 };
 export const TAP_ZOOM = 4;

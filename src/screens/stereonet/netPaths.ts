@@ -23,7 +23,7 @@ export const TRACE_DASHES: Record<StructureType, number[] | undefined> = {
 
 const TRACE_STEPS = 36;
 
-export interface TypePath {
+interface TypePath {
   type: StructureType;
   /** Each structure starts with one "M", at its pole or at the end of its trace. */
   d: string;

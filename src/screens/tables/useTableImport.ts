@@ -15,7 +15,7 @@ interface Choice {
   dips?: DipSense;
 }
 
-export interface TableImport {
+interface TableImport {
   /** Null until a file is chosen. */
   plan: ImportPlan | null;
   newCount: number;

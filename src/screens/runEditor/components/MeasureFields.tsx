@@ -7,7 +7,7 @@ import { NumberField } from '@/components/NumberField';
 import type { FieldProps } from '@/hooks/useRecordForm';
 import { MostTextScale } from '@/components/AppText';
 
-export interface MeasureField extends FieldProps {
+interface MeasureField extends FieldProps {
   label: string;
   hint?: string;
   sums?: boolean;
