@@ -37,7 +37,6 @@ export const layerSchema = z.object({
     })
     .nullable(),
 });
-type LayerFields = z.infer<typeof layerSchema>;
 
 const vertexSchema = z.array(z.number()).min(2).max(3);
 export type Vertex = z.infer<typeof vertexSchema>;

@@ -9,12 +9,9 @@ import type { TypedCoordinates } from '@/coordinates/typedCoordinates';
 import type { Messages } from '@/geology/formRules';
 import { MostTextScale } from '@/components/AppText';
 
-type NumberKey = Exclude<keyof TypedCoordinates, 'crs' | 'hemisphere'>;
+import { HEMISPHERES } from './choices';
 
-const HEMISPHERES = [
-  { value: 'N', label: 'North' },
-  { value: 'S', label: 'South' },
-] as const;
+type NumberKey = Exclude<keyof TypedCoordinates, 'crs' | 'hemisphere'>;
 
 /** Each system's pair, in the order that its users write it. */
 const AXES: Record<TypedCoordinates['crs'], [NumberKey, string][]> = {

@@ -7,16 +7,15 @@ import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
 import type { Fix } from '@/coordinates/fix';
 import { type PositionValues, readPosition, withFix, withTyped } from '@/coordinates/positionForm';
-import { type Crs, CRS_LABELS } from '@/coordinates/system';
+import { CRS_LABELS } from '@/coordinates/system';
 import { coordinatesText, systemAs, zoneWarning } from '@/coordinates/typedCoordinates';
 import { useProjectSettings } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
 
+import { SYSTEMS } from './choices';
 import { Conversions } from './Conversions';
 import { CoordinateInputs } from './CoordinateInputs';
 import { GpsCapture } from './GpsCapture';
-
-const SYSTEMS = (Object.keys(CRS_LABELS) as Crs[]).map((crs) => ({ value: crs, label: CRS_LABELS[crs] }));
 
 interface Props {
   value: PositionValues;

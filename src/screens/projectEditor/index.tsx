@@ -4,11 +4,11 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
 import { FormScreen } from '@/components/FormScreen';
+import { HEMISPHERES, SYSTEMS } from '@/components/PositionFields/choices';
 import { notify } from '@/state/notify';
 import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
 import { TextField } from '@/components/TextField';
-import { type Crs, CRS_LABELS } from '@/coordinates/system';
 import { readForm } from '@/geology/formRules';
 import { BLANK_PROJECT, type ProjectFields } from '@/geology/project';
 import { projectFormRules, type ProjectValues } from '@/geology/projectForm';
@@ -17,12 +17,6 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ShelfScreenProps } from '@/navigation/routes';
 import { failureText } from '@/storage/failure';
-
-const SYSTEMS = (Object.keys(CRS_LABELS) as Crs[]).map((value) => ({ value, label: CRS_LABELS[value] }));
-const HEMISPHERES = [
-  { value: 'N', label: 'North' },
-  { value: 'S', label: 'South' },
-] as const;
 
 export function ProjectEditorScreen({
   navigation,
