@@ -1,3 +1,4 @@
+import { strToU8, zipSync } from 'fflate';
 import {
   button,
   chooseFile,
@@ -11,7 +12,6 @@ import {
 } from './support';
 import { downloadRegion } from './support/imagery';
 import { openProjectOf, point } from './support/records';
-import { strToU8, zipSync } from 'fflate';
 
 const GREEN = [0, 255, 0];
 const MAGENTA = [255, 0, 255];

@@ -1,5 +1,5 @@
-import { fixtureTable } from '@test/support/fixtureTable';
 import fc from 'fast-check';
+import { fixtureTable } from '@test/support/fixtureTable';
 
 import { courseBetween } from './geodesic';
 import { fromGrid, toGrid } from './grid';

@@ -5,13 +5,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { NativeModules } from 'react-native';
 
-import { regionMap } from '@/mapping/imagery/regionDrawing';
-import { picturesMap } from '@/mapping/layerDrawing';
-import { writeFile } from '@/storage/fileStore';
 import { annotationsOf } from '@/mapping/annotations';
 import { stacked } from '@/mapping/description';
+import { regionMap } from '@/mapping/imagery/regionDrawing';
+import { picturesMap } from '@/mapping/layerDrawing';
 import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
 import { RecordsMap } from '@/mapping/recordsMap';
+import { writeFile } from '@/storage/fileStore';
 import { FIRST_VISIBILITY } from '@/visibility/view';
 import { holeFields, pointFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';

@@ -1,5 +1,5 @@
-import { givenRun } from '@test/support/runs';
 import fc from 'fast-check';
+import { givenRun } from '@test/support/runs';
 
 import { domainRqd } from './domain';
 import { blankDomain, domainRules, nextDomain } from './domainForm';

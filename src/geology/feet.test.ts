@@ -1,8 +1,8 @@
 // A hole logged in metres, and carried on in feet. 20 m shows as 65.62 ft, which is 20.001 m, and 50 m as
 // 164.04 ft, which is 49.999 m.
+import fc from 'fast-check';
 import { memoryProject } from '@test/support/projects';
 import { measuredRun } from '@test/support/runs';
-import fc from 'fast-check';
 
 import { coreBoxRules, nextCoreBox } from './coreBoxForm';
 import { blankDomain, domainRules } from './domainForm';

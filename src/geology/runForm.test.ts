@@ -1,5 +1,5 @@
-import { givenRun, measuredRun } from '@test/support/runs';
 import fc from 'fast-check';
+import { givenRun, measuredRun } from '@test/support/runs';
 
 import { readForm } from './formRules';
 import { runPercentages } from './recovery';

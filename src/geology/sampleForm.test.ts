@@ -1,5 +1,5 @@
-import { loggedProject, saveDomain, saveSample } from '@test/support/samples';
 import fc from 'fast-check';
+import { loggedProject, saveDomain, saveSample } from '@test/support/samples';
 
 import { readForm } from './formRules';
 import { holeRules } from './holeForm';

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { memoryProject } from '@test/support/projects';
-
 import { toGrid } from '@/coordinates/grid';
+import { memoryProject } from '@test/support/projects';
 
 import { CODE_FIELDS } from './code';
 import { BUILT_IN_CODES } from './codeLists';

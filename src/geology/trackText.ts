@@ -1,6 +1,6 @@
 import type { TrackFields } from './track';
-import { countText, counted } from './wording';
 import { fromMetres, type LengthUnit } from './units';
+import { countText, counted } from './wording';
 
 /** "1,204 m · 241 vertices" */
 export function trackDetail({ lengthM, vertices }: TrackFields, unit: LengthUnit): string {

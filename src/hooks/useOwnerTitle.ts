@@ -1,5 +1,5 @@
-import { recordTitle } from '@/geology/recordTitle';
 import { type AnyRecord, KINDS } from '@/geology/records';
+import { recordTitle } from '@/geology/recordTitle';
 
 import { useFromProject } from './useProject';
 import { useSettings } from './useSettings';

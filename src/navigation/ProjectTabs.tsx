@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fonts, palette } from '@/assets/theme';
@@ -14,7 +15,6 @@ import { ReferencesScreen } from '@/screens/references';
 import { SamplesScreen } from '@/screens/samples';
 
 import type { TabRoutes } from './routes';
-import { useWindowDimensions } from 'react-native';
 
 interface ProjectTab {
   name: keyof TabRoutes;

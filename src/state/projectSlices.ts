@@ -1,10 +1,10 @@
 import type { OpenProject } from '@/storage/openProject';
 import { SideFile } from '@/storage/sideFile';
 
-import { projectOpened } from './projectOpened';
-import { PROJECT_SLICES, store } from './store';
 import { interruptedDraft } from './drafts';
+import { projectOpened } from './projectOpened';
 import { settingsChanged } from './settings';
+import { PROJECT_SLICES, store } from './store';
 
 export interface KeptSlices {
   /** Resolves when the present state is on disk. */

@@ -5,11 +5,11 @@ import { Listeners } from '@/storage/listeners';
 import type { OpenProject } from '@/storage/openProject';
 import { ProjectShelf } from '@/storage/projectShelf';
 
+import { notify } from './notify';
 import { keepProjectSlices, type KeptSlices } from './projectSlices';
 import { settingsChanged, settingsSchema } from './settings';
 import { store } from './store';
 import { keepInterruptedTracks, mayStopTrack, stopTrack } from './trackRecording';
-import { notify } from './notify';
 
 /** The device's projects, and the one that is open. */
 export class Workspace {

@@ -1,7 +1,6 @@
+import { blankMedia } from '@/geology/media';
 import { loggedProject, saveDomain, saveSample } from '@test/support/samples';
 import { Viewer } from '@test/support/viewer';
-
-import { blankMedia } from '@/geology/media';
 
 const attach = (project, ownerId, type = 'photo') =>
   project.save('media', project.newId(), blankMedia(ownerId, type, '2026-03-09T00:00:00.000Z'));

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
-import type { NoticeAction } from '@/state/notify';
 import { Tappable } from '@/components/Tappable';
+import type { NoticeAction } from '@/state/notify';
 
 const LOOKS = {
   info: { icon: 'information-circle', tone: 'secondAccent' },

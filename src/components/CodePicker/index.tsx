@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import type { FieldNotes } from '@/components/FieldFrame';
-import { notify } from '@/state/notify';
 import { PickerField } from '@/components/PickerField';
 import { CODE_FIELD_LABELS, type CodeField, type CodeFields } from '@/geology/code';
 import { codesFor, codeWithLabel, findCode, newCodeFrom, recentCodes } from '@/geology/codeLists';
 import { useProject, useRecords } from '@/hooks/useProject';
+import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
 
 const MOST_RECENT = 4;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
-import { notify } from '@/state/notify';
 import { isBelowTotalDepth } from '@/geology/intervals';
 import { fieldsOf } from '@/geology/records';
 import { lengthLabel } from '@/geology/units';
 import { useProject, useRecord } from '@/hooks/useProject';
 import { useSettings } from '@/hooks/useSettings';
+import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
 
 interface Props {

@@ -6,8 +6,8 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { palette, size, type Tone } from '@/assets/theme';
 import { AppText, MostTextScale } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
-import type { NoticeAction, NoticeKind } from '@/state/notify';
 import { Tappable } from '@/components/Tappable';
+import type { NoticeAction, NoticeKind } from '@/state/notify';
 
 const LOOKS: Record<NoticeKind, { icon: IconName; tone: Tone }> = {
   saved: { icon: 'checkmark-circle', tone: 'accent' },

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
+import { MostTextScale } from '@/components/AppText';
 import { FieldRow } from '@/components/FieldRow';
 import { NumberField } from '@/components/NumberField';
 import { Segmented } from '@/components/Segmented';
 import type { TypedCoordinates } from '@/coordinates/typedCoordinates';
 import type { Messages } from '@/geology/formRules';
-import { MostTextScale } from '@/components/AppText';
 
 import { HEMISPHERES } from './choices';
 

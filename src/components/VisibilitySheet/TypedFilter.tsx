@@ -5,15 +5,15 @@ import { useDebouncedCallback } from 'use-debounce';
 import { FieldRow } from '@/components/FieldRow';
 import { NumberField } from '@/components/NumberField';
 import { TextField } from '@/components/TextField';
-import { useAppState } from '@/hooks/useAppState';
 import { DAY_MASK } from '@/geology/typedDay';
+import type { LengthUnit } from '@/geology/units';
+import { useAppState } from '@/hooks/useAppState';
 import { useSettings } from '@/hooks/useSettings';
 import { useChangeVisibility } from '@/hooks/useSight';
 import { store } from '@/state/store';
 import { filterTexts, readFilter, TYPED_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
 import type { VisibilityHistory } from '@/visibility/history';
 import type { MarkerKind } from '@/visibility/view';
-import type { LengthUnit } from '@/geology/units';
 
 /** Long enough that 1 and 15 do not flash by on the way to 150. */
 const TYPING_PAUSE_MS = 400;

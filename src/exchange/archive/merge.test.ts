@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
+import { z } from 'zod';
 import { blankMedia } from '@/geology/media';
 import { fieldsOf } from '@/geology/records';
 import { countUnexported } from '@/storage/exportLog';
-import { countPurgeable, purgeDeleted } from '@/storage/purge';
 import { addProjectFile, bytesSource } from '@/storage/projectFiles';
-import { FIRST_VISIBILITY, NOTHING_HIDDEN } from '@/visibility/view';
+import { countPurgeable, purgeDeleted } from '@/storage/purge';
 import { SideFile } from '@/storage/sideFile';
-import { z } from 'zod';
+import { FIRST_VISIBILITY, NOTHING_HIDDEN } from '@/visibility/view';
 
 import { cloned, exported, merged, send, versionsOf } from '@test/support/archives';
 import { holeFields, pointFields, runFields } from '@test/support/fields';

@@ -7,8 +7,8 @@ import { placeOf, placesOf } from '@/geology/shapes';
 import { bytesSource } from '@/storage/projectFiles';
 import { cloned, send } from '@test/support/archives';
 import { memoryProject } from '@test/support/projects';
-import { TILE } from '@test/support/tileServer';
 import { describeWithReference, referencePath, referenceText } from '@test/support/reference';
+import { TILE } from '@test/support/tileServer';
 
 import { importLayer, layerKmz } from './layerFiles';
 import { readKml } from './readKml';

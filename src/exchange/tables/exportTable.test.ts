@@ -1,9 +1,9 @@
+import fc from 'fast-check';
 import { toMetres } from '@/geology/units';
 import { cloned, send } from '@test/support/archives';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 import { exportedRows, exportedTables, exportedText, importTables, tableFile } from '@test/support/tables';
-import fc from 'fast-check';
 
 import { planImport } from './importPlan';
 

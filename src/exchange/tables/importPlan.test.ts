@@ -1,7 +1,6 @@
+import { fieldsOf } from '@/geology/records';
 import { memoryProject, reopened } from '@test/support/projects';
 import { exportedRows, importTables, tableFile } from '@test/support/tables';
-
-import { fieldsOf } from '@/geology/records';
 
 import { namespaceOf, nameUuid } from './derivedId';
 import { planImport } from './importPlan';

@@ -1,9 +1,8 @@
+import { planeOf } from '@/geology/orientation';
+import { weightedPercentages } from '@/geology/recovery';
 import { memoryProject } from '@test/support/projects';
 import { describeWithReference, referenceText } from '@test/support/reference';
 import { exportedRows, exportedTables, importTables } from '@test/support/tables';
-
-import { planeOf } from '@/geology/orientation';
-import { weightedPercentages } from '@/geology/recovery';
 
 describeWithReference('real logs', () => {
   const log = (name) => referenceText(`logs/${name}.csv`);

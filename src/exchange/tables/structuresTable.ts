@@ -1,6 +1,6 @@
 // Alpha and beta win over dip and dip direction, which are then derived from the hole.
-import { isMeasuredOnCore, planeOf, wrapDirection } from '@/geology/orientation';
 import type { HoleFields } from '@/geology/hole';
+import { isMeasuredOnCore, planeOf, wrapDirection } from '@/geology/orientation';
 import type { Hole, Point, RecordSource } from '@/geology/records';
 import { STRUCTURE_TYPE_LABELS, type StructureFields, type StructureType } from '@/geology/structure';
 import { structureFlags } from '@/geology/structureChecks';

@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
+import { AppText } from '@/components/AppText';
 import { EyeAction } from '@/components/EyeAction';
 import { FormSteps } from '@/components/FormSteps';
 import { HiddenReason } from '@/components/HiddenReason';
@@ -15,7 +16,6 @@ import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { HOLE_TABS } from './tabs';
-import { AppText } from '@/components/AppText';
 
 const TABS = HOLE_TABS.map((tab) => ({ value: tab, label: tab.label }));
 

@@ -1,8 +1,8 @@
 // What the user is doing on the map. One thing at a time has the foot of the screen.
 import { useMemo, useState } from 'react';
 
-import type { LatLon } from '@/coordinates/position';
 import { VISIBILITY_SHEET_SHARE } from '@/components/VisibilitySheet';
+import type { LatLon } from '@/coordinates/position';
 import type { MapTouch } from '@/device/mapViewProps';
 import { markersAt, markersInBox } from '@/mapping/picking';
 import type { XY } from '@/mapping/viewport';

@@ -6,6 +6,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
 import { Segmented } from '@/components/Segmented';
+import { Swatches } from '@/components/Swatches';
 import { TextField } from '@/components/TextField';
 import { BUILT_IN_STYLES, MARKER_SHAPES } from '@/geology/markerStyle';
 import { markerStyleRules, NEW_STYLE, styleUses } from '@/geology/markerStyleForm';
@@ -17,7 +18,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { ask } from '@/state/questions';
 
 import { StylePreview } from './components/StylePreview';
-import { Swatches } from '@/components/Swatches';
 
 const SIZES = [
   { value: 10, label: 'Tiny' },

@@ -4,9 +4,8 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
 import { FormScreen } from '@/components/FormScreen';
-import { HEMISPHERES, SYSTEMS } from '@/components/PositionFields/choices';
-import { notify } from '@/state/notify';
 import { NumberField } from '@/components/NumberField';
+import { HEMISPHERES, SYSTEMS } from '@/components/PositionFields/choices';
 import { Segmented } from '@/components/Segmented';
 import { TextField } from '@/components/TextField';
 import { readForm } from '@/geology/formRules';
@@ -16,6 +15,7 @@ import { fieldsOf } from '@/geology/records';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ShelfScreenProps } from '@/navigation/routes';
+import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
 
 export function ProjectEditorScreen({

@@ -6,16 +6,16 @@ import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/ActionButton';
 import { AddButton } from '@/components/AddButton';
 import { Banner } from '@/components/Banner';
-import { ProgressDialog } from '@/components/ProgressDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { IconAction } from '@/components/IconAction';
-import { notify } from '@/state/notify';
+import { ProgressDialog } from '@/components/ProgressDialog';
 import { RecordList } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ShelfScreenProps } from '@/navigation/routes';
+import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
 import type { ShelfEntry } from '@/storage/projectShelf';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { notify } from '@/state/notify';
 import { VISIBILITY_SHEET_SHARE, VisibilitySheet } from '@/components/VisibilitySheet';
 import { type GpsState, retryGps } from '@/device/location';
 import { useAppNavigation } from '@/navigation/routes';
+import { notify } from '@/state/notify';
 
 import { DrawChooser } from '../layers/DrawChooser';
 import { LayersPanel } from '../layers/LayersPanel';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
-import { notify } from '@/state/notify';
 import { PROJECT_SIZES, SAMPLE_PROJECT, sampleRecords } from '@/geology/sampleProject';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { notify } from '@/state/notify';
 import { failureText } from '@/storage/failure';
 import type { ProjectShelf } from '@/storage/projectShelf';
 

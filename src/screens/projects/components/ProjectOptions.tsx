@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Icon } from '@/components/Icon';
-import { notify } from '@/state/notify';
 import { Sheet } from '@/components/Sheet';
 import { counted } from '@/geology/wording';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { notify } from '@/state/notify';
 import { ask } from '@/state/questions';
 import { failureText } from '@/storage/failure';
 import type { ShelfEntry } from '@/storage/projectShelf';

@@ -2,10 +2,10 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { size } from '@/assets/theme';
+import { MostTextScale } from '@/components/AppText';
 import { FieldFrame, type FieldNotes } from '@/components/FieldFrame';
 import { NumberField } from '@/components/NumberField';
 import type { FieldProps } from '@/hooks/useRecordForm';
-import { MostTextScale } from '@/components/AppText';
 
 interface MeasureField extends FieldProps {
   label: string;
