@@ -6,7 +6,7 @@ const first = { holeId: 'h', number: 1, fromM: 12, toM: 16, rows: 4 };
 
 function read(typed) {
   const rules = coreBoxRules('h', [first], 30, 'm');
-  const start = nextCoreBox('h', [first]);
+  const start = nextCoreBox('h', [first], null);
   return readForm(rules, start, { ...rules.toValues(start), ...typed }, 'm');
 }
 

@@ -1,7 +1,7 @@
 import { type CoreBoxFields, MOST_ROWS } from './coreBox';
 import type { Findings, FormRules } from './formRules';
 import { faultsAmong, intervalAdvice, intervalLabel, onKnownDepths } from './intervals';
-import { nextInterval } from './runForm';
+import { nextInterval } from './nextInterval';
 import { lengthText, type LengthUnit } from './units';
 
 type CoreBoxValues = Record<'number' | 'from' | 'to' | 'rows', string>;
@@ -9,9 +9,13 @@ type CoreBoxValues = Record<'number' | 'from' | 'to' | 'rows', string>;
 const USUAL_ROWS = 4;
 
 /** Follows the hole's last box. The first has NaN depths, which the form shows as blank. */
-export function nextCoreBox(holeId: string, boxes: readonly CoreBoxFields[]): CoreBoxFields {
+export function nextCoreBox(
+  holeId: string,
+  boxes: readonly CoreBoxFields[],
+  totalDepthM: number | null,
+): CoreBoxFields {
   const last = [...boxes].sort((a, b) => b.number - a.number).at(0);
-  const interval = nextInterval(boxes) ?? { fromM: NaN, toM: NaN };
+  const interval = nextInterval(boxes, totalDepthM) ?? { fromM: NaN, toM: NaN };
   return { holeId, number: (last?.number ?? 0) + 1, ...interval, rows: last?.rows ?? USUAL_ROWS };
 }
 

@@ -27,7 +27,7 @@ test('typing the depths on show fills the ground between them, with no gap and n
       const forms = [
         [runRules({ holeId, totalDepthM: toM, otherRuns: above, unit }), blankRun(holeId)],
         [domainRules({ holeId, totalDepthM: toM, others: above, unit }), blankDomain(holeId)],
-        [coreBoxRules(holeId, above, toM, unit), { ...nextCoreBox(holeId, []), number: 2 }],
+        [coreBoxRules(holeId, above, toM, unit), { ...nextCoreBox(holeId, [], null), number: 2 }],
       ];
       for (const [rules, start] of forms) {
         const { fields, errors, warnings } = typing(rules, start, { from: feet(fromM), to: feet(toM) });

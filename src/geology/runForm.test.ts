@@ -4,7 +4,7 @@ import { givenRun, measuredRun } from '@test/support/runs';
 import { readForm } from './formRules';
 import { runPercentages } from './recovery';
 import { blocksSaving, runFlags } from './runFlags';
-import { blankRun, nextInterval, piecesNote, runRules, upToTotalDepth } from './runForm';
+import { blankRun, piecesNote, runRules } from './runForm';
 
 function typing(typed, { start = blankRun('hole'), otherRuns = [], totalDepthM = null, unit = 'm' } = {}) {
   const rules = runRules({ holeId: 'hole', totalDepthM, otherRuns, unit });
@@ -158,23 +158,4 @@ test('the form blocks exactly the runs that the log would flag as faulty', () =>
       },
     ),
   );
-});
-
-describe('the next run', () => {
-  const span = (fromM, toM) => ({ fromM, toM });
-  test('stops at the total depth, unless it starts there', () => {
-    expect(upToTotalDepth(span(57, 60), 58.4)).toEqual(span(57, 58.4));
-    expect(upToTotalDepth(span(57, 60), 100)).toEqual(span(57, 60));
-    expect(upToTotalDepth(span(57, 60), null)).toEqual(span(57, 60));
-    expect(upToTotalDepth(span(60, 63), 60)).toEqual(span(60, 63));
-  });
-  test('has no default in an empty hole', () => expect(nextInterval([])).toBeUndefined());
-  test('starts at the deepest To and repeats that length', () => {
-    expect(nextInterval([span(1.1, 4.1), span(0, 1.1)])).toEqual(span(4.1, 7.1));
-    expect(nextInterval([span(10, 13)], span(13, 14.5))).toEqual(span(14.5, 16));
-  });
-  test('fills the rest of a gap, then returns to the end of the log', () => {
-    expect(nextInterval([span(0, 3), span(8, 9)], span(3, 6))).toEqual(span(6, 8));
-    expect(nextInterval([span(0, 6), span(8, 9)], span(6, 8))).toEqual(span(9, 10));
-  });
 });

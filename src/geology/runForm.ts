@@ -1,19 +1,12 @@
 // The run editor's rules. The checks themselves are in runFlags; this says them beside the right field.
 import type { FieldReader, Findings, FormRules } from './formRules';
-import {
-  downTheHole,
-  type Interval,
-  intervalAdvice,
-  intervalLengthM,
-  isDeeper,
-  onKnownDepths,
-} from './intervals';
+import { type Interval, intervalAdvice, intervalLengthM, onKnownDepths } from './intervals';
 import { SHORTEST_PIECE_M, sumPieces } from './pieces';
 import { percentLabel } from './recovery';
 import type { RunFields } from './run';
 import { blocksSaving, flagsAmong, type Measure, MEASURE_INDEX, type MeasureFault } from './runFlags';
 import { numberText } from './typedNumber';
-import { knownAsShownM, lengthLabel, lengthText, type LengthUnit, toMetres } from './units';
+import { knownAsShownM, lengthLabel, lengthText, type LengthUnit } from './units';
 
 interface RunValues {
   from: string;
@@ -41,24 +34,6 @@ const MEASURE_NAME: Record<Measure, string> = { recovered: 'Recovered', solid: '
 export function blankRun(holeId: string, { fromM, toM }: Interval = { fromM: NaN, toM: NaN }): RunFields {
   const unmeasured = { recoveredM: null, solidM: null, piecesM: null };
   return { holeId, fromM, toM, ...unmeasured, givenTcrPct: null, givenScrPct: null, givenRqdPct: null };
-}
-
-/** Starts where the last run ended, and repeats its length. Inside a gap, it goes on until the gap is filled. */
-export function nextInterval(runs: readonly Interval[], justSaved?: Interval): Interval | undefined {
-  const logged = downTheHole(justSaved ? [...runs, justSaved] : runs);
-  if (logged.length === 0) return undefined;
-  const deepest = logged.reduce((a, b) => (b.toM > a.toM ? b : a));
-  const below = justSaved && logged.find((run) => isDeeper(run.toM, justSaved.toM));
-  const inGap = justSaved && below && isDeeper(below.fromM, justSaved.toM);
-  const last = inGap ? justSaved : deepest;
-  const toM = toMetres(last.toM + intervalLengthM(last), 'm');
-  return { fromM: last.toM, toM: inGap ? Math.min(toM, below.fromM) : toM };
-}
-
-/** The last run of a hole stops at its total depth. One that starts there is left, as the hole may be extended. */
-export function upToTotalDepth(run: Interval | undefined, totalDepthM: number | null): Interval | undefined {
-  if (!run || totalDepthM === null || !isDeeper(totalDepthM, run.fromM)) return run;
-  return { fromM: run.fromM, toM: Math.min(run.toM, totalDepthM) };
 }
 
 /** What became of a typed sum, and of terms that were too short. Nothing for a plain total. */

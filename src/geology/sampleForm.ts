@@ -3,8 +3,8 @@ import type { Findings, FormRules } from './formRules';
 import { intervalAdvice, intervalFaultLabel, onKnownDepths } from './intervals';
 import { hasDepths, type SampleFields, takesDepths } from './labSample';
 import { namesakes, nextName, steppedName } from './names';
+import { nextInterval } from './nextInterval';
 import type { RecordSource, Sample } from './records';
-import { nextInterval } from './runForm';
 import { depthFaults, linkedInterval, linkFault, overlap } from './sampleChecks';
 import { dayError } from './typedDay';
 import { numberText } from './typedNumber';
@@ -41,7 +41,8 @@ export function blankSample(
 ): SampleFields {
   const { pointId, holeId } = site;
   const logged = holeId === null ? [] : records.childrenOf('sample', holeId).filter(hasDepths);
-  const depths = nextInterval(logged, after && hasDepths(after) ? after : undefined);
+  const totalDepthM = records.get('hole', holeId)?.totalDepthM ?? null;
+  const depths = nextInterval(logged, totalDepthM, after && hasDepths(after) ? after : undefined);
   return {
     name,
     pointId,

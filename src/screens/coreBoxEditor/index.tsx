@@ -22,15 +22,16 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
   const hole = useRecord('hole', holeId);
   const boxes = useChildren('coreBox', holeId);
   const { lengthUnit: unit } = useSettings();
+  const totalDepthM = hole?.totalDepthM ?? null;
   const form = useRecordForm({
     kind: 'coreBox',
     recordId: boxId,
-    blank: () => nextCoreBox(holeId, boxes),
+    blank: () => nextCoreBox(holeId, boxes, totalDepthM),
     rules: (saved) =>
       coreBoxRules(
         holeId,
         boxes.filter(({ id }) => id !== saved?.id),
-        hole?.totalDepthM ?? null,
+        totalDepthM,
         unit,
       ),
   });

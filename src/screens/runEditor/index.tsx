@@ -10,8 +10,9 @@ import { IconAction } from '@/components/IconAction';
 import { MediaAction } from '@/components/MediaStrip/MediaAction';
 import { NumberField } from '@/components/NumberField';
 import { SaveAndNext } from '@/components/SaveAndNext';
+import { nextInterval } from '@/geology/nextInterval';
 import type { Run } from '@/geology/records';
-import { blankRun, nextInterval, piecesNote, runRules, upToTotalDepth } from '@/geology/runForm';
+import { blankRun, piecesNote, runRules } from '@/geology/runForm';
 import { useChildren, useProject, useRecord } from '@/hooks/useProject';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useSettings } from '@/hooks/useSettings';
@@ -32,7 +33,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   const form = useRecordForm({
     kind: 'run',
     recordId: runId,
-    blank: () => blankRun(holeId, gap ?? upToTotalDepth(nextInterval(runs), totalDepthM)),
+    blank: () => blankRun(holeId, gap ?? nextInterval(runs, totalDepthM)),
     rules: (saved) =>
       runRules({
         holeId,
@@ -46,7 +47,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
 
   async function saveAndNext(): Promise<Run | null> {
     const next = await form.saveAndNext((saved) =>
-      blankRun(holeId, upToTotalDepth(nextInterval(project.childrenOf('run', holeId), saved), totalDepthM)),
+      blankRun(holeId, nextInterval(project.childrenOf('run', holeId), totalDepthM, saved)),
     );
     if (next) recovered.current?.focus();
     return next;
