@@ -1,8 +1,9 @@
 import { type CoreBoxFields, MOST_ROWS } from './coreBox';
 import type { Findings, FormRules } from './formRules';
-import { faultsAmong, intervalAdvice, intervalLabel, onKnownDepths } from './intervals';
+import { depthFindings, depthValues } from './intervalForm';
+import { intervalLabel, onKnownDepths } from './intervals';
 import { nextInterval } from './nextInterval';
-import { lengthText, type LengthUnit } from './units';
+import type { LengthUnit } from './units';
 
 type CoreBoxValues = Record<'number' | 'from' | 'to' | 'rows', string>;
 
@@ -25,12 +26,10 @@ export function coreBoxRules(
   totalDepthM: number | null,
   unit: LengthUnit,
 ): FormRules<CoreBoxFields, CoreBoxValues> {
-  const depthText = (depthM: number): string => (Number.isNaN(depthM) ? '' : lengthText(depthM, unit));
   return {
     toValues: (box) => ({
       number: String(box.number),
-      from: depthText(box.fromM),
-      to: depthText(box.toM),
+      ...depthValues(box, unit),
       rows: String(box.rows),
     }),
     parse: (_values, read) => ({
@@ -46,14 +45,10 @@ export function coreBoxRules(
     }),
     exact: (box) => onKnownDepths(box, others, totalDepthM, unit),
     check: (box) => {
-      const findings: Findings<CoreBoxValues> = { errors: {}, warnings: {} };
+      const findings: Findings<CoreBoxValues> = depthFindings(box, others, totalDepthM, 'box', unit);
       const namesake = others.find(({ number }) => number === box.number);
       if (namesake)
         findings.errors.number = `Box ${box.number} already holds ${intervalLabel(namesake, unit)}`;
-      for (const fault of faultsAmong(box, others, totalDepthM)) {
-        const { end, message } = intervalAdvice(fault, box, 'box', unit);
-        (fault.code === 'gap' ? findings.warnings : findings.errors)[end] ??= message;
-      }
       return findings;
     },
   };

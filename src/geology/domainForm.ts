@@ -1,8 +1,9 @@
 import type { DomainFields, FractureClass } from './domain';
-import type { Findings, FormRules } from './formRules';
-import { faultsAmong, type Interval, intervalAdvice, onKnownDepths } from './intervals';
+import type { FormRules } from './formRules';
+import { depthFindings, depthValues } from './intervalForm';
+import { type Interval, onKnownDepths } from './intervals';
 import { numberText } from './typedNumber';
-import { lengthText, type LengthUnit } from './units';
+import type { LengthUnit } from './units';
 
 type DomainValues = Pick<DomainFields, 'lithology' | 'strength' | 'weathering'> &
   Record<'from' | 'to' | 'description' | 'jointCondition' | 'rqd' | FractureClass, string>;
@@ -50,11 +51,9 @@ export function domainRules({
   others,
   unit,
 }: DomainContext): FormRules<DomainFields, DomainValues> {
-  const depthText = (depthM: number): string => (Number.isNaN(depthM) ? '' : lengthText(depthM, unit));
   return {
     toValues: (domain) => ({
-      from: depthText(domain.fromM),
-      to: depthText(domain.toM),
+      ...depthValues(domain, unit),
       lithology: domain.lithology,
       description: domain.description,
       strength: domain.strength,
@@ -80,13 +79,6 @@ export function domainRules({
       typedRqdPct: read.number('rqd', { min: 0, max: 100 }),
     }),
     exact: (domain) => onKnownDepths(domain, others, totalDepthM, unit),
-    check: (domain) => {
-      const findings: Findings<DomainValues> = { errors: {}, warnings: {} };
-      for (const fault of faultsAmong(domain, others, totalDepthM)) {
-        const { end, message } = intervalAdvice(fault, domain, 'domain', unit);
-        (fault.code === 'gap' ? findings.warnings : findings.errors)[end] ??= message;
-      }
-      return findings;
-    },
+    check: (domain) => depthFindings(domain, others, totalDepthM, 'domain', unit),
   };
 }

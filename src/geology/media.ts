@@ -2,6 +2,9 @@
 // Marks are in the picture's own pixels, from its top left. They are overlays: a photo never changes.
 import { z } from 'zod';
 
+/** The only paths that a record, and so an archive, may name in a project's folder. */
+export const PROJECT_FILE = /^media\/[0-9a-f]{64}\.[a-z0-9]{1,8}$/;
+
 const spotSchema = z.tuple([z.number(), z.number()]);
 export type Spot = z.infer<typeof spotSchema>;
 
@@ -28,10 +31,7 @@ export const mediaSchema = z.object({
   ownerId: z.string(),
   type: z.enum(['photo', 'video', 'audio', 'sketch']),
   /** `media/<sha256>.<ext>`. A sketch is only its marks, and has none. */
-  file: z
-    .string()
-    .regex(/^media\/[0-9a-f]{64}\.[a-z0-9]{1,8}$/)
-    .nullable(),
+  file: z.string().regex(PROJECT_FILE).nullable(),
   widthPx: z.number().nullable(),
   heightPx: z.number().nullable(),
   capturedAt: z.string(),

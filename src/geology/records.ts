@@ -110,6 +110,11 @@ export interface RecordSource {
   childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[];
 }
 
+/** The live record with this id, of whatever kind. */
+export function recordWithId(source: RecordSource, id: string): AnyRecord | undefined {
+  return KINDS.map((kind): AnyRecord | undefined => source.get(kind, id)).find(Boolean);
+}
+
 /** A source that tells when work done on its records is out of date. */
 export interface LiveRecords extends RecordSource {
   /** Rises whenever a record of this kind changes. */

@@ -1,5 +1,6 @@
 // The run editor's rules. The checks themselves are in runFlags; this says them beside the right field.
 import type { FieldReader, Findings, FormRules } from './formRules';
+import { depthValues } from './intervalForm';
 import { type Interval, intervalAdvice, intervalLengthM, onKnownDepths } from './intervals';
 import { SHORTEST_PIECE_M, sumPieces } from './pieces';
 import { percentLabel } from './recovery';
@@ -75,11 +76,9 @@ export function runRules({
   otherRuns,
   unit,
 }: RunContext): FormRules<RunFields, RunValues> {
-  const depthText = (depthM: number): string => (Number.isNaN(depthM) ? '' : lengthText(depthM, unit));
   return {
     toValues: (run) => ({
-      from: depthText(run.fromM),
-      to: depthText(run.toM),
+      ...depthValues(run, unit),
       recovered: lengthText(run.recoveredM, unit),
       solid: lengthText(run.solidM, unit),
       pieces: lengthText(run.piecesM, unit),

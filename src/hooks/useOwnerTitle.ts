@@ -1,4 +1,4 @@
-import { type AnyRecord, KINDS } from '@/geology/records';
+import { recordWithId } from '@/geology/records';
 import { recordTitle } from '@/geology/recordTitle';
 
 import { useFromProject } from './useProject';
@@ -10,7 +10,7 @@ const shortTitle = (title: string): string => title.replace(/^(point|hole|collec
 export function useOwnerTitle(ownerId: string): string {
   const { lengthUnit } = useSettings();
   return useFromProject((project) => {
-    const owner = KINDS.map((kind): AnyRecord | undefined => project.get(kind, ownerId)).find(Boolean);
+    const owner = recordWithId(project, ownerId);
     return [owner && project.parentOf(owner), owner]
       .flatMap((record) => (record ? shortTitle(recordTitle(record, lengthUnit)) : []))
       .join(', ');

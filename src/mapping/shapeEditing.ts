@@ -10,7 +10,7 @@ import { cornersAround, LEAST_VERTICES, partFrom, pathsOf, placeOf } from '@/geo
 import { type MapDescription, type MapLayer, pointFeature, shapeSource, stacked } from './description';
 import { shapesMap } from './layerDrawing';
 import type { ShapeDraft } from './shapeDraft';
-import { toPlace, toScreen, type Viewport, worldWidth, type XY } from './viewport';
+import { lonNear, toPlace, toScreen, type Viewport, worldWidth, type XY } from './viewport';
 
 type Held = NonNullable<ShapeDraft['held']>;
 type Parts = ShapeDraft['parts'];
@@ -60,9 +60,6 @@ function touched(parts: Parts, viewport: Viewport, at: XY): { vertex?: Held; edg
   );
   return found;
 }
-
-/** The copy of a longitude that is nearest another, which may lie past 180. */
-const lonNear = (lon: number, other: number): number => lon + 360 * Math.round((other - lon) / 360);
 
 /** Spares a large layer the projection of all its vertices at each tap. */
 function mayReach(part: Part, { lat, lon }: LatLon, reachDeg: number): boolean {

@@ -5,15 +5,13 @@ import type { Fix } from '@/coordinates/fix';
 import { stretchesOf } from '@/geology/track';
 
 import { type LonLat, type MapDescription, pointFeature, shapeSource } from './description';
+import { lonNear } from './viewport';
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
 
 /** Longitudes run on past 180, so that a walk over the antimeridian does not go round the world. */
 function lineFeature(stretch: readonly Fix[]): Feature {
-  const coordinates = stretch.map(({ lat, lon }): LonLat => [
-    lon + 360 * Math.round((stretch[0].lon - lon) / 360),
-    lat,
-  ]);
+  const coordinates = stretch.map(({ lat, lon }): LonLat => [lonNear(lon, stretch[0].lon), lat]);
   return { type: 'Feature', properties: {}, geometry: { type: 'LineString', coordinates } };
 }
 

@@ -5,6 +5,7 @@ import { failureText } from '@/storage/failure';
 import { Listeners } from '@/storage/listeners';
 import type { OpenProject } from '@/storage/openProject';
 import { beginTrack, logVertex, saveTrack } from '@/storage/trackLog';
+import { Turns } from '@/storage/turns';
 
 export interface Recording {
   project: OpenProject;
@@ -18,7 +19,7 @@ export interface Recording {
 /** Records one track at a time. Its steps take turns, so no vertex is lost to a stop or a double tap. */
 export class TrackRecorder {
   private recording: Recording | null = null;
-  private turns: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
   private readonly listeners = new Listeners();
 
   readonly current = (): Recording | null => this.recording;
@@ -73,8 +74,6 @@ export class TrackRecorder {
   }
 
   private inTurn<T>(step: (recording: Recording | null) => Promise<T>): Promise<T> {
-    const turn = this.turns.then(() => step(this.recording));
-    this.turns = turn.catch(() => undefined);
-    return turn;
+    return this.turns.take(() => step(this.recording));
   }
 }

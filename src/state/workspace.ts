@@ -4,6 +4,7 @@ import { randomId } from '@/device/randomId';
 import { Listeners } from '@/storage/listeners';
 import type { OpenProject } from '@/storage/openProject';
 import { ProjectShelf } from '@/storage/projectShelf';
+import { Turns } from '@/storage/turns';
 
 import { notify } from './notify';
 import { keepProjectSlices, type KeptSlices } from './projectSlices';
@@ -15,7 +16,7 @@ import { keepInterruptedTracks, mayStopTrack, stopTrack } from './trackRecording
 export class Workspace {
   project: OpenProject | null = null;
   private slices: KeptSlices | null = null;
-  private switching: Promise<unknown> = Promise.resolve();
+  private readonly switching = new Turns();
   private readonly listeners = new Listeners();
 
   private constructor(
@@ -45,7 +46,7 @@ export class Workspace {
 
   /** Opens a project, or with null goes back to the projects list. */
   switchTo(projectId: string | null): Promise<void> {
-    const turn = this.switching.then(async () => {
+    return this.switching.take(async () => {
       const previous = this.project;
       if (projectId === (previous?.id ?? null)) return;
       const next = projectId === null ? null : await this.shelf.open(projectId);
@@ -63,8 +64,6 @@ export class Workspace {
       await writePreference('lastProjectId', projectId).catch(this.onFailure);
       this.listeners.tell();
     });
-    this.switching = turn.catch(() => undefined);
-    return turn;
   }
 
   /** Goes back to the projects list, unless the user would rather go on with a track. */

@@ -5,6 +5,7 @@ import { writeWhole } from './fileStore';
 import type { OpenProject } from './openProject';
 import type { OnProgress } from './pacing';
 import { addProjectFile, type ByteSource, projectFileUri, thumbnailOf } from './projectFiles';
+import { Turns } from './turns';
 
 /** The file is copied in first, so that no record ever names a file that is not there. */
 export async function saveMedia(
@@ -19,7 +20,7 @@ export async function saveMedia(
   return project.save('media', id, { ...fields, file });
 }
 
-let shrinking: Promise<unknown> = Promise.resolve();
+const shrinking = new Turns();
 
 /**
  * Thumbnails are a cache, made when first shown. One is made at a time, as each needs a whole photo
@@ -35,13 +36,11 @@ export async function thumbnailUri(
   const path = `${folder}/${thumbnailOf(file)}`;
   const exists = async (): Promise<boolean> => (await files.sizeOf(path)) !== null;
   if (!(await exists())) {
-    const turn = shrinking.then(async () => {
+    await shrinking.take(async () => {
       if (!wanted() || (await exists())) return;
       const bytes = await shrink(await projectFileUri(project, file));
       await writeWhole(files, path, (write) => write(bytes));
     });
-    shrinking = turn.catch(() => undefined);
-    await turn;
   }
   return wanted() ? files.uriOf(path) : null;
 }

@@ -17,9 +17,6 @@ export interface ByteSource {
 
 const CHUNK_BYTES = 512 * 1024;
 
-/** The only paths that a record, and so an archive, may name in a project's folder. */
-export const PROJECT_FILE = /^media\/([0-9a-f]{64})\.[a-z0-9]{1,8}$/;
-
 export const hashOf = (file: string): string => file.slice('media/'.length, 'media/'.length + 64);
 export const thumbnailOf = (file: string): string => `thumbnails/${hashOf(file)}.jpg`;
 

@@ -1,15 +1,15 @@
+import { Turns } from './turns';
+
 /** The right to write one project's records. Only one holder has it: two would write over each other. */
 export class WriteTurns {
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
   private background: Promise<void> | null = null;
   private ended = false;
 
   /** Each piece of work starts from the state that the one before it left. */
   take(work: () => Promise<void>): Promise<void> {
     if (this.ended) return Promise.reject(new Error('The project was closed. Open it and try again.'));
-    const turn = this.last.then(work);
-    this.last = turn.catch(() => undefined);
-    return turn;
+    return this.turns.take(work);
   }
 
   /** Work that saves need not wait for, and whose failure is ignored. Does nothing while other such work runs. */
@@ -24,7 +24,7 @@ export class WriteTurns {
   }
 
   async settled(): Promise<void> {
-    await this.last;
+    await this.turns.done();
     await this.background;
   }
 

@@ -7,7 +7,7 @@ import { courseBetween } from '@/coordinates/geodesic';
 import type { LatLon } from '@/coordinates/position';
 import { RADIANS_PER_DEGREE } from '@/geology/orientation';
 import { pointSearchText } from '@/geology/pointText';
-import { type AnyRecord, type Hole, KINDS, parentIdOf, type RecordSource } from '@/geology/records';
+import { type Hole, parentIdOf, type RecordSource, recordWithId } from '@/geology/records';
 import { roundPct } from '@/geology/recovery';
 import { wordMatcher } from '@/geology/search';
 import { numberText } from '@/geology/typedNumber';
@@ -76,7 +76,7 @@ function isWithin(here: LatLon, place: LatLon, limitM: number): boolean {
 function photographed(source: RecordSource): Set<string> {
   const ids = new Set<string>();
   const parentOf = (id: string): string | null => {
-    const record = KINDS.map((kind): AnyRecord | undefined => source.get(kind, id)).find(Boolean);
+    const record = recordWithId(source, id);
     return record ? parentIdOf(record) : null;
   };
   for (const { type, ownerId } of source.all('media')) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PROJECT_FILE } from '@/storage/projectFiles';
+import { PROJECT_FILE } from '@/geology/media';
 
 export const MANIFEST = 'archive.json';
 export const VIEW = 'view.json';

@@ -2,10 +2,11 @@ import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
 import { envelopeSchema } from '@/geology/envelope';
+import { PROJECT_FILE } from '@/geology/media';
 import { type AnyRecord, filesOf, KINDS, RECORD_SCHEMAS } from '@/geology/records';
 import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/format';
 import { type OnProgress, pacer } from '@/storage/pacing';
-import { afterArrival, type ByteSource, PROJECT_FILE } from '@/storage/projectFiles';
+import { afterArrival, type ByteSource } from '@/storage/projectFiles';
 
 import { NotZipError, readZip, type ZipEntry } from '../zip/readZip';
 import { MANIFEST, type Manifest, manifestSchema, recordsEntry, VIEW } from './manifest';

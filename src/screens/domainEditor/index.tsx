@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { CodePicker } from '@/components/CodePicker';
 import { Detail } from '@/components/Detail';
@@ -56,15 +55,12 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
       onBack={navigation.goBack}
       actions={domainId && <IconAction icon="trash-outline" label="Delete domain" onPress={form.remove} />}
       footer={
-        domainId ? (
-          <ActionButton label="Save" onPress={form.saveAndClose} />
-        ) : (
-          <SaveAndNext
-            form={form}
-            onNext={() => form.saveAndNext(({ toM }) => blankDomain(holeId, toM))}
-            onDone={navigation.goBack}
-          />
-        )
+        <SaveAndNext
+          form={form}
+          editing={!!domainId}
+          onNext={() => form.saveAndNext(({ toM }) => blankDomain(holeId, toM))}
+          onDone={navigation.goBack}
+        />
       }
     >
       <FieldRow>

@@ -18,20 +18,11 @@ import { usePointForm } from './usePointForm';
 export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEditor'>): ReactElement {
   const form = usePointForm(route.params?.pointId, route.params?.position);
 
-  async function addStructure(): Promise<void> {
+  /** A new point is saved before anything is logged under it. */
+  const logUnder = (screen: 'StructureEditor' | 'SampleEditor' | 'Compass') => async (): Promise<void> => {
     const point = form.record ?? (await form.save());
-    if (point) navigation.navigate('StructureEditor', { pointId: point.id });
-  }
-
-  async function addSample(): Promise<void> {
-    const point = form.record ?? (await form.save());
-    if (point) navigation.navigate('SampleEditor', { pointId: point.id });
-  }
-
-  async function measure(): Promise<void> {
-    const point = form.record ?? (await form.save());
-    if (point) navigation.navigate('Compass', { pointId: point.id });
-  }
+    if (point) navigation.navigate(screen, { pointId: point.id });
+  };
 
   return (
     <SteppedForm<PointValues>
@@ -58,9 +49,18 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
         { label: 'Geology', fields: [...CODE_FIELDS, 'description'], content: <GeologyStep form={form} /> },
         {
           label: 'Structures',
-          content: <StructureList pointId={form.recordId} onAdd={addStructure} onMeasure={measure} />,
+          content: (
+            <StructureList
+              pointId={form.recordId}
+              onAdd={logUnder('StructureEditor')}
+              onMeasure={logUnder('Compass')}
+            />
+          ),
         },
-        { label: 'Samples', content: <PointSamples pointId={form.recordId} onAdd={addSample} /> },
+        {
+          label: 'Samples',
+          content: <PointSamples pointId={form.recordId} onAdd={logUnder('SampleEditor')} />,
+        },
         { label: 'Media', content: <MediaStrip ownerId={form.recordId} form={form} /> },
       ]}
     />

@@ -1,7 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
 import { Banner } from '@/components/Banner';
 import { ExtendHole } from '@/components/ExtendHole';
 import { FieldRow } from '@/components/FieldRow';
@@ -53,12 +52,6 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
     return next;
   }
 
-  const footer = runId ? (
-    <ActionButton label="Save" onPress={form.saveAndClose} />
-  ) : (
-    <SaveAndNext form={form} onNext={saveAndNext} onDone={navigation.goBack} />
-  );
-
   return (
     <FormScreen
       title={runId ? 'Edit run' : 'New run'}
@@ -71,7 +64,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
         </>
       }
       pinned={<LiveResults run={form.fields} />}
-      footer={footer}
+      footer={<SaveAndNext form={form} editing={!!runId} onNext={saveAndNext} onDone={navigation.goBack} />}
     >
       <FieldRow>
         <NumberField label="From" unit={unit} autoFocus={startsAtFrom} {...form.field('from')} />

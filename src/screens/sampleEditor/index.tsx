@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { mask } from 'react-native-mask-text';
 
-import { ActionButton } from '@/components/ActionButton';
 import { FieldRow } from '@/components/FieldRow';
 import { FormScreen } from '@/components/FormScreen';
 import { IconAction } from '@/components/IconAction';
@@ -64,15 +63,12 @@ export function SampleEditorScreen({ route, navigation }: ScreenProps<'SampleEdi
       onBack={navigation.goBack}
       actions={sampleId && <IconAction icon="trash-outline" label="Delete sample" onPress={form.remove} />}
       footer={
-        sampleId ? (
-          <ActionButton label="Save" onPress={form.saveAndClose} />
-        ) : (
-          <SaveAndNext
-            form={form}
-            onNext={() => form.saveAndNext((saved) => sampleAfter(saved, nextName(), project))}
-            onDone={navigation.goBack}
-          />
-        )
+        <SaveAndNext
+          form={form}
+          editing={!!sampleId}
+          onNext={() => form.saveAndNext((saved) => sampleAfter(saved, nextName(), project))}
+          onDone={navigation.goBack}
+        />
       }
     >
       <TextField label="Sample ID" autoCapitalize="characters" {...form.field('name')} />

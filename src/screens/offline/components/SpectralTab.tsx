@@ -1,4 +1,3 @@
-import { isMatch } from 'date-fns/isMatch';
 import { type ReactElement, useEffect, useState } from 'react';
 import { mask } from 'react-native-mask-text';
 
@@ -14,6 +13,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { TextField } from '@/components/TextField';
 import { pickFile } from '@/device/filePicker';
 import { type Composite, COMPOSITES } from '@/geology/layer';
+import { DAY_MASK, dayError } from '@/geology/typedDay';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useProject, useRecords } from '@/hooks/useProject';
 import type { Bbox } from '@/mapping/imagery/tiles';
@@ -41,9 +41,7 @@ interface Props {
 const OPTIONS = COMPOSITES.map((value) => ({ value, label: COMPOSITE_NAMES[value] }));
 
 function dateFault(text: string): string | undefined {
-  return text === '' || (text.length === 10 && isMatch(text, 'yyyy-MM-dd'))
-    ? undefined
-    : 'Type a date like 2024-03-31';
+  return text === '' || !dayError(text) ? undefined : 'Type a date like 2024-03-31';
 }
 
 async function pickScene(): Promise<Scene | null> {
@@ -97,14 +95,14 @@ export function SpectralTab({ source, bbox: [west, south, east, north], where }:
           {...dateProps}
           value={from}
           error={fromFault}
-          onChangeText={(text) => setFrom(mask(text, '9999-99-99'))}
+          onChangeText={(text) => setFrom(mask(text, DAY_MASK))}
         />
         <TextField
           label="To"
           {...dateProps}
           value={to}
           error={toFault}
-          onChangeText={(text) => setTo(mask(text, '9999-99-99'))}
+          onChangeText={(text) => setTo(mask(text, DAY_MASK))}
         />
       </FieldRow>
       <SectionTitle title={`Scenes ${where}`} />
