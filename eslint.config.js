@@ -2,14 +2,30 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 // Imports run one way: a folder may use those in its own row and in the rows below.
-const LAYERS = [
+const APP_LAYERS = [
   ['screens', 'navigation'],
-  ['components'],
-  ['state', 'hooks'],
+  ['components/visibility', 'components/media'],
+  ['components/records'],
+  ['components/form'],
+  ['components/controls'],
+  ['hooks'],
+  ['state'],
   ['device'],
-  ['storage', 'exchange', 'mapping'],
-  ['geology', 'coordinates', 'visibility', 'similarity'],
 ];
+/** Plain TypeScript, without React or I/O. */
+const PLAIN_LAYERS = [
+  ['exchange'],
+  ['mapping'],
+  ['storage'],
+  ['demo'],
+  ['visibility'],
+  ['similarity'],
+  ['geology'],
+  ['records'],
+  ['coordinates'],
+  ['util'],
+];
+const LAYERS = [...APP_LAYERS, ...PLAIN_LAYERS];
 
 const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
 const filesOf = (folders) => folders.map((folder) => `src/${folder}/**`);
@@ -20,6 +36,16 @@ const oneWayZones = LAYERS.slice(1).map((layer, index) => ({
   from: inSource(LAYERS.slice(0, index + 1).flat()),
   message: 'Imports run one way: see docs/architecture.md.',
 }));
+
+const projectFreeZone = {
+  target: inSource(['components/controls', 'components/form']),
+  from: inSource([
+    ...PLAIN_LAYERS.flat().filter((folder) => folder !== 'util'),
+    ...['project', 'form', 'visibility'].map((folder) => `hooks/${folder}`),
+  ]),
+  message: 'Shared controls know no project. Pass the value in, or put the control in components/records.',
+};
+const utilZone = { target: './src/util', from: './src/assets', message: 'util imports nothing of ours.' };
 
 const nodeOnly = { regex: '^(node:|@test/)', message: 'The app runs on phones, without Node or test code.' };
 const reactOrDevice = {
@@ -56,7 +82,6 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {
@@ -77,7 +102,10 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: tests,
     rules: {
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: oneWayZones }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...oneWayZones, projectFreeZone, utilZone] },
+      ],
       'no-restricted-imports': ['error', { patterns: [nodeOnly] }],
     },
   },
@@ -94,9 +122,23 @@ module.exports = defineConfig([
     rules: { 'no-restricted-globals': ['error', ...missingGlobals] },
   },
   {
-    files: filesOf(LAYERS.slice(-2).flat()),
+    files: filesOf(PLAIN_LAYERS.flat()),
     ignores: tests,
     rules: { 'no-restricted-imports': ['error', { patterns: [nodeOnly, reactOrDevice] }] },
+  },
+  {
+    files: filesOf(['screens', 'navigation', 'components']),
+    ignores: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(MemberExpression[object.name='project'][property.name='index'], CallExpression[callee.name='useFromProject'] > * > ObjectPattern > Property[key.name='index'])",
+          message: 'Screens read records through the hooks in src/hooks/project.',
+        },
+      ],
+    },
   },
   {
     files: ['src/**/*.{web,native,android,ios}.{ts,tsx}'],

@@ -6,7 +6,7 @@ import {
   createProject,
   expect,
   field,
-  openSampleProject,
+  openDemoProject,
   openTab,
   pick,
   restart,
@@ -94,7 +94,7 @@ test.describe('in a hole with two runs', () => {
 });
 
 test('samples are added at a point and from their tab, found by search, and exported', async ({ page }) => {
-  await openSampleProject(page);
+  await openDemoProject(page);
   await card(page, /^P-003/).click();
   await expectWholeTabs(page, ['Location', 'Geology', 'Structures', 'Samples', 'Media']);
   await openTab(page, 'Samples');

@@ -1,9 +1,9 @@
 import { unzipSync } from 'fflate';
 
-import { expect, openFromMenu, openSampleProject, sharedFile, test } from './support';
+import { expect, openFromMenu, openDemoProject, sharedFile, test } from './support';
 
 test('hands over the tables, the map and a list of points', async ({ page }) => {
-  await openSampleProject(page);
+  await openDemoProject(page);
   await openFromMenu(page, 'Export/Merge');
   const namesIn = async (title) =>
     Object.keys(unzipSync((await sharedFile(page, () => page.getByText(title).click())).buffer));

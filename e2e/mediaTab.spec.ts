@@ -1,17 +1,17 @@
 import { readFileSync } from 'node:fs';
 
-import { blankMedia } from '@/geology/media';
-import { BLANK_PROJECT } from '@/geology/project';
-import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+import { blankMedia } from '@/records/kinds/media';
+import { BLANK_PROJECT } from '@/records/kinds/project';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
 
-import { desktopShelf } from '../scripts/support/desktop';
+import { desktopLibrary } from '../scripts/support/desktop';
 import { expect, openProject, openTab, seedWith, test } from './support';
 import { point } from './support/records';
 
 test('2,000 photos scroll on thumbnails, after their folder has moved to this device', async ({ page }) => {
   await seedWith(page, async (root) => {
-    const shelf = desktopShelf(root);
-    const project = await shelf.create({ ...BLANK_PROJECT, name: 'Photos' });
+    const library = desktopLibrary(root);
+    const project = await library.create({ ...BLANK_PROJECT, name: 'Photos' });
     const picture = readFileSync('src/assets/images/icon.png');
     const files: string[] = [];
     for (let copy = 0; copy < 40; copy++) {
@@ -28,7 +28,7 @@ test('2,000 photos scroll on thumbnails, after their folder has moved to this de
       },
     }));
     await project.saveAll([point('Oldest', 0, 0), point('P-1', 1, 0), ...photos] as never);
-    await shelf.close(project.id);
+    await library.close(project.id);
   });
   await openProject(page, 'Photos');
   await openTab(page, 'Media');

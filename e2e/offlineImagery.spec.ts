@@ -8,7 +8,7 @@ import {
   expect,
   mapAtRest,
   openMap,
-  openSampleProject,
+  openDemoProject,
   restart,
   test,
 } from './support';
@@ -36,7 +36,7 @@ async function magentaShare(page) {
 
 test('a downloaded region is drawn after a restart with no network @check-10', async ({ page }) => {
   test.slow();
-  await downloadRegion(page, () => openSampleProject(page), [0.3, 0.3], [0.7, 0.8]);
+  await downloadRegion(page, () => openDemoProject(page), [0.3, 0.3], [0.7, 0.8]);
   await cutNetwork(page);
   await restart(page);
   await openMap(page);
@@ -47,7 +47,7 @@ test('a downloaded region is drawn after a restart with no network @check-10', a
 });
 
 async function openSpectral(page) {
-  await openSampleProject(page);
+  await openDemoProject(page);
   await openMap(page);
   await button(page, 'Offline download').click();
   await page.getByRole('radio', { name: 'Spectral' }).click();

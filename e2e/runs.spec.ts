@@ -1,4 +1,4 @@
-import { BLANK_HOLE } from '../src/geology/holeForm';
+import { BLANK_HOLE } from '../src/geology/holes/holeForm';
 import { givenRun } from '../test/support/runs';
 import {
   addHole,

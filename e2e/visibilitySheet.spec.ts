@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
-import { PROJECT_SIZES, sampleRecords } from '@/geology/sampleProject';
+import { PROJECT_SIZES, demoRecords } from '@/demo/demoProject';
 
 import {
   button,
@@ -230,7 +230,7 @@ test('only one lithology of 30 takes 4 taps and no scrolling', { tag: '@visibili
     await sheetButton(page, 'Only SHL Shale').tap();
   });
   expect(taps).toBe(4);
-  const shale = sampleRecords(PROJECT_SIZES.large, randomUUID).flatMap((record) =>
+  const shale = demoRecords(PROJECT_SIZES.large, randomUUID).flatMap((record) =>
     record.kind === 'point' && record.fields.lithology === 'SHL' ? record.fields.name : [],
   );
   await sheetSwitch(page, 'Drillholes').tap();

@@ -4,14 +4,14 @@ import fs from 'node:fs';
 
 import { z } from 'zod';
 
+import { DEMO_PROJECT } from '@/demo/demoProject';
 import { writeProjectArchive } from '@/exchange/archive/projectArchive';
-import { KINDS, RECORD_SCHEMAS } from '@/geology/records';
-import { SAMPLE_PROJECT } from '@/geology/sampleProject';
-import type { Change } from '@/storage/author';
-import { FORMAT_VERSION } from '@/storage/format';
-import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+import { KINDS, RECORD_SCHEMAS } from '@/records/register';
+import { FORMAT_VERSION } from '@/storage/files/format';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
+import type { Change } from '@/storage/project/author';
 
-import { desktopShelf } from './support/desktop';
+import { desktopLibrary } from './support/desktop';
 
 type Shape = z.core.JSONSchema.JSONSchema;
 
@@ -40,7 +40,7 @@ function exampleOf(shape: Shape, key: string, file: string): unknown {
 async function main(): Promise<void> {
   const root = `${process.argv[2]}/format-${FORMAT_VERSION}`;
   if (fs.existsSync(root)) throw new Error(`${root} exists already.`);
-  const project = await desktopShelf(root).create(SAMPLE_PROJECT);
+  const project = await desktopLibrary(root).create(DEMO_PROJECT);
   const file = await addProjectFile(project, bytesSource(Buffer.from('Synthetic')), 'bin');
   for (const kind of KINDS.filter((each) => each !== 'project' && each !== 'device')) {
     const schema = RECORD_SCHEMAS[kind];

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 
-import { MARKER_OUTLINES } from '@/geology/markerShapes';
-import { GLYPH_STARTS, glyphRange, ICON_SHAPE_PX, MAP_FONT } from '@/mapping/artwork';
+import { MARKER_OUTLINES } from '@/geology/markers/markerShapes';
+import { GLYPH_STARTS, glyphRange, ICON_SHAPE_PX, MAP_FONT } from '@/mapping/markers/artwork';
 
 import { chromiumOptions } from './support/chromium';
 import { distanceFields, fieldAsPng, type Figure } from './support/distanceFields';

@@ -3,9 +3,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { COMPOSITES } from '@/geology/layer';
 import { sceneFactsSchema } from '@/mapping/scenes/sceneFile';
-import { asciiJson, FORMAT_VERSION } from '@/storage/format';
+import { COMPOSITES } from '@/records/kinds/layer';
+import { asciiJson, FORMAT_VERSION } from '@/storage/files/format';
 
 import { readBandStack, ZERO_LEVELS } from './scenes/bandStack';
 import { paint, warp } from './scenes/composites';

@@ -6,7 +6,7 @@ import { restart } from '../e2e/support/app';
 import { button, openFromMenu, row, tab, typeInto } from '../e2e/support/controls';
 import { openMap, tapMarker, zoomMapBy } from '../e2e/support/map';
 import { openGroup, openSection, openVisibility, sheetButton, sheetField } from '../e2e/support/visibility';
-import { inSampleProjects } from './support/sampleBrowser';
+import { inDemoProjects } from './support/demoBrowser';
 
 /** For the map to come to rest, and notices to go. */
 const SETTLE_MS = 3000;
@@ -63,7 +63,7 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
 };
 
 const [dist, folder, ...prefixes] = process.argv.slice(2);
-void inSampleProjects(
+void inDemoProjects(
   dist,
   SHOTS,
   prefixes,

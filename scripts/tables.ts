@@ -6,14 +6,14 @@ import { parseArgs } from 'node:util';
 
 import type { Crs } from '@/coordinates/system';
 import { exportTable } from '@/exchange/tables/exportTable';
-import { applyImport, type FilePlan, planImport } from '@/exchange/tables/importPlan';
-import { countsText, notesOf } from '@/exchange/tables/planText';
+import { applyImport, type FilePlan, planImport } from '@/exchange/tables/importing/importPlan';
+import { countsText, notesOf } from '@/exchange/tables/importing/planText';
+import type { TableFile } from '@/exchange/tables/reading/sheet';
 import { EXPORT_TABLES } from '@/exchange/tables/register';
-import type { TableFile } from '@/exchange/tables/sheet';
-import { BLANK_PROJECT } from '@/geology/project';
-import { failureText } from '@/storage/failure';
+import { BLANK_PROJECT } from '@/records/kinds/project';
+import { failureText } from '@/storage/files/failure';
 
-import { desktopShelf } from './support/desktop';
+import { desktopLibrary } from './support/desktop';
 
 const USAGE = 'Usage: npm run -s tables -- [--crs wgs84|utm|gk] FILE...';
 const SYSTEMS: Crs[] = ['WGS84', 'UTM', 'GK'];
@@ -38,7 +38,7 @@ function report(plan: FilePlan): string[] {
 
 /** Resolves to whether every file and row was read. */
 async function check(files: TableFile[], crs: Crs, scratch: string): Promise<boolean> {
-  const project = await desktopShelf(scratch).create({ ...BLANK_PROJECT, name: 'Scratch', crs });
+  const project = await desktopLibrary(scratch).create({ ...BLANK_PROJECT, name: 'Scratch', crs });
   const plans: FilePlan[] = [];
   for (const file of files) {
     const plan = await planImport([file], project);

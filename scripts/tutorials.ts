@@ -4,8 +4,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { mapAtRest, openMap } from '../e2e/support/map';
 import { sheetButton, sheetField, sheetSwitch, visibilitySheet } from '../e2e/support/visibility';
+import { inDemoProjects } from './support/demoBrowser';
 import { Film, FILM_SCALE } from './support/film';
-import { inSampleProjects } from './support/sampleBrowser';
 
 /** The browser is given this as its GPS fix. It lies in the sample's invented ground. */
 const FIX = { latitude: -30.7512, longitude: 121.4685, accuracy: 4 };
@@ -86,7 +86,7 @@ const TUTORIALS: Record<string, (film: Film, page: Page, find: Finders) => Promi
 };
 
 const [dist, folder, ...prefixes] = process.argv.slice(2);
-void inSampleProjects(
+void inDemoProjects(
   dist,
   TUTORIALS,
   prefixes,

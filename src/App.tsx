@@ -6,22 +6,22 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { palette } from '@/assets/theme';
-import { AppTheme } from '@/components/AppTheme';
-import { NoticeHost } from '@/components/NoticeHost';
-import { QuestionHost } from '@/components/QuestionHost';
-import { RecordingStrip } from '@/components/RecordingStrip';
-import { UnderHeaderContext } from '@/components/Screen';
-import { useImageryDownloads } from '@/hooks/useImagery';
-import { ProjectContext } from '@/hooks/useProject';
-import { WorkspaceContext } from '@/hooks/useWorkspace';
+import { AppTheme } from '@/components/controls/AppTheme';
+import { NoticeHost } from '@/components/controls/NoticeHost';
+import { QuestionHost } from '@/components/controls/QuestionHost';
+import { UnderHeaderContext } from '@/components/controls/Screen';
+import { RecordingStrip } from '@/components/records/RecordingStrip';
+import { useImageryDownloads } from '@/hooks/map/useImagery';
+import { ProjectContext } from '@/hooks/project/useProject';
+import { WorkspaceContext } from '@/hooks/project/useWorkspace';
+import { ProjectListStack } from '@/navigation/ProjectListStack';
 import { ProjectStack } from '@/navigation/ProjectStack';
-import { ShelfStack } from '@/navigation/ShelfStack';
-import { CrashBoundary } from '@/screens/startup/CrashBoundary';
-import { StartupMessage } from '@/screens/startup/StartupMessage';
+import { CrashBoundary } from '@/screens/projects/startup/CrashBoundary';
+import { StartupMessage } from '@/screens/projects/startup/StartupMessage';
 import { notify } from '@/state/notify';
 import { store } from '@/state/store';
 import { Workspace } from '@/state/workspace';
-import { failureText } from '@/storage/failure';
+import { failureText } from '@/storage/files/failure';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -62,7 +62,9 @@ function RunningApp({ workspace }: { workspace: Workspace }): ReactElement {
         {/* The key clears any sheet of the last project along with its screens. */}
         <AppTheme key={project?.id}>
           <UnderHeaderContext value={<RecordingStrip />}>
-            <CrashBoundary workspace={workspace}>{project ? <ProjectStack /> : <ShelfStack />}</CrashBoundary>
+            <CrashBoundary workspace={workspace}>
+              {project ? <ProjectStack /> : <ProjectListStack />}
+            </CrashBoundary>
           </UnderHeaderContext>
           <QuestionHost />
         </AppTheme>

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { BLANK_HOLE } from '@/geology/holeForm';
-import { blankPoint } from '@/geology/pointForm';
-import { blankStructure } from '@/geology/structureForm';
+import { BLANK_HOLE } from '@/geology/holes/holeForm';
+import { blankPoint } from '@/geology/points/pointForm';
+import { blankStructure } from '@/geology/structures/structureForm';
 
 import { button, openTab, row } from './controls';
 import { expectOnMap, openMap } from './map';

@@ -3,12 +3,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
-import { BLANK_HOLE } from '@/geology/holeForm';
-import { blankPoint } from '@/geology/pointForm';
-import { BLANK_PROJECT } from '@/geology/project';
-import { blankRun } from '@/geology/runForm';
-import { blankStructure } from '@/geology/structureForm';
-import { ProjectShelf } from '@/storage/projectShelf';
+import { BLANK_HOLE } from '@/geology/holes/holeForm';
+import { blankRun } from '@/geology/intervals/runs/runForm';
+import { blankPoint } from '@/geology/points/pointForm';
+import { blankStructure } from '@/geology/structures/structureForm';
+import { BLANK_PROJECT } from '@/records/kinds/project';
+import { ProjectLibrary } from '@/storage/project/projectLibrary';
 
 import { desktopFiles } from '../../scripts/support/desktop';
 import { openMap } from './map';
@@ -44,13 +44,13 @@ export function prospectPlace(eastM: number, southM = 0): { lat: number; lon: nu
 
 async function writeProspect(root: string): Promise<void> {
   let time = '01T09';
-  const shelf = new ProjectShelf(desktopFiles(root), {
+  const library = new ProjectLibrary(desktopFiles(root), {
     deviceId: 'desktop',
     deviceName: () => 'desktop',
     now: () => new Date(`2026-03-${time}:00+08:00`),
     newId: randomUUID,
   });
-  const project = await shelf.create({ ...BLANK_PROJECT, name: 'Prospect' });
+  const project = await library.create({ ...BLANK_PROJECT, name: 'Prospect' });
 
   for (const [index, { totalDepthM, piecesM }] of HOLES.entries()) {
     const drilling = { name: PROSPECT_HOLES[index], azimuthDeg: 0, dipDeg: -60, totalDepthM };
@@ -78,7 +78,7 @@ async function writeProspect(root: string): Promise<void> {
       await project.save('structure', randomUUID(), { ...structure, dipDeg: 45, dipDirDeg: 120 });
     }
   }
-  await shelf.close(project.id);
+  await library.close(project.id);
 }
 
 export async function openProspect(page: Page): Promise<void> {

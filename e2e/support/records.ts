@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { BLANK_PROJECT } from '@/geology/project';
-import { blankStructure } from '@/geology/structureForm';
+import { blankStructure } from '@/geology/structures/structureForm';
+import { BLANK_PROJECT } from '@/records/kinds/project';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
 
-import { desktopShelf } from '../../scripts/support/desktop';
+import { desktopLibrary } from '../../scripts/support/desktop';
 import { openProject } from './projects';
 import { seedWith } from './seed';
 
@@ -42,10 +42,10 @@ export const bedding = (pointId, dipDirDeg, dipDeg) => ({
 export async function openProjectOf(page: Page, records, settings: object = { crs: 'WGS84' }): Promise<void> {
   const fields = { ...BLANK_PROJECT, name: 'Mapped', ...settings };
   await seedWith(page, async (root) => {
-    const shelf = desktopShelf(root);
-    const project = await shelf.create(fields);
+    const library = desktopLibrary(root);
+    const project = await library.create(fields);
     await project.saveAll(records);
-    await shelf.close(project.id);
+    await library.close(project.id);
   });
   await openProject(page, fields.name);
 }

@@ -3,9 +3,9 @@ import os from 'node:os';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
-import { SAMPLE_PROJECT } from '@/geology/sampleProject';
+import { DEMO_PROJECT } from '@/demo/demoProject';
 
-import { type SizeName, writeSampleProject } from '../../scripts/support/sampleOnDisk';
+import { type SizeName, writeDemoProject } from '../../scripts/support/demoOnDisk';
 import { serve } from '../../scripts/support/server';
 import { openProject } from './projects';
 
@@ -52,6 +52,6 @@ export async function seedWith(page: Page, write: (root: string) => Promise<unkn
 
 /** Starts the app with a synthetic project on the device, and opens it. */
 export async function openSeededProject(page: Page, size: SizeName): Promise<void> {
-  await seedWith(page, (root) => writeSampleProject(root, size));
-  await openProject(page, SAMPLE_PROJECT.name);
+  await seedWith(page, (root) => writeDemoProject(root, size));
+  await openProject(page, DEMO_PROJECT.name);
 }

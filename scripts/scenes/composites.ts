@@ -1,8 +1,8 @@
 import { crc32, deflateSync } from 'node:zlib';
 
-import type { Composite } from '@/geology/layer';
 import type { Bbox } from '@/mapping/imagery/tiles';
 import { toWorld } from '@/mapping/viewport';
+import type { Composite } from '@/records/kinds/layer';
 
 import type { BandStack, Reflectance } from './bandStack';
 

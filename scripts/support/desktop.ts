@@ -4,8 +4,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import type { FileStore } from '@/storage/fileStore';
-import { ProjectShelf } from '@/storage/projectShelf';
+import type { FileStore } from '@/storage/files/fileStore';
+import { ProjectLibrary } from '@/storage/project/projectLibrary';
 
 /** Synchronous underneath, as expo-file-system's handles are. */
 export function desktopFiles(root: string): FileStore {
@@ -45,8 +45,8 @@ export function desktopFiles(root: string): FileStore {
   };
 }
 
-export function desktopShelf(root: string): ProjectShelf {
-  return new ProjectShelf(desktopFiles(root), {
+export function desktopLibrary(root: string): ProjectLibrary {
+  return new ProjectLibrary(desktopFiles(root), {
     deviceId: 'desktop',
     deviceName: () => 'desktop',
     now: () => new Date(),

@@ -6,7 +6,7 @@ import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 
 import { palette } from '../../src/assets/theme';
-import { PHONE } from './sampleBrowser';
+import { PHONE } from './demoBrowser';
 
 export const FILM_SCALE = 1.5;
 const CAPTION_HEIGHT = 96;

@@ -1,5 +1,5 @@
 // When a GPS fix is good enough to take without asking. Accuracy is the horizontal radius, in metres.
-import { fromMetres, type LengthUnit, wholeMm } from '@/geology/units';
+import { fromMetres, type LengthUnit, wholeMm } from '@/util/units';
 
 import type { LatLon } from './position';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { readForm } from '@/geology/formRules';
+import { readForm } from '@/util/formRules';
 
 import { BLANK_POSITION, parsePosition, positionToValues, withFix, withTyped } from './positionForm';
 import { DEFAULT_PULKOVO_SHIFT } from './system';

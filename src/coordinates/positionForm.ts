@@ -2,9 +2,9 @@
 // it, and does not know which system is on show, so that looking at another system can change nothing.
 import sameContent from 'fast-deep-equal';
 
-import { FieldReader, type Messages } from '@/geology/formRules';
-import { numberText } from '@/geology/typedNumber';
-import { fromMetres, type LengthUnit } from '@/geology/units';
+import { FieldReader, type Messages } from '@/util/formRules';
+import { numberText } from '@/util/typedNumber';
+import { fromMetres, type LengthUnit } from '@/util/units';
 
 import type { Fix } from './fix';
 import type { LatLon, Position } from './position';

@@ -1,6 +1,6 @@
 // Coordinates as the text of a form's fields. Degrees show 8 decimals and metres 3: about a millimetre each.
-import { FieldReader, type Messages } from '@/geology/formRules';
-import { numberText, parseTypedNumber } from '@/geology/typedNumber';
+import { FieldReader, type Messages } from '@/util/formRules';
+import { numberText, parseTypedNumber } from '@/util/typedNumber';
 
 import { fromGrid, GridError, NO_HEMISPHERE, ownZone, toGrid } from './grid';
 import type { LatLon } from './position';

@@ -1,9 +1,9 @@
-import { blankMedia } from '@/geology/media';
-import { fieldsOf } from '@/geology/records';
-import { addProjectFile, bytesSource } from '@/storage/projectFiles';
-import { purgeDeleted } from '@/storage/purge';
+import { blankMedia } from '@/records/kinds/media';
+import { fieldsOf } from '@/records/register';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
+import { purgeDeleted } from '@/storage/project/purge';
 import { exported as fullArchive } from '@test/support/archives';
-import { memoryProject, memoryShelf, reopened } from '@test/support/projects';
+import { memoryProject, memoryLibrary, reopened } from '@test/support/projects';
 
 import { writeArchive } from './archive/writeArchive';
 import { exportCollection, importCollection } from './collections';
@@ -35,7 +35,7 @@ async function twoDevices() {
     { kind: 'media', id: 'photo', fields: { ...blankMedia('granite', 'photo', ''), file } },
   ]);
   await own.remove('deleted');
-  const other = await memoryProject({}, memoryShelf({ device: 'tablet-2' }));
+  const other = await memoryProject({}, memoryLibrary({ device: 'tablet-2' }));
   return { own, other, file, zip: await exported(own) };
 }
 

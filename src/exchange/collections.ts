@@ -1,10 +1,10 @@
 // A collection travels as an archive of its own records. Ids are kept, so importing it again is a
 // merge: it adds only what is new.
-import type { AnyRecord, Collection } from '@/geology/records';
-import { counted } from '@/geology/wording';
-import type { OpenProject } from '@/storage/openProject';
-import { type OnProgress, stage } from '@/storage/pacing';
-import type { ByteSource } from '@/storage/projectFiles';
+import type { AnyRecord, Collection } from '@/records/register';
+import type { ByteSource } from '@/storage/media/projectFiles';
+import type { OpenProject } from '@/storage/project/openProject';
+import { type OnProgress, stage } from '@/util/progress';
+import { counted } from '@/util/wording';
 
 import { applyMerge, planMerge } from './archive/merge';
 import { readArchive } from './archive/readArchive';

@@ -1,8 +1,8 @@
-import { intervalLabel } from './intervals';
-import { planeLabel, planeOf } from './orientation';
-import type { AnyRecord } from './records';
-import { STRUCTURE_TYPE_LABELS } from './structure';
-import { lengthLabel, type LengthUnit } from './units';
+import { STRUCTURE_TYPE_LABELS } from '@/records/kinds/structure';
+import type { AnyRecord } from '@/records/register';
+import { lengthLabel, type LengthUnit } from '@/util/units';
+import { intervalLabel } from './intervals/intervals';
+import { planeLabel, planeOf } from './structures/orientation';
 
 /** How a record is named inside a sentence: "Saved run 10.00–13.00 m". */
 export function recordTitle(record: AnyRecord, unit: LengthUnit): string {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { failureText } from '@/storage/failure';
-import type { OnProgress } from '@/storage/pacing';
+import { failureText } from '@/storage/files/failure';
+import type { OnProgress } from '@/util/progress';
 
 export interface LongJob {
   /** The props of a ProgressDialog. It shows once the work has taken long enough to report progress. */

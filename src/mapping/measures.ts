@@ -1,8 +1,8 @@
 // Distances and bearings as the map writes them.
 import { courseBetween } from '@/coordinates/geodesic';
-import { wrapDirection } from '@/geology/orientation';
-import { fromMetres, type LengthUnit, toMetres } from '@/geology/units';
-import { countText } from '@/geology/wording';
+import { wrapDirection } from '@/geology/structures/orientation';
+import { fromMetres, type LengthUnit, toMetres } from '@/util/units';
+import { countText } from '@/util/wording';
 
 import { toPlace, type Viewport } from './viewport';
 

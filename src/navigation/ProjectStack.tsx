@@ -2,48 +2,48 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 
-import { navigationTheme } from '@/components/AppTheme';
-import { useHereFeed } from '@/hooks/useHereFeed';
-import { CodeEditorScreen } from '@/screens/codeEditor';
-import { CodeListsScreen } from '@/screens/codeLists';
-import { CollectionScreen } from '@/screens/collection';
-import { CollectionEditorScreen } from '@/screens/collectionEditor';
-import { CompareScreen } from '@/screens/compare';
-import { ComparisonScreen } from '@/screens/comparison';
-import { CompassScreen } from '@/screens/compass';
-import { CoreBoxEditorScreen } from '@/screens/coreBoxEditor';
-import { DeclinationScreen } from '@/screens/declination';
-import { DeletedScreen } from '@/screens/deleted';
-import { DeviceSettingsScreen } from '@/screens/deviceSettings';
-import { DomainEditorScreen } from '@/screens/domainEditor';
-import { ExportMergeScreen } from '@/screens/exportMerge';
-import { HoleEditorScreen } from '@/screens/holeEditor';
-import { HoleLogScreen } from '@/screens/holeLog';
-import { ManualScreen } from '@/screens/manual';
-import { MapboxTokenScreen } from '@/screens/mapboxToken';
-import { MarkEditorScreen } from '@/screens/markEditor';
-import { MarkerStyleEditorScreen } from '@/screens/markerStyleEditor';
-import { MarkerStylesScreen } from '@/screens/markerStyles';
-import { MediaCaptureScreen } from '@/screens/mediaCapture';
-import { MediaViewerScreen } from '@/screens/mediaViewer';
-import { MENU_OPTIONS, MenuScreen } from '@/screens/menu';
-import { OfflineScreen } from '@/screens/offline';
-import { PointEditorScreen } from '@/screens/pointEditor';
-import { PulkovoScreen } from '@/screens/pulkovo';
-import { RecordMediaScreen } from '@/screens/recordMedia';
-import { ReviewScreen } from '@/screens/review';
-import { RunEditorScreen } from '@/screens/runEditor';
-import { SampleEditorScreen } from '@/screens/sampleEditor';
-import { SettingsScreen } from '@/screens/settings';
-import { SimilarScreen } from '@/screens/similar';
-import { SpecimenEditorScreen } from '@/screens/specimenEditor';
-import { StereonetScreen } from '@/screens/stereonet';
-import { StructureEditorScreen } from '@/screens/structureEditor';
-import { TablesScreen } from '@/screens/tables';
-import { TracksScreen } from '@/screens/tracks';
-import { TrackVerticesScreen } from '@/screens/trackVertices';
-import { TrayEditorScreen } from '@/screens/trayEditor';
-import { TutorialScreen } from '@/screens/tutorial';
+import { navigationTheme } from '@/components/controls/AppTheme';
+import { useHereFeed } from '@/hooks/visibility/useHereFeed';
+import { ConflictScreen } from '@/screens/exchange/conflict';
+import { ExportMergeScreen } from '@/screens/exchange/exportMerge';
+import { MergeReviewScreen } from '@/screens/exchange/mergeReview';
+import { TablesScreen } from '@/screens/exchange/tables';
+import { ManualScreen } from '@/screens/help/manual';
+import { TutorialScreen } from '@/screens/help/tutorial';
+import { CoreBoxEditorScreen } from '@/screens/holes/coreBoxEditor';
+import { DomainEditorScreen } from '@/screens/holes/domainEditor';
+import { HoleEditorScreen } from '@/screens/holes/holeEditor';
+import { HoleLogScreen } from '@/screens/holes/holeLog';
+import { RunEditorScreen } from '@/screens/holes/runEditor';
+import { TrayEditorScreen } from '@/screens/holes/trayEditor';
+import { MarkerStyleEditorScreen } from '@/screens/map/markerStyleEditor';
+import { MarkerStylesScreen } from '@/screens/map/markerStyleList';
+import { OfflineScreen } from '@/screens/map/offlineDownload';
+import { TracksScreen } from '@/screens/map/trackList';
+import { TrackVerticesScreen } from '@/screens/map/trackVertices';
+import { MarkEditorScreen } from '@/screens/media/markEditor';
+import { MediaCaptureScreen } from '@/screens/media/mediaCapture';
+import { MediaViewerScreen } from '@/screens/media/mediaViewer';
+import { RecordMediaScreen } from '@/screens/media/recordMedia';
+import { PointEditorScreen } from '@/screens/points/pointEditor';
+import { DeletedScreen } from '@/screens/projects/deletedRecords';
+import { MENU_OPTIONS, MenuScreen } from '@/screens/projects/menu';
+import { CollectionScreen } from '@/screens/references/collection';
+import { CollectionEditorScreen } from '@/screens/references/collectionEditor';
+import { SimilarScreen } from '@/screens/references/findSimilar';
+import { PhotoComparisonScreen } from '@/screens/references/photoComparison';
+import { SpecimenEditorScreen } from '@/screens/references/specimenEditor';
+import { SampleEditorScreen } from '@/screens/samples/sampleEditor';
+import { CodeEditorScreen } from '@/screens/settings/codeEditor';
+import { CodeListsScreen } from '@/screens/settings/codeLists';
+import { DeclinationScreen } from '@/screens/settings/declination';
+import { DeviceSettingsScreen } from '@/screens/settings/deviceSettings';
+import { MapboxTokenScreen } from '@/screens/settings/mapboxToken';
+import { PulkovoScreen } from '@/screens/settings/pulkovo';
+import { SettingsScreen } from '@/screens/settings/settingsHome';
+import { CompassScreen } from '@/screens/structures/compass';
+import { StereonetScreen } from '@/screens/structures/stereonet';
+import { StructureEditorScreen } from '@/screens/structures/structureEditor';
 import { interruptedDraft } from '@/state/drafts';
 import { store } from '@/state/store';
 
@@ -84,10 +84,10 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="CollectionEditor" component={CollectionEditorScreen} />
         <Stack.Screen name="SpecimenEditor" component={SpecimenEditorScreen} />
         <Stack.Screen name="Similar" component={SimilarScreen} />
-        <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="Comparison" component={PhotoComparisonScreen} />
         <Stack.Screen name="ExportMerge" component={ExportMergeScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Review" component={MergeReviewScreen} />
+        <Stack.Screen name="Compare" component={ConflictScreen} />
         <Stack.Screen name="Deleted" component={DeletedScreen} />
         <Stack.Screen name="StructureEditor" component={StructureEditorScreen} />
         <Stack.Screen name="CodeEditor" component={CodeEditorScreen} />

@@ -4,15 +4,15 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fonts, palette } from '@/assets/theme';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/controls/Icon';
+import { useWorkspace } from '@/hooks/project/useWorkspace';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useWorkspace } from '@/hooks/useWorkspace';
-import { HolesScreen } from '@/screens/holes';
-import { MapScreen } from '@/screens/map';
-import { MediaScreen } from '@/screens/media';
-import { PointsScreen } from '@/screens/points';
-import { ReferencesScreen } from '@/screens/references';
-import { SamplesScreen } from '@/screens/samples';
+import { HolesScreen } from '@/screens/holes/holeList';
+import { MapScreen } from '@/screens/map/projectMap';
+import { MediaScreen } from '@/screens/media/mediaList';
+import { PointsScreen } from '@/screens/points/pointList';
+import { ReferencesScreen } from '@/screens/references/collectionList';
+import { SamplesScreen } from '@/screens/samples/sampleList';
 
 import type { TabRoutes } from './routes';
 

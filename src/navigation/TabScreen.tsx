@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
-import { Banner } from '@/components/Banner';
-import { Screen } from '@/components/Screen';
-import { useProject, useProjectSettings } from '@/hooks/useProject';
-import { useWorkspace } from '@/hooks/useWorkspace';
+import { Banner } from '@/components/controls/Banner';
+import { Screen } from '@/components/controls/Screen';
+import { useProject, useProjectSettings } from '@/hooks/project/useProject';
+import { useWorkspace } from '@/hooks/project/useWorkspace';
 
 import { useAppNavigation } from './routes';
 

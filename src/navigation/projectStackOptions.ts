@@ -1,6 +1,6 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
 
-import { keepLayoutOptions } from '@/device/coveredScreens';
+import { keepLayoutOptions } from '@/device/screen/coveredScreens';
 
 import type { Routes, ScreenProps } from './routes';
 import { STACK_OPTIONS } from './stackOptions';

@@ -3,10 +3,10 @@ import { type NavigatorScreenParams, useNavigation } from '@react-navigation/nat
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
 import type { Position } from '@/coordinates/position';
-import type { CodeField } from '@/geology/code';
-import type { CompassReading } from '@/geology/compass';
-import type { Interval } from '@/geology/intervals';
+import type { Interval } from '@/geology/intervals/intervals';
+import type { CompassReading } from '@/geology/structures/compass';
 import type { Viewport } from '@/mapping/viewport';
+import type { CodeField } from '@/records/kinds/code';
 
 /** In both stacks. Paths are relative to docs/manual. */
 type HelpRoutes = {
@@ -15,7 +15,7 @@ type HelpRoutes = {
 };
 
 /** The screens outside any project. */
-export type ShelfRoutes = HelpRoutes & {
+export type ProjectListRoutes = HelpRoutes & {
   Projects: undefined;
   ProjectEditor: { projectId?: string };
 };
@@ -80,7 +80,10 @@ export type Routes = HelpRoutes & {
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
 export type HelpScreenProps<Name extends keyof HelpRoutes> = StackScreenProps<HelpRoutes, Name>;
-export type ShelfScreenProps<Name extends keyof ShelfRoutes> = StackScreenProps<ShelfRoutes, Name>;
+export type ProjectListScreenProps<Name extends keyof ProjectListRoutes> = StackScreenProps<
+  ProjectListRoutes,
+  Name
+>;
 
 export function useAppNavigation(): StackNavigationProp<Routes> {
   return useNavigation<StackNavigationProp<Routes>>();

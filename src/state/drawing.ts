@@ -1,7 +1,7 @@
 // The shape in hand. It is kept in the project's folder, so that it survives a kill.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ShapeDraft } from '@/mapping/shapeDraft';
+import type { ShapeDraft } from '@/mapping/layers/shapeDraft';
 
 import { projectOpened } from './projectOpened';
 

@@ -1,8 +1,8 @@
-import { blankPoint } from '@/geology/pointForm';
+import { blankPoint } from '@/geology/points/pointForm';
 import { memoryProject, reopened } from '@test/support/projects';
 
 import { keepProjectSlices } from './projectSlices';
-import { changeVisibility, currentSight } from './sights';
+import { changeVisibility, currentShownSet } from './shownSets';
 
 const rethrow = (cause) => {
   throw cause;
@@ -34,5 +34,5 @@ test('hiding 10,000 records is one write, touches no record file, and survives a
   changeVisibility(project, { type: 'showAll' });
   const again = await reopened(project);
   await (await keepProjectSlices(again, rethrow)).release();
-  expect(currentSight(again, 'point')).toMatchObject({ total: 10000, shownCount: 0 });
+  expect(currentShownSet(again, 'point')).toMatchObject({ total: 10000, shownCount: 0 });
 }, 60000);

@@ -1,4 +1,4 @@
-import { deviceFiles } from '@/device/files';
+import { deviceFiles } from '@/device/files/files';
 import { tileDownloader } from '@/mapping/imagery/downloader';
 
 /** The device's regions. It outlives screens and projects, so a download goes on wherever the user is. */

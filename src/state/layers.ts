@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { FIRST_VIEW, type LayerLook, type LayerView, PLAIN_LOOK } from '@/mapping/layerView';
+import { FIRST_VIEW, type LayerLook, type LayerView, PLAIN_LOOK } from '@/mapping/layers/layerView';
 
 import { projectOpened } from './projectOpened';
 

@@ -1,5 +1,5 @@
-import type { OpenProject } from '@/storage/openProject';
-import { SideFile } from '@/storage/sideFile';
+import { SidecarFile } from '@/storage/files/sidecarFile';
+import type { OpenProject } from '@/storage/project/openProject';
 
 import { interruptedDraft } from './drafts';
 import { projectOpened } from './projectOpened';
@@ -26,7 +26,7 @@ export async function keepProjectSlices(
   const kept = Object.entries(PROJECT_SLICES).map(([name, { schema, select }]) => ({
     name,
     select,
-    file: new SideFile(project.files, `${project.folder}/${name}`, schema),
+    file: new SidecarFile(project.files, `${project.folder}/${name}`, schema),
   }));
   const loaded = await Promise.all(kept.map(async ({ name, file }) => [name, await file.read()]));
   store.dispatch(projectOpened(Object.fromEntries(loaded)));

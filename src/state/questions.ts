@@ -1,7 +1,7 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps } from 'react';
 
-import { Listeners } from '@/storage/listeners';
+import { Listeners } from '@/util/listeners';
 
 export interface Question {
   title: string;

@@ -1,8 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 
-import { layerViewSchema } from '@/mapping/layerView';
-import { shapeDraftSchema } from '@/mapping/shapeDraft';
+import { layerViewSchema } from '@/mapping/layers/layerView';
+import { shapeDraftSchema } from '@/mapping/layers/shapeDraft';
 import { visibilitySchema } from '@/visibility/view';
 
 import { draftsSchema, draftsSlice } from './drafts';
@@ -20,7 +20,7 @@ interface ProjectSlice {
   select(state: AppState): unknown;
 }
 
-/** The state that is kept in the open project's folder, each part as a side file of its name. */
+/** The state that is kept in the open project's folder, each part as a sidecar file of its name. */
 export const PROJECT_SLICES: Record<string, ProjectSlice> = {
   drafts: { schema: draftsSchema, select: (state) => state.drafts },
   layers: { schema: layerViewSchema, select: (state) => state.layers },

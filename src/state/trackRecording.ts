@@ -1,12 +1,12 @@
 // Joins the recorder to the GPS. It lives outside React, so that no change of screen can stop it.
 import { type Fix, MAX_FIX_AGE_MS } from '@/coordinates/fix';
-import { gpsState, type GpsState, watchGps } from '@/device/location';
-import { startScreenOffFixes, stopScreenOffFixes } from '@/device/screenOffFixes';
-import { counted } from '@/geology/wording';
-import { TrackRecorder } from '@/mapping/trackRecorder';
-import { failureText } from '@/storage/failure';
-import type { OpenProject } from '@/storage/openProject';
-import { recoverTracks } from '@/storage/trackLog';
+import { gpsState, type GpsState, watchGps } from '@/device/sensors/location';
+import { startScreenOffFixes, stopScreenOffFixes } from '@/device/sensors/screenOffFixes';
+import { TrackRecorder } from '@/mapping/tracks/trackRecorder';
+import { failureText } from '@/storage/files/failure';
+import { recoverTracks } from '@/storage/journal/trackLog';
+import type { OpenProject } from '@/storage/project/openProject';
+import { counted } from '@/util/wording';
 
 import { notify } from './notify';
 import { ask } from './questions';

@@ -1,10 +1,10 @@
-import { claimFiles, deviceFiles } from '@/device/files';
-import { readPreference, writePreference } from '@/device/preferences';
-import { randomId } from '@/device/randomId';
-import { Listeners } from '@/storage/listeners';
-import type { OpenProject } from '@/storage/openProject';
-import { ProjectShelf } from '@/storage/projectShelf';
-import { Turns } from '@/storage/turns';
+import { claimFiles, deviceFiles } from '@/device/files/files';
+import { readPreference, writePreference } from '@/device/files/preferences';
+import { randomId } from '@/device/files/randomId';
+import type { OpenProject } from '@/storage/project/openProject';
+import { ProjectLibrary } from '@/storage/project/projectLibrary';
+import { Listeners } from '@/util/listeners';
+import { TaskQueue } from '@/util/taskQueue';
 
 import { notify } from './notify';
 import { keepProjectSlices, type KeptSlices } from './projectSlices';
@@ -16,11 +16,11 @@ import { keepInterruptedTracks, mayStopTrack, stopTrack } from './trackRecording
 export class Workspace {
   project: OpenProject | null = null;
   private slices: KeptSlices | null = null;
-  private readonly switching = new Turns();
+  private readonly switching = new TaskQueue();
   private readonly listeners = new Listeners();
 
   private constructor(
-    readonly shelf: ProjectShelf,
+    readonly library: ProjectLibrary,
     private readonly onFailure: (cause: unknown) => void,
   ) {}
 
@@ -29,13 +29,13 @@ export class Workspace {
     await claimFiles(onWait);
     const deviceId = await loadDeviceId();
     await keepSettings(deviceId, onFailure);
-    const shelf = new ProjectShelf(deviceFiles, {
+    const library = new ProjectLibrary(deviceFiles, {
       deviceId,
       deviceName: () => store.getState().settings.deviceName,
       now: () => new Date(),
       newId: randomId,
     });
-    const workspace = new Workspace(shelf, onFailure);
+    const workspace = new Workspace(library, onFailure);
     const lastProjectId = await readPreference('lastProjectId');
     // A project that will not open says why on its card in the list.
     if (typeof lastProjectId === 'string') await workspace.switchTo(lastProjectId).catch(() => undefined);
@@ -46,16 +46,16 @@ export class Workspace {
 
   /** Opens a project, or with null goes back to the projects list. */
   switchTo(projectId: string | null): Promise<void> {
-    return this.switching.take(async () => {
+    return this.switching.run(async () => {
       const previous = this.project;
       if (projectId === (previous?.id ?? null)) return;
-      const next = projectId === null ? null : await this.shelf.open(projectId);
+      const next = projectId === null ? null : await this.library.open(projectId);
       // An Undo left on the screen would act on the project that was closed.
       notify.withdrawAction();
       await stopTrack();
       if (next) await keepInterruptedTracks(next);
       await this.slices?.release();
-      if (previous) await this.shelf.close(previous.id);
+      if (previous) await this.library.close(previous.id);
       const { lengthUnit } = store.getState().settings;
       this.slices = next && (await keepProjectSlices(next, this.onFailure));
       if (store.getState().settings.lengthUnit !== lengthUnit)

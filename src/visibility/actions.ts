@@ -13,7 +13,7 @@ import {
   withValue,
 } from './choiceEdits';
 import type { Group } from './groups';
-import type { Sights } from './sight';
+import type { ShownSets } from './shownSet';
 import {
   type Choices,
   type Drawing,
@@ -43,34 +43,34 @@ type SavedViewAction =
 export type VisibilityAction =
   ChoiceAction | SavedViewAction | { type: 'drawing'; kind: MarkerKind; patch: Partial<Drawing> };
 
-function nextChoices(action: ChoiceAction, sight: Sights[MarkerKind]): Choices {
-  const { choices } = sight;
-  const ids = 'ids' in action ? action.ids.filter((id) => sight.has(id)) : [];
+function nextChoices(action: ChoiceAction, shownSet: ShownSets[MarkerKind]): Choices {
+  const { choices } = shownSet;
+  const ids = 'ids' in action ? action.ids.filter((id) => shownSet.has(id)) : [];
   switch (action.type) {
     case 'master':
       return withMaster(choices, action.on);
     case 'value':
       return withValue(choices, action.group, action.value, action.on);
     case 'onlyValue':
-      return withOnlyValue(sight, action.group, action.value);
+      return withOnlyValue(shownSet, action.group, action.value);
     case 'wholeGroup':
       return withHiddenValues(
         choices,
         action.group,
-        action.on ? [] : sight.rowsOf(action.group).map((row) => row.value),
+        action.on ? [] : shownSet.rowsOf(action.group).map((row) => row.value),
       );
     case 'filters':
       return withFilters(choices, action.patch);
     case 'pauseFilters':
       return { ...choices, filtersPaused: action.paused };
     case 'hide':
-      return withEyes(sight, [], ids);
+      return withEyes(shownSet, [], ids);
     case 'show':
-      return withEyes(sight, ids, []);
+      return withEyes(shownSet, ids, []);
     case 'invert':
-      return withInverted(sight, ids);
+      return withInverted(shownSet, ids);
     case 'onlyThese':
-      return withOnlyThese(sight, ids);
+      return withOnlyThese(shownSet, ids);
     case 'showAll':
       return NOTHING_HIDDEN;
   }
@@ -104,8 +104,8 @@ function withSavedViews(state: Visibility, action: SavedViewAction): Visibility 
   }
 }
 
-/** `sights` are those of `state`. A kind that the action leaves alone keeps its very choices, and so its sight. */
-export function applyAction(state: Visibility, action: VisibilityAction, sights: Sights): Visibility {
+/** `shownSets` are those of `state`. A kind that the action leaves alone keeps its very choices, and so its shown set. */
+export function applyAction(state: Visibility, action: VisibilityAction, shownSets: ShownSets): Visibility {
   const { view } = state;
   if ('id' in action) return withSavedViews(state, action);
   if (action.type === 'drawing') {
@@ -114,7 +114,7 @@ export function applyAction(state: Visibility, action: VisibilityAction, sights:
   }
   const choices = { ...view.choices };
   for (const kind of action.kind ? [action.kind] : MARKER_KINDS) {
-    const next = nextChoices(action, sights[kind]);
+    const next = nextChoices(action, shownSets[kind]);
     if (!sameContent(next, choices[kind])) choices[kind] = next;
   }
   // Showing everything leaves the saved view behind, rather than counting as a change to it.

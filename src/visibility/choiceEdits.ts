@@ -1,7 +1,7 @@
 // Each way that a user changes what is shown, as a plain function from choices to choices.
 // Lists are kept sorted and empty groups dropped, so that the same state always compares equal.
 import type { Group } from './groups';
-import type { Sight } from './sight';
+import type { ShownSet } from './shownSet';
 import { type Choices, type Filters, NOTHING_HIDDEN } from './view';
 
 function amended(list: readonly string[], added: readonly string[], removed: readonly string[]): string[] {
@@ -28,9 +28,13 @@ export function withValue(choices: Choices, group: Group, value: string, on: boo
 }
 
 /** Turns the group's other values off, and the master switch on, or it would show nothing. */
-export function withOnlyValue(sight: Sight, group: Group, value: string): Choices {
-  const others = sight.rowsOf(group).flatMap((row) => (row.value === value ? [] : row.value));
-  return withHiddenValues(sight.choices.on ? sight.choices : withMaster(sight.choices, true), group, others);
+export function withOnlyValue(shownSet: ShownSet, group: Group, value: string): Choices {
+  const others = shownSet.rowsOf(group).flatMap((row) => (row.value === value ? [] : row.value));
+  return withHiddenValues(
+    shownSet.choices.on ? shownSet.choices : withMaster(shownSet.choices, true),
+    group,
+    others,
+  );
 }
 
 /** Undefined, blank text or a range open at both ends takes a filter off. Setting one ends a pause. */
@@ -49,9 +53,9 @@ export function withFilters(choices: Choices, patch: Filters): Choices {
 }
 
 /** Uses the records' own eyes. One that something else would still hide is pinned. */
-export function withEyes(sight: Sight, show: readonly string[], hide: readonly string[]): Choices {
-  const { choices } = sight;
-  const pins = show.filter((id) => sight.needsPin(id));
+export function withEyes(shownSet: ShownSet, show: readonly string[], hide: readonly string[]): Choices {
+  const { choices } = shownSet;
+  const pins = show.filter((id) => shownSet.needsPin(id));
   return {
     ...choices,
     hiddenIds: amended(choices.hiddenIds, hide, show),
@@ -59,18 +63,18 @@ export function withEyes(sight: Sight, show: readonly string[], hide: readonly s
   };
 }
 
-export function withInverted(sight: Sight, ids: readonly string[]): Choices {
+export function withInverted(shownSet: ShownSet, ids: readonly string[]): Choices {
   return withEyes(
-    sight,
-    ids.filter((id) => !sight.isShown(id)),
-    ids.filter((id) => sight.isShown(id)),
+    shownSet,
+    ids.filter((id) => !shownSet.isShown(id)),
+    ids.filter((id) => shownSet.isShown(id)),
   );
 }
 
 /** Exactly these show: the groups are cleared and the filters paused, so that nothing stands in their way. */
-export function withOnlyThese(sight: Sight, ids: readonly string[]): Choices {
-  const { filters } = sight.choices;
-  const everyId = sight.markers.map((marker) => marker.id);
+export function withOnlyThese(shownSet: ShownSet, ids: readonly string[]): Choices {
+  const { filters } = shownSet.choices;
+  const everyId = shownSet.markers.map((marker) => marker.id);
   return {
     ...NOTHING_HIDDEN,
     filters,

@@ -1,8 +1,8 @@
 // The filters that are typed: their fields, and the way between a setting and its text.
 // Lengths are typed in the user's unit and kept in metres. A blank leaves that end open.
-import { dayError } from '@/geology/typedDay';
-import { numberText, parseTypedNumber } from '@/geology/typedNumber';
-import { fromMetres, type LengthUnit, toMetres } from '@/geology/units';
+import { dayError } from '@/util/typedDay';
+import { numberText, parseTypedNumber } from '@/util/typedNumber';
+import { fromMetres, type LengthUnit, toMetres } from '@/util/units';
 
 import type { Filters } from './view';
 

@@ -5,33 +5,33 @@ import { subDays } from 'date-fns/subDays';
 
 import { courseBetween } from '@/coordinates/geodesic';
 import type { LatLon } from '@/coordinates/position';
-import { RADIANS_PER_DEGREE } from '@/geology/orientation';
-import { pointSearchText } from '@/geology/pointText';
-import { type Hole, parentIdOf, type RecordSource, recordWithId } from '@/geology/records';
-import { roundPct } from '@/geology/recovery';
-import { wordMatcher } from '@/geology/search';
-import { numberText } from '@/geology/typedNumber';
-import { fromMetres, type LengthUnit, wholeMm } from '@/geology/units';
+import { roundPct } from '@/geology/intervals/runs/recovery';
+import { pointSearchText } from '@/geology/points/pointText';
+import { RADIANS_PER_DEGREE } from '@/geology/structures/orientation';
+import { type Hole, parentIdOf, type RecordSource, recordWithId } from '@/records/register';
+import { wordMatcher } from '@/util/search';
+import { numberText } from '@/util/typedNumber';
+import { fromMetres, type LengthUnit, wholeMm } from '@/util/units';
 
 import { dayLabel, localDay, summaryOf } from './groups';
 import type { FilterKey, Filters, Marker, MarkerKind } from './view';
 
 /** Where and when the user is. */
-export interface Standpoint {
+export interface PlaceAndDay {
   /** With no fix the distance filter waits, and hides nothing. */
   here: LatLon | null;
   /** YYYY-MM-DD in the phone's time zone. */
   today: string;
 }
 
-interface Surroundings extends Standpoint {
+interface Surroundings extends PlaceAndDay {
   source: RecordSource;
 }
 
 interface Filter<Setting> {
   holesOnly?: boolean;
   /** Its answer changes with this, though no record does. */
-  follows?: keyof Standpoint;
+  follows?: keyof PlaceAndDay;
   testFor(setting: Setting, surroundings: Surroundings): (marker: Marker) => boolean;
   describe(setting: Setting, unit: LengthUnit): string;
 }
@@ -178,7 +178,7 @@ export function filtersInUse(kind: MarkerKind, filters: Filters): FilterKey[] {
 }
 
 /** Whether moving between two standpoints leaves a filter's answer as it was. */
-export function answersAlike(key: FilterKey, a: Standpoint, b: Standpoint): boolean {
+export function answersAlike(key: FilterKey, a: PlaceAndDay, b: PlaceAndDay): boolean {
   const { follows } = FILTERS[key];
   return !follows || a[follows] === b[follows];
 }

@@ -3,14 +3,19 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { CODE_FIELD_LABELS, CODE_FIELDS } from '@/geology/code';
-import { codeWithLabel } from '@/geology/codeLists';
-import { type HoleSummary, LOGGING_STATE_LABELS, LOGGING_STATES, summariseHole } from '@/geology/holeSummary';
-import { markerStylesOf } from '@/geology/markerStyle';
-import { compareNames } from '@/geology/names';
-import type { Hole, Point, RecordSource } from '@/geology/records';
-import { RQD_CLASS_LABELS, RQD_CLASSES, rqdClassOf } from '@/geology/recovery';
-import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/geology/structure';
+import { codeWithLabel } from '@/geology/codes/codeLists';
+import {
+  type HoleSummary,
+  LOGGING_STATE_LABELS,
+  LOGGING_STATES,
+  summariseHole,
+} from '@/geology/holes/holeSummary';
+import { RQD_CLASS_LABELS, RQD_CLASSES, rqdClassOf } from '@/geology/intervals/runs/recovery';
+import { CODE_FIELD_LABELS, CODE_FIELDS } from '@/records/kinds/code';
+import { markerStylesOf } from '@/records/kinds/markerStyle';
+import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/records/kinds/structure';
+import type { Hole, Point, RecordSource } from '@/records/register';
+import { compareNames } from '@/util/names';
 
 import type { Marker, MarkerKind } from './view';
 

@@ -1,7 +1,7 @@
 // Visibility of any record: a run or a structure is hidden with its point or hole.
-import { type AnyRecord, parentIdOf } from '@/geology/records';
+import { type AnyRecord, parentIdOf } from '@/records/register';
 
-import type { Sights } from './sight';
+import type { ShownSets } from './shownSet';
 import { MARKER_KINDS } from './view';
 
 /** The point or hole that a record is, or belongs to. */
@@ -10,11 +10,14 @@ export function markerIdOf(record: AnyRecord): string {
 }
 
 /** False for an id that is no point or hole: nothing hides it. */
-export function isHidden(sights: Sights, id: string): boolean {
-  return MARKER_KINDS.some((kind) => sights[kind].has(id) && !sights[kind].isShown(id));
+export function isHidden(shownSets: ShownSets, id: string): boolean {
+  return MARKER_KINDS.some((kind) => shownSets[kind].has(id) && !shownSets[kind].isShown(id));
 }
 
-export function withoutHidden<R extends AnyRecord>(records: readonly R[], sights: Sights): readonly R[] {
-  if (MARKER_KINDS.every((kind) => sights[kind].shownCount === sights[kind].total)) return records;
-  return records.filter((record) => !isHidden(sights, markerIdOf(record)));
+export function withoutHidden<R extends AnyRecord>(
+  records: readonly R[],
+  shownSets: ShownSets,
+): readonly R[] {
+  if (MARKER_KINDS.every((kind) => shownSets[kind].shownCount === shownSets[kind].total)) return records;
+  return records.filter((record) => !isHidden(shownSets, markerIdOf(record)));
 }

@@ -1,7 +1,7 @@
 import sameContent from 'fast-deep-equal';
 
 import { applyAction, type VisibilityAction } from './actions';
-import type { Sights } from './sight';
+import type { ShownSets } from './shownSet';
 import type { Visibility } from './view';
 
 export interface VisibilityHistory {
@@ -21,9 +21,9 @@ export function historyFrom(present: Visibility): VisibilityHistory {
 export function withAction(
   history: VisibilityHistory,
   action: VisibilityAction,
-  sights: Sights,
+  shownSets: ShownSets,
 ): VisibilityHistory {
-  const present = applyAction(history.present, action, sights);
+  const present = applyAction(history.present, action, shownSets);
   if (sameContent(present, history.present)) return history;
   const typingIn =
     action.type === 'filters' && action.typed ? `${action.kind} ${Object.keys(action.patch)}` : null;

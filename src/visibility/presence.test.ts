@@ -1,4 +1,4 @@
-import { blankMedia } from '@/geology/media';
+import { blankMedia } from '@/records/kinds/media';
 import { loggedProject, saveDomain, saveSample } from '@test/support/samples';
 import { Viewer } from '@test/support/viewer';
 

@@ -121,27 +121,27 @@ test('shown sets and counts agree with a naive evaluation, undo is exact, and no
       const states = [];
 
       for (const action of steps) {
-        const [before, sightsBefore] = [viewer.history, viewer.sights];
+        const [before, shownSetsBefore] = [viewer.history, viewer.shownSets];
         viewer.do(action);
         if (viewer.history !== before) states.push(JSON.stringify(before.present));
 
         for (const kind of KINDS) {
-          const sight = viewer.sights[kind];
+          const shownSet = viewer.shownSets[kind];
           const own = markers.filter((marker) => marker.kind === kind);
-          const shown = own.filter((marker) => naivelyShown(marker, sight.choices));
+          const shown = own.filter((marker) => naivelyShown(marker, shownSet.choices));
           expect(viewer.shown(kind)).toEqual(shown.map(({ id }) => id));
-          expect(sight.shownCount).toBe(shown.length);
+          expect(shownSet.shownCount).toBe(shown.length);
           for (const key of GROUP_KEYS[kind]) {
-            for (const row of sight.rowsOf(groupOf(kind, key))) {
+            for (const row of shownSet.rowsOf(groupOf(kind, key))) {
               const count = (list) =>
                 list.filter((marker) => valuesOf(marker, key).includes(row.value)).length;
               expect([row.shownCount, row.total]).toEqual([count(shown), count(own)]);
             }
           }
           for (const { id } of own) {
-            const isShown = sight.isShown(id);
-            expect(promised(action, id, sightsBefore[kind].isShown(id))).not.toBe(!isShown);
-            expect(sight.reasonsFor(id, 'm').length > 0).toBe(!isShown || sight.isPinned(id));
+            const isShown = shownSet.isShown(id);
+            expect(promised(action, id, shownSetsBefore[kind].isShown(id))).not.toBe(!isShown);
+            expect(shownSet.reasonsFor(id, 'm').length > 0).toBe(!isShown || shownSet.isPinned(id));
           }
         }
       }

@@ -2,7 +2,7 @@
 // records show by default. It is never part of a record, and so never an edit.
 import { z } from 'zod';
 
-import type { Hole, Point } from '@/geology/records';
+import type { Hole, Point } from '@/records/register';
 
 export const MARKER_KINDS = ['point', 'hole'] as const;
 export type MarkerKind = (typeof MARKER_KINDS)[number];

@@ -1,5 +1,5 @@
 import { holeFields, pointFields, runFields } from '@test/support/fields';
-import { memoryProject, memoryShelf } from '@test/support/projects';
+import { memoryProject, memoryLibrary } from '@test/support/projects';
 import { groupOf, Viewer } from '@test/support/viewer';
 
 import { savedViewInUse } from './actions';
@@ -49,7 +49,7 @@ test('a record with several values shows while any of them is on', () => {
   viewer.do({ type: 'value', kind: 'point', group: structureType, value: 'joint', on: false });
   expect(viewer.shown('point')).toEqual(['P1', 'P3', 'P4']);
   viewer.do({ type: 'value', kind: 'point', group: structureType, value: 'vein', on: false });
-  expect(viewer.sights.point.reasonsFor('P1', 'm')).toEqual(['Structure type Joint, Vein']);
+  expect(viewer.shownSets.point.reasonsFor('P1', 'm')).toEqual(['Structure type Joint, Vein']);
 });
 
 test('"only this" stores what is hidden, so a new code shows', async () => {
@@ -62,7 +62,7 @@ test('"only this" stores what is hidden, so a new code shows', async () => {
 test('a value stays listed while it is off, and "(none)" comes last', async () => {
   viewer.do({ type: 'value', kind: 'point', group: lithology, value: 'XX', on: false });
   await project.remove('P3');
-  expect(viewer.sights.point.rowsOf(lithology)).toEqual([
+  expect(viewer.shownSets.point.rowsOf(lithology)).toEqual([
     { value: 'GRT', label: 'GRT Granite', on: true, shownCount: 2, total: 2 },
     { value: 'XX', label: 'XX', on: false, shownCount: 0, total: 0 },
     { value: '', label: '(none)', on: true, shownCount: 1, total: 1 },
@@ -93,7 +93,7 @@ describe('recent days', () => {
 
   beforeEach(async () => {
     let now;
-    project = await memoryProject({}, memoryShelf({ now: () => now ?? new Date(2026, 0, 1) }));
+    project = await memoryProject({}, memoryLibrary({ now: () => now ?? new Date(2026, 0, 1) }));
     const logged = { A: [1, 24, 23, 59], B: [1, 25, 0, 0], C: [2, 3, 0, 5], D: [2, 4, 9, 0] };
     for (const [name, time] of Object.entries(logged)) {
       now = new Date(2026, ...time);
@@ -111,7 +111,7 @@ describe('recent days', () => {
     expect(viewer.shown('point')).toEqual(['C']);
     viewer.today = '2026-03-04';
     expect(viewer.shown('point')).toEqual(['D']);
-    expect(viewer.sights.point.reasonsFor('C', 'm')).toEqual(['Filter: Logged today']);
+    expect(viewer.shownSets.point.reasonsFor('C', 'm')).toEqual(['Filter: Logged today']);
   });
 
   test('and typed days replace each other', () => {
@@ -145,7 +145,7 @@ test('a new run moves its hole between groups', async () => {
   viewer.do({ type: 'onlyValue', kind: 'hole', group: groupOf('hole', 'loggingState'), value: 'noRuns' });
   expect(viewer.shown('hole')).toEqual(['H3']);
   await project.save('run', 'new', runFields('H3', 0, 3));
-  expect(viewer.sights.hole.reasonsFor('H3', 'm')).toEqual(['Logging state Partly logged']);
+  expect(viewer.shownSets.hole.reasonsFor('H3', 'm')).toEqual(['Logging state Partly logged']);
 });
 
 describe('a pin', () => {
@@ -161,7 +161,7 @@ describe('a pin', () => {
   test('reveals one record against the switch, groups and filters, and its reasons stay known', () => {
     viewer.do({ type: 'filters', kind: 'point', patch: { text: 'zzz' } });
     expect(viewer.shown('point')).toEqual(['P1']);
-    expect(viewer.sights.point.reasonsFor('P1', 'm')).toEqual([
+    expect(viewer.shownSets.point.reasonsFor('P1', 'm')).toEqual([
       'Lithology GRT',
       'Filter: Text "zzz"',
       'Points off',
@@ -174,9 +174,9 @@ describe('a pin', () => {
     { type: 'showAll' },
     { type: 'useView', id: 'v' },
   ])('ends with %j', (action) => {
-    expect(viewer.sights.point.isPinned('P1')).toBe(true);
+    expect(viewer.shownSets.point.isPinned('P1')).toBe(true);
     viewer.do(action);
-    expect(viewer.sights.point.choices.pinnedIds).toEqual([]);
+    expect(viewer.shownSets.point.choices.pinnedIds).toEqual([]);
   });
 });
 

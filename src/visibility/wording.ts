@@ -1,9 +1,9 @@
 // What the visibility controls say about their state.
-import { sameName } from '@/geology/names';
-import { countText } from '@/geology/wording';
+import { sameName } from '@/util/names';
+import { countText } from '@/util/wording';
 
 import { type Group, NO_VALUE } from './groups';
-import type { Sight } from './sight';
+import type { ShownSet } from './shownSet';
 import type { SavedView } from './view';
 
 /** "28 / 40" */
@@ -12,9 +12,9 @@ export function shareText({ shownCount, total }: { shownCount: number; total: nu
 }
 
 /** "Only GRT", "BAS off", "3 of 30 off". Null for a group that hides nothing, which is not counted at all. */
-export function groupSummary(sight: Sight, group: Group): string | null {
-  if (!sight.choices.hiddenValues[group.key]?.length) return null;
-  const rows = sight.rowsOf(group);
+export function groupSummary(shownSet: ShownSet, group: Group): string | null {
+  if (!shownSet.choices.hiddenValues[group.key]?.length) return null;
+  const rows = shownSet.rowsOf(group);
   const on = rows.filter((row) => row.on);
   const off = rows.filter((row) => !row.on);
   const nameOf = ([{ value, label }]: typeof rows): string =>
@@ -25,9 +25,9 @@ export function groupSummary(sight: Sight, group: Group): string | null {
 }
 
 /** What neither a group nor a filter accounts for. Empty where there is none. */
-export function singledOutText(sight: Sight): string {
-  const hidden = sight.choices.hiddenIds.filter((id) => sight.has(id)).length;
-  const pinned = sight.choices.pinnedIds.filter((id) => sight.isPinned(id)).length;
+export function singledOutText(shownSet: ShownSet): string {
+  const hidden = shownSet.choices.hiddenIds.filter((id) => shownSet.has(id)).length;
+  const pinned = shownSet.choices.pinnedIds.filter((id) => shownSet.isPinned(id)).length;
   return [
     hidden > 0 && `${countText(hidden)} hidden by ${hidden === 1 ? 'its' : 'their'} own eye`,
     pinned > 0 && `${countText(pinned)} pinned`,

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { anchorOf } from '@/screens/manual/anchors';
+import { anchorOf } from '@/screens/help/manual/anchors';
 
 const inManual = (name) => path.join(__dirname, '../../docs/manual', name);
 const pages = readdirSync(inManual('.')).filter((name) => name.endsWith('.md'));

@@ -1,10 +1,10 @@
 import { applyMerge, planMerge } from '@/exchange/archive/merge';
 import { writeProjectArchive } from '@/exchange/archive/projectArchive';
 import { readArchive } from '@/exchange/archive/readArchive';
-import { noteExport } from '@/storage/exportLog';
-import { bytesSource } from '@/storage/projectFiles';
+import { bytesSource } from '@/storage/media/projectFiles';
+import { noteExport } from '@/storage/project/exportLog';
 
-import { memoryShelf } from './projects';
+import { memoryLibrary } from './projects';
 
 export async function exported(project, scope: 'full' | 'database' = 'full') {
   const { parts, versions } = await writeProjectArchive(project, scope);
@@ -22,9 +22,9 @@ export const send = async (from, to) => merged(await exported(from), to);
 
 /** The project on another device. */
 export async function cloned(project, device, now = () => new Date()) {
-  const shelf = memoryShelf({ device, now });
-  await send(project, shelf);
-  return shelf.open(project.id);
+  const library = memoryLibrary({ device, now });
+  await send(project, library);
+  return library.open(project.id);
 }
 
 export const versionsOf = (project) =>

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { FileStore } from '@/storage/fileStore';
+import type { FileStore } from '@/storage/files/fileStore';
 
 /** Files in memory, on a disk that can fill up or lose power after any number of bytes. */
 export class MemoryFiles implements FileStore {

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { BLANK_PROJECT, type ProjectFields } from '@/geology/project';
-import { ProjectShelf } from '@/storage/projectShelf';
+import { BLANK_PROJECT, type ProjectFields } from '@/records/kinds/project';
+import { ProjectLibrary } from '@/storage/project/projectLibrary';
 
 import { MemoryFiles } from './memoryFiles';
 
-export function memoryShelf({ files = new MemoryFiles(), device = 'phone-1', now = () => new Date() } = {}) {
-  return new ProjectShelf(files, {
+export function memoryLibrary({
+  files = new MemoryFiles(),
+  device = 'phone-1',
+  now = () => new Date(),
+} = {}) {
+  return new ProjectLibrary(files, {
     deviceId: `id-${device}`,
     deviceName: () => device,
     now,
@@ -14,11 +18,11 @@ export function memoryShelf({ files = new MemoryFiles(), device = 'phone-1', now
   });
 }
 
-export function memoryProject(fields: Partial<ProjectFields> = {}, shelf = memoryShelf()) {
-  return shelf.create({ ...BLANK_PROJECT, name: 'Test', ...fields });
+export function memoryProject(fields: Partial<ProjectFields> = {}, library = memoryLibrary()) {
+  return library.create({ ...BLANK_PROJECT, name: 'Test', ...fields });
 }
 
 /** The project as it opens from what is on its disk now. */
 export function reopened(project) {
-  return new ProjectShelf(project.files.copy(), project.author).open(project.id);
+  return new ProjectLibrary(project.files.copy(), project.author).open(project.id);
 }

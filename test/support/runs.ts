@@ -1,5 +1,5 @@
-import type { RunFields } from '@/geology/run';
-import { blankRun } from '@/geology/runForm';
+import { blankRun } from '@/geology/intervals/runs/runForm';
+import type { RunFields } from '@/records/kinds/run';
 
 type Three = [(number | null)?, (number | null)?, (number | null)?];
 

@@ -1,5 +1,5 @@
-import { blankDomain } from '@/geology/domainForm';
-import { blankSample } from '@/geology/sampleForm';
+import { blankDomain } from '@/geology/intervals/domains/domainForm';
+import { blankSample } from '@/geology/samples/sampleForm';
 
 import { holeFields, pointFields, runFields } from './fields';
 import { memoryProject } from './projects';

@@ -1,5 +1,5 @@
-import type { Hole, Structure } from '@/geology/records';
-import { blankStructure } from '@/geology/structureForm';
+import { blankStructure } from '@/geology/structures/structureForm';
+import type { Hole, Structure } from '@/records/register';
 
 /** Degrees between two directions, the short way round. */
 export function turnBetween(aDeg: number, bDeg: number): number {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { exportTable } from '@/exchange/tables/exportTable';
-import { applyImport, planImport } from '@/exchange/tables/importPlan';
+import { applyImport, planImport } from '@/exchange/tables/importing/importPlan';
 import { EXPORT_TABLES } from '@/exchange/tables/register';
 
 export function tableFile(content: string | Uint8Array, name = 'table.csv') {

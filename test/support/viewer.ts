@@ -1,6 +1,6 @@
 import { GROUPS } from '@/visibility/groups';
 import { historyFrom, undone, withAction } from '@/visibility/history';
-import { sightOf } from '@/visibility/sight';
+import { shownSetOf } from '@/visibility/shownSet';
 import { FIRST_VISIBILITY } from '@/visibility/view';
 
 export const groupOf = (kind, key) => GROUPS[kind].find((group) => group.key === key);
@@ -13,17 +13,17 @@ export class Viewer {
 
   constructor(private readonly project) {}
 
-  get sights() {
-    const sight = (kind) =>
-      sightOf(this.project, kind, this.history.present.view.choices[kind], {
+  get shownSets() {
+    const shownSet = (kind) =>
+      shownSetOf(this.project, kind, this.history.present.view.choices[kind], {
         here: this.here,
         today: this.today,
       });
-    return { point: sight('point'), hole: sight('hole') };
+    return { point: shownSet('point'), hole: shownSet('hole') };
   }
 
   do(...actions) {
-    for (const action of actions) this.history = withAction(this.history, action, this.sights);
+    for (const action of actions) this.history = withAction(this.history, action, this.shownSets);
   }
 
   undo() {
@@ -31,6 +31,6 @@ export class Viewer {
   }
 
   shown(kind) {
-    return this.sights[kind].shownMarkers().map((marker) => marker.id);
+    return this.shownSets[kind].shownMarkers().map((marker) => marker.id);
   }
 }

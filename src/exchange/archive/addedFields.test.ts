@@ -1,8 +1,8 @@
-import { blankMedia } from '@/geology/media';
-import { fieldsOf } from '@/geology/records';
+import { blankMedia } from '@/records/kinds/media';
+import { fieldsOf } from '@/records/register';
 import { cloned, merged, send } from '@test/support/archives';
 import { holeFields } from '@test/support/fields';
-import { memoryProject, memoryShelf, reopened } from '@test/support/projects';
+import { memoryProject, memoryLibrary, reopened } from '@test/support/projects';
 
 import { writeArchive } from './writeArchive';
 
@@ -36,9 +36,9 @@ test('a later release’s fields pass through a merge, an edit and an export', a
 test('a field that the first release dropped comes back from any archive that has it', async () => {
   const a = await withTray();
   const stripped = await exportedWithoutTray(await cloned(a, 'old-2'));
-  const shelf = memoryShelf({ device: 'phone-3' });
-  await merged(stripped, shelf);
-  const c = await shelf.open(a.id);
+  const library = memoryLibrary({ device: 'phone-3' });
+  await merged(stripped, library);
+  const c = await library.open(a.id);
   expect((await send(a, c)).counts).toMatchObject({ updated: 1, conflicting: 0 });
   for (const project of [a, c]) {
     expect((await merged(stripped, project)).versions).toEqual([]);

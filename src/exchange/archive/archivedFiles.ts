@@ -1,7 +1,7 @@
 // A project's files on their way into an archive, and how they are shared among its parts.
-import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex } from '@/storage/fileStore';
-import { type OnProgress, pacer } from '@/storage/pacing';
-import { hashOf } from '@/storage/projectFiles';
+import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex } from '@/storage/files/fileStore';
+import { hashOf } from '@/storage/media/projectFiles';
+import { type OnProgress, progressTicker } from '@/util/progress';
 
 interface ArchivedFile {
   file: string;
@@ -20,10 +20,10 @@ export async function checkedFiles(
   listed: readonly string[],
   onProgress: OnProgress,
 ): Promise<ArchivedFile[]> {
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   const present: ArchivedFile[] = [];
   for (const [done, file] of listed.entries()) {
-    await pace(done, listed.length);
+    await tick(done, listed.length);
     const path = `${folder}/${file}`;
     const size = await files.sizeOf(path);
     if (size === null) continue;
@@ -35,12 +35,13 @@ export async function checkedFiles(
   return present;
 }
 
-export function sharesOf(files: readonly ArchivedFile[], roomBytes: number): ArchivedFile[][] {
+export function sharesOf(files: readonly ArchivedFile[], capacityBytes: number): ArchivedFile[][] {
   const shares: ArchivedFile[][] = [[]];
   let usedBytes = 0;
   for (const file of files) {
-    if (file.size > roomBytes) throw new Error(`${file.file} is too large for an archive, which holds 4 GB.`);
-    if (usedBytes + file.size > roomBytes || shares[shares.length - 1].length === FILES_PER_PART) {
+    if (file.size > capacityBytes)
+      throw new Error(`${file.file} is too large for an archive, which holds 4 GB.`);
+    if (usedBytes + file.size > capacityBytes || shares[shares.length - 1].length === FILES_PER_PART) {
       shares.push([]);
       usedBytes = 0;
     }

@@ -1,17 +1,17 @@
 // The sides of a conflict, field by field, in the words and the unit of the forms.
 import sameContent from 'fast-deep-equal';
 
-import { CODE_FIELDS, type CodeField } from '@/geology/code';
-import { codeWithLabel } from '@/geology/codeLists';
-import { FRACTURE_CLASSES } from '@/geology/domain';
-import { SAMPLE_TYPE_LABELS } from '@/geology/labSample';
-import { BUILT_IN_STYLES } from '@/geology/markerStyle';
-import { type AnyRecord, fieldsOf } from '@/geology/records';
+import { codeWithLabel } from '@/geology/codes/codeLists';
 import { recordTitle } from '@/geology/recordTitle';
-import { STRUCTURE_TYPE_LABELS } from '@/geology/structure';
-import { lengthLabel, type LengthUnit } from '@/geology/units';
-import { capitalised } from '@/geology/wording';
-import type { OpenProject } from '@/storage/openProject';
+import { CODE_FIELDS, type CodeField } from '@/records/kinds/code';
+import { FRACTURE_CLASSES } from '@/records/kinds/domain';
+import { BUILT_IN_STYLES } from '@/records/kinds/markerStyle';
+import { SAMPLE_TYPE_LABELS } from '@/records/kinds/sample';
+import { STRUCTURE_TYPE_LABELS } from '@/records/kinds/structure';
+import { type AnyRecord, fieldsOf } from '@/records/register';
+import type { OpenProject } from '@/storage/project/openProject';
+import { lengthLabel, type LengthUnit } from '@/util/units';
+import { capitalised } from '@/util/wording';
 
 interface ComparedField {
   label: string;

@@ -1,10 +1,10 @@
 // An archive's files on their way into a project's folder, each checked against the hash in its name.
-import { type AnyRecord, filesOf } from '@/geology/records';
-import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex, writeWhole } from '@/storage/fileStore';
-import { type OnProgress, pacer } from '@/storage/pacing';
-import { hashOf } from '@/storage/projectFiles';
-import { checkRoom } from '@/storage/room';
-import { streamHash } from '@/storage/streamHash';
+import { type AnyRecord, filesOf } from '@/records/register';
+import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex, writeWhole } from '@/storage/files/fileStore';
+import { checkFreeSpace } from '@/storage/files/freeSpace';
+import { streamHash } from '@/storage/files/streamHash';
+import { hashOf } from '@/storage/media/projectFiles';
+import { type OnProgress, progressTicker } from '@/util/progress';
 
 import type { ZipEntry } from '../zip/readZip';
 import { type Archive, damaged } from './readArchive';
@@ -54,9 +54,9 @@ export async function copyFiles(
   onProgress?: OnProgress,
 ): Promise<void> {
   const totalBytes = entries.reduce((sum, { size }) => sum + size, 0);
-  checkRoom(totalBytes, await files.freeBytes());
+  checkFreeSpace(totalBytes, await files.freeBytes());
   const buffer = new Uint8Array(Math.min(totalBytes, MOST_HASHED_WHOLE_BYTES));
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   const copied: string[] = [];
   let doneBytes = 0;
   try {
@@ -67,7 +67,7 @@ export async function copyFiles(
         const take = async (bytes: Uint8Array): Promise<void> => {
           await hash.add(bytes);
           await write(bytes);
-          await pace((doneBytes += bytes.length), totalBytes);
+          await tick((doneBytes += bytes.length), totalBytes);
         };
         await entry.stream(take, { skipChecksum: true });
         if ((await hash.finish()) !== hashOf(entry.name))

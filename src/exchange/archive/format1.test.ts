@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { merged, versionsOf } from '@test/support/archives';
 import { MemoryFiles } from '@test/support/memoryFiles';
-import { memoryShelf } from '@test/support/projects';
+import { memoryLibrary } from '@test/support/projects';
 
 const ROOT = 'test/fixtures/format-1';
 
@@ -11,11 +11,11 @@ test('a format 1 project and its archive open with the same records', async () =
   for (const path of fs.readdirSync(ROOT, { recursive: true }) as string[])
     if (fs.statSync(`${ROOT}/${path}`).isFile())
       files.contents.set(path.replaceAll('\\', '/'), fs.readFileSync(`${ROOT}/${path}`));
-  const shelf = memoryShelf();
-  const plan = await merged(await files.readBytes('archive.zip'), shelf);
+  const library = memoryLibrary();
+  const plan = await merged(await files.readBytes('archive.zip'), library);
   const [stored, imported] = [
-    await memoryShelf({ files }).open(plan.projectId),
-    await shelf.open(plan.projectId),
+    await memoryLibrary({ files }).open(plan.projectId),
+    await library.open(plan.projectId),
   ];
   expect(versionsOf(imported)).toEqual(versionsOf(stored));
   expect(imported.allHeads()).toEqual(stored.allHeads());

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PROJECT_FILE } from '@/geology/media';
+import { PROJECT_FILE } from '@/records/kinds/media';
 
 export const MANIFEST = 'archive.json';
 export const VIEW = 'view.json';

@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 
 import { z } from 'zod';
-import { blankMedia } from '@/geology/media';
-import { fieldsOf } from '@/geology/records';
-import { countUnexported } from '@/storage/exportLog';
-import { addProjectFile, bytesSource } from '@/storage/projectFiles';
-import { countPurgeable, purgeDeleted } from '@/storage/purge';
-import { SideFile } from '@/storage/sideFile';
+import { blankMedia } from '@/records/kinds/media';
+import { fieldsOf } from '@/records/register';
+import { SidecarFile } from '@/storage/files/sidecarFile';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
+import { countUnexported } from '@/storage/project/exportLog';
+import { countPurgeable, purgeDeleted } from '@/storage/project/purge';
 import { FIRST_VISIBILITY, NOTHING_HIDDEN } from '@/visibility/view';
 
 import { cloned, exported, merged, send, versionsOf } from '@test/support/archives';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
-import { memoryProject, memoryShelf, reopened } from '@test/support/projects';
+import { memoryProject, memoryLibrary, reopened } from '@test/support/projects';
 import { withArrivingMarkers } from './projectArchive';
 import { findingsOf, separateCopy } from './review';
 
@@ -109,7 +109,7 @@ test('a deletion travels, and a third device does not bring the record back', as
   expect((await send(a, b)).counts.deleted).toBe(1);
   await send(c, b);
   expect(b.all('point')).toEqual([]);
-  expect((await send(a, memoryShelf())).counts).toMatchObject({ new: 2, identical: 0, deleted: 0 });
+  expect((await send(a, memoryLibrary())).counts).toMatchObject({ new: 2, identical: 0, deleted: 0 });
 });
 
 test('an edit outlives a deletion, flagged, and an edited hole keeps its runs', async () => {
@@ -201,7 +201,7 @@ test('another project merges in without its settings', async () => {
 
 test('merging into another project twice, and back again, makes no copy and no conflict', async () => {
   const [a] = await team();
-  const other = await memoryProject({ name: 'Other' }, memoryShelf({ device: 'tablet-2' }));
+  const other = await memoryProject({ name: 'Other' }, memoryLibrary({ device: 'tablet-2' }));
   await send(a, other);
   expect((await send(a, other)).versions).toEqual([]);
   await edit(other, 'second');
@@ -272,7 +272,7 @@ test('three devices with wrong clocks end with the same versions, and lose no ed
       if (action === 'delete') await device.remove(`p${which}`);
       if (action === 'deleteHole') await device.remove('h');
       if (action === 'hide')
-        await new SideFile(device.files, `${device.folder}/visibility`, z.any()).write(hiding(['p']));
+        await new SidecarFile(device.files, `${device.folder}/visibility`, z.any()).write(hiding(['p']));
       if (action === 'merge') await send(devices[which], device);
     }
     const archives: Uint8Array[] = [];

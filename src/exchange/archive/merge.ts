@@ -1,12 +1,12 @@
 // A merge is the union of both sides' versions, less those that another replaces. It writes no
 // version of its own and reads no clock, so archives give the same result in any order.
-import type { AnyRecord } from '@/geology/records';
-import { refilled, saySame, withVersion } from '@/geology/versions';
-import { withFieldsOf } from '@/storage/addedFields';
-import type { OpenProject } from '@/storage/openProject';
-import { type OnProgress, pacer, stage } from '@/storage/pacing';
-import { folderOf, type ProjectShelf } from '@/storage/projectShelf';
-import { RecordIndex } from '@/storage/recordIndex';
+import type { AnyRecord } from '@/records/register';
+import { refilled, haveSameContent, withVersion } from '@/records/versions';
+import { withFieldsOf } from '@/storage/project/addedFields';
+import type { OpenProject } from '@/storage/project/openProject';
+import { folderOf, type ProjectLibrary } from '@/storage/project/projectLibrary';
+import { RecordIndex } from '@/storage/project/recordIndex';
+import { type OnProgress, progressTicker, stage } from '@/util/progress';
 
 import type { ZipEntry } from '../zip/readZip';
 import { copyFiles, filesToCopy } from './copyFiles';
@@ -20,7 +20,7 @@ export interface MergePlan {
   newIds: Set<string>;
   versions: AnyRecord[];
   files: ZipEntry[];
-  into: OpenProject | ProjectShelf;
+  into: OpenProject | ProjectLibrary;
   projectId: string;
   /** Null for a project that is new to this device. */
   project: OpenProject | null;
@@ -40,7 +40,7 @@ function outcomeOf(
   if (after.disputeOf(id) && !is?.deletedWith && (changed || !before.disputeOf(id))) return 'conflicting';
   if (!is) return was ? 'deleted' : before.latest(kind, id) ? 'identical' : null;
   if (!was) return 'new';
-  return was === is || saySame(was, is) ? 'identical' : 'updated';
+  return was === is || haveSameContent(was, is) ? 'identical' : 'updated';
 }
 
 /** What to store of an arriving version, given this device's heads of its record. Null if it brings nothing. */
@@ -71,7 +71,7 @@ function neededBack(
   const theirs = new RecordIndex();
   theirs.add(incoming);
   const needed = new Set<string | undefined>(
-    wanted.flatMap((version) => (version.deleted ? [] : theirs.lineOf(version).map(({ id }) => id))),
+    wanted.flatMap((version) => (version.deleted ? [] : theirs.withAncestors(version).map(({ id }) => id))),
   );
   return markers
     .filter(({ id, deletedWith }) => needed.has(id) || needed.has(deletedWith))
@@ -85,7 +85,7 @@ function neededBack(
  */
 export async function planMerge(
   archive: Archive,
-  into: OpenProject | ProjectShelf,
+  into: OpenProject | ProjectLibrary,
   onProgress?: OnProgress,
   wantedBack: readonly AnyRecord[] = [],
 ): Promise<MergePlan> {
@@ -95,11 +95,11 @@ export async function planMerge(
   const incoming = archive.versions
     .filter(({ kind, id }) => kind !== 'project' || id === projectId)
     .map((version) => (version.projectId === projectId ? version : { ...version, projectId }));
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
 
   const news: AnyRecord[] = [];
   for (const [done, version] of incoming.entries()) {
-    if (done % VERSIONS_AT_ONCE === 0) await pace(done, 3 * incoming.length);
+    if (done % VERSIONS_AT_ONCE === 0) await tick(done, 3 * incoming.length);
     if ((before.find(version.id) ?? version).kind !== version.kind)
       throw new Error('The archive is damaged: two different records share an id. Export it again.');
     const fresh = newsIn(version, before.headsOf(version.kind, version.id));
@@ -111,7 +111,7 @@ export async function planMerge(
   const all = before.allHeads().concat(versions);
   for (let done = 0; done < all.length; done += VERSIONS_AT_ONCE) {
     after.add(all.slice(done, done + VERSIONS_AT_ONCE));
-    await pace(all.length + done, 3 * all.length);
+    await tick(all.length + done, 3 * all.length);
   }
   after.review();
 
@@ -119,7 +119,7 @@ export async function planMerge(
   const changedIds = new Set(news.map(({ id }) => id));
   const [seen, newIds] = [new Set<string>(), new Set<string>()];
   for (const [done, version] of incoming.entries()) {
-    if (done % VERSIONS_AT_ONCE === 0) await pace(2 * incoming.length + done, 3 * incoming.length);
+    if (done % VERSIONS_AT_ONCE === 0) await tick(2 * incoming.length + done, 3 * incoming.length);
     if (version.kind === 'device' || seen.has(version.id)) continue;
     seen.add(version.id);
     const outcome = outcomeOf(version, changedIds.has(version.id), before, after);
@@ -148,5 +148,5 @@ export async function applyMerge(
   if (!('index' in into)) return into.receive(projectId, versions, addFiles, stage(onProgress, split, 1));
   await addFiles();
   // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
-  await into.takeIn(versions, stage(onProgress, split, 1));
+  await into.addVersions(versions, stage(onProgress, split, 1));
 }

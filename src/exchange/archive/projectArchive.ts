@@ -1,11 +1,11 @@
 // A whole project's archive, with the view that travels in it.
 import { z } from 'zod';
 
-import { FIRST_VIEW, layerViewSchema } from '@/mapping/layerView';
-import type { ArchiveScope } from '@/storage/exportLog';
-import type { OpenProject } from '@/storage/openProject';
-import type { OnProgress } from '@/storage/pacing';
-import { SideFile } from '@/storage/sideFile';
+import { FIRST_VIEW, layerViewSchema } from '@/mapping/layers/layerView';
+import { SidecarFile } from '@/storage/files/sidecarFile';
+import type { ArchiveScope } from '@/storage/project/exportLog';
+import type { OpenProject } from '@/storage/project/openProject';
+import type { OnProgress } from '@/util/progress';
 import {
   type Choices,
   FIRST_VISIBILITY,
@@ -27,7 +27,7 @@ export async function writeProjectArchive(
   onProgress?: OnProgress,
 ): Promise<WrittenArchive & Pick<ArchiveOrder, 'versions'>> {
   const stored = (name: string): Promise<unknown> =>
-    new SideFile(project.files, `${project.folder}/${name}`, z.unknown()).read();
+    new SidecarFile(project.files, `${project.folder}/${name}`, z.unknown()).read();
   const view = carriedViewSchema.parse({
     visibility: await stored('visibility'),
     layers: await stored('layers'),

@@ -3,13 +3,13 @@ import { createHash } from 'node:crypto';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { blankMedia } from '@/geology/media';
-import { writeFile } from '@/storage/fileStore';
-import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+import { blankMedia } from '@/records/kinds/media';
+import { writeFile } from '@/storage/files/fileStore';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
 
 import { cloned, exported, merged } from '@test/support/archives';
 import { pointFields } from '@test/support/fields';
-import { memoryProject, memoryShelf } from '@test/support/projects';
+import { memoryProject, memoryLibrary } from '@test/support/projects';
 import { writeArchive } from './writeArchive';
 
 async function pair() {
@@ -62,10 +62,10 @@ test('a full disk is named before anything is copied', async () => {
 
 test('a project that does not fit leaves nothing on the device', async () => {
   const [a] = await pair();
-  const shelf = memoryShelf();
-  Object.assign(shelf.files, { fault: 'full', budget: 30_100 });
-  await expect(merged(await exported(a), shelf)).rejects.toThrow('no space');
-  expect(await shelf.files.list('projects')).toEqual([]);
+  const library = memoryLibrary();
+  Object.assign(library.files, { fault: 'full', budget: 30_100 });
+  await expect(merged(await exported(a), library)).rejects.toThrow('no space');
+  expect(await library.files.list('projects')).toEqual([]);
 });
 
 test('a video too large to hold in memory is checked as it streams', async () => {
@@ -84,7 +84,7 @@ test('an archive’s space is freed a day later, when a project is opened', asyn
   const [a] = await pair();
   const keptAfter = async (hours) => {
     const files = (a.files as any).copy();
-    await memoryShelf({ files, now: () => new Date(Date.now() + hours * 3600e3) }).open(a.id);
+    await memoryLibrary({ files, now: () => new Date(Date.now() + hours * 3600e3) }).open(a.id);
     return (await files.list('outbox')).length;
   };
   expect([await keptAfter(23), await keptAfter(25)]).toEqual([1, 0]);

@@ -1,12 +1,12 @@
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
-import { envelopeSchema } from '@/geology/envelope';
-import { PROJECT_FILE } from '@/geology/media';
-import { type AnyRecord, filesOf, KINDS, RECORD_SCHEMAS } from '@/geology/records';
-import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/format';
-import { type OnProgress, pacer } from '@/storage/pacing';
-import { afterArrival, type ByteSource } from '@/storage/projectFiles';
+import { envelopeSchema } from '@/records/envelope';
+import { PROJECT_FILE } from '@/records/kinds/media';
+import { type AnyRecord, filesOf, KINDS, RECORD_SCHEMAS } from '@/records/register';
+import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/files/format';
+import { afterArrival, type ByteSource } from '@/storage/media/projectFiles';
+import { type OnProgress, progressTicker } from '@/util/progress';
 
 import { NotZipError, readZip, type ZipEntry } from '../zip/readZip';
 import { MANIFEST, type Manifest, manifestSchema, recordsEntry, VIEW } from './manifest';
@@ -68,7 +68,7 @@ export async function readArchive(source: ByteSource, onProgress?: OnProgress): 
   if (!manifest) throw damaged(`${MANIFEST} cannot be read`);
   const files = new Map(manifest.files.map((file) => [file, entryOf(file)]));
 
-  const pace = pacer(progress);
+  const tick = progressTicker(progress);
   const versions: AnyRecord[] = [];
   for (let place = 0; place < manifest.recordEntries; place++) {
     const name = recordsEntry(place);
@@ -76,7 +76,7 @@ export async function readArchive(source: ByteSource, onProgress?: OnProgress): 
     if (!Array.isArray(values)) throw damaged(`${name} cannot be read`);
     for (const [done, value] of values.entries()) {
       versions.push(versionOf(value, name));
-      if (done % 128 === 0) await pace(place + done / values.length, manifest.recordEntries);
+      if (done % 128 === 0) await tick(place + done / values.length, manifest.recordEntries);
     }
   }
   const hasSettings = versions.some(

@@ -1,14 +1,14 @@
 // What needs a person's eye after a merge: disputes, and records that break a rule together.
-import { DISPUTE_LABELS } from '@/geology/dispute';
-import { type IntervalFault, intervalFaultLabel, intervalFaults } from '@/geology/intervals';
-import { namesakes } from '@/geology/names';
-import { type AnyRecord, KINDS } from '@/geology/records';
-import { blocksSaving, runFlagLabel, runFlags } from '@/geology/runFlags';
-import { depthFaults } from '@/geology/sampleChecks';
-import { structureFlags } from '@/geology/structureChecks';
-import type { LengthUnit } from '@/geology/units';
-import { type Change, changeOf } from '@/storage/author';
-import type { OpenProject } from '@/storage/openProject';
+import { type IntervalFault, intervalFaultLabel, intervalFaults } from '@/geology/intervals/intervals';
+import { blocksSaving, runFlagLabel, runFlags } from '@/geology/intervals/runs/runFlags';
+import { depthFaults } from '@/geology/samples/sampleChecks';
+import { structureFlags } from '@/geology/structures/structureChecks';
+import { DISPUTE_LABELS } from '@/records/dispute';
+import { type AnyRecord, KINDS } from '@/records/register';
+import { type Change, changeOf } from '@/storage/project/author';
+import type { OpenProject } from '@/storage/project/openProject';
+import { namesakes } from '@/util/names';
+import type { LengthUnit } from '@/util/units';
 
 const UNIQUELY_NAMED = KINDS.filter((kind) => ['point', 'hole', 'sample'].includes(kind));
 

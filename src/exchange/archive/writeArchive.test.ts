@@ -1,11 +1,11 @@
 import { unzipSync } from 'fflate';
 
-import { blankMedia } from '@/geology/media';
-import { writeFile } from '@/storage/fileStore';
-import { saveMedia } from '@/storage/mediaFiles';
-import { bytesSource } from '@/storage/projectFiles';
+import { blankMedia } from '@/records/kinds/media';
+import { writeFile } from '@/storage/files/fileStore';
+import { saveMedia } from '@/storage/media/mediaFiles';
+import { bytesSource } from '@/storage/media/projectFiles';
 import { cloned, exported } from '@test/support/archives';
-import { memoryProject, memoryShelf } from '@test/support/projects';
+import { memoryProject, memoryLibrary } from '@test/support/projects';
 
 import { writeProjectArchive } from './projectArchive';
 
@@ -50,17 +50,17 @@ test('saving the same photo again mends a copy that was left short', async () =>
 
 test('an archive that may still be on its way is replaced only by its like, or for room', async () => {
   let nowMs = 1.8e12;
-  const shelf = memoryShelf({ now: () => new Date((nowMs += 1000)) });
-  const [north, south] = [await memoryProject({}, shelf), await memoryProject({}, shelf)];
+  const library = memoryLibrary({ now: () => new Date((nowMs += 1000)) });
+  const [north, south] = [await memoryProject({}, library), await memoryProject({}, library)];
   const paths = [];
   const keptAfter = async (project, scope) => {
     paths.push((await writeProjectArchive(project, scope)).parts[0].path);
-    return paths.map((path) => Number(shelf.files.contents.has(path))).join('');
+    return paths.map((path) => Number(library.files.contents.has(path))).join('');
   };
   await keptAfter(north, 'full');
   expect(await keptAfter(north, 'database')).toBe('11');
   expect(await keptAfter(south, 'full')).toBe('111');
   expect(await keptAfter(north, 'full')).toBe('0111');
-  shelf.files.freeBytes = async () => ((await shelf.files.list('outbox')).length > 0 ? 0 : 1e6);
+  library.files.freeBytes = async () => ((await library.files.list('outbox')).length > 0 ? 0 : 1e6);
   expect(await keptAfter(south, 'database')).toBe('00001');
 });

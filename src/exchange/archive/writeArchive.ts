@@ -1,10 +1,10 @@
-import { type AnyRecord, filesOf } from '@/geology/records';
-import { writeWhole } from '@/storage/fileStore';
-import { asciiJson, asciiJsonLists, FORMAT_VERSION } from '@/storage/format';
-import type { OpenProject } from '@/storage/openProject';
-import { outboxFolder } from '@/storage/outbox';
-import { type OnProgress, stage } from '@/storage/pacing';
-import { checkRoom } from '@/storage/room';
+import { type AnyRecord, filesOf } from '@/records/register';
+import { newExportFolder } from '@/storage/files/exportFolder';
+import { writeWhole } from '@/storage/files/fileStore';
+import { asciiJson, asciiJsonLists, FORMAT_VERSION } from '@/storage/files/format';
+import { checkFreeSpace } from '@/storage/files/freeSpace';
+import type { OpenProject } from '@/storage/project/openProject';
+import { type OnProgress, stage } from '@/util/progress';
 
 import { MAX_UNPACKED_BYTES } from '../zip/readZip';
 import { writeZip, type ZipItem } from '../zip/writeZip';
@@ -48,8 +48,13 @@ export async function writeArchive(
   const shares = sharesOf(present, maxPartBytes - recordBytes);
   const neededBytes = present.reduce((sum, { size }) => sum + size, recordBytes * shares.length);
   const now = author.now();
-  const outbox = await outboxFolder(files, `${id}-${about.content}-${about.scope}`, neededBytes, now);
-  checkRoom(neededBytes, await files.freeBytes());
+  const exportFolder = await newExportFolder(
+    files,
+    `${id}-${about.content}-${about.scope}`,
+    neededBytes,
+    now,
+  );
+  checkFreeSpace(neededBytes, await files.freeBytes());
 
   // Deflating takes ten times as long. It pays where the archive is made small on purpose, for a thin link.
   const deflate = about.scope === 'database';
@@ -82,13 +87,13 @@ export async function writeArchive(
         })),
       ];
       const name = fileNameOf(manifest);
-      const path = `${outbox}/${name}`;
+      const path = `${exportFolder}/${name}`;
       const progress = stage(stage(onProgress, 0.2, 1), place / shares.length, (place + 1) / shares.length);
       await writeWhole(files, path, (write) => writeZip(items, write, progress));
       parts.push({ name, path });
     }
   } catch (cause) {
-    await files.remove(outbox).catch(() => undefined);
+    await files.remove(exportFolder).catch(() => undefined);
     throw cause;
   }
   return { parts, absentFiles: listed.length - present.filter(({ damaged }) => !damaged).length };

@@ -5,9 +5,9 @@ import path from 'node:path';
 
 import { strFromU8, unzipSync } from 'fflate';
 
-import { blankDomain } from '@/geology/domainForm';
-import { fieldsOf } from '@/geology/records';
-import { SAMPLE_PROJECT, sampleRecords } from '@/geology/sampleProject';
+import { DEMO_PROJECT, demoRecords } from '@/demo/demoProject';
+import { blankDomain } from '@/geology/intervals/domains/domainForm';
+import { fieldsOf } from '@/records/register';
 import { holeFields, runFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 
@@ -32,9 +32,9 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 let project;
 beforeAll(async () => {
-  project = await memoryProject(SAMPLE_PROJECT);
+  project = await memoryProject(DEMO_PROJECT);
   await project.saveAll(
-    sampleRecords({ points: 30, holes: 1, runs: 100, structures: 40, lithologies: 5 }, () => project.newId()),
+    demoRecords({ points: 30, holes: 1, runs: 100, structures: 40, lithologies: 5 }, () => project.newId()),
   );
   const [point] = project.all('point');
   await project.save('point', point.id, {

@@ -1,8 +1,8 @@
 // A KMZ carries its own icons, as Google Earth's are fetched from the network.
 import { strToU8, zlibSync } from 'fflate';
 
-import { MARKER_OUTLINES, type Outline } from '@/geology/markerShapes';
-import type { MarkerShape } from '@/geology/markerStyle';
+import { MARKER_OUTLINES, type Outline } from '@/geology/markers/markerShapes';
+import type { MarkerShape } from '@/records/kinds/markerStyle';
 
 import { joinBytes } from '../zip/writeZip';
 

@@ -1,13 +1,13 @@
 import { accuracyLabel } from '@/coordinates/fix';
 import { positionLabel } from '@/coordinates/positionLabel';
 import { systemLabel } from '@/coordinates/system';
-import { inNameOrder } from '@/geology/names';
-import { codesLine } from '@/geology/pointText';
-import { inLogOrder, structureTitle } from '@/geology/structureSummary';
-import { lengthLabel } from '@/geology/units';
-import { counted, countText } from '@/geology/wording';
-import type { OpenProject } from '@/storage/openProject';
-import { type OnProgress, pacer } from '@/storage/pacing';
+import { codesLine } from '@/geology/points/pointText';
+import { inLogOrder, structureTitle } from '@/geology/structures/structureSummary';
+import type { OpenProject } from '@/storage/project/openProject';
+import { inNameOrder } from '@/util/names';
+import { type OnProgress, progressTicker } from '@/util/progress';
+import { lengthLabel } from '@/util/units';
+import { counted, countText } from '@/util/wording';
 
 import { flagsCell } from '../tables/table';
 import { idCell, printedPage, row, section } from './printedPage';
@@ -22,7 +22,7 @@ export async function pointListPage(
 ): Promise<string> {
   const all = inNameOrder(project.all('point'));
   const points = all.filter(includes);
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   const rows: string[] = [];
   for (const point of points) {
     const structures = inLogOrder(project.childrenOf('structure', point.id)).map((each) =>
@@ -44,7 +44,7 @@ export async function pointListPage(
           .join('\n'),
       ]),
     );
-    await pace(rows.length, points.length);
+    await tick(rows.length, points.length);
   }
   const title = `${points.length < all.length ? `${countText(points.length)} of ` : ''}${counted(all.length, 'point')}`;
   const headings = [

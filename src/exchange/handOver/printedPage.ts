@@ -1,6 +1,6 @@
 // A printed page is self-contained HTML. All text passes through `escaped`; only `Markup` does not.
-import { momentLabel } from '@/geology/wording';
-import type { OpenProject } from '@/storage/openProject';
+import type { OpenProject } from '@/storage/project/openProject';
+import { momentLabel } from '@/util/wording';
 
 interface Markup {
   html: string;

@@ -1,17 +1,18 @@
 // Every field is an attribute. A placemark's own description is left empty, as viewers read it as HTML.
 import { mapColors } from '@/assets/theme';
 import type { LatLon } from '@/coordinates/position';
-import type { Part } from '@/geology/layer';
-import { type MarkerStyle, markerStylesOf, styleOrDefault } from '@/geology/markerStyle';
-import { inNameOrder } from '@/geology/names';
-import type { Hole, Point } from '@/geology/records';
-import { stretchesOf, type TrackFields } from '@/geology/track';
-import type { OpenProject } from '@/storage/openProject';
-import { type OnProgress, pacer, stage } from '@/storage/pacing';
+import { stretchesOf } from '@/geology/tracks/trackRules';
+import type { Part } from '@/records/kinds/layer';
+import { type MarkerStyle, markerStylesOf, styleOrDefault } from '@/records/kinds/markerStyle';
+import { type TrackFields } from '@/records/kinds/track';
+import type { Hole, Point } from '@/records/register';
+import type { OpenProject } from '@/storage/project/openProject';
+import { inNameOrder } from '@/util/names';
+import { type OnProgress, progressTicker, stage } from '@/util/progress';
 
 import { kmlText, type Placemark } from '../kml/writeKml';
-import { holesTable } from '../tables/holesTable';
-import { pointsTable } from '../tables/pointsTable';
+import { holesTable } from '../tables/kinds/holesTable';
+import { pointsTable } from '../tables/kinds/pointsTable';
 import { zipBytes } from '../zip/writeZip';
 import { markerIcon } from './markerIcon';
 import { siteRows } from './siteRows';
@@ -78,14 +79,14 @@ export async function projectKmz(
   const sites = [...inNameOrder(project.all('point')), ...inNameOrder(project.all('hole'))].filter(includes);
   const styles = sites.map(({ styleId, kind }) => styleOrDefault(known, styleId, kind));
   const marks: Record<'point' | 'hole' | 'track', Placemark[]> = { point: [], hole: [], track: [] };
-  const pace = pacer(stage(onProgress, 0, 0.25));
+  const tick = progressTicker(stage(onProgress, 0, 0.25));
   for (const [index, site] of sites.entries()) {
     marks[site.kind].push(siteMark(project, site, styles[index]));
-    await pace(index, sites.length);
+    await tick(index, sites.length);
   }
   for (const track of tracks) {
     if (track.vertices.length > 0) marks.track.push(trackMark(track));
-    await pace(1, 1);
+    await tick(1, 1);
   }
   const folders = [
     { name: 'Points', placemarks: marks.point },

@@ -1,5 +1,5 @@
-import type { Hole, Point } from '@/geology/records';
-import type { OpenProject } from '@/storage/openProject';
+import type { Hole, Point } from '@/records/register';
+import type { OpenProject } from '@/storage/project/openProject';
 
 import { cellText } from '../tables/columns';
 import type { ExportSource, ExportTable } from '../tables/table';

@@ -1,7 +1,7 @@
-import type { Hole, Point } from '@/geology/records';
-import { counted } from '@/geology/wording';
-import type { OpenProject } from '@/storage/openProject';
-import { type OnProgress, stage } from '@/storage/pacing';
+import type { Hole, Point } from '@/records/register';
+import type { OpenProject } from '@/storage/project/openProject';
+import { type OnProgress, stage } from '@/util/progress';
+import { counted } from '@/util/wording';
 
 import { disputesOf } from '../archive/review';
 import { exportTable } from '../tables/exportTable';

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
 
 import { courseBetween } from '@/coordinates/geodesic';
-import { fieldsOf } from '@/geology/records';
-import { placeOf, placesOf } from '@/geology/shapes';
-import { bytesSource } from '@/storage/projectFiles';
+import { placeOf, placesOf } from '@/mapping/layers/shapes';
+import { fieldsOf } from '@/records/register';
+import { bytesSource } from '@/storage/media/projectFiles';
 import { cloned, send } from '@test/support/archives';
 import { memoryProject } from '@test/support/projects';
 import { describeWithReference, referencePath, referenceText } from '@test/support/reference';

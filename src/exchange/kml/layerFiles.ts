@@ -1,11 +1,11 @@
 // A file becomes a layer in one commit, so a failed or cancelled import adds nothing.
-import { zipBytes, type ZipItem } from '@/exchange/zip/writeZip';
-import type { Picture } from '@/geology/layer';
-import { counted } from '@/geology/wording';
-import { inDrawingOrder } from '@/mapping/layerDrawing';
-import type { Change, OpenProject } from '@/storage/openProject';
-import { type OnProgress, stage } from '@/storage/pacing';
-import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+import { inDrawingOrder } from '@/mapping/layers/layerDrawing';
+import type { Picture } from '@/records/kinds/layer';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
+import type { Change, OpenProject } from '@/storage/project/openProject';
+import { type OnProgress, stage } from '@/util/progress';
+import { counted } from '@/util/wording';
+import { zipBytes, type ZipItem } from '../zip/writeZip';
 
 import { type KmlContent, type KmlFile, readKml, type Skip } from './readKml';
 import { kmlText } from './writeKml';

@@ -1,8 +1,8 @@
 // Reads a KML or KMZ. A link is followed only to a file inside the same KMZ: nothing is fetched.
-import { readZip } from '@/exchange/zip/readZip';
-import type { Picture } from '@/geology/layer';
-import { type OnProgress, pacer, stage } from '@/storage/pacing';
-import { afterArrival, type ByteSource } from '@/storage/projectFiles';
+import type { Picture } from '@/records/kinds/layer';
+import { afterArrival, type ByteSource } from '@/storage/media/projectFiles';
+import { type OnProgress, progressTicker, stage } from '@/util/progress';
+import { readZip } from '../zip/readZip';
 
 import { cornersOf, partsOf } from './geometry';
 import { colorOf, styleReader } from './styles';
@@ -66,7 +66,7 @@ const DECODE_STEP_BYTES = 256 * 1024;
 /** In steps: on a phone the decoder is JavaScript. */
 async function decode(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   const pieces: string[] = [];
   for (let start = 0, end; start < bytes.length; start = end) {
     end = start + DECODE_STEP_BYTES;
@@ -78,7 +78,7 @@ async function decode(bytes: Uint8Array, onProgress: OnProgress): Promise<string
     } catch {
       throw new Error('It is not a KML in UTF-8. Open it in Google Earth or QGIS, and save it again.');
     }
-    await pace(start, bytes.length);
+    await tick(start, bytes.length);
   }
   return pieces.join('');
 }
@@ -101,7 +101,7 @@ export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<K
   const content: KmlContent = { placemarks: [], overlays: [], skipped: {} };
   const skip = (what: Skip): void => void (content.skipped[what] = (content.skipped[what] ?? 0) + 1);
 
-  const paceFiles = pacer(reading);
+  const paceFiles = progressTicker(reading);
   // Every KML in a KMZ is read once, so a link inside it has nothing left to do, and a loop is harmless.
   for (const [index, path] of kmls.entries()) {
     const progress = stage(reading, index / kmls.length, (index + 1) / kmls.length);
@@ -111,10 +111,10 @@ export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<K
     const root = await xmlTree(xml, stage(progress, 0.2, 0.5));
     const styleOf = styleReader(root);
     const features = findAll(root, FEATURES);
-    const pace = pacer(stage(progress, 0.5, 1));
+    const tick = progressTicker(stage(progress, 0.5, 1));
 
     for (const [done, node] of features.entries()) {
-      await pace(done, features.length);
+      await tick(done, features.length);
       const name = textOf(node, 'name');
       const link = child(node, 'Link') ?? child(node, 'Url') ?? child(node, 'Icon');
       const target = link && linked(bundle, path, textOf(link, 'href'));

@@ -1,5 +1,5 @@
-import type { Part } from '@/geology/layer';
-import { PLAIN_STYLE, type ShapeStyle } from '@/geology/shapes';
+import { PLAIN_STYLE, type ShapeStyle } from '@/mapping/layers/shapes';
+import type { Part } from '@/records/kinds/layer';
 
 import { attributeOf, child, findAll, textOf, type XmlNode } from './xmlTree';
 

@@ -1,5 +1,5 @@
-import type { Part, Picture, ShapeFields, Vertex } from '@/geology/layer';
-import { type OnProgress, pacer } from '@/storage/pacing';
+import type { Part, Picture, ShapeFields, Vertex } from '@/records/kinds/layer';
+import { type OnProgress, progressTicker } from '@/util/progress';
 
 export const KMZ_TYPE = 'application/vnd.google-earth.kmz';
 
@@ -66,7 +66,7 @@ export async function kmlText(
   folders: readonly KmlFolder[],
   onProgress?: OnProgress,
 ): Promise<string> {
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   const total = folders.reduce((sum, { placemarks }) => sum + placemarks.length, 0);
   const lines = [
     '<?xml version="1.0" encoding="UTF-8"?>',
@@ -77,7 +77,7 @@ export async function kmlText(
     lines.push(`<Folder>${tag('name', escaped(folder.name))}`, ...(folder.pictures ?? []).map(groundOverlay));
     for (const mark of folder.placemarks) {
       lines.push(placemark(mark));
-      await pace(lines.length, total);
+      await tick(lines.length, total);
     }
     lines.push('</Folder>');
   }

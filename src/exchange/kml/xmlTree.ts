@@ -1,6 +1,6 @@
 // A DOM parser cannot pause, so a large file would freeze the screen, and it refuses the undeclared
 // prefixes that desktop GIS programs write. Prefixes are dropped here, and no DTD entity is expanded.
-import { type OnProgress, pacer } from '@/storage/pacing';
+import { type OnProgress, progressTicker } from '@/util/progress';
 
 export interface XmlNode {
   name: string;
@@ -29,14 +29,14 @@ function decoded(text: string): string {
 }
 
 export async function xmlTree(xml: string, onProgress?: OnProgress): Promise<XmlNode> {
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   const open: XmlNode[] = [{ name: '', attributes: '', text: '', children: [] }];
   let at = 0;
   const broken = (fault: string): Error =>
     new Error(`It is broken at line ${xml.slice(0, at).split('\n').length}: ${fault}. Export it again.`);
 
   for (let pacedAt = 0, next; (next = xml.indexOf('<', at)) >= 0;) {
-    if (at - pacedAt > PACE_LETTERS) await pace((pacedAt = at), xml.length);
+    if (at - pacedAt > PACE_LETTERS) await tick((pacedAt = at), xml.length);
     const node = open[open.length - 1];
     if (next > at) node.text += decoded(xml.slice(at, next));
     TAG.lastIndex = at = next;

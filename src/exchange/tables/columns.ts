@@ -1,6 +1,6 @@
 // A cell holds text, a number in its column's unit, or null for "not recorded", which is not zero.
 // Lengths are metres, whatever unit a file or the user's settings have.
-import { numberText } from '@/geology/typedNumber';
+import { numberText } from '@/util/typedNumber';
 
 export type Cell = string | number | null;
 /** One row, by column name. */

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { toMetres } from '@/geology/units';
+import { toMetres } from '@/util/units';
 import { cloned, send } from '@test/support/archives';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 import { exportedRows, exportedTables, exportedText, importTables, tableFile } from '@test/support/tables';
 
-import { planImport } from './importPlan';
+import { planImport } from './importing/importPlan';
 
 const POSITION = 'lat,lon,easting,northing,zone,hemisphere,elev_m,accuracy_m,source';
 const HOLES = 'hole_id,lat,lon,azimuth,dip\nDD10,-30.75,121.47,90,-60\nDD2,55.7558,37.6173,,';

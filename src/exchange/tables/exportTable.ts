@@ -1,10 +1,10 @@
 // UTF-8 with a byte-order mark, which Excel needs, with commas and decimal points.
 import Papa from 'papaparse';
 
-import { inNameOrder } from '@/geology/names';
-import type { Hole, Point } from '@/geology/records';
-import type { OpenProject } from '@/storage/openProject';
-import { type OnProgress, pacer } from '@/storage/pacing';
+import type { Hole, Point } from '@/records/register';
+import type { OpenProject } from '@/storage/project/openProject';
+import { inNameOrder } from '@/util/names';
+import { type OnProgress, progressTicker } from '@/util/progress';
 
 import { type Cells, cellText, type Column, guardFormula } from './columns';
 import type { ExportSource, ExportTable } from './table';
@@ -40,7 +40,7 @@ export async function exportTable(
   project: Pick<OpenProject, 'settings' | 'get' | 'all' | 'childrenOf'>,
   { includes = () => true, onProgress }: ExportOptions = {},
 ): Promise<ExportedTable> {
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   const sites = (kind: 'point' | 'hole'): (Point | Hole)[] => inNameOrder(project.all(kind)).filter(includes);
   const batches = table.batches({ records: project, system: project.settings, sites } as ExportSource);
   const parts = [BYTE_ORDER_MARK + table.columns.map(({ name }) => name).join() + LINE_END];
@@ -50,7 +50,7 @@ export async function exportTable(
     rowCount += rows.length;
     for (let done = 0; done < rows.length; done += ROWS_AT_ONCE) {
       parts.push(csvLines(rows.slice(done, done + ROWS_AT_ONCE), table.columns));
-      await pace(index + done / rows.length, batches.length);
+      await tick(index + done / rows.length, batches.length);
     }
   }
   return { text: parts.join(''), rowCount };

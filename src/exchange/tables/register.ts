@@ -1,10 +1,10 @@
 // The register of tables. To export another, append it to EXPORT_TABLES.
-import { domainsTable } from './domainsTable';
-import { holesTable, surveyTable } from './holesTable';
-import { pointsTable } from './pointsTable';
-import { runsExport, runsImport } from './runsTable';
-import { samplesTable } from './samplesTable';
-import { structuresTable } from './structuresTable';
+import { domainsTable } from './kinds/domainsTable';
+import { holesTable, surveyTable } from './kinds/holesTable';
+import { pointsTable } from './kinds/pointsTable';
+import { runsExport, runsImport } from './kinds/runsTable';
+import { samplesTable } from './kinds/samplesTable';
+import { structuresTable } from './kinds/structuresTable';
 import type { ExportTable, ImportTable } from './table';
 
 export const EXPORT_TABLES: readonly ExportTable[] = [

@@ -1,13 +1,13 @@
 // What a table must say about itself to be exported, and what more to be imported.
 import type { CoordinateSystem } from '@/coordinates/system';
-import { DISPUTE_LABELS } from '@/geology/dispute';
-import type { Fields, Hole, Kind, Point, RecordSource } from '@/geology/records';
-import type { Pace } from '@/storage/pacing';
+import { DISPUTE_LABELS } from '@/records/dispute';
+import type { Fields, Hole, Kind, Point, RecordSource } from '@/records/register';
+import type { ProgressTick } from '@/util/progress';
 
 import type { Cells, Column } from './columns';
-import type { Row } from './row';
-import type { Sheet } from './sheet';
-import type { Staging } from './staging';
+import type { Staging } from './importing/staging';
+import type { Row } from './reading/row';
+import type { Sheet } from './reading/sheet';
 
 /** Why a file or a row cannot be imported. The message says what to do. */
 export class Refusal extends Error {}
@@ -70,7 +70,7 @@ export interface ImportTable<K extends ImportKind = ImportKind> {
   /** The columns that count in that comparison. Without this, all that the file has. */
   compares?(columnName: string, fields: Fields<K>, has: Has): boolean;
   /** Stages whatever the new records need beside them, and returns notes for the preview. */
-  finish?(added: readonly Fields<K>[], staging: Staging, pace: Pace): string[] | Promise<string[]>;
+  finish?(added: readonly Fields<K>[], staging: Staging, tick: ProgressTick): string[] | Promise<string[]>;
 }
 
 /** Rule checks block forms only: a row that breaks one is imported. */

@@ -2,8 +2,8 @@
 // fflate's own streaming reader searches for signatures, and is misled by a zip stored inside a zip.
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 
-import { pacer } from '@/storage/pacing';
-import type { ByteSource } from '@/storage/projectFiles';
+import type { ByteSource } from '@/storage/media/projectFiles';
+import { progressTicker } from '@/util/progress';
 
 import { joinBytes } from './writeZip';
 
@@ -111,7 +111,7 @@ async function unpack(
   const inflate = new Inflate((bytes) => ready.push(bytes));
   // Deflate can expand a thousandfold, so it is fed in small steps.
   const stepBytes = deflated ? 16 * 1024 : 256 * 1024;
-  const pace = pacer();
+  const tick = progressTicker();
   let unpackedBytes = 0;
   for (let offset = 0; offset < packedSize;) {
     const chunk = await source.read(start + offset, Math.min(stepBytes, packedSize - offset));
@@ -128,7 +128,7 @@ async function unpack(
       if (checked) checksum.push(bytes);
       await take(bytes);
     }
-    await pace(offset, packedSize);
+    await tick(offset, packedSize);
   }
   checksum.push(new Uint8Array(0), true);
   if (unpackedBytes !== size || (checked && (checksum.crc | 0) !== crc)) throw damaged();

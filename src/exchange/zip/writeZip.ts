@@ -1,7 +1,7 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
-import { type OnProgress, pacer } from '@/storage/pacing';
-import { type ByteSource, bytesSource } from '@/storage/projectFiles';
+import { type ByteSource, bytesSource } from '@/storage/media/projectFiles';
+import { type OnProgress, progressTicker } from '@/util/progress';
 
 export interface ZipItem {
   name: string;
@@ -34,7 +34,7 @@ export async function writeZip(
   };
   const sources = items.map(({ content }) => sourceOf(content));
   const totalBytes = sources.reduce((sum, { size }) => sum + size, 0);
-  const pace = pacer(onProgress);
+  const tick = progressTicker(onProgress);
   let doneBytes = 0;
   for (const [place, { name, deflate }] of items.entries()) {
     const source = sources[place];
@@ -47,7 +47,7 @@ export async function writeZip(
       offset += chunk.length;
       entry.push(chunk, offset >= source.size);
       await drain();
-      await pace((doneBytes += chunk.length), totalBytes);
+      await tick((doneBytes += chunk.length), totalBytes);
     } while (offset < source.size);
   }
   zip.end();

@@ -1,7 +1,7 @@
-import { failureText } from '@/storage/failure';
-import type { FileStore } from '@/storage/fileStore';
-import { Listeners } from '@/storage/listeners';
-import { SideFile } from '@/storage/sideFile';
+import { failureText } from '@/storage/files/failure';
+import type { FileStore } from '@/storage/files/fileStore';
+import { SidecarFile } from '@/storage/files/sidecarFile';
+import { Listeners } from '@/util/listeners';
 
 import type { MapboxAccess } from '../overlays';
 import { fetchTile, Unreachable } from './fetchTile';
@@ -34,15 +34,15 @@ export function tileDownloader(files: FileStore, retryMs = 10_000): ImageryDownl
   let regions: readonly LiveRegion[] = [];
   let access: MapboxAccess | null = null;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  const notes = new Map<string, SideFile<Region>>();
+  const notes = new Map<string, SidecarFile<Region>>();
   const running = new Map<string, Promise<void>>();
   const listeners = new Listeners();
 
   const find = (id: string): LiveRegion | undefined => regions.find((region) => region.id === id);
   const wanted = (id: string): boolean => access !== null && find(id)?.status === 'downloading';
 
-  function noteOf(id: string): SideFile<Region> {
-    if (!notes.has(id)) notes.set(id, new SideFile(files, `${regionFolder(id)}/region`, regionSchema));
+  function noteOf(id: string): SidecarFile<Region> {
+    if (!notes.has(id)) notes.set(id, new SidecarFile(files, `${regionFolder(id)}/region`, regionSchema));
     return notes.get(id)!;
   }
 

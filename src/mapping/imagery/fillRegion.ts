@@ -1,6 +1,6 @@
 // The files alone say what has been fetched: a tile appears whole or not at all, and one that the
 // provider lacks leaves an empty marker. So a kill at any moment costs only the tiles in flight.
-import { type FileStore, writeFile, writeWhole } from '@/storage/fileStore';
+import { type FileStore, writeFile, writeWhole } from '@/storage/files/fileStore';
 
 import { MAX_REGION_BYTES, type Region, regionFolder, RESERVED_BYTES } from './region';
 import { type Tile, tilesOf } from './tiles';

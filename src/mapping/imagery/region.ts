@@ -1,7 +1,7 @@
 // A region of stored imagery belongs to the device. It is no record, and never enters an archive.
 import { z } from 'zod';
 
-import { counted, countText } from '@/geology/wording';
+import { counted, countText } from '@/util/wording';
 
 import { bboxSchema, tileCount } from './tiles';
 

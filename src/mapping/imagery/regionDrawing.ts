@@ -8,7 +8,7 @@ import type { Region } from './region';
 import { type Bbox, cornersOf, sidesOf } from './tiles';
 
 /** Changes when the map should look again for tiles that were not there: each time their number doubles, and at a stop. */
-export function editionOf({ id, status, stored }: Region): string {
+export function revisionOf({ id, status, stored }: Region): string {
   return `region-${id}-${status === 'downloading' ? `part${Math.floor(Math.log2(stored + 1))}` : stored}`;
 }
 
@@ -16,7 +16,7 @@ export function regionMap(region: Region, template: string): MapDescription {
   const { bbox, minZoom: minzoom, maxZoom: maxzoom } = region;
   return stacked(
     sidesOf(bbox).map((bounds, side): MapDescription => {
-      const id = `${editionOf(region)}-${side}`;
+      const id = `${revisionOf(region)}-${side}`;
       return {
         sources: [
           {

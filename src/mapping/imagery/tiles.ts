@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import type { LatLon } from '@/coordinates/position';
-import { clamp } from '@/geology/arithmetic';
+import { clamp } from '@/util/arithmetic';
 
 import { toPlace, toWorld, type Viewport, worldWidth, type XY } from '../viewport';
 

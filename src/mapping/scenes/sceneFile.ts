@@ -1,8 +1,8 @@
 // One composite of one scene: a PNG in Web Mercator that fills its box. See docs/imagery.md.
 import { z } from 'zod';
 
-import { type Composite, COMPOSITES } from '@/geology/layer';
-import { FORMAT_VERSION, NewerFormatError } from '@/storage/format';
+import { type Composite, COMPOSITES } from '@/records/kinds/layer';
+import { FORMAT_VERSION, NewerFormatError } from '@/storage/files/format';
 
 import { bboxSchema } from '../imagery/tiles';
 

@@ -1,7 +1,7 @@
-import type { Picture } from '@/geology/layer';
-import type { OpenProject } from '@/storage/openProject';
-import type { OnProgress } from '@/storage/pacing';
-import { addProjectFile, bytesSource } from '@/storage/projectFiles';
+import type { Picture } from '@/records/kinds/layer';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
+import type { OpenProject } from '@/storage/project/openProject';
+import type { OnProgress } from '@/util/progress';
 
 import { lonLat } from '../description';
 import { cornersOf } from '../imagery/tiles';

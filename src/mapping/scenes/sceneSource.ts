@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Composite } from '@/geology/layer';
-import { FORMAT_VERSION } from '@/storage/format';
+import type { Composite } from '@/records/kinds/layer';
+import { FORMAT_VERSION } from '@/storage/files/format';
 
 import { type Bbox, overlap } from '../imagery/tiles';
 import { readScene, type Scene, sceneFactsSchema } from './sceneFile';

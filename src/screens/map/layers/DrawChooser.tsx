@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
-import { ButtonRow } from '@/components/ButtonRow';
-import { PickerField } from '@/components/PickerField';
-import { Sheet } from '@/components/Sheet';
-import type { Part } from '@/geology/layer';
-import { PLAIN_STYLE } from '@/geology/shapes';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { AppText } from '@/components/controls/AppText';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Sheet } from '@/components/controls/Sheet';
+import { PickerField } from '@/components/form/PickerField';
+import { useProject, useRecords } from '@/hooks/project/useProject';
 import { useAppDispatch } from '@/hooks/useAppState';
-import { useProject, useRecords } from '@/hooks/useProject';
+import { PLAIN_STYLE } from '@/mapping/layers/shapes';
+import type { Part } from '@/records/kinds/layer';
 import { drawingKept } from '@/state/drawing';
 
 export const PART_LABELS = { Point: 'Point', LineString: 'Line', Polygon: 'Polygon' } as const;

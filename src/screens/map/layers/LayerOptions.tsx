@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
-import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
-import { WordAction } from '@/components/WordAction';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { Sheet } from '@/components/controls/Sheet';
+import { WordAction } from '@/components/controls/WordAction';
+import { TextField } from '@/components/form/TextField';
 import { useAppDispatch } from '@/hooks/useAppState';
 import { layerLookSet } from '@/state/layers';
-import { failureText } from '@/storage/failure';
+import { failureText } from '@/storage/files/failure';
 
 import { OpacitySlider } from './OpacitySlider';
 import type { StackedLayer } from './useLayerStack';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { palette, size } from '@/assets/theme';
-import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
-import { SwitchTrack } from '@/components/SwitchTrack';
-import { Tappable } from '@/components/Tappable';
+import { AppText } from '@/components/controls/AppText';
+import { Icon, type IconName } from '@/components/controls/Icon';
+import { SwitchTrack } from '@/components/controls/SwitchTrack';
+import { Tappable } from '@/components/controls/Tappable';
 
 interface Props {
   name: string;

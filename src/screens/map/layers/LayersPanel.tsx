@@ -1,22 +1,22 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { ProgressDialog } from '@/components/ProgressDialog';
-import { Sheet } from '@/components/Sheet';
-import { WordAction } from '@/components/WordAction';
+import { AppText } from '@/components/controls/AppText';
+import { Banner } from '@/components/controls/Banner';
+import { ProgressDialog } from '@/components/controls/ProgressDialog';
+import { Sheet } from '@/components/controls/Sheet';
+import { WordAction } from '@/components/controls/WordAction';
 import type { LatLon } from '@/coordinates/position';
-import { pickFile } from '@/device/filePicker';
-import { shareContent } from '@/device/sharing';
+import { pickFile } from '@/device/files/filePicker';
+import { shareContent } from '@/device/files/sharing';
 import { importLayer, layerKmz } from '@/exchange/kml/layerFiles';
 import { KMZ_TYPE } from '@/exchange/kml/writeKml';
-import { placesOf } from '@/geology/shapes';
+import { useProject } from '@/hooks/project/useProject';
 import { useAppDispatch } from '@/hooks/useAppState';
 import { useLongJob } from '@/hooks/useLongJob';
-import { useProject } from '@/hooks/useProject';
-import { useChangeVisibility, useSight } from '@/hooks/useSight';
-import { moved } from '@/mapping/layerView';
+import { useChangeVisibility, useShownSet } from '@/hooks/visibility/useShownSet';
+import { moved } from '@/mapping/layers/layerView';
+import { placesOf } from '@/mapping/layers/shapes';
 import { layerLookSet, layersOrdered } from '@/state/layers';
 import { MARKER_KIND_LABELS, MARKER_KINDS, type MarkerKind } from '@/visibility/view';
 import { shareText } from '@/visibility/wording';
@@ -33,14 +33,14 @@ interface Props {
 }
 
 function MarkerRow({ kind, onPress }: { kind: MarkerKind; onPress: () => void }): ReactElement {
-  const sight = useSight(kind);
+  const shownSet = useShownSet(kind);
   const change = useChangeVisibility();
   return (
     <LayerRow
       name={MARKER_KIND_LABELS[kind]}
-      detail={`${shareText(sight)} shown`}
+      detail={`${shareText(shownSet)} shown`}
       icon={kind === 'point' ? 'ellipse' : 'triangle'}
-      on={sight.choices.on}
+      on={shownSet.choices.on}
       onSwitch={(on) => change({ type: 'master', kind, on })}
       onPress={onPress}
     />

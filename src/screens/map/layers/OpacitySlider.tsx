@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { palette, size } from '@/assets/theme';
-import { AppText } from '@/components/AppText';
-import { IconAction } from '@/components/IconAction';
-import { clamp } from '@/geology/arithmetic';
+import { AppText } from '@/components/controls/AppText';
+import { IconAction } from '@/components/controls/IconAction';
+import { clamp } from '@/util/arithmetic';
 
 const THUMB = 24;
 

@@ -1,7 +1,7 @@
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/controls/Icon';
 import type { LatLon } from '@/coordinates/position';
 import type { MapDescription } from '@/mapping/description';
-import type { Tier } from '@/mapping/layerView';
+import type { Tier } from '@/mapping/layers/layerView';
 
 /** One row of the layers panel, and what it draws. Order, visibility and opacity are applied for it. */
 export interface LayerEntry {

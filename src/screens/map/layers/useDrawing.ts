@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
-import type { MapTouch } from '@/device/mapViewProps';
-import { fieldsOf } from '@/geology/records';
+import type { MapTouch } from '@/device/map/mapViewProps';
+import { useProject } from '@/hooks/project/useProject';
 import { useAppDispatch, useAppState } from '@/hooks/useAppState';
-import { useProject } from '@/hooks/useProject';
 import { type MapDescription, NOTHING } from '@/mapping/description';
-import { inDrawingOrder } from '@/mapping/layerDrawing';
-import type { ShapeDraft } from '@/mapping/shapeDraft';
-import { afterTap, draftMap, draftOf, shapeAt } from '@/mapping/shapeEditing';
+import { inDrawingOrder } from '@/mapping/layers/layerDrawing';
+import type { ShapeDraft } from '@/mapping/layers/shapeDraft';
+import { afterTap, draftMap, draftOf, shapeAt } from '@/mapping/layers/shapeEditing';
+import { fieldsOf } from '@/records/register';
 import { drawingKept } from '@/state/drawing';
 
-import type { MapCamera } from '../useMapCamera';
+import type { MapCamera } from '../projectMap/useMapCamera';
 import type { StackedLayer } from './useLayerStack';
 
 interface Drawing {

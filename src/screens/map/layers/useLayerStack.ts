@@ -1,6 +1,6 @@
 import { useAppState } from '@/hooks/useAppState';
 import type { MapDescription } from '@/mapping/description';
-import { faded, inViewOrder, type LayerLook, PLAIN_LOOK } from '@/mapping/layerView';
+import { faded, inViewOrder, type LayerLook, PLAIN_LOOK } from '@/mapping/layers/layerView';
 
 import type { LayerEntry } from './entry';
 import { useLayerEntries } from './providers';

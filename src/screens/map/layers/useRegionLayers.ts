@@ -1,20 +1,21 @@
-import { storedTileTemplate } from '@/device/storedTiles';
-import { momentLabel } from '@/geology/wording';
-import { askToDeleteRegion, useRegions } from '@/hooks/useImagery';
+import { storedTileTemplate } from '@/device/map/storedTiles';
+import { askToDeleteRegion, useRegions } from '@/hooks/map/useImagery';
 import type { MapDescription } from '@/mapping/description';
 import { type Region, regionFolder } from '@/mapping/imagery/region';
-import { editionOf, regionMap } from '@/mapping/imagery/regionDrawing';
+import { revisionOf, regionMap } from '@/mapping/imagery/regionDrawing';
 import { cornersOf } from '@/mapping/imagery/tiles';
 import { imagery } from '@/state/imagery';
+import { momentLabel } from '@/util/wording';
 
 import type { LayerEntry } from './entry';
 
 const drawn = new Map<string, MapDescription>();
 
 function descriptionOf(region: Region): MapDescription {
-  const edition = editionOf(region);
-  if (!drawn.has(edition)) drawn.set(edition, regionMap(region, storedTileTemplate(regionFolder(region.id))));
-  return drawn.get(edition)!;
+  const revision = revisionOf(region);
+  if (!drawn.has(revision))
+    drawn.set(revision, regionMap(region, storedTileTemplate(regionFolder(region.id))));
+  return drawn.get(revision)!;
 }
 
 export function useRegionLayers(): LayerEntry[] {

@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { fieldsOf, type Stored } from '@/geology/records';
-import { placesOf } from '@/geology/shapes';
-import { counted } from '@/geology/wording';
+import { useFromProject, useProject, useRecords } from '@/hooks/project/useProject';
+import { useRemoveRecord } from '@/hooks/project/useRemoveRecord';
 import { useAppState } from '@/hooks/useAppState';
-import { useFromProject, useProject, useRecords } from '@/hooks/useProject';
-import { useRemoveRecord } from '@/hooks/useRemoveRecord';
 import { type MapDescription, stacked } from '@/mapping/description';
-import { picturesMap, shapesMap } from '@/mapping/layerDrawing';
+import { picturesMap, shapesMap } from '@/mapping/layers/layerDrawing';
+import { placesOf } from '@/mapping/layers/shapes';
+import { fieldsOf, type Stored } from '@/records/register';
+import { counted } from '@/util/wording';
 
 import type { LayerEntry } from './entry';
 
@@ -56,7 +56,7 @@ function shapesPart(layerId: string, shapes: Shapes, editedId?: string): MapDesc
 export function useStoredLayers(): LayerEntry[] {
   const project = useProject();
   const layers = useRecords('layer');
-  const edition = useFromProject((open) => open.editionOf('shape'));
+  const revision = useFromProject((open) => open.revisionOf('shape'));
   const addresses = usePictureAddresses(layers);
   // The shape in hand is drawn by the editor instead.
   const editedId = useAppState((state) => state.drawing?.shapeId);
@@ -67,7 +67,7 @@ export function useStoredLayers(): LayerEntry[] {
       [...layers]
         .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
         .map((layer) => {
-          const shapes = edition >= 0 ? project.childrenOf('shape', layer.id) : [];
+          const shapes = revision >= 0 ? project.childrenOf('shape', layer.id) : [];
           const pictures = picturesMap(layer.id, layer.pictures, addresses);
           return {
             layer,
@@ -75,7 +75,7 @@ export function useStoredLayers(): LayerEntry[] {
             description: stacked([pictures, ...shapesPart(layer.id, shapes, editedId)]),
           };
         }),
-    [project, layers, edition, addresses, editedId],
+    [project, layers, revision, addresses, editedId],
   );
 
   return drawn.map(({ layer, shapes, description }) => ({

@@ -1,14 +1,14 @@
 import type { Fix } from '@/coordinates/fix';
-import { fieldsOf } from '@/geology/records';
-import { trackDetail } from '@/geology/trackText';
-import { useProject } from '@/hooks/useProject';
+import { trackDetail } from '@/geology/tracks/trackText';
+import { useProject } from '@/hooks/project/useProject';
+import { useRemoveTrack, useTracksWith } from '@/hooks/sensors/useTracks';
 import { useSettings } from '@/hooks/useSettings';
-import { useRemoveTrack, useTracksWith } from '@/hooks/useTracks';
 import type { MapDescription } from '@/mapping/description';
-import { trackMap } from '@/mapping/trackDrawing';
+import { trackMap } from '@/mapping/tracks/trackDrawing';
+import { fieldsOf } from '@/records/register';
 import { trackRecorder } from '@/state/trackRecording';
 
-import { useWhileSeen } from '../useWhileSeen';
+import { useWhileSeen } from '../projectMap/useWhileSeen';
 import type { LayerEntry } from './entry';
 
 const drawn = new WeakMap<readonly Fix[], MapDescription>();

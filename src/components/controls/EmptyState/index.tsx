@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size } from '@/assets/theme';
+import { AppText } from '@/components/controls/AppText';
+import { Icon, type IconName } from '@/components/controls/Icon';
+
+interface Props {
+  message: string;
+  icon?: IconName;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ message, icon, children }: Props): ReactElement {
+  return (
+    <View style={styles.empty}>
+      {icon && <Icon name={icon} size={44} tone="hint" />}
+      <AppText tone="label" style={styles.message}>
+        {message}
+      </AppText>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingVertical: 40, alignItems: 'center', gap: size.gap },
+  message: { maxWidth: 300, textAlign: 'center', lineHeight: 22 },
+  actions: { alignSelf: 'stretch', paddingTop: size.gap, gap: size.gap },
+});

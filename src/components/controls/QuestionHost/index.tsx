@@ -1,0 +1,19 @@
+import { type ReactElement, useSyncExternalStore } from 'react';
+
+import { ConfirmDialog } from '@/components/controls/ConfirmDialog';
+import { questions } from '@/state/questions';
+
+/** Shows what `ask` asks. */
+export function QuestionHost(): ReactElement | null {
+  const question = useSyncExternalStore(questions.subscribe, questions.current);
+  return (
+    question && (
+      <ConfirmDialog
+        {...question}
+        visible
+        onConfirm={() => question.answer(true)}
+        onCancel={() => question.answer(false)}
+      />
+    )
+  );
+}

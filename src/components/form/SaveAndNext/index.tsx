@@ -1,0 +1,33 @@
+import { type ReactElement, useState } from 'react';
+
+import { ActionButton } from '@/components/controls/ActionButton';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+
+interface Props {
+  form: { unsaved: boolean; saveAndClose: () => void };
+  /** An earlier record was opened, so there is no next one. */
+  editing?: boolean;
+  /** Resolves to the saved record, or to null where the form did not move on. */
+  onNext: () => Promise<object | null>;
+  onDone: () => void;
+}
+
+/** The foot of a form for new records that come in a series. */
+export function SaveAndNext({ form, editing, onNext, onDone }: Props): ReactElement {
+  const [advanced, setAdvanced] = useState(false);
+  async function next(): Promise<void> {
+    if (await onNext()) setAdvanced(true);
+  }
+  if (editing) return <ActionButton label="Save" onPress={form.saveAndClose} />;
+  return (
+    <ButtonRow>
+      {/* After the last record, the form holds only defaults, which must not become one. */}
+      {advanced && !form.unsaved ? (
+        <ActionButton kind="secondary" label="Done" onPress={onDone} />
+      ) : (
+        <ActionButton kind="secondary" label="Save" onPress={form.saveAndClose} />
+      )}
+      <ActionButton label="Save & next" onPress={next} />
+    </ButtonRow>
+  );
+}

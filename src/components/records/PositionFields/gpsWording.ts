@@ -1,0 +1,46 @@
+import { accuracyLabel, type Fix, fixAgeLabel, fixDoubts } from '@/coordinates/fix';
+import type { Position } from '@/coordinates/position';
+import type { GpsState } from '@/device/sensors/location';
+import type { Settings } from '@/state/settings';
+import type { LengthUnit } from '@/util/units';
+
+const NO_FIX = {
+  searching: 'Searching for satellites…',
+  unavailable: 'No signal. Is location on?',
+  denied: "Location is denied in the phone's settings",
+};
+
+export function sourceLabel(position: Position | null, unit: LengthUnit): string {
+  if (!position) return 'No position yet';
+  const source = position.source === 'gps' ? 'GPS fix' : 'Manual position';
+  return position.accuracyM === null ? source : `${source} ${accuracyLabel(position.accuracyM, unit)}`;
+}
+
+export function gpsStatus(
+  { fix, problem }: GpsState,
+  { gpsThresholdM, lengthUnit }: Settings,
+  nowMs: number,
+): { text: string; doubtful: boolean } {
+  if (!fix) return { text: NO_FIX[problem ?? 'searching'], doubtful: problem !== null };
+  const doubts = fixDoubts(fix, gpsThresholdM, nowMs);
+  const when = doubts.includes('stale') ? `${fixAgeLabel(fix, nowMs)} ago` : 'now';
+  const weak = doubts.includes('inaccurate') ? ', weak' : '';
+  return {
+    text: `GPS ${when}: ${accuracyLabel(fix.accuracyM, lengthUnit)}${weak}`,
+    doubtful: doubts.length > 0,
+  };
+}
+
+/** Why a fix needs confirming. Empty for one that does not. */
+export function doubtMessage(fix: Fix, { gpsThresholdM, lengthUnit }: Settings, nowMs: number): string {
+  const [accuracy, limit] = [fix.accuracyM, gpsThresholdM].map((radiusM) =>
+    accuracyLabel(radiusM, lengthUnit),
+  );
+  const reasons = {
+    inaccurate: `Its accuracy is ${accuracy}, and your limit is ${limit}. It often improves under open sky.`,
+    stale: `It is ${fixAgeLabel(fix, nowMs)} old, and you may have moved since.`,
+  };
+  return fixDoubts(fix, gpsThresholdM, nowMs)
+    .map((doubt) => reasons[doubt])
+    .join(' ');
+}

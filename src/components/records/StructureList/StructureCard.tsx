@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/controls/AppText';
+import { type CardFact, RecordCard } from '@/components/records/RecordCard';
+import { StructureSymbol } from '@/components/records/StructureSymbol';
+import { structureFlags } from '@/geology/structures/structureChecks';
+import { structureDetails, structureTitle } from '@/geology/structures/structureSummary';
+import { useRecord } from '@/hooks/project/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import type { Structure } from '@/records/register';
+import { lengthLabel } from '@/util/units';
+
+export function StructureCard({
+  structure,
+  onPress,
+}: {
+  structure: Structure;
+  onPress: () => void;
+}): ReactElement {
+  const hole = useRecord('hole', structure.holeId);
+  const { lengthUnit } = useSettings();
+  const flags = structureFlags(structure, hole, lengthUnit);
+  return (
+    <RecordCard
+      leading={
+        <View style={structure.depthM !== null && styles.depth}>
+          <StructureSymbol type={structure.type} />
+          {structure.depthM !== null && (
+            <AppText variant="label">{lengthLabel(structure.depthM, lengthUnit)}</AppText>
+          )}
+        </View>
+      }
+      title={structureTitle(structure, hole)}
+      subtitle={structureDetails(structure)}
+      facts={flags.map((text): CardFact => ({ icon: 'warning', text, tone: 'warning' }))}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ depth: { minWidth: 62, alignItems: 'center', gap: 4 } });

@@ -1,0 +1,93 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceRow } from '@/components/controls/ChoiceRow';
+import { ConfirmDialog } from '@/components/controls/ConfirmDialog';
+import { Icon } from '@/components/controls/Icon';
+import { useProject } from '@/hooks/project/useProject';
+import type { AnyRecord } from '@/records/register';
+import { currentShownSets } from '@/state/shownSets';
+import { counted, countText } from '@/util/wording';
+import { withoutHidden } from '@/visibility/hiddenAmong';
+import type { Marker } from '@/visibility/view';
+
+export interface ExportScope {
+  /** Which points and holes go. Their children follow them. */
+  includes: (marker: Marker) => boolean;
+  /** Ends the file's name, so that a part is never taken for the whole. */
+  nameSuffix: '' | '-shown';
+}
+
+interface Question {
+  total: number;
+  shownCount: number;
+  noun: string;
+  /** Null cancels. */
+  answer: (shownOnly: boolean | null) => void;
+}
+
+interface ExportScopeChooser {
+  /** `records` are all that the export could hold. It asks only where some are hidden. Null if cancelled. */
+  chooseScope: (records: readonly AnyRecord[], noun: string) => Promise<ExportScope | null>;
+  /** Draw it anywhere in the screen. */
+  scopeDialog: ReactElement | null;
+}
+
+const EVERYTHING: ExportScope = { includes: () => true, nameSuffix: '' };
+
+function ScopeDialog({ total, shownCount, noun, answer }: Question): ReactElement {
+  const [shownOnly, setShownOnly] = useState(false);
+  const option = (value: boolean, label: string): ReactElement => (
+    <ChoiceRow
+      role="radio"
+      label={label}
+      checked={shownOnly === value}
+      disabled={value && shownCount === 0}
+      leading={
+        <Icon
+          name={shownOnly === value ? 'radio-button-on' : 'radio-button-off'}
+          tone={shownOnly === value ? 'accent' : 'label'}
+        />
+      }
+      onPress={() => setShownOnly(value)}
+    />
+  );
+  return (
+    <ConfirmDialog
+      visible
+      title={`All ${countText(total)}, or the ${countText(shownCount)} shown?`}
+      message={`${counted(total - shownCount, `${noun} is`, `${noun}s are`)} hidden on this device.`}
+      icon="eye-off-outline"
+      confirmLabel="Export"
+      onConfirm={() => answer(shownOnly)}
+      onCancel={() => answer(null)}
+    >
+      <View role="radiogroup" aria-label="What to export">
+        {option(false, `All ${countText(total)}`)}
+        {option(true, `Only the ${countText(shownCount)} shown`)}
+      </View>
+    </ConfirmDialog>
+  );
+}
+
+/** The question before any export but an archive, which always holds everything. */
+export function useExportScope(): ExportScopeChooser {
+  const project = useProject();
+  const [question, setQuestion] = useState<Question | null>(null);
+
+  async function chooseScope(records: readonly AnyRecord[], noun: string): Promise<ExportScope | null> {
+    const shownSets = currentShownSets(project);
+    const shownCount = withoutHidden(records, shownSets).length;
+    if (shownCount === records.length) return EVERYTHING;
+    const shownOnly = await new Promise<boolean | null>((answer) =>
+      setQuestion({ total: records.length, shownCount, noun, answer }),
+    );
+    setQuestion(null);
+    if (shownOnly === null) return null;
+    return shownOnly
+      ? { includes: ({ kind, id }) => shownSets[kind].isShown(id), nameSuffix: '-shown' }
+      : EVERYTHING;
+  }
+
+  return { chooseScope, scopeDialog: question && <ScopeDialog {...question} /> };
+}

@@ -1,0 +1,90 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { mask } from 'react-native-mask-text';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { FieldRow } from '@/components/controls/FieldRow';
+import { NumberField } from '@/components/form/NumberField';
+import { TextField } from '@/components/form/TextField';
+import { useAppState } from '@/hooks/useAppState';
+import { useSettings } from '@/hooks/useSettings';
+import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
+import { store } from '@/state/store';
+import { DAY_MASK } from '@/util/typedDay';
+import type { LengthUnit } from '@/util/units';
+import { filterTexts, readFilter, TYPED_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
+import type { VisibilityHistory } from '@/visibility/history';
+import type { MarkerKind } from '@/visibility/view';
+
+/** Long enough that 1 and 15 do not flash by on the way to 150. */
+const TYPING_PAUSE_MS = 400;
+
+interface Draft {
+  texts: string[];
+  errors: (string | undefined)[];
+  /** Any other change, such as Undo or a saved view, ends the draft: the fields show the filter again. */
+  typedOn: VisibilityHistory;
+  /** So does a switch of unit. */
+  unit: LengthUnit;
+}
+
+/** The field of one filter, or the two ends of its range. Bad input leaves the filter as it was. */
+export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedFilterKey }): ReactElement {
+  const { measure, labels } = TYPED_FILTERS[filter];
+  const { lengthUnit } = useSettings();
+  const change = useChangeVisibility();
+  const history = useAppState((state) => state.visibility);
+  const [lastDraft, setDraft] = useState<Draft | null>(null);
+  const draft = lastDraft?.typedOn === history && lastDraft.unit === lengthUnit ? lastDraft : null;
+  const texts = draft?.texts ?? filterTexts(filter, history.present.view.choices[kind].filters, lengthUnit);
+
+  function apply(typed: Draft): void {
+    if (typed.typedOn !== store.getState().visibility) return;
+    const { patch, errors } = readFilter(filter, typed.texts, typed.unit);
+    if (patch) change({ type: 'filters', kind, patch, typed: true });
+    setDraft({ ...typed, errors, typedOn: store.getState().visibility });
+  }
+  const applySoon = useDebouncedCallback(apply, TYPING_PAUSE_MS);
+  useEffect(() => () => void applySoon.flush(), [applySoon]);
+
+  function type(place: number, raw: string): void {
+    const text = measure === 'day' ? mask(raw, DAY_MASK) : raw;
+    const typed = {
+      texts: texts.map((old, at) => (at === place ? text : old)),
+      errors: [],
+      typedOn: history,
+      unit: lengthUnit,
+    };
+    setDraft(typed);
+    // Half a date is no mistake until the cursor leaves it.
+    if (measure === 'day' && text !== '' && text.length < DAY_MASK.length) applySoon.cancel();
+    else applySoon(typed);
+  }
+
+  function leave(): void {
+    if (applySoon.isPending()) applySoon.flush();
+    else if (draft && measure === 'day') apply(draft);
+  }
+
+  const Field = measure === 'words' ? TextField : NumberField;
+  const look = {
+    words: { placeholder: kind === 'point' ? 'ID, code or description' : 'Hole ID', autoCapitalize: 'none' },
+    day: { placeholder: 'YYYY-MM-DD', keyboardType: 'number-pad' },
+    length: { placeholder: labels.length === 1 ? 'Within' : 'Any', unit: lengthUnit },
+    percent: { placeholder: 'Any', unit: '%' },
+  } as const;
+  return (
+    <FieldRow>
+      {labels.map((label, place) => (
+        <Field
+          key={label}
+          label={label}
+          value={texts[place]}
+          error={draft?.errors[place]}
+          onChangeText={(text) => type(place, text)}
+          onBlur={leave}
+          {...look[measure]}
+        />
+      ))}
+    </FieldRow>
+  );
+}

@@ -1,0 +1,72 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStore, FileWriter, WriteMode } from '@/storage/files/fileStore';
+
+// Resolved on each call: the iOS documents path changes between app updates.
+const fileAt = (path: string): File => new File(Paths.document, path);
+const folderAt = (path: string): Directory => new Directory(Paths.document, path);
+
+/** Up to `length` bytes: both platforms stop at the end of the file. */
+export function readRange(file: File, start: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** A handle throws on a full disk. File.write may stop short in silence on Android, or crash on iOS. */
+export function writerOn(file: File, mode: WriteMode): FileWriter {
+  if (!file.exists) {
+    file.create({ intermediates: true });
+    // iOS does not say when it could not.
+    if (!file.exists) throw new Error('A file could not be created. Free some storage and try again.');
+  }
+  const handle = file.open(mode === 'append' ? FileMode.Append : FileMode.Truncate);
+  return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+}
+
+export const deviceFiles: FileStore = {
+  async list(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.list().map((entry) => entry.name) : [];
+  },
+
+  async sizeOf(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+
+  readText: async (path) => fileAt(path).text(),
+
+  async readBytes(path, start = 0, length) {
+    const file = fileAt(path);
+    return readRange(file, start, length ?? file.size - start);
+  },
+
+  openWriter: async (path, mode) => writerOn(fileAt(path), mode),
+
+  async move(from, to) {
+    const target = fileAt(to);
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    await fileAt(from).move(target);
+  },
+
+  async remove(path) {
+    // Each exists only if it is of its own type.
+    [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
+  },
+
+  // Null where iOS cannot tell.
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+
+  sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+
+  uriOf: async (path) => fileAt(path).uri,
+};
+
+/** Resolves when this copy of the app is the only one that writes. A phone runs just one. */
+export async function claimFiles(_onWait: () => void): Promise<void> {}

@@ -1,0 +1,40 @@
+// A custom code's rules. Records hold a code's text, so a code in use keeps its spelling.
+import type { CodeField, CodeFields } from '@/records/kinds/code';
+import type { FormRules } from '@/util/formRules';
+import { sameName } from '@/util/names';
+import { counted } from '@/util/wording';
+import { findCode } from './codeLists';
+
+type CodeValues = Pick<CodeFields, 'code' | 'label'>;
+
+export function codeUses(
+  { field, code }: CodeFields,
+  records: readonly Partial<Record<CodeField, string | null>>[],
+): number {
+  return records.filter((record) => sameName(record[field] ?? '', code)).length;
+}
+
+/** `others` are the project's custom codes without this one, and `uses` counts the records that hold it. */
+export function codeRules(
+  start: CodeFields,
+  others: readonly CodeFields[],
+  uses: number,
+): FormRules<CodeFields, CodeValues> {
+  const { field } = start;
+  return {
+    toValues: ({ code, label }) => ({ code, label }),
+    parse: (_, read) => ({
+      field,
+      code: read.requiredText('code', 'Type the code'),
+      label: read.text('label'),
+    }),
+    check({ code }) {
+      if (sameName(code, start.code)) return {};
+      if (uses > 0) {
+        return { errors: { code: `${start.code} is on ${counted(uses, 'record')}. Add a new code instead` } };
+      }
+      const taken = findCode(field, code, others);
+      return taken ? { errors: { code: `${taken.code} is in the list already. Edit it there` } } : {};
+    },
+  };
+}

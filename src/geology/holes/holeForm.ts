@@ -1,0 +1,109 @@
+// The collar editor's rules. Dip is typed as a size with a Down/Up switch, and stored negative downward.
+import {
+  BLANK_POSITION,
+  parsePosition,
+  positionToValues,
+  type PositionValues,
+} from '@/coordinates/positionForm';
+import type { CoordinateSystem } from '@/coordinates/system';
+
+import type { HoleFields } from '@/records/kinds/hole';
+import { DEFAULT_HOLE_STYLE_ID } from '@/records/kinds/markerStyle';
+import { type Hole, KINDS, type RecordSource } from '@/records/register';
+import type { Findings, FormRules } from '@/util/formRules';
+import { sameName } from '@/util/names';
+import { numberText } from '@/util/typedNumber';
+import { knownAsShownM, lengthLabel, lengthText, type LengthUnit } from '@/util/units';
+import { isBelowTotalDepth } from '../intervals/intervals';
+import { wrapDirection } from '../structures/orientation';
+
+export interface HoleValues {
+  name: string;
+  position: PositionValues;
+  azimuth: string;
+  dip: string;
+  pointing: 'down' | 'up';
+  totalDepth: string;
+  coreLine: HoleFields['coreLine'];
+  styleId: string;
+}
+
+interface HoleContext {
+  records: RecordSource;
+  /** Absent for a new hole. */
+  saved?: Hole;
+  system: CoordinateSystem;
+  unit: LengthUnit;
+}
+
+export const BLANK_HOLE: HoleFields = {
+  ...BLANK_POSITION,
+  name: '',
+  azimuthDeg: null,
+  dipDeg: null,
+  totalDepthM: null,
+  coreLine: 'bottom',
+  styleId: DEFAULT_HOLE_STYLE_ID,
+};
+
+/** The depth of the deepest thing logged in a hole, of any kind. Zero where there is nothing. */
+function deepestRecordM(records: RecordSource, holeId: string): number {
+  let deepestM = 0;
+  for (const record of KINDS.flatMap((kind) => records.childrenOf(kind, holeId))) {
+    const depthM = 'toM' in record ? record.toM : 'depthM' in record ? record.depthM : null;
+    deepestM = Math.max(deepestM, depthM ?? 0);
+  }
+  return deepestM;
+}
+
+// A fault that an import or a merge brought only warns, so that the rest of the collar stays editable.
+function checkHole(hole: HoleFields, { records, saved, unit }: HoleContext): Findings<HoleValues> {
+  const { errors, warnings }: Findings<HoleValues> = { errors: {}, warnings: {} };
+  const twin = records.all('hole').find((other) => other.id !== saved?.id && sameName(other.name, hole.name));
+  if (twin) {
+    (hole.name === saved?.name ? warnings : errors).name =
+      `There is already a hole ${twin.name}. Type another ID`;
+  }
+  const deepestM = saved ? deepestRecordM(records, saved.id) : 0;
+  if (hole.totalDepthM === 0) errors.totalDepth = 'Type more than 0, or leave it blank while drilling';
+  else if (isBelowTotalDepth(deepestM, hole.totalDepthM)) {
+    (hole.totalDepthM === saved?.totalDepthM ? warnings : errors).totalDepth =
+      `This hole is logged to ${lengthLabel(deepestM, unit)}. Type that or more`;
+  }
+  return { errors, warnings };
+}
+
+export function holeRules(context: HoleContext): FormRules<HoleFields, HoleValues> {
+  const { records, saved, system, unit } = context;
+  return {
+    toValues: (hole) => ({
+      name: hole.name,
+      position: positionToValues(hole, unit),
+      azimuth: numberText(hole.azimuthDeg),
+      dip: numberText(hole.dipDeg === null ? null : Math.abs(hole.dipDeg)),
+      pointing: hole.dipDeg !== null && hole.dipDeg > 0 ? 'up' : 'down',
+      totalDepth: lengthText(hole.totalDepthM, unit),
+      coreLine: hole.coreLine,
+      styleId: hole.styleId,
+    }),
+    parse: (values, read) => {
+      const azimuthDeg = read.number('azimuth', { min: 0 });
+      if (/^[-−]/.test(read.text('dip')))
+        read.fail('dip', 'Type the dip without a sign, and choose Down or Up');
+      const dipSize = read.number('dip', { min: 0, max: 90 });
+      return {
+        ...parsePosition(values.position, read, system),
+        name: read.requiredText('name', 'Type the hole ID'),
+        azimuthDeg: azimuthDeg === null ? null : wrapDirection(azimuthDeg),
+        dipDeg: dipSize && values.pointing === 'down' ? -dipSize : dipSize,
+        totalDepthM: read.lengthM('totalDepth'),
+        coreLine: values.coreLine,
+        styleId: values.styleId,
+      };
+    },
+    exact: ({ totalDepthM }) => ({
+      totalDepthM: knownAsShownM(totalDepthM, saved ? [deepestRecordM(records, saved.id)] : [], unit),
+    }),
+    check: (hole) => checkHole(hole, context),
+  };
+}

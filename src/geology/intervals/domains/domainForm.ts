@@ -1,0 +1,84 @@
+import type { DomainFields, FractureClass } from '@/records/kinds/domain';
+import type { FormRules } from '@/util/formRules';
+import { numberText } from '@/util/typedNumber';
+import type { LengthUnit } from '@/util/units';
+import { depthFindings, depthValues } from '../intervalForm';
+import { type Interval, onKnownDepths } from '../intervals';
+
+type DomainValues = Pick<DomainFields, 'lithology' | 'strength' | 'weathering'> &
+  Record<'from' | 'to' | 'description' | 'jointCondition' | 'rqd' | FractureClass, string>;
+
+interface DomainContext {
+  holeId: string;
+  totalDepthM: number | null;
+  others: readonly Interval[];
+  unit: LengthUnit;
+}
+
+const COUNT = { min: 0, whole: true };
+
+/** An unknown depth is NaN, which the form shows as blank. */
+export function blankDomain(holeId: string, fromM = NaN, toM = NaN): DomainFields {
+  return {
+    holeId,
+    fromM,
+    toM,
+    lithology: null,
+    description: '',
+    strength: null,
+    weathering: null,
+    jointCondition: '',
+    fractures0To30: null,
+    fractures30To60: null,
+    fractures60To90: null,
+    typedRqdPct: null,
+  };
+}
+
+/** Starts where the deepest domain ends, or else at the top of the core. Only the rock says where it ends. */
+export function nextDomain(
+  holeId: string,
+  domains: readonly Interval[],
+  runs: readonly Interval[],
+): DomainFields {
+  if (domains.length > 0) return blankDomain(holeId, Math.max(...domains.map(({ toM }) => toM)));
+  return blankDomain(holeId, runs.length > 0 ? Math.min(...runs.map(({ fromM }) => fromM)) : NaN);
+}
+
+export function domainRules({
+  holeId,
+  totalDepthM,
+  others,
+  unit,
+}: DomainContext): FormRules<DomainFields, DomainValues> {
+  return {
+    toValues: (domain) => ({
+      ...depthValues(domain, unit),
+      lithology: domain.lithology,
+      description: domain.description,
+      strength: domain.strength,
+      weathering: domain.weathering,
+      jointCondition: domain.jointCondition,
+      fractures0To30: numberText(domain.fractures0To30),
+      fractures30To60: numberText(domain.fractures30To60),
+      fractures60To90: numberText(domain.fractures60To90),
+      rqd: numberText(domain.typedRqdPct),
+    }),
+    parse: ({ lithology, strength, weathering }, read) => ({
+      holeId,
+      fromM: read.requiredLengthM('from', 'Type the depth where the domain starts'),
+      toM: read.requiredLengthM('to', 'Type the depth where the domain ends'),
+      lithology,
+      description: read.text('description'),
+      strength,
+      weathering,
+      jointCondition: read.text('jointCondition'),
+      fractures0To30: read.number('fractures0To30', COUNT),
+      fractures30To60: read.number('fractures30To60', COUNT),
+      fractures60To90: read.number('fractures60To90', COUNT),
+      typedRqdPct: read.number('rqd', { min: 0, max: 100 }),
+    }),
+    exact: (domain) => onKnownDepths(domain, others, totalDepthM, unit),
+    check: (domain) => depthFindings(domain, others, totalDepthM, 'domain', unit),
+  };
+}

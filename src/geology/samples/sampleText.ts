@@ -1,0 +1,26 @@
+import { hasDepths, SAMPLE_TYPE_LABELS, type SampleFields } from '@/records/kinds/sample';
+import type { RecordSource, Sample } from '@/records/register';
+import { inNameOrder } from '@/util/names';
+import type { LengthUnit } from '@/util/units';
+import { downTheHole, intervalLabel } from '../intervals/intervals';
+
+export function siteName({ holeId, pointId }: SampleFields, records: RecordSource): string {
+  return (records.get('hole', holeId) ?? records.get('point', pointId))?.name ?? '';
+}
+
+/** "DDH-1, 10.00–11.00 m" */
+export function samplePlace(sample: SampleFields, records: RecordSource, unit: LengthUnit): string {
+  const site = siteName(sample, records);
+  return hasDepths(sample) ? `${site}, ${intervalLabel(sample, unit)}` : site;
+}
+
+export function sampleSearchText(sample: SampleFields, site: string): string {
+  const { name, type, bagNumber, lab, status, notes } = sample;
+  return [name, site, SAMPLE_TYPE_LABELS[type], bagNumber, lab, status, notes].join(' ');
+}
+
+/** One site's samples: by depth, then those with none, by name. */
+export function inSiteOrder(samples: readonly Sample[]): Sample[] {
+  const named = inNameOrder(samples);
+  return [...downTheHole(named.filter(hasDepths)), ...named.filter((sample) => !hasDepths(sample))];
+}

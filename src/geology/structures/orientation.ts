@@ -1,0 +1,98 @@
+// Angles are degrees, and directions run clockwise from true north. Vectors are east, north, up.
+// A hole's dip is negative downward. Alpha is the angle between a plane and the core axis, so 90 is
+// square across the core. Beta runs clockwise, looking down the hole, from the orientation line to
+// the down-hole tip of the ellipse that the plane cuts.
+import type { HoleFields } from '@/records/kinds/hole';
+import type { StructureFields } from '@/records/kinds/structure';
+
+export interface Plane {
+  dipDirDeg: number;
+  dipDeg: number;
+}
+
+export interface Vector {
+  east: number;
+  north: number;
+  up: number;
+}
+
+type StructureAngles = Pick<StructureFields, 'dipDeg' | 'dipDirDeg' | 'alphaDeg' | 'betaDeg'>;
+export type HoleOrientation = Pick<HoleFields, 'azimuthDeg' | 'dipDeg' | 'coreLine'>;
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Rounds to 0.1 and then wraps into [0, 360), so that 359.96 gives 0 and never 360. */
+export function wrapDirection(directionDeg: number): number {
+  return (((Math.round(directionDeg * 10) % 3600) + 3600) % 3600) / 10;
+}
+
+/** The plane square to a vector, whichever way the vector points. A level plane gets direction 0. */
+export function planeFromNormal({ east, north, up }: Vector): Plane {
+  const level = Math.hypot(east, north);
+  if (level < 1e-9 * Math.abs(up)) return { dipDirDeg: 0, dipDeg: 0 };
+  // The upward normal leans the way that the plane dips.
+  const sign = up < 0 ? -1 : 1;
+  return {
+    dipDirDeg: (Math.atan2(sign * east, sign * north) / RADIANS_PER_DEGREE + 360) % 360,
+    dipDeg: Math.atan2(level, Math.abs(up)) / RADIANS_PER_DEGREE,
+  };
+}
+
+/** Whether a structure is held as alpha and beta, which win over dip and dip direction. */
+export function isMeasuredOnCore({ alphaDeg, betaDeg }: StructureAngles): boolean {
+  return alphaDeg !== null || betaDeg !== null;
+}
+
+/** A vertical hole has no bottom side, so its core cannot be turned back to where it lay. */
+export function isVertical(hole: HoleOrientation): boolean {
+  return hole.dipDeg !== null && Math.abs(hole.dipDeg) >= 90;
+}
+
+/** The plane that alpha and beta describe, or null where the hole cannot orient its core. */
+export function planeFromCore(alphaDeg: number, betaDeg: number, hole: HoleOrientation): Plane | null {
+  if (hole.azimuthDeg === null || hole.dipDeg === null || isVertical(hole)) return null;
+  const azimuth = hole.azimuthDeg * RADIANS_PER_DEGREE;
+  const holeDip = hole.dipDeg * RADIANS_PER_DEGREE;
+  const alpha = alphaDeg * RADIANS_PER_DEGREE;
+  const beta = (hole.coreLine === 'top' ? betaDeg + 180 : betaDeg) * RADIANS_PER_DEGREE;
+
+  // The normal in the core's frame: down the hole, towards its top side, and to the right.
+  const along = Math.sin(alpha);
+  const topward = Math.cos(alpha) * Math.cos(beta);
+  const right = Math.cos(alpha) * Math.sin(beta);
+
+  const ahead = along * Math.cos(holeDip) - topward * Math.sin(holeDip);
+  return planeFromNormal({
+    east: ahead * Math.sin(azimuth) + right * Math.cos(azimuth),
+    north: ahead * Math.cos(azimuth) - right * Math.sin(azimuth),
+    up: along * Math.sin(holeDip) + topward * Math.cos(holeDip),
+  });
+}
+
+/** A dip or an alpha: 0 to 90, both included. */
+export function isInclination(angleDeg: number | null): angleDeg is number {
+  return angleDeg !== null && angleDeg >= 0 && angleDeg <= 90;
+}
+
+/** A structure's plane in the ground, unrounded, or null where it is unoriented. */
+export function planeOf(structure: StructureAngles, hole?: HoleOrientation | null): Plane | null {
+  const { dipDeg, dipDirDeg, alphaDeg, betaDeg } = structure;
+  if (isMeasuredOnCore(structure)) {
+    return hole && isInclination(alphaDeg) && betaDeg !== null
+      ? planeFromCore(alphaDeg, betaDeg, hole)
+      : null;
+  }
+  // A level plane needs no direction.
+  if (!isInclination(dipDeg) || (dipDirDeg === null && dipDeg > 0)) return null;
+  return { dipDirDeg: dipDirDeg ?? 0, dipDeg };
+}
+
+function paddedAngle(angleDeg: number, digits: number): string {
+  const [whole, tenth] = angleDeg.toFixed(1).split('.');
+  return whole!.padStart(digits, '0') + (tenth === '0' ? '' : `.${tenth}`);
+}
+
+/** Dip direction, then dip, as in a notebook: "090/05" or "333.4/52.2". */
+export function planeLabel({ dipDirDeg, dipDeg }: Plane): string {
+  return `${paddedAngle(wrapDirection(dipDirDeg), 3)}/${paddedAngle(dipDeg, 2)}`;
+}

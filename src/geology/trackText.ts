@@ -1,9 +1,0 @@
-import type { TrackFields } from './track';
-import { fromMetres, type LengthUnit } from './units';
-import { countText, counted } from './wording';
-
-/** "1,204 m · 241 vertices" */
-export function trackDetail({ lengthM, vertices }: TrackFields, unit: LengthUnit): string {
-  const length = countText(Math.round(fromMetres(lengthM, unit)));
-  return `${length} ${unit} · ${counted(vertices.length, 'vertex', 'vertices')}`;
-}

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+
+import type { LiveRegion } from '@/mapping/imagery/downloader';
+import type { Region } from '@/mapping/imagery/region';
+import { imagery } from '@/state/imagery';
+import { notify } from '@/state/notify';
+import { ask } from '@/state/questions';
+import { failureText } from '@/storage/files/failure';
+
+import { useWhileInFront } from '../useWhileInFront';
+import { useIsOnline, useMapboxAccess } from './useMapbox';
+
+export function reportFailure(cause: unknown): void {
+  notify.failed(failureText(cause));
+}
+
+export function useRegions(): readonly LiveRegion[] {
+  return useWhileInFront(imagery.subscribe, imagery.regions);
+}
+
+/** Runs the downloads for as long as the app does, and says when one stops, on whatever screen. */
+export function useImageryDownloads(): void {
+  const access = useMapboxAccess();
+  const online = useIsOnline();
+  useEffect(() => {
+    imagery.load().catch(reportFailure);
+    let before = imagery.regions();
+    return imagery.subscribe(() => {
+      for (const { id, name, status, problem } of imagery.regions()) {
+        if (before.find((region) => region.id === id)?.status !== 'downloading') continue;
+        if (problem) notify.failed(`${name} is paused. ${problem}`);
+        else if (status === 'complete') notify.saved(`${name} is downloaded`);
+      }
+      before = imagery.regions();
+    });
+  }, []);
+  useEffect(() => imagery.connect(online && access.token ? access : null), [online, access]);
+}
+
+export async function askToDeleteRegion({ id, name }: Region): Promise<void> {
+  const confirmed = await ask({
+    title: `Delete ${name}?`,
+    message: 'Its imagery leaves every project on this device. Getting it back needs a network.',
+    icon: 'trash-outline',
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
+  if (confirmed) await imagery.remove(id).catch(reportFailure);
+}

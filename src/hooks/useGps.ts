@@ -1,8 +1,0 @@
-import { useSyncExternalStore } from 'react';
-
-import { gpsState, type GpsState, watchGps } from '@/device/location';
-
-/** The latest fix, or what stands in its way. The receiver runs while any mounted component uses this. */
-export function useGps(): GpsState {
-  return useSyncExternalStore(watchGps, gpsState);
-}

@@ -1,0 +1,80 @@
+import type { Fix } from '@/coordinates/fix';
+import { takesFix, withVertices } from '@/geology/tracks/trackRules';
+import { type TrackFields } from '@/records/kinds/track';
+import { failureText } from '@/storage/files/failure';
+import { beginTrack, logVertex, saveTrack } from '@/storage/journal/trackLog';
+import type { OpenProject } from '@/storage/project/openProject';
+import { Listeners } from '@/util/listeners';
+import { TaskQueue } from '@/util/taskQueue';
+import { momentLabel } from '@/util/wording';
+
+export interface Recording {
+  project: OpenProject;
+  id: string;
+  /** Holds only vertices that are on disk. */
+  track: TrackFields;
+  /** Why the last vertex could not be written. */
+  failure: string | null;
+}
+
+/** Records one track at a time. Its steps take turns, so no vertex is lost to a stop or a double tap. */
+export class TrackRecorder {
+  private recording: Recording | null = null;
+  private readonly queue = new TaskQueue();
+  private readonly listeners = new Listeners();
+
+  readonly current = (): Recording | null => this.recording;
+
+  readonly subscribe = this.listeners.subscribe;
+
+  /** False if a track is being recorded already. */
+  start(project: OpenProject): Promise<boolean> {
+    return this.queued(async (recording) => {
+      if (recording) return false;
+      const id = project.newId();
+      const startedAt = project.author.now().toISOString();
+      const track = { name: momentLabel(startedAt), startedAt, endedAt: null, lengthM: 0, vertices: [] };
+      await beginTrack(project, id, track);
+      this.show({ project, id, track, failure: null });
+      return true;
+    });
+  }
+
+  offer(fix: Fix, thresholdM: number): Promise<void> {
+    return this.queued(async (recording) => {
+      if (!recording || !takesFix(recording.track.vertices.at(-1), fix, thresholdM)) return;
+      try {
+        await logVertex(recording.project, recording.id, fix);
+        this.show({ ...recording, track: withVertices(recording.track, [fix]), failure: null });
+      } catch (cause) {
+        this.show({ ...recording, failure: failureText(cause) });
+      }
+    });
+  }
+
+  /** Brings the record up to date for an export. Recording goes on. */
+  checkpoint(): Promise<void> {
+    return this.queued(async (recording) => {
+      if (recording) await saveTrack(recording.project, recording.id, recording.track);
+    });
+  }
+
+  /** Recording ends even if the save fails: the log then stays, and is read when the project next opens. */
+  stop(): Promise<TrackFields | null> {
+    return this.queued(async (recording) => {
+      if (!recording) return null;
+      const track = { ...recording.track, endedAt: recording.project.author.now().toISOString() };
+      await saveTrack(recording.project, recording.id, track).finally(() => this.show(null));
+      return track;
+    });
+  }
+
+  private show(recording: Recording | null): void {
+    this.recording = recording;
+    this.listeners.tell();
+  }
+
+  private queued<T>(step: (recording: Recording | null) => Promise<T>): Promise<T> {
+    return this.queue.run(() => step(this.recording));
+  }
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, useCallback } from 'react';
+
+import { ActionButton } from '@/components/controls/ActionButton';
+import { EmptyState } from '@/components/controls/EmptyState';
+import { MarkerList } from '@/components/visibility/MarkerList';
+import { useNameSearch } from '@/hooks/project/useNameSearch';
+import { useRecords } from '@/hooks/project/useProject';
+import { useAppNavigation } from '@/navigation/routes';
+import { TabScreen } from '@/navigation/TabScreen';
+
+import { HoleCard } from './components/HoleCard';
+
+export function HolesScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const holes = useRecords('hole');
+  const search = useNameSearch(holes);
+  const open = useCallback((holeId: string) => navigation.navigate('HoleLog', { holeId }), [navigation]);
+  return (
+    <TabScreen>
+      <MarkerList
+        kind="hole"
+        search={search}
+        renderItem={(hole) => <HoleCard hole={hole} onOpen={open} />}
+        empty={
+          <EmptyState
+            icon="layers-outline"
+            message="No drillholes yet. Tap + to add one, or import planned collars from a table."
+          >
+            <ActionButton
+              kind="secondary"
+              label="Import collars"
+              onPress={() => navigation.navigate('Tables')}
+            />
+          </EmptyState>
+        }
+        onAdd={() => navigation.navigate('HoleEditor', {})}
+      />
+    </TabScreen>
+  );
+}

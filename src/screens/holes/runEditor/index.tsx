@@ -1,0 +1,107 @@
+import { type ReactElement, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Banner } from '@/components/controls/Banner';
+import { FieldRow } from '@/components/controls/FieldRow';
+import { IconAction } from '@/components/controls/IconAction';
+import { FormScreen } from '@/components/form/FormScreen';
+import { NumberField } from '@/components/form/NumberField';
+import { SaveAndNext } from '@/components/form/SaveAndNext';
+import { MediaAction } from '@/components/media/MediaStrip/MediaAction';
+import { ExtendHole } from '@/components/records/ExtendHole';
+import { nextInterval } from '@/geology/intervals/nextInterval';
+import { blankRun, piecesNote, runRules } from '@/geology/intervals/runs/runForm';
+import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { useChildren, useProject, useRecord } from '@/hooks/project/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Run } from '@/records/register';
+
+import { LiveResults } from './components/LiveResults';
+import { MeasureFields } from './components/MeasureFields';
+
+export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>): ReactElement {
+  const { holeId, runId, gap } = route.params;
+  const project = useProject();
+  const hole = useRecord('hole', holeId);
+  const runs = useChildren('run', holeId);
+  const { lengthUnit: unit } = useSettings();
+  const totalDepthM = hole?.totalDepthM ?? null;
+  const recovered = useRef<TextInput>(null);
+
+  const form = useRecordForm({
+    kind: 'run',
+    recordId: runId,
+    blank: () => blankRun(holeId, gap ?? nextInterval(runs, totalDepthM)),
+    rules: (saved) =>
+      runRules({
+        holeId,
+        unit,
+        totalDepthM,
+        otherRuns: runs.filter(({ id }) => id !== saved?.id),
+      }),
+  });
+  const [startsAtFrom] = useState(form.values.from === '');
+  const { givenTcrPct = null, givenScrPct = null, givenRqdPct = null } = form.record ?? {};
+
+  async function saveAndNext(): Promise<Run | null> {
+    const next = await form.saveAndNext((saved) =>
+      blankRun(holeId, nextInterval(project.childrenOf('run', holeId), totalDepthM, saved)),
+    );
+    if (next) recovered.current?.focus();
+    return next;
+  }
+
+  return (
+    <FormScreen
+      title={runId ? 'Edit run' : 'New run'}
+      subtitle={hole?.name}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          <MediaAction form={form} />
+          {runId && <IconAction icon="trash-outline" label="Delete run" onPress={form.remove} />}
+        </>
+      }
+      pinned={<LiveResults run={form.fields} />}
+      footer={<SaveAndNext form={form} editing={!!runId} onNext={saveAndNext} onDone={navigation.goBack} />}
+    >
+      <FieldRow>
+        <NumberField label="From" unit={unit} autoFocus={startsAtFrom} {...form.field('from')} />
+        <NumberField label="To" unit={unit} {...form.field('to')} />
+      </FieldRow>
+      {!!form.errors.to && <ExtendHole holeId={holeId} depthM={form.fields.toM} />}
+      <MeasureFields
+        unit={unit}
+        fields={[
+          {
+            label: 'Recovered',
+            ref: recovered,
+            autoFocus: !runId && !startsAtFrom,
+            ...form.field('recovered'),
+          },
+          { label: 'Solid', ...form.field('solid') },
+          {
+            label: 'Pieces ≥10 cm',
+            sums: true,
+            hint: piecesNote(form.values.pieces, unit),
+            ...form.field('pieces'),
+          },
+        ]}
+      />
+      {(givenTcrPct ?? givenScrPct ?? givenRqdPct) !== null && (
+        <>
+          <MeasureFields
+            unit="%"
+            fields={[
+              { label: 'Imported TCR', ...form.field('givenTcr') },
+              { label: 'Imported SCR', ...form.field('givenScr') },
+              { label: 'Imported RQD', ...form.field('givenRqd') },
+            ]}
+          />
+          <Banner message="This run was imported as percentages. Each counts until you type its length above." />
+        </>
+      )}
+    </FormScreen>
+  );
+}

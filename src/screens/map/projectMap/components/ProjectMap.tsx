@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
+
+import { MapView } from '@/device/map/MapView';
+import type { MapHandle } from '@/device/map/mapViewProps';
+import { stacked } from '@/mapping/description';
+import type { MapSize } from '@/mapping/viewport';
+
+import { ShapeEditor } from '@/screens/map/layers/ShapeEditor';
+import { useDrawing } from '@/screens/map/layers/useDrawing';
+import { partsOf, useLayerStack } from '@/screens/map/layers/useLayerStack';
+import { useCompassLock } from '../useCompassLock';
+import { useMapCamera } from '../useMapCamera';
+import { useMapDescription } from '../useMapDescription';
+import { useMapFocus } from '../useMapFocus';
+import { useGpsInFront, useScene } from '../useScene';
+import { AzimuthPlate } from './AzimuthPlate';
+import { MapFoot } from './MapFoot';
+import { MapNotices } from './MapNotices';
+import { ScaleBar } from './ScaleBar';
+
+export function ProjectMap({ size, token }: { size: MapSize; token: string }): ReactElement {
+  const inFront = useIsFocused();
+  const view = useRef<MapHandle>(null);
+  const lock = useCompassLock(view);
+  const scene = useScene();
+  const gps = useGpsInFront();
+  const camera = useMapCamera(size, scene, gps.fix);
+  const doing = useMapFocus(scene.shownSets, camera);
+  const stack = useLayerStack();
+  const drawing = useDrawing(stack, camera);
+  const draws = drawing.draft !== null || doing.focus.on === 'draw';
+  const drawn = useMapDescription(scene, camera.viewport, gps, doing.ringed, partsOf(stack));
+  return (
+    <>
+      <MapView
+        ref={view}
+        description={stacked([drawn, drawing.description])}
+        goal={camera.goal}
+        token={token}
+        onCamera={camera.onCamera}
+        onTap={draws ? drawing.onTap : doing.onTap}
+        onLongPress={draws ? drawing.onTap : doing.onLongPress}
+      />
+      {inFront && (
+        <>
+          <ScaleBar viewport={camera.viewport} />
+          <MapNotices
+            quiet={draws || doing.focus.on !== 'map' || lock.declinationDeg !== null}
+            denied={gps.problem === 'denied'}
+            empty={scene.shownSets.point.total + scene.shownSets.hole.total === 0}
+          >
+            {lock.declinationDeg !== null && (
+              <AzimuthPlate
+                declinationDeg={lock.declinationDeg}
+                still={draws || (doing.focus.on === 'selection' && doing.focus.boxing)}
+                onTurn={(bearingDeg) => view.current?.turnTo(bearingDeg)}
+                onRelease={lock.release}
+              />
+            )}
+          </MapNotices>
+          {drawing.draft ? (
+            <ShapeEditor draft={drawing.draft} />
+          ) : (
+            <MapFoot stack={stack} lock={lock} doing={doing} camera={camera} gps={gps} />
+          )}
+        </>
+      )}
+    </>
+  );
+}

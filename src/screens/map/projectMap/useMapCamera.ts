@@ -1,0 +1,112 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+
+import type { LatLon } from '@/coordinates/position';
+import { shownAround } from '@/mapping/markers/picking';
+import { shownPlaces } from '@/mapping/markers/recordsMap';
+import {
+  type Camera,
+  cameraFitting,
+  type CameraGoal,
+  cameraWith,
+  type MapSize,
+  OUTCROP_ZOOM,
+  sameGround,
+  toPlace,
+  toScreen,
+  type Viewport,
+} from '@/mapping/viewport';
+import { MARKER_KINDS } from '@/visibility/view';
+
+import { labelsUpDeg } from './useMapDescription';
+import type { Scene } from './useScene';
+
+const WHOLE_WORLD: Camera = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0 };
+/** Clear of the credits, the chips and the buttons. */
+const MARGINS = { top: 136, right: 96, bottom: 76, left: 76 };
+const BESIDE_SHEET = { top: 90, right: 56, bottom: 24, left: 56 };
+const FOLLOW_MS = 250;
+
+export interface MapCamera {
+  goal: CameraGoal;
+  onCamera: (camera: Camera) => void;
+  /** For drawing: it follows a moving map a few times a second, and a turning one in steps. */
+  viewport: Viewport;
+  /** For touches: exact. */
+  viewportNow: () => Viewport;
+  /** A cover is the part of the map's height that a sheet takes. False where nothing is shown. */
+  zoomToShown: (cover?: number) => boolean;
+  goTo: (place: LatLon) => void;
+  /** Shows all the places above a cover. */
+  showAll: (places: readonly LatLon[], cover: number) => void;
+  /** Moves the map only if the place would be under the cover. */
+  keepInView: (place: LatLon, cover: number) => void;
+  /** Slides the map by half of a cover that comes (positive) or goes, so its middle stays in the middle. */
+  shiftAbovePanel: (cover: number) => void;
+}
+
+export function useMapCamera(size: MapSize, { shownSets, drawing }: Scene, fix: LatLon | null): MapCamera {
+  function fitting(
+    camera: Camera,
+    cover = 0,
+    places: readonly LatLon[] = shownPlaces(shownSets, drawing),
+  ): CameraGoal | null {
+    const margins = cover ? { ...BESIDE_SHEET, bottom: BESIDE_SHEET.bottom + cover * size.height } : MARGINS;
+    return places.length > 0 ? cameraFitting({ ...camera, ...size }, places, margins) : null;
+  }
+
+  const [goal, setGoal] = useState(() => fitting(WHOLE_WORLD) ?? WHOLE_WORLD);
+  const [camera, setCamera] = useState<Camera>({ ...WHOLE_WORLD, ...goal });
+  const exact = useRef(camera);
+  const followed = useRef(camera);
+  const follow = useThrottledCallback(setCamera, FOLLOW_MS);
+  const viewportNow = (): Viewport => ({ ...exact.current, ...size });
+
+  // A map that began with nothing to show goes to the first fix, and then to the first records.
+  const framed = useRef(goal === WHOLE_WORLD ? 'nothing' : 'records');
+  const anyShown = shownSets.point.shownCount + shownSets.hole.shownCount > 0;
+  const frame = useEffectEvent((): void => {
+    const { centre, zoom } = exact.current;
+    if (anyShown && framed.current !== 'records') {
+      framed.current = 'records';
+      const inView = MARKER_KINDS.some(
+        (kind) => shownAround(shownSets[kind], centre, zoom, size.width / 2).length > 0,
+      );
+      if (!inView || zoom < OUTCROP_ZOOM - 4) setGoal(fitting(exact.current)!);
+    } else if (fix && framed.current === 'nothing') {
+      framed.current = 'fix';
+      setGoal({ centre: fix, zoom: OUTCROP_ZOOM });
+    }
+  });
+  const located = fix !== null;
+  useEffect(() => frame(), [anyShown, located]);
+
+  return {
+    goal,
+    viewport: { ...camera, ...size },
+    viewportNow,
+    onCamera(next) {
+      exact.current = next;
+      const last = followed.current;
+      if (sameGround(last, next) && labelsUpDeg(last.bearingDeg) === labelsUpDeg(next.bearingDeg)) return;
+      followed.current = next;
+      follow(next);
+    },
+    zoomToShown(cover) {
+      const fitted = fitting(exact.current, cover);
+      if (fitted) setGoal(fitted);
+      return fitted !== null;
+    },
+    showAll: (places, cover) => setGoal(fitting(exact.current, cover, places) ?? goal),
+    goTo: (centre) => setGoal({ centre, zoom: Math.max(exact.current.zoom, OUTCROP_ZOOM) }),
+    keepInView(place, cover) {
+      const { x, y } = toScreen(viewportNow(), place);
+      const lowest = size.height * (1 - cover) - 48;
+      if (y > lowest) setGoal(cameraWith(viewportNow(), place, { x, y: lowest }));
+    },
+    shiftAbovePanel(cover) {
+      const centre = toPlace(viewportNow(), { x: size.width / 2, y: (size.height * (1 + cover)) / 2 });
+      setGoal({ centre, zoom: exact.current.zoom });
+    },
+  };
+}

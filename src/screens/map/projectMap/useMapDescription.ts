@@ -1,0 +1,73 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+
+import { type Fix, MAX_FIX_AGE_MS } from '@/coordinates/fix';
+import type { LatLon } from '@/coordinates/position';
+import type { GpsState } from '@/device/sensors/location';
+import { useIsOnline, useMapboxAccess } from '@/hooks/map/useMapbox';
+import { useProject } from '@/hooks/project/useProject';
+import { useSettings } from '@/hooks/useSettings';
+import { type MapDescription, NOTHING, stacked } from '@/mapping/description';
+import { annotationsOf } from '@/mapping/markers/annotations';
+import { RecordsMap } from '@/mapping/markers/recordsMap';
+import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
+import type { Viewport } from '@/mapping/viewport';
+
+import type { Scene } from './useScene';
+
+/** Labels reach this far past the corners, so that a drag finds them there. */
+const LABEL_MARGIN_PX = 60;
+const TURN_STEP_DEG = 15;
+
+/** On a turning map, labels are laid out again only at each step. */
+export function labelsUpDeg(bearingDeg: number): number {
+  return Math.round(bearingDeg / TURN_STEP_DEG) * TURN_STEP_DEG;
+}
+
+/** Android reports no error when the satellites are lost: the fixes just stop. */
+function useIsFresh(fix: Fix | null): boolean {
+  const [stale, setStale] = useState<Fix>();
+  useEffect(() => {
+    if (!fix) return;
+    const timer = setTimeout(() => setStale(fix), fix.timeMs + MAX_FIX_AGE_MS - Date.now());
+    return () => clearTimeout(timer);
+  }, [fix]);
+  return fix !== stale;
+}
+
+/** Everything on the map, lowest first. Each part is worked out again only when its own inputs change. */
+export function useMapDescription(
+  scene: Scene,
+  { centre: { lat, lon }, zoom, width, height, bearingDeg }: Viewport,
+  { fix, problem }: GpsState,
+  ringed: readonly LatLon[],
+  layers: readonly MapDescription[],
+): MapDescription {
+  const project = useProject();
+  const { lengthUnit } = useSettings();
+  const access = useMapboxAccess();
+  const online = useIsOnline();
+  const [recordsMap] = useState(() => new RecordsMap(project));
+
+  const imagery = useMemo(() => (access.token && online ? satellite(access) : NOTHING), [access, online]);
+  const { beneath, markers } = useMemo(
+    () => recordsMap.describe(scene.shownSets, scene.drawing),
+    [recordsMap, scene],
+  );
+  // After a switch the markers go first, and the labels follow.
+  const { shownSets, drawing } = useDeferredValue(scene);
+  const upDeg = labelsUpDeg(bearingDeg);
+  const { symbols, labels } = useMemo(() => {
+    const reachPx = Math.hypot(width, height) / 2 + LABEL_MARGIN_PX;
+    return annotationsOf(project, shownSets, drawing, lengthUnit, {
+      centre: { lat, lon },
+      zoom,
+      reachPx,
+      upDeg,
+    });
+  }, [project, shownSets, drawing, lengthUnit, lat, lon, zoom, width, height, upDeg]);
+  const live = useIsFresh(fix) && problem === null;
+  const { accuracy, dot } = useMemo(() => fixOverlay(fix, live), [fix, live]);
+  const rings = useMemo(() => selectionRings(ringed), [ringed]);
+
+  return stacked([imagery, ...layers, accuracy, beneath, rings, symbols, markers, labels, dot]);
+}

@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+
+import { drawnTo, erasedAt, isDrawn } from '@/geology/media/marks';
+import type { Mark, Spot } from '@/records/kinds/media';
+
+interface Stroke {
+  marks: Mark[];
+  /** Null while erasing. */
+  drawing: Mark | null;
+}
+
+interface Strokes {
+  /** With the stroke under the finger. */
+  shown: Mark[];
+  canUndo: boolean;
+  begin(spot: Spot, style: Omit<Mark, 'spots'> | 'eraser'): void;
+  move(spot: Spot): void;
+  end(): void;
+  undo(): void;
+}
+
+/** A stroke reaches `onChange`, and so the draft, only when the finger lifts. */
+export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, width: number): Strokes {
+  const [past, setPast] = useState<Mark[][]>([]);
+  const [shownStroke, setShownStroke] = useState<Stroke | null>(null);
+  // Touches can come faster than draws.
+  const stroke = useRef<Stroke | null>(null);
+  const update = (next: Stroke | null): void => setShownStroke((stroke.current = next));
+
+  return {
+    shown: shownStroke ? shownStroke.marks.concat(shownStroke.drawing ?? []) : marks,
+    canUndo: past.length > 0,
+    begin: (spot, style) =>
+      update(
+        style === 'eraser'
+          ? { marks: erasedAt(marks, spot, width), drawing: null }
+          : { marks, drawing: { ...style, spots: [spot] } },
+      ),
+    move(spot) {
+      const now = stroke.current;
+      if (!now) return;
+      update(
+        now.drawing
+          ? { ...now, drawing: drawnTo(now.drawing, spot) }
+          : { ...now, marks: erasedAt(now.marks, spot, width) },
+      );
+    },
+    end() {
+      const done = stroke.current;
+      if (!done) return;
+      update(null);
+      const next = done.drawing && isDrawn(done.drawing, width) ? [...done.marks, done.drawing] : done.marks;
+      if (next.length === marks.length) return;
+      setPast([...past, marks]);
+      onChange(next);
+    },
+    undo() {
+      onChange(past.at(-1) ?? marks);
+      setPast(past.slice(0, -1));
+    },
+  };
+}

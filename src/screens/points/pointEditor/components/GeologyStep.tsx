@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { TextField } from '@/components/form/TextField';
+import { CodePicker } from '@/components/records/CodePicker';
+import { CODE_FIELDS } from '@/records/kinds/code';
+
+import type { PointForm } from '../usePointForm';
+
+export function GeologyStep({ form }: { form: PointForm }): ReactElement {
+  return (
+    <>
+      {CODE_FIELDS.map((field) => (
+        <CodePicker
+          key={field}
+          field={field}
+          shortcuts={field === 'lithology'}
+          value={form.values[field]}
+          onChange={(code) => form.set({ [field]: code })}
+        />
+      ))}
+      <TextField
+        multiline
+        label="Description"
+        placeholder="Colour, grain size, texture, outcrop"
+        {...form.field('description')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { IconAction } from '@/components/controls/IconAction';
+import { SteppedForm } from '@/components/form/SteppedForm';
+import { MediaStrip } from '@/components/media/MediaStrip';
+import { PointSamples } from '@/components/records/SampleList';
+import { SiteFields } from '@/components/records/SiteFields';
+import { StructureList } from '@/components/records/StructureList';
+import { EyeAction } from '@/components/visibility/EyeAction';
+import { HiddenReason } from '@/components/visibility/HiddenReason';
+import type { PointValues } from '@/geology/points/pointForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { CODE_FIELDS } from '@/records/kinds/code';
+
+import { GeologyStep } from './components/GeologyStep';
+import { usePointForm } from './usePointForm';
+
+export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEditor'>): ReactElement {
+  const form = usePointForm(route.params?.pointId, route.params?.position);
+
+  /** A new point is saved before anything is logged under it. */
+  const logUnder = (screen: 'StructureEditor' | 'SampleEditor' | 'Compass') => async (): Promise<void> => {
+    const point = form.record ?? (await form.save());
+    if (point) navigation.navigate(screen, { pointId: point.id });
+  };
+
+  return (
+    <SteppedForm<PointValues>
+      title={form.record?.name ?? 'New point'}
+      onBack={navigation.goBack}
+      actions={
+        form.record && (
+          <>
+            <EyeAction marker={form.record} />
+            <IconAction icon="trash-outline" label="Delete point" onPress={form.remove} />
+          </>
+        )
+      }
+      note={form.record && <HiddenReason marker={form.record} />}
+      form={form}
+      onSave={form.saveAndClose}
+      steps={[
+        {
+          label: 'Location',
+          fields: ['name', 'position'],
+          staysMounted: true,
+          content: <SiteFields kind="point" form={form} />,
+        },
+        { label: 'Geology', fields: [...CODE_FIELDS, 'description'], content: <GeologyStep form={form} /> },
+        {
+          label: 'Structures',
+          content: (
+            <StructureList
+              pointId={form.recordId}
+              onAdd={logUnder('StructureEditor')}
+              onMeasure={logUnder('Compass')}
+            />
+          ),
+        },
+        {
+          label: 'Samples',
+          content: <PointSamples pointId={form.recordId} onAdd={logUnder('SampleEditor')} />,
+        },
+        { label: 'Media', content: <MediaStrip ownerId={form.recordId} form={form} /> },
+      ]}
+    />
+  );
+}

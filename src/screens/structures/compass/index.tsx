@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+
+import { Banner } from '@/components/controls/Banner';
+import { ChoiceRow } from '@/components/controls/ChoiceRow';
+import { Icon } from '@/components/controls/Icon';
+import { Screen } from '@/components/controls/Screen';
+import { DeclinationOffer } from '@/components/records/DeclinationOffer';
+import { declinationLabel, modelField } from '@/geology/project/declination';
+import type { CompassReading } from '@/geology/structures/compass';
+import { useProject, useProjectSettings, useRecord } from '@/hooks/project/useProject';
+import type { ScreenProps } from '@/navigation/routes';
+import { fieldsOf } from '@/records/register';
+import { notify } from '@/state/notify';
+import { failureText } from '@/storage/files/failure';
+
+import { Instrument } from './components/Instrument';
+
+/** Further than this from the model, the declination may be another district's, or on the wrong side. */
+const DECLINATION_DRIFT_DEG = 2;
+
+export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): ReactElement {
+  const { pointId, overForm } = route.params;
+  const project = useProject();
+  const { declinationDeg } = useProjectSettings();
+  const point = useRecord('point', pointId);
+  const model = useMemo(() => point && modelField(point, new Date()), [point]);
+  const drifted =
+    model &&
+    declinationDeg !== null &&
+    Math.abs(model.declinationDeg - declinationDeg) > DECLINATION_DRIFT_DEG;
+
+  function openForm(reading?: CompassReading): void {
+    if (overForm) navigation.popTo('StructureEditor', { reading }, { merge: true });
+    else navigation.replace('StructureEditor', { pointId, reading });
+  }
+
+  function setDeclination(chosenDeg: number): void {
+    project
+      .save('project', project.id, { ...fieldsOf(project.settings), declinationDeg: chosenDeg })
+      .catch((cause) => notify.failed(`Not saved. ${failureText(cause)}`));
+  }
+
+  return (
+    <Screen title="Compass" subtitle={point?.name} onBack={navigation.goBack}>
+      <Instrument
+        on={useIsFocused()}
+        declinationDeg={declinationDeg}
+        expectedMicrotesla={model?.strengthMicrotesla}
+        onAccept={openForm}
+        onType={() => openForm()}
+      >
+        {declinationDeg === null && (
+          <Banner kind="warning" message="Set the declination to accept a reading." />
+        )}
+        {drifted && (
+          <Banner kind="warning" message="The project’s declination differs from the model’s here." />
+        )}
+        {point && (declinationDeg === null || drifted) && (
+          <DeclinationOffer place={point} placeName={point.name} onUse={setDeclination} />
+        )}
+        <ChoiceRow
+          label="Declination"
+          detail={declinationDeg === null ? 'Not set' : `${declinationLabel(declinationDeg)}, applied`}
+          trailing={<Icon name="chevron-forward" size={20} tone="label" />}
+          onPress={() => navigation.navigate('Declination')}
+        />
+      </Instrument>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { type OnProgress, progressTicker } from '@/util/progress';
+
+/** The version of everything that the app stores or archives. See docs/formats.md before raising it. */
+export const FORMAT_VERSION = 1;
+
+export class NewerFormatError extends Error {
+  constructor(format: number) {
+    super(
+      `This was saved by a newer version of the app (format ${format}; this one reads ${FORMAT_VERSION}). Update the app to open it. Nothing was changed.`,
+    );
+  }
+}
+
+/** A write cut inside a multi-byte letter would make the whole file unreadable on iOS. */
+function inAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
+export function asciiJson(value: unknown): string {
+  return inAscii(JSON.stringify(value));
+}
+
+/** Small enough for a phone to encode and write without holding up the screen. */
+const LIST_LETTERS = 500_000;
+
+/** The values as JSON arrays in ASCII. Each ends with the value that fills it. */
+export async function asciiJsonLists(
+  values: readonly unknown[],
+  separator: ',' | ',\n',
+  onProgress?: OnProgress,
+): Promise<string[]> {
+  const tick = progressTicker(onProgress);
+  const lists: string[] = [];
+  for (let next = 0; next < values.length;) {
+    const texts: string[] = [];
+    for (let letters = 0; letters < LIST_LETTERS && next < values.length; next++) {
+      const text = JSON.stringify(values[next]);
+      texts.push(text);
+      letters += text.length;
+    }
+    lists.push(inAscii(`[${texts.join(separator)}]`));
+    await tick(next, values.length);
+  }
+  return lists;
+}
+
+export function parseJsonOrNull(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,269 @@
+import sameContent from 'fast-deep-equal';
+
+import type { Dispute } from '@/records/dispute';
+import {
+  type AnyRecord,
+  type Fields,
+  fieldsOf,
+  type Kind,
+  KINDS,
+  parentIdOf,
+  type Project,
+  type LiveRecords,
+  type Stored,
+} from '@/records/register';
+import { leadingVersion, tombstoneOf, haveSameContent } from '@/records/versions';
+
+import { Listeners } from '@/util/listeners';
+import { type OnProgress, progressTicker, stage } from '@/util/progress';
+import type { FileStore } from '../files/fileStore';
+import { Journal } from '../journal/journal';
+import { withFieldsOf } from './addedFields';
+import { type Author, type Change, changeOf, type Stamp, stampFor } from './author';
+import { restoredAlongside, stampEachSide } from './disputedVersions';
+import { RecordIndex } from './recordIndex';
+import { WriteQueue } from './writeQueue';
+
+export type { Change };
+
+/** The repository of one project. Memory changes only after the disk has: what is shown is saved. */
+export class OpenProject implements LiveRecords {
+  /** Rises with every change to the records. */
+  revision = 0;
+  /** For reading only. */
+  readonly index = new RecordIndex();
+  private readonly journal: Journal;
+  private readonly listeners = new Listeners<readonly AnyRecord[]>();
+
+  private constructor(
+    readonly files: FileStore,
+    readonly folder: string,
+    readonly id: string,
+    readonly author: Author,
+    private readonly queue: WriteQueue,
+  ) {
+    this.journal = new Journal(files, folder);
+  }
+
+  static async load(
+    files: FileStore,
+    folder: string,
+    id: string,
+    author: Author,
+    queue = new WriteQueue(),
+  ): Promise<OpenProject> {
+    const project = new OpenProject(files, folder, id, author, queue);
+    for (const versions of await project.journal.read()) project.index.add(versions);
+    project.index.review();
+    if (!project.get('project', id)) {
+      throw new Error('The files of this project cannot be read. They have been left as they are.');
+    }
+    return project;
+  }
+
+  get settings(): Project {
+    return this.index.get('project', this.id) as Project;
+  }
+
+  get damagedFiles(): readonly string[] {
+    return this.journal.damagedFiles;
+  }
+
+  get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined {
+    return this.index.get(kind, id);
+  }
+
+  all<K extends Kind>(kind: K): readonly Stored<K>[] {
+    return this.index.all(kind);
+  }
+
+  childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[] {
+    return this.index.childrenOf(kind, parentId);
+  }
+
+  revisionOf(kind: Kind): number {
+    return this.index.revisionOf(kind);
+  }
+
+  /** Deleted records too, so that an auto ID is never given twice. */
+  everLogged<K extends Kind>(kind: K): Stored<K>[] {
+    return this.index.everLogged(kind);
+  }
+
+  headsOf(kind: Kind, id: string): readonly AnyRecord[] {
+    return this.index.headsOf(kind, id);
+  }
+
+  allHeads(): AnyRecord[] {
+    return this.index.allHeads();
+  }
+
+  disputeOf(id: string): Dispute | undefined {
+    return this.index.disputeOf(id);
+  }
+
+  newId(): string {
+    return this.author.newId();
+  }
+
+  /** The listener gets the versions of each commit, once they are on disk. */
+  readonly subscribe = this.listeners.subscribe;
+
+  async save<K extends Kind>(kind: K, id: string, fields: Fields<K>): Promise<Stored<K>> {
+    await this.saveAll([{ kind, id, fields } as Change]);
+    return this.index.latest(kind, id) as Stored<K>;
+  }
+
+  /** Saves in one step: all or nothing. An unchanged record gets no new version. */
+  saveAll(changes: readonly Change[], onProgress?: OnProgress): Promise<void> {
+    return this.commit(
+      async (stamp) => {
+        const tick = progressTicker(stage(onProgress, 0, 0.4));
+        // By id, since a record gets one version in a commit.
+        const versions = new Map<string, AnyRecord>();
+        for (let done = 0; done < changes.length; done++) {
+          if (done % 256 === 255) await tick(done, changes.length);
+          const change = changes[done];
+          const side = this.leadingSide(change.kind, change.id);
+          const version = withFieldsOf(stamp(change, side), side);
+          const unchanged = side[0]?.deleted === false && sameContent(fieldsOf(side[0]), fieldsOf(version));
+          if (unchanged) versions.delete(change.id);
+          else versions.set(change.id, version);
+        }
+        return Array.from(versions.values());
+      },
+      stage(onProgress, 0.4, 1),
+    );
+  }
+
+  /** Marks a record as deleted, with all that belongs to it. Its content stays, so `restore` can undo this. */
+  remove(id: string): Promise<void> {
+    return this.commit((stamp) => {
+      const root = KINDS.flatMap((kind) => this.get(kind, id) ?? []);
+      return [...root, ...this.descendantsOf(id)].flatMap((record) =>
+        stampEachSide(stamp, this.headsOf(record.kind, record.id), {
+          deleted: true,
+          ...(record.id !== id && { deletedWith: id }),
+        }),
+      );
+    });
+  }
+
+  /** Brings back a deleted record with what was deleted with it, and likewise any deleted record above it. */
+  restore(id: string): Promise<void> {
+    return this.commit((stamp) => {
+      const deleted = new Map(this.deletedRecords().map((record) => [record.id, record]));
+      const roots = new Set<string | undefined>();
+      for (let record = deleted.get(id); record; record = deleted.get(parentIdOf(record) ?? ''))
+        roots.add(record.id);
+      return Array.from(deleted.values())
+        .filter((record) => roots.has(record.id) || roots.has(record.deletedWith))
+        .flatMap((record) => stampEachSide(stamp, this.headsOf(record.kind, record.id)));
+    });
+  }
+
+  /** Ends a dispute with a version that replaces every side. `copies` are other sides, as new records. */
+  resolve(kept: AnyRecord, copies: readonly Change[] = []): Promise<void> {
+    return this.commit((stamp) => {
+      const gone = kept.deleted ? this.descendantsOf(kept.id) : [];
+      return [
+        stamp(changeOf(kept), this.headsOf(kept.kind, kept.id), { deleted: kept.deleted }),
+        ...copies.map((copy) => stamp(copy, [])),
+        ...gone.flatMap(({ kind, id }) =>
+          stampEachSide(stamp, this.headsOf(kind, id), { deleted: true, deletedWith: kept.id }),
+        ),
+      ];
+    });
+  }
+
+  /** Stores other devices' versions as they are, all or nothing. */
+  addVersions(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    return this.queue.run(() => this.store(versions, onProgress));
+  }
+
+  /** Strips the content of deleted records from both generations. `choose` is asked when the turn comes. */
+  purge(choose: () => AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    return this.queue.run(async () => {
+      if (this.damagedFiles.length > 0) throw new Error('A project with damaged files cannot be purged.');
+      await this.queue.backgroundDone();
+      const heads = choose().flatMap(({ kind, id }) => this.headsOf(kind, id));
+      const markers = new Map(heads.map((head) => [head, tombstoneOf(head)]));
+      await this.journal.compact(
+        this.allHeads().map((head) => markers.get(head) ?? head),
+        stage(onProgress, 0, 0.5),
+      );
+      this.index.strip(Array.from(markers.values()));
+      this.announce([]);
+      await this.journal.compact(this.allHeads(), stage(onProgress, 0.5, 1));
+    });
+  }
+
+  deletedRecords(): AnyRecord[] {
+    return KINDS.flatMap((kind) =>
+      this.everLogged(kind).filter((record) => record.deleted && !record.purged),
+    );
+  }
+
+  /** Resolves when nothing is being written. */
+  settled(): Promise<void> {
+    return this.queue.settled();
+  }
+
+  /** Even if it is deleted. */
+  parentOf(record: AnyRecord): AnyRecord | undefined {
+    return this.index.find(parentIdOf(record));
+  }
+
+  descendantsOf(id: string): AnyRecord[] {
+    return KINDS.flatMap((kind) => this.childrenOf(kind, id)).flatMap((child) => [
+      child,
+      ...this.descendantsOf(child.id),
+    ]);
+  }
+
+  /** The heads that an edit replaces: the one on show, and any that say the same. */
+  private leadingSide(kind: Kind, id: string): readonly AnyRecord[] {
+    const heads = this.index.headsOf(kind, id);
+    if (heads.length < 2) return heads;
+    const leading = leadingVersion(heads);
+    return heads.filter((head) => haveSameContent(head, leading));
+  }
+
+  private commit(
+    build: (stamp: Stamp) => AnyRecord[] | Promise<AnyRecord[]>,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    return this.queue.run(async () => {
+      const stamp = stampFor(this.author, this.id);
+      const built = await build(stamp);
+      if (built.length === 0) return;
+      await this.store(
+        built.concat(restoredAlongside(this.index, built, stamp), this.deviceNameVersion(stamp)),
+        onProgress,
+      );
+    });
+  }
+
+  private async store(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    if (versions.length === 0) return;
+    await this.journal.append(versions, onProgress);
+    this.index.add(versions);
+    this.index.review();
+    this.announce(versions);
+    // A failed compaction loses nothing: the journals stay, and a later save tries again.
+    if (this.journal.needsCompaction) this.queue.startBackground(() => this.journal.compact(this.allHeads()));
+  }
+
+  private announce(versions: readonly AnyRecord[]): void {
+    this.revision++;
+    this.listeners.tell(versions);
+  }
+
+  /** This device's name travels with its first change, so that other devices can say who logged what. */
+  private deviceNameVersion(stamp: Stamp): AnyRecord[] {
+    const { deviceId } = this.author;
+    const name = this.author.deviceName();
+    if (this.get('device', deviceId)?.name === name) return [];
+    return [stamp({ kind: 'device', id: deviceId, fields: { name } }, this.headsOf('device', deviceId))];
+  }
+}

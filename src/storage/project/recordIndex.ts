@@ -1,0 +1,225 @@
+import type { Dispute } from '@/records/dispute';
+import {
+  type AnyRecord,
+  type Kind,
+  KINDS,
+  parentIdOf,
+  type LiveRecords,
+  type Stored,
+} from '@/records/register';
+import { leadingVersion, sidesOf, withVersion } from '@/records/versions';
+
+import { withFieldsOf } from './addedFields';
+
+/** Families are a few deep. The bound only stops a circle in a faulty archive. */
+const MAX_GENERATIONS = 8;
+
+const NONE: readonly never[] = [];
+/** Each move copies a family, so a layer of thousands of shapes is quicker grouped afresh. */
+const MOST_MOVED_ONE_BY_ONE = 256;
+
+/** One kind's leading versions, with the lists made from them. Lists are built when first asked for. */
+interface KindTable {
+  leading: Map<string, AnyRecord>;
+  revision: number;
+  live?: AnyRecord[];
+  childrenByParent?: Map<string, AnyRecord[]>;
+}
+
+/** A project's records in memory. */
+export class RecordIndex implements LiveRecords {
+  private readonly tables = Object.fromEntries(
+    KINDS.map((kind) => [kind, { leading: new Map(), revision: 0 }]),
+  ) as Record<Kind, KindTable>;
+  /** Only the few records with more than one head. */
+  private readonly forks = new Map<string, readonly AnyRecord[]>();
+  /** The leading version of each record whose every head is a deletion. */
+  private readonly deletions = new Map<string, AnyRecord>();
+  private disputes = new Map<string, Dispute>();
+  private ancestorsOfDisputes = new Set<string>();
+  private deletionsInDoubt = false;
+
+  /** The leading version, even if it is deleted. */
+  latest<K extends Kind>(kind: K, id: string): Stored<K> | undefined {
+    return this.tables[kind].leading.get(id) as Stored<K> | undefined;
+  }
+
+  get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined {
+    const record = id ? this.latest(kind, id) : undefined;
+    return record?.deleted ? undefined : record;
+  }
+
+  all<K extends Kind>(kind: K): readonly Stored<K>[] {
+    const table = this.tables[kind];
+    table.live ??= this.everLogged(kind).filter((record) => !record.deleted);
+    return table.live as Stored<K>[];
+  }
+
+  /** Deleted records too. */
+  everLogged<K extends Kind>(kind: K): Stored<K>[] {
+    return Array.from(this.tables[kind].leading.values()) as Stored<K>[];
+  }
+
+  childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[] {
+    const table = this.tables[kind];
+    table.childrenByParent ??= groupByParent(this.all(kind));
+    return (table.childrenByParent.get(parentId) as Stored<K>[] | undefined) ?? NONE;
+  }
+
+  revisionOf(kind: Kind): number {
+    return this.tables[kind].revision;
+  }
+
+  headsOf(kind: Kind, id: string): readonly AnyRecord[] {
+    const leading = this.deletions.get(id) ?? this.tables[kind].leading.get(id);
+    return this.forks.get(id) ?? (leading ? [leading] : NONE);
+  }
+
+  /** Every version that no other replaces: what a snapshot or an archive holds. */
+  allHeads(): AnyRecord[] {
+    const leading = KINDS.flatMap((kind) => this.everLogged(kind));
+    if (this.forks.size + this.disputes.size === 0) return leading;
+    return leading.flatMap((record) => this.headsOf(record.kind, record.id));
+  }
+
+  /** Takes in versions in any order, any number of times. Call `review` after the last of them. */
+  add(versions: readonly AnyRecord[]): void {
+    for (const version of versions) {
+      if (versions.length > MOST_MOVED_ONE_BY_ONE) this.tables[version.kind].childrenByParent = undefined;
+      const after = this.latest(version.kind, version.id) ? this.settle(version) : version;
+      if (after.deleted) this.deletions.set(after.id, after);
+      else this.deletions.delete(after.id);
+      this.deletionsInDoubt ||= after.deleted || this.deletions.has(parentIdOf(after) ?? '');
+      this.show(after);
+    }
+  }
+
+  /** Puts markers in the place of the heads of deleted records. */
+  strip(markers: readonly AnyRecord[]): void {
+    for (const marker of markers) {
+      this.forks.delete(marker.id);
+      this.deletions.set(marker.id, marker);
+      this.show(marker);
+    }
+    this.add(markers);
+  }
+
+  /** Works out the disputes. They are derived and never stored, so archives merge alike in any order. */
+  review(): void {
+    if (!this.deletionsInDoubt && this.forks.size + this.disputes.size === 0) return;
+    this.deletionsInDoubt = false;
+    const disputes = new Map<string, Dispute>();
+    const contested = new Set<string | undefined>();
+    for (const [id, heads] of this.forks) {
+      const live = heads.filter((head) => !head.deleted);
+      if (live.length > 0 && live.length < heads.length) contested.add(id);
+      if (sidesOf(live).length > 1) disputes.set(id, 'conflict');
+      else if (contested.has(id)) disputes.set(id, 'editedAndDeleted');
+    }
+    const deletions = Array.from(this.deletions.values()).filter((deletion) => !deletion.purged);
+    for (const deletion of deletions) {
+      const inUse = KINDS.some((kind) =>
+        this.childrenOf(kind, deletion.id).some((child) => !this.deletions.has(child.id)),
+      );
+      if (!inUse) continue;
+      for (const { id } of this.withAncestors(deletion)) if (this.deletions.has(id)) contested.add(id);
+    }
+    for (const deletion of deletions) {
+      const back = contested.has(deletion.id) || contested.has(deletion.deletedWith);
+      if (back) disputes.set(deletion.id, 'broughtBack');
+      const shown = this.latest(deletion.kind, deletion.id);
+      if (shown?.deleted === back) this.show(back ? { ...deletion, deleted: false } : deletion);
+    }
+    this.disputes = disputes;
+    this.ancestorsOfDisputes = new Set(
+      this.disputed().flatMap((record) =>
+        this.withAncestors(record)
+          .slice(1)
+          .map(({ id }) => id),
+      ),
+    );
+  }
+
+  disputeOf(id: string): Dispute | undefined {
+    return this.disputes.get(id);
+  }
+
+  holdsDispute(id: string): boolean {
+    return this.ancestorsOfDisputes.has(id);
+  }
+
+  disputed(): AnyRecord[] {
+    return Array.from(this.disputes.keys()).flatMap((id) => this.find(id) ?? []);
+  }
+
+  forkOf(id: string): readonly AnyRecord[] {
+    return this.forks.get(id) ?? NONE;
+  }
+
+  /** Of any kind, even if it is deleted. */
+  find(id: string | null): AnyRecord | undefined {
+    const kind = id === null ? undefined : KINDS.find((each) => this.tables[each].leading.has(id));
+    return kind && this.latest(kind, id as string);
+  }
+
+  /** The record, then its parent, and so on up. */
+  withAncestors(record: AnyRecord): AnyRecord[] {
+    const line: AnyRecord[] = [];
+    let next: AnyRecord | undefined = record;
+    for (; next && line.length < MAX_GENERATIONS; next = this.find(parentIdOf(next))) line.push(next);
+    return line;
+  }
+
+  private show(after: AnyRecord): void {
+    const table = this.tables[after.kind];
+    const before = table.leading.get(after.id);
+    if (after === before) return;
+    table.leading.set(after.id, after);
+    table.revision++;
+    table.live = undefined;
+    if (table.childrenByParent) moveAmongChildren(table.childrenByParent, before, after);
+  }
+
+  private settle(version: AnyRecord): AnyRecord {
+    const heads = withVersion(this.headsOf(version.kind, version.id), version).map((head) =>
+      head.version === version.version ? withFieldsOf(head, [version]) : head,
+    );
+    if (heads.length > 1) this.forks.set(version.id, heads);
+    else this.forks.delete(version.id);
+    return leadingVersion(heads);
+  }
+}
+
+function groupByParent(records: readonly AnyRecord[]): Map<string, AnyRecord[]> {
+  const childrenByParent = new Map<string, AnyRecord[]>();
+  for (const record of records) {
+    const parentId = parentIdOf(record);
+    if (parentId === null) continue;
+    const siblings = childrenByParent.get(parentId);
+    if (siblings) siblings.push(record);
+    else childrenByParent.set(parentId, [record]);
+  }
+  return childrenByParent;
+}
+
+/** A changed family gets a new array and the others keep theirs, so summaries can be cached by array. */
+function moveAmongChildren(
+  childrenByParent: Map<string, AnyRecord[]>,
+  before: AnyRecord | undefined,
+  after: AnyRecord,
+): void {
+  const oldParentId = before && parentIdOf(before);
+  const newParentId = after.deleted ? null : parentIdOf(after);
+  const oldSiblings = (oldParentId && childrenByParent.get(oldParentId)) || [];
+  const place = before ? oldSiblings.indexOf(before) : -1;
+  if (oldParentId && place !== -1) {
+    const stays = oldParentId === newParentId;
+    childrenByParent.set(oldParentId, [
+      ...oldSiblings.slice(0, place),
+      ...(stays ? [after] : []),
+      ...oldSiblings.slice(place + 1),
+    ]);
+    if (stays) return;
+  }
+  if (newParentId) childrenByParent.set(newParentId, (childrenByParent.get(newParentId) ?? []).concat(after));
+}

@@ -1,0 +1,26 @@
+/** Takes a fraction from 0 to 1. It may throw to cancel the work. */
+export type OnProgress = (fraction: number) => void;
+
+export type ProgressTick = (done: number, total: number) => Promise<void> | undefined;
+
+const SLICE_MS = 40;
+
+/** For long loops: `await pace(done, total)` reports progress and lets the screen draw, once a slice. */
+export function progressTicker(onProgress?: OnProgress): ProgressTick {
+  let sliceEndsAt = Date.now() + SLICE_MS;
+  return (done, total) => {
+    if (Date.now() < sliceEndsAt) return undefined;
+    onProgress?.(total > 0 ? done / total : 1);
+    return new Promise((resume) =>
+      setTimeout(() => {
+        sliceEndsAt = Date.now() + SLICE_MS;
+        resume();
+      }, 0),
+    );
+  };
+}
+
+/** Reports one stage of a job as the part of the whole between `from` and `to`. */
+export function stage(onProgress: OnProgress | undefined, from: number, to: number): OnProgress {
+  return (fraction) => onProgress?.(from + (to - from) * fraction);
+}

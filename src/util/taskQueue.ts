@@ -1,0 +1,15 @@
+/** Runs work one piece at a time, in the order given. A piece that fails does not hold up the next. */
+export class TaskQueue {
+  private last: Promise<unknown> = Promise.resolve();
+
+  run<T>(work: () => Promise<T>): Promise<T> {
+    const turn = this.last.then(work);
+    this.last = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /** Resolves when all that has been taken so far is over. */
+  done(): Promise<unknown> {
+    return this.last;
+  }
+}
