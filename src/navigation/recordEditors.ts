@@ -1,32 +1,42 @@
 import type { StackNavigationProp } from '@react-navigation/stack';
 
-import type { AnyRecord } from '@/records/register';
+import type { Kind, Stored } from '@/records/register';
+
 import type { Routes } from './routes';
 
-/** What opens a logged record's form. Null for the kinds that are edited elsewhere. */
-export function editorOpener(
-  { navigate }: Pick<StackNavigationProp<Routes>, 'navigate'>,
-  record: AnyRecord,
+type Navigate = StackNavigationProp<Routes>['navigate'];
+
+/** Null for the kinds that are edited elsewhere: in Settings, on the map or in their own viewer. */
+const EDITORS: { [K in Kind]: ((navigate: Navigate, record: Stored<K>) => void) | null } = {
+  point: (navigate, { id }) => navigate('PointEditor', { pointId: id }),
+  hole: (navigate, { id }) => navigate('HoleEditor', { holeId: id }),
+  run: (navigate, { id, holeId }) => navigate('RunEditor', { holeId, runId: id }),
+  domain: (navigate, { id, holeId }) => navigate('DomainEditor', { holeId, domainId: id }),
+  coreBox: (navigate, { id, holeId }) => navigate('CoreBoxEditor', { holeId, boxId: id }),
+  sample: (navigate, { id }) => navigate('SampleEditor', { sampleId: id }),
+  structure: (navigate, { id, holeId, pointId }) =>
+    navigate('StructureEditor', {
+      holeId: holeId ?? undefined,
+      pointId: pointId ?? undefined,
+      structureId: id,
+    }),
+  project: null,
+  device: null,
+  collection: null,
+  specimen: null,
+  layer: null,
+  shape: null,
+  media: null,
+  code: null,
+  markerStyle: null,
+  track: null,
+};
+
+/** What opens a logged record's form, if it has one. */
+export function editorOpener<K extends Kind>(
+  { navigate }: { navigate: Navigate },
+  record: Stored<K> & { kind: K },
 ): (() => void) | null {
-  const { id } = record;
-  switch (record.kind) {
-    case 'point':
-      return () => navigate('PointEditor', { pointId: id });
-    case 'hole':
-      return () => navigate('HoleEditor', { holeId: id });
-    case 'run':
-      return () => navigate('RunEditor', { holeId: record.holeId, runId: id });
-    case 'domain':
-      return () => navigate('DomainEditor', { holeId: record.holeId, domainId: id });
-    case 'coreBox':
-      return () => navigate('CoreBoxEditor', { holeId: record.holeId, boxId: id });
-    case 'sample':
-      return () => navigate('SampleEditor', { sampleId: id });
-    case 'structure': {
-      const parent = { holeId: record.holeId ?? undefined, pointId: record.pointId ?? undefined };
-      return () => navigate('StructureEditor', { ...parent, structureId: id });
-    }
-    default:
-      return null;
-  }
+  const open = EDITORS[record.kind as K];
+  return open && (() => open(navigate, record));
 }

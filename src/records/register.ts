@@ -1,4 +1,4 @@
-// The register of record kinds. Storage, archives and merging know kinds only through this file.
+// The register of record kinds. Storage, archives and merging know kinds only through this folder.
 import type { z } from 'zod';
 
 import type { Dispute } from './dispute';
@@ -56,41 +56,6 @@ export type Run = Stored<'run'>;
 export type Structure = Stored<'structure'>;
 
 export const KINDS = Object.keys(RECORD_SCHEMAS) as Kind[];
-
-/** The record that this one belongs to, and is deleted with. */
-export function parentIdOf(record: AnyRecord): string | null {
-  if (record.purged) return null;
-  switch (record.kind) {
-    case 'media':
-      return record.ownerId;
-    case 'coreBox':
-    case 'domain':
-    case 'run':
-      return record.holeId;
-    case 'specimen':
-      return record.collectionId;
-    case 'shape':
-      return record.layerId;
-    case 'sample':
-    case 'structure':
-      return record.holeId ?? record.pointId;
-    default:
-      return null;
-  }
-}
-
-/** The files that a record needs, as paths in the project's folder. They travel with it in archives. */
-export function filesOf(record: AnyRecord): string[] {
-  if (record.purged) return [];
-  switch (record.kind) {
-    case 'media':
-      return record.file === null ? [] : [record.file];
-    case 'layer':
-      return record.pictures.map(({ file }) => file);
-    default:
-      return [];
-  }
-}
 
 const ENVELOPE_KEYS = new Set(['kind', ...Object.keys(envelopeSchema.shape)]);
 

@@ -7,8 +7,8 @@ import { type AnyRecord, fieldsOf } from './register';
 
 /** The heads once `incoming` is known. The same array where it brings nothing new. */
 export function withVersion(heads: readonly AnyRecord[], incoming: AnyRecord): readonly AnyRecord[] {
-  const marker = heads.find((head) => head.purged && head.version === incoming.version);
-  if (marker && !incoming.purged) return heads.map((head) => (head === marker ? incoming : head));
+  const tombstone = heads.find((head) => head.purged && head.version === incoming.version);
+  if (tombstone && !incoming.purged) return heads.map((head) => (head === tombstone ? incoming : head));
   if (heads.some((head) => head.version === incoming.version || head.replaces.includes(incoming.version))) {
     return heads;
   }
@@ -51,12 +51,12 @@ export function tombstoneOf(deletion: AnyRecord): AnyRecord {
 }
 
 /** A purged deletion with its content back, if one of `donors` is that version or one that it replaced. */
-export function refilled(marker: AnyRecord, donors: readonly AnyRecord[]): AnyRecord {
+export function refilled(tombstone: AnyRecord, donors: readonly AnyRecord[]): AnyRecord {
   const whole = donors.filter((donor) => !donor.purged);
   const donor =
-    whole.find(({ version }) => version === marker.version) ??
-    whole.find(({ version }) => marker.replaces.includes(version));
-  if (!donor) return marker;
-  const { purged: _, ...envelope } = marker;
+    whole.find(({ version }) => version === tombstone.version) ??
+    whole.find(({ version }) => tombstone.replaces.includes(version));
+  if (!donor) return tombstone;
+  const { purged: _, ...envelope } = tombstone;
   return { ...envelope, ...fieldsOf(donor) } as AnyRecord;
 }

@@ -3,12 +3,12 @@ export class TaskQueue {
   private last: Promise<unknown> = Promise.resolve();
 
   run<T>(work: () => Promise<T>): Promise<T> {
-    const turn = this.last.then(work);
-    this.last = turn.catch(() => undefined);
-    return turn;
+    const task = this.last.then(work);
+    this.last = task.catch(() => undefined);
+    return task;
   }
 
-  /** Resolves when all that has been taken so far is over. */
+  /** Resolves when all that has been queued so far is over. */
   done(): Promise<unknown> {
     return this.last;
   }

@@ -1,5 +1,6 @@
 // Visibility of any record: a run or a structure is hidden with its point or hole.
-import { type AnyRecord, parentIdOf } from '@/records/register';
+import { parentIdOf } from '@/records/definitions';
+import type { AnyRecord } from '@/records/register';
 
 import type { ShownSets } from './shownSet';
 import { MARKER_KINDS } from './view';

@@ -1,5 +1,6 @@
 // What visibility needs to know about the records, worked out once and reused for every switch.
 // Records are referred to by their place in `markers`, so that a switch is a few passes over numbers.
+import { kindsUnder } from '@/records/definitions';
 import type { Kind, LiveRecords } from '@/records/register';
 
 import { answersAlike, filterTest, type PlaceAndDay } from './filters';
@@ -89,11 +90,9 @@ export class MarkerIndex {
   }
 }
 
-/** The kinds of record that each index's groups and filters read. */
-const READS: Record<MarkerKind, Kind[]> = {
-  point: ['point', 'structure', 'sample', 'media', 'code', 'markerStyle', 'device'],
-  hole: ['hole', 'run', 'structure', 'domain', 'sample', 'coreBox', 'media', 'markerStyle', 'device'],
-};
+/** A marker, all that can be logged under it, and the records that give its values their names. */
+const kindsRead = (kind: MarkerKind): Kind[] => [kind, ...kindsUnder(kind), 'code', 'markerStyle', 'device'];
+const READS: Record<MarkerKind, Kind[]> = { point: kindsRead('point'), hole: kindsRead('hole') };
 
 const kept = new WeakMap<
   LiveRecords,

@@ -1,5 +1,6 @@
 // An archive's files on their way into a project's folder, each checked against the hash in its name.
-import { type AnyRecord, filesOf } from '@/records/register';
+import { filesOf } from '@/records/definitions';
+import { type AnyRecord } from '@/records/register';
 import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex, writeWhole } from '@/storage/files/fileStore';
 import { checkFreeSpace } from '@/storage/files/freeSpace';
 import { streamHash } from '@/storage/files/streamHash';

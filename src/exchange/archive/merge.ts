@@ -66,16 +66,16 @@ function neededBack(
   incoming: readonly AnyRecord[],
   before: RecordIndex,
 ): AnyRecord[] {
-  const markers = before.allHeads().filter((head) => head.purged);
-  if (markers.length === 0) return [];
+  const tombstones = before.allHeads().filter((head) => head.purged);
+  if (tombstones.length === 0) return [];
   const theirs = new RecordIndex();
   theirs.add(incoming);
   const needed = new Set<string | undefined>(
     wanted.flatMap((version) => (version.deleted ? [] : theirs.withAncestors(version).map(({ id }) => id))),
   );
-  return markers
+  return tombstones
     .filter(({ id, deletedWith }) => needed.has(id) || needed.has(deletedWith))
-    .map((marker) => refilled(marker, theirs.headsOf(marker.kind, marker.id)))
+    .map((tombstone) => refilled(tombstone, theirs.headsOf(tombstone.kind, tombstone.id)))
     .filter((version) => !version.purged);
 }
 

@@ -1,9 +1,10 @@
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
+import { filesOf } from '@/records/definitions';
 import { envelopeSchema } from '@/records/envelope';
 import { PROJECT_FILE } from '@/records/kinds/media';
-import { type AnyRecord, filesOf, KINDS, RECORD_SCHEMAS } from '@/records/register';
+import { type AnyRecord, KINDS, RECORD_SCHEMAS } from '@/records/register';
 import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/files/format';
 import { afterArrival, type ByteSource } from '@/storage/media/projectFiles';
 import { type OnProgress, progressTicker } from '@/util/progress';
@@ -24,7 +25,7 @@ const MAX_JSON_BYTES = 200e6;
 const NOT_AN_ARCHIVE = 'This file is not an archive. Choose a .zip that was exported from this app.';
 
 const headSchema = envelopeSchema.extend({ kind: z.enum(KINDS) });
-const markerSchema = z.object({ name: z.string().optional() });
+const tombstoneSchema = z.object({ name: z.string().optional() });
 
 export function damaged(what: string): Error {
   return new Error(`The archive is damaged: ${what}. Export it again.`);
@@ -35,7 +36,7 @@ function versionOf(value: unknown, entryName: string): AnyRecord {
   if (!head.success || (head.data.purged && !head.data.deleted))
     throw damaged(`${entryName} holds a record that this version of the app cannot read`);
   const { kind, purged } = head.data;
-  const fields = (purged ? markerSchema : RECORD_SCHEMAS[kind]).safeParse(value);
+  const fields = (purged ? tombstoneSchema : RECORD_SCHEMAS[kind]).safeParse(value);
   if (!fields.success)
     throw damaged(`a ${kind} in ${entryName} has a bad ${fields.error.issues[0].path.join('.')}`);
   // As it came, not as parsed: a later release's fields must pass through this one.

@@ -1,4 +1,5 @@
-import { type AnyRecord, filesOf } from '@/records/register';
+import { filesOf } from '@/records/definitions';
+import { type AnyRecord } from '@/records/register';
 import { newExportFolder } from '@/storage/files/exportFolder';
 import { writeWhole } from '@/storage/files/fileStore';
 import { asciiJson, asciiJsonLists, FORMAT_VERSION } from '@/storage/files/format';

@@ -8,7 +8,7 @@ import { percentLabel, RQD_CLASS_LABELS, rqdClassOf, rqdLabel } from '@/geology/
 import { structureFlags } from '@/geology/structures/structureChecks';
 import { inLogOrder, structureDetails, structureTitle } from '@/geology/structures/structureSummary';
 import type { CodeField, CodeFields } from '@/records/kinds/code';
-import type { Hole } from '@/records/register';
+import type { Hole, Kind, Structure } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
 import { lengthLabel } from '@/util/units';
 import { capitalised } from '@/util/wording';
@@ -121,24 +121,50 @@ function sampleRow(cells: Texts): string {
   ]);
 }
 
-export function holeLogPage(project: OpenProject, hole: Hole): string {
-  const structures = inLogOrder(project.childrenOf('structure', hole.id)).map((structure) =>
-    row([
-      structure.depthM?.toFixed(3) ?? '',
-      structureTitle(structure, hole),
-      lines(
-        structureDetails(structure),
-        flagsCell(structureFlags(structure, hole, 'm'), structure.id, project),
-      ),
-    ]),
-  );
-  const domains = siteRows(domainsTable, project, hole).map((cells) => domainRow(cells, project.all('code')));
-  const sections = [
-    header(project, hole),
-    section('Runs', RUN_HEADINGS, siteRows(runsExport, project, hole).map(runRow)),
-    section('Structures', ['Depth (m)', 'Type, dip direction/dip', 'Details'], structures),
-    section('Domains', DOMAIN_HEADINGS, domains),
+function structureRow(structure: Structure, project: OpenProject, hole: Hole): string {
+  return row([
+    structure.depthM?.toFixed(3) ?? '',
+    structureTitle(structure, hole),
+    lines(
+      structureDetails(structure),
+      flagsCell(structureFlags(structure, hole, 'm'), structure.id, project),
+    ),
+  ]);
+}
+
+/** Each kind's part of the log, in the order printed. Null for a kind that is not printed. */
+const SECTIONS: Record<Kind, ((project: OpenProject, hole: Hole) => string) | null> = {
+  hole: header,
+  run: (project, hole) => section('Runs', RUN_HEADINGS, siteRows(runsExport, project, hole).map(runRow)),
+  structure: (project, hole) =>
+    section(
+      'Structures',
+      ['Depth (m)', 'Type, dip direction/dip', 'Details'],
+      inLogOrder(project.childrenOf('structure', hole.id)).map((each) => structureRow(each, project, hole)),
+    ),
+  domain: (project, hole) =>
+    section(
+      'Domains',
+      DOMAIN_HEADINGS,
+      siteRows(domainsTable, project, hole).map((cells) => domainRow(cells, project.all('code'))),
+    ),
+  sample: (project, hole) =>
     section('Samples', SAMPLE_HEADINGS, siteRows(samplesTable, project, hole).map(sampleRow)),
-  ];
+  project: null,
+  device: null,
+  collection: null,
+  specimen: null,
+  point: null,
+  layer: null,
+  shape: null,
+  coreBox: null,
+  media: null,
+  code: null,
+  markerStyle: null,
+  track: null,
+};
+
+export function holeLogPage(project: OpenProject, hole: Hole): string {
+  const sections = Object.values(SECTIONS).flatMap((print) => print?.(project, hole) ?? []);
   return printedPage(project, `Drillhole ${hole.name}`, sections, NOTES);
 }

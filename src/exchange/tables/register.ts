@@ -1,4 +1,6 @@
-// The register of tables. To export another, append it to EXPORT_TABLES.
+// The tables of each kind of record. A kind without an entry is a type error.
+import type { Kind } from '@/records/register';
+
 import { domainsTable } from './kinds/domainsTable';
 import { holesTable, surveyTable } from './kinds/holesTable';
 import { pointsTable } from './kinds/pointsTable';
@@ -7,15 +9,28 @@ import { samplesTable } from './kinds/samplesTable';
 import { structuresTable } from './kinds/structuresTable';
 import type { ExportTable, ImportTable } from './table';
 
-export const EXPORT_TABLES: readonly ExportTable[] = [
-  pointsTable,
-  holesTable,
-  surveyTable,
-  runsExport,
-  structuresTable,
-  domainsTable,
-  samplesTable,
-];
+/** In the order of the export list. */
+const TABLES: Record<Kind, ExportTable[]> = {
+  point: [pointsTable],
+  hole: [holesTable, surveyTable],
+  run: [runsExport],
+  structure: [structuresTable],
+  domain: [domainsTable],
+  sample: [samplesTable],
+  project: [],
+  device: [],
+  collection: [],
+  specimen: [],
+  layer: [],
+  shape: [],
+  coreBox: [],
+  media: [],
+  code: [],
+  markerStyle: [],
+  track: [],
+};
+
+export const EXPORT_TABLES: readonly ExportTable[] = Object.values(TABLES).flat();
 
 /** A header is the first of these that it fits. */
 export const IMPORT_TABLES: readonly ImportTable[] = [runsImport, structuresTable, holesTable, pointsTable];

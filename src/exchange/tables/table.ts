@@ -6,16 +6,8 @@ import type { ProgressTick } from '@/util/progress';
 
 import type { Cells, Column } from './columns';
 import type { Staging } from './importing/staging';
+import type { MatchedRows } from './reading/matchedRows';
 import type { Row } from './reading/row';
-import type { Sheet } from './reading/sheet';
-
-/** Why a file or a row cannot be imported. The message says what to do. */
-export class Refusal extends Error {}
-
-/** A user's text inside a message: short, and on one line. */
-export function quoted(text: string): string {
-  return JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
-}
 
 export interface ExportSource {
   records: RecordSource;
@@ -45,8 +37,6 @@ export type ImportKind = 'point' | 'hole' | 'run' | 'structure';
 
 /** Whether a file has a column. */
 export type Has = (columnName: string) => boolean;
-
-export type MatchedRows = Pick<Sheet, 'matches' | 'rows'>;
 
 export interface ImportTable<K extends ImportKind = ImportKind> {
   kind: K;

@@ -11,7 +11,7 @@ async function clear(files: FileStore, goes: (name: string) => boolean): Promise
     await files.remove(`${EXPORTS_FOLDER}/${name}`);
 }
 
-/** A folder for an export. It replaces the last one of its subject, and the others only if it needs their room. */
+/** A folder for an export. It replaces the last one of its subject, and the others only if it needs their space. */
 export async function newExportFolder(
   files: FileStore,
   subject: string,

@@ -1,4 +1,4 @@
-// The versions that a local change needs when a merge has left a record or its family in dispute.
+// The versions that a local change needs when a merge has left a record, or one above it, in dispute.
 import type { AnyRecord } from '@/records/register';
 import { sidesOf } from '@/records/versions';
 
@@ -7,14 +7,17 @@ import type { RecordIndex } from './recordIndex';
 
 /** Deletes or restores each side of a record by itself, so that Undo loses neither, nor whose it is. */
 export function stampEachSide(stamp: Stamp, heads: readonly AnyRecord[], deletion?: Deletion): AnyRecord[] {
-  const markers = heads.filter((head) => head.purged);
+  const tombstones = heads.filter((head) => head.purged);
   return sidesOf(heads.filter((head) => !head.purged)).map((side, place) => {
-    const next = stamp(changeOf(side[0]), [...side, ...markers], deletion);
+    const next = stamp(changeOf(side[0]), [...side, ...tombstones], deletion);
     return place === 0 ? next : { ...next, version: `${next.version}-${place}`, deviceId: side[0].deviceId };
   });
 }
 
-/** Working in a family that a merge brought back keeps it: else the next edit could make it vanish. */
+/**
+ * A merge can bring back a deleted hole or point, because another device logged under it. Any change under
+ * it then restores it for good. Otherwise, deleting that other work would hide the hole again.
+ */
 export function restoredAlongside(
   index: RecordIndex,
   written: readonly AnyRecord[],

@@ -1,7 +1,8 @@
 // Which versions have left this device in an archive. The versions of one commit share their id.
 import { z } from 'zod';
 
-import { type AnyRecord, filesOf } from '@/records/register';
+import { filesOf } from '@/records/definitions';
+import { type AnyRecord } from '@/records/register';
 
 import { SidecarFile } from '../files/sidecarFile';
 import type { OpenProject } from './openProject';

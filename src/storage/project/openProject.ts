@@ -1,5 +1,6 @@
 import sameContent from 'fast-deep-equal';
 
+import { parentIdOf } from '@/records/definitions';
 import type { Dispute } from '@/records/dispute';
 import {
   type AnyRecord,
@@ -7,7 +8,6 @@ import {
   fieldsOf,
   type Kind,
   KINDS,
-  parentIdOf,
   type Project,
   type LiveRecords,
   type Stored,
@@ -181,18 +181,18 @@ export class OpenProject implements LiveRecords {
     return this.queue.run(() => this.store(versions, onProgress));
   }
 
-  /** Strips the content of deleted records from both generations. `choose` is asked when the turn comes. */
+  /** Strips the content of deleted records from both generations. `choose` is asked once earlier writes are done. */
   purge(choose: () => AnyRecord[], onProgress?: OnProgress): Promise<void> {
     return this.queue.run(async () => {
       if (this.damagedFiles.length > 0) throw new Error('A project with damaged files cannot be purged.');
       await this.queue.backgroundDone();
       const heads = choose().flatMap(({ kind, id }) => this.headsOf(kind, id));
-      const markers = new Map(heads.map((head) => [head, tombstoneOf(head)]));
+      const tombstones = new Map(heads.map((head) => [head, tombstoneOf(head)]));
       await this.journal.compact(
-        this.allHeads().map((head) => markers.get(head) ?? head),
+        this.allHeads().map((head) => tombstones.get(head) ?? head),
         stage(onProgress, 0, 0.5),
       );
-      this.index.strip(Array.from(markers.values()));
+      this.index.strip(Array.from(tombstones.values()));
       this.announce([]);
       await this.journal.compact(this.allHeads(), stage(onProgress, 0.5, 1));
     });

@@ -1,5 +1,6 @@
 // Purging frees the space of deleted records, once a full archive holds them.
-import { type AnyRecord, filesOf } from '@/records/register';
+import { filesOf } from '@/records/definitions';
+import { type AnyRecord } from '@/records/register';
 
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 import { thumbnailOf } from '../media/projectFiles';

@@ -1,21 +1,15 @@
+import { parentIdOf } from '@/records/definitions';
 import type { Dispute } from '@/records/dispute';
-import {
-  type AnyRecord,
-  type Kind,
-  KINDS,
-  parentIdOf,
-  type LiveRecords,
-  type Stored,
-} from '@/records/register';
+import { type AnyRecord, type Kind, KINDS, type LiveRecords, type Stored } from '@/records/register';
 import { leadingVersion, sidesOf, withVersion } from '@/records/versions';
 
 import { withFieldsOf } from './addedFields';
 
-/** Families are a few deep. The bound only stops a circle in a faulty archive. */
-const MAX_GENERATIONS = 8;
+/** Records nest a few deep. The bound only stops a circle in a faulty archive. */
+const MAX_NESTING = 8;
 
 const NONE: readonly never[] = [];
-/** Each move copies a family, so a layer of thousands of shapes is quicker grouped afresh. */
+/** Each move copies a parent's list of children, so a layer of thousands of shapes is quicker grouped afresh. */
 const MOST_MOVED_ONE_BY_ONE = 256;
 
 /** One kind's leading versions, with the lists made from them. Lists are built when first asked for. */
@@ -37,6 +31,7 @@ export class RecordIndex implements LiveRecords {
   private readonly deletions = new Map<string, AnyRecord>();
   private disputes = new Map<string, Dispute>();
   private ancestorsOfDisputes = new Set<string>();
+  /** A deletion, or a child of one, has arrived since the last review. */
   private deletionsInDoubt = false;
 
   /** The leading version, even if it is deleted. */
@@ -94,28 +89,40 @@ export class RecordIndex implements LiveRecords {
     }
   }
 
-  /** Puts markers in the place of the heads of deleted records. */
-  strip(markers: readonly AnyRecord[]): void {
-    for (const marker of markers) {
-      this.forks.delete(marker.id);
-      this.deletions.set(marker.id, marker);
-      this.show(marker);
+  /** Puts tombstones in the place of the heads of deleted records. */
+  strip(tombstones: readonly AnyRecord[]): void {
+    for (const tombstone of tombstones) {
+      this.forks.delete(tombstone.id);
+      this.deletions.set(tombstone.id, tombstone);
+      this.show(tombstone);
     }
-    this.add(markers);
+    this.add(tombstones);
   }
 
-  /** Works out the disputes. They are derived and never stored, so archives merge alike in any order. */
+  /**
+   * Works out the disputes. They are derived and never stored, so archives merge alike in any order.
+   * Three things can be unsettled after a merge:
+   * - `conflict`: a record has live versions that differ.
+   * - `editedAndDeleted`: one device edited what another deleted. The edit is shown.
+   * - `broughtBack`: a record is deleted on every side, but is shown, because work under it is alive or
+   *   because it was deleted along with a record that is shown.
+   */
   review(): void {
     if (!this.deletionsInDoubt && this.forks.size + this.disputes.size === 0) return;
     this.deletionsInDoubt = false;
     const disputes = new Map<string, Dispute>();
+    // The ids of the records whose deletion does not hold.
     const contested = new Set<string | undefined>();
+
+    // Records with several heads: do the live ones differ, and is a deletion among them?
     for (const [id, heads] of this.forks) {
       const live = heads.filter((head) => !head.deleted);
       if (live.length > 0 && live.length < heads.length) contested.add(id);
       if (sidesOf(live).length > 1) disputes.set(id, 'conflict');
       else if (contested.has(id)) disputes.set(id, 'editedAndDeleted');
     }
+
+    // A live child contests the deletion of its parent, and of every deleted record above that.
     const deletions = Array.from(this.deletions.values()).filter((deletion) => !deletion.purged);
     for (const deletion of deletions) {
       const inUse = KINDS.some((kind) =>
@@ -124,12 +131,15 @@ export class RecordIndex implements LiveRecords {
       if (!inUse) continue;
       for (const { id } of this.withAncestors(deletion)) if (this.deletions.has(id)) contested.add(id);
     }
+
+    // Show what is contested, with all that was deleted along with it, and hide what no longer is.
     for (const deletion of deletions) {
       const back = contested.has(deletion.id) || contested.has(deletion.deletedWith);
       if (back) disputes.set(deletion.id, 'broughtBack');
       const shown = this.latest(deletion.kind, deletion.id);
       if (shown?.deleted === back) this.show(back ? { ...deletion, deleted: false } : deletion);
     }
+
     this.disputes = disputes;
     this.ancestorsOfDisputes = new Set(
       this.disputed().flatMap((record) =>
@@ -164,10 +174,10 @@ export class RecordIndex implements LiveRecords {
 
   /** The record, then its parent, and so on up. */
   withAncestors(record: AnyRecord): AnyRecord[] {
-    const line: AnyRecord[] = [];
+    const chain: AnyRecord[] = [];
     let next: AnyRecord | undefined = record;
-    for (; next && line.length < MAX_GENERATIONS; next = this.find(parentIdOf(next))) line.push(next);
-    return line;
+    for (; next && chain.length < MAX_NESTING; next = this.find(parentIdOf(next))) chain.push(next);
+    return chain;
   }
 
   private show(after: AnyRecord): void {
@@ -202,7 +212,7 @@ function groupByParent(records: readonly AnyRecord[]): Map<string, AnyRecord[]> 
   return childrenByParent;
 }
 
-/** A changed family gets a new array and the others keep theirs, so summaries can be cached by array. */
+/** A parent whose children changed gets a new array and the others keep theirs, so summaries can be cached by array. */
 function moveAmongChildren(
   childrenByParent: Map<string, AnyRecord[]>,
   before: AnyRecord | undefined,

@@ -28,7 +28,7 @@ export class WriteQueue {
     await this.background;
   }
 
-  /** Finishes the work that was taken, and refuses any more. */
+  /** Finishes the work that was queued, and refuses any more. */
   end(): Promise<void> {
     this.ended = true;
     return this.settled();

@@ -1,12 +1,15 @@
 // An import is planned first, which changes nothing, and then applied in one step.
+import { nestingOf } from '@/records/definitions';
 import type { Fields } from '@/records/register';
 import type { Change, OpenProject } from '@/storage/project/openProject';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 
 import { unitNotes } from '../reading/header';
+import { type SheetRow } from '../reading/matchedRows';
 import { Row } from '../reading/row';
-import { readSheet, type Sheet, type SheetRow, type TableFile } from '../reading/sheet';
-import { type ImportKind, Refusal } from '../table';
+import { readSheet, type Sheet, type TableFile } from '../reading/sheet';
+import { Refusal } from '../refusal';
+import { type ImportKind } from '../table';
 import { Matcher } from './matching';
 import { type ImportTarget, Staging } from './staging';
 
@@ -164,9 +167,8 @@ export async function planImport(
   }
 
   const staging = new Staging(project);
-  const isChild = ({ table }: Sheet): number => Number(table.kind === 'run' || table.kind === 'structure');
   for (const { sheet, index } of sheets.sort(
-    (a, b) => isChild(a.sheet) - isChild(b.sheet) || a.index - b.index,
+    (a, b) => nestingOf(a.sheet.table.kind) - nestingOf(b.sheet.table.kind) || a.index - b.index,
   )) {
     const progress = nextStage(files[index], 1 - READING_SHARE);
     await planSheet(sheet, plans[index], staging, positiveDips[index] ?? 'down', progress);

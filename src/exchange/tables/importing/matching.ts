@@ -2,7 +2,8 @@
 import type { Fields } from '@/records/register';
 
 import { cellText, sameCell } from '../columns';
-import { type Has, type ImportKind, type ImportTable, quoted } from '../table';
+import { quoted } from '../refusal';
+import { type Has, type ImportKind, type ImportTable } from '../table';
 import { addTo, type Staged, type Staging } from './staging';
 
 type AnyFields = Fields<ImportKind>;

@@ -3,7 +3,7 @@ import type { CoordinateSystem } from '@/coordinates/system';
 import type { Fields, Kind } from '@/records/register';
 import type { Change, OpenProject } from '@/storage/project/openProject';
 
-import { quoted, Refusal } from '../table';
+import { quoted, Refusal } from '../refusal';
 import { derivedId } from './derivedId';
 
 export type ImportTarget = Pick<OpenProject, 'id' | 'settings' | 'get' | 'all' | 'childrenOf' | 'everLogged'>;

@@ -7,7 +7,8 @@ import type { Hole, Point } from '@/records/register';
 import { type Cells, cellText, column } from '../columns';
 import { importKey } from '../importing/staging';
 import type { Row } from '../reading/row';
-import { type ExportSource, flagsCell, type ImportTable, Refusal } from '../table';
+import { Refusal } from '../refusal';
+import { type ExportSource, flagsCell, type ImportTable } from '../table';
 
 export const POSITION_COLUMNS = [
   column('lat', 'degrees', 'lat latitude latwgs84 latitudewgs84'),

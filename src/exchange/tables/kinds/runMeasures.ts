@@ -1,8 +1,9 @@
 // Logs put lengths, percentages, fractions and counts under the same headings. A column whose values
 // cannot be what its heading was taken for refuses the file. One odd row among sound ones does not.
 import type { Match } from '../reading/headings';
+import { type MatchedRows } from '../reading/matchedRows';
 import { parseCellNumber } from '../reading/numbers';
-import { type MatchedRows, Refusal } from '../table';
+import { Refusal } from '../refusal';
 
 interface Measure {
   value: number;

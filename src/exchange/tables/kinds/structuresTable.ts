@@ -9,7 +9,8 @@ import { lengthLabel } from '@/util/units';
 import { type Cells, cellText, column } from '../columns';
 import type { Staging } from '../importing/staging';
 import type { Row } from '../reading/row';
-import { type ExportTable, flaggedNote, flagsCell, type Has, type ImportTable, Refusal } from '../table';
+import { Refusal } from '../refusal';
+import { type ExportTable, flaggedNote, flagsCell, type Has, type ImportTable } from '../table';
 import { HOLE_ID, readDirection } from './holesTable';
 import { POINT_ID_ALIASES } from './pointsTable';
 

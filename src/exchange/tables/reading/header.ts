@@ -2,8 +2,9 @@
 import Papa from 'papaparse';
 
 import { BARE_NAMES } from '../columns';
+import { Refusal } from '../refusal';
 import { IMPORT_TABLES } from '../register';
-import { type ImportTable, Refusal } from '../table';
+import { type ImportTable } from '../table';
 import { chooseHeadings, isLength, type Match, matchHeadings, stemOf, unitNamed } from './headings';
 
 const DELIMITERS = [',', ';', '\t', '|'];

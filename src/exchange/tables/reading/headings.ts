@@ -1,6 +1,6 @@
 // Matches a file's headings to a table's columns, whatever their case, spacing, units and order.
 import type { Column, ColumnType } from '../columns';
-import { Refusal } from '../table';
+import { Refusal } from '../refusal';
 
 export const METRES_PER = { m: 1, cm: 0.01, mm: 0.001, km: 1000, ft: 0.3048, in: 0.0254, yd: 0.9144 };
 export type LengthName = keyof typeof METRES_PER;

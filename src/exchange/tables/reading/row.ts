@@ -1,10 +1,10 @@
 import { toMetres } from '@/util/units';
 
 import { unguardFormula } from '../columns';
-import { quoted, Refusal } from '../table';
+import { quoted, Refusal } from '../refusal';
 import { isLength, type LengthName, type Match, METRES_PER, unitNamed } from './headings';
-import { parseCellNumber } from './numbers';
-import type { Sheet } from './sheet';
+import type { MatchedRows } from './matchedRows';
+import { type NumberStyle, parseCellNumber } from './numbers';
 
 /** What spreadsheets, databases and people write where there is no value. */
 const NO_VALUE = /^(-+|–|—|n\/?a|#n\/a|nan|null|none|\\n)$/i;
@@ -15,7 +15,7 @@ const WITH_UNIT = /^(.*\d)\s*([a-z]+|[%°º])$/i;
 /** Reads one row's cells by column name. What cannot be read throws a Refusal. */
 export class Row {
   constructor(
-    private readonly sheet: Sheet,
+    private readonly sheet: MatchedRows & { numberStyle: NumberStyle },
     private readonly cells: readonly string[],
     /** Tells the user of something that was assumed. The preview says each note once. */
     readonly note: (text: string) => void,

@@ -4,9 +4,10 @@ import Papa from 'papaparse';
 import { afterArrival, type ByteSource } from '@/storage/media/projectFiles';
 import { type OnProgress, type ProgressTick, progressTicker } from '@/util/progress';
 
-import { Refusal } from '../table';
+import { Refusal } from '../refusal';
 import { checkAngles, checkUnits, findHeader, type Header, takeUnitRow, unusedHeadings } from './header';
 import { stemOf } from './headings';
+import type { MatchedRows, SheetRow } from './matchedRows';
 import { NumberStyle } from './numbers';
 
 const MAX_TABLE_BYTES = 50 * 1024 * 1024;
@@ -15,13 +16,7 @@ const SAVE_AS_UTF8 = 'The file is not UTF-8 text. In the spreadsheet, save it as
 
 export type TableFile = ByteSource & { name: string };
 
-export interface SheetRow {
-  line: number;
-  cells: string[];
-}
-
-export interface Sheet extends Header {
-  rows: SheetRow[];
+export interface Sheet extends Header, MatchedRows {
   numberStyle: NumberStyle;
   unused: string[];
 }

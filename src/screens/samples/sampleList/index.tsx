@@ -9,7 +9,8 @@ import { useNameSearch } from '@/hooks/project/useNameSearch';
 import { useRecords } from '@/hooks/project/useProject';
 import { useAppNavigation } from '@/navigation/routes';
 import { TabScreen } from '@/navigation/TabScreen';
-import { parentIdOf, type Sample } from '@/records/register';
+import { parentIdOf } from '@/records/definitions';
+import { type Sample } from '@/records/register';
 
 export function SamplesScreen(): ReactElement {
   const navigation = useAppNavigation();

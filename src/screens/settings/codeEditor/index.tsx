@@ -8,6 +8,7 @@ import { findCode } from '@/geology/codes/codeLists';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useProject } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
+import { kindsWithCodeField } from '@/records/definitions';
 import { CODE_FIELD_LABELS } from '@/records/kinds/code';
 import { ask } from '@/state/questions';
 import { counted } from '@/util/wording';
@@ -18,7 +19,12 @@ export function CodeEditorScreen({ navigation, route }: ScreenProps<'CodeEditor'
   const builtIn = findCode(field, code);
   const start = builtIn ?? { field, code, label: '' };
   const [uses] = useState(() =>
-    code ? codeUses(start, [...project.all('point'), ...project.all('domain')]) : 0,
+    code
+      ? codeUses(
+          start,
+          kindsWithCodeField(field).flatMap((kind): readonly object[] => project.all(kind)),
+        )
+      : 0,
   );
   const form = useRecordForm({
     kind: 'code',
