@@ -153,6 +153,38 @@ test.describe('with a camera and a microphone', () => {
       await picture.dblclick();
       await expect.poll(shownWidth, { timeout: 3000 }).toBe(1440);
     }).toPass();
+    const shownLeft = async () => Math.round((await picture.locator('svg').boundingBox())!.x);
+    expect(await shownLeft()).toBe(-540);
+    await page.mouse.move(20, 300);
+    await page.mouse.down();
+    await page.mouse.move(900, 300, { steps: 20 });
+    await page.mouse.up();
+    // A drag stops at the picture's edge.
+    await expect.poll(shownLeft).toBe(0);
+    await expect(async () => {
+      await picture.dblclick();
+      await expect.poll(shownWidth, { timeout: 3000 }).toBe(360);
+    }).toPass();
+
+    // The spot under the fingers stays under them: 90 points in is 360 at four times the size.
+    await expect(async () => {
+      await picture.dblclick({ position: { x: 90, y: 200 } });
+      await expect.poll(shownWidth, { timeout: 3000 }).toBe(1440);
+    }).toPass();
+    await expect.poll(shownLeft).toBe(90 - 360);
+
+    const touch = await page.context().newCDPSession(page);
+    for (let gap = 170; gap >= 10; gap -= 10) {
+      const touchPoints = [180 - gap, 180 + gap].map((x, id) => ({ x, y: 300, id }));
+      await touch.send('Input.dispatchTouchEvent', {
+        type: gap === 170 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    // A pinch stops at the whole picture.
+    await expect.poll(shownWidth).toBe(360);
+    await expect.poll(shownLeft).toBe(0);
   });
 });
 

@@ -1,4 +1,4 @@
-// Draws the map's icons and glyphs, so that markers and labels need no network.
+// Draws the map's icons and glyphs, so that markers and labels need no network, and a KMZ's icons.
 import fs from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
@@ -9,6 +9,7 @@ import { GLYPH_STARTS, glyphRange, ICON_SHAPE_PX, MAP_FONT } from '@/mapping/mar
 import { chromiumOptions } from './support/chromium';
 import { distanceFields, fieldAsPng, type Figure } from './support/distanceFields';
 import { coverageOf, type Glyph, glyphFile } from './support/glyphFile';
+import { kmzIcon } from './support/kmzIcon';
 
 const FONT_FILE = 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 // The size, margin and baseline that map libraries expect of a glyph.
@@ -71,6 +72,13 @@ async function draw(root: string): Promise<void> {
     const [field] = await page.evaluate(distanceFields, { figures: [figure], font: FONT });
     write(`${name}.png`, Buffer.from(await page.evaluate(fieldAsPng, field), 'base64'));
   }
+
+  // As base 64 in a module, since an export cannot read a bundled file.
+  const kmzIcons = Object.entries(MARKER_OUTLINES).map(([shape, outline]) => [
+    shape,
+    kmzIcon(outline).toString('base64'),
+  ]);
+  write('kmzIcons.json', Buffer.from(`${JSON.stringify(Object.fromEntries(kmzIcons), null, 2)}\n`));
 
   const covers = coverageOf(fontFile);
   for (const start of GLYPH_STARTS) {

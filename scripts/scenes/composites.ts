@@ -1,4 +1,4 @@
-import { crc32, deflateSync } from 'node:zlib';
+import { PNG } from 'pngjs';
 
 import type { Bbox } from '@/mapping/imagery/tiles';
 import { toWorld } from '@/mapping/viewport';
@@ -76,13 +76,6 @@ function rampColour(share: number): number[] {
   return RAMP[below].map((level, channel) => level + (RAMP[below + 1][channel] - level) * (place - below));
 }
 
-function chunk(type: string, data: Buffer): Buffer {
-  const whole = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
-  whole.writeUInt32BE(data.length);
-  whole.writeUInt32BE(crc32(whole.subarray(4, -4)), whole.length - 4);
-  return whole;
-}
-
 /** A PNG, each value stretched between its 2nd and 98th percentiles, and clear where there is no data. */
 export function paint({ width, height, pixels }: Warped, composite: Composite): Buffer {
   const formula = FORMULAS[composite];
@@ -91,8 +84,7 @@ export function paint({ width, height, pixels }: Warped, composite: Composite): 
     const sorted = Float64Array.from(measured, (pixel) => formula(pixel)[channel]).sort();
     return [0.02, 0.98].map((share) => sorted[Math.floor(share * sorted.length)]);
   });
-  // Each row opens with a byte that names its filter: none.
-  const rows = Buffer.alloc(height * (width * 4 + 1));
+  const picture = new PNG({ width, height });
   pixels.forEach((pixel, index) => {
     if (!pixel) return;
     const shares = formula(pixel).map((value, channel) => {
@@ -100,16 +92,7 @@ export function paint({ width, height, pixels }: Warped, composite: Composite): 
       return Math.max(0, Math.min(1, (value - low) / (high - low || 1)));
     });
     const colour = shares.length === 1 ? rampColour(shares[0]) : shares.map((share) => share * 255);
-    rows.set([...colour.map(Math.round), 255], index * 4 + Math.floor(index / width) + 1);
+    picture.data.set([...colour.map(Math.round), 255], index * 4);
   });
-  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, 6, 0, 0, 0]);
-  header.writeUInt32BE(width);
-  header.writeUInt32BE(height, 4);
-  const signature = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
-  return Buffer.concat([
-    signature,
-    chunk('IHDR', header),
-    chunk('IDAT', deflateSync(rows)),
-    chunk('IEND', Buffer.alloc(0)),
-  ]);
+  return PNG.sync.write(picture);
 }

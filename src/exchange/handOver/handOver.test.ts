@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { strFromU8, unzipSync } from 'fflate';
+import { PNG } from 'pngjs';
 
 import { DEMO_PROJECT, demoRecords } from '@/demo/demoProject';
 import { blankDomain } from '@/geology/intervals/domains/domainForm';
@@ -89,6 +90,10 @@ test('a marker takes its colour, size and shape into the KMZ', async () => {
   expect(strFromU8(files['doc.kml'])).toContain(
     '<color>ffa25fff</color><scale>1.22</scale><Icon><href>star.png',
   );
+  const { width, data } = PNG.sync.read(Buffer.from(files['star.png']));
+  const pixel = (x, y) => [...data.subarray((y * width + x) * 4).subarray(0, 4)];
+  expect(pixel(width / 2, width / 2)).toEqual([255, 255, 255, 255]);
+  expect(pixel(0, 0)[3]).toBe(0);
 });
 
 test('printed pages hold every run, and keep text as text', async () => {

@@ -1,4 +1,7 @@
 // Every field is an attribute. A placemark's own description is left empty, as viewers read it as HTML.
+import { strToU8 } from 'fflate';
+
+import kmzIcons from '@/assets/map/kmzIcons.json';
 import { mapColors } from '@/assets/theme';
 import type { LatLon } from '@/coordinates/position';
 import { stretchesOf } from '@/geology/tracks/trackRules';
@@ -14,7 +17,6 @@ import { kmlText, type Placemark } from '../kml/writeKml';
 import { holesTable } from '../tables/kinds/holesTable';
 import { pointsTable } from '../tables/kinds/pointsTable';
 import { zipBytes } from '../zip/writeZip';
-import { markerIcon } from './markerIcon';
 import { siteRows } from './siteRows';
 import type { Includes } from './tablesZip';
 
@@ -94,9 +96,10 @@ export async function projectKmz(
     { name: 'Tracks', placemarks: marks.track },
   ].filter(({ placemarks }) => placemarks.length > 0);
   const kml = await kmlText(project.settings.name, folders, stage(onProgress, 0.25, 0.5));
+  // A KMZ carries its own icons, as Google Earth's are fetched from the network.
   const icons = [...new Set(styles.map(({ shape }) => shape))].map((shape) => ({
     name: `${shape}.png`,
-    content: markerIcon(shape),
+    content: strToU8(atob(kmzIcons[shape]), true),
   }));
   return zipBytes(
     [{ name: 'doc.kml', content: withIcons(kml, styles), deflate: true }, ...icons],

@@ -1,13 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { IconAction } from '@/components/controls/IconAction';
 import { clamp } from '@/util/arithmetic';
 
-const THUMB = 24;
+// Never quite clear, so that a layer that is switched on can be seen.
+const LEAST_PCT = 10;
+const STEP_PCT = 5;
 
 export function OpacitySlider({
   value,
@@ -16,39 +18,31 @@ export function OpacitySlider({
   value: number;
   onChange: (value: number) => void;
 }): ReactElement {
-  const [width, setWidth] = useState(1);
-  // Never quite clear, so that a layer that is switched on can be seen.
-  const set = (next: number): void => onChange(clamp(Math.round(next * 20) / 20, 0.1, 1));
-  const follow = ({ x }: { x: number }): void => set((x - THUMB / 2) / (width - THUMB));
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onUpdate(follow),
-    Gesture.Tap().runOnJS(true).onStart(follow),
-  );
+  const set = (nextPct: number): void =>
+    onChange(clamp(Math.round(nextPct / STEP_PCT) * STEP_PCT, LEAST_PCT, 100) / 100);
   const percent = Math.round(value * 100);
   return (
     <View style={styles.row}>
       <AppText variant="label" tone="label" style={styles.label}>{`Opacity\n${percent}%`}</AppText>
-      <IconAction icon="remove" label="Less opaque" onPress={() => set(value - 0.1)} />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label="Opacity"
-          aria-valuemin={10}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            set(value + (nativeEvent.actionName === 'increment' ? 0.1 : -0.1))
-          }
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={styles.slider}
-        >
-          <View style={styles.track} />
-          <View style={[styles.thumb, { left: value * (width - THUMB) }]} />
-        </View>
-      </GestureDetector>
-      <IconAction icon="add" label="More opaque" onPress={() => set(value + 0.1)} />
+      <IconAction icon="remove" label="Less opaque" onPress={() => set(percent - 10)} />
+      <Slider
+        aria-label="Opacity"
+        aria-valuemin={LEAST_PCT}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        value={percent}
+        maximumValue={100}
+        lowerLimit={LEAST_PCT}
+        step={STEP_PCT}
+        tapToSeek
+        onValueChange={set}
+        thumbSize={24}
+        thumbTintColor={palette.accent}
+        minimumTrackTintColor={palette.hint}
+        maximumTrackTintColor={palette.hint}
+        style={styles.slider}
+      />
+      <IconAction icon="add" label="More opaque" onPress={() => set(percent + 10)} />
     </View>
   );
 }
@@ -56,13 +50,5 @@ export function OpacitySlider({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { paddingLeft: 10 },
-  slider: { flex: 1, height: size.smallControl, justifyContent: 'center' },
-  track: { height: 4, borderRadius: 2, backgroundColor: palette.hint },
-  thumb: {
-    position: 'absolute',
-    width: THUMB,
-    height: THUMB,
-    borderRadius: THUMB / 2,
-    backgroundColor: palette.accent,
-  },
+  slider: { flex: 1, height: size.smallControl },
 });

@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
-import { TAP_ZOOM, WHOLE, zoomedView } from '../zoom';
+const TAP_SCALE = 4;
+const MAX_SCALE = 12;
 
 interface Props {
-  /** The width over the height of the picture, which the children fit into the room. */
+  /** The picture's width over its height. */
   aspect: number;
   onZoom: () => void;
   children: ReactNode;
@@ -15,48 +15,52 @@ interface Props {
 
 /** Pinch or double-tap to zoom, and drag to move. */
 export function Zoomable({ aspect, onZoom, children }: Props): ReactElement {
-  const room = useSharedValue({ width: 0, height: 0 });
-  const view = useSharedValue(WHOLE);
+  const zoom = useRef<ResumableZoomRefType>(null);
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
 
-  const pinch = Gesture.Pinch()
-    .onStart(() => scheduleOnRN(onZoom))
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      view.set(zoomedView(view.get(), room.get(), aspect, { by: scaleChange, about: [focalX, focalY] })),
-    );
-  const drag = Gesture.Pan()
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) =>
-      view.set(zoomedView(view.get(), room.get(), aspect, { shift: [changeX, changeY] })),
-    );
+  // The library's own double tap goes all the way in, which is too close to find one's place.
   const doubleTap = Gesture.Tap()
+    .runOnJS(true)
     .numberOfTaps(2)
     .maxDistance(30)
+    // eslint-disable-next-line react-hooks/refs -- A gesture calls this on a tap, never in a render.
     .onStart(({ x, y }) => {
-      scheduleOnRN(onZoom);
-      const close = zoomedView(WHOLE, room.get(), aspect, { by: TAP_ZOOM, about: [x, y] });
-      view.set(withTiming(view.get().scale > 1 ? WHOLE : close));
+      onZoom();
+      if (!zoom.current) return;
+      if (zoom.current.getState().scale > 1) return zoom.current.reset();
+      // The tapped spot stays under the finger.
+      zoom.current.setTransformState({
+        scale: TAP_SCALE,
+        translateX: (frame.width / 2 - x) * (TAP_SCALE - 1),
+        translateY: (frame.height / 2 - y) * (TAP_SCALE - 1),
+      });
     });
 
-  const moved = useAnimatedStyle(() => {
-    const { x, y, scale } = view.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
-
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
+    <GestureDetector gesture={doubleTap}>
       <View
         testID="zoomable"
         collapsable={false}
-        style={styles.room}
-        onLayout={({ nativeEvent: { layout } }) => room.set({ width: layout.width, height: layout.height })}
+        style={styles.frame}
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
-        <Animated.View style={[styles.picture, moved]}>{children}</Animated.View>
+        <ResumableZoom
+          ref={zoom}
+          maxScale={MAX_SCALE}
+          scaleMode="clamp"
+          decay={false}
+          tapsEnabled={false}
+          extendGestures
+          onPinchStart={onZoom}
+        >
+          <View style={[styles.picture, fitContainer(aspect, frame)]}>{children}</View>
+        </ResumableZoom>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, overflow: 'hidden' },
-  picture: { flex: 1, pointerEvents: 'none' },
+  frame: { flex: 1, overflow: 'hidden' },
+  picture: { pointerEvents: 'none' },
 });
