@@ -1,6 +1,8 @@
 const { createHash } = require('node:crypto');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { withBrowserFiles } = require('./scripts/support/devServer');
+
 const config = getDefaultConfig(__dirname);
 
 // The map's glyphs.
@@ -9,6 +11,9 @@ config.resolver.assetExts.push('pbf');
 // The manual's pages.
 config.resolver.sourceExts.push('md');
 config.transformer.babelTransformerPath = require.resolve('./scripts/support/markdownTransformer');
+
+// For `npm run dev`.
+config.server.enhanceMiddleware = withBrowserFiles;
 
 // Paper loads a 1.3 MB font for icons that the app never draws: its own are Ionicons.
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -1,14 +1,16 @@
-// The commands behind `npm start`, `npm test` and the rest. Each installs what is missing first.
+// The commands behind `npm start`, `npm test` and the rest. Each first brings the packages up to date.
 const { spawn } = require('node:child_process');
 const { rmSync } = require('node:fs');
 const path = require('node:path');
 
-const { inRoot, installMissing, run, runTool } = require('./support/commands');
+const { inRoot, installIfNeeded, run, runTool } = require('./support/commands');
 const { serve } = require('./support/server');
 const { buildWeb, DIST } = require('./support/webBuild');
 
 // Fixed, because a browser keeps projects by address: on another port they would seem to be gone.
 const DEFAULT_PORT = 4180;
+// Another port, so that unfinished code never opens the projects of `npm start`.
+const DEV_PORT = 4179;
 
 function openBrowser(url) {
   const opener = { darwin: 'open', win32: 'explorer' }[process.platform] ?? 'xdg-open';
@@ -27,6 +29,14 @@ async function start(args) {
   });
   console.log(`Geological Field Logging is at ${url} (Ctrl+C stops it)`);
   if (!args.includes('--no-open')) openBrowser(url);
+}
+
+/** Metro's dev server, with fast refresh. metro.config.js adds the map's files to it. */
+function dev(args) {
+  const port = process.env.PORT ?? String(DEV_PORT);
+  // Headless, or Expo downloads React Native's desktop debugger, which a browser does not use.
+  const env = { EXPO_UNSTABLE_HEADLESS: '1' };
+  runTool('expo', ['start', '--localhost', '--port', port, ...args], { env });
 }
 
 function e2e(args) {
@@ -84,6 +94,7 @@ function benchInBrowser([program, ...args]) {
 
 const TASKS = {
   start,
+  dev,
   test,
   lint,
   e2e,
@@ -105,5 +116,5 @@ const TASKS = {
 };
 
 const [task, ...args] = process.argv.slice(2);
-installMissing();
+installIfNeeded();
 TASKS[task](args);

@@ -12,6 +12,11 @@ const BUILD_SCRIPTS = [
   'scripts/support/markdownTransformer.js',
   'scripts/support/webBuild.js',
 ];
+// maplibre starts its worker from a file beside its own, so the two are served as they are.
+const MAP_FILES = ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs'].map((name) => ({
+  source: inRoot('node_modules/maplibre-gl/dist', name),
+  served: `maplibre/${name}`,
+}));
 const SOURCE_FOLDERS = ['src', 'public', 'docs/manual'];
 const SOURCE_FILES = /^(index\.ts|package(-lock)?\.json|(app|babel|metro)\.config\.[jt]s|\.env.*)$/;
 
@@ -46,13 +51,10 @@ function buildWeb() {
   if (fs.existsSync(WORKER) && fs.readFileSync(WORKER, 'utf8').startsWith(buildLine)) return;
 
   runTool('expo', ['export', '--platform', 'web', '--output-dir', DIST]);
-  // maplibre starts its worker from a file beside its own, so the two are served as they are.
-  for (const name of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
-    fs.cpSync(inRoot('node_modules/maplibre-gl/dist', name), path.join(DIST, 'maplibre', name));
-  }
+  for (const { source, served } of MAP_FILES) fs.cpSync(source, path.join(DIST, served));
   // The worker is written last, so it also marks the build as complete.
   const filesLine = `const FILES = ${JSON.stringify(filesUnder(DIST))};\n`;
   fs.writeFileSync(WORKER, buildLine + filesLine + fs.readFileSync(inRoot(WORKER_SOURCE), 'utf8'));
 }
 
-module.exports = { buildWeb, DIST };
+module.exports = { buildWeb, DIST, MAP_FILES };

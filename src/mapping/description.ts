@@ -1,4 +1,4 @@
-// The map as data, in the words of the style specification that both map libraries read.
+// The map as data, in the terms of the style specification that both map libraries read.
 // A view compares by identity: an object that is unchanged must be the same object, or it is sent again.
 import type { Feature, FeatureCollection } from 'geojson';
 
@@ -48,7 +48,7 @@ export interface MapLayer {
   filter?: Expression;
   layout?: Record<string, unknown>;
   paint?: Record<string, unknown>;
-  /** Draws one side of its source's `shown`. Its opacities must be plain numbers. */
+  /** Draws only the shown, or only the hidden, features of its source. Its opacities must be plain numbers. */
   draws?: 'shown' | 'hidden';
 }
 

@@ -74,7 +74,7 @@ export function toPlace(viewport: Viewport, at: XY): LatLon {
 }
 
 /** True where only the bearing differs, as far as the eye can tell. */
-export function sameGround(a: Camera, b: Camera): boolean {
+export function sameCentreAndZoom(a: Camera, b: Camera): boolean {
   const { x, y } = toScreen({ ...a, width: 0, height: 0 }, b.centre);
   return Math.hypot(x, y) < 0.05 && Math.abs(a.zoom - b.zoom) < 1e-4;
 }
@@ -99,7 +99,7 @@ export function cameraWith(viewport: Viewport, place: LatLon, at: XY): CameraGoa
 export function cameraFitting(viewport: Viewport, places: readonly LatLon[], margins: Margins): CameraGoal {
   const worlds = places.map(toWorld);
   const xs = Float64Array.from(worlds, ({ x }) => x).sort();
-  // The places begin east of the widest stretch that has none.
+  // The box starts east of the widest gap in longitude between the places.
   let [west, widestGap] = [xs[0], xs[0] + 1 - xs[xs.length - 1]];
   for (let index = 1; index < xs.length; index++) {
     if (xs[index] - xs[index - 1] > widestGap) [west, widestGap] = [xs[index], xs[index] - xs[index - 1]];

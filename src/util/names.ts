@@ -1,6 +1,8 @@
 // Names of points, holes and samples. Order is natural (P-2 before P-10) and ignores case.
 // It avoids Intl, whose collator is far too slow on Hermes for ten thousand names.
 
+import { groupBy } from './groupBy';
+
 const sortKeys = new Map<string, string>();
 
 /** Each run of digits is led by its length, so that plain string order is numeric order. */
@@ -48,13 +50,8 @@ const nameIndexes = new WeakMap<object, Map<string, unknown[]>>();
 export function namesakes<T extends { name: string }>(records: readonly T[], name: string): readonly T[] {
   let index = nameIndexes.get(records);
   if (!index) {
-    nameIndexes.set(records, (index = new Map()));
-    for (const record of records) {
-      const key = nameKey(record.name);
-      const bearers = index.get(key);
-      if (bearers) bearers.push(record);
-      else index.set(key, [record]);
-    }
+    index = groupBy(records, (record) => nameKey(record.name));
+    nameIndexes.set(records, index);
   }
   return (index.get(nameKey(name)) ?? []) as T[];
 }

@@ -13,7 +13,7 @@ const PROGRESS_STEP_MS = 100;
 
 /** Null if the user backs out. Any type is offered: phones often mislabel CSV and KMZ files. */
 export async function pickFile(): Promise<PickedFile | null> {
-  // Android's picker would copy on the main thread, which a large archive holds until the app is killed.
+  // Android's picker would copy on the main thread, which a large archive blocks until the app is killed.
   const pickerCopies = Platform.OS !== 'android';
   const asset = (await getDocumentAsync({ copyToCacheDirectory: pickerCopies })).assets?.[0];
   if (!asset) return null;

@@ -22,7 +22,7 @@ export function readRange(file: File, start: number, length: number): Uint8Array
 export function writerOn(file: File, mode: WriteMode): FileWriter {
   if (!file.exists) {
     file.create({ intermediates: true });
-    // iOS does not say when it could not.
+    // iOS does not report a failure here.
     if (!file.exists) throw new Error('A file could not be created. Free some storage and try again.');
   }
   const handle = file.open(mode === 'append' ? FileMode.Append : FileMode.Truncate);
@@ -56,7 +56,7 @@ export const deviceFiles: FileStore = {
   },
 
   async remove(path) {
-    // Each exists only if it is of its own type.
+    // `exists` is false for a File at a folder's path, and for a Directory at a file's.
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
   },
 

@@ -96,7 +96,7 @@ function touchOf({ geometry, properties }: Feature<Point, ScreenPointPayload>): 
   };
 }
 
-// Once a run, so that a second map does not overwrite the files that the first is reading.
+// Once per app launch, so that a second map does not overwrite the files that the first is reading.
 let unpacking: Promise<string> | undefined;
 
 async function prepare(token: string): Promise<string> {

@@ -12,7 +12,7 @@ function updateShapes(
   if (!before) map.addSource(id, { type: 'geojson', data });
   else if (before.data !== data) void map.getSource<GeoJSONSource>(id)!.setData(data);
   if (!shown || shown === before?.shown) return;
-  // State outlives the data, so numbers that are no longer used go back to shown.
+  // Feature state outlives the data, so feature numbers that are no longer used are reset to shown.
   const was = before?.shown ?? [];
   for (let number = 0; number < Math.max(shown.length, was.length); number++) {
     const hidden = shown[number] === 0;

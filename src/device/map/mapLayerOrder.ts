@@ -1,5 +1,5 @@
 // The phone's library places a layer only as it is added, just above the one that it names. A new key
-// adds it again, which costs a blink, so keys change only where they must.
+// adds it again, which makes it flicker, so keys change only where they must.
 import { GROUND } from './mapViewProps';
 
 export interface LayerOrder {

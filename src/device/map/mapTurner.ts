@@ -1,6 +1,6 @@
 // Both map libraries end a drag, a glide or a zoom when they are told to turn. So a turn waits until
 // the map has been left alone for a moment, and one that was cut short is taken up again.
-import { type Camera, sameGround, turnBetweenDeg } from '@/mapping/viewport';
+import { type Camera, sameCentreAndZoom, turnBetweenDeg } from '@/mapping/viewport';
 
 /** One turn lasts until the compass's next reading. */
 export const TURN_MS = 100;
@@ -34,12 +34,12 @@ export class MapTurner {
   }
 
   onCamera(camera: Camera): void {
-    if (this.camera && !sameGround(this.camera, camera)) this.onMove();
+    if (this.camera && !sameCentreAndZoom(this.camera, camera)) this.onMove();
     this.camera = camera;
     this.turnLater();
   }
 
-  /** For a move that has been ordered, and not reported yet. */
+  /** For a camera move that was requested, but that the map has not reported yet. */
   onMove(): void {
     this.movedAtMs = performance.now();
   }

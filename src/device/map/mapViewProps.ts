@@ -11,7 +11,7 @@ export interface MapTouch {
 }
 
 export interface MapHandle {
-  /** Puts a direction up. Fingers do not turn the map. */
+  /** Rotates the map so that this direction is up. Rotation by gesture is off. */
   turnTo(bearingDeg: number): void;
 }
 
@@ -32,7 +32,7 @@ export const MOVE_MS = 350;
 export const CREDITS_HEIGHT = 30;
 export const GROUND = 'ground';
 
-/** The style that the description is laid on. It asks nothing of the network. */
+/** The base style that the description is added to. It makes no network requests. */
 export function bareStyle(glyphs: string): object {
   const ground = { id: GROUND, type: 'background', paint: { 'background-color': mapColors.ground } };
   return { version: 8, glyphs, sources: {}, layers: [ground] };

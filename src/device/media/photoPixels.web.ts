@@ -1,6 +1,6 @@
 import { type Pixels, workingSize } from '@/similarity/pixels';
 
-/** In a browser expo-image-manipulator resizes in JavaScript, which holds the screen for a large photo. */
+/** In a browser expo-image-manipulator resizes in JavaScript, which freezes the screen for a large photo. */
 export async function readPhotoPixels(uri: string): Promise<Pixels> {
   const whole = await createImageBitmap(await (await fetch(uri)).blob());
   const { width, height } = workingSize(whole.width, whole.height);

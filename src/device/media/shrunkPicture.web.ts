@@ -1,4 +1,4 @@
-/** In a browser expo-image-manipulator resizes in JavaScript, which holds the screen for a large photo. */
+/** In a browser expo-image-manipulator resizes in JavaScript, which freezes the screen for a large photo. */
 export async function shrunkPicture(uri: string, width: number): Promise<Uint8Array> {
   const original = await (await fetch(uri)).blob();
   const small = await createImageBitmap(original, { resizeWidth: width, resizeQuality: 'medium' });

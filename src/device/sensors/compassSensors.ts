@@ -7,7 +7,7 @@ import type { PhoneAxes, SensorSample } from '@/geology/structures/compass';
 
 const SAMPLE_MS = 50;
 
-/** Returns the way to stop. `onMissing` is called where either sensor is absent. */
+/** Returns a function that stops the sensors. `onMissing` is called where either sensor is absent. */
 export function watchCompass(onSample: (sample: SensorSample) => void, onMissing: () => void): () => void {
   // Face up, the accelerometer reads z = -1 on iOS and +1 on Android.
   const sign = Platform.OS === 'ios' ? -1 : 1;

@@ -23,7 +23,7 @@ export function watchCompass(onSample: (sample: SensorSample) => void, onMissing
     sensor.addEventListener('error', onMissing);
     sensor.start();
   }
-  // A browser raises no event while a reading stays the same, so it is asked.
+  // A browser raises no event while a reading stays the same, so it is polled.
   const timer = setInterval(() => {
     if (!sensors.every((sensor) => sensor.hasReading)) return;
     onSample({ up: axesOf(sensors[0]), fieldMicrotesla: axesOf(sensors[1]) });

@@ -12,7 +12,7 @@ async function androidAccess(mayAsk: boolean): Promise<boolean> {
   return answers[fine] === PermissionsAndroid.RESULTS.GRANTED;
 }
 
-/** On iOS a watch hears of a refusal only as it happens, while a single request reports an old one at once. */
+/** On iOS a watch reports only a new permission refusal, while a single request also reports an earlier one. */
 function iosAccess(): Promise<boolean> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(

@@ -1,5 +1,6 @@
 // An interval is [fromM, toM) down a hole: a run, a domain, a sample or a core box.
 // Depths are compared in whole millimetres. Ground above the first interval is not a gap.
+import { addTo } from '@/util/groupBy';
 import { knownAsShownM, lengthLabel, lengthText, type LengthUnit, wholeMm } from '@/util/units';
 
 export interface Interval {
@@ -58,9 +59,7 @@ export function intervalFaults<T extends Interval>(
   totalDepthM: number | null,
 ): Map<T, IntervalFault[]> {
   const faults = new Map<T, IntervalFault[]>();
-  const report = (interval: T, fault: IntervalFault): void => {
-    faults.set(interval, [...(faults.get(interval) ?? []), fault]);
-  };
+  const report = (interval: T, fault: IntervalFault): void => addTo(faults, interval, fault);
   let deepest: T | undefined;
   for (const interval of downTheHole(intervals)) {
     if (isDeeper(0, interval.fromM)) report(interval, { code: 'aboveCollar' });

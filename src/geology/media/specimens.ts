@@ -1,6 +1,7 @@
 // The rules of the collection and specimen editors.
 import type { Fields, RecordSource, Specimen, Stored } from '@/records/register';
 import type { FormRules } from '@/util/formRules';
+import { addTo } from '@/util/groupBy';
 import { namesakes } from '@/util/names';
 
 type CollectionFields = Fields<'collection'>;
@@ -41,10 +42,7 @@ export const specimenText = ({ rockName, description, notes }: Specimen): string
 
 export function rockNamesByCollection(specimens: readonly Specimen[]): Map<string, string[]> {
   const names = new Map<string, string[]>();
-  for (const { collectionId, rockName } of specimens) {
-    if (!names.has(collectionId)) names.set(collectionId, []);
-    names.get(collectionId)?.push(rockName);
-  }
+  for (const { collectionId, rockName } of specimens) addTo(names, collectionId, rockName);
   return names;
 }
 

@@ -9,8 +9,8 @@ import { reasonLine } from '@/visibility/outcome';
 import { changeWithUndo } from '../visibility/useUndoableVisibility';
 
 /**
- * Call it before a save, and what it returns after. That says "Saved", and also says so where the record
- * is a hidden marker, or has just hidden its own, as a run can by changing the hole's RQD.
+ * Call it before a save, and call the returned function after. That shows "Saved", and adds a note if the
+ * record is a hidden point or hole, or if the save hid its parent (a run can, by changing the hole's RQD).
  */
 export function prepareSavedNotice(
   source: LiveRecords,

@@ -8,7 +8,7 @@ import { useWorkspace } from '../project/useWorkspace';
 
 type DraftContent<V> = { recordId: string; values: V };
 
-/** The draft that a kill left for this screen, if any. */
+/** The draft left for this screen when the app was killed, if any. */
 export function useInterruptedDraft<V>(): DraftContent<V> | undefined {
   const { key } = useRoute();
   return useState(() => store.getState().drafts[key] as DraftContent<V> | undefined)[0];

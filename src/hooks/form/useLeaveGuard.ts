@@ -11,7 +11,7 @@ const DISCARD: Question = {
   destructive: true,
 };
 
-/** Asks before a screen with unsaved work is left. Returns a way to leave, once, without the question. */
+/** Asks before a screen with unsaved work is left. Returns a function that leaves once without asking. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const leaving = useRef(false);
@@ -20,7 +20,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
     if (leaving.current || (await ask(DISCARD))) navigation.dispatch(data.action);
   });
 
-  // The question must not outlive the work, as when a save ends beneath it.
+  // Close the dialog once nothing is unsaved, as when a save finishes while it is open.
   useEffect(() => {
     if (unsaved) return () => withdraw(DISCARD);
   }, [unsaved]);

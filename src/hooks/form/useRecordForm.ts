@@ -37,13 +37,13 @@ export interface RecordForm<K extends Kind, V> {
   /** Absent until the record is saved. */
   record: Stored<K> | undefined;
   values: V;
-  /** What the values mean at this moment. Unreadable ones are blank or NaN. */
+  /** The typed values, parsed into the record's fields. Unreadable ones are blank or NaN. */
   fields: Fields<K>;
-  /** Empty until a save has been tried, so that nobody is scolded half-way through a number. */
+  /** Empty until a save has been tried, so that no error shows half-way through typing a number. */
   errors: Messages<V>;
   warnings: Messages<V>;
   /** Counts the saves that errors have blocked. */
-  refusals: number;
+  blockedSaves: number;
   unsaved: boolean;
   set(patch: Partial<V>): void;
   /** As `set`, for what the app fills in: it does not count as unsaved work. */
@@ -63,15 +63,15 @@ interface FormState<F, V> {
   recordId: string;
   start: F;
   values: V;
-  /** The values with nothing to lose. */
+  /** The values that count as unchanged. */
   clean: V;
   tried: boolean;
 }
 
-/** A second tap on "Save & next" this soon, with nothing typed between, is a bounce. */
+/** A second tap on "Save & next" this soon, with nothing typed between, is ignored as a double tap. */
 const DOUBLE_TAP_MS = 700;
 
-/** The life of every editor: drafts, checks, saving, the question on leaving, and deletion. */
+/** What every editor shares: drafts, validation, saving, confirmation on leaving, and deletion. */
 export function useRecordForm<K extends Kind, V extends object>({
   kind,
   recordId,
@@ -98,7 +98,7 @@ export function useRecordForm<K extends Kind, V extends object>({
     const fresh = freshState(id, storedFields(id) ?? blank());
     return { ...fresh, values: { ...fresh.values, ...draft?.values } };
   });
-  const [refusals, setRefusals] = useState(0);
+  const [blockedSaves, setBlockedSaves] = useState(0);
   const saving = useRef(false);
   const typedDuringSave = useRef(false);
   const advancedAt = useRef(0);
@@ -125,11 +125,11 @@ export function useRecordForm<K extends Kind, V extends object>({
 
   async function save(): Promise<Stored<K> | null> {
     if (saving.current) return null;
-    // Read again: other records may have changed since the last draw, as when the hole was just extended.
+    // Read again: other records may have changed since the last render, as when the hole was just extended.
     const reading = read();
     if (Object.keys(reading.errors).length > 0) {
       setState((now) => ({ ...now, tried: true }));
-      setRefusals((count) => count + 1);
+      setBlockedSaves((count) => count + 1);
       return null;
     }
     saving.current = true;
@@ -143,7 +143,7 @@ export function useRecordForm<K extends Kind, V extends object>({
       const announce = prepareSavedNotice(project, lengthUnit);
       const before = project.get(kind, state.recordId);
       const saved = await project.save(kind, state.recordId, merged);
-      // Before "Saved" shows, so that a kill after it does not bring the form back.
+      // Before "Saved" shows, so that the draft is not restored if the app is killed just after.
       await dropDraft();
       setState((now) => ({ ...now, start: reading.fields, clean: state.values, tried: false }));
       if (saved !== before) announce(saved);
@@ -163,7 +163,7 @@ export function useRecordForm<K extends Kind, V extends object>({
     fields,
     errors,
     warnings,
-    refusals,
+    blockedSaves,
     unsaved,
     set,
     adopt: (patch) =>
@@ -191,7 +191,8 @@ export function useRecordForm<K extends Kind, V extends object>({
       if (!saved) return null;
       advancedAt.current = Date.now();
       setState(freshState(project.newId(), nextBlank(saved)));
-      // It went into the last record's field. A lost first digit would leave a number that looks right.
+      // Typing during the save went into the previous record's field. Losing a first digit would give a
+      // plausible wrong number.
       if (typedDuringSave.current)
         notify.failed(
           `Saved ${recordTitle(saved, lengthUnit)}. Keys pressed meanwhile were lost: check what you typed`,

@@ -1,10 +1,10 @@
-// What a merge left unsettled, for screens.
+// Hooks for unresolved merge conflicts.
 import { DISPUTE_LABELS } from '@/records/dispute';
 import type { AnyRecord } from '@/records/register';
 
 import { useFromProject } from './useProject';
 
-/** What a merge left unsettled about a record, or about something that belongs to it. */
+/** The unresolved merge conflict of a record, or of one of its children. */
 export function useDisputeText(id: string): string | null {
   return useFromProject(({ index }) => {
     const dispute = index.disputeOf(id);
@@ -13,7 +13,7 @@ export function useDisputeText(id: string): string | null {
   });
 }
 
-/** The versions of a record that a merge left side by side. None where it has only one. */
+/** The conflicting versions of a record after a merge. Empty if it has only one. */
 export function useForkedVersions(id: string): readonly AnyRecord[] {
   return useFromProject(({ index }) => index.forkOf(id));
 }

@@ -10,14 +10,14 @@ export interface NameSearch<T> {
   /** What the search field shows. */
   text: string;
   setText: (text: string) => void;
-  /** What `matches` answers: it follows `text` after a pause in the typing. */
+  /** The text that `matches` is for: it follows `text` after a pause in the typing. */
   query: string;
   matches: readonly T[];
 }
 
 const nameOf = (record: { name: string }): string => record.name;
 
-/** Records in name order, narrowed by a search. Keep `textOf` stable: a new one folds every text again. */
+/** Records in name order, narrowed by a search. Keep `textOf` stable: a new one normalises every text again. */
 export function useNameSearch<T extends { name: string }>(
   records: readonly T[],
   textOf: (record: T) => string = nameOf,

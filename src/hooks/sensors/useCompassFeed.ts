@@ -5,7 +5,7 @@ import type { SensorSample } from '@/geology/structures/compass';
 
 const TICK_MS = 100;
 const KEPT_MS = 3000;
-/** Long enough to calm a hand, and to hold two samples of a slow sensor. */
+/** Long enough to smooth out hand shake, and to hold two samples of a slow sensor. */
 const LIVE_MS = 450;
 
 /** The samples of the last so many milliseconds, three seconds at most. */

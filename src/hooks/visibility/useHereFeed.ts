@@ -8,7 +8,7 @@ import { usesDistance } from '@/visibility/shownSet';
 
 import { useAppState } from '../useAppState';
 
-/** A standing phone's fixes wander by less, and each new place has every record measured again. */
+/** Smaller moves are GPS noise, and each new position recomputes the distance to every record. */
 const STEP_M = 3;
 
 function follow({ fix }: GpsState): void {

@@ -19,7 +19,7 @@ export function changeWithUndo(source: LiveRecords, action: VisibilityAction, me
   if (after === before) return notify.info('Already so: nothing changed');
   notify.info(message ?? outcomeOf(action, currentShownSets(source)), {
     label: 'Undo',
-    // The notice can outlive its step, and must never take back a different one.
+    // The notice may still show after a later change, which its Undo must not revert.
     onPress: () =>
       present() === after
         ? undoVisibility()

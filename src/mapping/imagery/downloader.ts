@@ -60,7 +60,7 @@ export function tileDownloader(files: FileStore, retryMs = 10_000): ImageryDownl
     const { id } = region;
     let latest: Partial<LiveRegion> = {};
     let reportedAt = 0;
-    // The note only spares a count at start-up: the tiles are counted again on resuming.
+    // The saved progress only avoids a count at start-up: the tiles are counted again on resuming.
     const report = (): Promise<void> => change(id, latest).catch(() => undefined);
     const from = access!;
     try {

@@ -53,7 +53,7 @@ export async function fillRegion(region: Region, { files, fetch, wanted, onTally
     const seen = tally.stored + tally.missing;
     // Progress does not run backwards while earlier tiles are counted again.
     if (seen >= region.stored + region.missing) onTally({ ...tally });
-    // A phone's file calls are synchronous, and would hold the screen.
+    // A phone's file calls are synchronous, and would freeze the screen.
     if (seen % TILES_BETWEEN_PAUSES === 0) await new Promise((resolve) => setTimeout(resolve));
   }
 

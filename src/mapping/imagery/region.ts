@@ -6,7 +6,7 @@ import { counted, countText } from '@/util/wording';
 import { bboxSchema, tileCount } from './tiles';
 
 export const MAX_REGION_BYTES = 2e9;
-/** Left free, so that imagery never takes the room that records need. */
+/** Left free, so that imagery never takes the disk space that records need. */
 export const RESERVED_BYTES = 200e6;
 /** For the estimate only: real tiles vary with the ground. */
 export const TYPICAL_TILE_BYTES = 70e3;

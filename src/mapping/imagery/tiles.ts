@@ -47,7 +47,7 @@ export function cornersOf([west, south, east, north]: Bbox): [LatLon, LatLon, La
   ];
 }
 
-/** The ground between two points of a map that has north up. */
+/** The bounding box of two screen points on a north-up map. */
 export function bboxBetween(viewport: Viewport, a: XY, b: XY): Bbox {
   const northWest = toPlace(viewport, { x: Math.min(a.x, b.x), y: Math.min(a.y, b.y) });
   const southEast = toPlace(viewport, { x: Math.max(a.x, b.x), y: Math.max(a.y, b.y) });
@@ -73,7 +73,7 @@ export function tileCount({ bbox, minZoom, maxZoom }: TileArea): number {
   return count;
 }
 
-/** Coarsest first, so that an unfinished region already covers its ground. */
+/** Coarsest first, so that an unfinished region already covers its whole area. */
 export function* tilesOf({ bbox, minZoom, maxZoom }: TileArea): Generator<Tile> {
   for (let zoom = minZoom; zoom <= maxZoom; zoom++) {
     const { left, top, columns, rows } = gridAt(bbox, zoom);

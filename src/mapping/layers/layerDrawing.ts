@@ -41,7 +41,7 @@ function shapeLayers(source: string): MapLayer[] {
       paint: { 'fill-color': ['get', 'fillColor'], 'fill-opacity': ['get', 'fillOpacity'] },
     },
     {
-      // A file's black faults would be lost on the dark ground, and its white ones on a salt lake.
+      // An imported black line would be invisible on the dark background, and a white one on a salt lake.
       id: `${source}-casings`,
       type: 'line',
       source,
@@ -75,7 +75,7 @@ function shapeLayers(source: string): MapLayer[] {
   ];
 }
 
-/** No channel reaches half. */
+/** True if red, green and blue are all under half brightness. */
 const DARK = /^#([0-7].){3}$/;
 
 export function inDrawingOrder<T extends ShapeFields>(shapes: readonly T[]): T[] {

@@ -1,4 +1,4 @@
-// A shape that is being drawn or edited. One vertex is in hand at a time.
+// A shape that is being drawn or edited. One vertex is selected at a time.
 import { z } from 'zod';
 
 import { partSchema, shapeSchema } from '@/records/kinds/layer';

@@ -1,4 +1,4 @@
-// Editing is by taps, which work in gloves: tap a vertex to take it, then tap where it should go.
+// Editing is by taps, which work in gloves: tap a vertex to select it, then tap where it should go.
 import type { Feature } from 'geojson';
 
 import { mapColors } from '@/assets/theme';
@@ -110,7 +110,7 @@ export function afterTap(draft: ShapeDraft, isNew: boolean, viewport: Viewport, 
   return edge ? { ...spliced(draft, edge, 0, here), held: edge } : draft;
 }
 
-/** Drops the vertex in hand, or else a new shape's last. Null where a saved shape would be left too short. */
+/** Deletes the selected vertex, or else a new shape's last. Null where a saved shape would be left too short. */
 export function withoutVertex(draft: ShapeDraft, isNew: boolean): ShapeDraft | null {
   const where = draft.held ?? { part: 0, path: 0, vertex: draft.parts[0].paths[0].length - 1 };
   if (where.vertex < 0 || !(isNew || draft.held)) return null;
@@ -144,7 +144,7 @@ export function draftMap(draft: ShapeDraft): MapDescription {
     ),
   );
   const [first] = parts[0].paths;
-  const begun = { ...fields, parts: first.length > 1 ? [partFrom('LineString', [first])] : [] };
-  const outline = shapesMap('draft', [isComplete(draft) ? shapeOf(draft) : begun]);
+  const unfinished = { ...fields, parts: first.length > 1 ? [partFrom('LineString', [first])] : [] };
+  const outline = shapesMap('draft', [isComplete(draft) ? shapeOf(draft) : unfinished]);
   return stacked([outline, { sources: [shapeSource('vertices', handles)], layers: HANDLES }]);
 }

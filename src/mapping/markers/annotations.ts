@@ -1,6 +1,6 @@
 // Labels and strike-and-dip symbols, for the shown markers near the screen and no others. So a hidden
 // marker's label takes no room, and the map lays out a screenful however large the project is.
-// They have sources of their own: whatever befalls the glyphs, the markers stay.
+// They have sources of their own: if the glyphs fail to load, the markers still show.
 import type { Feature } from 'geojson';
 
 import { mapColors, structureColours } from '@/assets/theme';
@@ -21,12 +21,12 @@ import { anchorOf, LABEL_GAP_PX, LABEL_SIZE_PX, LabelPlacer, sideTowards } from 
 import { shownAround, worldsOf } from './picking';
 
 /** With more markers than this around the screen, each cell of a grid annotates one. */
-const CROWD = 150;
+const MAX_WITHOUT_THINNING = 150;
 const CELL_PX = 72;
 const SYMBOL_PX = 40;
 const LONGEST_LABEL = 24;
 
-interface Surroundings extends CameraGoal {
+interface AnnotatedArea extends CameraGoal {
   /** How far from the centre to annotate. */
   reachPx: number;
   /** The direction that is up the screen. Text stays upright, so its sides are the screen's. */
@@ -62,7 +62,7 @@ const LABEL_LAYERS: MapLayer[] = [
     layout: { ...TEXT, 'text-size': 11, 'text-radial-offset': 1.5 },
     paint: { ...HALO, 'text-color': ['get', 'color'] },
   },
-  // The upper layer has the first claim to room.
+  // Where labels collide, the upper layer wins.
   ...MARKER_KINDS.map((kind): MapLayer => ({
     id: `${kind}-labels`,
     type: 'symbol',
@@ -104,10 +104,10 @@ interface Spot extends XY {
   marker: Marker;
 }
 
-/** In a crowd, each cell keeps the first marker that has something to draw. */
+/** With too many markers, each grid cell keeps the first marker that has something to draw. */
 function spotsOf(
   shownSet: ShownSet,
-  { centre, zoom, reachPx, upDeg = 0 }: Surroundings,
+  { centre, zoom, reachPx, upDeg = 0 }: AnnotatedArea,
   draws: (marker: Marker) => boolean,
 ): Spot[] {
   const places = shownAround(shownSet, centre, zoom, reachPx);
@@ -119,7 +119,7 @@ function spotsOf(
   const spots: Spot[] = [];
   for (const place of places) {
     const { x, y } = worlds[place];
-    if (places.length > CROWD) {
+    if (places.length > MAX_WITHOUT_THINNING) {
       const cell = Math.floor(y * cells) * cells + Math.floor(x * cells);
       if (taken.has(cell) || !draws(shownSet.markers[place])) continue;
       taken.add(cell);
@@ -130,7 +130,7 @@ function spotsOf(
 }
 
 /** Every plane of each point that is clear of the points already drawn. */
-function symbolFeatures(records: LiveRecords, shownSet: ShownSet, around: Surroundings): Feature[] {
+function symbolFeatures(records: LiveRecords, shownSet: ShownSet, around: AnnotatedArea): Feature[] {
   const drawn: Spot[] = [];
   return spotsOf(shownSet, around, (marker) => planesAt(records, marker).length > 0).flatMap((spot) => {
     const { marker, x, y } = spot;
@@ -157,10 +157,10 @@ function labelFeatures(
   shownSets: ShownSets,
   drawing: View['drawing'],
   unit: LengthUnit,
-  around: Surroundings,
+  around: AnnotatedArea,
 ): Feature[] {
   const textOf = (marker: Marker): string => labelText(records, marker, drawing[marker.kind].label, unit);
-  // Holes are few, and have the first claim to room.
+  // Holes are few, so their labels are placed first.
   const spots = [shownSets.hole, shownSets.point].flatMap((shownSet) =>
     spotsOf(shownSet, around, (marker) => textOf(marker) !== ''),
   );
@@ -192,7 +192,7 @@ export function annotationsOf(
   shownSets: ShownSets,
   drawing: View['drawing'],
   unit: LengthUnit,
-  around: Surroundings,
+  around: AnnotatedArea,
 ): Annotations {
   const symbols = drawing.point.orientation ? symbolFeatures(records, shownSets.point, around) : [];
   const labels = labelFeatures(records, shownSets, drawing, unit, around);

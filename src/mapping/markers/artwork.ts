@@ -12,7 +12,7 @@ export function glyphRange(start: number): string {
   return `${start}-${start + 255}`;
 }
 
-/** One letter from a file that is not bundled would cost a phone all the labels near it. */
+/** One letter from a file that is not bundled would make a phone drop all the labels near it. */
 export function drawableText(text: string): string {
   return text.replace(/[^ -\u04ff\u1e00-\u1eff\u2000-\u20ff]/gu, '?');
 }

@@ -47,7 +47,7 @@ export class LabelPlacer {
     this.taken = markers.map(({ x, y }) => ({ x, y, halfWidth: HALF_MARKER_PX, halfHeight: HALF_MARKER_PX }));
   }
 
-  /** Takes the free side nearest the wanted one. Null where the marker is hemmed in. */
+  /** Takes the free side nearest the wanted one. Null where no side is free. */
   claim(at: XY, letters: number, wantedSide: number): number | null {
     for (const turn of TURNS) {
       const side = (wantedSide + turn) & 7;

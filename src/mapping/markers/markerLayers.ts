@@ -26,7 +26,10 @@ export function traceLayers(source: string): MapLayer[] {
   ];
 }
 
-/** Circles have a layer of their own, as they cost far less to draw than icons. Neither ever thins out. */
+/**
+ * Circles have a layer of their own, as they cost far less to draw than icons. Neither drops overlapping
+ * markers.
+ */
 export function markerLayers(source: string, draws: 'shown' | 'hidden'): MapLayer[] {
   const id = `${source}-${draws === 'shown' ? 'markers' : 'ghosts'}`;
   const opacity = draws === 'shown' ? 1 : GHOST_OPACITY;

@@ -11,7 +11,7 @@ import type { Marker, MarkerKind } from '@/visibility/view';
 
 import { lonLat, pointFeature, type ShapeSource, shapeSource } from '../description';
 
-const MOST_RECENT = 200;
+const MAX_RECENT = 200;
 
 /** Above the end of a hole. Null for a point, and for a hole that is vertical or of unknown course. */
 export function toeInPlan(marker: Marker): LatLon | null {
@@ -24,7 +24,7 @@ export function toeInPlan(marker: Marker): LatLon | null {
 interface Batch {
   markers: readonly Marker[];
   source: ShapeSource;
-  /** Each marker's place in the shown set's list. */
+  /** Each marker's index in the shown set's list. */
   places: number[];
 }
 
@@ -42,9 +42,14 @@ export class MarkerSources {
   sourcesFor(shownSet: ShownSet, storedStyles: readonly MarkerStyle[], ghosts: boolean): ShapeSource[] {
     const restyled = storedStyles !== this.storedStyles;
     this.storedStyles = storedStyles;
-    // A replaced marker stays in the bulk as a hidden one, which must not come back as a ghost.
-    const haunted = (): boolean => ghosts && this.batches[0].places.includes(-1);
-    if (restyled || (shownSet.markers !== this.markers && !this.patch(shownSet.markers)) || haunted()) {
+    // An edited marker's old copy stays in the bulk batch as hidden, so it would show when hidden markers
+    // are drawn faded.
+    const wouldShowOldCopies = (): boolean => ghosts && this.batches[0].places.includes(-1);
+    if (
+      restyled ||
+      (shownSet.markers !== this.markers && !this.patch(shownSet.markers)) ||
+      wouldShowOldCopies()
+    ) {
       const places = shownSet.markers.map((_, place) => place);
       this.batches = [this.batchOf(0, shownSet.markers, places), this.batchOf(1, shownSet.markers, [])];
     } else if (this.latest?.shownSet === shownSet) return this.latest.sources;
@@ -60,7 +65,7 @@ export class MarkerSources {
     return sources;
   }
 
-  /** Keeps the bulk, unless too much has changed. */
+  /** Rebuilds only the recent batch. False if too many markers have changed for that. */
   private patch(markers: readonly Marker[]): boolean {
     const [bulk] = this.batches;
     const unsent = new Map<Marker, number>();
@@ -70,7 +75,7 @@ export class MarkerSources {
       unsent.delete(marker);
       return place;
     });
-    if (unsent.size > MOST_RECENT) return false;
+    if (unsent.size > MAX_RECENT) return false;
     this.batches = [{ ...bulk, places }, this.batchOf(1, markers, [...unsent.values()])];
     return true;
   }

@@ -10,7 +10,7 @@ const OPACITIES: Record<MapLayer['type'], string[]> = {
   symbol: ['icon-opacity', 'text-opacity'],
 };
 
-/** The layer's paint, clear on the side that it does not draw. A feature's state is `{ hidden }`. */
+/** The layer's paint, transparent for the features that it does not draw. A feature's state is `{ hidden }`. */
 export function paintByState({ type, paint = {}, draws }: MapLayer): Record<string, unknown> {
   if (!draws) return paint;
   const isHidden = ['boolean', ['feature-state', 'hidden'], false];
@@ -21,7 +21,10 @@ export function paintByState({ type, paint = {}, draws }: MapLayer): Record<stri
   return { ...paint, ...Object.fromEntries(masked) };
 }
 
-/** The layer's filter, narrowed to the side that it draws. It lists whichever side is shorter. */
+/**
+ * The layer's filter, narrowed to the features that it draws. It lists the shown or the hidden, whichever
+ * are fewer.
+ */
 export function filterByNumber({ filter, draws }: MapLayer, shown?: Uint8Array): Expression | undefined {
   if (!draws || !shown) return filter;
   const wanted = draws === 'shown' ? 1 : 0;

@@ -1,5 +1,5 @@
 // Which markers lie under a finger, in a box or near the screen. It asks the shown set and never the
-// drawn map, so a hidden marker or a ghost cannot be picked.
+// drawn map, so a hidden marker cannot be picked, even when it is drawn faded.
 import type { LatLon } from '@/coordinates/position';
 import type { ShownSet, ShownSets } from '@/visibility/shownSet';
 import { type Marker, MARKER_KINDS } from '@/visibility/view';
@@ -8,7 +8,7 @@ import { toPlace, toScreen, toWorld, type Viewport, worldWidth, type XY } from '
 
 /** Half a gloved fingertip. */
 const REACH_PX = 24;
-/** Markers this much further from the finger than the nearest were not meant. */
+/** Markers this much further from the tap than the nearest one are ignored. */
 const STACK_PX = 10;
 
 const worldsByList = new WeakMap<readonly Marker[], XY[]>();
@@ -19,7 +19,7 @@ export function worldsOf(markers: readonly Marker[]): XY[] {
   return worlds;
 }
 
-/** The places in `shownSet.markers` of those shown within a square around a place. */
+/** The indexes in `shownSet.markers` of the shown markers within a square around a position. */
 export function shownAround(shownSet: ShownSet, place: LatLon, zoom: number, reachPx: number): number[] {
   const { shown } = shownSet;
   const worlds = worldsOf(shownSet.markers);

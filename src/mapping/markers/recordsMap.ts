@@ -9,7 +9,7 @@ import { markerLayers, traceLayers } from './markerLayers';
 import { MarkerSources, toeInPlan } from './markerSources';
 
 interface RecordParts {
-  /** Ghosts and traces. */
+  /** Faded hidden markers, and hole traces. */
   beneath: MapDescription;
   markers: MapDescription;
 }
@@ -26,7 +26,7 @@ function drawerOf(
   };
 }
 
-/** Remembers what it has described, so keep one for as long as the map is up. */
+/** Caches its results, so keep one instance for as long as the map is mounted. */
 export class RecordsMap {
   private readonly drawers = { point: drawerOf('point'), hole: drawerOf('hole') };
 

@@ -24,7 +24,7 @@ export interface SceneSource {
   download(id: string): Promise<Scene>;
 }
 
-/** Over an index, and a reader for each of its `url`s. */
+/** A source made from an index file, and a function that reads each of its `url`s. */
 export function indexedScenes(index: unknown, readers: Record<string, () => unknown>): SceneSource {
   const all = (): ListedScene[] => sceneIndexSchema.parse(index).scenes;
   return {

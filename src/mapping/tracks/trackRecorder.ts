@@ -17,7 +17,7 @@ export interface Recording {
   failure: string | null;
 }
 
-/** Records one track at a time. Its steps take turns, so no vertex is lost to a stop or a double tap. */
+/** Records one track at a time. Its operations are queued, so no vertex is lost to a stop or a double tap. */
 export class TrackRecorder {
   private recording: Recording | null = null;
   private readonly queue = new TaskQueue();

@@ -2,6 +2,7 @@
 // them are there. Each line starts with its line break, so a cut write never spoils the next one.
 import type { AnyRecord } from '@/records/register';
 
+import { addTo } from '@/util/groupBy';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 import { asciiJsonLists, FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '../files/format';
 
@@ -56,8 +57,8 @@ export function readCommits(fileText: string): Commits {
     const line = parseJsonOrNull(text) as Line | null;
     if (line && line.format > FORMAT_VERSION) throw new NewerFormatError(line.format);
     if (!line || !Array.isArray(line.versions)) damaged ||= !isCutShort(text);
-    else if (line.part === 1 || !commits.has(line.commit)) commits.set(line.commit, [line]);
-    else commits.get(line.commit)?.push(line);
+    else if (line.part === 1) commits.set(line.commit, [line]);
+    else addTo(commits, line.commit, line);
   }
 
   const read: Commits = { batches: [], lastCommit: 0, damaged, leftovers: [] };

@@ -5,7 +5,7 @@ import { palette, size } from '@/assets/theme';
 import { Icon } from '@/components/controls/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 
-/** The floating plus. Make it the last child of a Screen that does not scroll. */
+/** The floating add button. Make it the last child of a Screen that does not scroll. */
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
     <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>

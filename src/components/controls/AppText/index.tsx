@@ -12,10 +12,10 @@ interface Props extends TextProps {
 }
 
 /** How far the phone's text size may enlarge what is inside. Narrow columns lower it, so that no digit is cut off. */
-export const MostTextScale = createContext(1.6);
+export const MaxTextScale = createContext(1.6);
 
 export function AppText({ variant = 'body', tone = 'text', style, ...text }: Props): ReactElement {
-  const mostScale = useContext(MostTextScale);
+  const maxScale = useContext(MaxTextScale);
   const color = useTone(tone);
-  return <Text maxFontSizeMultiplier={mostScale} {...text} style={[typeScale[variant], { color }, style]} />;
+  return <Text maxFontSizeMultiplier={maxScale} {...text} style={[typeScale[variant], { color }, style]} />;
 }

@@ -1,2 +1,2 @@
-// Buttons share a row exactly as fields do: the way back on the left, the way forward on the right.
+// Buttons share a row as fields do. Put Cancel or Back on the left, and the main action on the right.
 export { FieldRow as ButtonRow } from '@/components/controls/FieldRow';

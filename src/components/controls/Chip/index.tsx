@@ -9,12 +9,12 @@ import { Tappable } from '@/components/controls/Tappable';
 interface Props {
   label: string;
   onPress: () => void;
-  /** Given, true or false, it makes the chip a checkbox; left out, the chip is a button. */
+  /** If set, the chip is a checkbox. Otherwise it is a button. */
   selected?: boolean;
   icon?: IconName;
   /** A symbol of our own, in place of an icon. */
   leading?: ReactNode;
-  /** Where the label alone says too little. */
+  /** A fuller name for screen readers. */
   accessibleName?: string;
 }
 

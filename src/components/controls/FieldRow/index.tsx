@@ -2,12 +2,12 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from 'rea
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
-import { MostTextScale } from '@/components/controls/AppText';
+import { MaxTextScale } from '@/components/controls/AppText';
 
 /** Lays its children side by side, in equal widths. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <MostTextScale value={1.3}>
+    <MaxTextScale value={1.3}>
       <View style={styles.row}>
         {Children.toArray(children)
           .filter(isValidElement)
@@ -17,7 +17,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
             </View>
           ))}
       </View>
-    </MostTextScale>
+    </MaxTextScale>
   );
 }
 

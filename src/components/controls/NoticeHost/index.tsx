@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { palette, size, type Tone } from '@/assets/theme';
-import { AppText, MostTextScale } from '@/components/controls/AppText';
+import { AppText, MaxTextScale } from '@/components/controls/AppText';
 import { Icon, type IconName } from '@/components/controls/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import type { NoticeAction, NoticeKind } from '@/state/notify';
@@ -25,7 +25,7 @@ function renderNotice({
   if (!isVisible) return null;
   const { icon, tone } = LOOKS[type as NoticeKind];
   return (
-    <MostTextScale value={1.2}>
+    <MaxTextScale value={1.2}>
       <View role="status" style={[styles.notice, { borderColor: palette[tone] }]}>
         <View style={styles.message}>
           <Icon name={icon} size={20} tone={tone} />
@@ -47,7 +47,7 @@ function renderNotice({
           </Tappable>
         )}
       </View>
-    </MostTextScale>
+    </MaxTextScale>
   );
 }
 

@@ -3,7 +3,7 @@ import { type ReactElement, useSyncExternalStore } from 'react';
 import { ConfirmDialog } from '@/components/controls/ConfirmDialog';
 import { questions } from '@/state/questions';
 
-/** Shows what `ask` asks. */
+/** Shows the confirmation dialog for each call to `ask`. */
 export function QuestionHost(): ReactElement | null {
   const question = useSyncExternalStore(questions.subscribe, questions.current);
   return (

@@ -12,7 +12,7 @@ export interface HeaderProps {
   onMenu?: () => void;
   /** IconActions, drawn before the menu. */
   actions?: ReactNode;
-  /** Three actions leave the title half the room. */
+  /** With three actions, the title has only half the width. */
   crowded?: boolean;
 }
 

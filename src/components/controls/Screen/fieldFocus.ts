@@ -10,7 +10,7 @@ export interface FormField {
   input?: RefObject<TextInput | null>;
 }
 
-/** The keys that a phone's number pad lacks, for the field that has the cursor. */
+/** The keys that a phone's number pad lacks, for the focused field. */
 export interface Keypad {
   field: FormField;
   onPlus?: () => void;
@@ -28,7 +28,7 @@ function compareOrder(a: FormField, b: FormField): number {
   return first.compareDocumentPosition(second) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
 }
 
-/** Knows a form's fields, moves the cursor through them, and keeps the one that matters in view. */
+/** Knows a form's fields, moves the cursor through them, and keeps the focused or invalid one in view. */
 export class FieldFocus {
   private readonly fields = new Set<FormField>();
   private readonly faulty = new Set<FormField>();
@@ -56,7 +56,7 @@ export class FieldFocus {
 
   addError(field: FormField): () => void {
     this.faulty.add(field);
-    // An error that typing brings about must not pull the cursor's field out of sight.
+    // An error caused by typing must not scroll the focused field out of view.
     void (this.typing ? this.revealFocused() : this.revealFirstError());
     return () => void this.faulty.delete(field);
   }
@@ -136,7 +136,7 @@ export class FieldFocus {
 
 export const FormFields = createContext<FieldFocus | null>(null);
 
-/** Spread on a view whose buttons must leave the cursor where it is. Phones do so already; browsers need telling. */
+/** Props for a view whose buttons must not take the focus from a field. Only browsers need them. */
 export const KEEPS_FOCUS: object = {
   onMouseDown: (event: { preventDefault(): void }) => event.preventDefault(),
 };

@@ -24,7 +24,7 @@ export function Screen({ footer, scroll, aboveTabs, children, ...header }: Scree
   const paddingBottom = aboveTabs ? 0 : insets.bottom;
   return (
     // Edge-to-edge Android no longer resizes the window, so both platforms pad. The keyboard
-    // covers the home bar, whose room the offset gives back.
+    // covers the home bar, so the offset subtracts the bar's height.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-paddingBottom} style={styles.screen}>
       <View
         style={[

@@ -16,7 +16,7 @@ interface Props {
   title: string;
   onClose: () => void;
   /**
-   * False leaves what is behind in sight and usable. Such a sheet is drawn where it stands, over the lower
+   * False leaves what is behind in sight and usable. Such a sheet is rendered in place, over the lower
    * half of its parent: make it the last child of a Screen that does not scroll.
    */
   modal?: boolean;

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-// Enough to show where a sheet comes from, and over before a thumb can reach it.
+// Long enough to see the sheet slide, and short enough not to delay a tap.
 const RISE = 48;
 const TIMING = { duration: 140, easing: Easing.out(Easing.cubic) };
 

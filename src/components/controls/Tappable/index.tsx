@@ -5,7 +5,7 @@ import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/assets/theme';
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-/** A button with no look of its own, which fades while it is pressed. */
+/** An unstyled button, which fades while it is pressed. */
 export function Tappable({ style, ...pressable }: Props): ReactElement {
   return (
     <Pressable

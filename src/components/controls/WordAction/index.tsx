@@ -8,14 +8,14 @@ import { Tappable } from '@/components/controls/Tappable';
 
 interface Props {
   label: string;
-  /** Where the label alone says too little. */
+  /** A fuller name for screen readers. */
   accessibleName?: string;
   icon?: IconName;
   disabled?: boolean;
   onPress: () => void;
 }
 
-/** A button that is only its word, where there is no room for a full one. */
+/** A text-only button, for where there is no room for a full one. */
 export function WordAction({ label, accessibleName = label, icon, disabled, onPress }: Props): ReactElement {
   return (
     <Tappable aria-label={accessibleName} disabled={disabled} onPress={() => onPress()} style={styles.action}>

@@ -21,7 +21,7 @@ export interface FieldNotes {
 
 interface Props extends FieldNotes {
   label?: string;
-  /** Given by a control that also needs its place in the form. */
+  /** Passed by a control that registers with the form itself. */
   field?: FormField;
   /** For a control that is described by the line below it. */
   noteId?: string;

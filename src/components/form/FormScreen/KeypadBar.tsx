@@ -29,7 +29,7 @@ export function KeypadBar({ keypad, onNext }: { keypad: Keypad; onNext: () => vo
 }
 
 const styles = StyleSheet.create({
-  // It floats over room that the form keeps free, so nothing moves when it comes or goes.
+  // It floats over space that the form reserves, so nothing moves when it appears or hides.
   bar: {
     position: 'absolute',
     left: 0,

@@ -25,12 +25,12 @@ export interface PickerListProps<T> {
 
 /** Labels that start with the text come first, then those with a word that does, then the rest. */
 function matching<T>(options: readonly PickerOption<T>[], typed: string): PickerOption<T>[] {
-  const sought = typed.toLowerCase();
+  const query = typed.toLowerCase();
   const ranks: PickerOption<T>[][] = [[], [], []];
   for (const option of options) {
     const text = `${option.label} ${option.detail ?? ''}`.toLowerCase();
-    if (text.includes(sought))
-      ranks[text.startsWith(sought) ? 0 : text.includes(` ${sought}`) ? 1 : 2].push(option);
+    if (text.includes(query))
+      ranks[text.startsWith(query) ? 0 : text.includes(` ${query}`) ? 1 : 2].push(option);
   }
   return ranks.flat();
 }

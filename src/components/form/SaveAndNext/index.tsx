@@ -12,7 +12,7 @@ interface Props {
   onDone: () => void;
 }
 
-/** The foot of a form for new records that come in a series. */
+/** The footer of a form for new records that come in a series. */
 export function SaveAndNext({ form, editing, onNext, onDone }: Props): ReactElement {
   const [advanced, setAdvanced] = useState(false);
   async function next(): Promise<void> {
@@ -21,7 +21,7 @@ export function SaveAndNext({ form, editing, onNext, onDone }: Props): ReactElem
   if (editing) return <ActionButton label="Save" onPress={form.saveAndClose} />;
   return (
     <ButtonRow>
-      {/* After the last record, the form holds only defaults, which must not become one. */}
+      {/* After the last record, the form holds only defaults, which must not be saved as a record. */}
       {advanced && !form.unsaved ? (
         <ActionButton kind="secondary" label="Done" onPress={onDone} />
       ) : (

@@ -12,7 +12,7 @@ interface FormStep<V> {
   label: string;
   /** The values whose errors belong to this step. */
   fields?: readonly (keyof V)[];
-  /** Keeps working while another step shows, as a position must to receive its fix. */
+  /** Stays mounted while another step shows, so that a position can still receive its GPS fix. */
   staysMounted?: boolean;
   content: ReactNode;
 }
@@ -21,7 +21,7 @@ interface Props<V> extends Omit<
   ComponentProps<typeof FormScreen>,
   'step' | 'pinned' | 'footer' | 'children'
 > {
-  form: { errors: Messages<V>; refusals: number };
+  form: { errors: Messages<V>; blockedSaves: number };
   steps: readonly FormStep<V>[];
   onSave: () => void;
   /** Above the fields of every step. */
@@ -33,10 +33,10 @@ export function SteppedForm<V>({ form, steps, onSave, note, ...screen }: Props<V
   const [place, setPlace] = useState(0);
   const hasError = ({ fields = [] }: FormStep<V>): boolean => fields.some((key) => form.errors[key]);
 
-  // A blocked save opens the step at fault in the same draw, so that its error can scroll into view.
-  const [refusals, setRefusals] = useState(form.refusals);
-  if (refusals !== form.refusals) {
-    setRefusals(form.refusals);
+  // A blocked save opens the step with the error in the same render, so that its error can scroll into view.
+  const [blockedSaves, setBlockedSaves] = useState(form.blockedSaves);
+  if (blockedSaves !== form.blockedSaves) {
+    setBlockedSaves(form.blockedSaves);
     if (steps.some(hasError)) setPlace(steps.findIndex(hasError));
   }
 

@@ -11,7 +11,7 @@ import {
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { palette, size, typeScale } from '@/assets/theme';
-import { AppText, MostTextScale } from '@/components/controls/AppText';
+import { AppText, MaxTextScale } from '@/components/controls/AppText';
 import { FormFields, type Keypad } from '@/components/controls/Screen/fieldFocus';
 import {
   borderColorOf,
@@ -42,7 +42,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const fieldFocus = useContext(FormFields);
-  const mostScale = useContext(MostTextScale);
+  const maxScale = useContext(MaxTextScale);
   const id = useId();
   const inputRef = useRef<TextInput>(null);
   const field = useFormField(inputRef);
@@ -55,7 +55,7 @@ export function TextField({
     return fieldFocus?.showKeypad({ field, ...keys });
   }, [focused, fieldFocus, field, keys]);
 
-  const walks = fieldFocus && !input.multiline;
+  const movesToNextField = fieldFocus && !input.multiline;
   return (
     <FieldFrame label={label} error={error} warning={warning} hint={hint} field={field} noteId={`${id}note`}>
       <View style={[fieldStyles.box, { borderColor: borderColorOf({ error, warning }, focused) }]}>
@@ -69,13 +69,13 @@ export function TextField({
           // Autocorrect turns rock names and IDs into other words.
           autoCorrect={false}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={mostScale}
+          maxFontSizeMultiplier={maxScale}
           placeholderTextColor={palette.hint}
           selectionColor={palette.secondAccent}
           // iOS would stack a bar of its own over a number pad that names a return key.
-          returnKeyType={walks && !keys ? 'next' : undefined}
-          blurOnSubmit={walks ? false : undefined}
-          onSubmitEditing={walks ? () => fieldFocus.next(field) : undefined}
+          returnKeyType={movesToNextField && !keys ? 'next' : undefined}
+          blurOnSubmit={movesToNextField ? false : undefined}
+          onSubmitEditing={movesToNextField ? () => fieldFocus.next(field) : undefined}
           {...input}
           onChangeText={(text) => {
             fieldFocus?.typed();

@@ -6,7 +6,7 @@ import type { Spot } from '@/records/kinds/media';
 
 interface Props {
   label: string;
-  /** Points on screen to a pixel of the picture. */
+  /** Screen points per picture pixel. */
   scale: number;
   onDown(spot: Spot): void;
   onMove(spot: Spot): void;

@@ -14,7 +14,7 @@ interface Props {
   children: string;
 }
 
-/** Text with a casing. Phones have no paint order, so it is drawn twice. */
+/** Text with an outline. Phones have no paint order, so it is drawn twice. */
 export function Lettering({ color, ...text }: Props): ReactElement {
   return (
     <>

@@ -9,7 +9,7 @@ interface Props {
   /** In the picture's pixels. */
   width: number;
   height: number;
-  /** Points on screen to a pixel of the picture. */
+  /** Screen points per picture pixel. */
   scale: number;
 }
 

@@ -19,7 +19,7 @@ interface Props {
   thumbnail?: boolean;
   /** Loads every pixel, for zooming. */
   sharp?: boolean;
-  /** Laid exactly over the picture. `scale` is points on screen to a pixel of the picture. */
+  /** Laid exactly over the picture. `scale` is screen points per picture pixel. */
   overlay?: (scale: number) => ReactNode;
 }
 

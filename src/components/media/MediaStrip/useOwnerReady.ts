@@ -10,7 +10,7 @@ export interface OwnerForm {
   keepDraft(): Promise<void>;
 }
 
-/** Runs an action once the owner is saved, and its form would come back after a kill. */
+/** Runs an action once the record is saved and its draft is on disk, in case the system kills the app. */
 export function useOwnerReady(form?: OwnerForm): (action: () => void) => Promise<void> {
   const waiting = useRef<(() => void) | null>(null);
   const [requests, setRequests] = useState(0);
@@ -19,7 +19,7 @@ export function useOwnerReady(form?: OwnerForm): (action: () => void) => Promise
     const action = waiting.current;
     if (!action) return;
     waiting.current = null;
-    // A form that has just been saved drops its draft in an effect of this same draw: keep it after that.
+    // A form that was just saved deletes its draft in an effect of this render, so write the draft after that.
     void Promise.resolve()
       .then(form?.keepDraft)
       .catch((cause) => notify.failed(`The form's draft was not kept. ${failureText(cause)}`))

@@ -7,7 +7,7 @@ import { useMediaUri } from '@/hooks/project/useMediaUri';
 
 interface Props {
   file: string | null | undefined;
-  /** Given, the photo is as wide as there is room. Otherwise it is a card's thumbnail. */
+  /** If set, the photo fills the available width. Otherwise it is a card's thumbnail. */
   label?: string;
 }
 

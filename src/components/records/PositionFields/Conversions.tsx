@@ -13,7 +13,7 @@ interface Props {
   project: CoordinateSystem;
 }
 
-/** The place in the two systems that are not on show. */
+/** The position in the other two coordinate systems. */
 export function Conversions({ place, shown, project }: Props): ReactElement {
   const others = (Object.keys(CRS_LABELS) as Crs[]).filter((crs) => crs !== shown);
   return (

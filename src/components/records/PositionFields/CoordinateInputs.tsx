@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
-import { MostTextScale } from '@/components/controls/AppText';
+import { MaxTextScale } from '@/components/controls/AppText';
 import { FieldRow } from '@/components/controls/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
 import { Segmented } from '@/components/form/Segmented';
@@ -57,7 +57,7 @@ export function CoordinateInputs({ value, errors, onChange, onFocus, elevationFi
     <>
       <FieldRow>{AXES[value.crs].map(([key, label]) => field(key, label, unit))}</FieldRow>
       {value.crs === 'UTM' ? (
-        <MostTextScale value={1.1}>
+        <MaxTextScale value={1.1}>
           <View style={styles.row}>
             <View style={styles.zone}>{field('zone', 'Zone')}</View>
             <View style={styles.hemisphere}>
@@ -71,7 +71,7 @@ export function CoordinateInputs({ value, errors, onChange, onFocus, elevationFi
             </View>
             <View style={styles.elevation}>{elevationField}</View>
           </View>
-        </MostTextScale>
+        </MaxTextScale>
       ) : (
         <FieldRow>
           {elevationField}

@@ -17,10 +17,10 @@ import { doubtMessage, gpsStatus, sourceLabel } from './gpsWording';
 
 interface Props {
   position: Position | null;
-  /** The coordinates have yet to come from somewhere, so a refusal deserves a banner. */
+  /** There are no coordinates yet, so a refused location permission shows a banner. */
   offersTyping: boolean;
   onCapture: (fix: Fix) => void;
-  /** While given, it is called with a fix that needs no confirming. */
+  /** If set, it is called with a fix that needs no confirming. */
   onGoodFix?: (fix: Fix) => void;
 }
 

@@ -45,7 +45,7 @@ export function PositionFields({ value, onChange, onAdopt, error }: Props): Reac
     `Finish the ${CRS_LABELS[value.typed.crs]} coordinates, or type new ones here`;
 
   function takeGoodFix(fix: Fix): void {
-    // An elevation typed before the fix came is the user's work, and must stay unsaved work.
+    // An elevation typed before the fix came is the user's edit, so the form must still count as unsaved.
     const take = value.elevation === '' ? onAdopt : onChange;
     take(withFix(value, fix, lengthUnit, true));
   }

@@ -23,7 +23,7 @@ interface Props {
   /** A control of its own beside the card's, such as an IconAction. */
   trailing?: ReactNode;
   dimmed?: boolean;
-  /** Given, true or false, the card is being picked from a list and shows a tick box. */
+  /** If set, the list is in selection mode and the card shows a tick box. */
   selected?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;

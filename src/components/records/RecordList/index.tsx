@@ -19,7 +19,7 @@ interface Props<T> extends Pick<FlashListProps<T>, 'extraData' | 'getItemType' |
 // A search or a new first row should show the top of the list, not hold on to the old rows.
 const FREE_SCROLL = { disabled: true };
 
-/** A virtualised list with the screen's gutters, and room below for the floating plus. */
+/** A virtualised list with the screen's gutters, and room below for the floating add button. */
 export function RecordList<T>({
   items,
   keyOf,

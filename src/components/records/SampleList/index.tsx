@@ -10,7 +10,7 @@ import { useChildren } from '@/hooks/project/useProject';
 
 import { SampleCard } from './SampleCard';
 
-/** A virtualised list with a floating plus, for a screen that does not scroll. */
+/** A virtualised list with a floating add button, for a screen that does not scroll. */
 export function HoleSamples({ holeId }: { holeId: string }): ReactElement {
   const navigation = useNavigation();
   const logged = useChildren('sample', holeId);

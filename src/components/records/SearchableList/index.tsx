@@ -27,7 +27,7 @@ interface Props<T> {
 }
 
 interface Part<T> {
-  /** Another name starts the list again from its top. */
+  /** A new value scrolls the list back to its top. */
   name: string;
   rows: readonly T[];
   /** Above the rows: what has been left out. */
@@ -62,7 +62,7 @@ export function SearchableList<T extends { id: string }>({
   const listing = `${part?.name} ${query}`;
   const [seen, setSeen] = useState<Seen<T>>({ total, matches, listing, added: null });
   if (seen.matches !== matches || seen.listing !== listing) {
-    // A new record usually sorts last, far out of sight, so the list starts again at it.
+    // A new record usually sorts last, far out of sight, so the list jumps to it.
     const grew = total > seen.total && matches.length - seen.matches.length === total - seen.total;
     const index = grew ? matches.findIndex((record, at) => record.id !== seen.matches[at]?.id) : -1;
     const earlier = listing === seen.listing && total > 0 ? seen.added : null;

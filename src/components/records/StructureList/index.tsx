@@ -24,7 +24,7 @@ type Props = Parent & {
 
 /**
  * A point's few structures are plain cards, for a form that scrolls. A hole's hundreds are a
- * virtualised list with a floating plus, which fills a screen that does not.
+ * virtualised list with a floating add button, which fills a screen that does not.
  */
 export function StructureList({ pointId, holeId, onAdd, onMeasure }: Props): ReactElement {
   const navigation = useNavigation();

@@ -12,9 +12,9 @@ import { withoutHidden } from '@/visibility/hiddenAmong';
 import type { Marker } from '@/visibility/view';
 
 export interface ExportScope {
-  /** Which points and holes go. Their children follow them. */
+  /** Which points and holes are exported, each with its child records. */
   includes: (marker: Marker) => boolean;
-  /** Ends the file's name, so that a part is never taken for the whole. */
+  /** A suffix for the file name, so that a partial export is not mistaken for a full one. */
   nameSuffix: '' | '-shown';
 }
 
@@ -29,7 +29,7 @@ interface Question {
 interface ExportScopeChooser {
   /** `records` are all that the export could hold. It asks only where some are hidden. Null if cancelled. */
   chooseScope: (records: readonly AnyRecord[], noun: string) => Promise<ExportScope | null>;
-  /** Draw it anywhere in the screen. */
+  /** Render it anywhere in the screen. */
   scopeDialog: ReactElement | null;
 }
 

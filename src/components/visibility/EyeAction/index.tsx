@@ -16,7 +16,7 @@ interface Props {
   captioned?: boolean;
 }
 
-/** A record's own eye. It is open exactly when the record is on the map, whatever decides that. */
+/** A record's show/hide button. The eye is open exactly when the record is shown on the map. */
 export function EyeAction({ marker: { id, kind, name }, captioned }: Props): ReactElement {
   const shown = useShownSet(kind).isShown(id);
   const change = useUndoableVisibility();

@@ -16,7 +16,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Why a record is hidden, with the way to reveal it alone; or that only its pin shows it. Otherwise nothing. */
+/** Says why a record is hidden and offers to reveal it, or says that it shows only because it is pinned. */
 export function HiddenReason({ marker: { id, kind, name }, style }: Props): ReactElement | null {
   const shownSet = useShownSet(kind);
   const { lengthUnit } = useSettings();

@@ -9,7 +9,7 @@ import { useShownSet } from '@/hooks/visibility/useShownSet';
 import { reasonLine } from '@/visibility/outcome';
 import type { Marker } from '@/visibility/view';
 
-import { OtherSides } from './OtherSides';
+import { ConflictingVersions } from './ConflictingVersions';
 
 export interface Selection {
   /** Null until a long press starts a selection. */
@@ -37,7 +37,7 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
   const hidden = !shownSet.isShown(id);
   const reason = reasonLine(shownSet, id, lengthUnit);
 
-  // The reason takes the place of the plain facts, so that the next row's eye stays under the thumb.
+  // The reason replaces the facts line, so that the row keeps its height and the next row does not move.
   const shownFacts: readonly CardFact[] = reason
     ? [
         { icon: hidden ? undefined : 'pin', text: reason, tone: hidden ? 'warning' : 'sheetText' },
@@ -61,7 +61,7 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
         onPress={selectedIds ? () => toggle(id) : onOpen}
         onLongPress={() => toggle(id)}
       />
-      {dispute && <OtherSides id={id} />}
+      {dispute && <ConflictingVersions id={id} />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Tappable } from '@/components/controls/Tappable';
 const SCOPES = ['All', 'Shown', 'Hidden'] as const;
 export type Scope = (typeof SCOPES)[number];
 
-/** Which rows are listed. It shares the line of the count, so it costs the rows no room. */
+/** Which rows are listed. It sits on the same line as the count, to save height. */
 export function ScopeSwitch({
   value,
   onChange,

@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
     borderRadius: size.radius,
     backgroundColor: palette.card,
   },
-  // Beside the plus, in the room that the list already leaves for it.
+  // Beside the add button, in the space that the list already leaves for it.
   chip: {
     position: 'absolute',
     left: size.gutter,

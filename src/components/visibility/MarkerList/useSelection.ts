@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import type { Selection } from './MarkerCard';
 
-/** The selected rows. They outlast a change of search, so that several searches can be added up, but not the tab. */
+/** The selected rows. They are kept when the search changes, and cleared on leaving the tab. */
 export function useSelection(): Selection & { select: (ids: readonly string[]) => void; clear: () => void } {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
   const clear = useCallback(() => setIds(null), []);

@@ -11,7 +11,7 @@ import { useChangeVisibility, useVisibility } from '@/hooks/visibility/useShownS
 import { inNameOrder } from '@/util/names';
 import { savedViewInUse } from '@/visibility/actions';
 
-/** Names the saved view in use, and is two taps from any other. Nothing until a view is saved. */
+/** Shows the saved view in use, and switches to another. Hidden until a view is saved. */
 export function SavedViewSwitcher(): ReactElement | null {
   const visibility = useVisibility();
   const change = useChangeVisibility();

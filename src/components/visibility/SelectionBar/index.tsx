@@ -29,7 +29,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** What can be done to the selected records. It is drawn where it stands, as wide as its parent. */
+/** What can be done to the selected records. It is rendered in place, as wide as its parent. */
 export function SelectionBar({ ids, kind, onDone, children }: Props): ReactElement {
   const change = useUndoableVisibility();
   useBackButton(onDone);

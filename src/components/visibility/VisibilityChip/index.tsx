@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
-import { AppText, MostTextScale } from '@/components/controls/AppText';
+import { AppText, MaxTextScale } from '@/components/controls/AppText';
 import { Icon } from '@/components/controls/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import { useChangeVisibility, useVisibility } from '@/hooks/visibility/useShownSet';
@@ -37,7 +37,7 @@ export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | 
   }
 
   return (
-    <MostTextScale value={1.2}>
+    <MaxTextScale value={1.2}>
       <View style={[styles.chip, hiding && styles.hiding]}>
         <Icon name={hiding ? 'eye-off' : 'eye'} size={16} tone={hiding ? 'warning' : 'accent'} />
         <AppText variant="label" aria-live="polite" style={styles.count}>
@@ -49,7 +49,7 @@ export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | 
           </AppText>
         </Tappable>
       </View>
-    </MostTextScale>
+    </MaxTextScale>
   );
 }
 

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
-import { AppText, MostTextScale } from '@/components/controls/AppText';
+import { AppText, MaxTextScale } from '@/components/controls/AppText';
 import { Icon } from '@/components/controls/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import { type Group, GROUPS } from '@/visibility/groups';
 import type { ShownSet } from '@/visibility/shownSet';
 import { groupSummary, singledOutText } from '@/visibility/wording';
 
-/** The folded panels, two abreast so that all are in sight at once. */
+/** The collapsed panels, in two columns so that all fit on screen. */
 export function GroupsSection({
   shownSet,
   onOpen,
@@ -19,7 +19,7 @@ export function GroupsSection({
 }): ReactElement {
   const singledOut = singledOutText(shownSet);
   return (
-    <MostTextScale value={1.2}>
+    <MaxTextScale value={1.2}>
       <ScrollView contentContainerStyle={styles.grid}>
         {GROUPS[shownSet.kind].map((group) => {
           const summary = groupSummary(shownSet, group);
@@ -52,7 +52,7 @@ export function GroupsSection({
           </View>
         )}
       </ScrollView>
-    </MostTextScale>
+    </MaxTextScale>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
-import { AppText, MostTextScale } from '@/components/controls/AppText';
+import { AppText, MaxTextScale } from '@/components/controls/AppText';
 import { SwitchTrack } from '@/components/controls/SwitchTrack';
 import { Tappable } from '@/components/controls/Tappable';
 import { useChangeVisibility, useShownSet } from '@/hooks/visibility/useShownSet';
@@ -15,14 +15,14 @@ interface Props {
   onChoose: () => void;
 }
 
-/** A folder tab for one kind, which also bears its master switch. */
+/** A folder tab for one kind, with its master switch. */
 export function KindTile({ kind, chosen, onChoose }: Props): ReactElement {
   const shownSet = useShownSet(kind);
   const change = useChangeVisibility();
   const label = MARKER_KIND_LABELS[kind];
   const { on } = shownSet.choices;
   return (
-    <MostTextScale value={1.1}>
+    <MaxTextScale value={1.1}>
       <View style={[styles.tile, chosen && styles.chosen]}>
         <Tappable
           role="radio"
@@ -48,7 +48,7 @@ export function KindTile({ kind, chosen, onChoose }: Props): ReactElement {
           <SwitchTrack on={on} />
         </Tappable>
       </View>
-    </MostTextScale>
+    </MaxTextScale>
   );
 }
 

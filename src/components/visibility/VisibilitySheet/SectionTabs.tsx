@@ -16,7 +16,7 @@ interface Props {
   onChange: (section: Section) => void;
 }
 
-/** Groups and Filters say how many of them are at work. */
+/** Groups and Filters say how many of them are active. */
 export function SectionTabs({ choices, section, onChange }: Props): ReactElement {
   const counts: Partial<Record<Section, number>> = {
     Groups: Object.keys(choices.hiddenValues).length,

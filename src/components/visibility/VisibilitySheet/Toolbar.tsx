@@ -17,10 +17,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** On a narrower screen, the words need the icons' room. */
+/** On a narrower screen the icons are left out, so that the labels fit. */
 const MIN_WIDTH_FOR_ICONS = 350;
 
-/** At the foot, where it stays under the thumb whatever the sheet's height. */
+/** At the bottom, so that it stays within reach at any sheet height. */
 export function Toolbar({ tall, onTall, onZoom, onClose }: Props): ReactElement {
   const change = useChangeVisibility();
   const { width, fontScale } = useWindowDimensions();

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { mask } from 'react-native-mask-text';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { FieldRow } from '@/components/controls/FieldRow';
+import { DateField } from '@/components/form/DateField';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { useAppState } from '@/hooks/useAppState';
@@ -17,6 +17,8 @@ import type { MarkerKind } from '@/visibility/view';
 
 /** Long enough that 1 and 15 do not flash by on the way to 150. */
 const TYPING_PAUSE_MS = 400;
+
+const FIELDS = { words: TextField, day: DateField, length: NumberField, percent: NumberField };
 
 interface Draft {
   texts: string[];
@@ -46,8 +48,7 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
   const applySoon = useDebouncedCallback(apply, TYPING_PAUSE_MS);
   useEffect(() => () => void applySoon.flush(), [applySoon]);
 
-  function type(place: number, raw: string): void {
-    const text = measure === 'day' ? mask(raw, DAY_MASK) : raw;
+  function type(place: number, text: string): void {
     const typed = {
       texts: texts.map((old, at) => (at === place ? text : old)),
       errors: [],
@@ -55,7 +56,7 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
       unit: lengthUnit,
     };
     setDraft(typed);
-    // Half a date is no mistake until the cursor leaves it.
+    // An incomplete date is not an error until the field loses focus.
     if (measure === 'day' && text !== '' && text.length < DAY_MASK.length) applySoon.cancel();
     else applySoon(typed);
   }
@@ -65,10 +66,10 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
     else if (draft && measure === 'day') apply(draft);
   }
 
-  const Field = measure === 'words' ? TextField : NumberField;
+  const Field = FIELDS[measure];
   const look = {
     words: { placeholder: kind === 'point' ? 'ID, code or description' : 'Hole ID', autoCapitalize: 'none' },
-    day: { placeholder: 'YYYY-MM-DD', keyboardType: 'number-pad' },
+    day: {},
     length: { placeholder: labels.length === 1 ? 'Within' : 'Any', unit: lengthUnit },
     percent: { placeholder: 'Any', unit: '%' },
   } as const;

@@ -1,5 +1,6 @@
 // The checks on a run. A form refuses a run with a blocking flag; a run that arrived by import or
 // merge is kept, and shows the same flags. Lengths are compared in whole millimetres.
+import { addTo } from '@/util/groupBy';
 import { type LengthUnit, wholeMm } from '@/util/units';
 import {
   faultsAmong,
@@ -76,8 +77,7 @@ export function runFlags<T extends RunMeasures>(
 ): Map<T, RunFlag[]> {
   const flags: Map<T, RunFlag[]> = intervalFaults(runs, hole.totalDepthM);
   for (const run of runs) {
-    const faults = measureFaults(run);
-    if (faults.length > 0) flags.set(run, [...(flags.get(run) ?? []), ...faults]);
+    for (const fault of measureFaults(run)) addTo(flags, run, fault);
   }
   return flags;
 }

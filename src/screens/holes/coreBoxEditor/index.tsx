@@ -9,7 +9,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { MarkedPicture } from '@/components/media/MarkedPicture';
 import { MediaStrip } from '@/components/media/MediaStrip';
-import { ExtendHole } from '@/components/records/ExtendHole';
+import { IntervalFields } from '@/components/records/IntervalFields';
 import { coreBoxRules, nextCoreBox } from '@/geology/intervals/coreBoxes/coreBoxForm';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useChildren, useRecord } from '@/hooks/project/useProject';
@@ -51,11 +51,7 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
         <NumberField label="Box number" {...form.field('number')} />
         <NumberField label="Rows with core" {...form.field('rows')} />
       </FieldRow>
-      <FieldRow>
-        <NumberField label="From" unit={unit} {...form.field('from')} />
-        <NumberField label="To" unit={unit} {...form.field('to')} />
-      </FieldRow>
-      {!!form.errors.to && <ExtendHole holeId={holeId} depthM={form.fields.toM} />}
+      <IntervalFields holeId={holeId} form={form} />
       {photo && (
         <Tappable
           aria-label="Open the photo"

@@ -11,7 +11,7 @@ import { SaveAndNext } from '@/components/form/SaveAndNext';
 import { TextField } from '@/components/form/TextField';
 import { MediaStrip } from '@/components/media/MediaStrip';
 import { CodePicker } from '@/components/records/CodePicker';
-import { ExtendHole } from '@/components/records/ExtendHole';
+import { IntervalFields } from '@/components/records/IntervalFields';
 import { blankDomain, domainRules, nextDomain } from '@/geology/intervals/domains/domainForm';
 import { percentLabel, weightedPercentages } from '@/geology/intervals/runs/recovery';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
@@ -63,11 +63,7 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
         />
       }
     >
-      <FieldRow>
-        <NumberField label="From" unit={unit} {...form.field('from')} />
-        <NumberField label="To" unit={unit} {...form.field('to')} />
-      </FieldRow>
-      {!!form.errors.to && <ExtendHole holeId={holeId} depthM={fields.toM} />}
+      <IntervalFields holeId={holeId} form={form} />
       <CodePicker
         field="lithology"
         value={values.lithology}

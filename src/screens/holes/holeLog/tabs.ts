@@ -1,4 +1,4 @@
-// The register of a hole's tabs. Each fills the screen under the tab bar, and brings its own plus.
+// The register of a hole's tabs. Each fills the screen under the tab bar, and has its own add button.
 import type { ComponentType } from 'react';
 
 import { HoleSamples } from '@/components/records/SampleList';

@@ -2,13 +2,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Banner } from '@/components/controls/Banner';
-import { FieldRow } from '@/components/controls/FieldRow';
 import { IconAction } from '@/components/controls/IconAction';
 import { FormScreen } from '@/components/form/FormScreen';
-import { NumberField } from '@/components/form/NumberField';
 import { SaveAndNext } from '@/components/form/SaveAndNext';
 import { MediaAction } from '@/components/media/MediaStrip/MediaAction';
-import { ExtendHole } from '@/components/records/ExtendHole';
+import { IntervalFields } from '@/components/records/IntervalFields';
 import { nextInterval } from '@/geology/intervals/nextInterval';
 import { blankRun, piecesNote, runRules } from '@/geology/intervals/runs/runForm';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
@@ -66,11 +64,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
       pinned={<LiveResults run={form.fields} />}
       footer={<SaveAndNext form={form} editing={!!runId} onNext={saveAndNext} onDone={navigation.goBack} />}
     >
-      <FieldRow>
-        <NumberField label="From" unit={unit} autoFocus={startsAtFrom} {...form.field('from')} />
-        <NumberField label="To" unit={unit} {...form.field('to')} />
-      </FieldRow>
-      {!!form.errors.to && <ExtendHole holeId={holeId} depthM={form.fields.toM} />}
+      <IntervalFields holeId={holeId} form={form} autoFocus={startsAtFrom} />
       <MeasureFields
         unit={unit}
         fields={[

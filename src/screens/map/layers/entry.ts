@@ -18,7 +18,7 @@ export interface LayerEntry {
   places: () => LatLon[];
   /** A rejection is shown to the user. */
   rename?: (name: string) => Promise<unknown>;
-  /** Asks, or offers Undo, by itself. */
+  /** Shows its own confirmation or Undo. */
   remove?: () => unknown;
   /** More buttons for the opened row. */
   actions?: { label: string; icon: IconName; onPress: () => void }[];

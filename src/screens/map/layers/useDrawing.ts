@@ -16,7 +16,7 @@ import type { StackedLayer } from './useLayerStack';
 interface Drawing {
   draft: ShapeDraft | null;
   description: MapDescription;
-  /** Edits the shape in hand, or takes up the one that is tapped. */
+  /** Edits the current shape, or starts editing the one that is tapped. */
   onTap: (touch: MapTouch) => void;
 }
 

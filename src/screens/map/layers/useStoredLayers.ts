@@ -39,7 +39,7 @@ function usePictureAddresses(layers: readonly Layer[]): Record<string, string> {
 
 const drawnShapes = new WeakMap<Shapes, { leftOut?: string; description: MapDescription }>();
 
-/** A save in one layer sends no other layer to the map again. */
+/** Cached, so that saving one layer does not resend the others to the map. */
 function shapesPart(layerId: string, shapes: Shapes, editedId?: string): MapDescription[] {
   if (shapes.length === 0) return [];
   const leftOut = shapes.find(({ id }) => id === editedId)?.id;
@@ -58,7 +58,7 @@ export function useStoredLayers(): LayerEntry[] {
   const layers = useRecords('layer');
   const revision = useFromProject((open) => open.revisionOf('shape'));
   const addresses = usePictureAddresses(layers);
-  // The shape in hand is drawn by the editor instead.
+  // The shape being edited is drawn by the editor instead.
   const editedId = useAppState((state) => state.drawing?.shapeId);
   const remove = useRemoveRecord();
 

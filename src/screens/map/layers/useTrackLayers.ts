@@ -8,12 +8,12 @@ import { trackMap } from '@/mapping/tracks/trackDrawing';
 import { fieldsOf } from '@/records/register';
 import { trackRecorder } from '@/state/trackRecording';
 
-import { useWhileSeen } from '../projectMap/useWhileSeen';
+import { useWhileMapVisible } from '../projectMap/useWhileMapVisible';
 import type { LayerEntry } from './entry';
 
 const drawn = new WeakMap<readonly Fix[], MapDescription>();
 
-/** A new vertex sends no other track to the map again. */
+/** Cached, so that a new vertex does not resend the other tracks to the map. */
 function descriptionOf(id: string, vertices: readonly Fix[]): MapDescription {
   if (!drawn.has(vertices)) drawn.set(vertices, trackMap(id, vertices));
   return drawn.get(vertices)!;
@@ -23,7 +23,7 @@ export function useTrackLayers(): LayerEntry[] {
   const project = useProject();
   const remove = useRemoveTrack();
   const { lengthUnit } = useSettings();
-  const recording = useWhileSeen(trackRecorder.subscribe, trackRecorder.current);
+  const recording = useWhileMapVisible(trackRecorder.subscribe, trackRecorder.current);
   return useTracksWith(recording).map((track) => ({
     id: track.id,
     name: track.name,

@@ -18,7 +18,7 @@ const BUNDLED_SCENES = indexedScenes(SCENE_INDEX, SCENE_FILES);
 
 export function OfflineScreen({ navigation, route }: ScreenProps<'Offline'>): ReactElement {
   const [tab, setTab] = useState('Imagery');
-  // This map is half as high as the one that was left, so it stands back to show the same ground.
+  // This map is half as high as the one that was left, so it zooms out to show the same area.
   const left = route.params.viewport;
   const [viewport, setViewport] = useState({ ...left, zoom: Math.max(0, left.zoom - 1), bearingDeg: 0 });
   const [rectangle, setRectangle] = useState<Bbox | null>(null);

@@ -11,7 +11,7 @@ import {
   cameraWith,
   type MapSize,
   OUTCROP_ZOOM,
-  sameGround,
+  sameCentreAndZoom,
   toPlace,
   toScreen,
   type Viewport,
@@ -30,18 +30,18 @@ const FOLLOW_MS = 250;
 export interface MapCamera {
   goal: CameraGoal;
   onCamera: (camera: Camera) => void;
-  /** For drawing: it follows a moving map a few times a second, and a turning one in steps. */
+  /** For rendering: it follows a moving map a few times a second, and a turning one in steps. */
   viewport: Viewport;
-  /** For touches: exact. */
+  /** The exact current viewport, for hit tests. */
   viewportNow: () => Viewport;
-  /** A cover is the part of the map's height that a sheet takes. False where nothing is shown. */
+  /** `cover` is the fraction of the map's height under a sheet. False where nothing is shown. */
   zoomToShown: (cover?: number) => boolean;
   goTo: (place: LatLon) => void;
-  /** Shows all the places above a cover. */
+  /** Fits all the places into the part of the map above the sheet. */
   showAll: (places: readonly LatLon[], cover: number) => void;
-  /** Moves the map only if the place would be under the cover. */
+  /** Moves the map only if the place would be under the sheet. */
   keepInView: (place: LatLon, cover: number) => void;
-  /** Slides the map by half of a cover that comes (positive) or goes, so its middle stays in the middle. */
+  /** Pans by half the height of a sheet that opens (positive) or closes, so that the centre stays in view. */
   shiftAbovePanel: (cover: number) => void;
 }
 
@@ -88,7 +88,8 @@ export function useMapCamera(size: MapSize, { shownSets, drawing }: Scene, fix: 
     onCamera(next) {
       exact.current = next;
       const last = followed.current;
-      if (sameGround(last, next) && labelsUpDeg(last.bearingDeg) === labelsUpDeg(next.bearingDeg)) return;
+      if (sameCentreAndZoom(last, next) && labelsUpDeg(last.bearingDeg) === labelsUpDeg(next.bearingDeg))
+        return;
       followed.current = next;
       follow(next);
     },

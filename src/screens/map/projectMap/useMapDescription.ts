@@ -53,7 +53,7 @@ export function useMapDescription(
     () => recordsMap.describe(scene.shownSets, scene.drawing),
     [recordsMap, scene],
   );
-  // After a switch the markers go first, and the labels follow.
+  // After a visibility change, the markers update first and the labels later.
   const { shownSets, drawing } = useDeferredValue(scene);
   const upDeg = labelsUpDeg(bearingDeg);
   const { symbols, labels } = useMemo(() => {

@@ -1,4 +1,4 @@
-// What the user is doing on the map. One thing at a time has the foot of the screen.
+// What the user is doing on the map. Only one card, sheet or bar shows at the bottom at a time.
 import { useMemo, useState } from 'react';
 
 import { VISIBILITY_SHEET_SHARE } from '@/components/visibility/VisibilitySheet';
@@ -29,7 +29,7 @@ const NO_PLACES: LatLon[] = [];
 
 export interface MapFocus {
   focus: Focus;
-  turnTo: (focus: Focus) => void;
+  changeFocus: (focus: Focus) => void;
   /** The places to draw a ring around. */
   ringed: readonly LatLon[];
   onTap: (touch: MapTouch) => void;
@@ -59,7 +59,7 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
   const focus =
     chosen.on === 'marker' && !shownSets[chosen.marker.kind].has(chosen.marker.id) ? ON_MAP : chosen;
 
-  function turnTo(next: Focus): void {
+  function changeFocus(next: Focus): void {
     if (next.on === 'marker') camera.keepInView(next.marker, CARD_SHARE);
     else if (next.on === 'place') camera.keepInView(next.place, CARD_SHARE);
     else if (next.on === 'stack') camera.keepInView(next.markers[0], CHOOSER_SHARE);
@@ -74,19 +74,19 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
 
   return {
     focus,
-    turnTo,
+    changeFocus,
     ringed: useMemo(() => ringedBy(focus, shownSets), [focus, shownSets]),
     onTap({ at }) {
       const markers = markersAt(shownSets, camera.viewportNow(), at);
       if (focus.on === 'selection') {
         const others = selected.filter((marker) => !markers.includes(marker));
         select(others.length < selected.length ? others : [...selected, ...markers]);
-      } else if (markers.length > 1) turnTo({ on: 'stack', markers });
-      else if (markers.length === 1) turnTo({ on: 'marker', marker: markers[0] });
-      else if (focus.on !== 'visibility' && focus.on !== 'layers') turnTo({ on: 'map' });
+      } else if (markers.length > 1) changeFocus({ on: 'stack', markers });
+      else if (markers.length === 1) changeFocus({ on: 'marker', marker: markers[0] });
+      else if (focus.on !== 'visibility' && focus.on !== 'layers') changeFocus({ on: 'map' });
     },
     onLongPress({ place }) {
-      if (focus.on !== 'selection') turnTo({ on: 'place', place });
+      if (focus.on !== 'selection') changeFocus({ on: 'place', place });
     },
     onBox: (from, to) => select([...selected, ...markersInBox(shownSets, camera.viewportNow(), from, to)]),
   };

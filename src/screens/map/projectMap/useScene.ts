@@ -8,7 +8,7 @@ import type { OpenProject } from '@/storage/project/openProject';
 import type { ShownSets } from '@/visibility/shownSet';
 import type { View } from '@/visibility/view';
 
-import { useWhileSeen } from './useWhileSeen';
+import { useWhileMapVisible } from './useWhileMapVisible';
 
 export interface Scene {
   shownSets: ShownSets;
@@ -27,12 +27,12 @@ function sceneOf(project: OpenProject, last?: Scene): Scene {
 
 export function useScene(): Scene {
   const project = useProject();
-  return useWhileSeen(
+  return useWhileMapVisible(
     useCallback((onChange: () => void) => watchShownSets(project, onChange), [project]),
     useCallback((last?: Scene) => sceneOf(project, last), [project]),
   );
 }
 
 export function useGpsInFront(): GpsState {
-  return useWhileSeen(watchGps, gpsState);
+  return useWhileMapVisible(watchGps, gpsState);
 }

@@ -59,7 +59,7 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
 
   const lengthM = toMetres(parseTypedNumber(length) ?? NaN, unit);
   const lacking = (tool === 'text' && text.trim() === '') || (tool === 'scale' && !(lengthM > 0));
-  const scolds = lacking && refused === tool;
+  const showsError = lacking && refused === tool;
 
   function begin(spot: Spot): void {
     if (lacking) return setRefused(tool);
@@ -118,7 +118,7 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
             label="Text, then tap its place"
             value={text}
             onChangeText={setText}
-            error={scolds ? 'Type the text first' : undefined}
+            error={showsError ? 'Type the text first' : undefined}
           />
         )}
         {tool === 'scale' && (
@@ -127,7 +127,7 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
             unit={unit}
             value={length}
             onChangeText={setLength}
-            error={scolds ? 'Type a length over 0 first' : undefined}
+            error={showsError ? 'Type a length over 0 first' : undefined}
           />
         )}
       </View>

@@ -23,7 +23,7 @@ interface Strokes {
 export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, width: number): Strokes {
   const [past, setPast] = useState<Mark[][]>([]);
   const [shownStroke, setShownStroke] = useState<Stroke | null>(null);
-  // Touches can come faster than draws.
+  // Touch events can come faster than renders.
   const stroke = useRef<Stroke | null>(null);
   const update = (next: Stroke | null): void => setShownStroke((stroke.current = next));
 

@@ -18,7 +18,7 @@ import { usePointForm } from './usePointForm';
 export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEditor'>): ReactElement {
   const form = usePointForm(route.params?.pointId, route.params?.position);
 
-  /** A new point is saved before anything is logged under it. */
+  /** A new point is saved before any child record is added to it. */
   const logUnder = (screen: 'StructureEditor' | 'SampleEditor' | 'Compass') => async (): Promise<void> => {
     const point = form.record ?? (await form.save());
     if (point) navigation.navigate(screen, { pointId: point.id });

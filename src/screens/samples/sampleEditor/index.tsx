@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { mask } from 'react-native-mask-text';
 
 import { FieldRow } from '@/components/controls/FieldRow';
 import { IconAction } from '@/components/controls/IconAction';
+import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { PickerField } from '@/components/form/PickerField';
@@ -23,7 +23,6 @@ import { useProject, useProjectRevision } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 import { SAMPLE_STATUSES, SAMPLE_TYPE_LABELS, SAMPLE_TYPES, takesDepths } from '@/records/kinds/sample';
-import { DAY_MASK } from '@/util/typedDay';
 import { lengthText } from '@/util/units';
 import { capitalised } from '@/util/wording';
 
@@ -89,13 +88,7 @@ export function SampleEditorScreen({ route, navigation }: ScreenProps<'SampleEdi
       </FieldRow>
       <FieldRow>
         <TextField label="Lab" {...form.field('lab')} />
-        <NumberField
-          label="Dispatch date"
-          placeholder="YYYY-MM-DD"
-          keyboardType="number-pad"
-          {...form.field('dispatchedOn')}
-          onChangeText={(text) => form.set({ dispatchedOn: mask(text, DAY_MASK) })}
-        />
+        <DateField label="Dispatch date" {...form.field('dispatchedOn')} />
       </FieldRow>
       <Segmented
         label="Status"

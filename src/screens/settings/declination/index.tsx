@@ -30,7 +30,7 @@ function OfferAtFix({ onUse }: { onUse: (declinationDeg: number) => void }): Rea
 export function DeclinationScreen({ navigation }: ScreenProps<'Declination'>): ReactElement {
   const project = useProject();
   const form = useProjectForm(declinationRules);
-  // The project's ground, rather than the phone's: it may be set up in an office far away.
+  // The project's location, not the phone's: a project may be set up in an office far away.
   const [site] = useState(() =>
     [...project.all('point'), ...project.all('hole')].reduce<Point | Hole | null>(
       (newest, marker) => (newest && newest.createdAt > marker.createdAt ? newest : marker),

@@ -11,6 +11,7 @@ import {
 } from '@/geology/structures/stereonet';
 import type { PlotStyle, PlottedStructure } from '@/geology/structures/stereonetPlot';
 import type { StructureType } from '@/records/kinds/structure';
+import { groupBy } from '@/util/groupBy';
 
 export const NET_RADIUS = 1000;
 export const MOST_GREAT_CIRCLES = 600;
@@ -67,12 +68,7 @@ export function symbolRadius(count: number): number {
 
 /** The commonest type comes first, so that rare ones are drawn over it. */
 export function structurePaths(drawn: readonly PlottedStructure[], net: Net, style: PlotStyle): TypePath[] {
-  const byType = new Map<StructureType, PlottedStructure[]>();
-  for (const member of drawn) {
-    const group = byType.get(member.structure.type);
-    if (group) group.push(member);
-    else byType.set(member.structure.type, [member]);
-  }
+  const byType = groupBy(drawn, ({ structure }) => structure.type);
   return [...byType]
     .sort(([, a], [, b]) => b.length - a.length)
     .map(([type, group]) => {

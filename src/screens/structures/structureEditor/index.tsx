@@ -51,7 +51,7 @@ export function StructureEditorScreen({
   });
   const firstField = useRef<TextInput>(null);
 
-  // The reading leaves the route once the form has it, or a restored draft would be overwritten by it.
+  // The reading is removed from the route params once used, or it would overwrite a restored draft.
   const take = useEffectEvent((reading: CompassReading): void => {
     form.set(readingValues(reading));
     navigation.setParams({ reading: undefined });

@@ -10,7 +10,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useAppNavigation } from '@/navigation/routes';
 import type { Run } from '@/records/register';
 
-import { GroundRow } from './GroundRow';
+import { NoRunRow } from './NoRunRow';
 import { RunColumns, RunRow } from './RunRow';
 import { SummaryPanel } from './SummaryPanel';
 
@@ -36,7 +36,7 @@ export function RunsTab({ holeId }: { holeId: string }): ReactElement {
       );
     }
     const fill = (): void => navigation.navigate('RunEditor', { holeId, gap: row.interval });
-    return <GroundRow {...row} unit={unit} onPress={row.kind === 'gap' ? fill : undefined} />;
+    return <NoRunRow {...row} unit={unit} onPress={row.kind === 'gap' ? fill : undefined} />;
   }
 
   return (

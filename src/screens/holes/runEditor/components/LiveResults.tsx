@@ -23,7 +23,7 @@ interface ResultProps {
 }
 
 function Result({ name, pct, measuredPct, remark }: ResultProps): ReactElement {
-  // A slip such as 27 for 2.7 must not pass for a clean 100.
+  // A typo such as 27 for 2.7 must not look like a valid 100%.
   const excess = measuredPct !== null && roundPct(measuredPct) > 100 ? percentLabel(measuredPct) : null;
   return (
     <View accessible role="group" aria-label={`${name} ${percentLabel(pct)}`}>

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { size } from '@/assets/theme';
-import { MostTextScale } from '@/components/controls/AppText';
+import { MaxTextScale } from '@/components/controls/AppText';
 import { FieldFrame, type FieldNotes } from '@/components/form/FieldFrame';
 import { NumberField } from '@/components/form/NumberField';
 import type { FieldProps } from '@/hooks/form/useRecordForm';
@@ -25,7 +25,7 @@ export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: 
       warning={all('warning') && [all('warning'), all('hint')].join('\n').trim()}
       hint={all('hint')}
     >
-      <MostTextScale value={1.1}>
+      <MaxTextScale value={1.1}>
         <View style={[styles.row, !all('error') && styles.level]}>
           {fields.map(({ error, warning, hint, ...field }) => (
             <View key={field.label} style={[styles.cell, summing && field.sums && styles.wideCell]}>
@@ -38,7 +38,7 @@ export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: 
             </View>
           ))}
         </View>
-      </MostTextScale>
+      </MaxTextScale>
     </FieldFrame>
   );
 }

@@ -12,12 +12,12 @@ interface Props {
   corners: Corners;
   width: number;
   height: number;
-  /** Points on screen to a pixel of the picture. */
+  /** Screen points per picture pixel. */
   scale: number;
   onChange: (corners: Corners) => void;
 }
 
-/** A drag from anywhere moves the nearest corner by as much, so a glove need not cover it. */
+/** A drag from anywhere moves the nearest corner by the same amount, so that a finger does not hide it. */
 export function CornerHandles({ corners, width, height, scale, onChange }: Props): ReactElement {
   const grip = useRef({ corner: 0, offset: [0, 0] });
 

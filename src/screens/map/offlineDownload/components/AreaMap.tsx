@@ -42,7 +42,7 @@ export function AreaMap({ viewport, onViewport, rectangle, onRectangle }: Props)
     NO_PLACES,
     partsOf(useLayerStack()),
   );
-  // As text, which a download's progress does not change.
+  // Compared as text, so that a download's progress does not redraw the outlines.
   const boxes = JSON.stringify(useRegions().map(({ bbox }) => bbox));
   const held = useMemo(() => regionOutlines(JSON.parse(boxes)), [boxes]);
   const outline = useMemo(() => chosenOutline(rectangle ? [rectangle] : []), [rectangle]);

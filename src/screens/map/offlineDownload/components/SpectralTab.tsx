@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { mask } from 'react-native-mask-text';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { Banner } from '@/components/controls/Banner';
@@ -8,8 +7,8 @@ import { FieldRow } from '@/components/controls/FieldRow';
 import { IconAction } from '@/components/controls/IconAction';
 import { ProgressDialog } from '@/components/controls/ProgressDialog';
 import { SectionTitle } from '@/components/controls/SectionTitle';
+import { DateField } from '@/components/form/DateField';
 import { PickerField } from '@/components/form/PickerField';
-import { TextField } from '@/components/form/TextField';
 import { RecordCard } from '@/components/records/RecordCard';
 import { pickFile } from '@/device/files/filePicker';
 import { useProject, useRecords } from '@/hooks/project/useProject';
@@ -28,7 +27,7 @@ import { type Composite, COMPOSITES } from '@/records/kinds/layer';
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/files/failure';
 import { parseJsonOrNull } from '@/storage/files/format';
-import { DAY_MASK, dayError } from '@/util/typedDay';
+import { dayError } from '@/util/typedDay';
 
 import { TabScroller } from './TabScroller';
 
@@ -85,25 +84,13 @@ export function SpectralTab({ source, bbox: [west, south, east, north], where }:
     });
   }
 
-  const dateProps = { placeholder: 'Any date', keyboardType: 'number-pad' } as const;
+  const dateProps = { placeholder: 'Any date', plain: true };
   return (
     <TabScroller>
       <PickerField label="Composite" options={OPTIONS} value={composite} onChange={setComposite} />
       <FieldRow>
-        <TextField
-          label="From"
-          {...dateProps}
-          value={from}
-          error={fromFault}
-          onChangeText={(text) => setFrom(mask(text, DAY_MASK))}
-        />
-        <TextField
-          label="To"
-          {...dateProps}
-          value={to}
-          error={toFault}
-          onChangeText={(text) => setTo(mask(text, DAY_MASK))}
-        />
+        <DateField label="From" {...dateProps} value={from} error={fromFault} onChangeText={setFrom} />
+        <DateField label="To" {...dateProps} value={to} error={toFault} onChangeText={setTo} />
       </FieldRow>
       <SectionTitle title={`Scenes ${where}`} />
       {failure && (

@@ -25,7 +25,7 @@ export function MapButton({
   );
 }
 
-/** What changes the view rises from the plus, under the thumb. The tools stand along the other edge. */
+/** View buttons are stacked above the add button, within thumb reach. Tools are on the opposite edge. */
 export function MapButtons({ children, tools }: { children: ReactNode; tools: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   return (

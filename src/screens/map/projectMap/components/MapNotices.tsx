@@ -10,13 +10,13 @@ import { CREDITS_HEIGHT } from '@/device/map/mapViewProps';
 
 interface Props {
   /** A card or a sheet is up, and leaves no room for banners. */
-  quiet: boolean;
+  hideBanners: boolean;
   denied: boolean;
   empty: boolean;
   children: ReactNode;
 }
 
-export function MapNotices({ quiet, denied, empty, children }: Props): ReactElement {
+export function MapNotices({ hideBanners, denied, empty, children }: Props): ReactElement {
   const [dismissed, setDismissed] = useState(false);
   const warns = denied && !dismissed;
   return (
@@ -26,7 +26,7 @@ export function MapNotices({ quiet, denied, empty, children }: Props): ReactElem
         <SavedViewSwitcher />
       </View>
       {children}
-      {!quiet && warns && (
+      {!hideBanners && warns && (
         <View style={styles.warning}>
           <View style={styles.fill}>
             <Banner kind="warning" message="Location is not allowed. Tap + to type coordinates." />
@@ -34,7 +34,7 @@ export function MapNotices({ quiet, denied, empty, children }: Props): ReactElem
           <IconAction filled icon="close" label="Dismiss" onPress={() => setDismissed(true)} />
         </View>
       )}
-      {!quiet && !warns && empty && (
+      {!hideBanners && !warns && empty && (
         <Banner message="Nothing is logged yet. Tap + for a point where you stand, or hold a place on the map." />
       )}
     </View>

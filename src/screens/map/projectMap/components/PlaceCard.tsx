@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/navigation/routes';
 
 import { CourseFromFix } from './CourseFromFix';
 
-/** A place that was held on the map. */
+/** The card for a place that was long-pressed on the map. */
 export function PlaceCard({
   place,
   gps,

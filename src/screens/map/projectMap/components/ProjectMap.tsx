@@ -14,8 +14,8 @@ import { useMapCamera } from '../useMapCamera';
 import { useMapDescription } from '../useMapDescription';
 import { useMapFocus } from '../useMapFocus';
 import { useGpsInFront, useScene } from '../useScene';
-import { AzimuthPlate } from './AzimuthPlate';
-import { MapFoot } from './MapFoot';
+import { AzimuthReadout } from './AzimuthReadout';
+import { MapFooter } from './MapFooter';
 import { MapNotices } from './MapNotices';
 import { ScaleBar } from './ScaleBar';
 
@@ -26,11 +26,11 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const scene = useScene();
   const gps = useGpsInFront();
   const camera = useMapCamera(size, scene, gps.fix);
-  const doing = useMapFocus(scene.shownSets, camera);
+  const mapFocus = useMapFocus(scene.shownSets, camera);
   const stack = useLayerStack();
   const drawing = useDrawing(stack, camera);
-  const draws = drawing.draft !== null || doing.focus.on === 'draw';
-  const drawn = useMapDescription(scene, camera.viewport, gps, doing.ringed, partsOf(stack));
+  const draws = drawing.draft !== null || mapFocus.focus.on === 'draw';
+  const drawn = useMapDescription(scene, camera.viewport, gps, mapFocus.ringed, partsOf(stack));
   return (
     <>
       <MapView
@@ -39,21 +39,21 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
         goal={camera.goal}
         token={token}
         onCamera={camera.onCamera}
-        onTap={draws ? drawing.onTap : doing.onTap}
-        onLongPress={draws ? drawing.onTap : doing.onLongPress}
+        onTap={draws ? drawing.onTap : mapFocus.onTap}
+        onLongPress={draws ? drawing.onTap : mapFocus.onLongPress}
       />
       {inFront && (
         <>
           <ScaleBar viewport={camera.viewport} />
           <MapNotices
-            quiet={draws || doing.focus.on !== 'map' || lock.declinationDeg !== null}
+            hideBanners={draws || mapFocus.focus.on !== 'map' || lock.declinationDeg !== null}
             denied={gps.problem === 'denied'}
             empty={scene.shownSets.point.total + scene.shownSets.hole.total === 0}
           >
             {lock.declinationDeg !== null && (
-              <AzimuthPlate
+              <AzimuthReadout
                 declinationDeg={lock.declinationDeg}
-                still={draws || (doing.focus.on === 'selection' && doing.focus.boxing)}
+                still={draws || (mapFocus.focus.on === 'selection' && mapFocus.focus.boxing)}
                 onTurn={(bearingDeg) => view.current?.turnTo(bearingDeg)}
                 onRelease={lock.release}
               />
@@ -62,7 +62,7 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
           {drawing.draft ? (
             <ShapeEditor draft={drawing.draft} />
           ) : (
-            <MapFoot stack={stack} lock={lock} doing={doing} camera={camera} gps={gps} />
+            <MapFooter stack={stack} lock={lock} mapFocus={mapFocus} camera={camera} gps={gps} />
           )}
         </>
       )}

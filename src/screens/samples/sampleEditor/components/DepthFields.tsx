@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FieldRow } from '@/components/controls/FieldRow';
-import { NumberField } from '@/components/form/NumberField';
 import { PickerField } from '@/components/form/PickerField';
-import { ExtendHole } from '@/components/records/ExtendHole';
+import { IntervalFields } from '@/components/records/IntervalFields';
 import { downTheHole } from '@/geology/intervals/intervals';
 import { recordTitle } from '@/geology/recordTitle';
 import { overlap } from '@/geology/samples/sampleChecks';
@@ -49,11 +47,7 @@ export function DepthFields({
 
   return (
     <>
-      <FieldRow>
-        <NumberField label="From" unit={unit} {...form.field('from')} />
-        <NumberField label="To" unit={unit} {...form.field('to')} />
-      </FieldRow>
-      {!!form.errors.to && <ExtendHole holeId={holeId} depthM={fields.toM} />}
+      <IntervalFields holeId={holeId} form={form} />
       <PickerField
         label="Linked run or domain"
         placeholder="None"

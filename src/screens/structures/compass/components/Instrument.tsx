@@ -30,7 +30,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** All that a sensor reading redraws. */
+/** The only part of the screen that re-renders at each sensor reading. */
 export function Instrument(props: Props): ReactElement {
   const { on, declinationDeg, expectedMicrotesla, onAccept, onType, children } = props;
   const { plane, doubts, secondsLeft, held, missing, average, release } = useMeasurement(

@@ -103,6 +103,6 @@ export function NetDrawing({ net, plotStyle, drawn, summary, onTap }: Props): Re
 
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: 560, aspectRatio: 1, alignSelf: 'center' },
-  // Touches fall to the frame, so that their place is measured from its corner.
+  // Touches pass through to the frame, so that their position is relative to its corner.
   plot: { flex: 1, pointerEvents: 'none' },
 });

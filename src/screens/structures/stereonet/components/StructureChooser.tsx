@@ -12,7 +12,7 @@ import type { Structure } from '@/records/register';
 import { lengthLabel } from '@/util/units';
 import { countText } from '@/util/wording';
 
-const MOST_WITHOUT_LIST = 8;
+const MAX_WITHOUT_LIST = 8;
 
 interface Props {
   choices: readonly PlottedStructure[];
@@ -24,7 +24,7 @@ interface Props {
 export function StructureChooser({ choices, onPick, onClose }: Props): ReactElement {
   const project = useProject();
   const { lengthUnit } = useSettings();
-  const few = choices.length <= MOST_WITHOUT_LIST;
+  const few = choices.length <= MAX_WITHOUT_LIST;
 
   const row = ({ structure }: PlottedStructure): ReactElement => {
     const hole = project.get('hole', structure.holeId);

@@ -4,7 +4,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { watchCompass } from '@/device/sensors/compassSensors';
 import { lyingOn } from '@test/support/compass';
 
-import { AzimuthPlate } from './AzimuthPlate';
+import { AzimuthReadout } from './AzimuthReadout';
 
 jest.mock('@/device/sensors/compassSensors', () => ({ watchCompass: jest.fn(() => () => {}) }));
 jest.mock('@/components/controls/Icon', () => ({ Icon: () => null }));
@@ -21,7 +21,7 @@ test('the map and the needle follow the true azimuth the short way, but not whil
   jest.useFakeTimers();
   const onTurn = jest.fn();
   const plate = (still) => (
-    <AzimuthPlate declinationDeg={10} still={still} onTurn={onTurn} onRelease={jest.fn()} />
+    <AzimuthReadout declinationDeg={10} still={still} onTurn={onTurn} onRelease={jest.fn()} />
   );
   render(plate(false));
   face(345);

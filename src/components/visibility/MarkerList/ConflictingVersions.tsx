@@ -11,7 +11,7 @@ import { sidesOf } from '@/records/versions';
 import type { Marker } from '@/visibility/view';
 
 /** The other devices' versions of a point or hole in conflict, as rows beneath its own. */
-export function OtherSides({ id }: { id: string }): ReactElement[] {
+export function ConflictingVersions({ id }: { id: string }): ReactElement[] {
   const navigation = useNavigation();
   const project = useProject();
   const heads = useForkedVersions(id);

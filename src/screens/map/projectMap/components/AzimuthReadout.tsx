@@ -27,7 +27,7 @@ const DOUBTS = {
 };
 
 /** Runs the compass lock. The map and the needle turn outside React, which redraws only these figures. */
-export function AzimuthPlate({ declinationDeg, still, onTurn, onRelease }: Props): ReactElement {
+export function AzimuthReadout({ declinationDeg, still, onTurn, onRelease }: Props): ReactElement {
   const [azimuthDeg, setAzimuthDeg] = useState<number | null>(null);
   const [warning, setWarning] = useState('');
   // It counts on past 360, so that the needle takes the short way round.

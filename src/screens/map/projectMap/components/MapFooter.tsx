@@ -20,16 +20,22 @@ import { TrackButton } from './TrackButton';
 
 interface Props {
   stack: readonly StackedLayer[];
-  doing: MapFocus;
+  mapFocus: MapFocus;
   camera: MapCamera;
   lock: CompassLock;
   gps: GpsState;
 }
 
 /** The buttons, or the one card, sheet or bar that stands in their place. */
-export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, gps }: Props): ReactElement {
+export function MapFooter({
+  mapFocus: { focus, changeFocus, onBox },
+  camera,
+  stack,
+  lock,
+  gps,
+}: Props): ReactElement {
   const navigation = useAppNavigation();
-  const close = (): void => turnTo({ on: 'map' });
+  const close = (): void => changeFocus({ on: 'map' });
 
   function zoomToShown(cover?: number): void {
     if (!camera.zoomToShown(cover)) notify.info('No point or drillhole is shown to zoom to.');
@@ -48,11 +54,11 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, 
         <MapButtons
           tools={
             <>
-              <MapButton icon="pencil" label="Draw" onPress={() => turnTo({ on: 'draw' })} />
+              <MapButton icon="pencil" label="Draw" onPress={() => changeFocus({ on: 'draw' })} />
               <MapButton
                 icon="crop"
                 label="Select with a box"
-                onPress={() => turnTo({ on: 'selection', markers: [], boxing: true })}
+                onPress={() => changeFocus({ on: 'selection', markers: [], boxing: true })}
               />
               <MapButton
                 icon="cloud-download-outline"
@@ -62,8 +68,8 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, 
             </>
           }
         >
-          <MapButton icon="eye" label="Visibility" onPress={() => turnTo({ on: 'visibility' })} />
-          <MapButton icon="layers" label="Layers" onPress={() => turnTo({ on: 'layers' })} />
+          <MapButton icon="eye" label="Visibility" onPress={() => changeFocus({ on: 'visibility' })} />
+          <MapButton icon="layers" label="Layers" onPress={() => changeFocus({ on: 'layers' })} />
           <MapButton icon="locate" label="Locate me" onPress={locate} />
           <MapButton
             icon={lock.declinationDeg === null ? 'compass-outline' : 'compass'}
@@ -88,7 +94,7 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, 
         <LayersPanel
           stack={stack}
           onFrame={(places) => camera.showAll(places, LAYERS_SHARE)}
-          onVisibility={(kind) => turnTo({ on: 'visibility', kind })}
+          onVisibility={(kind) => changeFocus({ on: 'visibility', kind })}
           onClose={close}
         />
       );
@@ -100,7 +106,7 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, 
       return (
         <StackChooser
           markers={focus.markers}
-          onChoose={(marker) => turnTo({ on: 'marker', marker })}
+          onChoose={(marker) => changeFocus({ on: 'marker', marker })}
           onClose={close}
         />
       );
@@ -112,7 +118,7 @@ export function MapFoot({ doing: { focus, turnTo, onBox }, camera, stack, lock, 
           markers={focus.markers}
           boxing={focus.boxing}
           onBox={onBox}
-          onAnotherBox={() => turnTo({ ...focus, boxing: true })}
+          onAnotherBox={() => changeFocus({ ...focus, boxing: true })}
           onDone={close}
         />
       );

@@ -3,10 +3,13 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 /**
- * A value that stands still while the map is behind another screen, or in a pocket, and catches up
+ * A value that is frozen while another screen covers the map or the app is in the background, and updates
  * when it is seen again. Both functions must keep their identity.
  */
-export function useWhileSeen<T>(subscribe: (onChange: () => void) => () => void, read: (last?: T) => T): T {
+export function useWhileMapVisible<T>(
+  subscribe: (onChange: () => void) => () => void,
+  read: (last?: T) => T,
+): T {
   const [value, setValue] = useState(() => read());
   useFocusEffect(
     useCallback(() => {

@@ -12,12 +12,12 @@ interface Props {
   kind: 'notCored' | 'gap' | 'notLogged';
   interval: Interval;
   unit: LengthUnit;
-  /** Logs a run in this ground. */
+  /** Logs a run in this interval. */
   onPress?: () => void;
 }
 
-/** Ground that no run covers. */
-export function GroundRow({ kind, interval, unit, onPress }: Props): ReactElement {
+/** An interval of the hole that no run covers. */
+export function NoRunRow({ kind, interval, unit, onPress }: Props): ReactElement {
   const gap = `Gap of ${lengthLabel(intervalLengthM(interval), unit)}`;
   const name = { notCored: 'Not cored', gap, notLogged: 'Still to log' }[kind];
   const depths = intervalLabel(interval, unit);
