@@ -2,6 +2,7 @@ import { parentIdOf } from '@/records/definitions';
 import type { Dispute } from '@/records/dispute';
 import { type AnyRecord, type Kind, KINDS, type LiveRecords, type Stored } from '@/records/register';
 import { leadingVersion, sidesOf, withVersion } from '@/records/versions';
+import { groupBy } from '@/util/groupBy';
 
 import { withFieldsOf } from './addedFields';
 
@@ -17,7 +18,7 @@ interface KindTable {
   leading: Map<string, AnyRecord>;
   revision: number;
   live?: AnyRecord[];
-  childrenByParent?: Map<string, AnyRecord[]>;
+  childrenByParent?: Map<string | null, AnyRecord[]>;
 }
 
 /** A project's records in memory. */
@@ -57,7 +58,7 @@ export class RecordIndex implements LiveRecords {
 
   childrenOf<K extends Kind>(kind: K, parentId: string): readonly Stored<K>[] {
     const table = this.tables[kind];
-    table.childrenByParent ??= groupByParent(this.all(kind));
+    table.childrenByParent ??= groupBy<string | null, AnyRecord>(this.all(kind), parentIdOf);
     return (table.childrenByParent.get(parentId) as Stored<K>[] | undefined) ?? NONE;
   }
 
@@ -200,21 +201,9 @@ export class RecordIndex implements LiveRecords {
   }
 }
 
-function groupByParent(records: readonly AnyRecord[]): Map<string, AnyRecord[]> {
-  const childrenByParent = new Map<string, AnyRecord[]>();
-  for (const record of records) {
-    const parentId = parentIdOf(record);
-    if (parentId === null) continue;
-    const siblings = childrenByParent.get(parentId);
-    if (siblings) siblings.push(record);
-    else childrenByParent.set(parentId, [record]);
-  }
-  return childrenByParent;
-}
-
 /** A parent whose children changed gets a new array and the others keep theirs, so summaries can be cached by array. */
 function moveAmongChildren(
-  childrenByParent: Map<string, AnyRecord[]>,
+  childrenByParent: Map<string | null, AnyRecord[]>,
   before: AnyRecord | undefined,
   after: AnyRecord,
 ): void {

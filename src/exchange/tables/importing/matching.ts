@@ -1,10 +1,11 @@
 // Decides what each row is: new, already there, or different from a record, which it never overwrites.
 import type { Fields } from '@/records/register';
 
+import { addTo } from '@/util/groupBy';
 import { cellText, sameCell } from '../columns';
 import { quoted } from '../refusal';
 import { type Has, type ImportKind, type ImportTable } from '../table';
-import { addTo, type Staged, type Staging } from './staging';
+import { type Staged, type Staging } from './staging';
 
 type AnyFields = Fields<ImportKind>;
 

@@ -2,6 +2,7 @@
 import type { CoordinateSystem } from '@/coordinates/system';
 import type { Fields, Kind } from '@/records/register';
 import type { Change, OpenProject } from '@/storage/project/openProject';
+import { addTo } from '@/util/groupBy';
 
 import { quoted, Refusal } from '../refusal';
 import { derivedId } from './derivedId';
@@ -12,12 +13,6 @@ export type Staged<K extends Kind> = Fields<K> & { id: string };
 /** Names match whatever their case. Ids are derived from this, so unlike `nameKey` it must never change. */
 export function importKey(name: string): string {
   return name.normalize().toLowerCase();
-}
-
-export function addTo<T>(groups: Map<string, T[]>, key: string, item: T): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
 }
 
 export class Staging {

@@ -4,11 +4,12 @@ import { roundPct, runPercentages } from '@/geology/intervals/runs/recovery';
 import { blocksSaving, runFlagLabel, runFlags } from '@/geology/intervals/runs/runFlags';
 import type { RunFields } from '@/records/kinds/run';
 import type { Hole, RecordSource } from '@/records/register';
+import { addTo } from '@/util/groupBy';
 import type { ProgressTick } from '@/util/progress';
 import { wholeMm } from '@/util/units';
 
 import { type Cells, column } from '../columns';
-import { addTo, type Staging } from '../importing/staging';
+import { type Staging } from '../importing/staging';
 import { parseCellNumber } from '../reading/numbers';
 import type { Row } from '../reading/row';
 import { Refusal } from '../refusal';
