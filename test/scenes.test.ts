@@ -63,5 +63,5 @@ test('damaged and newer scene files are refused', () => {
   const good = Object.values(SCENE_FILES)[0]();
   expect(() => readScene(null)).toThrow('not a scene file');
   expect(() => readScene({ ...good, png: good.png.slice(0, 200) })).toThrow('damaged');
-  expect(() => readScene({ ...good, format: 2 })).toThrow('newer version');
+  expect(() => readScene({ ...good, format: 3 })).toThrow('newer version');
 });

@@ -5,7 +5,7 @@ import { BUILT_IN_CODES } from '@/geology/codes/codeLists';
 import { summariseHole } from '@/geology/holes/holeSummary';
 import { countFaultyRuns } from '@/geology/intervals/runs/runFlags';
 import { planeOf } from '@/geology/structures/orientation';
-import { CODE_FIELDS } from '@/records/kinds/code';
+import { ROCK_CODE_FIELDS } from '@/records/kinds/code';
 import { RECORD_SCHEMAS } from '@/records/register';
 import { memoryProject } from '@test/support/projects';
 import { PROJECT_SIZES, DEMO_PROJECT, demoRecords } from './demoProject';
@@ -30,7 +30,7 @@ test('the large project has the stated numbers of records, and 30 built-in litho
   const points = fieldsOfKind(records, 'point');
   expect(new Set(points.map(({ name }) => name)).size).toBe(10_000);
   expect(new Set(points.map(({ lithology }) => lithology)).size).toBe(30);
-  for (const field of CODE_FIELDS) {
+  for (const field of ROCK_CODE_FIELDS) {
     const used = [...new Set(points.flatMap((point) => point[field] ?? []))];
     expect(BUILT_IN_CODES[field].map(({ code }) => code)).toEqual(expect.arrayContaining(used));
   }

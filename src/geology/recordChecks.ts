@@ -55,6 +55,7 @@ const HOLE_CHECKS: { [K in Kind]: HoleCheck<K> | null } = {
   coreBox: checkIntervals,
   sample: (samples, _, source, unit) =>
     samples.map((sample) => [sample, faultLabels(depthFaults(sample, sample.id, source), unit)]),
+  surveyStation: null,
   project: null,
   device: null,
   collection: null,

@@ -22,6 +22,8 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
     case 'run':
     case 'domain':
       return `${record.kind} ${intervalLabel(record, unit)}`;
+    case 'surveyStation':
+      return `survey at ${lengthLabel(record.depthM, unit)}`;
     case 'sample':
       return `sample ${record.name}`;
     case 'structure': {

@@ -1,8 +1,7 @@
 // Web Mercator, seen from straight above. World units run from 0 to 1, x east and y south; the world
 // is 512 screen points wide at zoom 0. Screen points count from the map's top left corner.
 import type { LatLon } from '@/coordinates/position';
-import { RADIANS_PER_DEGREE } from '@/geology/structures/orientation';
-import { clamp } from '@/util/arithmetic';
+import { RADIANS_PER_DEGREE, clamp } from '@/util/arithmetic';
 
 export interface XY {
   x: number;

@@ -20,6 +20,7 @@ const EDITORS: { [K in Kind]: ((navigate: Navigate, record: Stored<K>) => void) 
       pointId: pointId ?? undefined,
       structureId: id,
     }),
+  surveyStation: null,
   project: null,
   device: null,
   collection: null,

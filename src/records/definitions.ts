@@ -1,5 +1,5 @@
 // How each kind of record hangs together with the others. A kind without an entry is a type error.
-import type { CodeField } from './kinds/code';
+import { type CodeField, ROCK_CODE_FIELDS, STRUCTURE_CODE_FIELDS } from './kinds/code';
 import { type AnyRecord, type Fields, type Kind, KINDS } from './register';
 
 interface KindDefinition<K extends Kind> {
@@ -23,10 +23,11 @@ const DEFINITIONS: { [K in Kind]: KindDefinition<K> } = {
   point: {
     parents: {},
     files: null,
-    codeFields: ['lithology', 'mineralization', 'alteration', 'weathering'],
+    codeFields: ROCK_CODE_FIELDS,
     uniqueName: true,
   },
   hole: { parents: {}, files: null, codeFields: [], uniqueName: true },
+  surveyStation: { parents: IN_HOLE, files: null, codeFields: [], uniqueName: false },
   run: { parents: IN_HOLE, files: null, codeFields: [], uniqueName: false },
   layer: {
     parents: {},
@@ -35,8 +36,8 @@ const DEFINITIONS: { [K in Kind]: KindDefinition<K> } = {
     uniqueName: false,
   },
   shape: { parents: { layerId: 'layer' }, files: null, codeFields: [], uniqueName: false },
-  structure: { parents: IN_HOLE_OR_POINT, files: null, codeFields: [], uniqueName: false },
-  domain: { parents: IN_HOLE, files: null, codeFields: ['lithology', 'weathering'], uniqueName: false },
+  structure: { parents: IN_HOLE_OR_POINT, files: null, codeFields: STRUCTURE_CODE_FIELDS, uniqueName: false },
+  domain: { parents: IN_HOLE, files: null, codeFields: ROCK_CODE_FIELDS, uniqueName: false },
   sample: { parents: IN_HOLE_OR_POINT, files: null, codeFields: [], uniqueName: true },
   coreBox: { parents: IN_HOLE, files: null, codeFields: [], uniqueName: false },
   media: {

@@ -16,6 +16,7 @@ import { collectionSchema, specimenSchema } from './kinds/reference';
 import { runSchema } from './kinds/run';
 import { sampleSchema } from './kinds/sample';
 import { structureSchema } from './kinds/structure';
+import { surveyStationSchema } from './kinds/surveyStation';
 import { trackSchema } from './kinds/track';
 
 export const RECORD_SCHEMAS = {
@@ -25,6 +26,7 @@ export const RECORD_SCHEMAS = {
   specimen: specimenSchema,
   point: pointSchema,
   hole: holeSchema,
+  surveyStation: surveyStationSchema,
   run: runSchema,
   layer: layerSchema,
   shape: shapeSchema,
@@ -52,6 +54,7 @@ export type CoreBox = Stored<'coreBox'>;
 export type Media = Stored<'media'>;
 export type Domain = Stored<'domain'>;
 export type Sample = Stored<'sample'>;
+export type SurveyStation = Stored<'surveyStation'>;
 export type Run = Stored<'run'>;
 export type Structure = Stored<'structure'>;
 

@@ -1,5 +1,7 @@
 type Pair = readonly [x: number, y: number];
 
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 export function clamp(value: number, least: number, most: number): number {
   return Math.max(least, Math.min(most, value));
 }

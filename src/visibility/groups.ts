@@ -11,7 +11,7 @@ import {
   summariseHole,
 } from '@/geology/holes/holeSummary';
 import { RQD_CLASS_LABELS, RQD_CLASSES, rqdClassOf } from '@/geology/intervals/runs/recovery';
-import { CODE_FIELD_LABELS, CODE_FIELDS } from '@/records/kinds/code';
+import { CODE_FIELD_LABELS, ROCK_CODE_FIELDS } from '@/records/kinds/code';
 import { markerStylesOf } from '@/records/kinds/markerStyle';
 import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/records/kinds/structure';
 import type { Hole, Point, RecordSource } from '@/records/register';
@@ -61,7 +61,7 @@ function fixedValues(
   };
 }
 
-const codeGroups = CODE_FIELDS.map((field): Group<Point> => ({
+const codeGroups = ROCK_CODE_FIELDS.map((field): Group<Point> => ({
   key: field,
   title: CODE_FIELD_LABELS[field],
   valuesOf: (point) => point[field],

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 
+import { RECORD_SCHEMAS } from '@/records/register';
 import { merged, versionsOf } from '@test/support/archives';
 import { MemoryFiles } from '@test/support/memoryFiles';
 import { memoryLibrary } from '@test/support/projects';
@@ -20,5 +21,8 @@ test('a format 1 project and its archive open with the same records', async () =
   expect(versionsOf(imported)).toEqual(versionsOf(stored));
   expect(imported.allHeads()).toEqual(stored.allHeads());
   expect(imported.get('point', 'point')?.description).toBe('Synthetic кварц');
+  for (const head of stored.allHeads())
+    expect(RECORD_SCHEMAS[head.kind].safeParse(head).error).toBeUndefined();
+  expect(stored.get('run', 'run')).toMatchObject({ fractureCount: null, recoveredM: 1 });
   expect([stored.damagedFiles, imported.all('run').length, plan.files.length]).toEqual([[], 1, 1]);
 });

@@ -2,7 +2,6 @@
 // version of its own and reads no clock, so archives give the same result in any order.
 import type { AnyRecord } from '@/records/register';
 import { refilled, haveSameContent, withVersion } from '@/records/versions';
-import { withFieldsOf } from '@/storage/project/addedFields';
 import type { OpenProject } from '@/storage/project/openProject';
 import { folderOf, type ProjectLibrary } from '@/storage/project/projectLibrary';
 import { RecordIndex } from '@/storage/project/recordIndex';
@@ -45,19 +44,12 @@ function outcomeOf(
 
 /** What to store of an arriving version, given this device's heads of its record. Null if it brings nothing. */
 function newsIn(version: AnyRecord, heads: readonly AnyRecord[]): AnyRecord | null {
-  const held = heads.find((head) => head.version === version.version);
-  if (held) {
-    const filled = withFieldsOf(held, [version]);
-    return filled === held ? null : filled;
-  }
+  if (heads.some((head) => head.version === version.version)) return null;
   if (heads.length === 0) return version;
   if (withVersion(heads, version) === heads) return null;
   // Another device's purge takes no content from this one.
   if (version.purged) return refilled(version, heads);
-  return withFieldsOf(
-    version,
-    heads.filter((head) => version.replaces.includes(head.version)),
-  );
+  return version;
 }
 
 /** This device's purged records that arriving work needs back, with the archive's content for them. */

@@ -39,7 +39,7 @@ test.each<[string, (bytes: Uint8Array) => Uint8Array]>([
   ['cut short', (bytes) => bytes.subarray(0, 5000)],
   ['not an archive', () => strToU8('hole_id,from')],
   ['not an archive', () => zipSync({ 'doc.kml': strToU8('<kml/>') })],
-  ['newer version', stating({ format: 2 })],
+  ['newer version', stating({ format: 3 })],
   ['archive.json cannot be read', stating({ projectId: '../other' })],
   ['a media file is missing', repacked((entries, photo) => delete entries[photo])],
   ['has been altered', repacked((entries, photo) => entries[photo].fill(9))],

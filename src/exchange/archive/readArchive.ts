@@ -5,6 +5,7 @@ import { filesOf } from '@/records/definitions';
 import { envelopeSchema } from '@/records/envelope';
 import { PROJECT_FILE } from '@/records/kinds/media';
 import { type AnyRecord, KINDS, RECORD_SCHEMAS } from '@/records/register';
+import { upgraded } from '@/records/upgrade';
 import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/files/format';
 import { afterArrival, type ByteSource } from '@/storage/media/projectFiles';
 import { type OnProgress, progressTicker } from '@/util/progress';
@@ -31,16 +32,15 @@ export function damaged(what: string): Error {
   return new Error(`The archive is damaged: ${what}. Export it again.`);
 }
 
-function versionOf(value: unknown, entryName: string): AnyRecord {
+function versionOf(value: unknown, format: number, entryName: string): AnyRecord {
   const head = headSchema.safeParse(value);
   if (!head.success || (head.data.purged && !head.data.deleted))
     throw damaged(`${entryName} holds a record that this version of the app cannot read`);
   const { kind, purged } = head.data;
-  const fields = (purged ? tombstoneSchema : RECORD_SCHEMAS[kind]).safeParse(value);
+  const version = upgraded(value as AnyRecord, format);
+  const fields = (purged ? tombstoneSchema : RECORD_SCHEMAS[kind]).safeParse(version);
   if (!fields.success)
     throw damaged(`a ${kind} in ${entryName} has a bad ${fields.error.issues[0].path.join('.')}`);
-  // As it came, not as parsed: a later release's fields must pass through this one.
-  const version = value as AnyRecord;
   if (!filesOf(version).every((file) => PROJECT_FILE.test(file)))
     throw damaged(`a ${kind} names a file outside the media folder`);
   return version;
@@ -76,7 +76,7 @@ export async function readArchive(source: ByteSource, onProgress?: OnProgress): 
     const values = await jsonOf(name);
     if (!Array.isArray(values)) throw damaged(`${name} cannot be read`);
     for (const [done, value] of values.entries()) {
-      versions.push(versionOf(value, name));
+      versions.push(versionOf(value, manifest.format, name));
       if (done % 128 === 0) await tick(place + done / values.length, manifest.recordEntries);
     }
   }

@@ -150,6 +150,7 @@ const SECTIONS: Record<Kind, ((project: OpenProject, hole: Hole) => string) | nu
     ),
   sample: (project, hole) =>
     section('Samples', SAMPLE_HEADINGS, siteRows(samplesTable, project, hole).map(sampleRow)),
+  surveyStation: null,
   project: null,
   device: null,
   collection: null,

@@ -1,7 +1,7 @@
 // A geometry with one unreadable vertex is refused whole: leaving the vertex out would move the line.
-import { RADIANS_PER_DEGREE } from '@/geology/structures/orientation';
 import { LEAST_VERTICES, partFrom } from '@/mapping/layers/shapes';
 import type { Part, Picture, Vertex } from '@/records/kinds/layer';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 
 import { child, findAll, textOf, type XmlNode } from './xmlTree';
 

@@ -12,7 +12,8 @@ import type { ExportTable, ImportTable } from './table';
 /** In the order of the export list. */
 const TABLES: Record<Kind, ExportTable[]> = {
   point: [pointsTable],
-  hole: [holesTable, surveyTable],
+  hole: [holesTable],
+  surveyStation: [surveyTable],
   run: [runsExport],
   structure: [structuresTable],
   domain: [domainsTable],

@@ -1,5 +1,6 @@
 // A custom code's rules. Records hold a code's text, so a code in use keeps its spelling.
-import type { CodeField, CodeFields } from '@/records/kinds/code';
+import type { CodeFields } from '@/records/kinds/code';
+import { type Coded, codesOf } from '@/records/kinds/rockCodes';
 import type { FormRules } from '@/util/formRules';
 import { sameName } from '@/util/names';
 import { counted } from '@/util/wording';
@@ -7,11 +8,8 @@ import { findCode } from './codeLists';
 
 type CodeValues = Pick<CodeFields, 'code' | 'label'>;
 
-export function codeUses(
-  { field, code }: CodeFields,
-  records: readonly Partial<Record<CodeField, string | null>>[],
-): number {
-  return records.filter((record) => sameName(record[field] ?? '', code)).length;
+export function codeUses({ field, code }: CodeFields, records: readonly Coded[]): number {
+  return records.filter((record) => codesOf(record, field).some((held) => sameName(held, code))).length;
 }
 
 /** `others` are the project's custom codes without this one, and `uses` counts the records that hold it. */

@@ -1,8 +1,10 @@
 // The codes that a project can use: the starter lists, then its own. A code belongs to one field,
-// and is matched whatever its case. Weathering follows the ISRM grades.
+// and is matched whatever its case. Weathering, roughness and infill follow the ISRM terms.
 import alteration from '@/assets/codes/alteration.json';
+import infill from '@/assets/codes/infill.json';
 import lithology from '@/assets/codes/lithology.json';
 import mineralization from '@/assets/codes/mineralization.json';
+import roughness from '@/assets/codes/roughness.json';
 import weathering from '@/assets/codes/weathering.json';
 
 import type { Envelope } from '@/records/envelope';
@@ -18,6 +20,8 @@ export const BUILT_IN_CODES: Record<CodeField, readonly CodeFields[]> = {
   mineralization: listOf('mineralization', mineralization),
   alteration: listOf('alteration', alteration),
   weathering: listOf('weathering', weathering),
+  roughness: listOf('roughness', roughness),
+  infill: listOf('infill', infill),
 };
 
 const NO_CODES: readonly CodeFields[] = [];

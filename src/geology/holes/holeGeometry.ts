@@ -1,8 +1,8 @@
 // A hole is straight. Azimuth is clockwise from true north, and dip is negative downward.
 import type { HoleFields } from '@/records/kinds/hole';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 import { numberText } from '@/util/typedNumber';
 import { fromMetres, lengthLabel, type LengthUnit } from '@/util/units';
-import { RADIANS_PER_DEGREE } from '../structures/orientation';
 
 type Drilling = Pick<HoleFields, 'azimuthDeg' | 'dipDeg' | 'totalDepthM'>;
 

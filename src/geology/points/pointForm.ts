@@ -8,15 +8,15 @@ import {
 } from '@/coordinates/positionForm';
 import type { CoordinateSystem } from '@/coordinates/system';
 
-import type { CodeField } from '@/records/kinds/code';
 import { DEFAULT_POINT_STYLE_ID } from '@/records/kinds/markerStyle';
 import type { PointFields } from '@/records/kinds/point';
+import { NO_ROCK_CODES, type RockCodes, rockCodesOf } from '@/records/kinds/rockCodes';
 import type { Point } from '@/records/register';
 import type { FormRules } from '@/util/formRules';
 import { namesakes, nextName } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 
-export interface PointValues extends Pick<PointFields, CodeField | 'name' | 'description' | 'styleId'> {
+export interface PointValues extends RockCodes, Pick<PointFields, 'name' | 'description' | 'styleId'> {
   position: PositionValues;
 }
 
@@ -42,10 +42,7 @@ export function blankPoint(name: string, position: Position = BLANK_POSITION): P
   return {
     ...position,
     name,
-    lithology: null,
-    mineralization: null,
-    alteration: null,
-    weathering: null,
+    ...NO_ROCK_CODES,
     description: '',
     styleId: DEFAULT_POINT_STYLE_ID,
   };
@@ -59,9 +56,9 @@ export function pointRules({
 }: PointContext): FormRules<PointFields, PointValues> {
   return {
     toValues: (point) => {
-      const { name, lithology, mineralization, alteration, weathering, description, styleId } = point;
+      const { name, description, styleId } = point;
       const position = positionToValues(point, unit);
-      return { name, lithology, mineralization, alteration, weathering, description, styleId, position };
+      return { name, ...rockCodesOf(point), description, styleId, position };
     },
     parse: ({ position, ...values }, read) => ({
       ...values,

@@ -1,5 +1,5 @@
 // A point in words, for its card and for search.
-import { CODE_FIELDS, type CodeFields } from '@/records/kinds/code';
+import { ROCK_CODE_FIELDS, type CodeFields } from '@/records/kinds/code';
 import type { PointFields } from '@/records/kinds/point';
 import { codeLabel, codeWithLabel } from '../codes/codeLists';
 
@@ -13,7 +13,7 @@ export function codesLine(point: PointFields, custom: readonly CodeFields[]): st
 /** All that a point can be found by: its ID, its codes and their meanings, and its description. */
 export function pointSearchText(point: PointFields, custom: readonly CodeFields[]): string {
   let text = `${point.name} ${point.description}`;
-  for (const field of CODE_FIELDS) {
+  for (const field of ROCK_CODE_FIELDS) {
     const code = point[field];
     if (code) text += ` ${codeWithLabel(field, code, custom)}`;
   }

@@ -1,7 +1,8 @@
 // The phone as a compass and clinometer. Its axes: x to the right of the screen, y to the top edge,
 // z out of the glass. Directions are from magnetic north until a declination, east-positive, is added.
 import type { StructureFields } from '@/records/kinds/structure';
-import { type Plane, planeFromNormal, RADIANS_PER_DEGREE, type Vector, wrapDirection } from './orientation';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
+import { type Plane, planeFromNormal, type Vector, wrapDirection } from './orientation';
 
 export interface PhoneAxes {
   x: number;

@@ -4,6 +4,7 @@
 // the down-hole tip of the ellipse that the plane cuts.
 import type { HoleFields } from '@/records/kinds/hole';
 import type { StructureFields } from '@/records/kinds/structure';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 
 export interface Plane {
   dipDirDeg: number;
@@ -18,8 +19,6 @@ export interface Vector {
 
 type StructureAngles = Pick<StructureFields, 'dipDeg' | 'dipDirDeg' | 'alphaDeg' | 'betaDeg'>;
 export type HoleOrientation = Pick<HoleFields, 'azimuthDeg' | 'dipDeg' | 'coreLine'>;
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Rounds to 0.1 and then wraps into [0, 360), so that 359.96 gives 0 and never 360. */
 export function wrapDirection(directionDeg: number): number {

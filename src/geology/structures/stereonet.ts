@@ -1,6 +1,7 @@
 // Nets are lower hemisphere, of radius 1, with x east and y north. Schmidt keeps areas, Wulff angles.
 // A line's trend is clockwise from true north and its plunge is downward, both in degrees.
-import { type Plane, RADIANS_PER_DEGREE, type Vector } from './orientation';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
+import { type Plane, type Vector } from './orientation';
 
 export type Net = 'schmidt' | 'wulff';
 

@@ -1,7 +1,8 @@
 // What a stereonet shows, and what lies under a finger. Places and distances are in net radii.
 import type { StructureType } from '@/records/kinds/structure';
 import type { Hole, Structure } from '@/records/register';
-import { type Plane, planeOf, RADIANS_PER_DEGREE } from './orientation';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
+import { type Plane, planeOf } from './orientation';
 import { lineAt, type Net, type NetPoint, nearestOnTrace, poleOf, projectLine, towards } from './stereonet';
 
 export type PlotStyle = 'poles' | 'greatCircles';

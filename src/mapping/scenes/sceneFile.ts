@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { type Composite, COMPOSITES } from '@/records/kinds/layer';
-import { FORMAT_VERSION, NewerFormatError } from '@/storage/files/format';
+import { FORMAT_VERSION, knownFormatSchema, NewerFormatError } from '@/storage/files/format';
 
 import { bboxSchema } from '../imagery/tiles';
 
@@ -29,7 +29,7 @@ export interface Scene extends SceneFacts {
   picture: Uint8Array;
 }
 
-const sceneFileSchema = sceneFactsSchema.extend({ format: z.literal(FORMAT_VERSION), png: z.string() });
+const sceneFileSchema = sceneFactsSchema.extend({ format: knownFormatSchema, png: z.string() });
 
 export const NOT_A_SCENE =
   'This is not a scene file, or it is damaged. Choose a .scene.json file made by the scenes command.';

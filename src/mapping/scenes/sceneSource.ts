@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import type { Composite } from '@/records/kinds/layer';
-import { FORMAT_VERSION } from '@/storage/files/format';
+import { knownFormatSchema } from '@/storage/files/format';
 
 import { type Bbox, overlap } from '../imagery/tiles';
 import { readScene, type Scene, sceneFactsSchema } from './sceneFile';
 
 export const sceneIndexSchema = z.object({
-  format: z.literal(FORMAT_VERSION),
+  format: knownFormatSchema,
   scenes: z.array(sceneFactsSchema.extend({ url: z.string() })),
 });
 export type ListedScene = z.infer<typeof sceneIndexSchema>['scenes'][number];

@@ -1,7 +1,13 @@
-// Points store a code's text, such as GRT. Built-in codes ship with the app; custom ones are records.
+// Records store a code's text, such as GRT. Built-in codes ship with the app; custom ones are records.
 import { z } from 'zod';
 
-export const CODE_FIELDS = ['lithology', 'mineralization', 'alteration', 'weathering'] as const;
+/** On points and domains. */
+export const ROCK_CODE_FIELDS = ['lithology', 'mineralization', 'alteration', 'weathering'] as const;
+export type RockCodeField = (typeof ROCK_CODE_FIELDS)[number];
+
+export const STRUCTURE_CODE_FIELDS = ['roughness', 'infill'] as const;
+
+export const CODE_FIELDS = [...ROCK_CODE_FIELDS, ...STRUCTURE_CODE_FIELDS] as const;
 export type CodeField = (typeof CODE_FIELDS)[number];
 
 export const CODE_FIELD_LABELS: Record<CodeField, string> = {
@@ -9,6 +15,8 @@ export const CODE_FIELD_LABELS: Record<CodeField, string> = {
   mineralization: 'Mineralization',
   alteration: 'Alteration',
   weathering: 'Weathering',
+  roughness: 'Roughness',
+  infill: 'Infill',
 };
 
 export const codeSchema = z.object({ field: z.enum(CODE_FIELDS), code: z.string(), label: z.string() });

@@ -2,6 +2,8 @@
 // Fracture angles are to the core axis, in the classes [0, 30), [30, 60) and [60, 90].
 import { z } from 'zod';
 
+import { rockCodesSchema } from './rockCodes';
+
 export const STRENGTHS = ['R0', 'R1', 'R2', 'R3', 'R4', 'R5', 'R6'] as const;
 type Strength = (typeof STRENGTHS)[number];
 
@@ -27,10 +29,9 @@ export const domainSchema = z.object({
   holeId: z.string(),
   fromM: z.number(),
   toM: z.number(),
-  lithology: z.string().nullable(),
+  ...rockCodesSchema.shape,
   description: z.string(),
   strength: z.enum(STRENGTHS).nullable(),
-  weathering: z.string().nullable(),
   jointCondition: z.string(),
   fractures0To30: z.number().nullable(),
   fractures30To60: z.number().nullable(),

@@ -38,7 +38,7 @@ export const mediaSchema = z.object({
   marks: z.array(markSchema),
   grid: z.boolean(),
   /** On a core box's photo, once its depth ticks are placed. */
-  tray: trayFrameSchema.optional(),
+  tray: trayFrameSchema.nullable(),
 });
 export type MediaFields = z.infer<typeof mediaSchema>;
 export type MediaType = MediaFields['type'];
@@ -51,7 +51,17 @@ export const MEDIA_LABELS: Record<MediaType, string> = {
 };
 
 export function blankMedia(ownerId: string, type: MediaType, capturedAt: string): MediaFields {
-  return { ownerId, type, capturedAt, file: null, widthPx: null, heightPx: null, marks: [], grid: false };
+  return {
+    ownerId,
+    type,
+    capturedAt,
+    file: null,
+    widthPx: null,
+    heightPx: null,
+    marks: [],
+    grid: false,
+    tray: null,
+  };
 }
 
 export function blankSketch(ownerId: string, capturedAt: string): MediaFields {

@@ -2,13 +2,12 @@ import { z } from 'zod';
 
 import { positionSchema } from '@/coordinates/position';
 
+import { rockCodesSchema } from './rockCodes';
+
 export const pointSchema = positionSchema.extend({
   /** The station ID that the geologist sees, such as P-012. */
   name: z.string(),
-  lithology: z.string().nullable(),
-  mineralization: z.string().nullable(),
-  alteration: z.string().nullable(),
-  weathering: z.string().nullable(),
+  ...rockCodesSchema.shape,
   description: z.string(),
   styleId: z.string(),
 });

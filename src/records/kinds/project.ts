@@ -2,10 +2,14 @@ import { z } from 'zod';
 
 import { coordinateSystemSchema, DEFAULT_PULKOVO_SHIFT } from '@/coordinates/system';
 
+import { CODE_FIELDS } from './code';
+
 export const projectSchema = coordinateSystemSchema.extend({
   name: z.string(),
   /** East-positive. Null until the user sets it: zero is never assumed. */
   declinationDeg: z.number().nullable(),
+  /** The fields whose starter codes have given way to the project's own list. */
+  replacedCodeLists: z.array(z.enum(CODE_FIELDS)),
   /** The sample project, whose records are invented and are marked so on screen. */
   synthetic: z.boolean(),
 });
@@ -18,6 +22,7 @@ export const BLANK_PROJECT: ProjectFields = {
   hemisphere: null,
   pulkovoShift: DEFAULT_PULKOVO_SHIFT,
   declinationDeg: null,
+  replacedCodeLists: [],
   synthetic: false,
 };
 

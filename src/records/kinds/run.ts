@@ -9,6 +9,10 @@ export const runSchema = z.object({
   solidM: z.number().nullable(),
   /** The summed length of intact pieces of 10 cm or more. */
   piecesM: z.number().nullable(),
+  /** The pieces as they were typed, short ones included. Null where only their total was. */
+  pieceLengthsM: z.array(z.number()).nullable(),
+  /** Natural fractures only. */
+  fractureCount: z.number().nullable(),
   // Percentages as an imported log gave them. Each is used only where its length is null.
   givenTcrPct: z.number().nullable(),
   givenScrPct: z.number().nullable(),

@@ -1,7 +1,12 @@
+import { z } from 'zod';
+
 import { type OnProgress, progressTicker } from '@/util/progress';
 
 /** The version of everything that the app stores or archives. See docs/formats.md before raising it. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
+
+/** Today's format, or an earlier one. */
+export const knownFormatSchema = z.number().int().min(1).max(FORMAT_VERSION);
 
 export class NewerFormatError extends Error {
   constructor(format: number) {

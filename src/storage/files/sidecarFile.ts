@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { type FileStore, writeFile } from './fileStore';
-import { asciiJson, FORMAT_VERSION, parseJsonOrNull } from './format';
+import { asciiJson, FORMAT_VERSION, knownFormatSchema, parseJsonOrNull } from './format';
 
 interface Slot {
   format: number;
@@ -29,7 +29,8 @@ export class SidecarFile<T> {
     const slots = (await Promise.all([this.readSlot(0), this.readSlot(1)])).flatMap((slot) => slot ?? []);
     const [newest] = slots.sort((a, b) => b.serial - a.serial);
     this.serial = newest?.serial ?? 0;
-    return newest?.format === FORMAT_VERSION ? (this.schema.safeParse(newest.value).data ?? null) : null;
+    const known = knownFormatSchema.safeParse(newest?.format).success;
+    return known ? (this.schema.safeParse(newest.value).data ?? null) : null;
   }
 
   /** Values that arrive during a write are merged into one more write, of the last. */

@@ -1,6 +1,7 @@
 // Journals and snapshots are JSON lines. A commit is one or more lines, and counts only when all of
 // them are there. Each line starts with its line break, so a cut write never spoils the next one.
 import type { AnyRecord } from '@/records/register';
+import { upgraded } from '@/records/upgrade';
 
 import { addTo } from '@/util/groupBy';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
@@ -44,6 +45,10 @@ interface Commits {
   leftovers: AnyRecord[][];
 }
 
+function versionsOf({ versions, format }: Line): AnyRecord[] {
+  return format === FORMAT_VERSION ? versions : versions.map((version) => upgraded(version, format));
+}
+
 function isCutShort(text: string): boolean {
   return LINE_START.startsWith(text) || (text.startsWith(LINE_START) && !LINE_END.test(text));
 }
@@ -64,7 +69,7 @@ export function readCommits(fileText: string): Commits {
   const read: Commits = { batches: [], lastCommit: 0, damaged, leftovers: [] };
   for (const [commit, lines] of commits) {
     const whole = lines.length === lines[0].parts;
-    (whole ? read.batches : read.leftovers).push(...lines.map((line) => line.versions));
+    (whole ? read.batches : read.leftovers).push(...lines.map(versionsOf));
     if (!whole) continue;
     if (commit !== read.lastCommit + 1) read.damaged = true;
     read.lastCommit = commit;

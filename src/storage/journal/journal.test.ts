@@ -118,7 +118,7 @@ test('large records get lines of their own, and still count only all together', 
   await project.settled();
   const lines = (await project.files.readText(pathOf(project, 'journal-000001'))).trim().split('\n');
   expect(lines.map((line) => JSON.parse(line))).toMatchObject(
-    [1, 2, 3, 4].map((part) => ({ format: 1, commit: 1, part, parts: 4, versions: [{}] })),
+    [1, 2, 3, 4].map((part) => ({ format: 2, commit: 1, part, parts: 4, versions: [{}] })),
   );
   expect((await reopened(project)).all('point')).toHaveLength(3);
 });
@@ -189,7 +189,7 @@ describe('damage', () => {
   test('a newer format is refused', async () => {
     const project = await memoryProject();
     await savePoint(project, 'A');
-    edit(project, 'journal-000001', (text) => text.replace('"format":1', '"format":2'));
+    edit(project, 'journal-000001', (text) => text.replace('"format":2', '"format":3'));
     await expect(reopened(project)).rejects.toThrow(/newer version of the app/);
   });
 });

@@ -18,7 +18,6 @@ import { Listeners } from '@/util/listeners';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 import type { FileStore } from '../files/fileStore';
 import { Journal } from '../journal/journal';
-import { withFieldsOf } from './addedFields';
 import { type Author, type Change, changeOf, type Stamp, stampFor } from './author';
 import { restoredAlongside, stampEachSide } from './disputedVersions';
 import { RecordIndex } from './recordIndex';
@@ -125,7 +124,7 @@ export class OpenProject implements LiveRecords {
           if (done % 256 === 255) await tick(done, changes.length);
           const change = changes[done];
           const side = this.leadingSide(change.kind, change.id);
-          const version = withFieldsOf(stamp(change, side), side);
+          const version = stamp(change, side);
           const unchanged = side[0]?.deleted === false && sameContent(fieldsOf(side[0]), fieldsOf(version));
           if (unchanged) versions.delete(change.id);
           else versions.set(change.id, version);

@@ -4,8 +4,6 @@ import { type AnyRecord, type Kind, KINDS, type LiveRecords, type Stored } from 
 import { leadingVersion, sidesOf, withVersion } from '@/records/versions';
 import { groupBy } from '@/util/groupBy';
 
-import { withFieldsOf } from './addedFields';
-
 /** Records nest a few deep. The bound only stops a circle in a faulty archive. */
 const MAX_NESTING = 8;
 
@@ -192,9 +190,7 @@ export class RecordIndex implements LiveRecords {
   }
 
   private settle(version: AnyRecord): AnyRecord {
-    const heads = withVersion(this.headsOf(version.kind, version.id), version).map((head) =>
-      head.version === version.version ? withFieldsOf(head, [version]) : head,
-    );
+    const heads = withVersion(this.headsOf(version.kind, version.id), version);
     if (heads.length > 1) this.forks.set(version.id, heads);
     else this.forks.delete(version.id);
     return leadingVersion(heads);

@@ -4,9 +4,9 @@ import { G, Path } from 'react-native-svg';
 import { inkColors, palette } from '@/assets/theme';
 import { outlinesTray, spotInTray } from '@/geology/intervals/coreBoxes/trayFrame';
 import { trayRows } from '@/geology/intervals/coreBoxes/trayRows';
-import { RADIANS_PER_DEGREE } from '@/geology/structures/orientation';
 import type { Spot, TrayFrame } from '@/records/kinds/media';
 import type { CoreBox } from '@/records/register';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 import { fromMetres, type LengthUnit } from '@/util/units';
 
 import { Lettering } from './Lettering';

@@ -6,14 +6,14 @@ import type { FieldNotes } from '@/components/form/FieldFrame';
 import { PickerField } from '@/components/form/PickerField';
 import { codesFor, codeWithLabel, findCode, newCodeFrom, recentCodes } from '@/geology/codes/codeLists';
 import { useProject, useRecords } from '@/hooks/project/useProject';
-import { CODE_FIELD_LABELS, type CodeField, type CodeFields } from '@/records/kinds/code';
+import { CODE_FIELD_LABELS, type RockCodeField, type CodeFields } from '@/records/kinds/code';
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/files/failure';
 
 const MOST_RECENT = 4;
 
 interface Props extends FieldNotes {
-  field: CodeField;
+  field: RockCodeField;
   value: string | null;
   onChange: (code: string | null) => void;
   /** Also puts the recent codes under the field, one tap away. */

@@ -1,7 +1,8 @@
 import { findCode } from '@/geology/codes/codeLists';
-import { CODE_FIELDS, type CodeField } from '@/records/kinds/code';
+import { ROCK_CODE_FIELDS, type CodeField } from '@/records/kinds/code';
 import { DEFAULT_POINT_STYLE_ID } from '@/records/kinds/markerStyle';
 import type { PointFields } from '@/records/kinds/point';
+import { NO_ROCK_CODES } from '@/records/kinds/rockCodes';
 
 import { BARE_NAMES, type Cells, column } from '../columns';
 import { importKey, type Staging } from '../importing/staging';
@@ -33,7 +34,7 @@ function listedCode(field: CodeField, code: string, staging: Staging): string | 
 function addCustomCodes(points: readonly PointFields[], staging: Staging): string[] {
   const added = new Map<string, { field: CodeField; code: string }>();
   for (const point of points) {
-    for (const field of CODE_FIELDS) {
+    for (const field of ROCK_CODE_FIELDS) {
       const code = point[field];
       if (code === null || listedCode(field, code, staging)) continue;
       const key = `${field} ${importKey(code)}`;
@@ -75,6 +76,7 @@ export const pointsTable: ExportTable & ImportTable<'point'> = {
     return {
       name: row.requiredText('point_id'),
       ...readPosition(row, staging.system),
+      ...NO_ROCK_CODES,
       lithology: code('lithology'),
       mineralization: code('mineralization'),
       alteration: code('alteration'),

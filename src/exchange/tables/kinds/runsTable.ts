@@ -95,6 +95,8 @@ function readRun(row: Row, staging: Staging): RunFields {
     recoveredM,
     solidM,
     piecesM,
+    pieceLengthsM: null,
+    fractureCount: null,
     givenTcrPct: recoveredM === null ? row.number('tcr') : null,
     givenScrPct: solidM === null ? row.number('scr') : null,
     givenRqdPct: piecesM === null ? row.number('rqd') : null,

@@ -1,6 +1,7 @@
 // Alpha and beta win over dip and dip direction, which are then derived from the hole.
 import { isMeasuredOnCore, planeOf, wrapDirection } from '@/geology/structures/orientation';
 import { structureFlags } from '@/geology/structures/structureChecks';
+import { blankStructure } from '@/geology/structures/structureForm';
 import type { HoleFields } from '@/records/kinds/hole';
 import { STRUCTURE_TYPE_LABELS, type StructureFields, type StructureType } from '@/records/kinds/structure';
 import type { Hole, Point, RecordSource } from '@/records/register';
@@ -105,10 +106,9 @@ function readStructure(row: Row, staging: Staging): StructureFields {
   const unknownType = type === 'other' && !['', 'other'].includes(row.word('type')) ? row.text('type') : '';
   if (unknownType) row.note('Types that are not listed become Other, and their text goes in the notes.');
   return {
+    ...blankStructure(parent, type),
     ...parent,
-    type,
     ...readAngles(row, parent.holeId !== null),
-    compass: null,
     veinThicknessCm: row.number('vein_thickness_cm'),
     veinMineralogy: row.text('vein_mineralogy'),
     veinDensityPerM: row.number('vein_density_per_m'),

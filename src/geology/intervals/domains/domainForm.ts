@@ -1,11 +1,13 @@
 import type { DomainFields, FractureClass } from '@/records/kinds/domain';
+import { NO_ROCK_CODES, type RockCodes, rockCodesOf } from '@/records/kinds/rockCodes';
 import type { FormRules } from '@/util/formRules';
 import { numberText } from '@/util/typedNumber';
 import type { LengthUnit } from '@/util/units';
 import { depthFindings, depthValues } from '../intervalForm';
 import { type Interval, onKnownDepths } from '../intervals';
 
-type DomainValues = Pick<DomainFields, 'lithology' | 'strength' | 'weathering'> &
+type DomainValues = RockCodes &
+  Pick<DomainFields, 'strength'> &
   Record<'from' | 'to' | 'description' | 'jointCondition' | 'rqd' | FractureClass, string>;
 
 interface DomainContext {
@@ -23,10 +25,9 @@ export function blankDomain(holeId: string, fromM = NaN, toM = NaN): DomainField
     holeId,
     fromM,
     toM,
-    lithology: null,
+    ...NO_ROCK_CODES,
     description: '',
     strength: null,
-    weathering: null,
     jointCondition: '',
     fractures0To30: null,
     fractures30To60: null,
@@ -54,24 +55,22 @@ export function domainRules({
   return {
     toValues: (domain) => ({
       ...depthValues(domain, unit),
-      lithology: domain.lithology,
+      ...rockCodesOf(domain),
       description: domain.description,
       strength: domain.strength,
-      weathering: domain.weathering,
       jointCondition: domain.jointCondition,
       fractures0To30: numberText(domain.fractures0To30),
       fractures30To60: numberText(domain.fractures30To60),
       fractures60To90: numberText(domain.fractures60To90),
       rqd: numberText(domain.typedRqdPct),
     }),
-    parse: ({ lithology, strength, weathering }, read) => ({
+    parse: (values, read) => ({
       holeId,
       fromM: read.requiredLengthM('from', 'Type the depth where the domain starts'),
       toM: read.requiredLengthM('to', 'Type the depth where the domain ends'),
-      lithology,
+      ...rockCodesOf(values),
       description: read.text('description'),
-      strength,
-      weathering,
+      strength: values.strength,
       jointCondition: read.text('jointCondition'),
       fractures0To30: read.number('fractures0To30', COUNT),
       fractures30To60: read.number('fractures30To60', COUNT),

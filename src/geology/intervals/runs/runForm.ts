@@ -33,7 +33,13 @@ const MEASURE_NAME: Record<Measure, string> = { recovered: 'Recovered', solid: '
 
 /** With no interval, the depths are NaN, which the form shows as blank. */
 export function blankRun(holeId: string, { fromM, toM }: Interval = { fromM: NaN, toM: NaN }): RunFields {
-  const unmeasured = { recoveredM: null, solidM: null, piecesM: null };
+  const unmeasured = {
+    recoveredM: null,
+    solidM: null,
+    piecesM: null,
+    pieceLengthsM: null,
+    fractureCount: null,
+  };
   return { holeId, fromM, toM, ...unmeasured, givenTcrPct: null, givenScrPct: null, givenRqdPct: null };
 }
 
@@ -87,7 +93,7 @@ export function runRules({
       givenRqd: numberText(run.givenRqdPct),
     }),
     parse: (_values, read) => ({
-      holeId,
+      ...blankRun(holeId),
       fromM: read.requiredLengthM('from', 'Type the depth where the run starts'),
       toM: read.requiredLengthM('to', 'Type the depth where the run ends'),
       recoveredM: read.lengthM('recovered'),

@@ -83,7 +83,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
     >
       {picture ? (
         <Zoomable aspect={width / height} onZoom={() => setZoomed(true)}>
-          <MarkedPicture media={bare ? { ...media, marks: [], tray: undefined } : media} sharp={zoomed} />
+          <MarkedPicture media={bare ? { ...media, marks: [], tray: null } : media} sharp={zoomed} />
         </Zoomable>
       ) : (
         <Playback media={media} />

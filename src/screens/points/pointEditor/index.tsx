@@ -10,7 +10,7 @@ import { EyeAction } from '@/components/visibility/EyeAction';
 import { HiddenReason } from '@/components/visibility/HiddenReason';
 import type { PointValues } from '@/geology/points/pointForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { CODE_FIELDS } from '@/records/kinds/code';
+import { ROCK_CODE_FIELDS } from '@/records/kinds/code';
 
 import { GeologyStep } from './components/GeologyStep';
 import { usePointForm } from './usePointForm';
@@ -46,7 +46,11 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
           staysMounted: true,
           content: <SiteFields kind="point" form={form} />,
         },
-        { label: 'Geology', fields: [...CODE_FIELDS, 'description'], content: <GeologyStep form={form} /> },
+        {
+          label: 'Geology',
+          fields: [...ROCK_CODE_FIELDS, 'description'],
+          content: <GeologyStep form={form} />,
+        },
         {
           label: 'Structures',
           content: (

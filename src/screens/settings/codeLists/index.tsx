@@ -9,10 +9,10 @@ import { RecordList } from '@/components/records/RecordList';
 import { BUILT_IN_CODES, codeWithLabel } from '@/geology/codes/codeLists';
 import { useRecords } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
-import { CODE_FIELD_LABELS, CODE_FIELDS, type CodeField, type CodeFields } from '@/records/kinds/code';
+import { CODE_FIELD_LABELS, ROCK_CODE_FIELDS, type CodeField, type CodeFields } from '@/records/kinds/code';
 import { sameName } from '@/util/names';
 
-const LISTS = CODE_FIELDS.map((value) => ({ value, label: CODE_FIELD_LABELS[value] }));
+const LISTS = ROCK_CODE_FIELDS.map((value) => ({ value, label: CODE_FIELD_LABELS[value] }));
 
 export function CodeListsScreen({ navigation }: ScreenProps<'CodeLists'>): ReactElement {
   const [field, setField] = useState<CodeField>('lithology');

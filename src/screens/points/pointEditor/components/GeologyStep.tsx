@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { TextField } from '@/components/form/TextField';
 import { CodePicker } from '@/components/records/CodePicker';
-import { CODE_FIELDS } from '@/records/kinds/code';
+import { ROCK_CODE_FIELDS } from '@/records/kinds/code';
 
 import type { PointForm } from '../usePointForm';
 
 export function GeologyStep({ form }: { form: PointForm }): ReactElement {
   return (
     <>
-      {CODE_FIELDS.map((field) => (
+      {ROCK_CODE_FIELDS.map((field) => (
         <CodePicker
           key={field}
           field={field}

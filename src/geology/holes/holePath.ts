@@ -1,0 +1,143 @@
+// A hole's direction and place at any depth, by minimum curvature between its survey stations.
+// Azimuth is clockwise from true north, dip is negative downward, and offsets are from the collar.
+// The collar is the station at 0 m, unless one was surveyed there. With neither, the first station's
+// direction holds from the collar. Below the last station the hole is straight.
+import type { HoleFields } from '@/records/kinds/hole';
+import type { Hole, RecordSource } from '@/records/register';
+import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
+import { wholeMm } from '@/util/units';
+
+export interface Direction {
+  /** Null only where the hole is vertical. */
+  azimuthDeg: number | null;
+  dipDeg: number;
+}
+
+export interface Station extends Direction {
+  depthM: number;
+}
+
+export interface Offset {
+  eastM: number;
+  northM: number;
+  /** Negative below the collar. */
+  upM: number;
+}
+
+export type PathPoint = Station & Offset;
+
+type Triple = [east: number, north: number, up: number];
+type Collar = Pick<HoleFields, 'azimuthDeg' | 'dipDeg'>;
+
+interface Node {
+  station: Station;
+  tangent: Triple;
+  place: Triple;
+}
+
+/** Under this turn, in radians, an arc is a straight line to a micrometre. */
+const STRAIGHT = 1e-7;
+
+const hasDirection = ({ azimuthDeg, dipDeg }: Collar): boolean =>
+  dipDeg !== null && (Math.abs(dipDeg) === 90 || (azimuthDeg !== null && Math.abs(dipDeg) < 90));
+
+function tangentOf({ azimuthDeg, dipDeg }: Direction): Triple {
+  if (Math.abs(dipDeg) === 90) return [0, 0, Math.sign(dipDeg)];
+  const [azimuth, dip] = [azimuthDeg! * RADIANS_PER_DEGREE, dipDeg * RADIANS_PER_DEGREE];
+  return [Math.cos(dip) * Math.sin(azimuth), Math.cos(dip) * Math.cos(azimuth), Math.sin(dip)];
+}
+
+function directionOf([east, north, up]: Triple): Direction {
+  const level = Math.hypot(east, north);
+  if (level < 1e-12) return { azimuthDeg: null, dipDeg: 90 * Math.sign(up) };
+  return {
+    azimuthDeg: (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360,
+    dipDeg: Math.atan2(up, level) / RADIANS_PER_DEGREE,
+  };
+}
+
+const blend = (a: Triple, ofA: number, b: Triple, ofB: number): Triple => [
+  a[0] * ofA + b[0] * ofB,
+  a[1] * ofA + b[1] * ofB,
+  a[2] * ofA + b[2] * ofB,
+];
+
+function turnBetween(a: Triple, b: Triple): number {
+  return 2 * Math.atan2(Math.hypot(...blend(a, 1, b, -1)), Math.hypot(...blend(a, 1, b, 1)));
+}
+
+/** The angle between two directions of a hole. */
+export function turnDeg(a: Direction, b: Direction): number {
+  return turnBetween(tangentOf(a), tangentOf(b)) / RADIANS_PER_DEGREE;
+}
+
+/** The end of the arc that leaves `from` and arrives along `tangent` after `lengthM`. */
+function endOfArc(from: Node, tangent: Triple, lengthM: number): Triple {
+  const turn = turnBetween(from.tangent, tangent);
+  const weight = turn < STRAIGHT ? lengthM / 2 : (lengthM * Math.tan(turn / 2)) / turn;
+  return blend(from.place, 1, blend(from.tangent, 1, tangent, 1), weight);
+}
+
+export class HolePath {
+  /** Down the hole, from 0 m. None where the hole's direction is unknown. */
+  readonly stations: Station[] = [];
+  /** False where all rests on the direction at the collar. */
+  readonly surveyed: boolean;
+  private readonly nodes: Node[] = [];
+
+  /** Stations that give no direction are passed over, and so is a second one at the same depth. */
+  constructor(collar: Collar, survey: readonly Station[] = []) {
+    const usable = survey
+      .filter((station) => station.depthM >= 0 && hasDirection(station))
+      .sort(
+        (a, b) => a.depthM - b.depthM || a.dipDeg - b.dipDeg || (a.azimuthDeg ?? 0) - (b.azimuthDeg ?? 0),
+      );
+    this.surveyed = usable.some(({ depthM }) => wholeMm(depthM) > 0);
+    const top = usable[0]?.depthM === 0 || !hasDirection(collar) ? usable[0] : (collar as Direction);
+    for (const { depthM, azimuthDeg, dipDeg } of top ? [{ ...top, depthM: 0 }, ...usable] : []) {
+      const [station, last] = [{ depthM, azimuthDeg, dipDeg }, this.nodes.at(-1)];
+      if (last && wholeMm(depthM) === wholeMm(last.station.depthM)) continue;
+      const tangent = tangentOf(station);
+      const place: Triple = last ? endOfArc(last, tangent, depthM - last.station.depthM) : [0, 0, 0];
+      this.nodes.push({ station, tangent, place });
+      this.stations.push(station);
+    }
+  }
+
+  /** Null where the hole's direction is unknown. */
+  at(depthM: number): PathPoint | null {
+    if (this.nodes.length === 0) return null;
+    const place = this.lastNodeAbove(depthM);
+    const [from, to] = [this.nodes[place], this.nodes.at(place + 1)];
+    const lengthM = depthM - from.station.depthM;
+    const turn = to && lengthM > 0 ? turnBetween(from.tangent, to.tangent) : 0;
+    let [{ tangent }, direction]: [Node, Direction] = [from, from.station];
+    if (to && turn >= STRAIGHT) {
+      const part = lengthM / (to.station.depthM - from.station.depthM);
+      const share = (fraction: number): number => Math.sin(fraction * turn) / Math.sin(turn);
+      tangent = blend(from.tangent, share(1 - part), to.tangent, share(part));
+      direction = directionOf(tangent);
+    }
+    const [eastM, northM, upM] = endOfArc(from, tangent, lengthM);
+    return { depthM, azimuthDeg: direction.azimuthDeg, dipDeg: direction.dipDeg, eastM, northM, upM };
+  }
+
+  private lastNodeAbove(depthM: number): number {
+    let [low, high] = [0, this.nodes.length - 1];
+    while (low < high) {
+      const middle = (low + high + 1) >> 1;
+      if (this.nodes[middle].station.depthM <= depthM) low = middle;
+      else high = middle - 1;
+    }
+    return low;
+  }
+}
+
+const paths = new WeakMap<Hole, { survey: readonly Station[]; path: HolePath }>();
+
+/** The same object until the collar or the survey changes. */
+export function pathOf(hole: Hole, source: Pick<RecordSource, 'childrenOf'>): HolePath {
+  const survey = source.childrenOf('surveyStation', hole.id);
+  if (paths.get(hole)?.survey !== survey) paths.set(hole, { survey, path: new HolePath(hole, survey) });
+  return paths.get(hole)!.path;
+}
