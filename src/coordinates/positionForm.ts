@@ -102,7 +102,11 @@ export function readPosition(
   unit: LengthUnit,
 ): PositionReading {
   const read = new FieldReader(values, unit);
-  const elevM = read.lengthM('elevation', { min: -MAX_ELEVATION[unit], max: MAX_ELEVATION[unit] });
+  const elevM = read.lengthM('elevation', {
+    min: -MAX_ELEVATION[unit],
+    max: MAX_ELEVATION[unit],
+    mayBeThousands: true,
+  });
   if (!values.typed) return { position: values.exact && { ...values.exact, elevM }, errors: read.errors };
   const { place, errors } = readCoordinates(values.typed, system);
   return { position: place && { ...manualPosition(place), elevM }, errors: { ...errors, ...read.errors } };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toGrid } from '@/coordinates/grid';
 
 import { BUILT_IN_CODES } from '@/geology/codes/codeLists';
+import { surveyed } from '@/geology/holes/holePath';
 import { summariseHole } from '@/geology/holes/holeSummary';
 import { countFaultyRuns } from '@/geology/intervals/runs/runFlags';
 import { planeOf } from '@/geology/structures/orientation';
@@ -55,7 +56,7 @@ test('every record is one that a form would accept', async () => {
   ).toEqual([]);
   for (const structure of project.all('structure')) {
     const hole = project.get('hole', structure.holeId);
-    expect(planeOf(structure, hole)).not.toBeNull();
+    expect(planeOf(structure, hole && surveyed(hole, project))).not.toBeNull();
     if (hole) expect(structure.depthM).toBeLessThan(hole.totalDepthM);
     else expect(project.get('point', structure.pointId)).toBeDefined();
   }
@@ -66,7 +67,10 @@ test('veins on core give the same set as veins on outcrop, near 110/40', async (
   const veins = project.all('structure').filter(({ type }) => type === 'vein');
   expect(veins.filter(({ alphaDeg }) => alphaDeg !== null).length).toBeGreaterThan(100);
   for (const vein of veins) {
-    const { dipDirDeg, dipDeg } = planeOf(vein, project.get('hole', vein.holeId));
+    const { dipDirDeg, dipDeg } = planeOf(
+      vein,
+      vein.holeId && surveyed(project.get('hole', vein.holeId), project),
+    );
     expect(Math.abs(dipDirDeg - 110)).toBeLessThan(20);
     expect(Math.abs(dipDeg - 40)).toBeLessThan(13);
   }

@@ -1,4 +1,4 @@
-import { readForm } from './formRules';
+import { FieldReader, readForm } from './formRules';
 import { numberText } from './typedNumber';
 import { lengthText } from './units';
 
@@ -43,4 +43,13 @@ test('rules across fields wait until everything is readable', () => {
 test('a stored value that the form would refuse can be cleared', () => {
   const { fields, errors } = typing({ depth: '' }, { ...start, depthM: -3 });
   expect([fields.depthM, errors]).toEqual([null, {}]);
+});
+
+test('where a number may be in thousands, 1,250 asks for 1250 or 1.25', () => {
+  const read = (depth) => {
+    const reader = new FieldReader({ depth }, 'm');
+    return [reader.lengthM('depth', { mayBeThousands: true }), reader.errors.depth];
+  };
+  expect(read('1,250')).toEqual([null, 'Type 1250 or 1.25']);
+  expect(['1250', '1,25', '0,250', '1.250'].map((text) => read(text)[0])).toEqual([1250, 1.25, 0.25, 1.25]);
 });

@@ -12,6 +12,14 @@ export interface Findings<V> {
   warnings: Messages<V>;
 }
 
+export interface SaveQuestion {
+  title: string;
+  message: string;
+  /** Goes on with the save. */
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
 export interface FormRules<F, V> {
   toValues(fields: F): V;
   /** Always returns fields. What cannot be read is reported through `read`, and comes back blank. */
@@ -20,15 +28,21 @@ export interface FormRules<F, V> {
   exact?(fields: F): Partial<F>;
   /** Rules across fields and records. Runs once everything typed is readable. */
   check?(fields: F): Partial<Findings<V>>;
+  /** What to ask before a save that has no errors, such as one that would drop a value. */
+  question?(fields: F, values: V): SaveQuestion | null;
 }
 
 interface Bounds {
   min?: number;
   max?: number;
   whole?: boolean;
+  /** The value can be over 1,000 or under 10, so `1,250` could be either. */
+  mayBeThousands?: boolean;
 }
 
-type TextKey<V> = { [K in keyof V]: V[K] extends string ? K : never }[keyof V];
+export type TextKey<V> = { [K in keyof V]: V[K] extends string ? K : never }[keyof V];
+
+const THOUSANDS = /^[-−+]?[1-9]\d{0,2},\d{3}$/;
 
 /** Reads typed values, and collects an error for each field that cannot be read. */
 export class FieldReader<V> {
@@ -52,10 +66,15 @@ export class FieldReader<V> {
     return this.text(key);
   }
 
-  number(key: TextKey<V>, { min = -Infinity, max = Infinity, whole }: Bounds = {}): number | null {
+  number(
+    key: TextKey<V>,
+    { min = -Infinity, max = Infinity, whole, mayBeThousands }: Bounds = {},
+  ): number | null {
     const value = parseTypedNumber(this.text(key));
     if (value === null) return null;
     if (Number.isNaN(value)) this.fail(key, 'Type a number, such as 2.7');
+    else if (mayBeThousands && THOUSANDS.test(this.text(key)))
+      this.fail(key, `Type ${this.text(key).replace(',', '')} or ${value}`);
     else if (whole && !Number.isInteger(value)) this.fail(key, 'Type a whole number');
     else if (value >= min && value <= max) return value;
     else if (max === Infinity) this.fail(key, `Type ${min} or more`);
@@ -70,8 +89,8 @@ export class FieldReader<V> {
   }
 
   /** A length typed in the user's unit, as metres. Negative lengths are refused unless `bounds` allows them. */
-  lengthM(key: TextKey<V>, bounds: Bounds = { min: 0 }): number | null {
-    const length = this.number(key, bounds);
+  lengthM(key: TextKey<V>, bounds?: Bounds): number | null {
+    const length = this.number(key, { min: 0, ...bounds });
     return length === null ? null : toMetres(length, this.unit);
   }
 

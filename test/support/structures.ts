@@ -1,3 +1,4 @@
+import { HolePath } from '@/geology/holes/holePath';
 import { blankStructure } from '@/geology/structures/structureForm';
 import type { Hole, Structure } from '@/records/register';
 
@@ -6,8 +7,8 @@ export function turnBetween(aDeg: number, bDeg: number): number {
   return Math.abs(((aDeg - bDeg + 540) % 360) - 180);
 }
 
-export function inclinedHole(changes: Partial<Hole> = {}): Hole {
-  return {
+export function inclinedHole(changes: Partial<Hole> = {}): Hole & { path: HolePath } {
+  const hole = {
     id: 'hole',
     azimuthDeg: 90,
     dipDeg: -60,
@@ -15,6 +16,7 @@ export function inclinedHole(changes: Partial<Hole> = {}): Hole {
     coreLine: 'bottom',
     ...changes,
   } as Hole;
+  return { ...hole, path: new HolePath(hole) };
 }
 
 export function structureWith(changes: Partial<Structure>): Structure {

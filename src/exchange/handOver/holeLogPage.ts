@@ -3,6 +3,7 @@ import { positionLabel } from '@/coordinates/positionLabel';
 import { systemLabel } from '@/coordinates/system';
 import { codeWithLabel } from '@/geology/codes/codeLists';
 import { collarLabel } from '@/geology/holes/holeGeometry';
+import { surveyed } from '@/geology/holes/holePath';
 import { summariseHole } from '@/geology/holes/holeSummary';
 import { percentLabel, RQD_CLASS_LABELS, rqdClassOf, rqdLabel } from '@/geology/intervals/runs/recovery';
 import { structureFlags } from '@/geology/structures/structureChecks';
@@ -124,7 +125,7 @@ function sampleRow(cells: Texts): string {
 function structureRow(structure: Structure, project: OpenProject, hole: Hole): string {
   return row([
     structure.depthM?.toFixed(3) ?? '',
-    structureTitle(structure, hole),
+    structureTitle(structure, surveyed(hole, project)),
     lines(
       structureDetails(structure),
       flagsCell(structureFlags(structure, hole, 'm'), structure.id, project),

@@ -96,7 +96,7 @@ export function holeRules(context: HoleContext): FormRules<HoleFields, HoleValue
         name: read.requiredText('name', 'Type the hole ID'),
         azimuthDeg: azimuthDeg === null ? null : wrapDirection(azimuthDeg),
         dipDeg: dipSize && values.pointing === 'down' ? -dipSize : dipSize,
-        totalDepthM: read.lengthM('totalDepth'),
+        totalDepthM: read.lengthM('totalDepth', { mayBeThousands: true }),
         coreLine: values.coreLine,
         styleId: values.styleId,
       };

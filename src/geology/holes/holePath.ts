@@ -133,11 +133,23 @@ export class HolePath {
   }
 }
 
-const paths = new WeakMap<Hole, { survey: readonly Station[]; path: HolePath }>();
+/** All that is needed to turn a hole's core back to where it lay. */
+export interface SurveyedHole extends Pick<HoleFields, 'coreLine'> {
+  path: HolePath;
+}
+
+type Children = Pick<RecordSource, 'childrenOf'>;
+
+const known = new WeakMap<Hole, SurveyedHole & { survey: readonly Station[] }>();
 
 /** The same object until the collar or the survey changes. */
-export function pathOf(hole: Hole, source: Pick<RecordSource, 'childrenOf'>): HolePath {
+export function surveyed(hole: Hole, source: Children): SurveyedHole {
   const survey = source.childrenOf('surveyStation', hole.id);
-  if (paths.get(hole)?.survey !== survey) paths.set(hole, { survey, path: new HolePath(hole, survey) });
-  return paths.get(hole)!.path;
+  if (known.get(hole)?.survey !== survey)
+    known.set(hole, { survey, coreLine: hole.coreLine, path: new HolePath(hole, survey) });
+  return known.get(hole)!;
+}
+
+export function pathOf(hole: Hole, source: Children): HolePath {
+  return surveyed(hole, source).path;
 }

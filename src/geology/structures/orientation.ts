@@ -5,6 +5,7 @@
 import type { HoleFields } from '@/records/kinds/hole';
 import type { StructureFields } from '@/records/kinds/structure';
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
+import type { SurveyedHole } from '../holes/holePath';
 
 export interface Plane {
   dipDirDeg: number;
@@ -17,8 +18,8 @@ export interface Vector {
   up: number;
 }
 
-type StructureAngles = Pick<StructureFields, 'dipDeg' | 'dipDirDeg' | 'alphaDeg' | 'betaDeg'>;
-export type HoleOrientation = Pick<HoleFields, 'azimuthDeg' | 'dipDeg' | 'coreLine'>;
+type StructureAngles = Pick<StructureFields, 'dipDeg' | 'dipDirDeg' | 'alphaDeg' | 'betaDeg' | 'depthM'>;
+type HoleOrientation = Pick<HoleFields, 'azimuthDeg' | 'dipDeg' | 'coreLine'>;
 
 /** Rounds to 0.1 and then wraps into [0, 360), so that 359.96 gives 0 and never 360. */
 export function wrapDirection(directionDeg: number): number {
@@ -43,7 +44,7 @@ export function isMeasuredOnCore({ alphaDeg, betaDeg }: StructureAngles): boolea
 }
 
 /** A vertical hole has no bottom side, so its core cannot be turned back to where it lay. */
-export function isVertical(hole: HoleOrientation): boolean {
+export function isVertical(hole: Pick<HoleOrientation, 'dipDeg'>): boolean {
   return hole.dipDeg !== null && Math.abs(hole.dipDeg) >= 90;
 }
 
@@ -74,11 +75,12 @@ export function isInclination(angleDeg: number | null): angleDeg is number {
 }
 
 /** A structure's plane in the ground, unrounded, or null where it is unoriented. */
-export function planeOf(structure: StructureAngles, hole?: HoleOrientation | null): Plane | null {
+export function planeOf(structure: StructureAngles, hole?: SurveyedHole | null): Plane | null {
   const { dipDeg, dipDirDeg, alphaDeg, betaDeg } = structure;
   if (isMeasuredOnCore(structure)) {
-    return hole && isInclination(alphaDeg) && betaDeg !== null
-      ? planeFromCore(alphaDeg, betaDeg, hole)
+    const direction = hole?.path.at(structure.depthM ?? 0);
+    return hole && direction && isInclination(alphaDeg) && betaDeg !== null
+      ? planeFromCore(alphaDeg, betaDeg, { ...direction, coreLine: hole.coreLine })
       : null;
   }
   // A level plane needs no direction.

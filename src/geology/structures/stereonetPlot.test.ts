@@ -21,7 +21,11 @@ const structures = [
   structureWith({ id: 'alpha-only', holeId: 'B', alphaDeg: 45 }),
 ];
 const select = (filter: Partial<StereonetFilter> = {}) =>
-  selectForStereonet(structures, holes, { parent: WHOLE_PROJECT, hiddenTypes: [], ...filter });
+  selectForStereonet(structures, new Map(holes.map((hole) => [hole.id, hole])), {
+    parent: WHOLE_PROJECT,
+    hiddenTypes: [],
+    ...filter,
+  });
 const ids = (plotted: readonly { structure: { id: string } }[]) =>
   plotted.map(({ structure }) => structure.id);
 const plane = (dipDirDeg: number, dipDeg: number) => ({

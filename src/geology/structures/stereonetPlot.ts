@@ -1,7 +1,8 @@
 // What a stereonet shows, and what lies under a finger. Places and distances are in net radii.
 import type { StructureType } from '@/records/kinds/structure';
-import type { Hole, Structure } from '@/records/register';
+import type { Structure } from '@/records/register';
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
+import type { SurveyedHole } from '../holes/holePath';
 import { type Plane, planeOf } from './orientation';
 import { lineAt, type Net, type NetPoint, nearestOnTrace, poleOf, projectLine, towards } from './stereonet';
 
@@ -37,10 +38,9 @@ export function belongsTo({ holeId, pointId }: Structure, parent: string): boole
 
 export function selectForStereonet(
   structures: readonly Structure[],
-  holes: readonly Hole[],
+  holesById: ReadonlyMap<string | null, SurveyedHole>,
   { parent, hiddenTypes }: StereonetFilter,
 ): StereonetSelection {
-  const holesById = new Map<string | null, Hole>(holes.map((hole) => [hole.id, hole]));
   const selection: StereonetSelection = { plotted: [], unorientedCount: 0, countsByType: {} };
   for (const structure of structures) {
     if (!belongsTo(structure, parent)) continue;

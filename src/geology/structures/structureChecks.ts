@@ -3,6 +3,7 @@
 import type { HoleFields } from '@/records/kinds/hole';
 import type { StructureFields } from '@/records/kinds/structure';
 import type { LengthUnit } from '@/util/units';
+import type { SurveyedHole } from '../holes/holePath';
 import { belowTotalDepthMessage, isDeeper } from '../intervals/intervals';
 import { isInclination, isMeasuredOnCore, isVertical } from './orientation';
 
@@ -55,10 +56,11 @@ export function structureFlags(
 }
 
 /** Why a structure that has no plane cannot be plotted. */
-export function whyUnoriented(structure: StructureFields, hole: HoleFields | undefined): string {
+export function whyUnoriented(structure: StructureFields, hole: SurveyedHole | undefined): string {
   if (!isMeasuredOnCore(structure)) return 'It takes both a dip and a dip direction to plot.';
-  if (hole && isVertical(hole)) return 'Core from a vertical hole cannot be oriented.';
-  if (!hole || hole.azimuthDeg === null || hole.dipDeg === null) {
+  const direction = hole?.path.at(structure.depthM ?? 0);
+  if (direction && isVertical(direction)) return 'Core from a vertical hole cannot be oriented.';
+  if (!direction) {
     return "It will plot once the collar has the hole's azimuth and dip.";
   }
   return 'It takes both alpha and beta to plot.';

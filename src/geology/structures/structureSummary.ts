@@ -2,10 +2,11 @@
 import { STRUCTURE_TYPE_LABELS, type StructureFields } from '@/records/kinds/structure';
 import type { Structure } from '@/records/register';
 import { numberText } from '@/util/typedNumber';
-import { type HoleOrientation, isMeasuredOnCore, planeLabel, planeOf } from './orientation';
+import type { SurveyedHole } from '../holes/holePath';
+import { isMeasuredOnCore, planeLabel, planeOf } from './orientation';
 
 /** "Vein 120/45", or "Joint, unoriented". */
-export function structureTitle(structure: StructureFields, hole: HoleOrientation | undefined): string {
+export function structureTitle(structure: StructureFields, hole: SurveyedHole | undefined): string {
   const plane = planeOf(structure, hole);
   return STRUCTURE_TYPE_LABELS[structure.type] + (plane ? ` ${planeLabel(plane)}` : ', unoriented');
 }

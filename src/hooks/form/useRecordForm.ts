@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { recordTitle } from '@/geology/recordTitle';
 import { type Fields, fieldsOf, type Kind, type Stored } from '@/records/register';
 import { notify } from '@/state/notify';
+import { ask } from '@/state/questions';
 import { failureText } from '@/storage/files/failure';
 import { type FormReading, type FormRules, type Messages, readForm } from '@/util/formRules';
 
@@ -135,6 +136,8 @@ export function useRecordForm<K extends Kind, V extends object>({
     saving.current = true;
     typedDuringSave.current = false;
     try {
+      const question = rules(project.get(kind, state.recordId)).question?.(reading.fields, state.values);
+      if (question && !(await ask({ cancelLabel: 'Keep editing', ...question }))) return null;
       // Only what changed here is written over the record, which another screen may have edited meanwhile.
       const typed = Object.entries(reading.fields).filter(
         ([key, value]) => value !== state.start[key as keyof F],

@@ -7,6 +7,7 @@ import { StructureSymbol } from '@/components/records/StructureSymbol';
 import { structureFlags } from '@/geology/structures/structureChecks';
 import { structureDetails, structureTitle } from '@/geology/structures/structureSummary';
 import { useRecord } from '@/hooks/project/useProject';
+import { useSurveyedHole } from '@/hooks/project/useSurveyedHole';
 import { useSettings } from '@/hooks/useSettings';
 import type { Structure } from '@/records/register';
 import { lengthLabel } from '@/util/units';
@@ -19,6 +20,7 @@ export function StructureCard({
   onPress: () => void;
 }): ReactElement {
   const hole = useRecord('hole', structure.holeId);
+  const surveyedHole = useSurveyedHole(structure.holeId);
   const { lengthUnit } = useSettings();
   const flags = structureFlags(structure, hole, lengthUnit);
   return (
@@ -31,7 +33,7 @@ export function StructureCard({
           )}
         </View>
       }
-      title={structureTitle(structure, hole)}
+      title={structureTitle(structure, surveyedHole)}
       subtitle={structureDetails(structure)}
       facts={flags.map((text): CardFact => ({ icon: 'warning', text, tone: 'warning' }))}
       onPress={onPress}

@@ -1,5 +1,6 @@
 // The project as it will be after an import, so that runs can name holes that arrive with them.
 import type { CoordinateSystem } from '@/coordinates/system';
+import { HolePath, surveyed, type SurveyedHole } from '@/geology/holes/holePath';
 import type { Fields, Kind } from '@/records/register';
 import type { Change, OpenProject } from '@/storage/project/openProject';
 import { addTo } from '@/util/groupBy';
@@ -38,6 +39,12 @@ export class Staging {
   get<K extends Kind>(kind: K, id: string | null): Fields<K> | undefined {
     if (id === null) return undefined;
     return (this.project.get(kind, id) ?? this.addedById.get(id)?.fields) as Fields<K> | undefined;
+  }
+
+  surveyedHole(id: string | null): SurveyedHole | undefined {
+    const [stored, staged] = [this.project.get('hole', id), this.get('hole', id)];
+    if (stored) return surveyed(stored, this.project);
+    return staged && { coreLine: staged.coreLine, path: new HolePath(staged) };
   }
 
   /** Keeps its identity until a record of the kind is added. */

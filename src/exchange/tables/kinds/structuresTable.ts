@@ -1,8 +1,8 @@
 // Alpha and beta win over dip and dip direction, which are then derived from the hole.
+import { surveyed, type SurveyedHole } from '@/geology/holes/holePath';
 import { isMeasuredOnCore, planeOf, wrapDirection } from '@/geology/structures/orientation';
 import { structureFlags } from '@/geology/structures/structureChecks';
 import { blankStructure } from '@/geology/structures/structureForm';
-import type { HoleFields } from '@/records/kinds/hole';
 import { STRUCTURE_TYPE_LABELS, type StructureFields, type StructureType } from '@/records/kinds/structure';
 import type { Hole, Point, RecordSource } from '@/records/register';
 import { lengthLabel } from '@/util/units';
@@ -42,7 +42,7 @@ function typeNamed(text: string): StructureType {
   return TYPE_WORDS.find(([, words]) => words.test(firstWord))?.[0] ?? 'other';
 }
 
-function structureCells(structure: StructureFields, hole: HoleFields | undefined): Cells {
+function structureCells(structure: StructureFields, hole: SurveyedHole | undefined): Cells {
   const plane = isMeasuredOnCore(structure) ? planeOf(structure, hole) : structure;
   const dipDirDeg = plane?.dipDirDeg ?? null;
   return {
@@ -62,7 +62,7 @@ function structureCells(structure: StructureFields, hole: HoleFields | undefined
 function rowsOf(site: Point | Hole, records: RecordSource): Cells[] {
   const hole = site.kind === 'hole' ? site : undefined;
   const rows = records.childrenOf('structure', site.id).map((structure) => {
-    const cells = structureCells(structure, hole);
+    const cells = structureCells(structure, hole && surveyed(hole, records));
     // Ties are ordered by content, so that every device exports the same table.
     const order = VALUE_COLUMNS.map(({ name, type }) => cellText(cells[name], type)).join('\n');
     const flags = flagsCell(structureFlags(structure, hole, 'm'), structure.id, records);
@@ -120,7 +120,7 @@ function readStructure(row: Row, staging: Staging): StructureFields {
 function structureKey(structure: StructureFields, staging: Staging, has: Has): string {
   const onCore = has('alpha') && isMeasuredOnCore(structure);
   // Without the hole, alpha and beta give no plane, and editing the collar cannot change the key.
-  const cells = structureCells(structure, onCore ? undefined : staging.get('hole', structure.holeId));
+  const cells = structureCells(structure, onCore ? undefined : staging.surveyedHole(structure.holeId));
   const counts = (name: string): boolean => has(name) || (name === 'notes' && structure.type === 'other');
   const values = VALUE_COLUMNS.map(({ name, type }) => (counts(name) ? cellText(cells[name], type) : ''));
   return JSON.stringify([structure.holeId ?? structure.pointId, ...values]);
@@ -149,7 +149,7 @@ export const structuresTable: ExportTable & ImportTable<'structure'> = {
     const site = staging.get('hole', holeId) ?? staging.get('point', pointId);
     return `${STRUCTURE_TYPE_LABELS[type]} at ${site?.name}${holeId ? ` ${lengthLabel(depthM, 'm')}` : ''}`;
   },
-  cells: (structure, staging) => structureCells(structure, staging.get('hole', structure.holeId)),
+  cells: (structure, staging) => structureCells(structure, staging.surveyedHole(structure.holeId)),
   // The key has already compared every value.
   compares: () => false,
   finish: (added, staging) =>

@@ -17,6 +17,7 @@ import {
   WHOLE_PROJECT,
 } from '@/geology/structures/stereonetPlot';
 import { useRecords } from '@/hooks/project/useProject';
+import { useSurveyedHoles } from '@/hooks/project/useSurveyedHole';
 import { useShownSets } from '@/hooks/visibility/useShownSets';
 import type { ScreenProps } from '@/navigation/routes';
 import type { StructureType } from '@/records/kinds/structure';
@@ -51,7 +52,7 @@ function useWhileVisible<T>(value: T): T {
 
 export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'Stereonet'>): ReactElement {
   const structures = useWhileVisible(useRecords('structure'));
-  const holes = useWhileVisible(useRecords('hole'));
+  const holes = useWhileVisible(useSurveyedHoles());
   const shownSets = useWhileVisible(useShownSets());
   const [shownOnly, setShownOnly] = useState(false);
   const [net, setNet] = useState<Net>('schmidt');

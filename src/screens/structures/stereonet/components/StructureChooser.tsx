@@ -4,6 +4,7 @@ import { ChoiceRow } from '@/components/controls/ChoiceRow';
 import { Sheet } from '@/components/controls/Sheet';
 import { RecordList } from '@/components/records/RecordList';
 import { StructureSymbol } from '@/components/records/StructureSymbol';
+import { surveyed } from '@/geology/holes/holePath';
 import type { PlottedStructure } from '@/geology/structures/stereonetPlot';
 import { structureTitle } from '@/geology/structures/structureSummary';
 import { useProject } from '@/hooks/project/useProject';
@@ -34,7 +35,7 @@ export function StructureChooser({ choices, onPick, onClose }: Props): ReactElem
     return (
       <ChoiceRow
         key={few ? structure.id : undefined}
-        label={structureTitle(structure, hole)}
+        label={structureTitle(structure, hole && surveyed(hole, project))}
         detail={place}
         leading={<StructureSymbol type={structure.type} />}
         onPress={() => onPick(structure)}

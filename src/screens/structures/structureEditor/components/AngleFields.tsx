@@ -11,6 +11,7 @@ import { planeLabel, planeOf } from '@/geology/structures/orientation';
 import { whyUnoriented } from '@/geology/structures/structureChecks';
 import type { StructureValues } from '@/geology/structures/structureForm';
 import type { RecordForm } from '@/hooks/form/useRecordForm';
+import { useSurveyedHole } from '@/hooks/project/useSurveyedHole';
 import type { Hole } from '@/records/register';
 
 const MODES = [
@@ -28,7 +29,8 @@ interface Props {
 export function AngleFields({ form, hole, ref }: Props): ReactElement {
   const { fields, values } = form;
   const onCore = values.mode === 'core';
-  const plane = planeOf(fields, hole);
+  const surveyedHole = useSurveyedHole(hole?.id);
+  const plane = planeOf(fields, surveyedHole);
   const hasInclination = (fields.alphaDeg ?? fields.dipDeg) !== null;
   return (
     <>
@@ -70,7 +72,9 @@ export function AngleFields({ form, hole, ref }: Props): ReactElement {
         />
       )}
       {onCore && plane && <Detail large label="Dip direction / dip" value={planeLabel(plane)} />}
-      {hole && hasInclination && !plane && <Banner message={`Unoriented. ${whyUnoriented(fields, hole)}`} />}
+      {hole && hasInclination && !plane && (
+        <Banner message={`Unoriented. ${whyUnoriented(fields, surveyedHole)}`} />
+      )}
     </>
   );
 }
