@@ -1,61 +1,109 @@
-// The rules that stored records break. They block a form, but only flag what arrives by import or merge.
+// What is wrong or doubtful in stored records. A fault blocks a form, but only flags what arrives by import or
+// merge. Everything else warns.
 import { UNIQUELY_NAMED_KINDS } from '@/records/definitions';
+import { DISPUTE_LABELS } from '@/records/dispute';
+import { hasDepths } from '@/records/kinds/sample';
 import {
   type AnyRecord,
   type CoreBox,
-  type Domain,
   type Hole,
   type Kind,
   KINDS,
   type RecordSource,
+  type Run,
+  type Sample,
   type Stored,
 } from '@/records/register';
+import { groupBy } from '@/util/groupBy';
 import { namesakes } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 
-import { type IntervalFault, intervalFaultLabel, intervalFaults } from './intervals/intervals';
-import { blocksSaving, runFlagLabel, runFlags } from './intervals/runs/runFlags';
-import { depthFaults } from './samples/sampleChecks';
+import { surveyFlags } from './holes/survey/surveyFlags';
+import { faultsAmong, intervalFaults } from './intervals/intervals';
+import { blocksSaving, type RunFlag, runFlagLabel, runFlags } from './intervals/runs/runFlags';
+import { longSlips, noRunSlip } from './intervals/slips';
+import { linkFault } from './samples/sampleChecks';
 import { structureFlags } from './structures/structureChecks';
 
 export type BrokenRules = [record: AnyRecord, messages: string[]];
 
-/** Checks all of one kind in a hole together, since an overlap lies between records. */
-type HoleCheck<K extends Kind> = (
-  records: readonly Stored<K>[],
-  hole: Hole,
-  source: RecordSource,
-  unit: LengthUnit,
-) => BrokenRules[];
+interface Flag {
+  message: string;
+  /** It breaks a rule. Otherwise it is only doubtful. */
+  faulty: boolean;
+}
 
-const faultLabels = (faults: IntervalFault[], unit: LengthUnit): string[] =>
-  faults.filter(blocksSaving).map((fault) => intervalFaultLabel(fault, unit));
+export interface ItemToCheck extends Flag {
+  record: AnyRecord;
+  /** An interval's top. Null for a record with no depth, such as a standard. */
+  depthM: number | null;
+}
 
-const checkIntervals = (
-  records: readonly (Domain | CoreBox)[],
-  hole: Hole,
-  _: RecordSource,
-  unit: LengthUnit,
-): BrokenRules[] =>
-  Array.from(intervalFaults(records, hole.totalDepthM), ([record, faults]) => [
-    record,
-    faultLabels(faults, unit),
-  ]);
+interface HoleContext {
+  hole: Hole;
+  runs: readonly Run[];
+  source: RecordSource;
+  unit: LengthUnit;
+}
+
+/** Given all of one kind in a hole, since an overlap lies between records. Returns what gives each one's flags. */
+type HoleCheck<R> = (records: readonly R[], context: HoleContext) => (record: R) => Flag[];
+
+const fault = (message: string): Flag => ({ message, faulty: true });
+
+const warnings = (...messages: (string | false | undefined)[]): Flag[] =>
+  messages.flatMap((message) => (message ? { message, faulty: false } : []));
+
+const labelled = (flags: RunFlag[] | undefined, unit: LengthUnit): Flag[] =>
+  (flags ?? []).map((flag) => ({ message: runFlagLabel(flag, unit), faulty: blocksSaving(flag) }));
+
+const checkSamples: HoleCheck<Sample> = (samples, { hole, runs, source, unit }) => {
+  const inGround = samples.filter(hasDepths);
+  const originals = inGround.filter(({ type }) => type !== 'duplicate');
+  const [faults, long] = [intervalFaults(originals, hole.totalDepthM), longSlips(inGround, unit)];
+  return (sample) => {
+    if (!hasDepths(sample)) return warnings(linkFault(sample, source));
+    const own = sample.type === 'duplicate' ? faultsAmong(sample, [], hole.totalDepthM) : faults.get(sample);
+    return [
+      // Unsampled ground is no gap.
+      ...labelled(own?.filter(blocksSaving), unit),
+      ...warnings(long.get(sample), noRunSlip(sample, runs, unit), linkFault(sample, source)),
+    ];
+  };
+};
+
+const checkBoxes: HoleCheck<CoreBox> = (boxes, { hole, runs, unit }) => {
+  const faults = intervalFaults(boxes, hole.totalDepthM);
+  const byNumber = groupBy(boxes, ({ number }) => number);
+  return (box) => [
+    ...labelled(faults.get(box), unit),
+    ...(byNumber.get(box.number)!.length > 1 ? [fault('Number used twice')] : []),
+    ...warnings(noRunSlip(box, runs, unit)),
+  ];
+};
 
 /** Null for a kind with no rule that ties it to its hole. */
-const HOLE_CHECKS: { [K in Kind]: HoleCheck<K> | null } = {
-  run: (runs, hole, _, unit) =>
-    Array.from(runFlags(runs, hole), ([run, flags]) => [
-      run,
-      flags.filter(blocksSaving).map((flag) => runFlagLabel(flag, unit)),
-    ]),
-  structure: (structures, hole, _, unit) =>
-    structures.map((structure) => [structure, structureFlags(structure, hole, unit)]),
-  domain: checkIntervals,
-  coreBox: checkIntervals,
-  sample: (samples, _, source, unit) =>
-    samples.map((sample) => [sample, faultLabels(depthFaults(sample, sample.id, source), unit)]),
-  surveyStation: null,
+const HOLE_CHECKS: { [K in Kind]: HoleCheck<Stored<K>> | null } = {
+  run(runs, { hole, unit }) {
+    const [flags, long] = [runFlags(runs, hole), longSlips(runs, unit)];
+    return (run) => [...labelled(flags.get(run), unit), ...warnings(long.get(run))];
+  },
+  structure(_, { hole, runs, unit }) {
+    return (structure) => [
+      ...structureFlags(structure, hole, unit).map(fault),
+      ...warnings(structure.depthM !== null && noRunSlip(structure.depthM, runs, unit)),
+    ];
+  },
+  domain(domains, { hole, unit }) {
+    const faults = intervalFaults(domains, hole.totalDepthM);
+    return (domain) => labelled(faults.get(domain), unit);
+  },
+  surveyStation(stations, { hole, unit }) {
+    const flags = surveyFlags(stations, hole, unit);
+    return (station) => flags.get(station) ?? [];
+  },
+  coreBox: checkBoxes,
+  sample: checkSamples,
   project: null,
   device: null,
   collection: null,
@@ -70,10 +118,33 @@ const HOLE_CHECKS: { [K in Kind]: HoleCheck<K> | null } = {
   track: null,
 };
 
+/** Every record of a hole that has checks, with its flags. */
+function flagsIn(hole: Hole, source: RecordSource, unit: LengthUnit): [AnyRecord, Flag[]][] {
+  const context = { hole, runs: source.childrenOf('run', hole.id), source, unit };
+  return KINDS.flatMap(<K extends Kind>(kind: K): [AnyRecord, Flag[]][] => {
+    const records = source.childrenOf(kind, hole.id);
+    const flagsOf = HOLE_CHECKS[kind]?.(records, context);
+    return flagsOf ? records.map((record) => [record, flagsOf(record)]) : [];
+  });
+}
+
 export function brokenRulesIn(hole: Hole, source: RecordSource, unit: LengthUnit): BrokenRules[] {
-  const check = <K extends Kind>(kind: K): BrokenRules[] =>
-    HOLE_CHECKS[kind]?.(source.childrenOf(kind, hole.id), hole, source, unit) ?? [];
-  return KINDS.flatMap(check).filter(([, messages]) => messages.length > 0);
+  return flagsIn(hole, source, unit).flatMap(([record, flags]): BrokenRules[] => {
+    const messages = flags.filter(({ faulty }) => faulty).map(({ message }) => message);
+    return messages.length > 0 ? [[record, messages]] : [];
+  });
+}
+
+/** A hole's faults, gaps, likely slips and unsettled merges, down the hole. A record may come more than once. */
+export function toCheckIn(hole: Hole, source: RecordSource, unit: LengthUnit): ItemToCheck[] {
+  const items = flagsIn(hole, source, unit).flatMap(([record, flags]) => {
+    const depthM = 'fromM' in record ? record.fromM : 'depthM' in record ? record.depthM : null;
+    const dispute = source.disputeOf?.(record.id);
+    return [...flags, ...warnings(dispute && DISPUTE_LABELS[dispute])].map(
+      ({ message, faulty }): ItemToCheck => ({ record, depthM, message, faulty }),
+    );
+  });
+  return items.sort((a, b) => (a.depthM ?? Number.MAX_VALUE) - (b.depthM ?? Number.MAX_VALUE));
 }
 
 /** The records that share a name which should be theirs alone. */

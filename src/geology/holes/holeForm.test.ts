@@ -37,12 +37,14 @@ test('orientation and total depth may be unknown', () => {
 test.each([
   ['360', 0],
   ['359.96', 0],
-  ['385', 25],
 ])('azimuth %s is stored as %d', (azimuth, azimuthDeg) => {
   expect(typing({ azimuth }).fields.azimuthDeg).toBe(azimuthDeg);
 });
 
 test.each([
+  [{ azimuth: '900' }, /0 to 360/],
+  [{ azimuth: '385' }, /0 to 360/],
+  [{ totalDepth: '1,250' }, /1250 or 1.25/],
   [{ dip: '91' }, /0 to 90/],
   [{ dip: '-60' }, /Down or Up/],
   [{ totalDepth: '0' }, /blank/],

@@ -15,7 +15,7 @@ import { sameName } from '@/util/names';
 import { numberText } from '@/util/typedNumber';
 import { knownAsShownM, lengthLabel, lengthText, type LengthUnit } from '@/util/units';
 import { isBelowTotalDepth } from '../intervals/intervals';
-import { wrapDirection } from '../structures/orientation';
+import { readDirection } from '../structures/typedDirection';
 
 export interface HoleValues {
   name: string;
@@ -87,14 +87,13 @@ export function holeRules(context: HoleContext): FormRules<HoleFields, HoleValue
       styleId: hole.styleId,
     }),
     parse: (values, read) => {
-      const azimuthDeg = read.number('azimuth', { min: 0 });
       if (/^[-−]/.test(read.text('dip')))
         read.fail('dip', 'Type the dip without a sign, and choose Down or Up');
       const dipSize = read.number('dip', { min: 0, max: 90 });
       return {
         ...parsePosition(values.position, read, system),
         name: read.requiredText('name', 'Type the hole ID'),
-        azimuthDeg: azimuthDeg === null ? null : wrapDirection(azimuthDeg),
+        azimuthDeg: readDirection(read, 'azimuth'),
         dipDeg: dipSize && values.pointing === 'down' ? -dipSize : dipSize,
         totalDepthM: read.lengthM('totalDepth', { mayBeThousands: true }),
         coreLine: values.coreLine,

@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 
 import { fixtureTable } from '@test/support/fixtureTable';
+import { turnBetween } from '@test/support/structures';
 
+import { planeOf } from '../structures/orientation';
 import { HolePath } from './holePath';
 
 const UNKNOWN = { azimuthDeg: null, dipDeg: null };
 const station = (depthM, azimuthDeg, dipDeg) => ({ depthM, azimuthDeg, dipDeg });
 const tenths = (point, ...keys) => keys.map((key) => Number(point[key].toFixed(1)));
 
-test('direction and place agree with the reference holes', () => {
+test('direction, place and planes agree with the reference holes', () => {
   const stations = fixtureTable('survey-stations.csv');
   const rows = fixtureTable('survey-expected.csv');
   expect(rows).toHaveLength(96);
@@ -16,10 +18,15 @@ test('direction and place agree with the reference holes', () => {
     const survey = stations
       .filter(({ hole_id }) => hole_id === row.hole_id)
       .map(({ depth_m, azimuth, dip }) => station(depth_m, azimuth, dip));
-    const at = new HolePath(UNKNOWN, survey).at(row.depth_m);
+    const path = new HolePath(UNKNOWN, survey);
+    const at = path.at(row.depth_m);
     expect(Math.hypot(at.eastM - row.east_m, at.northM - row.north_m, at.upM - row.up_m)).toBeLessThan(0.01);
-    expect(Math.abs(((at.azimuthDeg - row.azimuth + 540) % 360) - 180)).toBeLessThan(0.1);
+    expect(turnBetween(at.azimuthDeg, row.azimuth)).toBeLessThan(0.1);
     expect(Math.abs(at.dipDeg - row.dip)).toBeLessThan(0.1);
+    const reading = { depthM: row.depth_m, alphaDeg: row.alpha, betaDeg: row.beta };
+    const plane = planeOf(reading, { path, coreLine: 'bottom' });
+    expect(turnBetween(plane.dipDirDeg, row.plane_dip_dir)).toBeLessThan(0.1);
+    expect(Math.abs(plane.dipDeg - row.plane_dip)).toBeLessThan(0.1);
   }
 });
 
@@ -35,6 +42,12 @@ test('a station at 0 m wins over the collar, and with neither the first station 
   const path = new HolePath(UNKNOWN, [station(100, 90, -60)]);
   expect(tenths(path.at(100), 'eastM', 'upM')).toEqual([50, -86.6]);
   expect(new HolePath(UNKNOWN).at(10)).toBeNull();
+});
+
+test('a station that points straight back up the hole leaves every place within reach', () => {
+  const path = new HolePath({ azimuthDeg: null, dipDeg: -90 }, [station(100, null, 90)]);
+  for (const depthM of [20, 50, 80, 100, 120])
+    expect(Math.abs(path.at(depthM).upM)).toBeLessThanOrEqual(depthM);
 });
 
 test('two stations of one direction give the straight hole', () => {

@@ -5,6 +5,7 @@
 import type { HoleFields } from '@/records/kinds/hole';
 import type { Hole, RecordSource } from '@/records/register';
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
+import { firstIndexWhere } from '@/util/bisect';
 import { wholeMm } from '@/util/units';
 
 export interface Direction {
@@ -28,6 +29,7 @@ export type PathPoint = Station & Offset;
 
 type Triple = [east: number, north: number, up: number];
 type Collar = Pick<HoleFields, 'azimuthDeg' | 'dipDeg'>;
+export type Drilling = Collar & Pick<HoleFields, 'totalDepthM'>;
 
 interface Node {
   station: Station;
@@ -38,7 +40,11 @@ interface Node {
 /** Under this turn, in radians, an arc is a straight line to a micrometre. */
 const STRAIGHT = 1e-7;
 
-const hasDirection = ({ azimuthDeg, dipDeg }: Collar): boolean =>
+/** No one arc joins opposite directions, as a slip of Up for Down gives in a vertical hole. */
+const isArc = (turn: number): boolean => turn >= STRAIGHT && turn < Math.PI - STRAIGHT;
+
+/** A vertical hole needs no azimuth. */
+export const hasDirection = ({ azimuthDeg, dipDeg }: Collar): boolean =>
   dipDeg !== null && (Math.abs(dipDeg) === 90 || (azimuthDeg !== null && Math.abs(dipDeg) < 90));
 
 function tangentOf({ azimuthDeg, dipDeg }: Direction): Triple {
@@ -74,7 +80,7 @@ export function turnDeg(a: Direction, b: Direction): number {
 /** The end of the arc that leaves `from` and arrives along `tangent` after `lengthM`. */
 function endOfArc(from: Node, tangent: Triple, lengthM: number): Triple {
   const turn = turnBetween(from.tangent, tangent);
-  const weight = turn < STRAIGHT ? lengthM / 2 : (lengthM * Math.tan(turn / 2)) / turn;
+  const weight = isArc(turn) ? (lengthM * Math.tan(turn / 2)) / turn : lengthM / 2;
   return blend(from.place, 1, blend(from.tangent, 1, tangent, 1), weight);
 }
 
@@ -107,12 +113,12 @@ export class HolePath {
   /** Null where the hole's direction is unknown. */
   at(depthM: number): PathPoint | null {
     if (this.nodes.length === 0) return null;
-    const place = this.lastNodeAbove(depthM);
+    const place = Math.max(0, firstIndexWhere(this.stations, (station) => station.depthM > depthM) - 1);
     const [from, to] = [this.nodes[place], this.nodes.at(place + 1)];
     const lengthM = depthM - from.station.depthM;
     const turn = to && lengthM > 0 ? turnBetween(from.tangent, to.tangent) : 0;
     let [{ tangent }, direction]: [Node, Direction] = [from, from.station];
-    if (to && turn >= STRAIGHT) {
+    if (to && isArc(turn)) {
       const part = lengthM / (to.station.depthM - from.station.depthM);
       const share = (fraction: number): number => Math.sin(fraction * turn) / Math.sin(turn);
       tangent = blend(from.tangent, share(1 - part), to.tangent, share(part));
@@ -120,16 +126,6 @@ export class HolePath {
     }
     const [eastM, northM, upM] = endOfArc(from, tangent, lengthM);
     return { depthM, azimuthDeg: direction.azimuthDeg, dipDeg: direction.dipDeg, eastM, northM, upM };
-  }
-
-  private lastNodeAbove(depthM: number): number {
-    let [low, high] = [0, this.nodes.length - 1];
-    while (low < high) {
-      const middle = (low + high + 1) >> 1;
-      if (this.nodes[middle].station.depthM <= depthM) low = middle;
-      else high = middle - 1;
-    }
-    return low;
   }
 }
 

@@ -7,6 +7,7 @@ import {
   intervalLengthM,
   isDeeper,
 } from '../intervals/intervals';
+import { meanFracturesPerM } from '../intervals/runs/fractures';
 import {
   type Percentages,
   type RqdClass,
@@ -35,6 +36,8 @@ export interface HoleSummary extends Percentages {
   metresByClass: Record<RqdClass, number>;
   withoutRqdM: number;
   lowestRqdPct: number | null;
+  /** Over the runs that have a count. */
+  fracturesPerM: number | null;
   /** Complete is logged without gaps to a known total depth. */
   state: LoggingState;
 }
@@ -79,6 +82,7 @@ function summarise(runs: readonly RunMeasures[], hole: Depth): HoleSummary {
     metresByClass,
     withoutRqdM,
     lowestRqdPct,
+    fracturesPerM: meanFracturesPerM(sorted),
     state: stateOf(deepestM, gaps, hole),
   };
 }
