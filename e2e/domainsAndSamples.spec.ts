@@ -99,23 +99,23 @@ test('samples are added at a point and from their tab, found by search, and expo
   await expectWholeTabs(page, ['Location', 'Geology', 'Structures', 'Samples', 'Media']);
   await openTab(page, 'Samples');
   await button(page, 'Add sample').click();
-  await expect(field(page, 'Sample ID')).toHaveValue('S-009');
+  await expect(field(page, 'Sample ID')).toHaveValue('S-151');
   await button(page, 'Save').click();
-  await expect(card(page, /^S-009/)).toBeVisible();
+  await expect(card(page, /^S-151/)).toBeVisible();
   await button(page, 'Back').click();
 
   await openTab(page, 'Samples');
   await button(page, 'New sample').click();
   await button(page, 'Save').click();
   await expect(page.getByText('Choose the hole or point')).toBeVisible();
-  await pick(page, 'Hole or point', 'DDH-003');
+  await pick(page, 'Hole or point', 'DDH-006');
   await typeInto(page, { From: '10', To: '11' });
   await button(page, 'Save').click();
-  await page.getByLabel('Search samples').fill('ddh003');
-  await expect(card(page, /^S-0/)).toHaveText([/S-010.*DDH-003, 10.00–11.00 m.*Half core/]);
+  await page.getByLabel('Search samples').fill('ddh006');
+  await expect(card(page, /^S-\d/)).toHaveText([/S-152.*DDH-006, 10.00–11.00 m.*Half core/]);
 
   await button(page, 'Menu').click();
   await page.getByText('Tables', { exact: true }).click();
   const { buffer } = await sharedFile(page, () => card(page, 'Export samples').click());
-  expect(buffer.toString()).toContain('\nS-009,P-003,,,,rock chip,');
+  expect(buffer.toString()).toContain('\nS-151,P-003,,,,rock chip,');
 });

@@ -45,7 +45,8 @@ export type Routes = HelpRoutes & {
   Comparison: { mediaId: string; photoId: string; score: number };
   PointEditor: { pointId?: string; position?: Position };
   HoleEditor: { holeId?: string };
-  HoleLog: { holeId: string };
+  /** With `depths`, it opens on the strip log, zoomed to them. */
+  HoleLog: { holeId: string; depths?: Interval };
   RunEditor: { holeId: string; runId?: string; gap?: Interval };
   StructureEditor: { pointId?: string; holeId?: string; structureId?: string; reading?: CompassReading };
   /** `overForm`: opened from a structure form, to which it goes back. */
