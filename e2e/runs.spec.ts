@@ -244,9 +244,7 @@ test('a key that comes right after the focus replaces the old number, and is kep
   await expect(to).toHaveValue('4.5');
 });
 
-test('Back and keys during a slow save lose nothing unsaid, and Undo ends with its project', async ({
-  page,
-}) => {
+test('Back and keys during a slow save lose nothing, and Undo ends with its project', async ({ page }) => {
   await createProject(page);
   await addHole(page);
   await button(page, 'New run').click();
@@ -267,11 +265,12 @@ test('Back and keys during a slow save lose nothing unsaid, and Undo ends with i
     await page.evaluate(() => (window as any).free());
   }
 
-  await whileSaving('Save & next', () => typeInto(page, { Recovered: '3' }));
-  await expect(page.getByRole('status')).toContainText('Keys pressed meanwhile were lost');
-  await expect(field(page, 'Recovered')).toHaveAccessibleDescription('m');
+  await whileSaving('Save & next', () => page.keyboard.type('2.'));
+  await page.keyboard.type('8');
+  await expect(page.getByRole('status')).toContainText('Saved run 0.00–3.00 m');
+  await expect(field(page, 'From')).toHaveValue('3.00');
+  await expect(field(page, 'Recovered')).toHaveValue('2.8');
 
-  await typeInto(page, { Recovered: '3' });
   await whileSaving('Save', () => button(page, 'Back').click());
   await expect(runRows(page)).toHaveCount(2);
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 
 import { palette } from '@/assets/theme';
 import { AppTheme } from '@/components/controls/AppTheme';
+import { DoubleTapShield } from '@/components/controls/DoubleTapShield';
 import { NoticeHost } from '@/components/controls/NoticeHost';
 import { QuestionHost } from '@/components/controls/QuestionHost';
 import { UnderHeaderContext } from '@/components/controls/Screen';
@@ -69,6 +70,7 @@ function RunningApp({ workspace }: { workspace: Workspace }): ReactElement {
           <QuestionHost />
         </AppTheme>
         <NoticeHost />
+        <DoubleTapShield />
       </ProjectContext>
     </WorkspaceContext>
   );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { compareNames, inNameOrder, namesakes, nextName, sameName } from './names';
+import { compareNames, inNameOrder, namesakes, nextName, nextOwnName, sameName } from './names';
 
 describe('name order', () => {
   it('is natural, and ignores case and padding', () => {
@@ -44,6 +44,25 @@ describe('the next auto ID', () => {
     [['AB24-007', 'ABC-050'], 'AB', 'AB24-008'],
   ])('after %j with initials "%s" is %s', (names, initials, expected) => {
     expect(nextName(names, { prefix: 'P', initials })).toBe(expected);
+  });
+
+  it.each([
+    [['JK-P-003', 'A00099'], [], 'A00100'],
+    [['P-004'], [], 'JK-P-001'],
+    [['AB-P-004'], [], 'JK-P-001'],
+    [['JK-P-003'], ['A00099'], 'JK-P-004'],
+    [['A00099'], ['A00150'], 'A00151'],
+  ])('for JK, who logged %j beside %j from another device, is %s', (own, others, expected) => {
+    const logged = [
+      ...own.map((name) => ({ id: name, name, createdBy: 'me' })),
+      ...others.map((name) => ({ id: name, name, createdBy: 'other' })),
+    ];
+    expect(nextOwnName(logged, 'me', { prefix: 'P', initials: 'JK' })).toBe(expected);
+  });
+
+  it('does not go on with an imported series, which every phone would', () => {
+    const imported = { id: '2ed6657d-e927-568b-95e1-2665a8aea6a2', name: 'HAM-59', createdBy: 'me' };
+    expect(nextOwnName([imported], 'me', { prefix: 'P', initials: 'JK' })).toBe('JK-P-001');
   });
 
   it('never repeats a name', () => {

@@ -93,6 +93,29 @@ export function nextName(existingNames: readonly string[], { prefix, initials = 
   return stem + String(highest + 1).padStart(width, '0');
 }
 
+/** A name-based uuid. */
+const IMPORTED_ID = /^.{8}-.{4}-5/;
+
+/**
+ * The next name for this device, given every record ever logged, oldest first. A series that the logger typed
+ * here, such as A00099, goes on even with initials set. The app's own series gives way to the initials, and so
+ * does an imported one, which the whole team may hold.
+ */
+export function nextOwnName(
+  everLogged: readonly { id: string; name: string; createdBy: string }[],
+  deviceId: string,
+  series: NameSeries,
+): string {
+  const namesOf = (own: boolean): string[] =>
+    everLogged.filter(({ createdBy }) => (createdBy === deviceId) === own).map(({ name }) => name);
+  const last = everLogged.findLast(
+    ({ name, createdBy }) => createdBy === deviceId && NUMBERED.test(name.trim()),
+  );
+  const automatic = new RegExp(`^(.+-)?${series.prefix}-\\d+$`, 'i');
+  const typed = last && !automatic.test(last.name.trim()) && !IMPORTED_ID.test(last.id);
+  return nextName([...namesOf(false), ...namesOf(true)], typed ? { prefix: series.prefix } : series);
+}
+
 /** The first unused name after this one, with its padding: A00099 gives A00100. Null where it ends in no number. */
 export function steppedName(name: string, usedNames: readonly string[]): string | null {
   const parts = NUMBERED.exec(name.trim());

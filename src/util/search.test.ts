@@ -1,6 +1,6 @@
 import { blankPoint } from '@/geology/points/pointForm';
 import { pointSearchText } from '@/geology/points/pointText';
-import { searcher } from './search';
+import { searcher, wordMatcher } from './search';
 
 const points = [
   { ...blankPoint('P-012'), lithology: 'GRT', alteration: 'SER' },
@@ -16,4 +16,16 @@ it.each([
   ['granite creek', []],
 ])('"%s" finds %j', (query, names) => {
   expect(search(points, query).map(({ name }) => name)).toEqual(names);
+});
+
+it.each([
+  ['P-5', 'P-005', true],
+  ['p005', 'P-005', true],
+  ['P-005', 'P-050', false],
+  ['P-5', 'P-105', false],
+  ['granite, pyrite', 'GRT Granite PY Pyrite', true],
+  ['granite, pyrite', 'GRT Granite', false],
+])('a search for "%s" in "%s" is %s', (query, text, found) => {
+  expect(wordMatcher(query)(text)).toBe(found);
+  expect(searcher(() => text)([{}], query)).toHaveLength(found ? 1 : 0);
 });

@@ -1,13 +1,24 @@
-// Finding records by typed words. Every word must occur; case and hyphens do not matter, so p12 finds P-12.
+// Finding records by typed words. Every word must occur; case, hyphens, commas and the zeros
+// that pad a number do not matter, so p5 finds P-005.
 
 const fold = (text: string): string => text.toLowerCase().replace(/[-_]/g, '');
 
-const wordsOf = (query: string): string[] => fold(query).split(/\s+/).filter(Boolean);
+const wordsOf = (query: string): string[] =>
+  fold(query)
+    .split(/[\s,;]+/)
+    .filter(Boolean);
+
+/** The padded form stays too, so that P-005 does not find P-050. */
+function searchable(text: string): string {
+  const folded = fold(text);
+  const unpadded = folded.replace(/([^\d\s.,])0+(?=\d)/g, '$1');
+  return unpadded === folded ? folded : `${folded}\n${unpadded}`;
+}
 
 export function wordMatcher(query: string): (text: string) => boolean {
   const words = wordsOf(query);
   return (text) => {
-    const folded = fold(text);
+    const folded = searchable(text);
     return words.every((word) => folded.includes(word));
   };
 }
@@ -22,7 +33,7 @@ export function searcher<T extends object>(
     if (words.length === 0) return records;
     return records.filter((record) => {
       let text = folded.get(record);
-      if (text === undefined) folded.set(record, (text = fold(textOf(record))));
+      if (text === undefined) folded.set(record, (text = searchable(textOf(record))));
       return words.every((word) => text.includes(word));
     });
   };

@@ -1,12 +1,24 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import { type Draft, draftDropped, draftKept } from '@/state/drafts';
 import { store } from '@/state/store';
 
 import { useWorkspace } from '../project/useWorkspace';
+import { useAppState } from '../useAppState';
 
 type DraftContent<V> = { recordId: string; values: V };
+
+const NO_VALUES = {};
+
+function routesUpTo(
+  stack: readonly { key: string; name: string; params?: object }[] = [],
+  key: string,
+): Draft['routes'] {
+  return stack
+    .slice(0, stack.findIndex((route) => route.key === key) + 1)
+    .map((route) => ({ key: route.key, name: route.name, params: route.params as Record<string, unknown> }));
+}
 
 /** The draft left for this screen when the app was killed, if any. */
 export function useInterruptedDraft<V>(): DraftContent<V> | undefined {
@@ -21,25 +33,38 @@ interface DraftControls {
   dropDraft(): Promise<void>;
 }
 
-/** Keeps a screen's unsaved values on disk. */
+/**
+ * Keeps a screen's unsaved values on disk. An unchanged form in a stack of forms keeps a draft with no
+ * values, so that after a kill it comes back in its place, and on its own record.
+ */
 export function useDraft<V extends object>(recordId: string, values: V, unsaved: boolean): DraftControls {
   const { key } = useRoute();
   const navigation = useNavigation();
   const workspace = useWorkspace();
 
-  const keep = useCallback(() => {
-    const stack = navigation.getState()?.routes ?? [];
-    const routes = stack
-      .slice(0, stack.findIndex((route) => route.key === key) + 1)
-      .map((route) => ({ key: route.key, name: route.name, params: route.params }));
-    const unit = store.getState().settings.lengthUnit;
-    store.dispatch(draftKept({ key, draft: { recordId, values, unit, routes } as Draft }));
-  }, [key, navigation, recordId, values]);
+  const covered = !useIsFocused();
+  const overAnother = useAppState(({ drafts }) => {
+    const beneath = routesUpTo(navigation.getState()?.routes, key).slice(0, -1);
+    return beneath.some((route) => route.key in drafts);
+  });
+  const stacked = covered || overAnother;
 
+  const keep = useCallback(
+    (kept: object) => {
+      const routes = routesUpTo(navigation.getState()?.routes, key);
+      const unit = store.getState().settings.lengthUnit;
+      // A screen that is sliding away has left the stack already.
+      if (routes.length > 0)
+        store.dispatch(draftKept({ key, draft: { recordId, values: kept, unit, routes } as Draft }));
+    },
+    [key, navigation, recordId],
+  );
+
+  const kept = unsaved ? values : stacked ? NO_VALUES : null;
   useEffect(() => {
-    if (unsaved) keep();
+    if (kept) keep(kept);
     else store.dispatch(draftDropped(key));
-  }, [keep, key, unsaved]);
+  }, [keep, key, kept]);
 
   useEffect(
     () => () => {
@@ -52,7 +77,7 @@ export function useDraft<V extends object>(recordId: string, values: V, unsaved:
 
   return {
     keepDraft() {
-      keep();
+      keep(values);
       return workspace.flush();
     },
     dropDraft() {

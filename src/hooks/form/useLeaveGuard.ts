@@ -11,13 +11,17 @@ const DISCARD: Question = {
   destructive: true,
 };
 
-/** Asks before a screen with unsaved work is left. Returns a function that leaves once without asking. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+/**
+ * Asks before a screen with unsaved work is left. Returns a function that leaves once without asking.
+ * `writing` is a save that is under way: leaving waits for it, and is called off if it fails.
+ */
+export function useLeaveGuard(unsaved: boolean, writing?: Promise<boolean>): () => void {
   const navigation = useNavigation();
   const leaving = useRef(false);
 
-  usePreventRemove(unsaved, async ({ data }) => {
-    if (leaving.current || (await ask(DISCARD))) navigation.dispatch(data.action);
+  usePreventRemove(unsaved || !!writing, async ({ data }) => {
+    if (writing && !(await writing)) return;
+    if (leaving.current || !unsaved || (await ask(DISCARD))) navigation.dispatch(data.action);
   });
 
   // Close the dialog once nothing is unsaved, as when a save finishes while it is open.

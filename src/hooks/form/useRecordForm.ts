@@ -1,18 +1,18 @@
 import sameContent from 'fast-deep-equal';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 
-import { recordTitle } from '@/geology/recordTitle';
 import { type Fields, fieldsOf, type Kind, type Stored } from '@/records/register';
 import { notify } from '@/state/notify';
 import { ask } from '@/state/questions';
 import { failureText } from '@/storage/files/failure';
-import { type FormReading, type FormRules, type Messages, readForm } from '@/util/formRules';
+import { type FormRules, type Messages, readForm } from '@/util/formRules';
 
 import { useProject, useRecord } from '../project/useProject';
 import { useRemoveRecord } from '../project/useRemoveRecord';
 import { useSettings } from '../useSettings';
 import { prepareSavedNotice } from './savedNotice';
 import { useDraft, useInterruptedDraft } from './useDraft';
+import { type FormState, useFormState, withTyping } from './useFormState';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface RecordFormOptions<K extends Kind, V> {
@@ -53,6 +53,10 @@ export interface RecordForm<K extends Kind, V> {
   /** Each save gives null where errors block it or the write fails. The form then keeps what was typed. */
   save(): Promise<Stored<K> | null>;
   saveAndClose(): Promise<Stored<K> | null>;
+  /**
+   * Moves on, and resolves, as the write starts, so that the next keys go into the next record. `nextBlank`
+   * is called then, and again once the project holds the record. A failed write brings the form back.
+   */
   saveAndNext(nextBlank: (saved: Stored<K>) => Fields<K>): Promise<Stored<K> | null>;
   /** Deletes the record, offers Undo, and closes the form. */
   remove(): Promise<void>;
@@ -60,16 +64,7 @@ export interface RecordForm<K extends Kind, V> {
   keepDraft(): Promise<void>;
 }
 
-interface FormState<F, V> {
-  recordId: string;
-  start: F;
-  values: V;
-  /** The values that count as unchanged. */
-  clean: V;
-  tried: boolean;
-}
-
-/** A second tap on "Save & next" this soon, with nothing typed between, is ignored as a double tap. */
+/** A second tap on "Save & next" this soon, with nothing typed between, is a bounce, wherever it lands. */
 const DOUBLE_TAP_MS = 700;
 
 /** What every editor shares: drafts, validation, saving, confirmation on leaving, and deletion. */
@@ -85,6 +80,12 @@ export function useRecordForm<K extends Kind, V extends object>({
   const draft = useInterruptedDraft<V>();
   const removeRecord = useRemoveRecord();
 
+  // A save may have to wait for the one before it, and must then check against what that one added.
+  const latestRules = useRef(rules);
+  useLayoutEffect(() => {
+    latestRules.current = rules;
+  });
+
   const freshState = (id: string, start: Fields<K>): FormState<F, V> => {
     const values = rules(project.get(kind, id)).toValues(start);
     return { recordId: id, start: start as F, values, clean: values, tried: false };
@@ -94,87 +95,111 @@ export function useRecordForm<K extends Kind, V extends object>({
     return stored && (fieldsOf(stored) as F);
   };
 
-  const [state, setState] = useState(() => {
+  const [state, update, latest] = useFormState((): FormState<F, V> => {
     const id = draft?.recordId ?? recordId ?? project.newId();
     const fresh = freshState(id, storedFields(id) ?? blank());
     return { ...fresh, values: { ...fresh.values, ...draft?.values } };
   });
   const [blockedSaves, setBlockedSaves] = useState(0);
   const saving = useRef(false);
-  const typedDuringSave = useRef(false);
   const advancedAt = useRef(0);
 
   const record = useRecord(kind, state.recordId);
   const unsaved = !sameContent(state.values, state.clean);
-  const { keepDraft, dropDraft } = useDraft(state.recordId, state.values, unsaved);
-  const leave = useLeaveGuard(unsaved);
+  const drafted = state.previous?.state ?? state;
+  const { keepDraft, dropDraft } = useDraft(drafted.recordId, drafted.values, unsaved || !!state.previous);
+  const leave = useLeaveGuard(unsaved, state.previous?.written);
 
-  const read = (): FormReading<F, V> =>
-    readForm(
-      rules(project.get(kind, state.recordId)) as FormRules<F, V>,
-      state.start,
-      state.values,
-      lengthUnit,
-    );
-  const { fields, errors: liveErrors, warnings } = read();
-  const errors: Messages<V> = state.tried ? liveErrors : {};
+  const reading = readForm(rules(record) as FormRules<F, V>, state.start, state.values, lengthUnit);
+  const errors: Messages<V> = state.tried ? reading.errors : {};
+  // Until the record before this one is stored, its place would be taken for a gap.
+  const warnings: Messages<V> = state.previous ? {} : reading.warnings;
 
-  function set(patch: Partial<V>): void {
-    typedDuringSave.current ||= saving.current;
-    setState((now) => ({ ...now, values: { ...now.values, ...patch } }));
-  }
+  const set = (patch: Partial<V>): void => update((now) => ({ ...now, values: { ...now.values, ...patch } }));
 
-  async function save(): Promise<Stored<K> | null> {
-    if (saving.current) return null;
+  /** What to write, or null where errors block it or the user thinks again. */
+  async function confirmed(form: FormState<F, V>): Promise<F | null> {
     // Read again: other records may have changed since the last render, as when the hole was just extended.
-    const reading = read();
-    if (Object.keys(reading.errors).length > 0) {
-      setState((now) => ({ ...now, tried: true }));
+    const current = latestRules.current(project.get(kind, form.recordId)) as FormRules<F, V>;
+    const { fields, errors: found } = readForm(current, form.start, form.values, lengthUnit);
+    if (Object.keys(found).length > 0) {
+      update((now) => ({ ...now, tried: true }));
       setBlockedSaves((count) => count + 1);
       return null;
     }
-    saving.current = true;
-    typedDuringSave.current = false;
+    const question = current.question?.(fields, form.values);
+    return !question || (await ask({ cancelLabel: 'Keep editing', ...question })) ? fields : null;
+  }
+
+  async function write(form: FormState<F, V>, fields: F): Promise<Stored<K> | null> {
     try {
-      const question = rules(project.get(kind, state.recordId)).question?.(reading.fields, state.values);
-      if (question && !(await ask({ cancelLabel: 'Keep editing', ...question }))) return null;
       // Only what changed here is written over the record, which another screen may have edited meanwhile.
-      const typed = Object.entries(reading.fields).filter(
-        ([key, value]) => value !== state.start[key as keyof F],
-      );
-      const merged = { ...state.start, ...storedFields(state.recordId), ...Object.fromEntries(typed) };
+      const typed = Object.entries(fields).filter(([key, value]) => value !== form.start[key as keyof F]);
+      const merged = { ...form.start, ...storedFields(form.recordId), ...Object.fromEntries(typed) };
       const announce = prepareSavedNotice(project, lengthUnit);
-      const before = project.get(kind, state.recordId);
-      const saved = await project.save(kind, state.recordId, merged);
+      const before = project.get(kind, form.recordId);
+      const saved = await project.save(kind, form.recordId, merged);
       // Before "Saved" shows, so that the draft is not restored if the app is killed just after.
       await dropDraft();
-      setState((now) => ({ ...now, start: reading.fields, clean: state.values, tried: false }));
       if (saved !== before) announce(saved);
       return saved;
     } catch (cause) {
       notify.failed(`Not saved. ${failureText(cause)}`);
       return null;
+    }
+  }
+
+  /** One save at a time. `finish` gets the form and its fields once they may be written. */
+  async function saveWith(
+    finish: (form: FormState<F, V>, fields: F) => Promise<Stored<K> | null>,
+  ): Promise<Stored<K> | null> {
+    if (saving.current) return null;
+    saving.current = true;
+    try {
+      const { previous } = latest();
+      if (previous && !(await previous.written)) return null;
+      const form = latest();
+      const fields = await confirmed(form);
+      return fields && (await finish(form, fields));
     } finally {
       saving.current = false;
     }
   }
 
+  const save = (): Promise<Stored<K> | null> =>
+    saveWith(async (form, fields) => {
+      const saved = await write(form, fields);
+      if (saved) update((now) => ({ ...now, start: fields, clean: form.values, tried: false }));
+      return saved;
+    });
+
+  const saveAndNext: RecordForm<K, V>['saveAndNext'] = async (nextBlank) => {
+    if (!unsaved && Date.now() - advancedAt.current < DOUBLE_TAP_MS) return null;
+    return saveWith(async (form, fields) => {
+      advancedAt.current = Date.now();
+      const expected = { ...fields, kind, id: form.recordId } as unknown as Stored<K>;
+      const next = freshState(project.newId(), nextBlank(expected));
+      const written = write(form, fields).then((saved) => {
+        update((now) => (saved ? withTyping(freshState(next.recordId, nextBlank(saved)), now) : form));
+        return saved !== null;
+      });
+      update(() => ({ ...next, previous: { state: form, written } }));
+      return expected;
+    });
+  };
+
   return {
     recordId: state.recordId,
     record,
     values: state.values,
-    fields,
+    fields: reading.fields,
     errors,
     warnings,
     blockedSaves,
     unsaved,
     set,
     adopt: (patch) =>
-      setState((now) => ({
-        ...now,
-        values: { ...now.values, ...patch },
-        clean: { ...now.clean, ...patch },
-      })),
+      update((now) => ({ ...now, values: { ...now.values, ...patch }, clean: { ...now.clean, ...patch } })),
     field: (key) => ({
       value: state.values[key] as string,
       onChangeText: (text) => set({ [key]: text } as Partial<V>),
@@ -185,23 +210,10 @@ export function useRecordForm<K extends Kind, V extends object>({
     async saveAndClose() {
       const saved = await save();
       // What was typed too late for this save stays in the form, unsaved.
-      if (saved && !typedDuringSave.current) leave();
+      if (saved && sameContent(latest().values, latest().clean)) leave();
       return saved;
     },
-    async saveAndNext(nextBlank) {
-      if (!unsaved && Date.now() - advancedAt.current < DOUBLE_TAP_MS) return null;
-      const saved = await save();
-      if (!saved) return null;
-      advancedAt.current = Date.now();
-      setState(freshState(project.newId(), nextBlank(saved)));
-      // Typing during the save went into the previous record's field. Losing a first digit would give a
-      // plausible wrong number.
-      if (typedDuringSave.current)
-        notify.failed(
-          `Saved ${recordTitle(saved, lengthUnit)}. Keys pressed meanwhile were lost: check what you typed`,
-        );
-      return saved;
-    },
+    saveAndNext,
     async remove() {
       if (record && (await removeRecord(record))) leave();
     },

@@ -33,7 +33,7 @@ export function ActionButton({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor }]}
     >
       {busy ? (

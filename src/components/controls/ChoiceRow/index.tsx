@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { DISABLED_OPACITY, RIPPLE, size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
+import { shielded } from '@/components/controls/DoubleTapShield';
 
 export interface ChoiceRowProps {
   label: string;
@@ -42,7 +43,7 @@ export function ChoiceRow({
       accessibilityHint={detail}
       disabled={disabled}
       rippleColor={RIPPLE}
-      onPress={() => onPress()}
+      onPress={shielded(onPress)}
     >
       <View style={[styles.row, disabled && { opacity: DISABLED_OPACITY }]}>
         {leading}

@@ -13,13 +13,23 @@ interface Props {
   /** On a disc, as the back arrow is. */
   filled?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
-export function IconAction({ icon, label, onPress, tone, filled, disabled }: Props): ReactElement {
+export function IconAction({
+  icon,
+  label,
+  onPress,
+  tone,
+  filled,
+  disabled,
+  repeatable,
+}: Props): ReactElement {
   return (
     <Tappable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
+      repeatable={repeatable}
       disabled={disabled}
       hitSlop={2}
       style={[styles.action, filled && styles.filled]}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { Raised } from '@/components/controls/AppTheme/raised';
+import { shielded } from '@/components/controls/DoubleTapShield';
 import { IconAction } from '@/components/controls/IconAction';
 import { FormFields } from '@/components/controls/Screen/fieldFocus';
 import { SlideUp } from '@/components/controls/SlideUp';
@@ -84,7 +85,7 @@ function OpenSheet({
 
   return (
     <Portal>
-      <Pressable aria-hidden tabIndex={-1} testID="scrim" onPress={onClose} style={styles.scrim} />
+      <Pressable aria-hidden tabIndex={-1} testID="scrim" onPress={shielded(onClose)} style={styles.scrim} />
       <KeyboardAvoidingView
         accessibilityViewIsModal
         behavior="padding"

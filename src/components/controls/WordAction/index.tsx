@@ -12,13 +12,27 @@ interface Props {
   accessibleName?: string;
   icon?: IconName;
   disabled?: boolean;
+  repeatable?: boolean;
   onPress: () => void;
 }
 
 /** A text-only button, for where there is no room for a full one. */
-export function WordAction({ label, accessibleName = label, icon, disabled, onPress }: Props): ReactElement {
+export function WordAction({
+  label,
+  accessibleName = label,
+  icon,
+  disabled,
+  repeatable,
+  onPress,
+}: Props): ReactElement {
   return (
-    <Tappable aria-label={accessibleName} disabled={disabled} onPress={() => onPress()} style={styles.action}>
+    <Tappable
+      aria-label={accessibleName}
+      disabled={disabled}
+      repeatable={repeatable}
+      onPress={onPress}
+      style={styles.action}
+    >
       {icon && <Icon name={icon} size={18} tone="accent" />}
       <AppText
         variant="strong"

@@ -11,16 +11,16 @@ export function KeypadBar({ keypad, onNext }: { keypad: Keypad; onNext: () => vo
   return (
     <View role="toolbar" aria-label="Keypad" style={styles.bar} {...KEEPS_FOCUS}>
       {keypad.onMinus && (
-        <Tappable aria-label="Minus" tabIndex={-1} onPress={keypad.onMinus} style={styles.key}>
+        <Tappable aria-label="Minus" tabIndex={-1} repeatable onPress={keypad.onMinus} style={styles.key}>
           <Icon name="remove" />
         </Tappable>
       )}
       {keypad.onPlus && (
-        <Tappable aria-label="Plus" tabIndex={-1} onPress={keypad.onPlus} style={styles.key}>
+        <Tappable aria-label="Plus" tabIndex={-1} repeatable onPress={keypad.onPlus} style={styles.key}>
           <Icon name="add" />
         </Tappable>
       )}
-      <Tappable aria-label="Next" tabIndex={-1} onPress={onNext} style={[styles.key, styles.next]}>
+      <Tappable aria-label="Next" tabIndex={-1} repeatable onPress={onNext} style={[styles.key, styles.next]}>
         <AppText variant="strong">Next</AppText>
         <Icon name="arrow-forward" size={18} />
       </Tappable>

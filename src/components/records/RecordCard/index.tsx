@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { palette, RIPPLE, size, type Tone } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
+import { shielded } from '@/components/controls/DoubleTapShield';
 import { Icon, type IconName } from '@/components/controls/Icon';
 
 export interface CardFact {
@@ -50,7 +51,7 @@ export function RecordCard(props: Props): ReactElement {
         role={picking ? 'checkbox' : onPress && 'button'}
         aria-checked={selected}
         rippleColor={RIPPLE}
-        onPress={onPress && (() => onPress())}
+        onPress={onPress && shielded(onPress)}
         onLongPress={onLongPress && (() => onLongPress())}
         style={styles.fill}
       >

@@ -24,7 +24,7 @@ export function OpacitySlider({
   return (
     <View style={styles.row}>
       <AppText variant="label" tone="label" style={styles.label}>{`Opacity\n${percent}%`}</AppText>
-      <IconAction icon="remove" label="Less opaque" onPress={() => set(percent - 10)} />
+      <IconAction icon="remove" label="Less opaque" repeatable onPress={() => set(percent - 10)} />
       <Slider
         aria-label="Opacity"
         aria-valuemin={LEAST_PCT}
@@ -42,7 +42,7 @@ export function OpacitySlider({
         maximumTrackTintColor={palette.hint}
         style={styles.slider}
       />
-      <IconAction icon="add" label="More opaque" onPress={() => set(percent + 10)} />
+      <IconAction icon="add" label="More opaque" repeatable onPress={() => set(percent + 10)} />
     </View>
   );
 }

@@ -91,6 +91,7 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
           <IconAction
             icon="arrow-undo-outline"
             label="Undo"
+            repeatable
             disabled={!strokes.canUndo}
             onPress={strokes.undo}
           />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
+import { shielded } from '@/components/controls/DoubleTapShield';
 import { Icon, type IconName } from '@/components/controls/Icon';
 import { IconAction } from '@/components/controls/IconAction';
 import { Tappable } from '@/components/controls/Tappable';
@@ -33,7 +34,7 @@ export function MenuScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
   const settings = useProjectSettings();
   return (
     <View style={styles.stage}>
-      <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={navigation.goBack} />
+      <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={shielded(navigation.goBack)} />
       <View role="menu" style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.heading}>
           <View style={styles.fill}>
