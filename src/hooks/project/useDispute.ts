@@ -1,15 +1,16 @@
 // Hooks for unresolved merge conflicts.
+import { twinFlag } from '@/geology/twins';
 import { DISPUTE_LABELS } from '@/records/dispute';
 import type { AnyRecord } from '@/records/register';
 
 import { useFromProject } from './useProject';
 
-/** The unresolved merge conflict of a record, or of one of its children. */
+/** What a merge left unsettled about a record: its conflict, its twin, or a conflict in one of its children. */
 export function useDisputeText(id: string): string | null {
   return useFromProject(({ index }) => {
-    const dispute = index.disputeOf(id);
-    if (dispute) return DISPUTE_LABELS[dispute];
-    return index.holdsDispute(id) ? 'Holds a merge conflict' : null;
+    const [record, dispute] = [index.find(id), index.disputeOf(id)];
+    const conflict = dispute ? DISPUTE_LABELS[dispute] : index.holdsDispute(id) && 'Holds a merge conflict';
+    return [conflict, record && twinFlag(record, index)].filter(Boolean).join('. ') || null;
   });
 }
 

@@ -27,3 +27,8 @@ export async function newExportFolder(
 export function clearOldArchives(files: FileStore, now: Date): Promise<void> {
   return clear(files, (name) => !(Math.abs(now.getTime() - parseInt(name, 10)) < KEEP_MS));
 }
+
+/** Removes the archives whose subject starts with this project's id. */
+export function clearArchivesOf(files: FileStore, projectId: string): Promise<void> {
+  return clear(files, (name) => name.includes(`-${projectId}-`));
+}

@@ -4,7 +4,7 @@ import type { ProjectFields } from '@/records/kinds/project';
 import type { AnyRecord } from '@/records/register';
 
 import type { OnProgress } from '@/util/progress';
-import { clearOldArchives } from '../files/exportFolder';
+import { clearArchivesOf, clearOldArchives } from '../files/exportFolder';
 import { failureText } from '../files/failure';
 import { type FileStore, writeFile } from '../files/fileStore';
 import { SidecarFile } from '../files/sidecarFile';
@@ -119,11 +119,12 @@ export class ProjectLibrary {
     if (this.closing.delete(id)) this.opened.delete(id);
   }
 
-  /** Removes the project's folder for good. */
+  /** Removes the project's folder for good, and its archives that wait in the app's own folder. */
   async remove(id: string): Promise<void> {
     this.opened.delete(id);
     await this.writers.get(id)?.end();
     await this.files.remove(folderOf(id));
+    await clearArchivesOf(this.files, id);
   }
 
   private async load(id: string): Promise<OpenProject> {
