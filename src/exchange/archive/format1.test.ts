@@ -1,17 +1,10 @@
-import fs from 'node:fs';
-
 import { RECORD_SCHEMAS } from '@/records/register';
 import { merged, versionsOf } from '@test/support/archives';
-import { MemoryFiles } from '@test/support/memoryFiles';
 import { memoryLibrary } from '@test/support/projects';
-
-const ROOT = 'test/fixtures/format-1';
+import { fixtureFiles } from '@test/support/storedFixtures';
 
 test('a format 1 project and its archive open with the same records', async () => {
-  const files = new MemoryFiles();
-  for (const path of fs.readdirSync(ROOT, { recursive: true }) as string[])
-    if (fs.statSync(`${ROOT}/${path}`).isFile())
-      files.contents.set(path.replaceAll('\\', '/'), fs.readFileSync(`${ROOT}/${path}`));
+  const files = fixtureFiles('format-1');
   const library = memoryLibrary();
   const plan = await merged(await files.readBytes('archive.zip'), library);
   const [stored, imported] = [
