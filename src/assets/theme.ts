@@ -116,6 +116,38 @@ export const mapColors = {
   plate: 'rgba(5, 18, 26, 0.86)',
 } as const;
 
+/** The strip log's inks. Every bar is light enough to bear `onBar` text. */
+export const stripInks = {
+  screen: {
+    text: palette.text,
+    label: palette.label,
+    rule: palette.outline,
+    paper: palette.screen,
+    track: palette.card,
+    onBar: palette.bar,
+    recovery: '#A9BCCB',
+    fractures: '#D7A8F5',
+    sample: '#8CCFF3',
+    warning: palette.warning,
+    error: palette.error,
+    mark: palette.accent,
+  },
+  paper: {
+    text: '#000000',
+    label: '#444444',
+    rule: '#B5B5B5',
+    paper: '#FFFFFF',
+    track: '#F1F1F1',
+    onBar: '#000000',
+    recovery: '#B4C2CD',
+    fractures: '#CDB4E0',
+    sample: '#BFE0F5',
+    warning: '#E08A00',
+    error: '#C62828',
+    mark: '#000000',
+  },
+} as const;
+
 export const sketchColors = { paper: '#FBFAF4', grid: '#C5D3E3' } as const;
 
 /** For sketches and annotations. Each is drawn over a casing, to read on any rock. */

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { structureColours } from '@/assets/theme';
+import { symbolOutline } from '@/geology/structures/symbolOutline';
 import type { StructureType } from '@/records/kinds/structure';
-
-import { symbolOutline } from './outlines';
 
 /** The shape and colour that stand for a structure type, on the net and in lists. */
 export function StructureSymbol({ type }: { type: StructureType }): ReactElement {

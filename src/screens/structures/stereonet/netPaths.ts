@@ -1,6 +1,5 @@
 // The net as a few SVG paths, one a structure type: a node for each of 20,000 structures would
 // stall a phone. Drawing units have their origin at the net's centre, and y runs down the screen.
-import { symbolOutline } from '@/components/records/StructureSymbol/outlines';
 import {
   graticule,
   greatCircle,
@@ -10,6 +9,7 @@ import {
   projectLine,
 } from '@/geology/structures/stereonet';
 import type { PlotStyle, PlottedStructure } from '@/geology/structures/stereonetPlot';
+import { symbolOutline } from '@/geology/structures/symbolOutline';
 import type { StructureType } from '@/records/kinds/structure';
 import { groupBy } from '@/util/groupBy';
 
