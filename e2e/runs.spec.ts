@@ -156,11 +156,18 @@ test.describe('in a hole 20 m deep', () => {
   test('a run below total depth offers to extend the hole, which then cannot be shortened', async ({
     page,
   }) => {
-    await button(page, 'New run').click();
-    await typeRun(page, '19', '22', '3');
-    await button(page, 'Save').click();
-    await button(page, 'Extend the hole to 22.00 m').click();
-    await expect(field(page, 'To')).toHaveAttribute('aria-invalid', 'false');
+    async function extendTo(to) {
+      await button(page, 'New run').click();
+      await typeRun(page, '19', to, '3');
+      await button(page, 'Save').click();
+      await expect(page.getByText("Below the hole's total depth of 20.00 m")).toBeVisible();
+      await button(page, `Extend the hole to ${to}.00 m`).click();
+      await expect(field(page, 'To')).toHaveAttribute('aria-invalid', 'false');
+    }
+    await extendTo('28');
+    await button(page, 'Back').click();
+    await button(page, 'Discard').click();
+    await extendTo('22');
     await button(page, 'Save').click();
     await expect(runRows(page)).toHaveAccessibleName('Run 19.00–22.00 m, TCR 100, SCR –, RQD –');
 
@@ -169,6 +176,19 @@ test.describe('in a hole 20 m deep', () => {
     await typeInto(page, { 'Total depth': '21' });
     await button(page, 'Save').click();
     await expect(page.getByText('This hole is logged to 22.00 m')).toBeVisible();
+  });
+
+  test('an untouched run is saved only after a question', async ({ page }) => {
+    await addRun(page, '10', '13', '3');
+    await button(page, 'New run').click();
+    for (const name of ['Media (0)', 'Save & next']) {
+      await button(page, name).click();
+      await expect(page.getByRole('dialog')).toContainText('Nothing is measured in 13.00–16.00 m');
+      await button(page, 'Keep editing').click();
+    }
+    await button(page, 'Save').click();
+    await button(page, 'Save blank run').click();
+    await expect(runRows(page)).toHaveCount(2);
   });
 
   test('a half-typed run comes back after a kill', async ({ page }) => {
@@ -276,6 +296,7 @@ test('Back and keys during a slow save lose nothing, and Undo ends with its proj
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'New run').click();
+  await typeInto(page, { Recovered: '3' });
   await whileSaving('Save', () => button(page, 'Back').click());
   await expect(page.getByRole('status')).toContainText('Saved run 6.00–9.00 m');
   await runRows(page).last().click();

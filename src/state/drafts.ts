@@ -14,7 +14,7 @@ const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-/** By the form's route key. */
+/** By the form's route key, followed by its part's name for a form inside another. */
 export const draftsSchema = z.record(z.string(), draftSchema);
 type Drafts = z.infer<typeof draftsSchema>;
 

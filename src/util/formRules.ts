@@ -20,16 +20,24 @@ export interface SaveQuestion {
   cancelLabel?: string;
 }
 
+/** How a form came by its fields. */
+export interface Typing<F> {
+  /** What the form opened with. */
+  start: F;
+  /** Every field as it reads on screen, where rounding may set it apart from its stored value. */
+  shown: F;
+}
+
 export interface FormRules<F, V> {
   toValues(fields: F): V;
   /** Always returns fields. What cannot be read is reported through `read`, and comes back blank. */
   parse(values: V, read: FieldReader<V>): F;
   /** Exact values for typed fields that only rounding sets apart from something already logged. */
-  exact?(fields: F): Partial<F>;
+  exact?(fields: F, typing: Typing<F>): Partial<F>;
   /** Rules across fields and records. Runs once everything typed is readable. */
   check?(fields: F): Partial<Findings<V>>;
   /** What to ask before a save that has no errors, such as one that would drop a value. */
-  question?(fields: F, values: V): SaveQuestion | null;
+  question?(fields: F, values: V, untouched: boolean): SaveQuestion | null;
 }
 
 interface Bounds {
@@ -112,7 +120,8 @@ export function readForm<F extends object, V>(
   unit: LengthUnit,
 ): FormReading<F, V> {
   const read = new FieldReader(values, unit);
-  const fields = rules.parse(values, read);
+  const shown = rules.parse(values, read);
+  const fields = { ...shown };
   const startValues = rules.toValues(start);
   const untouched = rules.parse(startValues, new FieldReader(startValues, unit));
   const typed: (keyof F)[] = [];
@@ -121,7 +130,7 @@ export function readForm<F extends object, V>(
     if (fields[key] !== null && sameContent(fields[key], untouched[key])) fields[key] = start[key];
     else typed.push(key);
   }
-  const exact = rules.exact?.(fields);
+  const exact = rules.exact?.(fields, { start, shown });
   for (const key of typed) fields[key] = exact?.[key] ?? fields[key];
   const findings = Object.keys(read.errors).length === 0 ? rules.check?.(fields) : undefined;
   return { fields, errors: { ...findings?.errors, ...read.errors }, warnings: findings?.warnings ?? {} };

@@ -33,12 +33,21 @@ export function lengthLabel(lengthM: number | null, unit: LengthUnit): string {
  * Feet show to 3 mm, so 20 m shows as 65.62 ft, which is 20.001 m. Someone who types what the app shows for
  * a known length means that length.
  */
+export function sameAsShown(
+  typedM: number,
+  knownM: readonly (number | null)[],
+  unit: LengthUnit,
+): number | undefined {
+  if (unit === 'm') return undefined;
+  const shown = (lengthM: number): number => Math.round(fromMetres(lengthM, unit) * 100);
+  return knownM.find((each) => each !== null && shown(each) === shown(typedM)) ?? undefined;
+}
+
+/** The known length that was meant, or else the typed one. */
 export function knownAsShownM<T extends number | null>(
   typedM: T,
   knownM: readonly (number | null)[],
   unit: LengthUnit,
 ): T {
-  if (unit === 'm' || typedM === null) return typedM;
-  const shown = (lengthM: number): number => Math.round(fromMetres(lengthM, unit) * 100);
-  return (knownM.find((each) => each !== null && shown(each) === shown(typedM)) ?? typedM) as T;
+  return (typedM === null ? null : (sameAsShown(typedM, knownM, unit) ?? typedM)) as T;
 }

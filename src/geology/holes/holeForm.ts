@@ -9,13 +9,14 @@ import type { CoordinateSystem } from '@/coordinates/system';
 
 import type { HoleFields } from '@/records/kinds/hole';
 import { DEFAULT_HOLE_STYLE_ID } from '@/records/kinds/markerStyle';
-import { type Hole, KINDS, type RecordSource } from '@/records/register';
+import { type Hole, type RecordSource } from '@/records/register';
 import type { Findings, FormRules } from '@/util/formRules';
 import { sameName } from '@/util/names';
 import { numberText } from '@/util/typedNumber';
 import { knownAsShownM, lengthLabel, lengthText, type LengthUnit } from '@/util/units';
 import { isBelowTotalDepth } from '../intervals/intervals';
 import { readDirection } from '../structures/typedDirection';
+import { deepestRecordM } from './loggedDepth';
 
 export interface HoleValues {
   name: string;
@@ -45,16 +46,6 @@ export const BLANK_HOLE: HoleFields = {
   coreLine: 'bottom',
   styleId: DEFAULT_HOLE_STYLE_ID,
 };
-
-/** The depth of the deepest thing logged in a hole, of any kind. Zero where there is nothing. */
-function deepestRecordM(records: RecordSource, holeId: string): number {
-  let deepestM = 0;
-  for (const record of KINDS.flatMap((kind) => records.childrenOf(kind, holeId))) {
-    const depthM = 'toM' in record ? record.toM : 'depthM' in record ? record.depthM : null;
-    deepestM = Math.max(deepestM, depthM ?? 0);
-  }
-  return deepestM;
-}
 
 // A fault that an import or a merge brought only warns, so that the rest of the collar stays editable.
 function checkHole(hole: HoleFields, { records, saved, unit }: HoleContext): Findings<HoleValues> {

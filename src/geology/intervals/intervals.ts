@@ -1,7 +1,7 @@
 // An interval is [fromM, toM) down a hole: a run, a domain, a sample or a core box.
 // Depths are compared in whole millimetres. Ground above the first interval is not a gap.
 import { addTo } from '@/util/groupBy';
-import { knownAsShownM, lengthLabel, lengthText, type LengthUnit, wholeMm } from '@/util/units';
+import { lengthLabel, lengthText, type LengthUnit, wholeMm } from '@/util/units';
 
 export interface Interval {
   fromM: number;
@@ -34,18 +34,6 @@ export function isBelowTotalDepth(depthM: number, totalDepthM: number | null): b
 
 export function downTheHole<T extends Interval>(intervals: readonly T[]): T[] {
   return [...intervals].sort((a, b) => a.fromM - b.fromM || a.toM - b.toM);
-}
-
-/** A typed interval, its ends moved onto the logged depths that show the same. */
-export function onKnownDepths(
-  { fromM, toM }: Interval,
-  logged: readonly Interval[],
-  totalDepthM: number | null,
-  unit: LengthUnit,
-): Interval {
-  if (unit === 'm') return { fromM, toM };
-  const knownM = [totalDepthM, ...logged.flatMap((other) => [other.fromM, other.toM])];
-  return { fromM: knownAsShownM(fromM, knownM, unit), toM: knownAsShownM(toM, knownM, unit) };
 }
 
 /** "10.00–13.00 m" */

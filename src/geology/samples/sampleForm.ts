@@ -1,12 +1,13 @@
 // The sample editor's rules, and what the next sample takes from the last.
 import { hasDepths, type SampleFields, takesDepths } from '@/records/kinds/sample';
 import type { RecordSource, Sample } from '@/records/register';
-import type { Findings, FormRules } from '@/util/formRules';
+import type { Findings, FormRules, Typing } from '@/util/formRules';
 import { namesakes, nextName, steppedName } from '@/util/names';
 import { dayError } from '@/util/typedDay';
 import { numberText } from '@/util/typedNumber';
 import { lengthText, type LengthUnit } from '@/util/units';
-import { intervalAdvice, intervalFaultLabel, onKnownDepths } from '../intervals/intervals';
+import { onKnownDepths } from '../intervals/intervalForm';
+import { intervalAdvice, intervalFaultLabel } from '../intervals/intervals';
 import { nextInterval } from '../intervals/nextInterval';
 import { depthFaults, linkedInterval, linkFault, overlap } from './sampleChecks';
 
@@ -91,7 +92,11 @@ function checkSample(sample: SampleFields, { records, saved, unit }: SampleConte
   return { errors, warnings };
 }
 
-function exactDepths(sample: SampleFields, { records, unit }: SampleContext): Partial<SampleFields> {
+function exactDepths(
+  sample: SampleFields,
+  typing: Typing<SampleFields>,
+  { records, unit }: SampleContext,
+): Partial<SampleFields> {
   const hole = records.get('hole', sample.holeId);
   if (!hole || !hasDepths(sample)) return {};
   const logged = [
@@ -99,7 +104,7 @@ function exactDepths(sample: SampleFields, { records, unit }: SampleContext): Pa
     ...records.childrenOf('run', hole.id),
     ...records.childrenOf('domain', hole.id),
   ];
-  return onKnownDepths(sample, logged, hole.totalDepthM, unit);
+  return onKnownDepths(sample, typing, logged, hole.totalDepthM, unit);
 }
 
 export function sampleRules(context: SampleContext): FormRules<SampleFields, SampleValues> {
@@ -136,7 +141,7 @@ export function sampleRules(context: SampleContext): FormRules<SampleFields, Sam
         notes: read.text('notes'),
       };
     },
-    exact: (sample) => exactDepths(sample, context),
+    exact: (sample, typing) => exactDepths(sample, typing, context),
     check: (sample) => checkSample(sample, context),
   };
 }

@@ -20,10 +20,13 @@ function routesUpTo(
     .map((route) => ({ key: route.key, name: route.name, params: route.params as Record<string, unknown> }));
 }
 
+/** `part` names a form inside another, which has a draft of its own. */
+const draftKey = (routeKey: string, part?: string): string => (part ? `${routeKey} ${part}` : routeKey);
+
 /** The draft left for this screen when the app was killed, if any. */
-export function useInterruptedDraft<V>(): DraftContent<V> | undefined {
+export function useInterruptedDraft<V>(part?: string): DraftContent<V> | undefined {
   const { key } = useRoute();
-  return useState(() => store.getState().drafts[key] as DraftContent<V> | undefined)[0];
+  return useState(() => store.getState().drafts[draftKey(key, part)] as DraftContent<V> | undefined)[0];
 }
 
 /** Both resolve once the disk has the change. */
@@ -37,27 +40,33 @@ interface DraftControls {
  * Keeps a screen's unsaved values on disk. An unchanged form in a stack of forms keeps a draft with no
  * values, so that after a kill it comes back in its place, and on its own record.
  */
-export function useDraft<V extends object>(recordId: string, values: V, unsaved: boolean): DraftControls {
-  const { key } = useRoute();
+export function useDraft<V extends object>(
+  recordId: string,
+  values: V,
+  unsaved: boolean,
+  part?: string,
+): DraftControls {
+  const { key: routeKey } = useRoute();
+  const key = draftKey(routeKey, part);
   const navigation = useNavigation();
   const workspace = useWorkspace();
 
   const covered = !useIsFocused();
   const overAnother = useAppState(({ drafts }) => {
-    const beneath = routesUpTo(navigation.getState()?.routes, key).slice(0, -1);
+    const beneath = routesUpTo(navigation.getState()?.routes, routeKey).slice(0, -1);
     return beneath.some((route) => route.key in drafts);
   });
   const stacked = covered || overAnother;
 
   const keep = useCallback(
     (kept: object) => {
-      const routes = routesUpTo(navigation.getState()?.routes, key);
+      const routes = routesUpTo(navigation.getState()?.routes, routeKey);
       const unit = store.getState().settings.lengthUnit;
       // A screen that is sliding away has left the stack already.
       if (routes.length > 0)
         store.dispatch(draftKept({ key, draft: { recordId, values: kept, unit, routes } as Draft }));
     },
-    [key, navigation, recordId],
+    [key, routeKey, navigation, recordId],
   );
 
   const kept = unsaved ? values : stacked ? NO_VALUES : null;
@@ -69,10 +78,10 @@ export function useDraft<V extends object>(recordId: string, values: V, unsaved:
   useEffect(
     () => () => {
       // A screen that crashes unmounts too, but stays in the stack, and keeps its draft.
-      if (!navigation.getState()?.routes.some((route) => route.key === key))
+      if (!navigation.getState()?.routes.some((route) => route.key === routeKey))
         store.dispatch(draftDropped(key));
     },
-    [key, navigation],
+    [key, routeKey, navigation],
   );
 
   return {

@@ -7,6 +7,8 @@ export interface FormState<F, V> {
   /** The values that count as unchanged. */
   clean: V;
   tried: boolean;
+  /** The user has agreed to extend the hole for this record. */
+  extendsHole?: boolean;
   /** After "Save & next": the form before this one, until its record is on disk. */
   previous?: { state: FormState<F, V>; written: Promise<boolean> };
 }

@@ -1,19 +1,30 @@
 import sameContent from 'fast-deep-equal';
 import { useLayoutEffect, useRef, useState } from 'react';
 
+import { extensionFor } from '@/geology/holes/loggedDepth';
 import { type Fields, fieldsOf, type Kind, type Stored } from '@/records/register';
 import { notify } from '@/state/notify';
 import { ask } from '@/state/questions';
 import { failureText } from '@/storage/files/failure';
-import { type FormRules, type Messages, readForm } from '@/util/formRules';
+import type { Change } from '@/storage/project/openProject';
+import { type FormReading, type FormRules, type Messages, readForm } from '@/util/formRules';
 
 import { useProject, useRecord } from '../project/useProject';
 import { useRemoveRecord } from '../project/useRemoveRecord';
 import { useSettings } from '../useSettings';
+import { errorsOnceExtended, extensionChanges, type ExtensionOffer } from './extendedHole';
 import { prepareSavedNotice } from './savedNotice';
 import { useDraft, useInterruptedDraft } from './useDraft';
 import { type FormState, useFormState, withTyping } from './useFormState';
 import { useLeaveGuard } from './useLeaveGuard';
+
+/** A form inside another, such as a structure's in a run's. */
+export interface InnerForm {
+  unsaved: boolean;
+  writing?: Promise<boolean>;
+  /** Null where it could not be saved. */
+  save(): Promise<object | null>;
+}
 
 interface RecordFormOptions<K extends Kind, V> {
   kind: K;
@@ -23,6 +34,10 @@ interface RecordFormOptions<K extends Kind, V> {
   blank: () => Fields<K>;
   /** Given the record as it is saved, so that it is not checked against itself. Its values must survive JSON. */
   rules: (saved: Stored<K> | undefined) => FormRules<Fields<K>, V>;
+  /** Names this form where it lies inside another, which then guards it against leaving. */
+  part?: string;
+  /** What is typed there counts as unsaved here, and is saved first. */
+  inner?: InnerForm;
 }
 
 export interface FieldProps {
@@ -46,6 +61,10 @@ export interface RecordForm<K extends Kind, V> {
   /** Counts the saves that errors have blocked. */
   blockedSaves: number;
   unsaved: boolean;
+  /** After "Save & next", until the record is on disk. False if the write fails. */
+  writing?: Promise<boolean>;
+  /** Present while the record lies below its hole's total depth. */
+  extension: ExtensionOffer | null;
   set(patch: Partial<V>): void;
   /** As `set`, for what the app fills in: it does not count as unsaved work. */
   adopt(patch: Partial<V>): void;
@@ -73,17 +92,19 @@ export function useRecordForm<K extends Kind, V extends object>({
   recordId,
   blank,
   rules,
+  part,
+  inner,
 }: RecordFormOptions<K, V>): RecordForm<K, V> {
   type F = Fields<K> & object;
   const project = useProject();
   const { lengthUnit } = useSettings();
-  const draft = useInterruptedDraft<V>();
+  const draft = useInterruptedDraft<V>(part);
   const removeRecord = useRemoveRecord();
 
   // A save may have to wait for the one before it, and must then check against what that one added.
-  const latestRules = useRef(rules);
+  const latestOptions = useRef({ rules, inner });
   useLayoutEffect(() => {
-    latestRules.current = rules;
+    latestOptions.current = { rules, inner };
   });
 
   const freshState = (id: string, start: Fields<K>): FormState<F, V> => {
@@ -105,12 +126,19 @@ export function useRecordForm<K extends Kind, V extends object>({
   const advancedAt = useRef(0);
 
   const record = useRecord(kind, state.recordId);
-  const unsaved = !sameContent(state.values, state.clean);
+  const unsaved = !sameContent(state.values, state.clean) || !!inner?.unsaved;
+  const writing = state.previous?.written;
   const drafted = state.previous?.state ?? state;
-  const { keepDraft, dropDraft } = useDraft(drafted.recordId, drafted.values, unsaved || !!state.previous);
-  const leave = useLeaveGuard(unsaved, state.previous?.written);
+  const { keepDraft, dropDraft } = useDraft(drafted.recordId, drafted.values, unsaved || !!writing, part);
+  const leave = useLeaveGuard(unsaved && !part, part ? undefined : (writing ?? inner?.writing));
 
-  const reading = readForm(rules(record) as FormRules<F, V>, state.start, state.values, lengthUnit);
+  function read(current: FormRules<F, V>, form: FormState<F, V>): FormReading<F, V> {
+    const found = readForm(current, form.start, form.values, lengthUnit);
+    return form.extendsHole ? { ...found, errors: errorsOnceExtended(found, project, lengthUnit) } : found;
+  }
+
+  const reading = read(rules(record) as FormRules<F, V>, state);
+  const extension = extensionFor(reading.fields as object, project);
   const errors: Messages<V> = state.tried ? reading.errors : {};
   // Until the record before this one is stored, its place would be taken for a gap.
   const warnings: Messages<V> = state.previous ? {} : reading.warnings;
@@ -119,15 +147,15 @@ export function useRecordForm<K extends Kind, V extends object>({
 
   /** What to write, or null where errors block it or the user thinks again. */
   async function confirmed(form: FormState<F, V>): Promise<F | null> {
-    // Read again: other records may have changed since the last render, as when the hole was just extended.
-    const current = latestRules.current(project.get(kind, form.recordId)) as FormRules<F, V>;
-    const { fields, errors: found } = readForm(current, form.start, form.values, lengthUnit);
+    // Read again: other records may have changed since the last render.
+    const current = latestOptions.current.rules(project.get(kind, form.recordId)) as FormRules<F, V>;
+    const { fields, errors: found } = read(current, form);
     if (Object.keys(found).length > 0) {
       update((now) => ({ ...now, tried: true }));
       setBlockedSaves((count) => count + 1);
       return null;
     }
-    const question = current.question?.(fields, form.values);
+    const question = current.question?.(fields, form.values, sameContent(form.values, form.clean));
     return !question || (await ask({ cancelLabel: 'Keep editing', ...question })) ? fields : null;
   }
 
@@ -138,7 +166,9 @@ export function useRecordForm<K extends Kind, V extends object>({
       const merged = { ...form.start, ...storedFields(form.recordId), ...Object.fromEntries(typed) };
       const announce = prepareSavedNotice(project, lengthUnit);
       const before = project.get(kind, form.recordId);
-      const saved = await project.save(kind, form.recordId, merged);
+      const change = { kind, id: form.recordId, fields: merged } as unknown as Change;
+      await project.saveAll([...(form.extendsHole ? extensionChanges(merged, project) : []), change]);
+      const saved = project.get(kind, form.recordId)!;
       // Before "Saved" shows, so that the draft is not restored if the app is killed just after.
       await dropDraft();
       if (saved !== before) announce(saved);
@@ -160,7 +190,9 @@ export function useRecordForm<K extends Kind, V extends object>({
       if (previous && !(await previous.written)) return null;
       const form = latest();
       const fields = await confirmed(form);
-      return fields && (await finish(form, fields));
+      const within = latestOptions.current.inner;
+      if (!fields || (within?.unsaved && !(await within.save()))) return null;
+      return await finish(form, fields);
     } finally {
       saving.current = false;
     }
@@ -197,6 +229,12 @@ export function useRecordForm<K extends Kind, V extends object>({
     warnings,
     blockedSaves,
     unsaved,
+    writing,
+    extension: extension && {
+      ...extension,
+      accepted: !!state.extendsHole,
+      accept: () => update((now) => ({ ...now, extendsHole: true })),
+    },
     set,
     adopt: (patch) =>
       update((now) => ({ ...now, values: { ...now.values, ...patch }, clean: { ...now.clean, ...patch } })),
@@ -210,7 +248,8 @@ export function useRecordForm<K extends Kind, V extends object>({
     async saveAndClose() {
       const saved = await save();
       // What was typed too late for this save stays in the form, unsaved.
-      if (saved && sameContent(latest().values, latest().clean)) leave();
+      const allSaved = sameContent(latest().values, latest().clean) && !latestOptions.current.inner?.unsaved;
+      if (saved && allSaved) leave();
       return saved;
     },
     saveAndNext,

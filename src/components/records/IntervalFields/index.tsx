@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { FieldRow } from '@/components/controls/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
 import type { TextFieldProps } from '@/components/form/TextField';
-import { ExtendHole } from '@/components/records/ExtendHole';
+import { ExtendHole, type ExtendingForm } from '@/components/records/ExtendHole';
 import { useSettings } from '@/hooks/useSettings';
 
 interface Props {
-  holeId: string;
-  form: {
-    fields: { toM: number | null };
+  form: ExtendingForm & {
     field(key: 'from' | 'to'): Pick<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'warning'>;
   };
   /** Starts with the cursor in From. */
@@ -17,7 +15,7 @@ interface Props {
 }
 
 /** From and To. Offers to extend the hole when To is refused for being below the total depth. */
-export function IntervalFields({ holeId, form, autoFocus }: Props): ReactElement {
+export function IntervalFields({ form, autoFocus }: Props): ReactElement {
   const { lengthUnit: unit } = useSettings();
   const to = form.field('to');
   return (
@@ -26,7 +24,7 @@ export function IntervalFields({ holeId, form, autoFocus }: Props): ReactElement
         <NumberField label="From" unit={unit} autoFocus={autoFocus} {...form.field('from')} />
         <NumberField label="To" unit={unit} {...to} />
       </FieldRow>
-      {!!to.error && <ExtendHole holeId={holeId} depthM={form.fields.toM} />}
+      {(!!to.error || form.extension?.accepted) && <ExtendHole form={form} />}
     </>
   );
 }

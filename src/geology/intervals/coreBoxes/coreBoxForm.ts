@@ -1,8 +1,8 @@
 import { type CoreBoxFields } from '@/records/kinds/coreBox';
 import type { Findings, FormRules } from '@/util/formRules';
 import type { LengthUnit } from '@/util/units';
-import { depthFindings, depthValues } from '../intervalForm';
-import { intervalLabel, onKnownDepths } from '../intervals';
+import { depthFindings, depthValues, onKnownDepths } from '../intervalForm';
+import { intervalLabel } from '../intervals';
 import { nextInterval } from '../nextInterval';
 import { MOST_ROWS } from './trayRows';
 
@@ -44,7 +44,7 @@ export function coreBoxRules(
         whole: true,
       }),
     }),
-    exact: (box) => onKnownDepths(box, others, totalDepthM, unit),
+    exact: (box, typing) => onKnownDepths(box, typing, others, totalDepthM, unit),
     check: (box) => {
       const findings: Findings<CoreBoxValues> = depthFindings(box, others, totalDepthM, 'box', unit);
       const namesake = others.find(({ number }) => number === box.number);

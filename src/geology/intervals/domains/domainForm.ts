@@ -3,8 +3,8 @@ import { NO_ROCK_CODES, type RockCodes, rockCodesOf } from '@/records/kinds/rock
 import type { FormRules } from '@/util/formRules';
 import { numberText } from '@/util/typedNumber';
 import type { LengthUnit } from '@/util/units';
-import { depthFindings, depthValues } from '../intervalForm';
-import { type Interval, onKnownDepths } from '../intervals';
+import { depthFindings, depthValues, onKnownDepths } from '../intervalForm';
+import type { Interval } from '../intervals';
 
 type DomainValues = RockCodes &
   Pick<DomainFields, 'strength'> &
@@ -77,7 +77,7 @@ export function domainRules({
       fractures60To90: read.number('fractures60To90', COUNT),
       typedRqdPct: read.number('rqd', { min: 0, max: 100 }),
     }),
-    exact: (domain) => onKnownDepths(domain, others, totalDepthM, unit),
+    exact: (domain, typing) => onKnownDepths(domain, typing, others, totalDepthM, unit),
     check: (domain) => depthFindings(domain, others, totalDepthM, 'domain', unit),
   };
 }

@@ -1,20 +1,22 @@
 // The run editor's rules. The checks themselves are in runFlags; this says them beside the right field.
 import type { RunFields } from '@/records/kinds/run';
-import type { FieldReader, Findings, FormRules } from '@/util/formRules';
+import type { FieldReader, Findings, FormRules, Typing } from '@/util/formRules';
 import { numberText } from '@/util/typedNumber';
-import { knownAsShownM, lengthLabel, lengthText, type LengthUnit } from '@/util/units';
-import { depthValues } from '../intervalForm';
-import { type Interval, intervalAdvice, intervalLengthM, onKnownDepths } from '../intervals';
-import { SHORTEST_PIECE_M, sumPieces } from './pieces';
+import { lengthLabel, lengthText, type LengthUnit, sameAsShown, toMetres } from '@/util/units';
+import { depthValues, onKnownDepths } from '../intervalForm';
+import { type Interval, intervalAdvice, intervalLabel, intervalLengthM } from '../intervals';
+import { longSlip } from '../slips';
+import { parsePieces, piecesText } from './pieces';
 import { percentLabel } from './recovery';
 import { blocksSaving, flagsAmong, type Measure, MEASURE_INDEX, type MeasureFault } from './runFlags';
 
-interface RunValues {
+export interface RunValues {
   from: string;
   to: string;
   recovered: string;
   solid: string;
   pieces: string;
+  fractures: string;
   givenTcr: string;
   givenScr: string;
   givenRqd: string;
@@ -24,6 +26,8 @@ interface RunContext {
   holeId: string;
   totalDepthM: number | null;
   otherRuns: readonly Interval[];
+  /** The run is not saved yet. */
+  isNew?: boolean;
   unit: LengthUnit;
 }
 
@@ -43,16 +47,6 @@ export function blankRun(holeId: string, { fromM, toM }: Interval = { fromM: NaN
   return { holeId, fromM, toM, ...unmeasured, givenTcrPct: null, givenScrPct: null, givenRqdPct: null };
 }
 
-/** What became of a typed sum, and of terms that were too short. Nothing for a plain total. */
-export function piecesNote(text: string, unit: LengthUnit): string | undefined {
-  const sum = sumPieces(text, unit);
-  if (!sum || (sum.counted < 2 && sum.tooShortM.length === 0)) return undefined;
-  const total = `Sum ${lengthLabel(sum.piecesM, unit)}`;
-  if (sum.tooShortM.length === 0) return total;
-  const tooShort = sum.tooShortM.map((lengthM) => lengthText(lengthM, unit)).join(', ');
-  return `${total}. Under ${lengthLabel(SHORTEST_PIECE_M, unit)}, not counted: ${tooShort}`;
-}
-
 function measureAdvice(fault: MeasureFault, run: RunFields, unit: LengthUnit): string {
   const index = MEASURE_INDEX[fault.measure];
   const name = run[LENGTH_KEY[fault.measure]] === null ? index : MEASURE_NAME[fault.measure];
@@ -70,16 +64,36 @@ function measureAdvice(fault: MeasureFault, run: RunFields, unit: LengthUnit): s
   }
 }
 
-function readPieces(read: FieldReader<RunValues>): number | null {
-  const sum = sumPieces(read.text('pieces'), read.unit);
-  if (!sum) read.fail('pieces', 'Type a length of 0 or more, or a sum such as 0.45+0.3');
-  return sum?.piecesM ?? null;
+function readPieces(read: FieldReader<RunValues>): ReturnType<typeof parsePieces> {
+  const pieces = parsePieces(read.text('pieces'), read.unit);
+  if (!pieces) read.fail('pieces', 'Type a length of 0 or more, or a sum such as 0.45+0.3');
+  return pieces;
+}
+
+/**
+ * In feet, a run between two metric depths can look up to 0.01 ft longer or shorter than it is. Its lengths
+ * are stretched to match, so that the percentages are those of the numbers on screen.
+ */
+function exactLengths(
+  run: RunFields,
+  depths: Interval,
+  { start, shown }: Typing<RunFields>,
+  unit: LengthUnit,
+): Partial<RunFields> {
+  if (unit === 'm' || !(intervalLengthM(shown) > 0)) return {};
+  const stretch = intervalLengthM(depths) / intervalLengthM(shown);
+  const exact = (typedM: number | null): number | null =>
+    typedM &&
+    (sameAsShown(typedM, [start.recoveredM, start.solidM, start.piecesM], unit) ??
+      toMetres(typedM * stretch, 'm'));
+  return { recoveredM: exact(run.recoveredM), solidM: exact(run.solidM), piecesM: exact(run.piecesM) };
 }
 
 export function runRules({
   holeId,
   totalDepthM,
   otherRuns,
+  isNew,
   unit,
 }: RunContext): FormRules<RunFields, RunValues> {
   return {
@@ -87,7 +101,8 @@ export function runRules({
       ...depthValues(run, unit),
       recovered: lengthText(run.recoveredM, unit),
       solid: lengthText(run.solidM, unit),
-      pieces: lengthText(run.piecesM, unit),
+      pieces: piecesText(run, unit),
+      fractures: numberText(run.fractureCount),
       givenTcr: numberText(run.givenTcrPct),
       givenScr: numberText(run.givenScrPct),
       givenRqd: numberText(run.givenRqdPct),
@@ -98,17 +113,16 @@ export function runRules({
       toM: read.requiredLengthM('to', 'Type the depth where the run ends'),
       recoveredM: read.lengthM('recovered'),
       solidM: read.lengthM('solid'),
-      piecesM: readPieces(read),
+      ...readPieces(read),
+      fractureCount: read.number('fractures', { min: 0, whole: true }),
       givenTcrPct: read.number('givenTcr', { min: 0 }),
       givenScrPct: read.number('givenScr', { min: 0 }),
       givenRqdPct: read.number('givenRqd', { min: 0 }),
     }),
-    exact: ({ recoveredM, solidM, piecesM, ...run }) => ({
-      ...onKnownDepths(run, otherRuns, totalDepthM, unit),
-      recoveredM: knownAsShownM(recoveredM, [solidM, piecesM], unit),
-      solidM: knownAsShownM(solidM, [recoveredM, piecesM], unit),
-      piecesM: knownAsShownM(piecesM, [solidM, recoveredM], unit),
-    }),
+    exact(run, typing) {
+      const depths = onKnownDepths(run, typing, otherRuns, totalDepthM, unit);
+      return { ...depths, ...exactLengths(run, depths, typing, unit) };
+    },
     check: (run) => {
       const findings: Findings<RunValues> = { errors: {}, warnings: {} };
       for (const flag of flagsAmong(run, otherRuns, totalDepthM)) {
@@ -121,7 +135,17 @@ export function runRules({
           messages[end] ??= message;
         }
       }
+      const slip = longSlip(run, otherRuns, unit);
+      if (slip) findings.warnings.to = slip;
       return findings;
     },
+    question: (run, _values, untouched) =>
+      isNew && untouched
+        ? {
+            title: 'Save a blank run?',
+            message: `Nothing is measured in ${intervalLabel(run, unit)} yet. Once saved, it counts as logged.`,
+            confirmLabel: 'Save blank run',
+          }
+        : null,
   };
 }

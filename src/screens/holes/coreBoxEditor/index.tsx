@@ -51,7 +51,7 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
         <NumberField label="Box number" {...form.field('number')} />
         <NumberField label="Rows with core" {...form.field('rows')} />
       </FieldRow>
-      <IntervalFields holeId={holeId} form={form} />
+      <IntervalFields form={form} />
       {photo && (
         <Tappable
           aria-label="Open the photo"

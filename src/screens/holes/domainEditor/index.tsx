@@ -63,7 +63,7 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
         />
       }
     >
-      <IntervalFields holeId={holeId} form={form} />
+      <IntervalFields form={form} />
       <CodePicker
         field="lithology"
         value={values.lithology}

@@ -8,7 +8,8 @@ import { SaveAndNext } from '@/components/form/SaveAndNext';
 import { MediaAction } from '@/components/media/MediaStrip/MediaAction';
 import { IntervalFields } from '@/components/records/IntervalFields';
 import { nextInterval } from '@/geology/intervals/nextInterval';
-import { blankRun, piecesNote, runRules } from '@/geology/intervals/runs/runForm';
+import { piecesNote } from '@/geology/intervals/runs/pieces';
+import { blankRun, runRules } from '@/geology/intervals/runs/runForm';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useChildren, useProject, useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
@@ -36,6 +37,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
         holeId,
         unit,
         totalDepthM,
+        isNew: !saved,
         otherRuns: runs.filter(({ id }) => id !== saved?.id),
       }),
   });
@@ -64,7 +66,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
       pinned={<LiveResults run={form.fields} />}
       footer={<SaveAndNext form={form} editing={!!runId} onNext={saveAndNext} onDone={navigation.goBack} />}
     >
-      <IntervalFields holeId={holeId} form={form} autoFocus={startsAtFrom} />
+      <IntervalFields form={form} autoFocus={startsAtFrom} />
       <MeasureFields
         unit={unit}
         fields={[

@@ -94,7 +94,7 @@ export function StructureEditorScreen({
           />
         )}
       </FieldRow>
-      {hole && <ExtendHole holeId={hole.id} depthM={form.fields.depthM} />}
+      <ExtendHole form={form} />
       <AngleFields form={form} hole={hole} ref={hole ? undefined : firstField} />
       {point && (
         <ActionButton

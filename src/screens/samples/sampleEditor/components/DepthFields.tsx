@@ -47,7 +47,7 @@ export function DepthFields({
 
   return (
     <>
-      <IntervalFields holeId={holeId} form={form} />
+      <IntervalFields form={form} />
       <PickerField
         label="Linked run or domain"
         placeholder="None"
