@@ -117,13 +117,15 @@ test.describe('with a camera and a microphone', () => {
     await addHole(page);
     await openTab(page, 'Core boxes');
     await button(page, 'New core box').click();
-    await typeInto(page, { From: '12', To: '16' });
+    await typeInto(page, { From: '12', To: '16', 'Rows with core': '3' });
     await takePhoto(page);
     await expect(button(page, 'Turn ticks')).toBeVisible();
     await button(page, 'Back').click();
     await expect(page.getByText('This photo has no depth ticks yet.')).toBeVisible();
     await expect(page.getByText('13.00 m')).toHaveCount(0);
+    await typeInto(page, { 'Rows with core': '4' });
     await takePhoto(page);
+    await expect(page.getByText('15.00 m').last()).toBeVisible();
     await drag(page, 0.25, 'Tray corners');
     await button(page, 'Save').click();
     await expect(tiles(page, 'Photo')).toHaveCount(2);

@@ -15,6 +15,7 @@ import { DomainEditorScreen } from '@/screens/holes/domainEditor';
 import { HoleEditorScreen } from '@/screens/holes/holeEditor';
 import { HoleLogScreen } from '@/screens/holes/holeLog';
 import { RunEditorScreen } from '@/screens/holes/runEditor';
+import { StationEditorScreen } from '@/screens/holes/stationEditor';
 import { TrayEditorScreen } from '@/screens/holes/trayEditor';
 import { MarkerStyleEditorScreen } from '@/screens/map/markerStyleEditor';
 import { MarkerStylesScreen } from '@/screens/map/markerStyleList';
@@ -69,6 +70,7 @@ export function ProjectStack(): ReactElement {
         <Stack.Screen name="HoleEditor" component={HoleEditorScreen} />
         <Stack.Screen name="HoleLog" component={HoleLogScreen} />
         <Stack.Screen name="RunEditor" component={RunEditorScreen} />
+        <Stack.Screen name="StationEditor" component={StationEditorScreen} />
         <Stack.Screen name="DomainEditor" component={DomainEditorScreen} />
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="CoreBoxEditor" component={CoreBoxEditorScreen} />

@@ -20,7 +20,7 @@ const EDITORS: { [K in Kind]: ((navigate: Navigate, record: Stored<K>) => void) 
       pointId: pointId ?? undefined,
       structureId: id,
     }),
-  surveyStation: null,
+  surveyStation: (navigate, { id, holeId }) => navigate('StationEditor', { holeId, stationId: id }),
   project: null,
   device: null,
   collection: null,

@@ -48,6 +48,7 @@ export type Routes = HelpRoutes & {
   /** With `depths`, it opens on the strip log, zoomed to them. */
   HoleLog: { holeId: string; depths?: Interval };
   RunEditor: { holeId: string; runId?: string; gap?: Interval };
+  StationEditor: { holeId: string; stationId?: string };
   StructureEditor: { pointId?: string; holeId?: string; structureId?: string; reading?: CompassReading };
   /** `overForm`: opened from a structure form, to which it goes back. */
   Compass: { pointId: string; overForm?: boolean };

@@ -1,4 +1,4 @@
-// The collar editor's rules. Dip is typed as a size with a Down/Up switch, and stored negative downward.
+// The collar editor's rules.
 import {
   BLANK_POSITION,
   parsePosition,
@@ -17,13 +17,12 @@ import { knownAsShownM, lengthLabel, lengthText, type LengthUnit } from '@/util/
 import { isBelowTotalDepth } from '../intervals/intervals';
 import { readDirection } from '../structures/typedDirection';
 import { deepestRecordM } from './loggedDepth';
+import { type DipValues, dipValues, readDip } from './typedDip';
 
-export interface HoleValues {
+export interface HoleValues extends DipValues {
   name: string;
   position: PositionValues;
   azimuth: string;
-  dip: string;
-  pointing: 'down' | 'up';
   totalDepth: string;
   coreLine: HoleFields['coreLine'];
   styleId: string;
@@ -71,26 +70,20 @@ export function holeRules(context: HoleContext): FormRules<HoleFields, HoleValue
       name: hole.name,
       position: positionToValues(hole, unit),
       azimuth: numberText(hole.azimuthDeg),
-      dip: numberText(hole.dipDeg === null ? null : Math.abs(hole.dipDeg)),
-      pointing: hole.dipDeg !== null && hole.dipDeg > 0 ? 'up' : 'down',
+      ...dipValues(hole.dipDeg),
       totalDepth: lengthText(hole.totalDepthM, unit),
       coreLine: hole.coreLine,
       styleId: hole.styleId,
     }),
-    parse: (values, read) => {
-      if (/^[-−]/.test(read.text('dip')))
-        read.fail('dip', 'Type the dip without a sign, and choose Down or Up');
-      const dipSize = read.number('dip', { min: 0, max: 90 });
-      return {
-        ...parsePosition(values.position, read, system),
-        name: read.requiredText('name', 'Type the hole ID'),
-        azimuthDeg: readDirection(read, 'azimuth'),
-        dipDeg: dipSize && values.pointing === 'down' ? -dipSize : dipSize,
-        totalDepthM: read.lengthM('totalDepth', { mayBeThousands: true }),
-        coreLine: values.coreLine,
-        styleId: values.styleId,
-      };
-    },
+    parse: (values, read) => ({
+      ...parsePosition(values.position, read, system),
+      name: read.requiredText('name', 'Type the hole ID'),
+      azimuthDeg: readDirection(read, 'azimuth'),
+      dipDeg: readDip(values, read),
+      totalDepthM: read.lengthM('totalDepth', { mayBeThousands: true }),
+      coreLine: values.coreLine,
+      styleId: values.styleId,
+    }),
     exact: ({ totalDepthM }) => ({
       totalDepthM: knownAsShownM(totalDepthM, saved ? [deepestRecordM(records, saved.id)] : [], unit),
     }),

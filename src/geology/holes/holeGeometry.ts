@@ -22,13 +22,20 @@ export function toeLabel({ eastM, northM, upM }: Offset, unit: LengthUnit): stri
   ].join(', ');
 }
 
+/** "090°", or null where it is unknown. */
+export function azimuthLabel(azimuthDeg: number | null): string | null {
+  if (azimuthDeg === null) return null;
+  return `${numberText(azimuthDeg, 1).replace(/^\d+/, (whole) => whole.padStart(3, '0'))}°`;
+}
+
+/** "60° down", or null where it is unknown. */
+export function dipLabel(dipDeg: number | null): string | null {
+  if (dipDeg === null) return null;
+  return dipDeg === 0 ? 'level' : `${numberText(Math.abs(dipDeg), 1)}° ${dipDeg < 0 ? 'down' : 'up'}`;
+}
+
 /** "090° · 60° down · 100.00 m", leaving out what is unknown. */
 export function collarLabel({ azimuthDeg, dipDeg, totalDepthM }: Drilling, unit: LengthUnit): string {
-  const parts: string[] = [];
-  if (azimuthDeg !== null)
-    parts.push(`${numberText(azimuthDeg, 1).replace(/^\d+/, (whole) => whole.padStart(3, '0'))}°`);
-  if (dipDeg === 0) parts.push('level');
-  else if (dipDeg !== null) parts.push(`${numberText(Math.abs(dipDeg), 1)}° ${dipDeg < 0 ? 'down' : 'up'}`);
-  if (totalDepthM !== null) parts.push(lengthLabel(totalDepthM, unit));
-  return parts.join(' · ');
+  const depth = totalDepthM === null ? null : lengthLabel(totalDepthM, unit);
+  return [azimuthLabel(azimuthDeg), dipLabel(dipDeg), depth].filter(Boolean).join(' · ');
 }

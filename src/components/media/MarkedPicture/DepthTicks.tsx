@@ -4,15 +4,15 @@ import { G, Path } from 'react-native-svg';
 import { inkColors, palette } from '@/assets/theme';
 import { outlinesTray, spotInTray } from '@/geology/intervals/coreBoxes/trayFrame';
 import { trayRows } from '@/geology/intervals/coreBoxes/trayRows';
+import type { CoreBoxFields } from '@/records/kinds/coreBox';
 import type { Spot, TrayFrame } from '@/records/kinds/media';
-import type { CoreBox } from '@/records/register';
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 import { fromMetres, type LengthUnit } from '@/util/units';
 
 import { Lettering } from './Lettering';
 
 interface Props {
-  box: CoreBox;
+  box: CoreBoxFields;
   tray: TrayFrame;
   /** A hundredth of the picture's width. */
   em: number;

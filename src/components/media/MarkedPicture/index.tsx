@@ -8,6 +8,7 @@ import { Icon } from '@/components/controls/Icon';
 import { useMediaUri } from '@/hooks/project/useMediaUri';
 import { useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
+import type { CoreBoxFields } from '@/records/kinds/coreBox';
 import { type MediaFields, pictureSize } from '@/records/kinds/media';
 
 import { DepthTicks } from './DepthTicks';
@@ -19,6 +20,8 @@ interface Props {
   thumbnail?: boolean;
   /** Loads every pixel, for zooming. */
   sharp?: boolean;
+  /** A core box as its open form has it, for the ticks. */
+  unsavedBox?: CoreBoxFields;
   /** Laid exactly over the picture. `scale` is screen points per picture pixel. */
   overlay?: (scale: number) => ReactNode;
 }
@@ -29,9 +32,10 @@ function gridPath(width: number, height: number): string {
 }
 
 /** A photo or sketch with its marks, as large as fits its parent. A core box's photo has depth ticks. */
-export function MarkedPicture({ media, thumbnail, sharp, overlay }: Props): ReactElement {
+export function MarkedPicture({ media, thumbnail, sharp, unsavedBox, overlay }: Props): ReactElement {
   const { uri, failure } = useMediaUri(media.file, thumbnail ? 'thumbnail' : 'original');
-  const box = useRecord('coreBox', media.ownerId);
+  const savedBox = useRecord('coreBox', media.ownerId);
+  const box = unsavedBox ?? savedBox;
   const { lengthUnit: unit } = useSettings();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const { width, height } = pictureSize(media);

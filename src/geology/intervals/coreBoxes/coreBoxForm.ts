@@ -2,8 +2,9 @@ import { type CoreBoxFields } from '@/records/kinds/coreBox';
 import type { Findings, FormRules } from '@/util/formRules';
 import type { LengthUnit } from '@/util/units';
 import { depthFindings, depthValues, onKnownDepths } from '../intervalForm';
-import { intervalLabel } from '../intervals';
+import { type Interval, intervalLabel } from '../intervals';
 import { nextInterval } from '../nextInterval';
+import { noRunSlip } from '../slips';
 import { MOST_ROWS } from './trayRows';
 
 type CoreBoxValues = Record<'number' | 'from' | 'to' | 'rows', string>;
@@ -26,6 +27,7 @@ export function coreBoxRules(
   others: readonly CoreBoxFields[],
   totalDepthM: number | null,
   unit: LengthUnit,
+  runs: readonly Interval[] = [],
 ): FormRules<CoreBoxFields, CoreBoxValues> {
   return {
     toValues: (box) => ({
@@ -44,12 +46,14 @@ export function coreBoxRules(
         whole: true,
       }),
     }),
-    exact: (box, typing) => onKnownDepths(box, typing, others, totalDepthM, unit),
+    exact: (box, typing) => onKnownDepths(box, typing, [...others, ...runs], totalDepthM, unit),
     check: (box) => {
       const findings: Findings<CoreBoxValues> = depthFindings(box, others, totalDepthM, 'box', unit);
       const namesake = others.find(({ number }) => number === box.number);
       if (namesake)
         findings.errors.number = `Box ${box.number} already holds ${intervalLabel(namesake, unit)}`;
+      const slip = noRunSlip(box, runs, unit);
+      if (slip) findings.warnings.to = slip;
       return findings;
     },
   };

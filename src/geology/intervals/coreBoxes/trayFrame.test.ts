@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { blankMedia, mediaSchema } from '@/records/kinds/media';
-import { nearestCorner, outlinesTray, spotInTray, turned, withCornerAt } from './trayFrame';
+import { nearestCorner, outlinesTray, spotInTray, trayRules, turned, withCornerAt } from './trayFrame';
 
 const LEVEL = [
   [100, 200],
@@ -44,4 +44,11 @@ test('a corner moves, unless that would fold the outline', () => {
 test('a photo stored with no tray is read unchanged', () => {
   const photo = blankMedia('box', 'photo', '2026-03-09T00:00:00.000Z');
   expect(mediaSchema.parse(photo)).toStrictEqual(photo);
+});
+
+test('a retake starts from how full the last row was', () => {
+  const retake = blankMedia('box', 'photo', '2026-03-09T10:00:00Z');
+  const earlier = { ...retake, tray: { corners: LEVEL, lastRowPct: 40 } };
+  expect(trayRules(retake, [retake, earlier]).toValues(retake).lastRowPct).toBe('40');
+  expect(trayRules(retake, [retake]).toValues(retake).lastRowPct).toBe('100');
 });

@@ -54,11 +54,15 @@ interface TrayValues {
   lastRowPct: string;
 }
 
-export function trayRules(photo: MediaFields): FormRules<MediaFields, TrayValues> {
+/** A retake starts from how full the last row was in the box's other photos, which come newest first. */
+export function trayRules(
+  photo: MediaFields,
+  others: readonly MediaFields[] = [],
+): FormRules<MediaFields, TrayValues> {
   return {
     toValues: ({ tray }) => ({
       corners: tray?.corners ?? null,
-      lastRowPct: numberText(tray?.lastRowPct ?? 100),
+      lastRowPct: numberText((tray ?? others.find((other) => other.tray)?.tray)?.lastRowPct ?? 100),
     }),
     parse({ corners }, read) {
       const lastRowPct = read.requiredNumber('lastRowPct', 'Type 100 for a full row', { min: 1, max: 100 });

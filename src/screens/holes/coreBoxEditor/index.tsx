@@ -9,6 +9,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { MarkedPicture } from '@/components/media/MarkedPicture';
 import { MediaStrip } from '@/components/media/MediaStrip';
+import { useOwnerReady } from '@/components/media/MediaStrip/useOwnerReady';
 import { IntervalFields } from '@/components/records/IntervalFields';
 import { coreBoxRules, nextCoreBox } from '@/geology/intervals/coreBoxes/coreBoxForm';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
@@ -21,6 +22,7 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
   const { holeId, boxId } = route.params;
   const hole = useRecord('hole', holeId);
   const boxes = useChildren('coreBox', holeId);
+  const runs = useChildren('run', holeId);
   const { lengthUnit: unit } = useSettings();
   const totalDepthM = hole?.totalDepthM ?? null;
   const form = useRecordForm({
@@ -33,9 +35,13 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
         boxes.filter(({ id }) => id !== saved?.id),
         totalDepthM,
         unit,
+        runs,
       ),
   });
   const photo = newestFirst(useChildren('media', form.recordId)).at(0);
+  // Other screens draw the ticks from the saved box, so a changed box is saved first, like a new one.
+  const owner = { ...form, record: form.unsaved ? undefined : form.record };
+  const whenSaved = useOwnerReady(owner);
 
   return (
     <FormScreen
@@ -56,9 +62,9 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
         <Tappable
           aria-label="Open the photo"
           style={{ aspectRatio: (photo.widthPx || 1) / (photo.heightPx || 1) }}
-          onPress={() => navigation.navigate('MediaViewer', { mediaId: photo.id })}
+          onPress={() => whenSaved(() => navigation.navigate('MediaViewer', { mediaId: photo.id }))}
         >
-          <MarkedPicture media={photo} />
+          <MarkedPicture media={photo} unsavedBox={form.fields} />
         </Tappable>
       )}
       {photo && !photo.tray && (
@@ -67,11 +73,11 @@ export function CoreBoxEditorScreen({ route, navigation }: ScreenProps<'CoreBoxE
           message="This photo has no depth ticks yet."
           action={{
             label: 'Place ticks',
-            onPress: () => navigation.navigate('TrayEditor', { mediaId: photo.id }),
+            onPress: () => whenSaved(() => navigation.navigate('TrayEditor', { mediaId: photo.id })),
           }}
         />
       )}
-      <MediaStrip ownerId={form.recordId} form={form} types={['photo']} />
+      <MediaStrip ownerId={form.recordId} form={owner} types={['photo']} />
     </FormScreen>
   );
 }

@@ -11,9 +11,9 @@ import { MarkedPicture } from '@/components/media/MarkedPicture';
 import { middleCorners, trayRules, turned } from '@/geology/intervals/coreBoxes/trayFrame';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useOwnerTitle } from '@/hooks/project/useOwnerTitle';
-import { useRecord } from '@/hooks/project/useProject';
+import { useChildren, useRecord } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
-import { pictureSize } from '@/records/kinds/media';
+import { newestFirst, pictureSize } from '@/records/kinds/media';
 import { fieldsOf, type Media } from '@/records/register';
 
 import { CornerHandles } from './components/CornerHandles';
@@ -31,11 +31,12 @@ export function TrayEditorScreen({ route, navigation }: ScreenProps<'TrayEditor'
 }
 
 function TrayForm({ photo, onBack }: { photo: Media; onBack: () => void }): ReactElement {
+  const photos = newestFirst(useChildren('media', photo.ownerId));
   const form = useRecordForm({
     kind: 'media',
     recordId: photo.id,
     blank: () => fieldsOf(photo),
-    rules: () => trayRules(fieldsOf(photo)),
+    rules: () => trayRules(fieldsOf(photo), photos),
   });
   const { corners } = form.values;
   const picture = pictureSize(photo);

@@ -8,7 +8,12 @@ import { NumberField } from '@/components/form/NumberField';
 import { Segmented } from '@/components/form/Segmented';
 import { TextField } from '@/components/form/TextField';
 import { HEMISPHERES, SYSTEMS } from '@/components/records/PositionFields/choices';
-import { projectFormRules, type ProjectValues } from '@/geology/project/projectForm';
+import {
+  projectFormRules,
+  type ProjectValues,
+  withSystem,
+  zoneSpanLabel,
+} from '@/geology/project/projectForm';
 import { useLeaveGuard } from '@/hooks/form/useLeaveGuard';
 import { useWorkspace } from '@/hooks/project/useWorkspace';
 import type { ProjectListScreenProps } from '@/navigation/routes';
@@ -61,6 +66,7 @@ function ProjectForm({ title, start, store, onBack }: FormProps): ReactElement {
   const saving = useRef(false);
   const leave = useLeaveGuard(!sameContent(values, rules.toValues(start)));
   const reading = readForm(rules, start, values, 'm');
+  const { zone } = reading.fields;
   const errors = tried ? reading.errors : {};
   const set = (patch: Partial<ProjectValues>): void => setValues({ ...values, ...patch });
 
@@ -100,12 +106,16 @@ function ProjectForm({ title, start, store, onBack }: FormProps): ReactElement {
         hint="For typing, display and export. Changing it later moves nothing."
         options={SYSTEMS}
         value={values.crs}
-        onChange={(crs) => set({ crs })}
+        onChange={(crs) => setValues(withSystem(values, crs, start))}
       />
       {values.crs !== 'WGS84' && (
         <NumberField
           label="Zone"
-          hint="Leave it blank and each position takes its own zone."
+          hint={
+            zone === null
+              ? 'Leave it blank and each position takes its own zone.'
+              : `Covers ${zoneSpanLabel(values.crs, zone)}`
+          }
           value={values.zone}
           onChangeText={(zone) => set({ zone })}
           error={errors.zone}

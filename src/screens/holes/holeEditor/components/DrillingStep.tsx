@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { Detail } from '@/components/controls/Detail';
-import { FieldRow } from '@/components/controls/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
 import { Segmented } from '@/components/form/Segmented';
+import { DipFields } from '@/components/records/DipFields';
 import type { HoleValues } from '@/geology/holes/holeForm';
 import { toeLabel, toeOffset } from '@/geology/holes/holeGeometry';
 import type { RecordForm } from '@/hooks/form/useRecordForm';
+import { useChildren } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
-
-const POINTING = [
-  { value: 'down', label: 'Down' },
-  { value: 'up', label: 'Up' },
-] as const;
 
 const CORE_LINES = [
   { value: 'bottom', label: 'Bottom of hole' },
@@ -21,7 +17,7 @@ const CORE_LINES = [
 
 export function DrillingStep({ form }: { form: RecordForm<'hole', HoleValues> }): ReactElement {
   const { lengthUnit } = useSettings();
-  const toe = toeOffset(form.fields);
+  const toe = toeOffset(form.fields, useChildren('surveyStation', form.recordId));
   return (
     <>
       <NumberField
@@ -30,15 +26,7 @@ export function DrillingStep({ form }: { form: RecordForm<'hole', HoleValues> })
         hint="From true north. Blank if unknown"
         {...form.field('azimuth')}
       />
-      <FieldRow>
-        <NumberField label="Dip" unit="°" hint="90 is vertical" {...form.field('dip')} />
-        <Segmented
-          label="Drilled"
-          options={POINTING}
-          value={form.values.pointing}
-          onChange={(pointing) => form.set({ pointing })}
-        />
-      </FieldRow>
+      <DipFields form={form} />
       <NumberField
         label="Total depth"
         unit={lengthUnit}
