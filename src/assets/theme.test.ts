@@ -1,17 +1,6 @@
-import { palette, raisedPalette } from './theme';
+import { contrast, leastDifference, VISIONS } from '@test/support/colorVision';
 
-// WCAG 2 relative luminance and contrast ratio.
-function luminance(hex) {
-  const [r, g, b] = [1, 3, 5]
-    .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
-    .map((part) => (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * r + 0.7152 * g + 0.0722 * b;
-}
-
-function contrast(a, b) {
-  const [dark, light] = [luminance(a), luminance(b)].sort((x, y) => x - y);
-  return (light + 0.05) / (dark + 0.05);
-}
+import { mapColors, NO_VALUE_COLOR, palette, previewGrounds, raisedPalette, valueColors } from './theme';
 
 const TEXT_TONES = ['text', 'label', 'hint', 'sheetText', 'accent', 'warning', 'error'];
 
@@ -29,4 +18,30 @@ it.each([
 it('button labels have a contrast of 4.5', () => {
   expect(contrast(palette.onAccent, palette.accent)).toBeGreaterThanOrEqual(4.5);
   expect(contrast(palette.text, palette.destructive)).toBeGreaterThanOrEqual(4.5);
+});
+
+describe('the colours of values', () => {
+  const colors = [...Object.values(valueColors), NO_VALUE_COLOR];
+  const OKABE_ITO = ['#E69F00', '#56B4E9', '#009E73', '#F0E442', '#0072B2', '#D55E00', '#CC79A7'];
+
+  it.each(VISIONS)(
+    'stay further apart in %s vision than Okabe and Ito’s seven do at their worst',
+    (vision) => {
+      const worst = Math.min(...VISIONS.map((each) => leastDifference(OKABE_ITO, each)));
+      expect(leastDifference(colors, vision)).toBeGreaterThan(worst);
+    },
+  );
+
+  it('are judged by a simulation that does confuse red with green, and blue with teal', () => {
+    expect(leastDifference(['#D2691E', '#6B9E1F'], 'normal')).toBeGreaterThan(15);
+    expect(leastDifference(['#D2691E', '#6B9E1F'], 'deutan')).toBeLessThan(4);
+    expect(leastDifference(['#3C9BF0', '#00B0A8'], 'normal')).toBeGreaterThan(12);
+    expect(leastDifference(['#3C9BF0', '#00B0A8'], 'tritan')).toBeLessThan(4);
+  });
+
+  it('stand out from their casing, which stands out from red soil, sand and snow', () => {
+    for (const ground of [...previewGrounds.slice(2), '#FFFFFF'])
+      expect(contrast(mapColors.casing, ground)).toBeGreaterThan(3);
+    expect(colors.filter((color) => contrast(color, mapColors.casing) < 3)).toEqual([]);
+  });
 });

@@ -83,13 +83,36 @@ export const markerColors = {
 /** The plain map, scrub, red soil and pale sand, behind a marker style's preview. */
 export const previewGrounds = [palette.cardMuted, '#44573A', '#A2603C', '#DDD0B4'] as const;
 
+/**
+ * For codes and other values, on the map and in the strip log. Any two stay apart for colour-blind eyes,
+ * and each stands out from the map's dark casing.
+ */
+export const valueColors = {
+  pink: '#DFA5DB',
+  red: '#FF3E0E',
+  orange: '#FF9B00',
+  yellow: '#FFE200',
+  cream: '#FFFFC9',
+  brown: '#865D52',
+  green: '#00971C',
+  lime: '#ABE299',
+  teal: '#00C888',
+  cyan: '#55F7FF',
+  blue: '#7B8FFC',
+  indigo: '#6248F1',
+  purple: '#BB13A6',
+} as const;
+
+/** For what has no value, or was not logged. */
+export const NO_VALUE_COLOR = '#928C95';
+
 /** Always shown beside the class's name or the RQD itself. */
 export const rqdColors = {
-  veryPoor: '#FF6B6B',
-  poor: '#FFA500',
-  fair: '#F2D84B',
-  good: '#36B97C',
-  excellent: '#25A0E2',
+  veryPoor: valueColors.red,
+  poor: valueColors.orange,
+  fair: valueColors.yellow,
+  good: valueColors.teal,
+  excellent: valueColors.blue,
 } as const;
 
 export type Tone = keyof typeof palette;
