@@ -4,6 +4,7 @@ const { rmSync } = require('node:fs');
 const path = require('node:path');
 
 const { inRoot, installIfNeeded, run, runTool } = require('./support/commands');
+const { phoneBuildProblem, WITHOUT_MAP } = require('./support/phoneBuild');
 const { serve } = require('./support/server');
 const { buildWeb, DIST } = require('./support/webBuild');
 
@@ -49,10 +50,24 @@ function lint() {
   runTool('typescript', ['--noEmit']);
 }
 
-/** The phone bundles catch imports that only a browser accepts. */
+/** The phone bundles catch imports that only a browser accepts, and Hermes's compiler the syntax that it lacks. */
 function bundlePhones() {
   const platforms = ['--platform', 'android', '--platform', 'ios'];
-  runTool('expo', ['export', ...platforms, '--no-bytecode', '--output-dir', inRoot('.cache/phone-bundles')]);
+  // The compiler is not built for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  runTool('expo', ['export', ...platforms, ...bytecode, '--output-dir', inRoot('.cache/phone-bundles')]);
+}
+
+function buildForPhone(command, args) {
+  // The files that Expo will read for a release build.
+  const systemEnv = { ...process.env };
+  require('@expo/env').loadProjectEnv(inRoot(), { mode: 'production', silent: true, systemEnv });
+  const problem = phoneBuildProblem(args, systemEnv.EXPO_PUBLIC_MAPBOX_TOKEN);
+  if (problem) {
+    console.error(problem);
+    process.exit(1);
+  }
+  runTool('expo', [...command, ...args.filter((arg) => arg !== WITHOUT_MAP)]);
 }
 
 function test() {
@@ -103,8 +118,8 @@ const TASKS = {
   'build:web': buildWeb,
   'bundle:phones': bundlePhones,
   // Release builds: a debug build loads its code from this computer, so it would not start in the field.
-  android: (args) => runTool('expo', ['run:android', '--variant', 'release', ...args]),
-  ios: (args) => runTool('expo', ['run:ios', '--configuration', 'Release', ...args]),
+  android: (args) => buildForPhone(['run:android', '--variant', 'release'], args),
+  ios: (args) => buildForPhone(['run:ios', '--configuration', 'Release'], args),
   tables: (args) => runTypeScript('scripts/tables.ts', args),
   fixtures: () => runTypeScript('scripts/formatFixtures.ts', [inRoot('test/fixtures')]),
   icons: () => runTypeScript('scripts/icons.ts', [inRoot('src/assets/images')]),

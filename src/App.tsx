@@ -11,7 +11,9 @@ import { DoubleTapShield } from '@/components/controls/DoubleTapShield';
 import { NoticeHost } from '@/components/controls/NoticeHost';
 import { QuestionHost } from '@/components/controls/QuestionHost';
 import { UnderHeaderContext } from '@/components/controls/Screen';
+import { KeepScreenOn } from '@/components/controls/ScreenStaysOn';
 import { RecordingStrip } from '@/components/records/RecordingStrip';
+import { KeyboardProvider } from '@/device/screen/keyboard';
 import { useImageryDownloads } from '@/hooks/map/useImagery';
 import { ProjectContext } from '@/hooks/project/useProject';
 import { WorkspaceContext } from '@/hooks/project/useWorkspace';
@@ -42,13 +44,15 @@ export function App(): ReactElement {
   return (
     <GestureHandlerRootView style={styles.app}>
       <SafeAreaProvider>
-        <Provider store={store}>
-          {workspace ? (
-            <RunningApp workspace={workspace} />
-          ) : (
-            <AppTheme>{obstacle && <StartupMessage message={obstacle} />}</AppTheme>
-          )}
-        </Provider>
+        <KeyboardProvider>
+          <Provider store={store}>
+            {workspace ? (
+              <RunningApp workspace={workspace} />
+            ) : (
+              <AppTheme>{obstacle && <StartupMessage message={obstacle} />}</AppTheme>
+            )}
+          </Provider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -56,7 +60,7 @@ export function App(): ReactElement {
 
 function RunningApp({ workspace }: { workspace: Workspace }): ReactElement {
   const project = useSyncExternalStore(workspace.subscribe, () => workspace.project);
-  useImageryDownloads();
+  const downloading = useImageryDownloads();
   return (
     <WorkspaceContext value={workspace}>
       <ProjectContext value={project}>
@@ -69,6 +73,7 @@ function RunningApp({ workspace }: { workspace: Workspace }): ReactElement {
           </UnderHeaderContext>
           <QuestionHost />
         </AppTheme>
+        {downloading && <KeepScreenOn />}
         <NoticeHost />
         <DoubleTapShield />
       </ProjectContext>

@@ -1,6 +1,7 @@
 // Joins the recorder to the GPS. It lives outside React, so that no change of screen can stop it.
 import { type Fix, MAX_FIX_AGE_MS } from '@/coordinates/fix';
 import { gpsState, type GpsState, watchGps } from '@/device/sensors/location';
+import { hasLocationAccess } from '@/device/sensors/locationAccess';
 import { startScreenOffFixes, stopScreenOffFixes } from '@/device/sensors/screenOffFixes';
 import { TrackRecorder } from '@/mapping/tracks/trackRecorder';
 import { failureText } from '@/storage/files/failure';
@@ -26,25 +27,30 @@ async function onScreenOffFixes(fixes: Fix[]): Promise<void> {
 }
 
 function listenToGps(): () => void {
-  let askedForScreenOff = false;
+  let [serviceStarted, warned] = [false, false];
+  function startService(): void {
+    if (serviceStarted) return;
+    serviceStarted = true;
+    startScreenOffFixes(onScreenOffFixes).catch(() => {
+      if (!warned) notify.failed('This phone may not record with the screen off. Keep the app open.');
+      [warned, serviceStarted] = [true, false];
+    });
+  }
   function onGps({ fix, problem }: GpsState): void {
     if (!fix || problem) return;
     if (Date.now() - fix.timeMs <= MAX_FIX_AGE_MS) void offer(fix);
-    // A fix proves the permission, without which the service refuses to start.
-    if (askedForScreenOff) return;
-    askedForScreenOff = true;
-    startScreenOffFixes(onScreenOffFixes).catch(() => {
-      if (!warned) notify.failed('This phone may not record with the screen off. Keep the app open.');
-      [warned, askedForScreenOff] = [true, false];
-    });
+    // Again, if it failed while location was off.
+    startService();
   }
-  let warned = false;
+  // At once: the phone may be in a pocket before the first fix, and the service starts only in the open app.
+  startService();
   onGps(gpsState());
   return watchGps(onGps);
 }
 
 export async function startTrack(project: OpenProject): Promise<void> {
   try {
+    if (!(await hasLocationAccess(true))) throw new Error('Allow precise location in the phone’s settings.');
     if (await trackRecorder.start(project)) stopWatching = listenToGps();
   } catch (cause) {
     notify.failed(`The track did not start. ${failureText(cause)}`);

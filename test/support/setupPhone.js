@@ -12,3 +12,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+// These have no such mock. The stand-ins follow the libraries' native source.
+jest.mock('expo-location', () => require('./phone/location').expoLocation);
+jest.mock('expo-file-system/legacy', () => {
+  const { File } = require('expo-file-system');
+  return {
+    copyAsync: jest.fn(async ({ from, to }) => new File(to).write(await new File(from).bytes())),
+    getFreeDiskStorageAsync: jest.fn(async () => 400e6),
+  };
+});

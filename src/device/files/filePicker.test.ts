@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { readArchive } from '@/exchange/archive/readArchive';
@@ -8,7 +9,7 @@ import { pickFile } from './filePicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('./randomId', () => ({ randomId: () => 'id' }));
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => (Platform.OS = 'ios'));
 
 function userPicks(name, bytes) {
   const copy = new File(Paths.cache, 'picked-copy');
@@ -33,7 +34,7 @@ test('a file is read in ranges, in any order, up to its end', async () => {
 });
 
 test('on Android the app makes the copy, and never removes the user’s own file', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
+  Platform.OS = 'android';
   const own = userPicks('pit.zip', [1, 2, 3]);
   const file = await pickFile();
   expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
@@ -42,13 +43,24 @@ test('on Android the app makes the copy, and never removes the user’s own file
   expect([own.exists, new File(Paths.cache, 'picked-id').exists]).toEqual([true, false]);
 });
 
+test('on Android a file that its provider streams, with no size, arrives whole', async () => {
+  Platform.OS = 'android';
+  userPicks('pit.zip', [1, 2, 3]);
+  // As expo-file-system's own copy treats a pipe.
+  const copy = jest.spyOn(File.prototype, 'copy').mockImplementation(async (to) => to.write(''));
+  const file = await pickFile();
+  expect([...(await file.read(0, file.size))]).toEqual([1, 2, 3]);
+  file.release();
+  copy.mockRestore();
+});
+
 describe('while Android copies a large file', () => {
   async function halfCopied() {
-    jest.replaceProperty(Platform, 'OS', 'android');
+    Platform.OS = 'android';
     getDocumentAsync.mockResolvedValue({ assets: [{ name: 'pit.zip', uri: 'file:///pit.zip', size: 4 }] });
     const copy = new File(Paths.cache, 'picked-id');
     const ends = {};
-    jest.spyOn(File.prototype, 'copy').mockImplementation(() => {
+    copyAsync.mockImplementationOnce(() => {
       copy.write(new Uint8Array(2));
       return new Promise((finish, fail) => Object.assign(ends, { finish, fail }));
     });

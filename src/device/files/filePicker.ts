@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { ByteSource } from '@/storage/media/projectFiles';
@@ -33,7 +34,8 @@ function beingCopied(
   const copy = new File(Paths.cache, `picked-${randomId()}`);
   const discard = (): void => void (copy.exists && copy.delete());
   let whole: PickedFile | undefined;
-  const copying = new File(uri).copy(copy).then(() => (whole = openCopy(copy.uri, name)));
+  // `File.copy` trusts the source's size, which is 0 where a provider streams. This reads to the end.
+  const copying = copyAsync({ from: uri, to: copy.uri }).then(() => (whole = openCopy(copy.uri, name)));
   void copying.catch(discard);
   return {
     name,

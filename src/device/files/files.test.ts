@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { writeChunks, writeFile } from '@/storage/files/fileStore';
 import { pointFields } from '@test/support/fields';
 import { memoryProject, memoryLibrary } from '@test/support/projects';
@@ -38,4 +40,11 @@ test('a file moves into a new folder, and a folder goes with all in it', async (
 test('what is missing has no size, lists as empty, and can be removed', async () => {
   expect([await files.sizeOf('none'), await files.list('none')]).toEqual([null, []]);
   await expect(files.remove('none')).resolves.toBeUndefined();
+});
+
+test('on Android, free space is what an app may use', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  // The stand-ins have 500 MB of free blocks, of which 400 MB are available.
+  expect(await files.freeBytes()).toBe(400e6);
+  platform.restore();
 });

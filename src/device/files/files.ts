@@ -1,5 +1,7 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import type { FileStore, FileWriter, WriteMode } from '@/storage/files/fileStore';
 
@@ -60,8 +62,9 @@ export const deviceFiles: FileStore = {
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
   },
 
-  // Null where iOS cannot tell.
-  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+  // On Android `availableDiskSpace` counts blocks that an app cannot use. It is null where iOS cannot tell.
+  freeBytes: async () =>
+    Platform.OS === 'android' ? getFreeDiskStorageAsync() : (Paths.availableDiskSpace ?? Infinity),
 
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
 

@@ -101,7 +101,8 @@ let unpacking: Promise<string> | undefined;
 
 async function prepare(token: string): Promise<string> {
   await Mapbox.setAccessToken(token);
-  Mapbox.setTelemetryEnabled(false);
+  // Only once: on Android each call builds a native map that is never destroyed.
+  if (!unpacking) Mapbox.setTelemetryEnabled(false);
   // On a full disk the labels are lost, but not the map.
   unpacking ??= unpackGlyphs().catch(() => 'file:///{fontstack}-{range}.pbf');
   return JSON.stringify(bareStyle(await unpacking));

@@ -3,6 +3,7 @@ import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { askForCamera, askForMicrophone, interruptedPick, pickMedia } from './capture';
 import { shrunkPicture } from './shrunkPicture';
@@ -31,6 +32,22 @@ test('the picker gives a file, or nothing if the user backs out', async () => {
     'images',
     'videos',
   ]);
+});
+
+test('on Android a HEIC photo becomes a JPEG, and a JPEG stays as it is', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const jpeg = { uri: 'file:///cache/converted.jpg', width: 3, height: 4 };
+  const saveAsync = jest.fn(async () => jpeg);
+  ImageManipulator.manipulate = () => ({
+    renderAsync: async () => ({ saveAsync, release() {} }),
+    release() {},
+  });
+  launchImageLibraryAsync
+    .mockResolvedValueOnce({ assets: [{ ...asset, uri: 'file:///cache/a.jpeg', mimeType: 'image/heic' }] })
+    .mockResolvedValueOnce({ assets: [{ ...asset, mimeType: 'image/jpeg' }] });
+  expect([await pickMedia('photo'), await pickMedia('photo')]).toEqual([jpeg, asset]);
+  expect(saveAsync.mock.calls).toEqual([[expect.objectContaining({ format: 'jpeg' })]]);
+  platform.restore();
 });
 
 test('a picked file that is no picture is refused', async () => {

@@ -1,5 +1,6 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
+import { ImageManipulator } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -7,6 +8,8 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
+
+import { savedAsJpeg } from './savedAsJpeg';
 
 /** A temporary file that is not yet in the project. */
 export interface Capture {
@@ -28,13 +31,19 @@ const granted = (asking: Promise<{ granted: boolean }>): Promise<boolean> =>
 export const askForCamera = (): Promise<boolean> => granted(Camera.requestCameraPermissionsAsync());
 export const askForMicrophone = (): Promise<boolean> => granted(requestRecordingPermissionsAsync());
 
-function captureOf({ assets }: ImagePickerResult): Capture | null {
-  return assets ? { uri: assets[0].uri, width: assets[0].width, height: assets[0].height } : null;
+/** Android's picker copies HEIC and the like as they are, under a .jpeg name, and desktops cannot open them. */
+const UNCOMMON_PICTURE = /^image\/(?!jpe?g$|png$)/;
+
+async function captureOf({ assets }: ImagePickerResult): Promise<Capture | null> {
+  if (!assets) return null;
+  const [{ uri, width, height, mimeType = '' }] = assets;
+  const converts = Platform.OS === 'android' && width > 0 && UNCOMMON_PICTURE.test(mimeType);
+  return converts ? savedAsJpeg(ImageManipulator.manipulate(uri), 0.9) : { uri, width, height };
 }
 
 /** Null if the user backs out. */
 export async function pickMedia(type: 'photo' | 'video'): Promise<Capture | null> {
-  const picked = captureOf(
+  const picked = await captureOf(
     await launchImageLibraryAsync({
       mediaTypes: type === 'photo' ? 'images' : 'videos',
       // An iPhone's HEIC would not open on every device that the project reaches.

@@ -1,16 +1,11 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator } from 'expo-image-manipulator';
 
 import { openCaptured } from './capturedFile';
+import { savedAsJpeg } from './savedAsJpeg';
 
 /** A small JPEG of a picture. */
 export async function shrunkPicture(uri: string, width: number): Promise<Uint8Array> {
-  const context = ImageManipulator.manipulate(uri).resize({ width });
-  const image = await context.renderAsync();
-  try {
-    const file = await openCaptured((await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7 })).uri);
-    return await file.read(0, file.size).finally(file.release);
-  } finally {
-    image.release();
-    context.release();
-  }
+  const small = await savedAsJpeg(ImageManipulator.manipulate(uri).resize({ width }), 0.7);
+  const file = await openCaptured(small.uri);
+  return file.read(0, file.size).finally(file.release);
 }

@@ -1,27 +1,10 @@
-// The library's own JavaScript runs; only its native module is a stand-in.
-import { AppState, DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-const native = {
-  setConfiguration: jest.fn(),
-  getCurrentPosition: jest.fn(),
-  startObserving: jest.fn(),
-  stopObserving: jest.fn(),
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-};
-NativeModules.RNCGeolocation = native;
+import { location, receiver, resetLocation, sendFix, sendGpsError } from '@test/support/phone/location';
+
 const { gpsState, retryGps, watchGps } = require('./location');
 
-const FINE = 'android.permission.ACCESS_FINE_LOCATION';
-const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
-
-const failure = (code) => ({ code, PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 });
-const settle = () => new Promise((resolve) => setTimeout(resolve));
-const sendFix = (coords = {}) =>
-  DeviceEventEmitter.emit('geolocationDidChange', {
-    coords: { latitude: -30.75, longitude: 121.47, accuracy: 4, altitude: 380, ...coords },
-    timestamp: 5000,
-  });
+const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 let stops;
 let changeAppState;
@@ -36,34 +19,81 @@ async function listen() {
 
 beforeEach(() => {
   stops = [];
+  jest.useFakeTimers();
   jest.clearAllMocks();
-  native.getCurrentPosition.mockImplementation((_options, _success, fail) => fail(failure(3)));
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, handler) => {
+  resetLocation();
+  AppState.addEventListener.mockImplementation((_event, handler) => {
     changeAppState = handler;
     return { remove: jest.fn() };
   });
 });
 
-afterEach(() => {
-  stops.forEach((stop) => stop());
-  jest.restoreAllMocks();
+afterEach(() => stops.forEach((stop) => stop()));
+
+describe.each(['ios', 'android'])('on %s', (platform) => {
+  beforeEach(() => (Platform.OS = platform));
+
+  test.each(['denied', 'approximate'])('%s location is a refusal, and starts no watch', async (answer) => {
+    location.answer = answer;
+    await listen();
+    expect(gpsState()).toEqual({ fix: null, problem: 'denied' });
+    expect(receiver.startObserving).not.toHaveBeenCalled();
+  });
+
+  test('coming back to the app picks up a new permission, and never prompts', async () => {
+    location.answer = 'denied';
+    await listen();
+    changeAppState('active');
+    await settle();
+    expect(gpsState().problem).toBe('denied');
+
+    location.permission = 'precise';
+    changeAppState('active');
+    await settle();
+    sendFix();
+    expect(gpsState()).toMatchObject({ fix: { lon: 121.47 }, problem: null });
+    expect(location.prompts).toBe(1);
+  });
+
+  test('location that is switched on later, with the app in view, gives fixes', async () => {
+    location.switchedOn = false;
+    await listen();
+    await settle(10_000);
+    expect(gpsState()).toEqual({ fix: null, problem: 'unavailable' });
+    location.switchedOn = true;
+    await settle(3000);
+    sendFix();
+    expect(gpsState()).toMatchObject({ fix: { lat: -30.75 }, problem: null });
+  });
+
+  test('a listener that leaves leaves no watch running, nor a retry', async () => {
+    watchGps(jest.fn())();
+    await settle();
+    expect(receiver.startObserving).not.toHaveBeenCalled();
+    location.switchedOn = false;
+    (await listen()).stop();
+    await settle(10_000);
+    expect(receiver.startObserving).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('on iOS', () => {
+  beforeEach(() => (Platform.OS = 'ios'));
+
   test('listeners share one precise watch, which ends with the last of them', async () => {
     const [map, editor] = [await listen(), await listen()];
-    sendFix();
+    sendFix({ altitude: 380 }, 5000);
     const fix = { lat: -30.75, lon: 121.47, accuracyM: 4, elevM: 380, timeMs: 5000 };
     expect(map.listener).toHaveBeenLastCalledWith({ fix, problem: null });
     expect(editor.listener).toHaveBeenLastCalledWith({ fix, problem: null });
-    expect(native.startObserving.mock.calls).toEqual([
+    expect(receiver.startObserving.mock.calls).toEqual([
       [expect.objectContaining({ enableHighAccuracy: true, distanceFilter: 0 })],
     ]);
 
     map.stop();
-    expect(native.stopObserving).not.toHaveBeenCalled();
+    expect(receiver.stopObserving).not.toHaveBeenCalled();
     editor.stop();
-    expect(native.stopObserving).toHaveBeenCalledTimes(1);
+    expect(receiver.stopObserving).toHaveBeenCalledTimes(1);
     expect(gpsState().fix).toBeNull();
   });
 
@@ -80,65 +110,41 @@ describe('on iOS', () => {
   test('a lost signal keeps the last fix, and a refusal drops it', async () => {
     await listen();
     sendFix();
-    DeviceEventEmitter.emit('geolocationError', failure(2));
+    sendGpsError(2);
     expect(gpsState()).toMatchObject({ fix: { lat: -30.75 }, problem: 'unavailable' });
-    DeviceEventEmitter.emit('geolocationError', failure(1));
+    sendGpsError(1);
     expect(gpsState()).toEqual({ fix: null, problem: 'denied' });
-  });
-
-  test('an earlier refusal is reported, though the watch would stay silent', async () => {
-    native.getCurrentPosition.mockImplementation((_options, _success, fail) => fail(failure(1)));
-    await listen();
-    expect(gpsState().problem).toBe('denied');
-  });
-
-  test('a listener that leaves at once leaves no watch running', async () => {
-    watchGps(jest.fn())();
-    await settle();
-    expect(native.startObserving).not.toHaveBeenCalled();
   });
 });
 
 describe('on Android', () => {
-  let check;
-  let ask;
-
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    check = jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
-    ask = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({ [FINE]: 'granted' });
-  });
+  beforeEach(() => (Platform.OS = 'android'));
 
   test('a fix is timed by the phone, and a missing altitude is blank', async () => {
     await listen();
-    jest.spyOn(Date, 'now').mockReturnValue(900_000);
-    sendFix({ altitude: 0, accuracy: 10.100000381 });
+    jest.setSystemTime(900_000);
+    sendFix({ altitude: 0, accuracy: 10.100000381 }, 5000);
     expect(gpsState().fix).toMatchObject({ elevM: null, accuracyM: 10.1, timeMs: 900_000 });
   });
 
-  test('approximate location counts as a refusal, and trying again asks again', async () => {
-    ask.mockResolvedValueOnce({ [FINE]: 'denied', [COARSE]: 'granted' });
+  // The expected heights are PROJ's.
+  test.each([
+    [-30.75, 121.47, 422.9],
+    [55.7558, 37.6173, 385.5],
+    [10, 78, 495.4],
+  ])('400 m above the ellipsoid at %d, %d is %d m above sea level', async (latitude, longitude, elevM) => {
     await listen();
-    expect(ask).toHaveBeenCalledWith([FINE, COARSE]);
-    expect(gpsState().problem).toBe('denied');
+    sendFix({ latitude, longitude, altitude: 400 });
+    expect(gpsState().fix.elevM).toBeCloseTo(elevM, 0);
+  });
+
+  test('trying again after a refusal asks again', async () => {
+    location.answer = 'approximate';
+    await listen();
+    location.answer = 'precise';
     retryGps();
     await settle();
     expect(gpsState().problem).toBeNull();
-    expect(native.startObserving).toHaveBeenCalledTimes(1);
-  });
-
-  test('coming back to the app picks up a new permission, and never prompts', async () => {
-    ask.mockResolvedValue({ [FINE]: 'denied' });
-    await listen();
-    changeAppState('active');
-    await settle();
-    expect(gpsState().problem).toBe('denied');
-
-    check.mockResolvedValue(true);
-    changeAppState('active');
-    await settle();
-    sendFix();
-    expect(gpsState()).toMatchObject({ fix: { lon: 121.47 }, problem: null });
-    expect(ask).toHaveBeenCalledTimes(1);
+    expect(receiver.startObserving).toHaveBeenCalledTimes(1);
   });
 });

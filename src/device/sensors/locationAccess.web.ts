@@ -1,4 +1,4 @@
-/** A browser asks by itself when a watch starts, and reports a refusal to that watch. */
+/** A browser asks by itself when a watch starts, so only an earlier refusal is known here. */
 export async function hasLocationAccess(_mayAsk: boolean): Promise<boolean> {
-  return true;
+  return (await navigator.permissions.query({ name: 'geolocation' })).state !== 'denied';
 }

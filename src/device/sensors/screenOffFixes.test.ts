@@ -1,28 +1,16 @@
 // From the phone's two feeds of fixes to the saved track. The location libraries are stand-ins.
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { BLANK_PROJECT } from '@/records/kinds/project';
 import { ask } from '@/state/questions';
+import { location, receiver, resetLocation } from '@test/support/phone/location';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-location', () => ({
-  Accuracy: { Highest: 5 },
-  startLocationUpdatesAsync: jest.fn(async () => {}),
-  hasStartedLocationUpdatesAsync: async () => true,
-  stopLocationUpdatesAsync: jest.fn(),
-}));
 jest.mock('@/state/questions', () => ({ ...jest.requireActual('@/state/questions'), ask: jest.fn() }));
 jest.mock('../files/randomId', () => ({ randomId: () => require('node:crypto').randomUUID() }));
 
-const receiver = (NativeModules.RNCGeolocation = {
-  setConfiguration: jest.fn(),
-  startObserving: jest.fn(),
-  stopObserving: jest.fn(),
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-});
 const { startTrack, stopTrack, trackRecorder } = require('@/state/trackRecording');
 const { Workspace } = require('@/state/workspace');
 
@@ -43,7 +31,7 @@ let workspace;
 
 beforeEach(async () => {
   Platform.OS = 'android';
-  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
+  resetLocation();
   atSecond(0);
   workspace ??= await Workspace.start(jest.fn(), jest.fn());
   await workspace.switchTo((await workspace.library.create({ ...BLANK_PROJECT, name: 'Ridge' })).id);
@@ -55,12 +43,29 @@ beforeEach(async () => {
 });
 afterEach(() => stopTrack());
 
-test('the service starts once, at the first fix, and never pauses by itself', () => {
+test('the service starts once, and never pauses by itself', () => {
   DeviceEventEmitter.emit('geolocationDidChange', reading(1, 3));
   const options = { pausesUpdatesAutomatically: false, foregroundService: expect.any(Object) };
   expect(Location.startLocationUpdatesAsync.mock.calls).toEqual([
     [taskName, expect.objectContaining(options)],
   ]);
+});
+
+test('the service starts before any fix, so a phone that is pocketed at once still records', async () => {
+  await stopTrack();
+  jest.clearAllMocks();
+  await startTrack(workspace.project);
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  atSecond(40);
+  await runTask({ data: { locations: [reading(40, 4)] } });
+  expect(vertices()).toEqual([[40, 4]]);
+});
+
+test('with location denied, no track is begun', async () => {
+  await stopTrack();
+  location.permission = location.answer = 'denied';
+  await startTrack(workspace.project);
+  expect([trackRecorder.current(), workspace.project.all('track').length]).toEqual([null, 1]);
 });
 
 test('its fixes count only while the receiver is silent, each at its own time', async () => {

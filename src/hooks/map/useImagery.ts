@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import type { LiveRegion } from '@/mapping/imagery/downloader';
 import type { Region } from '@/mapping/imagery/region';
@@ -18,8 +18,8 @@ export function useRegions(): readonly LiveRegion[] {
   return useWhileInFront(imagery.subscribe, imagery.regions);
 }
 
-/** Runs the downloads for as long as the app does, and says when one stops, on whatever screen. */
-export function useImageryDownloads(): void {
+/** Runs the downloads for as long as the app does, and says when one stops, on whatever screen. True while one runs. */
+export function useImageryDownloads(): boolean {
   const access = useMapboxAccess();
   const online = useIsOnline();
   useEffect(() => {
@@ -35,6 +35,9 @@ export function useImageryDownloads(): void {
     });
   }, []);
   useEffect(() => imagery.connect(online && access.token ? access : null), [online, access]);
+  const running = (): boolean =>
+    imagery.regions().some(({ status, waiting }) => status === 'downloading' && !waiting);
+  return useSyncExternalStore(imagery.subscribe, running) && online && !!access.token;
 }
 
 export async function askToDeleteRegion({ id, name }: Region): Promise<void> {

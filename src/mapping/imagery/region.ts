@@ -42,3 +42,13 @@ export function progressText(region: Region): string {
   const skipped = missing > 0 ? `, ${countText(missing)} not available` : '';
   return `${countText(stored)} of ${counted(tileCount(region), 'tile')}${skipped}, ${megabytesText(bytes)}`;
 }
+
+/** Mapbox's terms are reported to limit stored tiles to this. The app never removes them: the user may be far from a network. */
+const MAX_AGE_DAYS = 30;
+
+export function ageNote({ createdAt }: Pick<Region, 'createdAt'>, nowMs: number): string | null {
+  const days = (nowMs - Date.parse(createdAt)) / 86_400_000;
+  return days > MAX_AGE_DAYS
+    ? `Over ${MAX_AGE_DAYS} days old. Download it again when you have a network.`
+    : null;
+}

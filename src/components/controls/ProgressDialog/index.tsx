@@ -5,6 +5,7 @@ import { ProgressBar } from 'react-native-paper';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
 import { DialogFrame } from '@/components/controls/DialogFrame';
+import { ScreenStaysOn } from '@/components/controls/ScreenStaysOn';
 
 interface Props {
   visible: boolean;
@@ -36,6 +37,7 @@ export function ProgressDialog({ visible, title, message, progress, onCancel }: 
           {message}
         </AppText>
       )}
+      <ScreenStaysOn />
     </DialogFrame>
   );
 }

@@ -10,29 +10,25 @@ export interface FormField {
   input?: RefObject<TextInput | null>;
 }
 
-/** The keys that a phone's number pad lacks, for the focused field. */
+/** The keys that a phone's number pad lacks, for the field that has the cursor. */
 export interface Keypad {
   field: FormField;
   onPlus?: () => void;
   onMinus?: () => void;
 }
 
-interface Span {
-  top: number;
-  bottom: number;
-}
-
 // Fields come and go (a vein's, say), so their order is read from the view tree, not from mounting.
-function compareOrder(a: FormField, b: FormField): number {
-  const [first, second] = [a.frame.current, b.frame.current] as unknown as Node[];
-  return first.compareDocumentPosition(second) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
+function inOrder(fields: Iterable<FormField>): FormField[] {
+  return [...fields].sort((a, b) => {
+    const [first, second] = [a.frame.current, b.frame.current] as unknown as Node[];
+    return first.compareDocumentPosition(second) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
+  });
 }
 
-/** Knows a form's fields, moves the cursor through them, and keeps the focused or invalid one in view. */
+/** Knows a form's fields, moves the cursor through them, and scrolls to the first error. */
 export class FieldFocus {
   private readonly fields = new Set<FormField>();
   private readonly faulty = new Set<FormField>();
-  private focused: FormField | null = null;
   private typing = false;
   private scroller: ScrollView | null = null;
   private content: View | null = null;
@@ -56,18 +52,9 @@ export class FieldFocus {
 
   addError(field: FormField): () => void {
     this.faulty.add(field);
-    // An error caused by typing must not scroll the focused field out of view.
-    void (this.typing ? this.revealFocused() : this.revealFirstError());
+    // An error that typing brings about must not pull the cursor's field out of sight.
+    if (!this.typing) void this.revealFirstError();
     return () => void this.faulty.delete(field);
-  }
-
-  focus(field: FormField): () => void {
-    this.focused = field;
-    this.typing = false;
-    void this.revealFocused();
-    return () => {
-      if (this.focused === field) this.focused = null;
-    };
   }
 
   showKeypad(keypad: Keypad): () => void {
@@ -96,47 +83,32 @@ export class FieldFocus {
 
   resized(height: number): void {
     this.height = height;
-    void this.revealFocused();
   }
 
   /** Moves to the next typed field, or puts the keyboard away after the last. */
   next(from: FormField): void {
-    const typedFields = [...this.fields].filter((field) => field.input?.current).sort(compareOrder);
+    const typedFields = inOrder([...this.fields].filter((field) => field.input?.current));
     const following = typedFields[typedFields.indexOf(from) + 1];
     if (following) following.input?.current?.focus();
     else Keyboard.dismiss();
   }
 
-  private async revealFocused(): Promise<void> {
-    if (this.focused) this.reveal(await this.spanOf(this.focused));
-  }
-
   private async revealFirstError(): Promise<void> {
     // Errors of one save arrive together; wait for them all.
     await Promise.resolve();
-    const spans = await Promise.all([...this.faulty].map((field) => this.spanOf(field)));
-    if (spans.length > 0) this.reveal(spans.reduce((first, span) => (span.top < first.top ? span : first)));
-  }
-
-  private spanOf(field: FormField): Promise<Span> {
-    return new Promise((resolve) => {
-      if (!this.content) return;
-      field.frame.current?.measureLayout(this.content, (_left, top, _width, height) =>
-        resolve({ top: top - MARGIN, bottom: top + height + MARGIN + KEYPAD_BAR_HEIGHT }),
-      );
+    const [first] = inOrder(this.faulty);
+    if (!this.content) return;
+    first?.frame.current?.measureLayout(this.content, (_left, top, _width, height) => {
+      const inViewAt = top + height + MARGIN + KEYPAD_BAR_HEIGHT - this.height;
+      const y = Math.max(0, Math.min(top - MARGIN, Math.max(this.offset, inViewAt)));
+      if (y !== this.offset) this.scroller?.scrollTo({ y, animated: false });
     });
-  }
-
-  private reveal({ top, bottom }: Span): void {
-    if (this.height === 0) return;
-    const y = Math.max(0, Math.min(top, Math.max(this.offset, bottom - this.height)));
-    if (y !== this.offset) this.scroller?.scrollTo({ y, animated: false });
   }
 }
 
 export const FormFields = createContext<FieldFocus | null>(null);
 
-/** Props for a view whose buttons must not take the focus from a field. Only browsers need them. */
+/** Spread on a view whose buttons must leave the cursor where it is. Phones do so already; browsers need telling. */
 export const KEEPS_FOCUS: object = {
   onMouseDown: (event: { preventDefault(): void }) => event.preventDefault(),
 };

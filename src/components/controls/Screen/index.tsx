@@ -1,10 +1,13 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, size } from '@/assets/theme';
+import { KeyboardAvoidingView } from '@/device/screen/keyboard';
 
 import { Header, type HeaderProps } from './Header';
+
+export const FOOTER_PADDING = 10;
 
 /** What every screen shows under its header. */
 export const UnderHeaderContext = createContext<ReactNode>(null);
@@ -51,5 +54,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.screen },
   fill: { flex: 1 },
   content: { flexGrow: 1, padding: size.gutter, paddingTop: 8, gap: size.gap },
-  footer: { paddingHorizontal: size.gutter, paddingVertical: 10, gap: size.gap },
+  footer: { paddingHorizontal: size.gutter, paddingVertical: FOOTER_PADDING, gap: size.gap },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { shielded } from '@/components/controls/DoubleTapShield';
 import { IconAction } from '@/components/controls/IconAction';
 import { FormFields } from '@/components/controls/Screen/fieldFocus';
 import { SlideUp } from '@/components/controls/SlideUp';
+import { KeyboardAvoidingView } from '@/device/screen/keyboard';
 import { useBackButton } from '@/hooks/useBackButton';
 
 interface Props {

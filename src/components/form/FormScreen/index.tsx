@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
-import { Screen, type ScreenProps } from '@/components/controls/Screen';
+import { FOOTER_PADDING, Screen, type ScreenProps } from '@/components/controls/Screen';
 
 import { KEEPS_FOCUS } from '@/components/controls/Screen/fieldFocus';
 import { FormScroller, useFieldFocus } from './FormScroller';
@@ -17,6 +17,7 @@ interface Props extends Omit<ScreenProps, 'scroll'> {
 export function FormScreen({ pinned, step, footer, children, ...screen }: Props): ReactElement {
   const form = useFieldFocus();
   const { fieldFocus } = form;
+  const [footerHeight, setFooterHeight] = useState(0);
   useLayoutEffect(() => fieldFocus.rewind(), [fieldFocus, step]);
 
   function noticeFooterPress(): boolean {
@@ -29,14 +30,21 @@ export function FormScreen({ pinned, step, footer, children, ...screen }: Props)
       {...screen}
       footer={
         footer && (
-          <View style={styles.footer} onStartShouldSetResponderCapture={noticeFooterPress} {...KEEPS_FOCUS}>
+          <View
+            style={styles.footer}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height + 2 * FOOTER_PADDING)}
+            onStartShouldSetResponderCapture={noticeFooterPress}
+            {...KEEPS_FOCUS}
+          >
             {footer}
           </View>
         )
       }
     >
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
-      <FormScroller {...form}>{children}</FormScroller>
+      <FormScroller {...form} footerHeight={footerHeight}>
+        {children}
+      </FormScroller>
     </Screen>
   );
 }

@@ -1,10 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { TextInput } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { FormScreen } from '@/components/form/FormScreen';
 
 import { NumberField } from '.';
+
+// React Native's own mock of TextInput lacks this.
+beforeEach(() => (TextInput.prototype.setSelection = jest.fn()));
 
 function Form(props) {
   const [value, setValue] = useState('');
@@ -41,6 +45,14 @@ it('adds one plus, and only after a term', () => {
   fireEvent.press(key('Plus'));
   fireEvent.press(key('Plus'));
   expect(field).toHaveDisplayValue('0.4+');
+});
+
+it('selects its text once, as it gets the cursor, and never leaves that to Android', () => {
+  const { setSelection } = TextInput.prototype;
+  const field = focused({ sums: true, value: '0.45' });
+  expect(field.props.selectTextOnFocus).toBeUndefined();
+  fireEvent(field, 'layout', { nativeEvent: { layout: { width: 200, height: 58 } } });
+  expect(setSelection.mock.calls).toEqual([[0, 4]]);
 });
 
 it('switches the sign', () => {

@@ -3,7 +3,6 @@ import type { TextInput } from 'react-native';
 
 import { FormFields } from '@/components/controls/Screen/fieldFocus';
 import { TextField, type TextFieldProps } from '@/components/form/TextField';
-import { SELECT_ON_FOCUS } from '@/device/screen/selectOnFocus';
 
 interface Props extends Omit<TextFieldProps, 'keys'> {
   /** May be negative: the keypad bar gains a minus. */
@@ -41,7 +40,7 @@ export function NumberField({ signed, sums, ref, ...field }: Props): ReactElemen
     <TextField
       ref={input}
       keyboardType={(signed || sums) && !hasBar ? 'numbers-and-punctuation' : 'decimal-pad'}
-      {...SELECT_ON_FOCUS}
+      selectTextOnFocus
       keys={keys}
       {...field}
     />

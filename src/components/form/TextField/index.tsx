@@ -20,6 +20,7 @@ import {
   fieldStyles,
   useFormField,
 } from '@/components/form/FieldFrame';
+import { selectAll } from '@/device/screen/selectAll';
 
 export interface TextFieldProps extends FieldNotes, Omit<TextInputProps, 'style'> {
   label: string;
@@ -38,6 +39,7 @@ export function TextField({
   hint,
   unit,
   keys,
+  selectTextOnFocus,
   ref,
   ...input
 }: TextFieldProps): ReactElement {
@@ -49,7 +51,6 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
-  useEffect(() => (focused ? fieldFocus?.focus(field) : undefined), [focused, fieldFocus, field]);
   useEffect(() => {
     if (!focused || !keys) return;
     return fieldFocus?.showKeypad({ field, ...keys });
@@ -83,6 +84,7 @@ export function TextField({
           }}
           onFocus={(event) => {
             setFocused(true);
+            if (selectTextOnFocus && inputRef.current) selectAll(inputRef.current, input.value);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -7,7 +7,7 @@ import type { LengthUnit } from '@/util/units';
 const NO_FIX = {
   searching: 'Searching for satellites…',
   unavailable: 'No signal. Is location on?',
-  denied: "Location is denied in the phone's settings",
+  denied: "Allow precise location in the phone's settings",
 };
 
 export function sourceLabel(position: Position | null, unit: LengthUnit): string {

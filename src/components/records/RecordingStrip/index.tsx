@@ -24,7 +24,7 @@ function useObstacle({ failure }: Recording): string | null {
   const { gpsThresholdM, lengthUnit } = useSettings();
   const nowMs = useNow();
   if (failure) return `Not being saved. ${failure}`;
-  if (problem === 'denied') return 'Allow location in the phone’s settings';
+  if (problem === 'denied') return 'Allow precise location in the phone’s settings';
   const doubts = fix ? fixDoubts(fix, gpsThresholdM, nowMs) : [];
   if (!fix || doubts.includes('stale')) return 'Waiting for a GPS fix';
   return doubts.length > 0

@@ -11,7 +11,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { useKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { ProjectContext } from '@/hooks/project/useProject';
@@ -22,7 +22,12 @@ import { memoryProject } from '@test/support/projects';
 
 import { MediaCaptureScreen } from '.';
 
-const mockCamera = { props: null, recordAsync: jest.fn(), stopRecording: jest.fn() };
+const mockCamera = {
+  props: null,
+  takePictureAsync: jest.fn(),
+  recordAsync: jest.fn(),
+  stopRecording: jest.fn(),
+};
 const mockRecorder = { uri: null, prepareToRecordAsync: jest.fn(), record: jest.fn(), stop: jest.fn() };
 
 jest.mock('expo-camera', () => ({
@@ -83,11 +88,11 @@ async function openCapture(type, { microphone = true } = {}) {
       </WorkspaceContext>
     </Provider>,
   );
-  if (type === 'video') {
+  if (type !== 'audio') {
     await waitFor(() => expect(mockCamera.props).not.toBeNull());
     act(mockCamera.props.onCameraReady);
   }
-  await waitFor(() => expect(button('Start recording')).toBeEnabled());
+  await waitFor(() => expect(button(type === 'photo' ? 'Take photo' : 'Start recording')).toBeEnabled());
   return project;
 }
 
@@ -109,11 +114,39 @@ const leaveApp = () => act(async () => AppState.addEventListener.mock.calls.at(-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllMocks());
 
+test('a photo has the sensor’s shape whatever room there is, and is stored upright when the phone is turned', async () => {
+  const photo = cached('tray.jpg');
+  // Both platforms turn the picture, and report its upright size, unless processing is skipped.
+  mockCamera.takePictureAsync.mockImplementation(async ({ skipProcessing }) =>
+    skipProcessing
+      ? { uri: photo.uri, width: 3024, height: 4032 }
+      : { uri: photo.uri, width: 4032, height: 3024 },
+  );
+  const project = await openCapture('photo');
+  for (const [room, preview] of [
+    [
+      { width: 320, height: 600 },
+      { width: 320, height: 320 / 0.75 },
+    ],
+    [
+      { width: 320, height: 300 },
+      { width: 225, height: 300 },
+    ],
+  ]) {
+    fireEvent(screen.getByTestId('viewfinder'), 'layout', { nativeEvent: { layout: room } });
+    expect(StyleSheet.flatten(mockCamera.props.style)).toMatchObject(preview);
+  }
+  expect(mockCamera.props.responsiveOrientationWhenOrientationLocked).toBe(true);
+  fireEvent.press(button('Take photo'));
+  await expectSaved(project, 'photo', photo, 'jpg');
+  expect(project.all('media')).toMatchObject([{ widthPx: 4032, heightPx: 3024 }]);
+});
+
 test('a video is filmed with the screen on, survives a double tap, and is stored by its hash', async () => {
   const clip = cached('clip.mov');
   filmsInto(clip);
   const project = await openCapture('video');
-  expect(mockCamera.props).toMatchObject({ mode: 'video', mute: false });
+  expect(mockCamera.props).toMatchObject({ mode: 'video', mute: false, videoQuality: '720p' });
   fireEvent.press(button('Start recording'));
   expect(button('Stop and save')).toBeDisabled();
   expect(useKeepAwake).toHaveBeenCalled();

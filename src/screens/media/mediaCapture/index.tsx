@@ -6,6 +6,7 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { Banner } from '@/components/controls/Banner';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { Screen } from '@/components/controls/Screen';
+import { ScreenStaysOn } from '@/components/controls/ScreenStaysOn';
 import { useOwnerTitle } from '@/hooks/project/useOwnerTitle';
 import { useRecord } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
@@ -30,10 +31,13 @@ export function MediaCaptureScreen({ route, navigation }: ScreenProps<'MediaCapt
       );
     if (!saving.failure)
       return (
-        <EmptyState
-          icon="save-outline"
-          message={`Saving the ${type}: ${Math.round(saving.progress * 100)} %`}
-        />
+        <>
+          <EmptyState
+            icon="save-outline"
+            message={`Saving the ${type}: ${Math.round(saving.progress * 100)} %`}
+          />
+          <ScreenStaysOn />
+        </>
       );
     return <ActionButton label="Try again" onPress={saving.retry} />;
   }

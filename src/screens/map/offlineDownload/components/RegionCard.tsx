@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
@@ -8,15 +8,17 @@ import { IconAction } from '@/components/controls/IconAction';
 import { askToDeleteRegion, reportFailure } from '@/hooks/map/useImagery';
 import { useIsOnline } from '@/hooks/map/useMapbox';
 import type { LiveRegion } from '@/mapping/imagery/downloader';
-import { progressText } from '@/mapping/imagery/region';
+import { ageNote, progressText } from '@/mapping/imagery/region';
 import { tileCount } from '@/mapping/imagery/tiles';
 import { imagery } from '@/state/imagery';
 import { momentLabel } from '@/util/wording';
 
-const STATUS = { downloading: 'Downloading', paused: 'Paused', complete: 'Downloaded' };
+const STATUS = { downloading: 'Downloading. The screen stays on', paused: 'Paused', complete: 'Downloaded' };
 
 export function RegionCard({ region }: { region: LiveRegion }): ReactElement {
   const { id, name, status, problem } = region;
+  const [nowMs] = useState(Date.now);
+  const age = ageNote(region, nowMs);
   const online = useIsOnline();
   const waiting = status === 'downloading' && (region.waiting || !online);
   return (
@@ -64,6 +66,11 @@ export function RegionCard({ region }: { region: LiveRegion }): ReactElement {
         variant="meta"
         tone="label"
       >{`Zoom ${region.minZoom} to ${region.maxZoom}, ${momentLabel(region.createdAt)}`}</AppText>
+      {age && (
+        <AppText variant="label" tone="warning">
+          {age}
+        </AppText>
+      )}
       {problem && (
         <AppText role="alert" tone="error">
           {problem}

@@ -15,6 +15,11 @@ import { useAccess } from '../useAccess';
 import type { CaptureSaving } from '../useCaptureSaving';
 import { StopRecording } from './StopRecording';
 
+/** Width over height. iOS crops a photo to its preview, so the preview has the sensor's shape. */
+const PHOTO_ASPECT = 3 / 4;
+/** About 19 MB a minute. A long video is hashed in JavaScript, at about 2 MB a second. */
+const VIDEO_LIMITS = { videoQuality: '720p', videoBitrate: 2_500_000 } as const;
+
 function Filming({ onStop }: { onStop: () => void }): ReactElement {
   const nowMs = useNow();
   const [startMs] = useState(nowMs);
@@ -43,6 +48,9 @@ export function CameraCapture({
   const sound = useAccess(video && allowed ? askForMicrophone : null);
   const [state, setState] = useState<'starting' | 'ready' | 'recording' | 'broken'>('starting');
 
+  const [stage, setStage] = useState({ width: 0, height: 0 });
+  const photoWidth = Math.min(stage.width, stage.height * PHOTO_ASPECT);
+
   const obstacle =
     (!supported && 'A browser cannot record video here. Import one from your files.') ||
     (allowed === false &&
@@ -64,7 +72,11 @@ export function CameraCapture({
   return (
     <>
       {sound === false && <Banner message="The microphone is not allowed, so the video will be silent." />}
-      <View style={styles.finder}>
+      <View
+        testID="viewfinder"
+        style={styles.stage}
+        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+      >
         {obstacle ? (
           <EmptyState icon="videocam-off-outline" message={obstacle} />
         ) : (
@@ -72,10 +84,14 @@ export function CameraCapture({
           (!video || sound !== null) && (
             <CameraView
               ref={camera}
-              style={styles.finder}
+              style={[
+                styles.finder,
+                video ? styles.fill : { width: photoWidth, height: photoWidth / PHOTO_ASPECT },
+              ]}
               facing="back"
               mode={video ? 'video' : 'picture'}
               mute={!sound}
+              {...VIDEO_LIMITS}
               // Android otherwise crops the preview, and it would not show what the photo takes in.
               ratio={video ? undefined : '4:3'}
               responsiveOrientationWhenOrientationLocked
@@ -109,6 +125,8 @@ export function CameraCapture({
 }
 
 const styles = StyleSheet.create({
-  finder: { flex: 1, borderRadius: size.radius, overflow: 'hidden' },
+  stage: { flex: 1, justifyContent: 'center' },
+  fill: { flex: 1, alignSelf: 'stretch' },
+  finder: { alignSelf: 'center', borderRadius: size.radius, overflow: 'hidden' },
   clock: { minHeight: size.control, textAlign: 'center' },
 });

@@ -1,19 +1,23 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
+import { KeepScreenOn } from '@/components/controls/ScreenStaysOn';
 
 /**
  * Shown while recording. A recording cannot be played unless it was stopped, so it is stopped and saved
  * as the app leaves the screen, after which the system may end the app at any time.
  */
 export function StopRecording({ seconds, onStop }: { seconds: number; onStop: () => void }): ReactElement {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
     const watching = AppState.addEventListener('change', (state) => state === 'background' && onStop());
     return () => watching.remove();
   }, [onStop]);
   // Android's recorders fail if stopped at once, as by a double tap on Start.
-  return <ActionButton icon="stop" label="Stop and save" disabled={seconds < 1} onPress={onStop} />;
+  return (
+    <>
+      <KeepScreenOn />
+      <ActionButton icon="stop" label="Stop and save" disabled={seconds < 1} onPress={onStop} />
+    </>
+  );
 }
