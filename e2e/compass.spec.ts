@@ -2,6 +2,7 @@ import { chromiumOptions } from '../scripts/support/chromium';
 import { lyingOn } from '../test/support/compass';
 import {
   button,
+  chooseMapTool,
   createProject,
   expect,
   openMap,
@@ -54,7 +55,7 @@ test('a reading reaches the form, and the map turns with the phone', async ({ pa
   await button(page, 'Save').click();
 
   await openMap(page);
-  await button(page, 'Compass lock').click();
+  await chooseMapTool(page, 'Compass lock');
   const bearing = () => page.getByTestId('map').evaluate(({ map }: any) => Math.round(map.getBearing()));
   await expect.poll(bearing).toBe(130);
   await tapMarker(page, 'P-001');

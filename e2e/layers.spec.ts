@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 import {
   button,
+  chooseMapTool,
   chooseFile,
   cutNetwork,
   expect,
@@ -54,7 +55,7 @@ test('a KMZ is drawn, reordered against imagery, faded and hidden @check-09', as
   test.slow();
   await downloadRegion(page, () => openProjectOf(page, [point('P1', 0, 0)]), [0.1, 0.25], [0.9, 0.9]);
   await cutNetwork(page);
-  await button(page, 'Layers').click();
+  await chooseMapTool(page, 'Layers');
   const choose = (file) => chooseFile(page, () => button(page, 'Import KMZ or KML').click(), file);
   await choose(upload('Cut.kml', '<kml><Placemark>'));
   await expect(page.getByText(/Cut.kml was not imported/)).toBeVisible();
@@ -108,7 +109,7 @@ test('a drawing survives a kill, and is saved, edited, exported and deleted', as
     );
   await openProjectOf(page, [point('P1', 0, 0)]);
   await openMap(page);
-  await button(page, 'Draw').click();
+  await chooseMapTool(page, 'Draw');
   await button(page, 'Polygon').click();
   await tap(100, 150);
   await tap(200, 150);
@@ -123,7 +124,7 @@ test('a drawing survives a kill, and is saved, edited, exported and deleted', as
   await expect.poll(() => namesAt(125, 175)).toEqual(['Gossan']);
   expect(await namesAt(190, 200)).toEqual([]);
 
-  await button(page, 'Draw').click();
+  await chooseMapTool(page, 'Draw');
   await tap(125, 175);
   await tap(100, 250);
   await tap(220, 260);
@@ -131,13 +132,13 @@ test('a drawing survives a kill, and is saved, edited, exported and deleted', as
   await expect.poll(() => namesAt(190, 200)).toEqual(['Gossan']);
 
   await button(page, 'Close').click();
-  await button(page, 'Layers').click();
+  await chooseMapTool(page, 'Layers');
   await page.getByRole('button', { name: 'Drawing 1, 1 shape' }).click();
   const kmz = await sharedFile(page, () => button(page, 'Export as KMZ').click());
   expect(kmz.name).toBe('Drawing 1.kmz');
   expect(kmz.buffer.toString()).toMatch(/<name>Gossan<.*ff4545ff/);
   await button(page, 'Close').click();
-  await button(page, 'Draw').click();
+  await chooseMapTool(page, 'Draw');
   await tap(190, 200);
   await button(page, 'Delete shape').click();
   await expect.poll(() => namesAt(190, 200)).toEqual([]);

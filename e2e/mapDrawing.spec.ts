@@ -1,5 +1,6 @@
 import {
   button,
+  chooseMapTool,
   drawn,
   drawnFeatures,
   expect,
@@ -128,7 +129,7 @@ test.describe('@visibility on the map', () => {
 
     await sheetButton(page, 'Show all').click();
     await sheetButton(page, 'Close').click();
-    await button(page, 'Zoom to shown').click();
+    await chooseMapTool(page, 'Zoom to shown');
     await expectDrawn(page, 'markers', ALL);
     await button(page, 'Saved views').click();
     await page.getByRole('radio', { name: 'Basalt' }).click();
@@ -136,7 +137,7 @@ test.describe('@visibility on the map', () => {
   });
 
   test('control 4: a box selects markers of both kinds, and a tap drops one', async ({ page }) => {
-    await button(page, 'Select with a box').click();
+    await chooseMapTool(page, 'Select with a box');
     const [from, to] = [await markerOnScreen(page, 'P2'), await markerOnScreen(page, 'DH2')];
     await page.mouse.move(from.x - 20, from.y + 20);
     await page.mouse.down();

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { hasReference, NO_REFERENCE, referencePath, referenceText } from '../test/support/reference';
 import {
   button,
+  chooseMapTool,
   chooseFile,
   cutNetwork,
   expect,
@@ -49,7 +50,7 @@ test('a downloaded region is drawn after a restart with no network @check-10', a
 async function openSpectral(page) {
   await openDemoProject(page);
   await openMap(page);
-  await button(page, 'Offline download').click();
+  await chooseMapTool(page, 'Offline download');
   await page.getByRole('radio', { name: 'Spectral' }).click();
 }
 

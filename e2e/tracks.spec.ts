@@ -1,4 +1,14 @@
-import { button, createProject, expect, mapAtRest, openFromMenu, openMap, restart, test } from './support';
+import {
+  button,
+  chooseMapTool,
+  createProject,
+  expect,
+  mapAtRest,
+  openFromMenu,
+  openMap,
+  restart,
+  test,
+} from './support';
 
 const START = { latitude: -30.75, longitude: 121.47, accuracy: 3 };
 test.use({ geolocation: START, permissions: ['geolocation'] });
@@ -19,7 +29,7 @@ test('a walk is drawn with the accuracy of each vertex, and survives a kill @che
 }) => {
   await createProject(page);
   await openMap(page);
-  await button(page, 'Record a track').click();
+  await chooseMapTool(page, 'Record a track');
   const strip = page.getByRole('group', { name: 'Track recording' }).filter({ visible: true });
   await expect(strip).toContainText('1 vertex');
   // A minute's walk of 66 m, in steps of 11 m.

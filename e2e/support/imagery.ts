@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { startTileServer } from '@test/support/tileServer';
 
 import { button } from './controls';
-import { openMap } from './map';
+import { chooseMapTool, openMap } from './map';
 
 /** Shares of the map's width and height. */
 type Corner = [x: number, y: number];
@@ -21,7 +21,7 @@ export async function downloadRegion(
     await page.addInitScript((text) => localStorage.setItem('settings', text), settings);
     await open();
     await openMap(page);
-    await button(page, 'Offline download').click();
+    await chooseMapTool(page, 'Offline download');
     await page.getByText('Draw a rectangle', { exact: true }).click();
     const { x, y, width, height } = (await page.getByTestId('map').last().boundingBox())!;
     await page.mouse.move(x + width * from[0], y + height * from[1]);
@@ -33,7 +33,7 @@ export async function downloadRegion(
     // Only the test's own limit applies: each tile is a file, which a busy machine is slow to write.
     await expect(page.getByText(`${count} of ${count} tile`)).toBeVisible({ timeout: 0 });
     await button(page, 'Back').click();
-    await expect(button(page, 'Offline download')).toBeVisible();
+    await expect(button(page, 'Tools')).toBeVisible();
   } finally {
     tiles.stop();
   }

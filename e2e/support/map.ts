@@ -2,7 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { Map as LibreMap } from 'maplibre-gl';
 
-import { openTab } from './controls';
+import { button, openTab } from './controls';
 
 const LAYERS = {
   markers: /-markers-/,
@@ -34,6 +34,11 @@ export async function mapAtRest(page: Page): Promise<void> {
 export async function openMap(page: Page): Promise<void> {
   await openTab(page, 'Map');
   await mapAtRest(page);
+}
+
+export async function chooseMapTool(page: Page, name: string): Promise<void> {
+  await button(page, 'Tools').click();
+  await button(page.getByRole('dialog', { name: 'Map tools' }), name).click();
 }
 
 /** The features on screen. One whose paint came out clear is not drawn, though a query still finds it. */

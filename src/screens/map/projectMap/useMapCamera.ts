@@ -23,7 +23,7 @@ import type { Scene } from './useScene';
 
 const WHOLE_WORLD: Camera = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0 };
 /** Clear of the credits, the chips and the buttons. */
-const MARGINS = { top: 136, right: 96, bottom: 76, left: 76 };
+const MARGINS = { top: 110, right: 56, bottom: 110, left: 56 };
 const BESIDE_SHEET = { top: 90, right: 56, bottom: 24, left: 56 };
 const FOLLOW_MS = 250;
 

@@ -7,7 +7,7 @@ import type { MapTouch } from '@/device/map/mapViewProps';
 import { markersAt, markersInBox } from '@/mapping/markers/picking';
 import type { XY } from '@/mapping/viewport';
 import type { ShownSets } from '@/visibility/shownSet';
-import type { Marker, MarkerKind } from '@/visibility/view';
+import { type Marker, MARKER_KINDS, type MarkerKind } from '@/visibility/view';
 
 import type { MapCamera } from './useMapCamera';
 
@@ -19,7 +19,7 @@ export type Focus =
   | { on: 'marker'; marker: Marker }
   | { on: 'stack'; markers: Marker[] }
   | { on: 'place'; place: LatLon }
-  | { on: 'selection'; markers: Marker[]; boxing: boolean };
+  | { on: 'selection'; ids: string[]; boxing: boolean };
 
 const ON_MAP: Focus = { on: 'map' };
 const CARD_SHARE = 0.46;
@@ -30,8 +30,9 @@ const NO_PLACES: LatLon[] = [];
 export interface MapFocus {
   focus: Focus;
   changeFocus: (focus: Focus) => void;
-  /** The places to draw a ring around. */
-  ringed: readonly LatLon[];
+  selectedIds: string[];
+  /** What to draw a ring around. */
+  ringed: readonly (Marker | LatLon)[];
   onTap: (touch: MapTouch) => void;
   onLongPress: (touch: MapTouch) => void;
   onBox: (from: XY, to: XY) => void;
@@ -43,14 +44,18 @@ function panelShare({ on }: Focus): number {
   return on === 'visibility' ? VISIBILITY_SHEET_SHARE : 0;
 }
 
-function ringedBy(focus: Focus, shownSets: ShownSets): LatLon[] {
+/** Markers are held by id and looked up, as one may be edited, moved or deleted meanwhile. */
+function markersWith(ids: readonly string[], shownSets: ShownSets): Marker[] {
+  const wanted = new Set(ids);
+  return MARKER_KINDS.flatMap((kind) => shownSets[kind].markers.filter(({ id }) => wanted.has(id)));
+}
+
+function ringedBy(focus: Focus, shownSets: ShownSets): (Marker | LatLon)[] {
   if (focus.on === 'place') return [focus.place];
-  if (focus.on === 'selection') return focus.markers;
+  if (focus.on === 'selection') return markersWith(focus.ids, shownSets);
   if (focus.on !== 'marker') return NO_PLACES;
   const { id, kind } = focus.marker;
-  return shownSets[kind].isShown(id)
-    ? shownSets[kind].markers.filter((marker) => marker.id === id)
-    : NO_PLACES;
+  return shownSets[kind].isShown(id) ? markersWith([id], shownSets) : NO_PLACES;
 }
 
 export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
@@ -68,19 +73,26 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
     setFocus(next);
   }
 
-  const selected = focus.on === 'selection' ? focus.markers : [];
-  const select = (markers: Marker[]): void =>
-    setFocus({ on: 'selection', markers: [...new Set(markers)], boxing: false });
+  const selectedIds =
+    focus.on === 'selection'
+      ? focus.ids.filter((id) => MARKER_KINDS.some((kind) => shownSets[kind].has(id)))
+      : [];
+  const select = (ids: string[]): void =>
+    setFocus({ on: 'selection', ids: [...new Set(ids)], boxing: false });
+  const add = (markers: Marker[]): void => select([...selectedIds, ...markers.map(({ id }) => id)]);
 
   return {
     focus,
     changeFocus,
+    selectedIds,
     ringed: useMemo(() => ringedBy(focus, shownSets), [focus, shownSets]),
     onTap({ at }) {
       const markers = markersAt(shownSets, camera.viewportNow(), at);
       if (focus.on === 'selection') {
-        const others = selected.filter((marker) => !markers.includes(marker));
-        select(others.length < selected.length ? others : [...selected, ...markers]);
+        const tapped = new Set(markers.map(({ id }) => id));
+        const others = selectedIds.filter((id) => !tapped.has(id));
+        if (others.length < selectedIds.length) select(others);
+        else add(markers);
       } else if (markers.length > 1) changeFocus({ on: 'stack', markers });
       else if (markers.length === 1) changeFocus({ on: 'marker', marker: markers[0] });
       else if (focus.on !== 'visibility' && focus.on !== 'layers') changeFocus({ on: 'map' });
@@ -88,6 +100,6 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
     onLongPress({ place }) {
       if (focus.on !== 'selection') changeFocus({ on: 'place', place });
     },
-    onBox: (from, to) => select([...selected, ...markersInBox(shownSets, camera.viewportNow(), from, to)]),
+    onBox: (from, to) => add(markersInBox(shownSets, camera.viewportNow(), from, to)),
   };
 }

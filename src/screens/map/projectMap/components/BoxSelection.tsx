@@ -7,7 +7,6 @@ import { AppText } from '@/components/controls/AppText';
 import { Chip } from '@/components/controls/Chip';
 import { SelectionBar } from '@/components/visibility/SelectionBar';
 import type { XY } from '@/mapping/viewport';
-import type { Marker } from '@/visibility/view';
 
 type OnBox = (from: XY, to: XY) => void;
 
@@ -46,14 +45,14 @@ export function BoxDrawer({ onBox }: { onBox: OnBox }): ReactElement {
 }
 
 interface Props {
-  markers: readonly Marker[];
+  ids: string[];
   boxing: boolean;
   onBox: OnBox;
   onAnotherBox: () => void;
   onDone: () => void;
 }
 
-export function BoxSelection({ markers, boxing, onBox, onAnotherBox, onDone }: Props): ReactElement {
+export function BoxSelection({ ids, boxing, onBox, onAnotherBox, onDone }: Props): ReactElement {
   return (
     <>
       {boxing && <BoxDrawer onBox={onBox} />}
@@ -61,7 +60,7 @@ export function BoxSelection({ markers, boxing, onBox, onAnotherBox, onDone }: P
         <AppText variant="label" aria-live="polite" style={styles.hint}>
           {boxing ? 'Drag a box over the markers' : 'Tap a marker to add or drop it'}
         </AppText>
-        <SelectionBar ids={markers.map(({ id }) => id)} onDone={onDone}>
+        <SelectionBar ids={ids} onDone={onDone}>
           {!boxing && <Chip icon="crop" label="Add a box" onPress={onAnotherBox} />}
         </SelectionBar>
       </View>

@@ -1,64 +1,68 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { AddButton } from '@/components/controls/AddButton';
+import { AppText, MaxTextScale } from '@/components/controls/AppText';
 import { Icon, type IconName } from '@/components/controls/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import { useAppNavigation } from '@/navigation/routes';
 
-const SIDE = 48;
+const BOTTOM = 16;
+/** From the foot of the map to the top of the buttons. */
+export const BUTTONS_HEIGHT = BOTTOM + size.control;
 
-export function MapButton({
-  icon,
-  label,
-  onPress,
-}: {
+export interface MapAction {
   icon: IconName;
   label: string;
   onPress: () => void;
-}): ReactElement {
+}
+
+export function MapButton({ icon, label, onPress }: MapAction): ReactElement {
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} hitSlop={4} style={styles.button}>
-      <Icon name={icon} size={24} />
+    <Tappable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={22} />
+      <AppText variant="meta" numberOfLines={1}>
+        {label}
+      </AppText>
     </Tappable>
   );
 }
 
-/** View buttons are stacked above the add button, within thumb reach. Tools are on the opposite edge. */
-export function MapButtons({ children, tools }: { children: ReactNode; tools: ReactNode }): ReactElement {
+/** One row beside the add button, so it takes the same room on any screen. */
+export function MapButtons({ children }: { children: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
-      <View style={styles.column}>{children}</View>
-      <View style={[styles.column, styles.tools]}>{tools}</View>
+      <View style={styles.row}>
+        <View style={styles.bar}>
+          <MaxTextScale value={1.2}>{children}</MaxTextScale>
+        </View>
+      </View>
       <AddButton label="New point here" onPress={() => navigation.navigate('PointEditor', {})} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
+  row: {
     position: 'absolute',
-    top: 140,
-    left: 0,
-    right: size.gutter + (size.control - SIDE) / 2,
-    bottom: 16 + size.control + size.gap,
-    flexDirection: 'column-reverse',
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
-    gap: 8,
+    left: size.gap,
+    right: size.gutter + size.control + size.gap,
+    bottom: BOTTOM,
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  tools: { left: size.gap, bottom: 16 + (size.control - SIDE) / 2, flexWrap: 'wrap' },
-  button: {
-    width: SIDE,
-    height: SIDE,
-    borderRadius: SIDE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
+  bar: {
+    width: '100%',
+    maxWidth: 300,
+    height: size.control,
+    paddingHorizontal: 8,
+    flexDirection: 'row',
+    borderRadius: size.control / 2,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.bar,
   },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
 });

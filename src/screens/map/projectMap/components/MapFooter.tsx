@@ -1,22 +1,26 @@
 import type { ReactElement } from 'react';
 
+import { askToStopTrack } from '@/components/records/RecordingStrip';
 import { VISIBILITY_SHEET_SHARE, VisibilitySheet } from '@/components/visibility/VisibilitySheet';
 import { type GpsState, retryGps } from '@/device/sensors/location';
+import { useProject } from '@/hooks/project/useProject';
+import { useRecording } from '@/hooks/sensors/useTracks';
 import { useAppNavigation } from '@/navigation/routes';
 
 import { DrawChooser } from '@/screens/map/layers/DrawChooser';
 import { LayersPanel } from '@/screens/map/layers/LayersPanel';
 import type { StackedLayer } from '@/screens/map/layers/useLayerStack';
 import { notify } from '@/state/notify';
+import { startTrack } from '@/state/trackRecording';
 import type { CompassLock } from '../useCompassLock';
 import type { MapCamera } from '../useMapCamera';
 import { LAYERS_SHARE, type MapFocus } from '../useMapFocus';
 import { BoxSelection } from './BoxSelection';
-import { MapButton, MapButtons } from './MapButtons';
+import { type MapAction, MapButton, MapButtons } from './MapButtons';
+import { MapTools } from './MapTools';
 import { MarkerCard } from './MarkerCard';
 import { PlaceCard } from './PlaceCard';
 import { StackChooser } from './StackChooser';
-import { TrackButton } from './TrackButton';
 
 interface Props {
   stack: readonly StackedLayer[];
@@ -28,13 +32,15 @@ interface Props {
 
 /** The buttons, or the one card, sheet or bar that stands in their place. */
 export function MapFooter({
-  mapFocus: { focus, changeFocus, onBox },
+  mapFocus: { focus, changeFocus, selectedIds, onBox },
   camera,
   stack,
   lock,
   gps,
 }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const project = useProject();
+  const recording = useRecording();
   const close = (): void => changeFocus({ on: 'map' });
 
   function zoomToShown(cover?: number): void {
@@ -48,36 +54,37 @@ export function MapFooter({
     else notify.info('No GPS fix yet. Check that location is on, and stand under open sky.');
   }
 
+  const tools: MapAction[] = [
+    { icon: 'scan', label: 'Zoom to shown', onPress: zoomToShown },
+    { icon: 'layers', label: 'Layers', onPress: () => changeFocus({ on: 'layers' }) },
+    {
+      icon: 'compass',
+      label: lock.declinationDeg === null ? 'Compass lock' : 'North up',
+      onPress: lock.toggle,
+    },
+    recording
+      ? { icon: 'stop', label: 'Stop recording', onPress: askToStopTrack }
+      : { icon: 'footsteps', label: 'Record a track', onPress: () => startTrack(project) },
+    {
+      icon: 'crop',
+      label: 'Select with a box',
+      onPress: () => changeFocus({ on: 'selection', ids: [], boxing: true }),
+    },
+    { icon: 'pencil', label: 'Draw', onPress: () => changeFocus({ on: 'draw' }) },
+    {
+      icon: 'cloud-download',
+      label: 'Offline download',
+      onPress: () => navigation.navigate('Offline', { viewport: camera.viewportNow() }),
+    },
+  ];
+
   switch (focus.on) {
     case 'map':
       return (
-        <MapButtons
-          tools={
-            <>
-              <MapButton icon="pencil" label="Draw" onPress={() => changeFocus({ on: 'draw' })} />
-              <MapButton
-                icon="crop"
-                label="Select with a box"
-                onPress={() => changeFocus({ on: 'selection', markers: [], boxing: true })}
-              />
-              <MapButton
-                icon="cloud-download-outline"
-                label="Offline download"
-                onPress={() => navigation.navigate('Offline', { viewport: camera.viewportNow() })}
-              />
-            </>
-          }
-        >
+        <MapButtons>
           <MapButton icon="eye" label="Visibility" onPress={() => changeFocus({ on: 'visibility' })} />
-          <MapButton icon="layers" label="Layers" onPress={() => changeFocus({ on: 'layers' })} />
           <MapButton icon="locate" label="Locate me" onPress={locate} />
-          <MapButton
-            icon={lock.declinationDeg === null ? 'compass-outline' : 'compass'}
-            label={lock.declinationDeg === null ? 'Compass lock' : 'North up'}
-            onPress={lock.toggle}
-          />
-          <TrackButton />
-          <MapButton icon="scan" label="Zoom to shown" onPress={zoomToShown} />
+          <MapTools tools={tools} />
         </MapButtons>
       );
     case 'visibility':
@@ -115,7 +122,7 @@ export function MapFooter({
     case 'selection':
       return (
         <BoxSelection
-          markers={focus.markers}
+          ids={selectedIds}
           boxing={focus.boxing}
           onBox={onBox}
           onAnotherBox={() => changeFocus({ ...focus, boxing: true })}
