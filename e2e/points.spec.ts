@@ -147,7 +147,7 @@ test.describe('with a GPS fix', () => {
   test('a missing code is added, and is offered for the next point', async ({ page }) => {
     await startPoint(page);
     await openTab(page, 'Geology');
-    await pickCode(page, 'Lithology', 'QFP Quartz porphyry', 'Add “QFP Quartz porphyry” as a new code');
+    await pickCode(page, 'Lithology', 'QFP Quartz porphyry', 'Meaning: Quartz porphyry');
     await savePoint(page, 'P-001');
     await startPoint(page);
     await openTab(page, 'Geology');

@@ -97,7 +97,7 @@ test('alpha and beta give a plane that follows the collar', async ({ page }) => 
   await button(page, 'Save & next').click();
   await expect(field(page, 'Depth')).toHaveValue('');
   await typeInto(page, { Depth: '8', Alpha: '30' });
-  await expect(page.getByText('Unoriented. It takes both alpha and beta to plot.')).toBeVisible();
+  await expect(page.getByText('Unoriented: it takes both alpha and beta')).toBeVisible();
   await button(page, 'Save').click();
   const [upper, lower] = [card(page, '8.00 m Joint, unoriented'), card(page, '12.50 m Joint 333.4/52.2')];
   await expect

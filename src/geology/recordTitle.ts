@@ -2,10 +2,10 @@ import { STRUCTURE_TYPE_LABELS } from '@/records/kinds/structure';
 import type { AnyRecord } from '@/records/register';
 import { lengthLabel, type LengthUnit } from '@/util/units';
 import { intervalLabel } from './intervals/intervals';
-import { planeLabel, planeOf } from './structures/orientation';
+import { lineLabel, lineOf, planeLabel, type PlaneNotation, planeOf } from './structures/orientation';
 
 /** How a record is named inside a sentence: "Saved run 10.00–13.00 m". */
-export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
+export function recordTitle(record: AnyRecord, unit: LengthUnit, notation?: PlaneNotation): string {
   switch (record.kind) {
     case 'project':
       return `project ${record.name}`;
@@ -29,8 +29,9 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit): string {
     case 'structure': {
       const type = record.type === 'other' ? 'structure' : STRUCTURE_TYPE_LABELS[record.type].toLowerCase();
       if (record.depthM !== null) return `${type} at ${lengthLabel(record.depthM, unit)}`;
-      const plane = planeOf(record);
-      return plane ? `${type} ${planeLabel(plane)}` : type;
+      const [plane, line] = [planeOf(record), lineOf(record)];
+      if (plane) return `${type} ${planeLabel(plane, notation)}`;
+      return line ? `line ${lineLabel(line)}` : type;
     }
     case 'layer':
       return `layer ${record.name}`;

@@ -2,9 +2,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { PLANE_NOTATIONS } from '@/geology/structures/orientation';
+
 /** Each setting falls back on its own, so that one bad value does not reset the rest. */
 export const settingsSchema = z.object({
   lengthUnit: z.enum(['m', 'ft']).catch('m'),
+  planeNotation: z.enum(PLANE_NOTATIONS).catch('dipDirection'),
   gpsThresholdM: z.number().positive().catch(10),
   initials: z.string().catch(''),
   deviceName: z.string().catch(''),

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { blankStructure } from '@/geology/structures/structureForm';
 import { toMetres } from '@/util/units';
 import { cloned, send } from '@test/support/archives';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
@@ -208,12 +209,10 @@ test('any project comes back from its tables, and differs from none of its own r
                   dipDirDeg: round,
                 };
             await add('structure', {
+              ...blankStructure(measured, 'vein'),
               ...measured,
               ...texts,
-              type: 'vein',
-              compass: null,
               veinThicknessCm: 0.25,
-              veinDensityPerM: null,
             });
           }
         }

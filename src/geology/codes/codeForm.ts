@@ -4,7 +4,6 @@ import { type Coded, codesOf } from '@/records/kinds/rockCodes';
 import type { FormRules } from '@/util/formRules';
 import { sameName } from '@/util/names';
 import { counted } from '@/util/wording';
-import { findCode } from './codeLists';
 
 type CodeValues = Pick<CodeFields, 'code' | 'label'>;
 
@@ -12,7 +11,7 @@ export function codeUses({ field, code }: CodeFields, records: readonly Coded[])
   return records.filter((record) => codesOf(record, field).some((held) => sameName(held, code))).length;
 }
 
-/** `others` are the project's custom codes without this one, and `uses` counts the records that hold it. */
+/** `others` are the rest of its list, and `uses` counts the records that hold it. */
 export function codeRules(
   start: CodeFields,
   others: readonly CodeFields[],
@@ -31,7 +30,7 @@ export function codeRules(
       if (uses > 0) {
         return { errors: { code: `${start.code} is on ${counted(uses, 'record')}. Add a new code instead` } };
       }
-      const taken = findCode(field, code, others);
+      const taken = others.find((entry) => sameName(entry.code, code));
       return taken ? { errors: { code: `${taken.code} is in the list already. Edit it there` } } : {};
     },
   };

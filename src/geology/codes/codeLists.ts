@@ -1,5 +1,6 @@
 // The codes that a project can use: the starter lists, then its own. A code belongs to one field,
-// and is matched whatever its case. Weathering, roughness and infill follow the ISRM terms.
+// and is matched whatever its case. Weathering, roughness and infill follow the ISRM terms. A starter list
+// that the project has replaced is no longer offered, but still gives the meaning of codes already logged.
 import alteration from '@/assets/codes/alteration.json';
 import infill from '@/assets/codes/infill.json';
 import lithology from '@/assets/codes/lithology.json';
@@ -7,7 +8,6 @@ import mineralization from '@/assets/codes/mineralization.json';
 import roughness from '@/assets/codes/roughness.json';
 import weathering from '@/assets/codes/weathering.json';
 
-import type { Envelope } from '@/records/envelope';
 import type { CodeField, CodeFields } from '@/records/kinds/code';
 import { nameKey, sameName } from '@/util/names';
 
@@ -38,9 +38,14 @@ function indexOf(field: CodeField, custom: readonly CodeFields[]): Map<string, C
   ));
 }
 
-/** Each code once. Where the project defines a starter code anew, its meaning wins. */
-export function codesFor(field: CodeField, custom = NO_CODES): CodeFields[] {
-  return [...indexOf(field, custom).values()];
+/** The codes on offer, each once. Where the project defines a starter code anew, its meaning wins. */
+export function codesFor(
+  field: CodeField,
+  custom = NO_CODES,
+  replaced: readonly CodeField[] = [],
+): CodeFields[] {
+  const codes = [...indexOf(field, custom).values()];
+  return replaced.includes(field) ? codes.filter((entry) => !BUILT_IN_CODES[field].includes(entry)) : codes;
 }
 
 export function findCode(field: CodeField, code: string, custom = NO_CODES): CodeFields | undefined {
@@ -56,32 +61,4 @@ export function codeLabel(field: CodeField, code: string, custom = NO_CODES): st
 export function codeWithLabel(field: CodeField, code: string, custom = NO_CODES): string {
   const label = codeLabel(field, code, custom);
   return sameName(label, code) ? code : `${code} ${label}`;
-}
-
-/**
- * The code that typed text would add, or null if the list has it, as a code or as a label.
- * "QFP Quartz porphyry" is a code and its label; anything else is all code.
- */
-export function newCodeFrom(field: CodeField, typed: string, custom = NO_CODES): CodeFields | null {
-  const text = typed.trim().replace(/\s+/g, ' ');
-  const [, code = text, label = ''] = /^([A-Z][A-Z\d]{1,5}) (.*[a-z].*)$/.exec(text) ?? [];
-  const known =
-    findCode(field, code, custom) || codesFor(field, custom).some((entry) => sameName(entry.label, text));
-  return code === '' || known ? null : { field, code, label };
-}
-
-/** The codes of the most recently saved records, newest first, each once. */
-export function recentCodes<F extends CodeField>(
-  field: F,
-  records: readonly (Record<F, string | null> & { updatedAt: Envelope['updatedAt'] })[],
-  most: number,
-): string[] {
-  const lastUsed = new Map<string, Envelope['updatedAt']>();
-  for (const { [field]: code, updatedAt } of records) {
-    if (code !== null && updatedAt >= (lastUsed.get(code) ?? updatedAt)) lastUsed.set(code, updatedAt);
-  }
-  return [...lastUsed]
-    .sort(([, a], [, b]) => (a < b ? 1 : a > b ? -1 : 0))
-    .slice(0, most)
-    .map(([code]) => code);
 }

@@ -1,18 +1,13 @@
 // Nets are lower hemisphere, of radius 1, with x east and y north. Schmidt keeps areas, Wulff angles.
 // A line's trend is clockwise from true north and its plunge is downward, both in degrees.
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
-import { type Plane, type Vector } from './orientation';
+import type { Line, Plane, Vector } from './orientation';
 
 export type Net = 'schmidt' | 'wulff';
 
 export interface NetPoint {
   x: number;
   y: number;
-}
-
-interface Line {
-  trendDeg: number;
-  plungeDeg: number;
 }
 
 /** Projects a unit vector that does not point up. */
@@ -33,6 +28,14 @@ export function towards({ trendDeg, plungeDeg }: Line): Vector {
   return { east: level * Math.sin(trend), north: level * Math.cos(trend), up: -Math.sin(plunge) };
 }
 
+const cosineBetween = (a: Vector, b: Vector): number => a.east * b.east + a.north * b.north + a.up * b.up;
+
+/** The angle between a line and a plane: 0 for a line that lies in it. */
+export function offPlaneDeg(line: Line, plane: Plane): number {
+  const sine = Math.abs(cosineBetween(towards(line), towards(poleOf(plane))));
+  return Math.asin(Math.min(1, sine)) / RADIANS_PER_DEGREE;
+}
+
 export function projectLine(net: Net, line: Line): NetPoint {
   const { east, north, up } = towards(line);
   return project(net, east, north, -up);
@@ -41,7 +44,7 @@ export function projectLine(net: Net, line: Line): NetPoint {
 /** Where a plane's great circle passes closest to a direction. */
 export function nearestOnTrace(net: Net, plane: Plane, direction: Vector): NetPoint {
   const pole = towards(poleOf(plane));
-  const offPlane = pole.east * direction.east + pole.north * direction.north + pole.up * direction.up;
+  const offPlane = cosineBetween(pole, direction);
   const length = Math.sqrt(1 - offPlane * offPlane);
   // The pole itself is equally far from the whole trace.
   if (!(length > 1e-6)) return projectLine(net, { trendDeg: plane.dipDirDeg, plungeDeg: plane.dipDeg });

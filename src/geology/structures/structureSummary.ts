@@ -3,27 +3,55 @@ import { STRUCTURE_TYPE_LABELS, type StructureFields } from '@/records/kinds/str
 import type { Structure } from '@/records/register';
 import { numberText } from '@/util/typedNumber';
 import type { SurveyedHole } from '../holes/holePath';
-import { isMeasuredOnCore, planeLabel, planeOf } from './orientation';
+import {
+  DIRECTION_NAMES,
+  isMeasuredOnCore,
+  lineLabel,
+  lineOf,
+  planeLabel,
+  type PlaneNotation,
+  planeOf,
+  strikeOf,
+} from './orientation';
 
-/** "Vein 120/45", or "Joint, unoriented". */
-export function structureTitle(structure: StructureFields, hole: SurveyedHole | undefined): string {
-  const plane = planeOf(structure, hole);
-  return STRUCTURE_TYPE_LABELS[structure.type] + (plane ? ` ${planeLabel(plane)}` : ', unoriented');
+/** "Vein 120/45", "Fault 120/45, line 150/41", "Lineation 300/45", or "Joint, unoriented". */
+export function structureTitle(
+  structure: StructureFields,
+  hole: SurveyedHole | undefined,
+  notation?: PlaneNotation,
+): string {
+  const [plane, line] = [planeOf(structure, hole), lineOf(structure)];
+  const type = STRUCTURE_TYPE_LABELS[structure.type];
+  if (!plane && !line) return `${type}, unoriented`;
+  if (!plane && line && structure.type === 'other') return `Lineation ${lineLabel(line)}`;
+  return type + (plane ? ` ${planeLabel(plane, notation)}` : '') + (line ? `, line ${lineLabel(line)}` : '');
 }
 
-/** What was logged beyond the title: "α 45° · β 90° · 2 cm · quartz". */
-export function structureDetails(structure: StructureFields): string {
+/** What was logged beyond the title: "α 45° · β 90° · PR · CLY · 2 mm · high confidence". */
+export function structureDetails(
+  structure: StructureFields,
+  notation: PlaneNotation = 'dipDirection',
+): string {
+  const { dipDirDeg, confidence } = structure;
   const measured = (before: string, value: number | null, after: string): string =>
     value === null ? '' : before + numberText(value) + after;
-  const notInTitle = !isMeasuredOnCore(structure) && planeOf(structure) === null;
+  const planeNotInTitle = !isMeasuredOnCore(structure) && planeOf(structure) === null;
+  const lineNotInTitle = lineOf(structure) === null;
+  const directionDeg = notation === 'strike' && dipDirDeg !== null ? strikeOf(dipDirDeg) : dipDirDeg;
   return [
     measured('α ', structure.alphaDeg, '°'),
     measured('β ', structure.betaDeg, '°'),
-    notInTitle && measured('Direction ', structure.dipDirDeg, '°'),
-    notInTitle && measured('Dip ', structure.dipDeg, '°'),
+    planeNotInTitle && measured(`${DIRECTION_NAMES[notation]} `, directionDeg, '°'),
+    planeNotInTitle && measured('Dip ', structure.dipDeg, '°'),
+    lineNotInTitle && measured('Trend ', structure.trendDeg, '°'),
+    lineNotInTitle && measured('Plunge ', structure.plungeDeg, '°'),
+    structure.roughness,
+    structure.infill,
+    measured('', structure.widthMm, ' mm'),
     measured('', structure.veinThicknessCm, ' cm'),
     structure.veinMineralogy,
     measured('', structure.veinDensityPerM, ' per m'),
+    confidence && `${confidence} confidence`,
     structure.notes,
   ]
     .filter(Boolean)

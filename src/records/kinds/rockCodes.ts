@@ -43,6 +43,16 @@ export function codesOf(record: Coded, field: CodeField): string[] {
   return main ? [main, ...extra] : extra;
 }
 
+export function mostCodesIn(field: CodeField): number {
+  return field in EXTRA_CODE_KEYS ? MAX_CODES_PER_FIELD : 1;
+}
+
+/** The fields that hold these codes, the main one first. */
+export function asCodeFields(field: CodeField, [main, ...extra]: readonly string[]): Coded {
+  const extraKey = EXTRA_CODE_KEYS[field as keyof typeof EXTRA_CODE_KEYS];
+  return { [field]: main ?? null, ...(extraKey && { [extraKey]: extra }) };
+}
+
 /** Only the codes of a point or a domain. */
 export function rockCodesOf(record: RockCodes): RockCodes {
   const keys = Object.keys(NO_ROCK_CODES) as (keyof RockCodes)[];

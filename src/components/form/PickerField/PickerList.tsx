@@ -18,8 +18,8 @@ export interface PickerListProps<T> {
   options: readonly PickerOption<T>[];
   value: T | null;
   recent?: readonly T[];
-  /** Offers a last row for what was typed, or null where there is nothing to add. */
-  offerFor?: (typed: string) => { label: string; onPress: () => void } | null;
+  /** The last rows, which add what was typed. */
+  offersFor?: (typed: string) => { label: string; detail?: string; onPress: () => void }[];
   onPick: (value: T) => void;
 }
 
@@ -57,12 +57,12 @@ export function PickerList<T>({
   options,
   value,
   recent = [],
-  offerFor,
+  offersFor,
   onPick,
 }: PickerListProps<T>): ReactElement {
   const [text, setText] = useState('');
   const typed = text.trim();
-  const offer = typed ? offerFor?.(typed) : null;
+  const offers = (typed && offersFor?.(typed)) || [];
   const recentOptions = typed
     ? []
     : recent.flatMap((used) => options.filter((option) => option.value === used));
@@ -103,7 +103,11 @@ export function PickerList<T>({
           </AppText>
         }
         ListFooterComponent={
-          offer ? <ChoiceRow {...offer} leading={<Icon name="add-circle" tone="accent" />} /> : null
+          <>
+            {offers.map((offer) => (
+              <ChoiceRow key={offer.label} {...offer} leading={<Icon name="add-circle" tone="accent" />} />
+            ))}
+          </>
         }
       />
     </>

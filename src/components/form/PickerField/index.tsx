@@ -1,15 +1,15 @@
-import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { Icon } from '@/components/controls/Icon';
 import { IconAction } from '@/components/controls/IconAction';
-import { Sheet } from '@/components/controls/Sheet';
 import { Tappable } from '@/components/controls/Tappable';
 import { borderColorOf, FieldFrame, type FieldNotes, fieldStyles } from '@/components/form/FieldFrame';
 
-import { OptionRow, PickerList, type PickerListProps, type PickerOption } from './PickerList';
+import type { PickerListProps, PickerOption } from './PickerList';
+import { PickerSheet } from './PickerSheet';
 
 export type { PickerOption };
 
@@ -19,9 +19,11 @@ interface Props<T> extends FieldNotes, Omit<PickerListProps<T>, 'onPick'> {
   onChange: (value: T) => void;
   /** Makes the field clearable. */
   onClear?: () => void;
+  /** In place of the chosen option's label, on up to two lines. */
+  valueText?: string;
+  /** A further button in the field. */
+  action?: ReactNode;
 }
-
-const MOST_WITHOUT_SEARCH = 8;
 
 export function PickerField<T>(props: Props<T>): ReactElement {
   const {
@@ -30,38 +32,19 @@ export function PickerField<T>(props: Props<T>): ReactElement {
     options,
     value,
     recent,
-    offerFor,
+    offersFor,
+    valueText,
+    action,
     onChange,
     onClear,
     ...notes
   } = props;
   const [open, setOpen] = useState(false);
-  const searchable = options.length > MOST_WITHOUT_SEARCH || !!offerFor;
   const shown =
-    options.find((option) => option.value === value)?.label ?? (value === null ? '' : String(value));
+    valueText ??
+    options.find((option) => option.value === value)?.label ??
+    (value === null ? '' : String(value));
   const clearable = onClear && shown !== '';
-
-  function close(): void {
-    Keyboard.dismiss();
-    setOpen(false);
-  }
-
-  function pick(picked: T): void {
-    close();
-    onChange(picked);
-  }
-
-  const closingOfferFor: Props<T>['offerFor'] = (typed) => {
-    const offer = offerFor?.(typed);
-    if (!offer) return null;
-    return {
-      label: offer.label,
-      onPress: () => {
-        close();
-        offer.onPress();
-      },
-    };
-  };
 
   return (
     <FieldFrame label={label} {...notes}>
@@ -77,34 +60,28 @@ export function PickerField<T>(props: Props<T>): ReactElement {
           <AppText
             variant={shown ? 'cardTitle' : 'body'}
             tone={shown ? 'text' : 'hint'}
-            numberOfLines={1}
+            numberOfLines={valueText ? 2 : 1}
             style={styles.value}
           >
             {shown || placeholder}
           </AppText>
           {!clearable && <Icon name="chevron-down" size={20} tone="label" />}
         </Tappable>
+        {action}
         {clearable && (
           <IconAction icon="close" tone="label" label={`Clear ${label.toLowerCase()}`} onPress={onClear} />
         )}
       </View>
-      <Sheet visible={open} title={label} onClose={close} scroll={!searchable}>
-        {searchable ? (
-          <PickerList
-            options={options}
-            value={value}
-            recent={recent}
-            offerFor={closingOfferFor}
-            onPick={pick}
-          />
-        ) : (
-          <View>
-            {options.map((option) => (
-              <OptionRow key={String(option.value)} option={option} value={value} onPick={pick} />
-            ))}
-          </View>
-        )}
-      </Sheet>
+      <PickerSheet
+        visible={open}
+        title={label}
+        options={options}
+        value={value}
+        recent={recent}
+        offersFor={offersFor}
+        onPick={onChange}
+        onClose={() => setOpen(false)}
+      />
     </FieldFrame>
   );
 }

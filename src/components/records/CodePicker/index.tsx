@@ -1,71 +1,127 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/controls/Chip';
-import type { FieldNotes } from '@/components/form/FieldFrame';
+import { IconAction } from '@/components/controls/IconAction';
 import { PickerField } from '@/components/form/PickerField';
-import { codesFor, codeWithLabel, findCode, newCodeFrom, recentCodes } from '@/geology/codes/codeLists';
-import { useProject, useRecords } from '@/hooks/project/useProject';
-import { CODE_FIELD_LABELS, type RockCodeField, type CodeFields } from '@/records/kinds/code';
+import { PickerSheet } from '@/components/form/PickerField/PickerSheet';
+import { codesFor, codeWithLabel, findCode } from '@/geology/codes/codeLists';
+import { newCodesFrom } from '@/geology/codes/newCode';
+import { quickCodes } from '@/geology/codes/quickCodes';
+import { useProject, useProjectSettings, useRecords } from '@/hooks/project/useProject';
+import { CODE_FIELD_LABELS, type CodeField, type CodeFields } from '@/records/kinds/code';
+import { asCodeFields, type Coded, codesOf, mostCodesIn } from '@/records/kinds/rockCodes';
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/files/failure';
 
-const MOST_RECENT = 4;
-
-interface Props extends FieldNotes {
-  field: RockCodeField;
-  value: string | null;
-  onChange: (code: string | null) => void;
-  /** Also puts the recent codes under the field, one tap away. */
-  shortcuts?: boolean;
+interface Props {
+  /** The kind of record that is being edited. Its recent codes are the chips. */
+  kind: 'point' | 'domain' | 'structure';
+  field: CodeField;
+  form: { values: Coded; set(patch: Coded): void };
 }
 
-/** Picks from the starter codes and the project's own, and adds one that is missing. */
-export function CodePicker({ field, value, onChange, shortcuts, ...notes }: Props): ReactElement {
+type Choices = Omit<
+  ComponentProps<typeof PickerSheet<string>>,
+  'visible' | 'title' | 'onClose' | 'onPick' | 'value'
+>;
+
+/**
+ * A field's codes, from the starter list and the project's own, to which it can add. The field picks the main
+ * code. Where the field takes several, its plus button and the chips add a second and a third.
+ */
+export function CodePicker({ kind, field, form }: Props): ReactElement {
   const project = useProject();
+  const { replacedCodeLists } = useProjectSettings();
   const custom = useRecords('code');
-  const points = useRecords('point');
-  const recent = useMemo(() => recentCodes(field, points, MOST_RECENT), [field, points]);
+  const records = useRecords(kind);
+  const [adding, setAdding] = useState(false);
+
+  const named = (code: string): string => codeWithLabel(field, code, custom);
+  const listed = useMemo(
+    () => codesFor(field, custom, replacedCodeLists),
+    [field, custom, replacedCodeLists],
+  );
+  const quick = useMemo(() => quickCodes(field, records, listed), [field, records, listed]);
   const options = useMemo(
-    () =>
-      codesFor(field, custom).map(({ code }) => ({ value: code, label: codeWithLabel(field, code, custom) })),
-    [field, custom],
+    () => listed.map(({ code }) => ({ value: code, label: codeWithLabel(field, code, custom) })),
+    [field, custom, listed],
   );
 
-  function add(entry: CodeFields): void {
-    onChange(entry.code);
+  const label = CODE_FIELD_LABELS[field];
+  const most = mostCodesIn(field);
+  const codes = codesOf(form.values, field).map((code) => findCode(field, code, custom)?.code ?? code);
+  // Each of several codes has a chip, which takes it off again.
+  const chips = [...new Set([...quick, ...(codes.length > 1 ? codes : [])])];
+
+  const set = (chosen: string[]): void => form.set(asCodeFields(field, [...new Set(chosen)]));
+  const setMain = (code: string): void => set([code, ...codes.slice(1)]);
+
+  function add(code: string): void {
+    if (most === 1) set([code]);
+    else if (codes.length < most) set([...codes, code]);
+    else notify.info(`${label} takes up to ${most} codes. Tap one to take it off`);
+  }
+
+  function addToList(entry: CodeFields): void {
     project
       .save('code', project.newId(), entry)
       .catch((cause) => notify.failed(`${entry.code} was not added to the list. ${failureText(cause)}`));
   }
 
+  const choices = (take: (code: string) => void): Choices => ({
+    options,
+    recent: quick,
+    offersFor: (typed) =>
+      newCodesFrom(field, typed, listed).map((entry) => ({
+        label: `Add the code “${entry.code}”`,
+        detail: entry.label ? `Meaning: ${entry.label}` : 'With no meaning',
+        onPress: () => {
+          take(entry.code);
+          addToList(entry);
+        },
+      })),
+  });
+
+  const another = `another ${label.toLowerCase()}`;
   return (
     <View style={styles.picker}>
       <PickerField
-        {...notes}
-        label={CODE_FIELD_LABELS[field]}
-        options={options}
-        value={value && (findCode(field, value, custom)?.code ?? value)}
-        recent={recent}
-        onChange={onChange}
-        onClear={() => onChange(null)}
-        offerFor={(typed) => {
-          const entry = newCodeFrom(field, typed, custom);
-          return entry && { label: `Add “${typed}” as a new code`, onPress: () => add(entry) };
-        }}
+        {...choices(setMain)}
+        label={label}
+        value={codes[0] ?? null}
+        valueText={codes.map(named).join(' + ')}
+        onChange={setMain}
+        onClear={() => set([])}
+        action={
+          codes.length > 0 &&
+          codes.length < most && (
+            <IconAction icon="add" tone="accent" label={`Add ${another}`} onPress={() => setAdding(true)} />
+          )
+        }
       />
-      {shortcuts && recent.length > 0 && (
+      {chips.length > 0 && (
         <ChipRow>
-          {recent.map((code) => (
+          {chips.map((code) => (
             <Chip
               key={code}
               label={code}
-              accessibleName={codeWithLabel(field, code, custom)}
-              selected={code === value}
-              onPress={() => onChange(code === value ? null : code)}
+              accessibleName={named(code)}
+              selected={codes.includes(code)}
+              onPress={() => (codes.includes(code) ? set(codes.filter((held) => held !== code)) : add(code))}
             />
           ))}
         </ChipRow>
+      )}
+      {most > 1 && (
+        <PickerSheet
+          {...choices(add)}
+          visible={adding}
+          title={`Add ${another}`}
+          value={null}
+          onPick={add}
+          onClose={() => setAdding(false)}
+        />
       )}
     </View>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/controls/AppText';
 import { type CardFact, RecordCard } from '@/components/records/RecordCard';
 import { StructureSymbol } from '@/components/records/StructureSymbol';
-import { structureFlags } from '@/geology/structures/structureChecks';
+import { lineSlip, structureFlags } from '@/geology/structures/structureChecks';
 import { structureDetails, structureTitle } from '@/geology/structures/structureSummary';
 import { useRecord } from '@/hooks/project/useProject';
 import { useSurveyedHole } from '@/hooks/project/useSurveyedHole';
@@ -21,8 +21,8 @@ export function StructureCard({
 }): ReactElement {
   const hole = useRecord('hole', structure.holeId);
   const surveyedHole = useSurveyedHole(structure.holeId);
-  const { lengthUnit } = useSettings();
-  const flags = structureFlags(structure, hole, lengthUnit);
+  const { lengthUnit, planeNotation } = useSettings();
+  const flags = structureFlags(structure, hole, lengthUnit).concat(lineSlip(structure, surveyedHole) ?? []);
   return (
     <RecordCard
       leading={
@@ -33,8 +33,8 @@ export function StructureCard({
           )}
         </View>
       }
-      title={structureTitle(structure, surveyedHole)}
-      subtitle={structureDetails(structure)}
+      title={structureTitle(structure, surveyedHole, planeNotation)}
+      subtitle={structureDetails(structure, planeNotation)}
       facts={flags.map((text): CardFact => ({ icon: 'warning', text, tone: 'warning' }))}
       onPress={onPress}
     />

@@ -64,11 +64,7 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
       }
     >
       <IntervalFields form={form} />
-      <CodePicker
-        field="lithology"
-        value={values.lithology}
-        onChange={(lithology) => form.set({ lithology })}
-      />
+      <CodePicker kind="domain" field="lithology" form={form} />
       <PickerField
         label="Strength"
         options={STRENGTH_OPTIONS}
@@ -76,11 +72,7 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
         onChange={(strength) => form.set({ strength })}
         onClear={() => form.set({ strength: null })}
       />
-      <CodePicker
-        field="weathering"
-        value={values.weathering}
-        onChange={(weathering) => form.set({ weathering })}
-      />
+      <CodePicker kind="domain" field="weathering" form={form} />
       <TextField
         label="Joint condition"
         placeholder="Roughness, opening, infill"

@@ -4,19 +4,21 @@ import { IconAction } from '@/components/controls/IconAction';
 import { SaveForm } from '@/components/form/SaveForm';
 import { TextField } from '@/components/form/TextField';
 import { codeRules, codeUses } from '@/geology/codes/codeForm';
-import { findCode } from '@/geology/codes/codeLists';
+import { codesFor } from '@/geology/codes/codeLists';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useProject } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
 import { kindsWithCodeField } from '@/records/definitions';
 import { CODE_FIELD_LABELS } from '@/records/kinds/code';
 import { ask } from '@/state/questions';
+import { sameName } from '@/util/names';
 import { counted } from '@/util/wording';
 
 export function CodeEditorScreen({ navigation, route }: ScreenProps<'CodeEditor'>): ReactElement {
   const { field, code = '', codeId } = route.params;
   const project = useProject();
-  const builtIn = findCode(field, code);
+  const { replacedCodeLists } = project.settings;
+  const builtIn = codesFor(field, [], replacedCodeLists).find((entry) => sameName(entry.code, code));
   const start = builtIn ?? { field, code, label: '' };
   const [uses] = useState(() =>
     code
@@ -33,7 +35,11 @@ export function CodeEditorScreen({ navigation, route }: ScreenProps<'CodeEditor'
     rules: (saved) =>
       codeRules(
         start,
-        project.all('code').filter(({ id }) => id !== saved?.id),
+        codesFor(
+          field,
+          project.all('code').filter(({ id }) => id !== saved?.id),
+          replacedCodeLists,
+        ),
         uses,
       ),
   });

@@ -26,10 +26,15 @@ const UNITS = [
   { value: 'ft', label: 'Feet' },
 ] as const;
 
+const NOTATIONS = [
+  { value: 'dipDirection', label: 'Dip direction and dip' },
+  { value: 'strike', label: 'Strike and dip' },
+] as const;
+
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
   const { name, declinationDeg, pulkovoShift } = useProjectSettings();
-  const { lengthUnit, gpsThresholdM, initials, deviceName, mapboxToken } = useSettings();
+  const { lengthUnit, planeNotation, gpsThresholdM, initials, deviceName, mapboxToken } = useSettings();
   const { token } = useMapboxAccess();
   const codes = useRecords('code');
 
@@ -73,6 +78,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         options={UNITS}
         value={lengthUnit}
         onChange={(chosen) => dispatch(settingsChanged({ lengthUnit: chosen }))}
+      />
+      <Segmented
+        label="Planes"
+        hint="Strike is by the right-hand rule. No record changes."
+        options={NOTATIONS}
+        value={planeNotation}
+        onChange={(chosen) => dispatch(settingsChanged({ planeNotation: chosen }))}
       />
       <View>
         {row('DeviceSettings', 'Initials and device name', `${initials || 'No initials'}, ${deviceName}`)}

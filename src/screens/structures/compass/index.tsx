@@ -8,11 +8,9 @@ import { Screen } from '@/components/controls/Screen';
 import { DeclinationOffer } from '@/components/records/DeclinationOffer';
 import { declinationLabel, modelField } from '@/geology/project/declination';
 import type { CompassReading } from '@/geology/structures/compass';
-import { useProject, useProjectSettings, useRecord } from '@/hooks/project/useProject';
+import { useChangeProject } from '@/hooks/project/useChangeProject';
+import { useProjectSettings, useRecord } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
-import { fieldsOf } from '@/records/register';
-import { notify } from '@/state/notify';
-import { failureText } from '@/storage/files/failure';
 
 import { Instrument } from './components/Instrument';
 
@@ -21,7 +19,7 @@ const DECLINATION_DRIFT_DEG = 2;
 
 export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): ReactElement {
   const { pointId, overForm } = route.params;
-  const project = useProject();
+  const changeProject = useChangeProject();
   const { declinationDeg } = useProjectSettings();
   const point = useRecord('point', pointId);
   const model = useMemo(() => point && modelField(point, new Date()), [point]);
@@ -33,12 +31,6 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
   function openForm(reading?: CompassReading): void {
     if (overForm) navigation.popTo('StructureEditor', { reading }, { merge: true });
     else navigation.replace('StructureEditor', { pointId, reading });
-  }
-
-  function setDeclination(chosenDeg: number): void {
-    project
-      .save('project', project.id, { ...fieldsOf(project.settings), declinationDeg: chosenDeg })
-      .catch((cause) => notify.failed(`Not saved. ${failureText(cause)}`));
   }
 
   return (
@@ -57,7 +49,11 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
           <Banner kind="warning" message="The project’s declination differs from the model’s here." />
         )}
         {point && (declinationDeg === null || drifted) && (
-          <DeclinationOffer place={point} placeName={point.name} onUse={setDeclination} />
+          <DeclinationOffer
+            place={point}
+            placeName={point.name}
+            onUse={(chosenDeg) => changeProject({ declinationDeg: chosenDeg })}
+          />
         )}
         <ChoiceRow
           label="Declination"

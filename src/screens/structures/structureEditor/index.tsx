@@ -6,61 +6,60 @@ import { FieldRow } from '@/components/controls/FieldRow';
 import { IconAction } from '@/components/controls/IconAction';
 import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
-import { PickerField } from '@/components/form/PickerField';
 import { SaveAndNext } from '@/components/form/SaveAndNext';
 import { TextField } from '@/components/form/TextField';
 import { MediaStrip } from '@/components/media/MediaStrip';
 import { ExtendHole } from '@/components/records/ExtendHole';
-import type { CompassReading } from '@/geology/structures/compass';
 import {
-  blankStructure,
-  readingValues,
-  showsVeinFields,
-  structureRules,
-  usualEntry,
-} from '@/geology/structures/structureForm';
+  AngleFields,
+  ConfidenceField,
+  LineFields,
+  ModeField,
+  PlaneResult,
+  SurfaceFields,
+  TypeField,
+  useStructureContext,
+  VeinFields,
+} from '@/components/records/StructureFields';
+import type { CompassReading } from '@/geology/structures/compass';
+import { readingValues, structureAfter, structureRules } from '@/geology/structures/structureForm';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useProject, useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
-import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/records/kinds/structure';
 import type { Structure } from '@/records/register';
-
-import { AngleFields } from './components/AngleFields';
-
-const TYPE_OPTIONS = STRUCTURE_TYPES.map((value) => ({ value, label: STRUCTURE_TYPE_LABELS[value] }));
 
 export function StructureEditorScreen({
   navigation,
   route: { params },
 }: ScreenProps<'StructureEditor'>): ReactElement {
   const project = useProject();
-  const { lengthUnit } = useSettings();
-  const [{ parent, usual }] = useState(() => {
+  const { lengthUnit, planeNotation } = useSettings();
+  const [parent] = useState(() => {
     const { pointId = null, holeId = null } = project.get('structure', params.structureId) ?? params;
-    const siblings = project.childrenOf('structure', holeId ?? pointId ?? '');
-    return { parent: { pointId, holeId }, usual: usualEntry(siblings, holeId !== null) };
+    return { pointId, holeId };
   });
   const hole = useRecord('hole', parent.holeId);
   const point = useRecord('point', parent.pointId);
+  const context = useStructureContext(parent);
   const form = useRecordForm({
     kind: 'structure',
     recordId: params.structureId,
-    blank: () => blankStructure(parent, usual.type),
-    rules: () => structureRules({ parent, hole, unit: lengthUnit, usualMode: usual.mode }),
+    blank: context.blank,
+    rules: () => structureRules(context),
   });
   const firstField = useRef<TextInput>(null);
 
   // The reading is removed from the route params once used, or it would overwrite a restored draft.
   const take = useEffectEvent((reading: CompassReading): void => {
-    form.set(readingValues(reading));
+    form.set(readingValues(reading, planeNotation));
     navigation.setParams({ reading: undefined });
   });
   useEffect(() => params.reading && take(params.reading), [params.reading]);
 
   async function saveAndNext(): Promise<Structure | null> {
     const { mode } = form.values;
-    const saved = await form.saveAndNext(({ type }) => blankStructure(parent, type));
+    const saved = await form.saveAndNext((last) => structureAfter(parent, last));
     if (!saved) return null;
     form.adopt({ mode });
     firstField.current?.focus();
@@ -78,12 +77,7 @@ export function StructureEditorScreen({
       footer={<SaveAndNext form={form} onNext={saveAndNext} onDone={navigation.goBack} />}
     >
       <FieldRow>
-        <PickerField
-          label="Type"
-          options={TYPE_OPTIONS}
-          value={form.values.type}
-          onChange={(type) => form.set({ type })}
-        />
+        <TypeField form={form} />
         {hole && (
           <NumberField
             ref={firstField}
@@ -95,7 +89,9 @@ export function StructureEditorScreen({
         )}
       </FieldRow>
       <ExtendHole form={form} />
-      <AngleFields form={form} hole={hole} ref={hole ? undefined : firstField} />
+      <ModeField form={form} />
+      <AngleFields form={form} ref={hole ? undefined : firstField} />
+      <PlaneResult form={form} />
       {point && (
         <ActionButton
           kind="secondary"
@@ -104,15 +100,10 @@ export function StructureEditorScreen({
           onPress={() => navigation.navigate('Compass', { pointId: point.id, overForm: true })}
         />
       )}
-      {showsVeinFields(form.values) && (
-        <>
-          <FieldRow>
-            <NumberField label="Thickness" unit="cm" {...form.field('veinThicknessCm')} />
-            <NumberField label="Density" unit="per m" {...form.field('veinDensityPerM')} />
-          </FieldRow>
-          <TextField label="Mineralogy" placeholder="Quartz, pyrite" {...form.field('veinMineralogy')} />
-        </>
-      )}
+      <LineFields form={form} />
+      <VeinFields form={form} />
+      <SurfaceFields form={form} />
+      <ConfidenceField form={form} />
       <TextField label="Notes" multiline {...form.field('notes')} />
       <MediaStrip ownerId={form.recordId} form={form} />
     </FormScreen>

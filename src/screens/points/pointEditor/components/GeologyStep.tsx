@@ -10,13 +10,7 @@ export function GeologyStep({ form }: { form: PointForm }): ReactElement {
   return (
     <>
       {ROCK_CODE_FIELDS.map((field) => (
-        <CodePicker
-          key={field}
-          field={field}
-          shortcuts={field === 'lithology'}
-          value={form.values[field]}
-          onChange={(code) => form.set({ [field]: code })}
-        />
+        <CodePicker key={field} kind="point" field={field} form={form} />
       ))}
       <TextField
         multiline

@@ -9,7 +9,8 @@ import { ButtonRow } from '@/components/controls/ButtonRow';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { WordAction } from '@/components/controls/WordAction';
 import { type CompassDoubt, type CompassReading, readingOf } from '@/geology/structures/compass';
-import { planeLabel } from '@/geology/structures/orientation';
+import { DIRECTION_NAMES, planeLabel } from '@/geology/structures/orientation';
+import { useSettings } from '@/hooks/useSettings';
 
 import { useMeasurement } from '../useMeasurement';
 import { Dial } from './Dial';
@@ -37,6 +38,7 @@ export function Instrument(props: Props): ReactElement {
     on,
     expectedMicrotesla,
   );
+  const { planeNotation } = useSettings();
   const reading = plane && declinationDeg !== null ? readingOf(plane, declinationDeg) : null;
   const shown = reading ?? plane;
   const averaging = secondsLeft > 0;
@@ -62,7 +64,8 @@ export function Instrument(props: Props): ReactElement {
             {declinationDeg !== null && <Dial plane={shown} held={held} />}
             <View style={styles.reading}>
               <AppText variant="label" tone="label">
-                Dip direction / dip, from {declinationDeg === null ? 'magnetic' : 'true'} north
+                {DIRECTION_NAMES[planeNotation]} / dip, from {declinationDeg === null ? 'magnetic' : 'true'}{' '}
+                north
               </AppText>
               <AppText
                 testID="reading"
@@ -70,7 +73,7 @@ export function Instrument(props: Props): ReactElement {
                 tone={held ? 'accent' : 'text'}
                 style={styles.figure}
               >
-                {shown ? planeLabel(shown) : '–'}
+                {shown ? planeLabel(shown, planeNotation) : '–'}
               </AppText>
               <AppText variant="label" aria-live="polite">
                 {status()}

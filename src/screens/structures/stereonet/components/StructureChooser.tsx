@@ -24,7 +24,7 @@ interface Props {
 /** The structures under a finger, when there is more than one. */
 export function StructureChooser({ choices, onPick, onClose }: Props): ReactElement {
   const project = useProject();
-  const { lengthUnit } = useSettings();
+  const { lengthUnit, planeNotation } = useSettings();
   const few = choices.length <= MAX_WITHOUT_LIST;
 
   const row = ({ structure }: PlottedStructure): ReactElement => {
@@ -35,7 +35,7 @@ export function StructureChooser({ choices, onPick, onClose }: Props): ReactElem
     return (
       <ChoiceRow
         key={few ? structure.id : undefined}
-        label={structureTitle(structure, hole && surveyed(hole, project))}
+        label={structureTitle(structure, hole && surveyed(hole, project), planeNotation)}
         detail={place}
         leading={<StructureSymbol type={structure.type} />}
         onPress={() => onPick(structure)}
