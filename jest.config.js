@@ -17,9 +17,20 @@ const untranspiled = [
   '@shopify',
   'gifted-charts-core',
   'immer',
+  'marked',
   'react-redux',
   'standard-navigation',
 ];
+
+const onPhone = {
+  ...shared,
+  transform: { '\\.pbf$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiled.join('|')}))`,
+    ...expoPreset.transformIgnorePatterns.slice(1),
+  ],
+  setupFiles: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupPhone.js'],
+};
 
 module.exports = {
   testTimeout: 60_000,
@@ -36,16 +47,18 @@ module.exports = {
       setupFiles: ['<rootDir>/test/support/setup.ts'],
     },
     {
-      ...shared,
+      ...onPhone,
       displayName: 'phone',
       preset: 'jest-expo',
-      transform: { '\\.pbf$': 'jest-expo/src/preset/assetFileTransformer.js' },
-      testMatch: ['**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
-      transformIgnorePatterns: [
-        `/node_modules/(?!(${untranspiled.join('|')}))`,
-        ...expoPreset.transformIgnorePatterns.slice(1),
-      ],
-      setupFiles: ['<rootDir>/test/support/setup.ts', '<rootDir>/test/support/setupPhone.js'],
+      testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
     },
+    // The whole app, with each platform's own files and native modules.
+    ...['android', 'ios'].map((platform) => ({
+      ...onPhone,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+      setupFiles: [...onPhone.setupFiles, '<rootDir>/test/support/phone/setupApp.js'],
+    })),
   ],
 };
