@@ -3,10 +3,10 @@ import {
   chooseFile,
   createProject,
   expect,
+  exportedArchive,
   openFromMenu,
   openTab,
   row,
-  sharedFile,
   test,
   typePosition,
 } from './support';
@@ -28,7 +28,7 @@ async function describePoint(page, text) {
 
 async function exportFrom(page) {
   await openFromMenu(page, 'Export/Merge');
-  const file = await sharedFile(page, () => button(page, 'Export full archive').click());
+  const file = await exportedArchive(page);
   await expect(page.getByText('not exported')).toBeHidden();
   await button(page, 'Back').click();
   return file;
@@ -64,14 +64,15 @@ test(
     await b.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
     await button(b, 'Keep both').click();
     await expect(b.getByText('Conflict: two versions')).toHaveCount(0);
-    await expect(row(b, 'P-001')).toContainText('Basalt, says B');
-    await expect(b.getByRole('button', { name: /Dolerite, says A/ })).toBeVisible();
+    // The version of whoever logged the point keeps its ID.
+    await expect(row(b, 'P-001')).toContainText('Dolerite, says A');
+    await expect(b.getByRole('button', { name: /P-001 \(phone-.*Basalt, says B/ })).toBeVisible();
 
     // Deleting the project exports it first, and that archive brings all of it back.
     await button(b, 'Back').click();
     await button(b, 'Options for Test').click();
     await b.getByText('Delete project').click();
-    const backup = await sharedFile(b, () => button(b, 'Export').click());
+    const backup = await exportedArchive(b, 'Export');
     await button(b, 'Delete').click();
     await chooseFile(b, () => button(b, 'Import an archive').click(), backup);
     await button(b, 'Import').click();

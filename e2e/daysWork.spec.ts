@@ -8,6 +8,7 @@ import {
   createProject,
   cutNetwork,
   expect,
+  exportedArchive,
   field,
   openFromMenu,
   openTab,
@@ -98,7 +99,7 @@ test('a day’s logging asks no server for anything, and reaches the lead whole'
   for (const station of STATIONS) await logStation(page, station);
   await logHole(page);
   await openFromMenu(page, 'Export/Merge');
-  const archive = await sharedFile(page, () => button(page, 'Export full archive').click());
+  const archive = await exportedArchive(page);
   expect(asked).toEqual([]);
   await restart(page);
   await expect(page.getByText('10 points')).toBeVisible();

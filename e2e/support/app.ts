@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
+import { button } from './controls';
+
 /** Runs in the page. Resolves once its stored files have stopped changing. */
 async function storageAtRest(): Promise<void> {
   async function stateOf(folder: any): Promise<string> {
@@ -51,4 +53,15 @@ export async function sharedFile(page: Page, share: () => Promise<void>): Promis
   const [download] = await Promise.all([page.waitForEvent('download'), share()]);
   const buffer = await readFile(await download.path());
   return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
+}
+
+/** The archive that this button exports, once the app has been told that it was saved. */
+export async function exportedArchive(
+  page: Page,
+  label = 'Export full archive',
+): ReturnType<typeof sharedFile> {
+  const file = await sharedFile(page, () => button(page, label).click());
+  await button(page, 'Yes').click();
+  await page.getByText('Archive exported').waitFor();
+  return file;
 }

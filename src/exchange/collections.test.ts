@@ -76,10 +76,6 @@ test.each([false, true])(
 
 test.each([
   ['cut short', (zip) => zip.slice(0, zip.length - 40)],
-  [
-    'with an altered photo',
-    (zip) => zip.map((byte, at) => (at === Buffer.from(zip).indexOf(PHOTO) ? 0 : byte)),
-  ],
   ['that is no zip', () => PHOTO],
 ])('a file %s is refused, and changes nothing', async (_title, damage) => {
   const { other, zip } = await twoDevices();
@@ -88,6 +84,15 @@ test.each([
     /damaged|not an archive|cut short/,
   );
   expect((await reopened(other)).allHeads()).toEqual(before);
+  expect(await other.files.list(`${other.folder}/media`)).toEqual([]);
+});
+
+test('a damaged photo is left out and named, and the rest of the collection arrives', async () => {
+  const { other, zip } = await twoDevices();
+  zip[Buffer.from(zip).indexOf(PHOTO)] = 0;
+  expect(await importCollection(other, bytesSource(zip))).toBe(
+    'Imported Type rocks: 1 new specimen. Left out:\nPhoto of specimen Granite: damaged in the archive',
+  );
   expect(await other.files.list(`${other.folder}/media`)).toEqual([]);
 });
 

@@ -6,8 +6,9 @@ import type { OpenProject } from '@/storage/project/openProject';
 import { type OnProgress, stage } from '@/util/progress';
 import { counted } from '@/util/wording';
 
-import { applyMerge, planMerge } from './archive/merge';
-import { readArchive } from './archive/readArchive';
+import { faultList } from './archive/faults';
+import { applyMerge, damagedFileLines, type MergePlan, planMerge } from './archive/merge';
+import { damaged, readArchive, readVersions } from './archive/readArchive';
 import { writeArchive, type WrittenArchive } from './archive/writeArchive';
 
 const COLLECTION_KINDS: AnyRecord['kind'][] = ['collection', 'specimen', 'media', 'device'];
@@ -20,7 +21,7 @@ export function exportCollection(
 ): Promise<WrittenArchive> {
   const records = [collection, ...project.descendantsOf(collection.id)];
   const authors = project.all('device').filter(({ id }) => records.some(({ deviceId }) => deviceId === id));
-  const versions = [...records, ...authors];
+  const versions = [...records, ...authors].flatMap(({ kind, id }) => project.headsOf(kind, id));
   return writeArchive(
     project,
     { content: 'collection', name: collection.name, scope: 'full', versions },
@@ -28,7 +29,7 @@ export function exportCollection(
   );
 }
 
-/** All or nothing. Returns what to tell the user. */
+/** Takes all that is sound, in one step. Returns what to tell the user. */
 export async function importCollection(
   project: OpenProject,
   source: ByteSource,
@@ -36,26 +37,33 @@ export async function importCollection(
 ): Promise<string> {
   const archive = await readArchive(source, stage(onProgress, 0, 0.1));
   const { content, name } = archive.manifest;
-  const collection = archive.versions.find(({ kind }) => kind === 'collection');
-  if (
-    content !== 'collection' ||
-    !collection ||
-    archive.versions.some(({ kind }) => !COLLECTION_KINDS.includes(kind))
-  ) {
-    throw new Error('This is a project’s archive, not a collection. Merge it from Export/Merge in the menu.');
-  }
-  // A deletion outlives older copies, but whoever imports a collection wants to see it.
-  const wantedBack = project.get('collection', collection.id) ? [] : [collection];
-  const plan = await planMerge(archive, project, stage(onProgress, 0.1, 0.2), wantedBack);
-  await applyMerge(plan, stage(onProgress, 0.2, 1));
+  const notACollection = new Error(
+    'This is a project’s archive, not a collection. Merge it from Export/Merge in the menu.',
+  );
+  if (content !== 'collection') throw notACollection;
+  const records: Pick<AnyRecord, 'kind' | 'id'>[] = [];
+  await readVersions(archive, project.files, ({ kind, id }) => void records.push({ kind, id }));
+  if (records.some(({ kind }) => !COLLECTION_KINDS.includes(kind))) throw notACollection;
+  const collection = records.find(({ kind }) => kind === 'collection');
+  if (!collection) throw damaged('its collection cannot be read');
 
-  if (!project.get('collection', collection.id)) {
-    await project.restore(collection.id);
+  // A deletion outlives older copies, but whoever imports a collection wants to see it.
+  const plan = await planMerge(archive, project, stage(onProgress, 0.1, 0.2), [collection.id]);
+  const leftOut = plan.leftOut.concat(
+    damagedFileLines(project, await applyMerge(plan, stage(onProgress, 0.2, 1))),
+  );
+  const outcome = await outcomeOf(project, plan, collection.id, name);
+  return leftOut.length === 0 ? outcome : `${outcome}. Left out:\n${faultList(leftOut)}`;
+}
+
+async function outcomeOf(project: OpenProject, plan: MergePlan, id: string, name: string): Promise<string> {
+  if (project.index.latest('collection', id)?.deleted) {
+    await project.restore(id);
     return `Restored collection ${name}, which had been deleted here`;
   }
   if (plan.versions.length === 0 && plan.files.length === 0)
     return `Collection ${name} is already here. Nothing was added`;
-  const added = archive.versions.filter(({ kind, id }) => kind === 'specimen' && plan.newIds.has(id));
+  const added = project.all('specimen').filter((specimen) => plan.newIds.has(specimen.id));
   const { updated, conflicting } = plan.counts;
   return [
     `Imported ${name}: ${counted(added.length, 'new specimen')}`,

@@ -1,8 +1,9 @@
 import { STRUCTURE_TYPE_LABELS } from '@/records/kinds/structure';
-import type { AnyRecord } from '@/records/register';
+import type { AnyRecord, RecordSource } from '@/records/register';
 import { lengthLabel, type LengthUnit } from '@/util/units';
 import { intervalLabel } from './intervals/intervals';
 import { lineLabel, lineOf, planeLabel, type PlaneNotation, planeOf } from './structures/orientation';
+import { distinctName } from './twins';
 
 /** How a record is named inside a sentence: "Saved run 10.00–13.00 m". */
 export function recordTitle(record: AnyRecord, unit: LengthUnit, notation?: PlaneNotation): string {
@@ -48,4 +49,10 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit, notation?: Plan
     case 'markerStyle':
       return `marker style ${record.name}`;
   }
+}
+
+/** As `recordTitle`, and for a point or hole with a twin, whose it is. */
+export function distinctTitle(record: AnyRecord, source: RecordSource, unit: LengthUnit): string {
+  const isSite = record.kind === 'point' || record.kind === 'hole';
+  return recordTitle(isSite ? { ...record, name: distinctName(record, source) } : record, unit);
 }

@@ -39,6 +39,7 @@ import { CodeEditorScreen } from '@/screens/settings/codeEditor';
 import { CodeListsScreen } from '@/screens/settings/codeLists';
 import { DeclinationScreen } from '@/screens/settings/declination';
 import { DeviceSettingsScreen } from '@/screens/settings/deviceSettings';
+import { askingInitials } from '@/screens/settings/initials';
 import { MapboxTokenScreen } from '@/screens/settings/mapboxToken';
 import { PulkovoScreen } from '@/screens/settings/pulkovo';
 import { SettingsScreen } from '@/screens/settings/settingsHome';
@@ -54,6 +55,8 @@ import type { Routes } from './routes';
 import { FIXED_DOCUMENT_TITLE } from './stackOptions';
 
 const Stack = createStackNavigator<Routes>();
+const PointEditor = askingInitials<'PointEditor'>(PointEditorScreen, ({ pointId }) => !pointId);
+const SampleEditor = askingInitials<'SampleEditor'>(SampleEditorScreen, ({ sampleId }) => !sampleId);
 
 export function ProjectStack(): ReactElement {
   const [routes] = useState(() => interruptedDraft(store.getState().drafts)?.routes);
@@ -66,13 +69,13 @@ export function ProjectStack(): ReactElement {
     >
       <Stack.Navigator screenOptions={projectStackOptions}>
         <Stack.Screen name="Home" component={ProjectTabs} />
-        <Stack.Screen name="PointEditor" component={PointEditorScreen} />
+        <Stack.Screen name="PointEditor" component={PointEditor} />
         <Stack.Screen name="HoleEditor" component={HoleEditorScreen} />
         <Stack.Screen name="HoleLog" component={HoleLogScreen} />
         <Stack.Screen name="RunEditor" component={RunEditorScreen} />
         <Stack.Screen name="StationEditor" component={StationEditorScreen} />
         <Stack.Screen name="DomainEditor" component={DomainEditorScreen} />
-        <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
+        <Stack.Screen name="SampleEditor" component={SampleEditor} />
         <Stack.Screen name="CoreBoxEditor" component={CoreBoxEditorScreen} />
         <Stack.Screen name="MarkEditor" component={MarkEditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="TrayEditor" component={TrayEditorScreen} options={{ gestureEnabled: false }} />

@@ -94,4 +94,5 @@ export function kindsWithCodeField(field: CodeField): Kind[] {
   return KINDS.filter((kind) => (DEFINITIONS[kind].codeFields as readonly CodeField[]).includes(field));
 }
 
+export const KINDS_WITH_FILES = KINDS.filter((kind) => DEFINITIONS[kind].files);
 export const UNIQUELY_NAMED_KINDS = KINDS.filter((kind) => DEFINITIONS[kind].uniqueName);

@@ -2,16 +2,17 @@
 // This device's own side comes first, and an edit takes the place of the side that it replaces.
 import sameContent from 'fast-deep-equal';
 
-import { envelopeSchema } from './envelope';
+import { groupBy } from '@/util/groupBy';
+
+import { agreeOn, changedAlone, fieldGroupsOf, hasSeen } from './fieldChanges';
+import { holdsMore } from './purgedVersions';
 import { type AnyRecord, fieldsOf } from './register';
 
 /** The heads once `incoming` is known. The same array where it brings nothing new. */
 export function withVersion(heads: readonly AnyRecord[], incoming: AnyRecord): readonly AnyRecord[] {
-  const tombstone = heads.find((head) => head.purged && head.version === incoming.version);
-  if (tombstone && !incoming.purged) return heads.map((head) => (head === tombstone ? incoming : head));
-  if (heads.some((head) => head.version === incoming.version || head.replaces.includes(incoming.version))) {
-    return heads;
-  }
+  const poorer = heads.find((head) => head.version === incoming.version && holdsMore(incoming, head));
+  if (poorer) return heads.map((head) => (head === poorer ? incoming : head));
+  if (heads.some((head) => hasSeen(head, incoming.version))) return heads;
   const isReplaced = (head: AnyRecord): boolean => incoming.replaces.includes(head.version);
   const place = heads.findIndex(isReplaced);
   const kept = heads.filter((head) => !isReplaced(head));
@@ -19,44 +20,51 @@ export function withVersion(heads: readonly AnyRecord[], incoming: AnyRecord): r
   return kept;
 }
 
-/** The version that lists, totals and tables use. An edit outlives a deletion made beside it. */
-export function leadingVersion(heads: readonly AnyRecord[]): AnyRecord {
-  return heads.find((head) => !head.deleted) ?? heads.find((head) => !head.purged) ?? heads[0];
+/** A deletion of the record itself. One that only went with a record above it holds while that one is deleted. */
+export function isOwnDeletion(head: AnyRecord): boolean {
+  return head.deleted && !head.deletedWith;
 }
 
 export function haveSameContent(a: AnyRecord, b: AnyRecord): boolean {
-  return a.deleted === b.deleted && sameContent(fieldsOf(a), fieldsOf(b));
+  return sameContent(fieldsOf(a), fieldsOf(b));
 }
 
-/** What a version that replaces all of `heads` must list. */
+/** What a version that replaces all of `heads` must list. Each comes after those that it replaced. */
 export function ancestryOf(heads: readonly AnyRecord[]): string[] {
   return [...new Set(heads.flatMap((head) => [...head.replaces, head.version]))];
 }
 
-/** The heads, with those that say the same put together. */
+/** Whether `older` has no change that `newer` lacks, as when it was only deleted and restored. */
+function overtakes(newer: AnyRecord, older: AnyRecord): boolean {
+  return fieldGroupsOf([newer, older]).every(
+    ({ keys }) => agreeOn(keys, newer, older) || changedAlone(keys, newer, older),
+  );
+}
+
+/**
+ * The contents that a record's heads offer, each with the heads that stand behind it: first those that say
+ * it, then those that it overtakes. More than one side is a conflict. An edit outlives a deletion made beside it.
+ */
 export function sidesOf(heads: readonly AnyRecord[]): AnyRecord[][] {
-  const sides: AnyRecord[][] = [];
+  const alive = heads.some((head) => !head.deleted);
+  const alike: AnyRecord[][] = [];
   for (const head of heads) {
-    const side = sides.find(([first]) => haveSameContent(first, head));
-    if (side) side.push(head);
-    else sides.push([head]);
+    if (head.purged || (alive && isOwnDeletion(head))) continue;
+    const same = alike.find(([first]) => haveSameContent(first, head));
+    if (same) same.push(head);
+    else alike.push([head]);
   }
-  return sides;
+  if (alike.length < 2) return alike;
+
+  const covers = (newer: AnyRecord[], older: AnyRecord[]): boolean =>
+    newer !== older && older.every((old) => newer.some((head) => overtakes(head, old)));
+  const newest = alike.filter((group) => !alike.some((other) => covers(other, group)));
+  const sides = groupBy(alike, (group) => newest.find((other) => covers(other, group)) ?? group);
+  return Array.from(sides, ([first, groups]) => first.concat(...groups.filter((group) => group !== first)));
 }
 
-/** A deletion without its content. The name stays, so that an auto ID is never given twice. */
-export function tombstoneOf(deletion: AnyRecord): AnyRecord {
-  const name = 'name' in deletion && { name: deletion.name };
-  return { ...envelopeSchema.parse(deletion), ...name, kind: deletion.kind, purged: true } as AnyRecord;
-}
-
-/** A purged deletion with its content back, if one of `donors` is that version or one that it replaced. */
-export function refilled(tombstone: AnyRecord, donors: readonly AnyRecord[]): AnyRecord {
-  const whole = donors.filter((donor) => !donor.purged);
-  const donor =
-    whole.find(({ version }) => version === tombstone.version) ??
-    whole.find(({ version }) => tombstone.replaces.includes(version));
-  if (!donor) return tombstone;
-  const { purged: _, ...envelope } = tombstone;
-  return { ...envelope, ...fieldsOf(donor) } as AnyRecord;
+/** The version that lists, totals and tables use. It is deleted only if every head is. */
+export function leadingVersion(heads: readonly AnyRecord[], sides = sidesOf(heads)): AnyRecord {
+  const leading = sides[0]?.[0] ?? heads[0];
+  return leading.deleted && heads.some((head) => !head.deleted) ? { ...leading, deleted: false } : leading;
 }

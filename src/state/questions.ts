@@ -8,7 +8,8 @@ export interface Question {
   message: string;
   icon?: ComponentProps<typeof Ionicons>['name'];
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null where there is nothing to decline. */
+  cancelLabel?: string | null;
   destructive?: boolean;
 }
 
@@ -36,6 +37,11 @@ export function ask(question: Question): Promise<boolean> {
       },
     }),
   );
+}
+
+/** For what is too long or too important for a notice. Resolves once it has been read. */
+export async function tell(title: string, message: string): Promise<void> {
+  await ask({ title, message, icon: 'warning-outline', confirmLabel: 'OK', cancelLabel: null });
 }
 
 /** Dismisses the question, if it is still open. */

@@ -14,8 +14,7 @@ export async function exported(project, scope: 'full' | 'database' = 'full') {
 
 export async function merged(bytes, into) {
   const plan = await planMerge(await readArchive(bytesSource(bytes)), into);
-  await applyMerge(plan);
-  return plan;
+  return { ...plan, damagedFiles: await applyMerge(plan) };
 }
 
 export const send = async (from, to) => merged(await exported(from), to);

@@ -4,7 +4,15 @@ import { PROJECT_FILE } from '@/records/kinds/media';
 
 export const MANIFEST = 'archive.json';
 export const VIEW = 'view.json';
+/** Where a file that no longer has its hash goes. What is left of a photo may still be worth having. */
+export const damagedEntry = (file: string): string => `damaged/${file}`;
 export const recordsEntry = (place: number): string => `records/${String(place + 1).padStart(6, '0')}.json`;
+
+/** Unlike `z.array`, it stops at the first bad item of millions. */
+const textsLike = (pattern: RegExp): z.ZodType<string[]> =>
+  z.custom<string[]>(
+    (list) => Array.isArray(list) && list.every((text) => typeof text === 'string' && pattern.test(text)),
+  );
 
 export const manifestSchema = z.object({
   format: z.number().int().min(1),
@@ -17,8 +25,10 @@ export const manifestSchema = z.object({
   scope: z.enum(['full', 'database']),
   part: z.number().int().min(1),
   parts: z.number().int().min(1),
-  recordEntries: z.number().int().min(0),
+  recordEntries: z.number().int().min(0).max(0xffff),
+  /** The SHA-256 of each of those entries. Format 1 has only the zip's checksums, which are slow on a phone. */
+  recordHashes: textsLike(/^[0-9a-f]{64}$/).default([]),
   /** The files in this part. */
-  files: z.array(z.string().regex(PROJECT_FILE)),
+  files: textsLike(PROJECT_FILE),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

@@ -1,15 +1,23 @@
 // A merge is the union of both sides' versions, less those that another replaces. It writes no
 // version of its own and reads no clock, so archives give the same result in any order.
-import type { AnyRecord } from '@/records/register';
-import { refilled, haveSameContent, withVersion } from '@/records/versions';
+import { KINDS_WITH_FILES } from '@/records/definitions';
+import { BLANK_PROJECT } from '@/records/kinds/project';
+import { projectLimitProblem } from '@/records/limits';
+import type { AnyRecord, Kind } from '@/records/register';
+import { haveSameContent } from '@/records/versions';
+import { type Author, stampFor } from '@/storage/project/author';
+import { noteImport } from '@/storage/project/exportLog';
 import type { OpenProject } from '@/storage/project/openProject';
 import { folderOf, type ProjectLibrary } from '@/storage/project/projectLibrary';
 import { RecordIndex } from '@/storage/project/recordIndex';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 
 import type { ZipEntry } from '../zip/readZip';
+import { Arrivals } from './arrivals';
 import { copyFiles, filesToCopy } from './copyFiles';
-import type { Archive } from './readArchive';
+import { fileFaults } from './faults';
+import type { Manifest } from './manifest';
+import { type Archive, damaged, readVersions } from './readArchive';
 
 type Outcome = 'new' | 'identical' | 'updated' | 'deleted' | 'conflicting';
 
@@ -19,6 +27,10 @@ export interface MergePlan {
   newIds: Set<string>;
   versions: AnyRecord[];
   files: ZipEntry[];
+  /** A line for each record or file of the archive that cannot be taken. */
+  leftOut: string[];
+  /** The archive is of the sample project. */
+  synthetic: boolean;
   into: OpenProject | ProjectLibrary;
   projectId: string;
   /** Null for a project that is new to this device. */
@@ -29,116 +41,152 @@ const VERSIONS_AT_ONCE = 1000;
 
 /** Null for the deletion of a record that this device never had. */
 function outcomeOf(
-  { kind, id }: AnyRecord,
+  kind: Kind,
+  id: string,
   changed: boolean,
   before: RecordIndex,
   after: RecordIndex,
 ): Outcome | null {
-  const [was, is] = [before.get(kind, id), after.get(kind, id)];
-  // What came back with its parent is part of the parent's conflict.
-  if (after.disputeOf(id) && !is?.deletedWith && (changed || !before.disputeOf(id))) return 'conflicting';
+  const was = before.get(kind, id);
+  const is = after.get(kind, id);
+  const dispute = after.disputeOf(id);
+  if (dispute && dispute !== 'withParent' && (changed || !before.disputeOf(id))) return 'conflicting';
   if (!is) return was ? 'deleted' : before.latest(kind, id) ? 'identical' : null;
   if (!was) return 'new';
   return was === is || haveSameContent(was, is) ? 'identical' : 'updated';
 }
 
-/** What to store of an arriving version, given this device's heads of its record. Null if it brings nothing. */
-function newsIn(version: AnyRecord, heads: readonly AnyRecord[]): AnyRecord | null {
-  if (heads.some((head) => head.version === version.version)) return null;
-  if (heads.length === 0) return version;
-  if (withVersion(heads, version) === heads) return null;
-  // Another device's purge takes no content from this one.
-  if (version.purged) return refilled(version, heads);
-  return version;
-}
-
-/** This device's purged records that arriving work needs back, with the archive's content for them. */
-function neededBack(
-  wanted: readonly AnyRecord[],
-  incoming: readonly AnyRecord[],
+async function tally(
+  { records, news }: Arrivals,
   before: RecordIndex,
-): AnyRecord[] {
-  const tombstones = before.allHeads().filter((head) => head.purged);
-  if (tombstones.length === 0) return [];
-  const theirs = new RecordIndex();
-  theirs.add(incoming);
-  const needed = new Set<string | undefined>(
-    wanted.flatMap((version) => (version.deleted ? [] : theirs.withAncestors(version).map(({ id }) => id))),
-  );
-  return tombstones
-    .filter(({ id, deletedWith }) => needed.has(id) || needed.has(deletedWith))
-    .map((tombstone) => refilled(tombstone, theirs.headsOf(tombstone.kind, tombstone.id)))
-    .filter((version) => !version.purged);
+  after: RecordIndex,
+  onProgress: OnProgress,
+): Promise<Pick<MergePlan, 'counts' | 'newIds'>> {
+  const tick = progressTicker(onProgress);
+  const counts = { new: 0, identical: 0, updated: 0, deleted: 0, conflicting: 0 };
+  const changedIds = new Set(news.map(({ id }) => id));
+  const newIds = new Set<string>();
+  const ids = Array.from(records.keys());
+  for (let done = 0; done < ids.length; done++) {
+    if (done % VERSIONS_AT_ONCE === 0) await tick(done, ids.length);
+    const id = ids[done];
+    const kind = records.get(id)!;
+    if (kind === 'device') continue;
+    const changed = changedIds.has(id);
+    const outcome = outcomeOf(kind, id, changed, before, after);
+    // The project's own settings are a record only to the user who must choose between two.
+    if (outcome && (kind !== 'project' || outcome === 'updated' || outcome === 'conflicting'))
+      counts[outcome]++;
+    if (changed && !before.latest(kind, id)) newIds.add(id);
+  }
+  return { counts, newIds };
 }
 
-/**
- * What merging would do. Into another project, the archive's own settings are left out. `wantedBack` are
- * versions in the archive whose content is taken back even though it was purged here.
- */
+/** The content of what was purged here comes back if it is shown again, or if other content hangs on it. */
+function neededBack(
+  { news, refills }: Arrivals,
+  wantedIds: readonly string[],
+  after: RecordIndex,
+): AnyRecord[] {
+  if (refills.length === 0) return [];
+  const above = news.flatMap((version) => (version.purged ? [] : after.withAncestors(version)));
+  const needed = new Set<string | undefined>(above.map(({ id }) => id).concat(wantedIds));
+  return refills.filter(
+    ({ kind, id, deletedWith }) => after.get(kind, id) || needed.has(id) || needed.has(deletedWith),
+  );
+}
+
+/** So that the other records of a backup can still be reached. A sound archive later offers the real ones. */
+function standInSettings({ projectId: id, name }: Manifest, author: Author): AnyRecord {
+  return stampFor(author, id)({ kind: 'project', id, fields: { ...BLANK_PROJECT, name } }, []);
+}
+
+/** What merging would do. The records in `wantedIds` get their content back even if they were purged here. */
 export async function planMerge(
   archive: Archive,
   into: OpenProject | ProjectLibrary,
   onProgress?: OnProgress,
-  wantedBack: readonly AnyRecord[] = [],
+  wantedIds: readonly string[] = [],
 ): Promise<MergePlan> {
+  const { manifest } = archive;
   const project = 'index' in into ? into : null;
-  const projectId = project?.id ?? archive.manifest.projectId;
+  const projectId = project?.id ?? manifest.projectId;
   const before = project?.index ?? new RecordIndex();
-  const incoming = archive.versions
-    .filter(({ kind, id }) => kind !== 'project' || id === projectId)
-    .map((version) => (version.projectId === projectId ? version : { ...version, projectId }));
-  const tick = progressTicker(onProgress);
+  const arrivals = new Arrivals(before, projectId, into.author.deviceId);
+  let synthetic = false;
+  const take = (version: AnyRecord): void => {
+    if (version.kind === 'project') synthetic ||= version.synthetic === true;
+    arrivals.take(version);
+  };
+  const unread = await readVersions(archive, into.files, take, stage(onProgress, 0, 0.6));
+  if (arrivals.records.size === 0 && unread.length > 0) throw damaged('none of its records can be read');
 
-  const news: AnyRecord[] = [];
-  for (const [done, version] of incoming.entries()) {
-    if (done % VERSIONS_AT_ONCE === 0) await tick(done, 3 * incoming.length);
-    if ((before.find(version.id) ?? version).kind !== version.kind)
-      throw new Error('The archive is damaged: two different records share an id. Export it again.');
-    const fresh = newsIn(version, before.headsOf(version.kind, version.id));
-    if (fresh) news.push(fresh);
-  }
-  const versions = news.concat(neededBack(news.concat(wantedBack), incoming, before));
-
-  const after = new RecordIndex();
-  const all = before.allHeads().concat(versions);
-  for (let done = 0; done < all.length; done += VERSIONS_AT_ONCE) {
-    after.add(all.slice(done, done + VERSIONS_AT_ONCE));
-    await tick(all.length + done, 3 * all.length);
+  const after = before.copy();
+  const tried = arrivals.news.concat(arrivals.refills);
+  const tick = progressTicker(stage(onProgress, 0.6, 0.7));
+  for (let done = 0; done < tried.length; done += VERSIONS_AT_ONCE) {
+    after.add(tried.slice(done, done + VERSIONS_AT_ONCE));
+    await tick(done, tried.length);
   }
   after.review();
+  const { counts, newIds } = await tally(arrivals, before, after, stage(onProgress, 0.7, 0.8));
+  // A project's own archives always merge: they hold nothing but its loggers' work.
+  const overLimit =
+    projectId !== manifest.projectId && projectLimitProblem(before.allHeads().length, newIds.size);
+  if (overLimit) throw new Error(overLimit);
 
-  const counts = { new: 0, identical: 0, updated: 0, deleted: 0, conflicting: 0 };
-  const changedIds = new Set(news.map(({ id }) => id));
-  const [seen, newIds] = [new Set<string>(), new Set<string>()];
-  for (const [done, version] of incoming.entries()) {
-    if (done % VERSIONS_AT_ONCE === 0) await tick(2 * incoming.length + done, 3 * incoming.length);
-    if (version.kind === 'device' || seen.has(version.id)) continue;
-    seen.add(version.id);
-    const outcome = outcomeOf(version, changedIds.has(version.id), before, after);
-    // The project's own settings are a record only to the user who must choose between two.
-    const matters = version.kind !== 'project' || outcome === 'updated' || outcome === 'conflicting';
-    if (outcome && matters) counts[outcome]++;
-    if (!before.latest(version.kind, version.id)) newIds.add(version.id);
+  const back = neededBack(arrivals, wantedIds, after);
+  const versions = arrivals.news.concat(back);
+  const leftOut = unread.concat(arrivals.faults(after));
+  if (!project && !after.get('project', projectId)) {
+    versions.push(standInSettings(manifest, into.author));
+    leftOut.unshift('The project’s settings: check its coordinate system and declination');
   }
+
   // Files that are about to be cleared away must not be counted on.
   if (!('index' in into)) await into.tidied();
-  const files = await filesToCopy(archive, after.allHeads(), {
-    files: into.files,
-    folder: folderOf(projectId),
-  });
-  return { counts, newIds, versions, files, into, projectId, project };
+  const stillPurged = new Set(arrivals.refills);
+  for (const version of back) stillPurged.delete(version);
+  const owners = KINDS_WITH_FILES.flatMap((kind): AnyRecord[] => after.everLogged(kind))
+    .flatMap(({ kind, id }) => after.headsOf(kind, id))
+    .filter((head) => !stillPurged.has(head));
+  const place = { files: into.files, folder: folderOf(projectId) };
+  const { copies, faults } = await filesToCopy(archive, owners, place, stage(onProgress, 0.8, 1));
+  return {
+    ...{ counts, newIds, versions, synthetic, into, projectId, project },
+    files: copies,
+    leftOut: leftOut.concat(fileFaults(owners, faults, after)),
+  };
 }
 
-/** Files first, then one commit: a kill at any point leaves the records wholly before or wholly after. */
+/**
+ * Files first, then one commit: a kill at any point leaves the records wholly before or wholly after.
+ * Gives the files that turned out to be damaged in the archive, and were left out.
+ */
 export async function applyMerge(
   { into, projectId, versions, files }: MergePlan,
   onProgress?: OnProgress,
-): Promise<void> {
+): Promise<string[]> {
   const split = files.length > 0 ? 0.8 : 0;
-  const addFiles = (): Promise<void> =>
-    copyFiles(files, { files: into.files, folder: folderOf(projectId) }, stage(onProgress, 0, split));
-  if (!('index' in into)) return into.receive(projectId, versions, addFiles, stage(onProgress, split, 1));
-  await addFiles();
-  // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
-  await into.addVersions(versions, stage(onProgress, split, 1));
+  const place = { files: into.files, folder: folderOf(projectId) };
+  let damagedFiles: string[] = [];
+  const addFiles = async (): Promise<void> => {
+    damagedFiles = await copyFiles(files, place, stage(onProgress, 0, split));
+  };
+  if ('index' in into) {
+    await addFiles();
+    if (files.length > 0) into.filesArrived();
+    // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
+    await into.addVersions(versions, stage(onProgress, split, 1));
+  } else {
+    const prepare = (): Promise<void> => addFiles().then(() => noteImport(place, versions));
+    await into.receive(projectId, versions, prepare, stage(onProgress, split, 1));
+  }
+  return damagedFiles;
+}
+
+/** A line for each record of the project that lists one of the files that `applyMerge` left out. */
+export function damagedFileLines({ index }: OpenProject, damagedFiles: readonly string[]): string[] {
+  const owners = KINDS_WITH_FILES.flatMap((kind): AnyRecord[] => index.everLogged(kind));
+  return fileFaults(owners, new Map(damagedFiles.map((file) => [file, 'damaged in the archive'])), index);
 }

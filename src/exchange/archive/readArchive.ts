@@ -1,88 +1,116 @@
+// Reading takes all that is good. Only a file that is no archive, or one past the limits, is refused.
 import { strFromU8 } from 'fflate';
-import { z } from 'zod';
 
-import { filesOf } from '@/records/definitions';
-import { envelopeSchema } from '@/records/envelope';
-import { PROJECT_FILE } from '@/records/kinds/media';
-import { type AnyRecord, KINDS, RECORD_SCHEMAS } from '@/records/register';
+import { type AnyRecord, KINDS } from '@/records/register';
 import { upgraded } from '@/records/upgrade';
+import { type FileStore, sha256Hex } from '@/storage/files/fileStore';
 import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '@/storage/files/format';
 import { afterArrival, type ByteSource } from '@/storage/media/projectFiles';
 import { type OnProgress, progressTicker } from '@/util/progress';
+import { counted, countText } from '@/util/wording';
 
-import { NotZipError, readZip, type ZipEntry } from '../zip/readZip';
+import { DamagedEntryError, NotZipError, readZip, type ZipEntry } from '../zip/readZip';
+import { ARCHIVE_LIMITS, fitsOneEntry } from './limits';
 import { MANIFEST, type Manifest, manifestSchema, recordsEntry, VIEW } from './manifest';
 
 export interface Archive {
   manifest: Manifest;
-  versions: AnyRecord[];
-  /** The exporting device's view, unchecked. */
+  /** The exporting device's view, unchecked. Null if it cannot be read. */
   view: unknown;
   /** Not yet unpacked: the source must stay readable. */
-  files: Map<string, ZipEntry>;
+  entries: Map<string, ZipEntry>;
 }
 
-const MAX_JSON_BYTES = 200e6;
 const NOT_AN_ARCHIVE = 'This file is not an archive. Choose a .zip that was exported from this app.';
-
-const headSchema = envelopeSchema.extend({ kind: z.enum(KINDS) });
-const tombstoneSchema = z.object({ name: z.string().optional() });
+const VERSIONS_AT_ONCE = 250;
+const KNOWN_KINDS = new Set<unknown>(KINDS);
 
 export function damaged(what: string): Error {
-  return new Error(`The archive is damaged: ${what}. Export it again.`);
+  return new Error(`The archive is damaged: ${what}. Copy or export it again.`);
 }
 
-function versionOf(value: unknown, format: number, entryName: string): AnyRecord {
-  const head = headSchema.safeParse(value);
-  if (!head.success || (head.data.purged && !head.data.deleted))
-    throw damaged(`${entryName} holds a record that this version of the app cannot read`);
-  const { kind, purged } = head.data;
-  const version = upgraded(value as AnyRecord, format);
-  const fields = (purged ? tombstoneSchema : RECORD_SCHEMAS[kind]).safeParse(version);
-  if (!fields.success)
-    throw damaged(`a ${kind} in ${entryName} has a bad ${fields.error.issues[0].path.join('.')}`);
-  if (!filesOf(version).every((file) => PROJECT_FILE.test(file)))
-    throw damaged(`a ${kind} names a file outside the media folder`);
-  return version;
+function tooLarge(what: string): Error {
+  return new Error(`The archive holds ${what}, which is more than the app reads or writes in one.`);
 }
 
-/** Reads and checks all the records. It writes nothing. */
+export function nullIfDamaged(cause: unknown): null {
+  if (cause instanceof DamagedEntryError) return null;
+  throw cause;
+}
+
+async function jsonOf(entry: ZipEntry | undefined, mostBytes: number): Promise<unknown> {
+  const bytes = entry && entry.size <= mostBytes ? await entry.bytes().catch(nullIfDamaged) : null;
+  return bytes && parseJsonOrNull(strFromU8(bytes));
+}
+
+/** Reads what the archive says of itself. Its records and files stay packed. */
 export async function readArchive(source: ByteSource, onProgress?: OnProgress): Promise<Archive> {
-  const progress = await afterArrival(source, onProgress);
+  await afterArrival(source, onProgress);
   const entries = await readZip(source).catch((cause) => {
     throw cause instanceof NotZipError ? new Error(NOT_AN_ARCHIVE) : cause;
   });
   if (!entries.has(MANIFEST)) throw new Error(NOT_AN_ARCHIVE);
-  const entryOf = (name: string): ZipEntry => {
-    const entry = entries.get(name);
-    if (!entry) throw damaged(`${PROJECT_FILE.test(name) ? 'a media file' : name} is missing`);
-    return entry;
-  };
-  const jsonOf = async (name: string): Promise<unknown> => {
-    if (entryOf(name).size > MAX_JSON_BYTES) throw damaged(`${name} is too large`);
-    return parseJsonOrNull(strFromU8(await entryOf(name).bytes()));
-  };
-
-  const stated = (await jsonOf(MANIFEST)) as Manifest | null;
+  const stated = (await jsonOf(entries.get(MANIFEST), ARCHIVE_LIMITS.manifestBytes)) as Manifest | null;
   if (stated && stated.format > FORMAT_VERSION) throw new NewerFormatError(stated.format);
   const manifest = manifestSchema.safeParse(stated).data;
   if (!manifest) throw damaged(`${MANIFEST} cannot be read`);
-  const files = new Map(manifest.files.map((file) => [file, entryOf(file)]));
 
-  const tick = progressTicker(progress);
-  const versions: AnyRecord[] = [];
-  for (let place = 0; place < manifest.recordEntries; place++) {
+  const { recordBytes, entryBytes, viewBytes } = ARCHIVE_LIMITS;
+  const sizes = Array.from(entries.values(), ({ name, size }) => (name.startsWith('records/') ? size : 0));
+  if (sizes.reduce((sum, size) => sum + size, 0) > recordBytes)
+    throw tooLarge(`over ${recordBytes / 1e6} MB of records`);
+  if (sizes.some((size) => size > entryBytes)) throw tooLarge(`a record of over ${entryBytes / 1e6} MB`);
+  return { manifest, entries, view: await jsonOf(entries.get(VIEW), viewBytes) };
+}
+
+/** Null where the entry is damaged. */
+async function valuesIn(
+  entry: ZipEntry,
+  hash: string | undefined,
+  files: FileStore,
+): Promise<unknown[] | null> {
+  let bytes = hash ? await entry.bytes({ skipChecksum: true }).catch(nullIfDamaged) : null;
+  // The zip's own checksum decides for format 1, and for an entry that was edited and zipped again.
+  if (!bytes || (await sha256Hex(files, bytes as Uint8Array<ArrayBuffer>)) !== hash)
+    bytes = await entry.bytes().catch(nullIfDamaged);
+  if (!bytes) return null;
+  const json = strFromU8(bytes);
+  if (!fitsOneEntry(json)) throw tooLarge(`a record of over ${countText(ARCHIVE_LIMITS.entryValues)} values`);
+  const values = parseJsonOrNull(json);
+  return Array.isArray(values) ? values : null;
+}
+
+/**
+ * Gives each version to `take`, upgraded but with only its kind and id checked, and holds on to none.
+ * Returns a line for each stretch that could not be read.
+ */
+export async function readVersions(
+  { manifest: { format, recordEntries, recordHashes }, entries }: Archive,
+  files: FileStore,
+  take: (version: AnyRecord) => void,
+  onProgress?: OnProgress,
+): Promise<string[]> {
+  const tick = progressTicker(onProgress);
+  const unread: string[] = [];
+  let [count, unknown] = [0, 0];
+  for (let place = 0; place < recordEntries; place++) {
     const name = recordsEntry(place);
-    const values = await jsonOf(name);
-    if (!Array.isArray(values)) throw damaged(`${name} cannot be read`);
-    for (const [done, value] of values.entries()) {
-      versions.push(versionOf(value, manifest.format, name));
-      if (done % 128 === 0) await tick(place + done / values.length, manifest.recordEntries);
+    const entry = entries.get(name);
+    const values = entry && (await valuesIn(entry, recordHashes[place], files));
+    if (!values) {
+      unread.push(
+        `The records in ${name}, one of ${recordEntries} such entries: ${entry ? 'damaged' : 'missing'}`,
+      );
+      continue;
+    }
+    if ((count += values.length) > ARCHIVE_LIMITS.versions)
+      throw tooLarge(`over ${countText(ARCHIVE_LIMITS.versions)} records`);
+    for (let done = 0; done < values.length; done++) {
+      const value = values[done] as AnyRecord | null;
+      if (value && KNOWN_KINDS.has(value.kind) && typeof value.id === 'string') take(upgraded(value, format));
+      else unknown++;
+      if (done % VERSIONS_AT_ONCE === 0) await tick(place + done / values.length, recordEntries);
     }
   }
-  const hasSettings = versions.some(
-    ({ kind, id, deleted }) => kind === 'project' && id === manifest.projectId && !deleted,
-  );
-  if (manifest.content === 'project' && !hasSettings) throw damaged('the project’s settings are missing');
-  return { manifest, versions, files, view: await jsonOf(VIEW) };
+  return unknown === 0 ? unread : [...unread, `${counted(unknown, 'record')} of no known kind`];
 }

@@ -1,10 +1,15 @@
 // What needs a person's eye after a merge: disputes, and records that break a rule together.
 import { type BrokenRules, brokenRulesIn, sharedNames } from '@/geology/recordChecks';
+import { recordTitle } from '@/geology/recordTitle';
+import { twinFlag } from '@/geology/twins';
 import { DISPUTE_LABELS } from '@/records/dispute';
+import { lacksLastEdits } from '@/records/purgedVersions';
 import type { AnyRecord } from '@/records/register';
-import { type Change, changeOf } from '@/storage/project/author';
 import type { OpenProject } from '@/storage/project/openProject';
 import type { LengthUnit } from '@/util/units';
+import { capitalised } from '@/util/wording';
+
+const MOST_TWINS_NAMED = 2;
 
 interface Finding {
   record: AnyRecord;
@@ -13,7 +18,9 @@ interface Finding {
 
 /** What came back with its parent is settled with it, and is not listed. */
 export function disputesOf(project: OpenProject): AnyRecord[] {
-  return project.index.disputed().filter(({ kind, deletedWith }) => kind !== 'device' && !deletedWith);
+  return project.index
+    .disputed()
+    .filter(({ kind, id }) => kind !== 'device' && project.disputeOf(id) !== 'withParent');
 }
 
 /** Disputes come first. */
@@ -35,11 +42,19 @@ export function writerOf(project: OpenProject, { deviceId }: AnyRecord): string 
   return project.get('device', deviceId)?.name ?? 'another device';
 }
 
-/** A side as a record of its own, named after its device. A sample keeps its number, which is on a bag. */
-export function separateCopy(project: OpenProject, side: AnyRecord): Change {
-  const renamed =
-    'name' in side && (side.kind as string) !== 'sample'
-      ? { ...side, name: `${side.name} (${writerOf(project, side)})` }
-      : side;
-  return { ...changeOf(renamed), id: project.newId() };
+/** What the user should know of a record that has just been restored, or of what came back with it. */
+export function remarksOnRestored(project: OpenProject, deletion: AnyRecord, unit: LengthUnit): string[] {
+  const record = project.index.find(deletion.id) ?? deletion;
+  const above = project.index.withAncestors(record);
+  const broken = new Map(
+    above.flatMap((each) => (each.kind === 'hole' ? brokenRulesIn(each, project, unit) : [])),
+  );
+  const twins = [...above, ...project.descendantsOf(record.id)].filter((each) => twinFlag(each, project));
+  return [
+    ...twins
+      .slice(0, MOST_TWINS_NAMED)
+      .map((twin) => `${capitalised(recordTitle(twin, unit))} now shares its name with another`),
+    ...(broken.get(record) ?? []),
+    ...(lacksLastEdits(deletion) ? ['Its last edits were purged on another device: check it'] : []),
+  ];
 }

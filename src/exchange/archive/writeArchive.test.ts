@@ -36,7 +36,7 @@ test('a photo that a power cut left short does not make the whole archive unread
   const other = await cloned(project, 'tablet-2');
   expect(other.all('media')).toHaveLength(2);
   expect(await other.files.list(`${other.folder}/media`)).toEqual([sound.file.slice('media/'.length)]);
-  expect((await writeProjectArchive(project, 'full')).absentFiles).toBe(1);
+  expect((await writeProjectArchive(project, 'full')).faults).toEqual(['Photo: damaged on this device']);
   expect(unzipSync(await exported(project))[`damaged/${cut.file}`]).toHaveLength(3);
 });
 

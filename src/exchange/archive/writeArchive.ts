@@ -1,32 +1,36 @@
 import { filesOf } from '@/records/definitions';
 import { type AnyRecord } from '@/records/register';
 import { newExportFolder } from '@/storage/files/exportFolder';
-import { writeWhole } from '@/storage/files/fileStore';
-import { asciiJson, asciiJsonLists, FORMAT_VERSION } from '@/storage/files/format';
+import { sha256Hex, writeWhole } from '@/storage/files/fileStore';
+import { asciiJson, FORMAT_VERSION } from '@/storage/files/format';
 import { checkFreeSpace } from '@/storage/files/freeSpace';
+import { type CheckedFile, checkedFiles } from '@/storage/media/fileCheck';
 import type { OpenProject } from '@/storage/project/openProject';
 import { type OnProgress, stage } from '@/util/progress';
 
-import { MAX_UNPACKED_BYTES } from '../zip/readZip';
 import { writeZip, type ZipItem } from '../zip/writeZip';
-import { checkedFiles, sharesOf } from './archivedFiles';
-import { MANIFEST, type Manifest, recordsEntry, VIEW } from './manifest';
+import { fileShares, type RecordShare, recordShares } from './archiveParts';
+import { fileFaults, versionFault } from './faults';
+import { ARCHIVE_LIMITS, type ArchiveLimits } from './limits';
+import { damagedEntry, MANIFEST, type Manifest, recordsEntry, VIEW } from './manifest';
 
 export interface ArchiveOrder extends Pick<Manifest, 'content' | 'name' | 'scope'> {
   versions: readonly AnyRecord[];
   view?: unknown;
-  maxPartBytes?: number;
+  limits?: ArchiveLimits;
 }
 
 export interface WrittenArchive {
   /** To share. They stay for a day, or until the next export of the same kind. */
   parts: { name: string; path: string }[];
-  /** Files that records list and this device does not have, or has only damaged. */
-  absentFiles: number;
+  /** A line for each record or file that an import of it will not bring back. */
+  faults: string[];
 }
 
-/** Room for the manifest and the zip's own headers. */
-const MAX_PART_BYTES = MAX_UNPACKED_BYTES - 50e6;
+interface PartContent {
+  records: RecordShare;
+  media: CheckedFile[];
+}
 
 /** At most 80 letters, which any system takes. */
 function fileNameOf({ name, deviceName, exportedAt, scope, part, parts }: Manifest): string {
@@ -36,66 +40,102 @@ function fileNameOf({ name, deviceName, exportedAt, scope, part, parts }: Manife
   return `${words.join(' ').replace(/[^\p{L}\p{N}]+/gu, '-')}.zip`;
 }
 
-/** Writes any set of versions with their files. Each part has all the records and a share of the files. */
+/** Checks the records and their files, and shares them out. Each share of the files goes with all its records. */
+async function contentOf(
+  project: OpenProject,
+  { versions, scope, limits = ARCHIVE_LIMITS }: ArchiveOrder,
+  onProgress: OnProgress,
+): Promise<{ contents: PartContent[]; faults: string[] }> {
+  const contents: PartContent[] = [];
+  let faults: string[] = [];
+  const onFault = (version: AnyRecord, fault: string): void =>
+    void faults.push(versionFault(version, fault, project.index));
+  const shares = await recordShares(versions, limits, onFault, stage(onProgress, 0, 0.6));
+  for (const [place, records] of shares.entries()) {
+    const listed = [...new Set(scope === 'full' ? records.sound.flatMap(filesOf) : [])];
+    const progress = stage(stage(onProgress, 0.6, 1), place / shares.length, (place + 1) / shares.length);
+    const present = await checkedFiles(project, listed, progress);
+    const capacityBytes = limits.contentBytes - records.bytes;
+    const lacking = new Map(listed.map((file) => [file, 'not on this device']));
+    for (const { file, size, intact } of present) {
+      if (size > capacityBytes) lacking.set(file, 'too large for an archive');
+      else if (!intact) lacking.set(file, 'damaged on this device');
+      else lacking.delete(file);
+    }
+    faults = faults.concat(fileFaults(records.sound, lacking, project.index));
+    const fitting = present.filter(({ size }) => size <= capacityBytes);
+    for (const media of fileShares(fitting, capacityBytes, limits.files)) contents.push({ records, media });
+  }
+  return { contents, faults };
+}
+
+function mediaItem({ files, folder }: OpenProject, { file, size, intact }: CheckedFile): ZipItem {
+  const read = (offset: number, length: number): Promise<Uint8Array> =>
+    files.readBytes(`${folder}/${file}`, offset, Math.min(length, size - offset));
+  return { name: intact ? file : damagedEntry(file), content: { size, read } };
+}
+
+/** Writes any set of versions with their files, in as many parts as the limits ask for. */
 export async function writeArchive(
-  { files, folder, id, author }: OpenProject,
-  { versions, view = null, maxPartBytes = MAX_PART_BYTES, ...about }: ArchiveOrder,
+  project: OpenProject,
+  order: ArchiveOrder,
   onProgress?: OnProgress,
 ): Promise<WrittenArchive> {
-  const texts = await asciiJsonLists(versions, ',\n', stage(onProgress, 0, 0.1));
-  const listed = [...new Set(about.scope === 'full' ? versions.flatMap(filesOf) : [])];
-  const present = await checkedFiles(files, folder, listed, stage(onProgress, 0.1, 0.2));
-  const recordBytes = texts.reduce((sum, { length }) => sum + length, 0);
-  const shares = sharesOf(present, maxPartBytes - recordBytes);
-  const neededBytes = present.reduce((sum, { size }) => sum + size, recordBytes * shares.length);
-  const now = author.now();
-  const exportFolder = await newExportFolder(
-    files,
-    `${id}-${about.content}-${about.scope}`,
-    neededBytes,
-    now,
+  const { files, id, author } = project;
+  const { content, name, scope } = order;
+  const { contents, faults } = await contentOf(project, order, stage(onProgress, 0, 0.3));
+  const view = asciiJson(order.view ?? null);
+  const viewFits = view.length <= ARCHIVE_LIMITS.viewBytes;
+  if (!viewFits) faults.push('What is hidden, and the saved views: too large for an archive');
+  const neededBytes = contents.reduce(
+    (total, { records, media }) => media.reduce((sum, { size }) => sum + size, total + records.bytes),
+    0,
   );
+  const now = author.now();
+  const exportFolder = await newExportFolder(files, `${id}-${content}-${scope}`, neededBytes, now);
   checkFreeSpace(neededBytes, await files.freeBytes());
 
   // Deflating takes ten times as long. It pays where the archive is made small on purpose, for a thin link.
-  const deflate = about.scope === 'database';
+  const deflate = scope === 'database';
   const parts: WrittenArchive['parts'] = [];
   try {
-    for (const [place, share] of shares.entries()) {
+    for (const [place, { records, media }] of contents.entries()) {
+      const recordHashes: string[] = [];
+      for (const bytes of records.entries)
+        recordHashes.push(await sha256Hex(files, bytes as Uint8Array<ArrayBuffer>));
       const manifest: Manifest = {
         format: FORMAT_VERSION,
-        ...about,
+        content,
+        name,
+        scope,
         projectId: id,
         deviceName: author.deviceName(),
         exportedAt: now.toISOString(),
         part: place + 1,
-        parts: shares.length,
-        recordEntries: texts.length,
-        files: share.filter(({ damaged }) => !damaged).map(({ file }) => file),
+        parts: contents.length,
+        recordEntries: records.entries.length,
+        recordHashes,
+        files: media.filter(({ intact }) => intact).map(({ file }) => file),
       };
       const items: ZipItem[] = [
         { name: MANIFEST, content: asciiJson(manifest), deflate: true },
-        { name: VIEW, content: asciiJson(view), deflate: true },
-        ...texts.map((content, entry) => ({ name: recordsEntry(entry), content, deflate })),
-        ...share.map(({ file, size, damaged }) => ({
-          // What is left of a photo may still be worth having.
-          name: damaged ? `damaged/${file}` : file,
-          content: {
-            size,
-            read: (offset: number, length: number) =>
-              files.readBytes(`${folder}/${file}`, offset, Math.min(length, size - offset)),
-          },
-        })),
+        { name: VIEW, content: viewFits ? view : 'null', deflate: true },
+        ...records.entries.map((bytes, entry) => ({ name: recordsEntry(entry), content: bytes, deflate })),
+        ...media.map((file) => mediaItem(project, file)),
       ];
-      const name = fileNameOf(manifest);
-      const path = `${exportFolder}/${name}`;
-      const progress = stage(stage(onProgress, 0.2, 1), place / shares.length, (place + 1) / shares.length);
+      const fileName = fileNameOf(manifest);
+      const path = `${exportFolder}/${fileName}`;
+      const progress = stage(
+        stage(onProgress, 0.3, 1),
+        place / contents.length,
+        (place + 1) / contents.length,
+      );
       await writeWhole(files, path, (write) => writeZip(items, write, progress));
-      parts.push({ name, path });
+      parts.push({ name: fileName, path });
     }
   } catch (cause) {
     await files.remove(exportFolder).catch(() => undefined);
     throw cause;
   }
-  return { parts, absentFiles: listed.length - present.filter(({ damaged }) => !damaged).length };
+  return { parts, faults };
 }

@@ -14,7 +14,7 @@ export interface ZipEntry {
   /** The checksum is slow on a phone: a caller with a hash of its own can skip it. */
   stream(take: (bytes: Uint8Array) => Promise<void>, options?: { skipChecksum: boolean }): Promise<void>;
   /** The whole entry in memory: check `size` first. */
-  bytes(): Promise<Uint8Array>;
+  bytes(options?: { skipChecksum: boolean }): Promise<Uint8Array>;
 }
 
 interface Placement {
@@ -35,6 +35,8 @@ const CUT_SHORT = 'The file is cut short or damaged. Copy it to this device agai
 const TOO_LARGE = 'The file unpacks to more than 4 GB, which is more than the app reads.';
 
 export class NotZipError extends Error {}
+/** One entry cannot be read. The others may be sound. */
+export class DamagedEntryError extends Error {}
 
 const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -51,9 +53,9 @@ export async function readZip(source: ByteSource): Promise<Map<string, ZipEntry>
     if (name.endsWith('/')) continue;
     const stream: ZipEntry['stream'] = (take, options) =>
       unpack(source, placement, take, !options?.skipChecksum);
-    const bytes = async (): Promise<Uint8Array> => {
+    const bytes: ZipEntry['bytes'] = async (options) => {
       const chunks: Uint8Array[] = [];
-      await stream(async (chunk) => void chunks.push(chunk));
+      await stream(async (chunk) => void chunks.push(chunk), options);
       return joinBytes(chunks);
     };
     entries.set(name, { name, size, stream, bytes });
@@ -100,7 +102,8 @@ async function unpack(
   take: (bytes: Uint8Array) => Promise<void>,
   checked: boolean,
 ): Promise<void> {
-  const damaged = (): Error => new Error(`${name} is damaged in this file. Copy or export the file again.`);
+  const damaged = (): Error =>
+    new DamagedEntryError(`${name} is damaged in this file. Copy or export the file again.`);
   const header = viewOf(await source.read(headerOffset, 30));
   if (header.byteLength < 30) throw damaged();
   const start = headerOffset + 30 + header.getUint16(26, true) + header.getUint16(28, true);

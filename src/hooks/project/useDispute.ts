@@ -19,7 +19,10 @@ export function useForkedVersions(id: string): readonly AnyRecord[] {
   return useFromProject(({ index }) => index.forkOf(id));
 }
 
-/** A record of any kind, even if it is deleted. */
-export function useAnyRecord(id: string): AnyRecord | undefined {
-  return useFromProject(({ index }) => index.find(id));
+/** The record whose dispute settles this one's: itself, or the one above it that it was deleted with. */
+export function useRecordToSettle(id: string): AnyRecord | undefined {
+  return useFromProject(({ index }) => {
+    const record = index.find(id);
+    return record && index.withAncestors(record).find((each) => index.disputeOf(each.id) !== 'withParent');
+  });
 }

@@ -5,7 +5,7 @@ import { failureText } from '@/storage/files/failure';
 import { thumbnailUri } from '@/storage/media/mediaFiles';
 import { projectFileUri } from '@/storage/media/projectFiles';
 
-import { useProject } from './useProject';
+import { useFilesRevision, useProject } from './useProject';
 
 const THUMBNAIL_WIDTH_PX = 360;
 const shrink = (uri: string): Promise<Uint8Array> => shrunkPicture(uri, THUMBNAIL_WIDTH_PX);
@@ -18,7 +18,8 @@ interface MediaUri {
 /** The address of a project's file or of its thumbnail. Empty while it is being found. */
 export function useMediaUri(file: string | null, version: 'original' | 'thumbnail'): MediaUri {
   const project = useProject();
-  const [found, setFound] = useState<MediaUri & { file?: string }>({});
+  const revision = useFilesRevision();
+  const [found, setFound] = useState<MediaUri & { file?: string; revision?: number }>({});
   useEffect(() => {
     if (file === null) return;
     let wanted = true;
@@ -26,13 +27,13 @@ export function useMediaUri(file: string | null, version: 'original' | 'thumbnai
       ? projectFileUri(project, file)
       : thumbnailUri(project, file, shrink, () => wanted)
     ).then(
-      (uri) => wanted && setFound({ file, uri }),
-      (cause) => wanted && setFound({ file, failure: failureText(cause) }),
+      (uri) => wanted && setFound({ file, revision, uri }),
+      (cause) => wanted && setFound({ file, revision, failure: failureText(cause) }),
     );
     return () => {
       wanted = false;
     };
-  }, [project, file, version]);
-  // A list reuses its tiles, which must not show the last one's photo.
-  return found.file === file ? found : {};
+  }, [project, file, version, revision]);
+  // A list reuses its tiles, which must not show the last one's photo. A mended file must load afresh.
+  return found.file === file && found.revision === revision ? found : {};
 }

@@ -1,4 +1,4 @@
-import { recordTitle } from '@/geology/recordTitle';
+import { distinctTitle } from '@/geology/recordTitle';
 import { recordWithId } from '@/records/register';
 
 import { useSettings } from '../useSettings';
@@ -12,7 +12,7 @@ export function useOwnerTitle(ownerId: string): string {
   return useFromProject((project) => {
     const owner = recordWithId(project, ownerId);
     return [owner && project.parentOf(owner), owner]
-      .flatMap((record) => (record ? shortTitle(recordTitle(record, lengthUnit)) : []))
+      .flatMap((record) => (record ? shortTitle(distinctTitle(record, project, lengthUnit)) : []))
       .join(', ');
   });
 }

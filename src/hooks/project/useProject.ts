@@ -30,6 +30,11 @@ export function useProjectRevision(): number {
   return useFromProject((project) => project.revision);
 }
 
+/** Changes when a merge brings or mends media files. */
+export function useFilesRevision(): number {
+  return useFromProject((project) => project.filesRevision);
+}
+
 export function useRecords<K extends Kind>(kind: K): readonly Stored<K>[] {
   return useFromProject((project) => project.all(kind));
 }

@@ -1,3 +1,4 @@
+import { remarksOnRestored } from '@/exchange/archive/review';
 import { recordTitle } from '@/geology/recordTitle';
 import type { AnyRecord } from '@/records/register';
 import { notify } from '@/state/notify';
@@ -14,7 +15,11 @@ import { useProject } from './useProject';
 export function restoreRecord(project: OpenProject, record: AnyRecord, unit: LengthUnit): void {
   const announce = prepareSavedNotice(project, unit, 'Restored');
   project.restore(record.id).then(
-    () => announce(record),
+    () => {
+      const remarks = remarksOnRestored(project, record, unit);
+      if (remarks.length === 0) announce(record);
+      else notify.info([`Restored ${recordTitle(record, unit)}`, ...remarks].join('. '));
+    },
     (cause) => notify.failed(`Not restored. ${failureText(cause)}`),
   );
 }

@@ -4,7 +4,7 @@ import type { Pixels } from '@/similarity/pixels';
 import { cosine, featureVector, METHOD_VERSION, type Vector } from '@/similarity/vector';
 
 import { type FileStore, writeChunks, writeFile } from '../files/fileStore';
-import { hashOf } from './projectFiles';
+import { hashOf } from './fileCheck';
 
 const HASH_BYTES = 64;
 const VECTOR_LENGTH = featureVector({ width: 1, height: 1, data: new Uint8Array(4) }).length;

@@ -3,6 +3,7 @@ import { type OnProgress, stage } from '@/util/progress';
 import { writeChunks } from '../files/fileStore';
 import { streamHash } from '../files/streamHash';
 import type { OpenProject } from '../project/openProject';
+import { hashOf, noteIntact } from './fileCheck';
 
 type ProjectFolder = Pick<OpenProject, 'files' | 'folder' | 'newId'>;
 
@@ -17,7 +18,6 @@ export interface ByteSource {
 
 const CHUNK_BYTES = 512 * 1024;
 
-export const hashOf = (file: string): string => file.slice('media/'.length, 'media/'.length + 64);
 export const thumbnailOf = (file: string): string => `thumbnails/${hashOf(file)}.jpg`;
 
 /** Waits for a source that is still on its way, as the first half of a job. Gives the progress of the rest. */
@@ -58,6 +58,7 @@ export async function addProjectFile(
     if ((await files.sizeOf(path)) !== source.size) {
       await files.remove(path);
       await files.move(unfinished, path);
+      await noteIntact(project, file, source.size);
     }
     return file;
   } finally {
@@ -67,7 +68,7 @@ export async function addProjectFile(
 
 /** An address for images and players. Never store it: the data folder may move. */
 export async function projectFileUri({ files, folder }: ProjectFolder, file: string): Promise<string> {
-  if ((await files.sizeOf(`${folder}/${file}`)) === null)
+  if (!(await files.sizeOf(`${folder}/${file}`)))
     throw new Error('The file is not on this device. Merge the archive that holds it.');
   return files.uriOf(`${folder}/${file}`);
 }

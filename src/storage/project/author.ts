@@ -1,4 +1,5 @@
 import type { Envelope } from '@/records/envelope';
+import { changesIn } from '@/records/fieldChanges';
 import { type AnyRecord, type Fields, fieldsOf, type Kind } from '@/records/register';
 import { ancestryOf } from '@/records/versions';
 
@@ -17,6 +18,12 @@ export function changeOf(record: AnyRecord): Change {
   return { kind: record.kind, id: record.id, fields: fieldsOf(record) } as Change;
 }
 
+/** A way out of a dispute: the content to write, and the versions that it takes the place of. */
+export interface Resolution {
+  change: Change;
+  replaced: readonly AnyRecord[];
+}
+
 export type Deletion = Pick<Envelope, 'deleted' | 'deletedWith'>;
 
 export type Stamp = (change: Change, replaced: readonly AnyRecord[], deletion?: Deletion) => AnyRecord;
@@ -25,8 +32,10 @@ export type Stamp = (change: Change, replaced: readonly AnyRecord[], deletion?: 
 export function stampFor(author: Author, projectId: string): Stamp {
   const updatedAt = author.now().toISOString();
   const version = author.newId().replaceAll('-', '').slice(-16);
-  return ({ kind, id, fields }, replaced, deletion) =>
-    ({
+  return ({ kind, id, fields: given }, replaced, deletion) => {
+    // A stored record passes for fields, but its envelope must not carry over.
+    const fields = 'version' in given ? fieldsOf(given as AnyRecord) : given;
+    return {
       ...fields,
       kind,
       id,
@@ -37,7 +46,9 @@ export function stampFor(author: Author, projectId: string): Stamp {
       deviceId: author.deviceId,
       version,
       replaces: replaced.length === 0 ? [] : ancestryOf(replaced),
+      ...changesIn(version, fields, replaced),
       deleted: false,
       ...deletion,
-    }) as AnyRecord;
+    } as AnyRecord;
+  };
 }

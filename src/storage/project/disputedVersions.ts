@@ -7,9 +7,11 @@ import type { RecordIndex } from './recordIndex';
 
 /** Deletes or restores each side of a record by itself, so that Undo loses neither, nor whose it is. */
 export function stampEachSide(stamp: Stamp, heads: readonly AnyRecord[], deletion?: Deletion): AnyRecord[] {
-  const tombstones = heads.filter((head) => head.purged);
-  return sidesOf(heads.filter((head) => !head.purged)).map((side, place) => {
-    const next = stamp(changeOf(side[0]), [...side, ...tombstones], deletion);
+  const sides = sidesOf(heads);
+  if (sides.length === 1)
+    return [stamp(changeOf(sides[0][0]), [...new Set([...sides[0], ...heads])], deletion)];
+  return sides.map((side, place) => {
+    const next = stamp(changeOf(side[0]), side, deletion);
     return place === 0 ? next : { ...next, version: `${next.version}-${place}`, deviceId: side[0].deviceId };
   });
 }
@@ -23,12 +25,14 @@ export function restoredAlongside(
   written: readonly AnyRecord[],
   stamp: Stamp,
 ): AnyRecord[] {
-  const broughtBack = index.disputed().filter(({ id }) => index.disputeOf(id) === 'broughtBack');
-  if (broughtBack.length === 0) return [];
-  const topOf = (record: AnyRecord): string | undefined => index.withAncestors(record).pop()?.id;
+  if (index.broughtBack.length === 0) return [];
   const writtenIds = new Set(written.map(({ id }) => id));
-  const tops = new Set(written.flatMap((record) => [topOf(record), topOf(index.find(record.id) ?? record)]));
-  return broughtBack
-    .filter((record) => !writtenIds.has(record.id) && tops.has(topOf(record)))
+  const above = new Set(
+    written
+      .flatMap((record) => [record, index.find(record.id) ?? record])
+      .flatMap((record) => index.withAncestors(record).map(({ id }) => id)),
+  );
+  return index.broughtBack
+    .filter(({ id }) => above.has(id) && !writtenIds.has(id))
     .flatMap(({ kind, id }) => stampEachSide(stamp, index.headsOf(kind, id)));
 }

@@ -1,53 +1,72 @@
-// Which versions have left this device in an archive. The versions of one commit share their id.
+// Which versions are safe in an archive, whoever wrote them. The versions of one commit share their id.
 import { z } from 'zod';
 
 import { filesOf } from '@/records/definitions';
 import { type AnyRecord } from '@/records/register';
 
 import { SidecarFile } from '../files/sidecarFile';
+import type { ProjectPlace } from '../media/fileCheck';
 import type { OpenProject } from './openProject';
 
-const logSchema = z.object({ full: z.array(z.string()), database: z.array(z.string()) });
+const logSchema = z.object({
+  full: z.array(z.string()),
+  database: z.array(z.string()),
+  /** In the archive that this project was imported from. The user may not have kept it. */
+  imported: z.array(z.string()).default([]),
+});
 type ExportLog = z.infer<typeof logSchema>;
-export type ArchiveScope = keyof ExportLog;
+export type ArchiveScope = 'full' | 'database';
 
-const NEVER_EXPORTED: ExportLog = { full: [], database: [] };
+const NEVER_EXPORTED: ExportLog = { full: [], database: [], imported: [] };
 
-function logFile({ files, folder }: OpenProject): SidecarFile<ExportLog> {
+function logFile({ files, folder }: ProjectPlace): SidecarFile<ExportLog> {
   return new SidecarFile(files, `${folder}/exported`, logSchema);
 }
 
-export async function noteExport(
+async function changeLog(place: ProjectPlace, change: Partial<ExportLog>): Promise<void> {
+  const file = logFile(place);
+  await file.write({ ...NEVER_EXPORTED, ...(await file.read()), ...change });
+  // The card's summary is otherwise made again only when the records change.
+  await new SidecarFile(place.files, `${place.folder}/summary`, z.unknown()).remove();
+}
+
+const idsOf = (versions: readonly AnyRecord[]): string[] => [
+  ...new Set(versions.map(({ version }) => version)),
+];
+
+/** Call it only once the archive is known to have left the app. */
+export function noteExport(
   project: OpenProject,
   scope: ArchiveScope,
   versions: readonly AnyRecord[],
 ): Promise<void> {
-  const file = logFile(project);
-  const before = await file.read();
-  const ids = [...new Set(versions.map(({ version }) => version))];
-  await file.write({
-    full: scope === 'full' ? ids : (before?.full ?? []),
-    database: scope === 'full' ? [] : ids,
-  });
-  // The card's summary is otherwise made again only when the records change.
-  await new SidecarFile(project.files, `${project.folder}/summary`, z.unknown()).remove();
+  return changeLog(project, { ...(scope === 'full' && NEVER_EXPORTED), [scope]: idsOf(versions) });
 }
 
-/** Records that this device changed and no archive holds. A database archive does not save a photo. */
-export async function countUnexported(project: OpenProject): Promise<number> {
+export function noteImport(place: ProjectPlace, versions: readonly AnyRecord[]): Promise<void> {
+  return changeLog(place, { imported: idsOf(versions) });
+}
+
+export interface ExportState {
+  /** Records changed here or merged in since this device last exported or first imported the project. */
+  unexportedCount: number;
+  /** This device's own exports hold everything. */
+  backedUp: boolean;
+}
+
+export async function exportStateOf(project: OpenProject): Promise<ExportState> {
   const log = (await logFile(project).read()) ?? NEVER_EXPORTED;
-  const [full, database] = [new Set(log.full), new Set(log.database)];
-  const isUnexported = (head: AnyRecord): boolean =>
-    head.kind !== 'device' &&
-    head.deviceId === project.author.deviceId &&
-    !full.has(head.version) &&
-    (!database.has(head.version) || filesOf(head).length > 0);
-  return new Set(
-    project
-      .allHeads()
-      .filter(isUnexported)
-      .map(({ id }) => id),
-  ).size;
+  const [full, database, imported] = [log.full, log.database, log.imported].map((ids) => new Set(ids));
+  // A database archive does not save a photo.
+  const isExported = (head: AnyRecord): boolean =>
+    full.has(head.version) || (database.has(head.version) && filesOf(head).length === 0);
+  const unexported = project.allHeads().filter((head) => head.kind !== 'device' && !isExported(head));
+  const changed = unexported.filter(({ version }) => !imported.has(version));
+  return { unexportedCount: new Set(changed.map(({ id }) => id)).size, backedUp: unexported.length === 0 };
+}
+
+export async function countUnexported(project: OpenProject): Promise<number> {
+  return (await exportStateOf(project)).unexportedCount;
 }
 
 export async function inFullArchive(project: OpenProject): Promise<(head: AnyRecord) => boolean> {

@@ -1,24 +1,22 @@
-import sameContent from 'fast-deep-equal';
-
 import { parentIdOf } from '@/records/definitions';
 import type { Dispute } from '@/records/dispute';
+import { tombstoneOf } from '@/records/purgedVersions';
 import {
   type AnyRecord,
   type Fields,
-  fieldsOf,
   type Kind,
   KINDS,
   type Project,
   type LiveRecords,
   type Stored,
 } from '@/records/register';
-import { leadingVersion, tombstoneOf, haveSameContent } from '@/records/versions';
+import { haveSameContent, isOwnDeletion, sidesOf } from '@/records/versions';
 
 import { Listeners } from '@/util/listeners';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 import type { FileStore } from '../files/fileStore';
 import { Journal } from '../journal/journal';
-import { type Author, type Change, changeOf, type Stamp, stampFor } from './author';
+import { type Author, type Change, type Resolution, type Stamp, stampFor } from './author';
 import { restoredAlongside, stampEachSide } from './disputedVersions';
 import { RecordIndex } from './recordIndex';
 import { WriteQueue } from './writeQueue';
@@ -29,6 +27,8 @@ export type { Change };
 export class OpenProject implements LiveRecords {
   /** Rises with every change to the records. */
   revision = 0;
+  /** Rises whenever a merge brings or mends files. */
+  filesRevision = 0;
   /** For reading only. */
   readonly index = new RecordIndex();
   private readonly journal: Journal;
@@ -123,10 +123,9 @@ export class OpenProject implements LiveRecords {
         for (let done = 0; done < changes.length; done++) {
           if (done % 256 === 255) await tick(done, changes.length);
           const change = changes[done];
-          const side = this.leadingSide(change.kind, change.id);
-          const version = stamp(change, side);
-          const unchanged = side[0]?.deleted === false && sameContent(fieldsOf(side[0]), fieldsOf(version));
-          if (unchanged) versions.delete(change.id);
+          const shown: AnyRecord | undefined = this.get(change.kind, change.id);
+          const version = stamp(change, this.leadingSide(change.kind, change.id));
+          if (shown && haveSameContent(shown, version)) versions.delete(change.id);
           else versions.set(change.id, version);
         }
         return Array.from(versions.values());
@@ -148,31 +147,28 @@ export class OpenProject implements LiveRecords {
     });
   }
 
-  /** Brings back a deleted record with what was deleted with it, and likewise any deleted record above it. */
+  /** Brings back a deleted record, and any deleted record above it. What was deleted with them follows. */
   restore(id: string): Promise<void> {
     return this.commit((stamp) => {
-      const deleted = new Map(this.deletedRecords().map((record) => [record.id, record]));
-      const roots = new Set<string | undefined>();
-      for (let record = deleted.get(id); record; record = deleted.get(parentIdOf(record) ?? ''))
-        roots.add(record.id);
-      return Array.from(deleted.values())
-        .filter((record) => roots.has(record.id) || roots.has(record.deletedWith))
-        .flatMap((record) => stampEachSide(stamp, this.headsOf(record.kind, record.id)));
+      const record = this.index.find(id);
+      return (record && !record.purged ? this.index.withAncestors(record) : [])
+        .filter(({ deleted }) => deleted)
+        .flatMap((each) => stampEachSide(stamp, this.headsOf(each.kind, each.id)));
     });
   }
 
-  /** Ends a dispute with a version that replaces every side. `copies` are other sides, as new records. */
-  resolve(kept: AnyRecord, copies: readonly Change[] = []): Promise<void> {
-    return this.commit((stamp) => {
-      const gone = kept.deleted ? this.descendantsOf(kept.id) : [];
-      return [
-        stamp(changeOf(kept), this.headsOf(kept.kind, kept.id), { deleted: kept.deleted }),
-        ...copies.map((copy) => stamp(copy, [])),
-        ...gone.flatMap(({ kind, id }) =>
-          stampEachSide(stamp, this.headsOf(kind, id), { deleted: true, deletedWith: kept.id }),
-        ),
-      ];
-    });
+  /** Ends disputes, all in one step. */
+  resolve(resolutions: readonly Resolution[], onProgress?: OnProgress): Promise<void> {
+    return this.commit(
+      (stamp) => resolutions.map(({ change, replaced }) => stamp(change, replaced)),
+      onProgress,
+    );
+  }
+
+  /** Tells the screens, which may be showing those files as missing. */
+  filesArrived(): void {
+    this.filesRevision++;
+    this.announce([]);
   }
 
   /** Stores other devices' versions as they are, all or nothing. */
@@ -186,7 +182,7 @@ export class OpenProject implements LiveRecords {
       if (this.damagedFiles.length > 0) throw new Error('A project with damaged files cannot be purged.');
       await this.queue.backgroundDone();
       const heads = choose().flatMap(({ kind, id }) => this.headsOf(kind, id));
-      const tombstones = new Map(heads.map((head) => [head, tombstoneOf(head)]));
+      const tombstones = new Map(heads.map((head) => [head, tombstoneOf(head, this.author.deviceId)]));
       await this.journal.compact(
         this.allHeads().map((head) => tombstones.get(head) ?? head),
         stage(onProgress, 0, 0.5),
@@ -201,6 +197,11 @@ export class OpenProject implements LiveRecords {
     return KINDS.flatMap((kind) =>
       this.everLogged(kind).filter((record) => record.deleted && !record.purged),
     );
+  }
+
+  /** Whether it was deleted by itself, and not only along with a record above it. */
+  wasDeletedItself({ kind, id }: AnyRecord): boolean {
+    return this.headsOf(kind, id).some(isOwnDeletion);
   }
 
   /** Resolves when nothing is being written. */
@@ -220,12 +221,10 @@ export class OpenProject implements LiveRecords {
     ]);
   }
 
-  /** The heads that an edit replaces: the one on show, and any that say the same. */
+  /** The heads that an edit replaces: those behind the content on show. */
   private leadingSide(kind: Kind, id: string): readonly AnyRecord[] {
     const heads = this.index.headsOf(kind, id);
-    if (heads.length < 2) return heads;
-    const leading = leadingVersion(heads);
-    return heads.filter((head) => haveSameContent(head, leading));
+    return heads.length < 2 ? heads : (sidesOf(heads)[0] ?? heads);
   }
 
   private commit(

@@ -82,7 +82,7 @@ test('a first import that is killed anywhere leaves the whole project or, by the
     await merged(archive, memoryLibrary({ files })).catch(() => undefined);
     const next = memoryLibrary({ files: files.copy() });
     const listed = (await next.list()).length;
-    const left = (await next.files.list(source.folder)).filter((name) => !name.startsWith('summary'));
+    const left = (await next.files.list(source.folder)).filter((name) => !/^(summary|exported)/.test(name));
     expect(left.sort()).toEqual(listed ? ['media', 'snapshot-000001.jsonl'] : []);
     outcomes.add(listed);
   }

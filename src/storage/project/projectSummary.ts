@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { projectSchema } from '@/records/kinds/project';
 import { fieldsOf, KINDS } from '@/records/register';
 
-import { countUnexported } from './exportLog';
+import { exportStateOf } from './exportLog';
 import type { OpenProject } from './openProject';
 
 /** What the projects list shows, kept beside the records so that listing opens no project. */
@@ -13,6 +13,7 @@ export const projectSummarySchema = z.object({
   holeCount: z.number(),
   lastEditAt: z.string(),
   unexportedCount: z.number(),
+  backedUp: z.boolean(),
 });
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 
@@ -26,6 +27,6 @@ export async function summariseProject(project: OpenProject): Promise<ProjectSum
     pointCount: project.all('point').length,
     holeCount: project.all('hole').length,
     lastEditAt,
-    unexportedCount: await countUnexported(project),
+    ...(await exportStateOf(project)),
   };
 }

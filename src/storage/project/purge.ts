@@ -3,11 +3,12 @@ import { filesOf } from '@/records/definitions';
 import { type AnyRecord } from '@/records/register';
 
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
+import { checksumFileOf } from '../media/fileCheck';
 import { thumbnailOf } from '../media/projectFiles';
 import { inFullArchive } from './exportLog';
 import type { OpenProject } from './openProject';
 
-const FILE_FOLDERS = ['media', 'thumbnails'];
+const FILE_FOLDERS = ['media', 'thumbnails', 'checksums'];
 
 /** Whatever stays can be restored whole: it keeps the records above it, and those deleted with them. */
 function purgeable(project: OpenProject, archived: (head: AnyRecord) => boolean): AnyRecord[] {
@@ -22,7 +23,8 @@ function purgeable(project: OpenProject, archived: (head: AnyRecord) => boolean)
 
 /** The deleted records that the last full archive holds. What was deleted with one is not counted again. */
 export async function countPurgeable(project: OpenProject): Promise<number> {
-  return purgeable(project, await inFullArchive(project)).filter(({ deletedWith }) => !deletedWith).length;
+  return purgeable(project, await inFullArchive(project)).filter((record) => project.wasDeletedItself(record))
+    .length;
 }
 
 /** Removes their content for good, then every file that no record lists, such as a copy cut short. */
@@ -38,7 +40,7 @@ export async function purgeDeleted(project: OpenProject, onProgress?: OnProgress
   await project.settled();
 
   const listed = project.allHeads().flatMap(filesOf);
-  const kept = new Set([...listed, ...listed.map(thumbnailOf)]);
+  const kept = new Set([...listed, ...listed.map(thumbnailOf), ...listed.map(checksumFileOf)]);
   const tick = progressTicker(stage(onProgress, 0.9, 1));
   for (const [done, file] of stored.entries()) {
     if (!kept.has(file)) await files.remove(`${folder}/${file}`);

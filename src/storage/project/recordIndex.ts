@@ -1,7 +1,7 @@
-import { parentIdOf } from '@/records/definitions';
+import { kindsUnder, parentIdOf } from '@/records/definitions';
 import type { Dispute } from '@/records/dispute';
 import { type AnyRecord, type Kind, KINDS, type LiveRecords, type Stored } from '@/records/register';
-import { leadingVersion, sidesOf, withVersion } from '@/records/versions';
+import { isOwnDeletion, leadingVersion, sidesOf, withVersion } from '@/records/versions';
 import { groupBy } from '@/util/groupBy';
 
 /** Records nest a few deep. The bound only stops a circle in a faulty archive. */
@@ -10,6 +10,8 @@ const MAX_NESTING = 8;
 const NONE: readonly never[] = [];
 /** Each move copies a parent's list of children, so a layer of thousands of shapes is quicker grouped afresh. */
 const MOST_MOVED_ONE_BY_ONE = 256;
+
+const KINDS_UNDER = new Map(KINDS.map((kind) => [kind, kindsUnder(kind)]));
 
 /** One kind's leading versions, with the lists made from them. Lists are built when first asked for. */
 interface KindTable {
@@ -28,10 +30,34 @@ export class RecordIndex implements LiveRecords {
   private readonly forks = new Map<string, readonly AnyRecord[]>();
   /** The leading version of each record whose every head is a deletion. */
   private readonly deletions = new Map<string, AnyRecord>();
+  /** The forks whose heads differ in content, or in whether the record is deleted. */
+  private readonly splits = new Map<string, 'content' | 'deletion'>();
   private disputes = new Map<string, Dispute>();
   private ancestorsOfDisputes = new Set<string>();
-  /** A deletion, or a child of one, has arrived since the last review. */
-  private deletionsInDoubt = false;
+  /** A fork, a deletion or a child of one has changed since the last review. */
+  private inDoubt = false;
+  /** The records that are shown although they were deleted, because work under them is alive. */
+  broughtBack: readonly AnyRecord[] = NONE;
+
+  /** An index to try a merge on, far quicker than one built from the versions. */
+  copy(): RecordIndex {
+    const copy = new RecordIndex();
+    for (const kind of KINDS) {
+      const { leading, childrenByParent, ...table } = this.tables[kind];
+      copy.tables[kind] = {
+        ...table,
+        leading: new Map(leading),
+        childrenByParent: childrenByParent && new Map(childrenByParent),
+      };
+    }
+    const { forks, deletions, splits } = this;
+    return Object.assign(copy, {
+      forks: new Map(forks),
+      deletions: new Map(deletions),
+      splits: new Map(splits),
+      inDoubt: true,
+    });
+  }
 
   /** The leading version, even if it is deleted. */
   latest<K extends Kind>(kind: K, id: string): Stored<K> | undefined {
@@ -72,18 +98,20 @@ export class RecordIndex implements LiveRecords {
   /** Every version that no other replaces: what a snapshot or an archive holds. */
   allHeads(): AnyRecord[] {
     const leading = KINDS.flatMap((kind) => this.everLogged(kind));
-    if (this.forks.size + this.disputes.size === 0) return leading;
-    return leading.flatMap((record) => this.headsOf(record.kind, record.id));
+    if (this.forks.size + this.deletions.size === 0) return leading;
+    return leading.flatMap((record) => this.forks.get(record.id) ?? this.deletions.get(record.id) ?? record);
   }
 
   /** Takes in versions in any order, any number of times. Call `review` after the last of them. */
   add(versions: readonly AnyRecord[]): void {
     for (const version of versions) {
       if (versions.length > MOST_MOVED_ONE_BY_ONE) this.tables[version.kind].childrenByParent = undefined;
-      const after = this.latest(version.kind, version.id) ? this.settle(version) : version;
+      const before = this.latest(version.kind, version.id);
+      if (before) this.inDoubt ||= this.bearsOnDisputes(before);
+      const after = before ? this.settle(version) : version;
       if (after.deleted) this.deletions.set(after.id, after);
-      else this.deletions.delete(after.id);
-      this.deletionsInDoubt ||= after.deleted || this.deletions.has(parentIdOf(after) ?? '');
+      else if (before) this.deletions.delete(after.id);
+      this.inDoubt ||= this.bearsOnDisputes(after);
       this.show(after);
     }
   }
@@ -99,45 +127,46 @@ export class RecordIndex implements LiveRecords {
   }
 
   /**
-   * Works out the disputes. They are derived and never stored, so archives merge alike in any order.
-   * Three things can be unsettled after a merge:
-   * - `conflict`: a record has live versions that differ.
+   * Works out what is shown of the deleted records, and the disputes. Both are derived and never stored, so
+   * archives merge alike in any order. A record that went with its parent is shown whenever the parent is.
+   * - `conflict`: a record is shown, and has sides that differ.
    * - `editedAndDeleted`: one device edited what another deleted. The edit is shown.
-   * - `broughtBack`: a record is deleted on every side, but is shown, because work under it is alive or
-   *   because it was deleted along with a record that is shown.
+   * - `broughtBack`: a record is deleted on every side, but is shown, because work under it is alive.
+   * - `withParent`: a record went with one above it whose deletion is disputed.
    */
   review(): void {
-    if (!this.deletionsInDoubt && this.forks.size + this.disputes.size === 0) return;
-    this.deletionsInDoubt = false;
-    const disputes = new Map<string, Dispute>();
-    // The ids of the records whose deletion does not hold.
-    const contested = new Set<string | undefined>();
-
-    // Records with several heads: do the live ones differ, and is a deletion among them?
-    for (const [id, heads] of this.forks) {
-      const live = heads.filter((head) => !head.deleted);
-      if (live.length > 0 && live.length < heads.length) contested.add(id);
-      if (sidesOf(live).length > 1) disputes.set(id, 'conflict');
-      else if (contested.has(id)) disputes.set(id, 'editedAndDeleted');
-    }
-
-    // A live child contests the deletion of its parent, and of every deleted record above that.
+    if (!this.inDoubt) return;
+    this.inDoubt = false;
     const deletions = Array.from(this.deletions.values()).filter((deletion) => !deletion.purged);
-    for (const deletion of deletions) {
-      const inUse = KINDS.some((kind) =>
-        this.childrenOf(kind, deletion.id).some((child) => !this.deletions.has(child.id)),
-      );
-      if (!inUse) continue;
-      for (const { id } of this.withAncestors(deletion)) if (this.deletions.has(id)) contested.add(id);
-    }
+    const inUse = new Set(
+      deletions
+        .filter((deletion) => this.hasLiveChild(deletion))
+        .flatMap((deletion) => this.withAncestors(deletion).map(({ id }) => id)),
+    );
+    const isAlive = ({ id, purged }: AnyRecord): boolean =>
+      !purged && (inUse.has(id) || !this.deletions.has(id));
+    const deletedItself = ({ kind, id }: AnyRecord): boolean => this.headsOf(kind, id).some(isOwnDeletion);
 
-    // Show what is contested, with all that was deleted along with it, and hide what no longer is.
+    const unsettled = new Set(this.splits.keys());
     for (const deletion of deletions) {
-      const back = contested.has(deletion.id) || contested.has(deletion.deletedWith);
-      if (back) disputes.set(deletion.id, 'broughtBack');
+      const decider = this.withAncestors(deletion).find((above) => isAlive(above) || deletedItself(above));
+      const back = !!decider && isAlive(decider);
+      if (back) unsettled.add(deletion.id);
+      else unsettled.delete(deletion.id);
       const shown = this.latest(deletion.kind, deletion.id);
       if (shown?.deleted === back) this.show(back ? { ...deletion, deleted: false } : deletion);
     }
+
+    const disputes = new Map<string, Dispute>();
+    const records = Array.from(unsettled).flatMap((id) => this.find(id) ?? []);
+    for (const record of records) {
+      const { id } = record;
+      if (this.splits.get(id) === 'content') disputes.set(id, 'conflict');
+      else if (deletedItself(record))
+        disputes.set(id, this.deletions.has(id) ? 'broughtBack' : 'editedAndDeleted');
+      else if (this.withAncestors(record).some(deletedItself)) disputes.set(id, 'withParent');
+    }
+    this.broughtBack = records.filter((record) => this.deletions.has(record.id) && deletedItself(record));
 
     this.disputes = disputes;
     this.ancestorsOfDisputes = new Set(
@@ -179,6 +208,18 @@ export class RecordIndex implements LiveRecords {
     return chain;
   }
 
+  private bearsOnDisputes(record: AnyRecord): boolean {
+    if (this.splits.size + this.deletions.size === 0) return false;
+    const { id } = record;
+    return this.splits.has(id) || this.deletions.has(id) || this.deletions.has(parentIdOf(record) ?? '');
+  }
+
+  private hasLiveChild({ kind, id }: AnyRecord): boolean {
+    return KINDS_UNDER.get(kind)!.some((childKind) =>
+      this.childrenOf(childKind, id).some((child) => !this.deletions.has(child.id)),
+    );
+  }
+
   private show(after: AnyRecord): void {
     const table = this.tables[after.kind];
     const before = table.leading.get(after.id);
@@ -191,9 +232,16 @@ export class RecordIndex implements LiveRecords {
 
   private settle(version: AnyRecord): AnyRecord {
     const heads = withVersion(this.headsOf(version.kind, version.id), version);
-    if (heads.length > 1) this.forks.set(version.id, heads);
-    else this.forks.delete(version.id);
-    return leadingVersion(heads);
+    this.splits.delete(version.id);
+    if (heads.length === 1) {
+      this.forks.delete(version.id);
+      return heads[0];
+    }
+    const sides = sidesOf(heads);
+    this.forks.set(version.id, heads);
+    if (sides.length > 1) this.splits.set(version.id, 'content');
+    else if (heads.some((head) => head.deleted !== heads[0].deleted)) this.splits.set(version.id, 'deletion');
+    return leadingVersion(heads, sides);
   }
 }
 

@@ -13,7 +13,7 @@ interface Props {
   message: string;
   icon?: IconName;
   confirmLabel: string;
-  cancelLabel?: string;
+  cancelLabel?: string | null;
   destructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -39,7 +39,7 @@ export function ConfirmDialog(props: Props): ReactElement | null {
       onDismiss={onCancel}
       buttons={
         <ButtonRow>
-          <ActionButton kind="secondary" label={cancelLabel} onPress={onCancel} />
+          {cancelLabel !== null && <ActionButton kind="secondary" label={cancelLabel} onPress={onCancel} />}
           <ActionButton
             kind={destructive ? 'destructive' : 'primary'}
             label={confirmLabel}

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, size } from '@/assets/theme';
+import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
 import { Banner } from '@/components/controls/Banner';
@@ -9,29 +9,36 @@ import { ButtonRow } from '@/components/controls/ButtonRow';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { IconAction } from '@/components/controls/IconAction';
 import { Screen } from '@/components/controls/Screen';
-import { comparedFields } from '@/exchange/archive/comparedFields';
-import { separateCopy, writerOf } from '@/exchange/archive/review';
-import { recordTitle } from '@/geology/recordTitle';
-import { useAnyRecord } from '@/hooks/project/useDispute';
+import { writerOf } from '@/exchange/archive/review';
+import { comparedFields } from '@/exchange/conflicts/comparedFields';
+import { combining, differencesOf, keeping, keepingAll, type Picks } from '@/exchange/conflicts/resolutions';
+import { distinctTitle, recordTitle } from '@/geology/recordTitle';
+import { useRecordToSettle } from '@/hooks/project/useDispute';
 import { useProject, useProjectRevision } from '@/hooks/project/useProject';
+import { useRemoveRecord } from '@/hooks/project/useRemoveRecord';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useSettings } from '@/hooks/useSettings';
 import { editorOpener } from '@/navigation/recordEditors';
 import type { ScreenProps } from '@/navigation/routes';
 import { DISPUTE_LABELS } from '@/records/dispute';
 import type { AnyRecord } from '@/records/register';
-import { sidesOf } from '@/records/versions';
+import { isOwnDeletion, sidesOf } from '@/records/versions';
 import { notify } from '@/state/notify';
 import { ask } from '@/state/questions';
+import type { Resolution } from '@/storage/project/author';
 import { capitalised, counted, momentLabel } from '@/util/wording';
+
+import { ComparedRow } from './components/ComparedRow';
 
 export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
   const project = useProject();
   useProjectRevision();
   const { lengthUnit } = useSettings();
   const job = useLongJob();
-  const record = useAnyRecord(route.params.recordId);
-  const dispute = project.disputeOf(route.params.recordId);
+  const removeRecord = useRemoveRecord();
+  const [picks, setPicks] = useState<Picks>({});
+  const record = useRecordToSettle(route.params.recordId);
+  const dispute = record && project.disputeOf(record.id);
   if (!record || !dispute) {
     return (
       <Screen title="Compare" onBack={navigation.goBack}>
@@ -41,23 +48,34 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
   }
 
   const heads = project.headsOf(record.kind, record.id);
-  const live = sidesOf(heads.filter((head) => !head.deleted)).map(([side]) => side);
-  const sides = live.length > 0 ? live : [record];
-  const deletion = heads.find((head) => head.deleted);
+  const sides = sidesOf(heads).map(([side]) => side);
+  const differences = new Map(differencesOf(heads).map((difference) => [difference.name, difference]));
+  const deletion = heads.find(isOwnDeletion);
   // The first side is the one that this device shows and edits, whoever wrote it.
   const ownerOf = (place: number): string => (place === 0 ? 'Mine' : writerOf(project, sides[place]));
   const held = project.descendantsOf(record.id).length;
   const inside = held > 0 ? ` It holds ${counted(held, 'record')}, kept or deleted with it.` : '';
   const edit = editorOpener(navigation, record);
-  const keep = (kept: AnyRecord, others: AnyRecord[] = []): Promise<void> =>
+
+  const settle = (resolutions: Resolution[], notice = 'Conflict resolved'): Promise<void> =>
     job.run('Saving', async () => {
-      await project.resolve(
-        kept,
-        others.map((side) => separateCopy(project, side)),
-      );
-      notify.saved('Conflict resolved');
+      await project.resolve(resolutions);
+      notify.saved(notice);
       navigation.goBack();
     });
+  const keep = (kept: AnyRecord): Promise<void> => settle([keeping(kept, heads)]);
+  function keepAll(): void {
+    const resolutions = keepingAll(project, heads);
+    const titles = resolutions.map(({ change, replaced }) =>
+      recordTitle({ ...replaced[0], ...change.fields } as AnyRecord, lengthUnit),
+    );
+    void settle(resolutions, `Kept ${titles.join(' and ')}`);
+  }
+  function combine(): void {
+    const combined = combining(heads, picks);
+    if (combined) void settle([combined]);
+    else notify.failed('Tap the value to keep in each field that was changed on both.');
+  }
   // Nothing brings back the side that is dropped, so a slip of a gloved thumb must not be enough.
   async function choose(kept: AnyRecord): Promise<void> {
     const dropped = sides.flatMap((side, place) =>
@@ -81,7 +99,7 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
           <ActionButton
             kind="destructive"
             label="Delete it"
-            onPress={() => keep({ ...record, deleted: true })}
+            onPress={() => void removeRecord(record).then((removed) => removed && navigation.goBack())}
           />
           <ActionButton label="Keep it" onPress={() => keep(record)} />
         </ButtonRow>
@@ -97,18 +115,24 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
           ))}
         </ButtonRow>
       )}
-      {sides.length > 1 && record.kind !== 'project' && (
-        <ActionButton
-          label={sides.length > 2 ? 'Keep all' : 'Keep both'}
-          onPress={() => keep(sides[0], sides.slice(1))}
-        />
+      {sides.length > 1 && (
+        <ButtonRow>
+          {record.kind !== 'project' && (
+            <ActionButton
+              kind="secondary"
+              label={sides.length > 2 ? 'Keep all' : 'Keep both'}
+              onPress={keepAll}
+            />
+          )}
+          <ActionButton label="Combine" onPress={combine} />
+        </ButtonRow>
       )}
     </>
   );
   return (
     <Screen
       title="Compare"
-      subtitle={capitalised(recordTitle(record, lengthUnit))}
+      subtitle={capitalised(distinctTitle(record, project, lengthUnit))}
       onBack={navigation.goBack}
       actions={edit && <IconAction icon="create-outline" label="Edit mine" onPress={edit} />}
       scroll
@@ -122,13 +146,11 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
       )}
       {sides.length > 1 && (
         <AppText variant="label" tone="label">
-          {edit
-            ? 'To combine them, edit yours with the pencil, then keep it.'
-            : 'Yours is used until you choose.'}
+          Combine keeps the ticked values. Yours are used until you choose.
         </AppText>
       )}
       <View style={[styles.columns, styles.heading]}>
-        {live.map((side, place) => (
+        {sides.map((side, place) => (
           <View key={side.version} style={styles.column}>
             <AppText variant="strong">{sides.length > 1 ? ownerOf(place) : writerOf(project, side)}</AppText>
             <AppText variant="meta" tone="label">
@@ -137,27 +159,25 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
           </View>
         ))}
       </View>
-      {comparedFields(project, sides, lengthUnit).map(({ label, texts, differs }) => (
-        <View key={label} style={styles.field}>
-          <AppText variant="label" tone={differs ? 'warning' : 'label'}>
-            {differs ? `${label} (differs)` : label}
-          </AppText>
-          <View style={styles.columns}>
-            {texts.map((text, place) => (
-              <AppText key={place} style={styles.column}>
-                {text}
-              </AppText>
-            ))}
-          </View>
-        </View>
-      ))}
+      {comparedFields(project, sides, lengthUnit).map((field) => {
+        const difference = field.differs ? differences.get(field.name) : undefined;
+        return (
+          <ComparedRow
+            key={field.name}
+            field={field}
+            owners={sides.map((_, place) => ownerOf(place))}
+            difference={difference}
+            picked={picks[field.name] ?? difference?.suggested}
+            onPick={(place) => setPicks((last) => ({ ...last, [field.name]: place }))}
+          />
+        );
+      })}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: size.gap },
-  field: { padding: size.gap, gap: 4, borderRadius: size.radius, backgroundColor: palette.card },
   columns: { flexDirection: 'row', gap: size.gap },
   column: { flex: 1 },
 });

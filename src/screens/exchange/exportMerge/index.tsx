@@ -50,11 +50,8 @@ export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): R
     if (focused && !job.busy) void countsOf(project).then(setCounts);
   }, [project, revision, focused, job.busy]);
 
-  const exportAs = (scope: ArchiveScope): Promise<void> =>
-    job.run('Writing the archive', async (onProgress) => {
-      await workspace.flush();
-      await exportProject(project, scope, onProgress);
-    });
+  const flushed = (): Promise<OpenProject> => workspace.flush().then(() => project);
+  const exportAs = (scope: ArchiveScope): void => void exportProject(flushed, scope, job);
 
   async function purge(): Promise<void> {
     const confirmed = await ask({

@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { pickFile } from '@/device/files/filePicker';
 import type { PickedFile } from '@/device/files/pickedFile';
-import { applyMerge, type MergePlan, planMerge } from '@/exchange/archive/merge';
+import { faultList } from '@/exchange/archive/faults';
+import { applyMerge, damagedFileLines, type MergePlan, planMerge } from '@/exchange/archive/merge';
 import { carriedViewSchema, withArrivingMarkers } from '@/exchange/archive/projectArchive';
 import { type Archive, readArchive } from '@/exchange/archive/readArchive';
 import { useWorkspace } from '@/hooks/project/useWorkspace';
@@ -10,6 +11,7 @@ import type { LongJob } from '@/hooks/useLongJob';
 import { withArrivals } from '@/mapping/layers/layerView';
 import { layerViewSet } from '@/state/layers';
 import { notify } from '@/state/notify';
+import { tell } from '@/state/questions';
 import { store } from '@/state/store';
 import { visibilityChanged } from '@/state/visibility';
 import { failureText } from '@/storage/files/failure';
@@ -79,13 +81,13 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
     if (!picked) return;
     setFile(picked);
     await job.run('Reading the archive', async (onProgress) => {
-      const archive = await readArchive(picked, stage(onProgress, 0, 0.8));
+      const archive = await readArchive(picked, stage(onProgress, 0, 0.3));
       const { content, projectId } = archive.manifest;
       if (content !== 'project')
         throw new Error('This is a reference collection. Import it from the References tab.');
       const read = { archive, known: await library.has(projectId), plan: null };
       const mustAsk = workspace.project !== null && workspace.project.id !== projectId;
-      setPending(mustAsk ? read : { ...read, plan: await planForItsOwn(read, stage(onProgress, 0.8, 1)) });
+      setPending(mustAsk ? read : { ...read, plan: await planForItsOwn(read, stage(onProgress, 0.3, 1)) });
     });
   }
 
@@ -107,12 +109,19 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
       void job.run('Merging', async (onProgress) => {
         if (!pending?.plan) return;
         const { archive, plan } = pending;
-        await applyMerge(plan, onProgress);
+        const damagedFiles = await applyMerge(plan, onProgress);
+        // A new project is read from its files next, and a phone cannot hold a large one twice.
+        plan.versions = [];
         await workspace.switchTo(plan.projectId);
         takeView(archive, plan);
         setArrivedIds([...plan.newIds]);
         cancel();
         announce(archive, plan);
+        if (damagedFiles.length > 0 && workspace.project)
+          void tell(
+            'Merged, without these files',
+            faultList(damagedFileLines(workspace.project, damagedFiles)),
+          );
       }),
   };
 }

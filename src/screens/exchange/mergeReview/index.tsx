@@ -1,25 +1,42 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { ActionButton } from '@/components/controls/ActionButton';
+import { Banner } from '@/components/controls/Banner';
 import { EmptyState } from '@/components/controls/EmptyState';
+import { ProgressDialog } from '@/components/controls/ProgressDialog';
 import { Screen } from '@/components/controls/Screen';
 import { type CardFact, RecordCard } from '@/components/records/RecordCard';
 import { RecordList } from '@/components/records/RecordList';
 import { findingsOf, writerOf } from '@/exchange/archive/review';
-import { recordTitle } from '@/geology/recordTitle';
+import { combiningAllWithoutClash } from '@/exchange/conflicts/resolutions';
+import { distinctTitle } from '@/geology/recordTitle';
 import { useProject, useProjectRevision } from '@/hooks/project/useProject';
+import { useLongJob } from '@/hooks/useLongJob';
 import { useSettings } from '@/hooks/useSettings';
 import { editorOpener } from '@/navigation/recordEditors';
 import type { ScreenProps } from '@/navigation/routes';
 
 import type { AnyRecord } from '@/records/register';
-import { capitalised, momentLabel } from '@/util/wording';
+import { notify } from '@/state/notify';
+import { capitalised, counted, countText, momentLabel } from '@/util/wording';
 
 export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
   const project = useProject();
   const revision = useProjectRevision();
   const { lengthUnit } = useSettings();
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
-  const findings = useMemo(() => findingsOf(project, lengthUnit), [project, revision, lengthUnit]);
+  const job = useLongJob();
+  const [findings, combinable] = useMemo(
+    () => [findingsOf(project, lengthUnit), combiningAllWithoutClash(project)] as const,
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
+    [project, revision, lengthUnit],
+  );
+  const combinableIds = new Set(combinable.map(({ change }) => change.id));
+
+  const combineAll = (): Promise<void> =>
+    job.run('Combining', async (onProgress) => {
+      await project.resolve(combinable, onProgress);
+      notify.saved(`Combined ${counted(combinable.length, 'record')}, with every change kept`);
+    });
 
   function open(record: AnyRecord): void {
     if (project.disputeOf(record.id)) navigation.navigate('Compare', { recordId: record.id });
@@ -27,7 +44,23 @@ export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactE
   }
 
   return (
-    <Screen title="Conflicts and flags" onBack={navigation.goBack}>
+    <Screen
+      title="Conflicts and flags"
+      onBack={navigation.goBack}
+      footer={
+        combinable.length > 0 && (
+          <>
+            {job.failure && <Banner kind="error" message={job.failure} />}
+            <ActionButton
+              icon="git-merge-outline"
+              label={`Combine ${countText(combinable.length)} with no clash`}
+              onPress={combineAll}
+            />
+          </>
+        )
+      }
+    >
+      <ProgressDialog {...job.dialog} />
       <RecordList
         items={findings}
         keyOf={({ record }) => record.id}
@@ -35,6 +68,7 @@ export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactE
         renderItem={({ record, remarks }) => {
           const parent = project.parentOf(record);
           const facts = remarks.map((text): CardFact => ({ icon: 'flag', tone: 'warning', text }));
+          if (combinableIds.has(record.id)) facts.push({ icon: 'git-merge-outline', text: 'No clash' });
           // Two records that clash can look alike in all but who logged them.
           if (!project.disputeOf(record.id))
             facts.push({
@@ -43,8 +77,10 @@ export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactE
             });
           return (
             <RecordCard
-              title={capitalised(recordTitle(record, lengthUnit))}
-              subtitle={parent && !parent.purged ? capitalised(recordTitle(parent, lengthUnit)) : undefined}
+              title={capitalised(distinctTitle(record, project, lengthUnit))}
+              subtitle={
+                parent && !parent.purged ? capitalised(distinctTitle(parent, project, lengthUnit)) : undefined
+              }
               facts={facts}
               onPress={() => open(record)}
             />

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { useFromProject, useProject, useRecords } from '@/hooks/project/useProject';
+import { useFilesRevision, useFromProject, useProject, useRecords } from '@/hooks/project/useProject';
 import { useRemoveRecord } from '@/hooks/project/useRemoveRecord';
 import { useAppState } from '@/hooks/useAppState';
 import { type MapDescription, stacked } from '@/mapping/description';
@@ -24,6 +24,7 @@ function detailOf({ scene, pictures }: Layer, shapeCount: number): string {
 
 function usePictureAddresses(layers: readonly Layer[]): Record<string, string> {
   const { files, folder } = useProject();
+  const filesRevision = useFilesRevision();
   const [addresses, setAddresses] = useState<Record<string, string>>({});
   useEffect(() => {
     const paths = new Set(layers.flatMap(({ pictures }) => pictures.map(({ file }) => file)));
@@ -33,7 +34,7 @@ function usePictureAddresses(layers: readonly Layer[]): Record<string, string> {
       await files.uriOf(`${folder}/${path}`).catch(() => ''),
     ]);
     void Promise.all(found).then((pairs) => setAddresses(Object.fromEntries(pairs)));
-  }, [files, folder, layers]);
+  }, [files, folder, layers, filesRevision]);
   return addresses;
 }
 

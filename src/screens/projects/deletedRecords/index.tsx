@@ -5,7 +5,7 @@ import { IconAction } from '@/components/controls/IconAction';
 import { Screen } from '@/components/controls/Screen';
 import { RecordCard } from '@/components/records/RecordCard';
 import { RecordList } from '@/components/records/RecordList';
-import { recordTitle } from '@/geology/recordTitle';
+import { distinctTitle, recordTitle } from '@/geology/recordTitle';
 import { useProject, useProjectRevision } from '@/hooks/project/useProject';
 import { restoreRecord } from '@/hooks/project/useRemoveRecord';
 import { useSettings } from '@/hooks/useSettings';
@@ -20,7 +20,7 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>): ReactElem
     () =>
       project
         .deletedRecords()
-        .filter((record) => !record.deletedWith)
+        .filter((record) => project.wasDeletedItself(record))
         .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1)),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
     [project, revision],
@@ -40,7 +40,9 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>): ReactElem
           return (
             <RecordCard
               title={capitalised(title)}
-              subtitle={parent && !parent.purged ? capitalised(recordTitle(parent, lengthUnit)) : undefined}
+              subtitle={
+                parent && !parent.purged ? capitalised(distinctTitle(parent, project, lengthUnit)) : undefined
+              }
               facts={[{ icon: 'trash-outline', text: momentLabel(record.updatedAt) }]}
               trailing={
                 <IconAction

@@ -48,13 +48,11 @@ export function ProjectsScreen({ navigation }: ProjectListScreenProps<'Projects'
   const wanted = search.trim().toLowerCase();
 
   async function exportFull(id: string): Promise<boolean> {
-    let written = false;
-    await job.run('Writing the archive', async (onProgress) => {
-      written = await exportProject(await workspace.library.open(id), 'full', onProgress);
-      await workspace.library.close(id);
-    });
+    const sent = await exportProject(() => workspace.library.open(id), 'full', job);
+    // If it could not be opened, the job has said why.
+    await workspace.library.close(id).catch(() => undefined);
     refresh();
-    return written;
+    return sent;
   }
 
   if (importing.pending) return <MergePreview pending={importing.pending} importing={importing} job={job} />;

@@ -1,13 +1,14 @@
 import { pickFile } from '@/device/files/filePicker';
 import { shareStoredFile } from '@/device/files/sharing';
+import { faultList } from '@/exchange/archive/faults';
 import { exportCollection, importCollection } from '@/exchange/collections';
 import { useProject } from '@/hooks/project/useProject';
 import { type LongJob, useLongJob } from '@/hooks/useLongJob';
 import type { Collection } from '@/records/register';
 import { notify } from '@/state/notify';
+import { tell } from '@/state/questions';
 import { failureText } from '@/storage/files/failure';
 import { readSpecimens } from '@/storage/media/findSimilar';
-import { counted } from '@/util/wording';
 import { vectorsOf } from '../findSimilar/photoVectors';
 
 interface CollectionFiles {
@@ -38,11 +39,10 @@ export function useCollectionFiles(): CollectionFiles {
     },
     exportOne: (collection) =>
       job.run('Exporting the collection', async (onProgress) => {
-        const { parts, absentFiles } = await exportCollection(project, collection, onProgress);
+        const { parts, faults } = await exportCollection(project, collection, onProgress);
+        if (faults.length > 0) await tell('The file is not complete', faultList(faults));
         for (const { name, path } of parts)
           await shareStoredFile({ name, mimeType: 'application/zip' }, project.files, path);
-        if (absentFiles > 0)
-          notify.info(`Left out ${counted(absentFiles, 'photo')} that this device has lost or holds damaged`);
       }),
   };
 }

@@ -8,6 +8,7 @@ import { Detail } from '@/components/controls/Detail';
 import { FieldRow } from '@/components/controls/FieldRow';
 import { ProgressDialog } from '@/components/controls/ProgressDialog';
 import { Screen } from '@/components/controls/Screen';
+import { faultList } from '@/exchange/archive/faults';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { LongJob } from '@/hooks/useLongJob';
 import { capitalised, countText, momentLabel } from '@/util/wording';
@@ -30,7 +31,6 @@ export function MergePreview({ pending: { archive, plan, known }, importing, job
   const { name, deviceName, exportedAt, scope, part, parts, projectId } = archive.manifest;
   useBackButton(importing.cancel);
   const foreign = plan !== null && plan.projectId !== projectId;
-  const synthetic = archive.versions.some((version) => version.kind === 'project' && version.synthetic);
   const footer = (
     <>
       {job.failure && <Banner kind="error" message={job.failure} />}
@@ -68,6 +68,12 @@ export function MergePreview({ pending: { archive, plan, known }, importing, job
               ))}
             </FieldRow>
           ))}
+          {plan.leftOut.length > 0 && (
+            <Banner
+              kind="warning"
+              message={`These cannot be read, and are left out. A sound archive adds them later.\n${faultList(plan.leftOut)}`}
+            />
+          )}
           {plan.counts.conflicting > 0 && (
             <Banner
               kind="warning"
@@ -77,7 +83,7 @@ export function MergePreview({ pending: { archive, plan, known }, importing, job
           {foreign && (
             <Banner message="This project keeps its own name, coordinate system and declination." />
           )}
-          {foreign && synthetic && (
+          {foreign && plan.synthetic && (
             <Banner
               kind="warning"
               message="The archive’s records are synthetic. They would mix with yours, unmarked."
@@ -101,7 +107,7 @@ export function MergePreview({ pending: { archive, plan, known }, importing, job
       {scope === 'database' && (
         <Banner message="This archive has no media files. Those on this device stay." />
       )}
-      {parts > 1 && <Banner message={`Part ${part} of ${parts}. Merge each part to get all the media.`} />}
+      {parts > 1 && <Banner message={`Part ${part} of ${parts}. Merge each part to get everything.`} />}
       <ProgressDialog {...job.dialog} />
     </Screen>
   );

@@ -17,7 +17,7 @@ interface Props {
   onClose: () => void;
   onEdit: () => void;
   onChanged: () => void;
-  /** Resolves to whether the archive was written. */
+  /** Resolves to whether the archive was sent. */
   onExport: () => Promise<boolean>;
 }
 
@@ -27,10 +27,14 @@ export function ProjectOptions({ entry, onClose, onEdit, onChanged, onExport }: 
 
   async function remove(): Promise<void> {
     onClose();
-    if (summary && entry.problem === null && summary.unexportedCount > 0) {
+    if (summary && entry.problem === null && !summary.backedUp) {
+      const { unexportedCount } = summary;
       const exportFirst = await ask({
         title: 'Export it first?',
-        message: `${nameOf(entry)} has ${counted(summary.unexportedCount, 'change')} that no archive holds.`,
+        message:
+          unexportedCount > 0
+            ? `${nameOf(entry)} has ${counted(unexportedCount, 'change')}, made here or merged in, that this device has not exported.`
+            : `${nameOf(entry)} was imported, and this device has not exported it since.`,
         icon: 'share-outline',
         confirmLabel: 'Export',
         cancelLabel: 'Skip',

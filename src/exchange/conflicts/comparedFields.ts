@@ -1,19 +1,20 @@
 // The sides of a conflict, field by field, in the words and the unit of the forms.
-import sameContent from 'fast-deep-equal';
-
 import { codeWithLabel } from '@/geology/codes/codeLists';
 import { recordTitle } from '@/geology/recordTitle';
+import { agreeOn, fieldGroupsOf, valueIn } from '@/records/fieldChanges';
 import { CODE_FIELDS, type CodeField } from '@/records/kinds/code';
 import { FRACTURE_CLASSES } from '@/records/kinds/domain';
 import { BUILT_IN_STYLES } from '@/records/kinds/markerStyle';
 import { SAMPLE_TYPE_LABELS } from '@/records/kinds/sample';
 import { STRUCTURE_TYPE_LABELS } from '@/records/kinds/structure';
-import { type AnyRecord, fieldsOf } from '@/records/register';
+import type { AnyRecord } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
 import { lengthLabel, type LengthUnit } from '@/util/units';
 import { capitalised } from '@/util/wording';
 
-interface ComparedField {
+export interface ComparedField {
+  /** Of the field, or of the group of fields that differ together. */
+  name: string;
   label: string;
   texts: string[];
   differs: boolean;
@@ -21,10 +22,14 @@ interface ComparedField {
 
 const BLANK = '–';
 
+/** Stored in a form that means nothing to a reader. */
+const UNSHOWN = ['vertices', 'bounds'];
+
 /** A key's ending is its unit. Lengths, which end in M, follow the user's setting. */
-const KEY = /^(.+?)(PerM|M|Cm|Kg|Deg|Pct|Px|Id)?$/;
+const KEY = /^(.+?)(PerM|Mm|M|Cm|Kg|Deg|Pct|Px|Id)?$/;
 const UNITS: Record<string, string> = {
   PerM: ' per m',
+  Mm: ' mm',
   Cm: ' cm',
   Kg: ' kg',
   Deg: '°',
@@ -43,6 +48,9 @@ const LABELS: Record<string, string> = {
   coreLine: 'Orientation line',
   dipDirDeg: 'Dip direction',
   magneticDipDirDeg: 'Magnetic dip direction',
+  extraLithology: 'Also',
+  extraMineralization: 'Also',
+  extraAlteration: 'Also',
   intervalId: 'Linked interval',
   ownerId: 'Belongs to',
   givenTcrPct: 'TCR, as imported',
@@ -62,12 +70,12 @@ function labelOf(key: string): string {
 }
 
 function textOf(project: OpenProject, key: string, value: unknown, unit: LengthUnit): string {
-  if (value === null || value === undefined || value === '') return BLANK;
+  if (value === null || value === undefined || value === '' || UNSHOWN.includes(key)) return BLANK;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (Array.isArray(value))
     return value.some((item) => typeof item === 'object')
       ? `${value.length} in all`
-      : value.join(', ') || BLANK;
+      : value.map((item) => textOf(project, key, item, unit)).join(', ') || BLANK;
   if (typeof value === 'object')
     return Object.entries(value)
       .map(([part, item]) => `${labelOf(part)}: ${textOf(project, part, item, unit)}`)
@@ -85,20 +93,32 @@ function textOf(project: OpenProject, key: string, value: unknown, unit: LengthU
   return linked.purged ? 'Purged' : capitalised(recordTitle(linked, unit));
 }
 
-/** Each field that holds something, with those that differ first. */
+/** Each field that holds something. Those that differ come first, with the fields that belong to them. */
 export function comparedFields(
   project: OpenProject,
   sides: readonly AnyRecord[],
   unit: LengthUnit,
 ): ComparedField[] {
-  const contents = sides.map((side) => fieldsOf(side) as Record<string, unknown>);
-  // An optional field may be on one side only.
-  return [...new Set(contents.flatMap(Object.keys))]
-    .map((key) => ({
-      label: labelOf(key),
-      texts: contents.map((content) => textOf(project, key, content[key], unit)),
-      differs: contents.some((content) => !sameContent(content[key], contents[0][key])),
-    }))
-    .filter(({ texts }) => texts.some((text) => text !== BLANK))
+  const compared = (name: string, keys: readonly string[], differs: boolean): ComparedField => {
+    const linesOf = (side: AnyRecord): string[] =>
+      keys.flatMap((key) => {
+        const text = textOf(project, key, valueIn(side, key), unit);
+        if (text === BLANK) return [];
+        return labelOf(key) === labelOf(name) ? text : `${labelOf(key)}: ${text}`;
+      });
+    return {
+      name,
+      label: labelOf(name),
+      differs,
+      texts: sides.map((side) => linesOf(side).join('\n') || BLANK),
+    };
+  };
+  return fieldGroupsOf(sides)
+    .flatMap(({ name, keys }) =>
+      sides.every((side) => agreeOn(keys, side, sides[0]))
+        ? keys.map((key) => compared(key, [key], false))
+        : compared(name, keys, true),
+    )
+    .filter(({ texts, differs }) => differs || texts[0] !== BLANK)
     .sort((a, b) => Number(b.differs) - Number(a.differs));
 }
