@@ -2,8 +2,8 @@
 import type { LiveRecords } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
 import type { VisibilityAction } from '@/visibility/actions';
-import { localDay } from '@/visibility/groups';
-import { undone, withAction } from '@/visibility/history';
+import { redone, undone, withAction } from '@/visibility/history';
+import { localDay } from '@/visibility/logs/days';
 import { type ShownSet, shownSetOf, type ShownSets } from '@/visibility/shownSet';
 import type { MarkerKind } from '@/visibility/view';
 
@@ -11,6 +11,19 @@ import { store } from './store';
 import { visibilityChanged } from './visibility';
 
 const MINUTE_MS = 60_000;
+
+const minuteListeners = new Set<() => void>();
+let clock: ReturnType<typeof setInterval> | undefined;
+
+/** One timer, however many rows watch it. */
+function watchMinutes(listener: () => void): () => void {
+  if (minuteListeners.size === 0)
+    clock = setInterval(() => minuteListeners.forEach((tell) => tell()), MINUTE_MS);
+  minuteListeners.add(listener);
+  return () => {
+    if (minuteListeners.delete(listener) && minuteListeners.size === 0) clearInterval(clock);
+  };
+}
 
 export function currentShownSet(source: LiveRecords, kind: MarkerKind): ShownSet {
   const { visibility, here } = store.getState();
@@ -26,8 +39,7 @@ export function currentShownSets(source: LiveRecords): ShownSets {
 
 /** Calls back whenever what is shown may have changed: with the records, the choices, or the day. */
 export function watchShownSets(project: OpenProject, listener: () => void): () => void {
-  const clock = setInterval(listener, MINUTE_MS);
-  const stops = [project.subscribe(listener), store.subscribe(listener), () => clearInterval(clock)];
+  const stops = [project.subscribe(listener), store.subscribe(listener), watchMinutes(listener)];
   return () => stops.forEach((stop) => stop());
 }
 
@@ -39,4 +51,8 @@ export function changeVisibility(source: LiveRecords, action: VisibilityAction):
 
 export function undoVisibility(): void {
   store.dispatch(visibilityChanged(undone(store.getState().visibility)));
+}
+
+export function redoVisibility(): void {
+  store.dispatch(visibilityChanged(redone(store.getState().visibility)));
 }

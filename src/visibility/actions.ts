@@ -5,14 +5,17 @@ import sameContent from 'fast-deep-equal';
 import {
   withEyes,
   withFilters,
-  withHiddenValues,
+  withGroupChoice,
+  withMatch,
+  withTodaysRules,
   withInverted,
   withMaster,
   withOnlyThese,
   withOnlyValue,
   withValue,
 } from './choiceEdits';
-import type { Group } from './groups';
+import { EVERY_VALUE, NO_VALUE_ON } from './groupChoice';
+import { type Group, groupWithKey } from './groups';
 import type { ShownSets } from './shownSet';
 import {
   type Choices,
@@ -22,15 +25,20 @@ import {
   type MarkerKind,
   NOTHING_HIDDEN,
   type SavedView,
+  TRACE_COLORINGS,
   type Visibility,
 } from './view';
 
 type ChoiceAction =
   | { type: 'master'; kind: MarkerKind; on: boolean }
-  | { type: 'value'; kind: MarkerKind; group: Group; value: string; on: boolean }
+  /** Without a kind, it acts on each kind that has the group. */
+  | { type: 'value'; kind?: MarkerKind; group: Group; value: string; on: boolean }
   | { type: 'onlyValue'; kind: MarkerKind; group: Group; value: string }
   | { type: 'wholeGroup'; kind: MarkerKind; group: Group; on: boolean }
-  | { type: 'filters'; kind: MarkerKind; patch: Filters; typed?: boolean }
+  | { type: 'match'; kind: MarkerKind; group: Group; mode: 'any' | 'all' }
+  /** Consecutive actions of one `edit` are one step to undo. */
+  | { type: 'filters'; kind: MarkerKind; patch: Filters; edit?: object }
+  | { type: 'todaysRules'; kind: MarkerKind }
   | { type: 'pauseFilters'; kind: MarkerKind; paused: boolean }
   /** Without a kind, these act on both, and the ids may be of both. */
   | { type: 'hide' | 'show' | 'invert' | 'onlyThese'; kind?: MarkerKind; ids: readonly string[] }
@@ -40,8 +48,12 @@ type SavedViewAction =
   | { type: 'saveView' | 'renameView'; id: string; name: string }
   | { type: 'useView' | 'updateView' | 'deleteView'; id: string };
 
-export type VisibilityAction =
-  ChoiceAction | SavedViewAction | { type: 'drawing'; kind: MarkerKind; patch: Partial<Drawing> };
+type DrawingAction =
+  | { type: 'drawing'; kind: MarkerKind; patch: Partial<Drawing> }
+  /** Null goes back to marker styles. A hole's trace follows, where it can be coloured by that group. */
+  | { type: 'colorBy'; kind: MarkerKind; group: Group | null };
+
+export type VisibilityAction = ChoiceAction | SavedViewAction | DrawingAction;
 
 function nextChoices(action: ChoiceAction, shownSet: ShownSets[MarkerKind]): Choices {
   const { choices } = shownSet;
@@ -50,15 +62,17 @@ function nextChoices(action: ChoiceAction, shownSet: ShownSets[MarkerKind]): Cho
     case 'master':
       return withMaster(choices, action.on);
     case 'value':
-      return withValue(choices, action.group, action.value, action.on);
+      return groupWithKey(shownSet.kind, action.group.key)
+        ? withValue(choices, action.group, action.value, action.on)
+        : choices;
     case 'onlyValue':
-      return withOnlyValue(shownSet, action.group, action.value);
+      return withOnlyValue(choices, action.group, action.value);
     case 'wholeGroup':
-      return withHiddenValues(
-        choices,
-        action.group,
-        action.on ? [] : shownSet.rowsOf(action.group).map((row) => row.value),
-      );
+      return withGroupChoice(choices, action.group, action.on ? EVERY_VALUE : NO_VALUE_ON);
+    case 'match':
+      return withMatch(shownSet, action.group, action.mode);
+    case 'todaysRules':
+      return withTodaysRules(choices);
     case 'filters':
       return withFilters(choices, action.patch);
     case 'pauseFilters':
@@ -74,6 +88,18 @@ function nextChoices(action: ChoiceAction, shownSet: ShownSets[MarkerKind]): Cho
     case 'showAll':
       return NOTHING_HIDDEN;
   }
+}
+
+function nextDrawing(action: DrawingAction, drawing: Drawing): Drawing {
+  if (action.type === 'drawing') return { ...drawing, ...action.patch };
+  const colorBy = action.group?.key ?? null;
+  if (action.kind === 'point') return { ...drawing, colorBy };
+  const unfollowed = drawing.traceColorBy === drawing.colorBy ? 'style' : drawing.traceColorBy;
+  return {
+    ...drawing,
+    colorBy,
+    traceColorBy: TRACE_COLORINGS.find((key) => key === colorBy && key !== 'style') ?? unfollowed,
+  };
 }
 
 function withSavedViews(state: Visibility, action: SavedViewAction): Visibility {
@@ -108,8 +134,8 @@ function withSavedViews(state: Visibility, action: SavedViewAction): Visibility 
 export function applyAction(state: Visibility, action: VisibilityAction, shownSets: ShownSets): Visibility {
   const { view } = state;
   if ('id' in action) return withSavedViews(state, action);
-  if (action.type === 'drawing') {
-    const drawing = { ...view.drawing, [action.kind]: { ...view.drawing[action.kind], ...action.patch } };
+  if (action.type === 'drawing' || action.type === 'colorBy') {
+    const drawing = { ...view.drawing, [action.kind]: nextDrawing(action, view.drawing[action.kind]) };
     return { ...state, view: { ...view, drawing } };
   }
   const choices = { ...view.choices };

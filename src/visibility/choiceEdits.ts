@@ -1,8 +1,10 @@
 // Each way that a user changes what is shown, as a plain function from choices to choices.
 // Lists are kept sorted and empty groups dropped, so that the same state always compares equal.
+import { EVERY_VALUE } from './groupChoice';
 import type { Group } from './groups';
 import type { ShownSet } from './shownSet';
-import { type Choices, type Filters, NOTHING_HIDDEN } from './view';
+import { readsFurtherNow } from './upgradeView';
+import { type Choices, type Filters, type GroupChoice, NOTHING_HIDDEN } from './view';
 
 function amended(list: readonly string[], added: readonly string[], removed: readonly string[]): string[] {
   const members = new Set(list);
@@ -16,25 +18,43 @@ export function withMaster(choices: Choices, on: boolean): Choices {
   return { ...choices, on, pinnedIds: [] };
 }
 
-export function withHiddenValues(choices: Choices, group: Group, values: readonly string[]): Choices {
-  const hiddenValues = { ...choices.hiddenValues, [group.key]: [...values].sort() };
-  if (values.length === 0) delete hiddenValues[group.key];
-  return { ...choices, hiddenValues };
+/** Changing what an older view reads differently is a new question, and so is answered by today's rules. */
+function edited(choices: Choices, keys: readonly string[]): Choices {
+  return keys.some(readsFurtherNow) ? withTodaysRules(choices) : choices;
+}
+
+export function withTodaysRules(choices: Choices): Choices {
+  const { ownFieldsOnly: _, ...rest } = choices;
+  return rest;
+}
+
+export function withGroupChoice(choices: Choices, { key }: Group, choice: GroupChoice): Choices {
+  const groups = { ...choices.groups, [key]: choice };
+  if (choice.mode === 'except' && choice.values.length === 0) delete groups[key];
+  return { ...edited(choices, [key]), groups };
 }
 
 export function withValue(choices: Choices, group: Group, value: string, on: boolean): Choices {
-  const off = choices.hiddenValues[group.key] ?? [];
-  return withHiddenValues(choices, group, on ? amended(off, [], [value]) : amended(off, [value], []));
+  const { mode, values } = choices.groups[group.key] ?? EVERY_VALUE;
+  const listed = on !== (mode === 'except');
+  return withGroupChoice(choices, group, {
+    mode,
+    values: listed ? amended(values, [value], []) : amended(values, [], [value]),
+  });
 }
 
-/** Turns the group's other values off, and the master switch on, or it would show nothing. */
-export function withOnlyValue(shownSet: ShownSet, group: Group, value: string): Choices {
-  const others = shownSet.rowsOf(group).flatMap((row) => (row.value === value ? [] : row.value));
-  return withHiddenValues(
-    shownSet.choices.on ? shownSet.choices : withMaster(shownSet.choices, true),
-    group,
-    others,
-  );
+/** Also turns the master switch on, or it would show nothing. */
+export function withOnlyValue(choices: Choices, group: Group, value: string): Choices {
+  return withGroupChoice(choices.on ? choices : withMaster(choices, true), group, {
+    mode: 'any',
+    values: [value],
+  });
+}
+
+/** Asks for any or all of the values that are on now. */
+export function withMatch(shownSet: ShownSet, group: Group, mode: 'any' | 'all'): Choices {
+  const values = shownSet.rowsOf(group).flatMap((row) => (row.on ? row.value : []));
+  return withGroupChoice(shownSet.choices, group, { mode, values: values.sort() });
 }
 
 /** Undefined, blank text or a range open at both ends takes a filter off. Setting one ends a pause. */
@@ -49,7 +69,7 @@ export function withFilters(choices: Choices, patch: Filters): Choices {
   if (isSet(patch.recentDays)) delete filters.days;
   const kept = Object.entries(filters).filter(([, setting]) => isSet(setting));
   const filtersPaused = choices.filtersPaused && kept.length > 0 && !Object.values(patch).some(isSet);
-  return { ...choices, filters: Object.fromEntries(kept), filtersPaused };
+  return { ...edited(choices, Object.keys(patch)), filters: Object.fromEntries(kept), filtersPaused };
 }
 
 /** Uses the records' own eyes. One that something else would still hide is pinned. */

@@ -6,16 +6,15 @@ import { subDays } from 'date-fns/subDays';
 import { courseBetween } from '@/coordinates/geodesic';
 import type { LatLon } from '@/coordinates/position';
 import { roundPct } from '@/geology/intervals/runs/recovery';
-import { pointSearchText } from '@/geology/points/pointText';
-import { parentIdOf } from '@/records/definitions';
-import { type Hole, type RecordSource, recordWithId } from '@/records/register';
+import type { Hole } from '@/records/register';
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
-import { wordMatcher } from '@/util/search';
 import { numberText } from '@/util/typedNumber';
-import { fromMetres, type LengthUnit, wholeMm } from '@/util/units';
+import { fromMetres, type LengthUnit, toMetres, wholeMm } from '@/util/units';
 
-import { dayLabel, localDay, summaryOf } from './groups';
-import type { FilterKey, Filters, Marker, MarkerKind } from './view';
+import { dayLabel, localDay } from './logs/days';
+import type { MarkerLog, Reach, RunFigures, Work } from './logs/markerLog';
+import { TextSearch } from './logs/textSearch';
+import type { Choices, FilterKey, Filters, MarkerKind } from './view';
 
 /** Where and when the user is. */
 export interface PlaceAndDay {
@@ -25,16 +24,21 @@ export interface PlaceAndDay {
   today: string;
 }
 
-interface Surroundings extends PlaceAndDay {
-  source: RecordSource;
-}
+type Surroundings = PlaceAndDay & Reach;
 
 interface Filter<Setting> {
   holesOnly?: boolean;
+  /** It looks only at the depth window. */
+  followsWindow?: boolean;
   /** Its answer changes with this, though no record does. */
   follows?: keyof PlaceAndDay;
-  testFor(setting: Setting, surroundings: Surroundings): (marker: Marker) => boolean;
+  testFor(setting: Setting, surroundings: Surroundings): (log: MarkerLog) => boolean;
   describe(setting: Setting, unit: LengthUnit): string;
+  /** For a filter on when work was done. */
+  workTestFor?(setting: Setting, placeAndDay: PlaceAndDay): (work: Work) => boolean;
+  /** For a filter on single runs: which pass, and what to call them. */
+  runTestFor?(setting: Setting): (run: RunFigures) => boolean;
+  runLabel?(setting: Setting, unit: LengthUnit): string;
 }
 
 interface Range<T> {
@@ -57,6 +61,7 @@ const shortLength = (lengthM: number, unit: LengthUnit): string =>
 const unlessNull = (value: number | null, round: (value: number) => number): number | null =>
   value === null ? null : round(value);
 
+const FLOAT_NOISE = 1e-5;
 const MEAN_RADIUS_M = 6371000;
 /** A sphere is never further out than 0.6 %. */
 const SPHERE_MARGIN = 0.01;
@@ -73,71 +78,103 @@ function isWithin(here: LatLon, place: LatLon, limitM: number): boolean {
   return (nearEdge ? courseBetween(here, place).distanceM : roughM) <= limitM;
 }
 
-/** The ids of the records that have a photo, their own or one of anything logged under them. */
-function photographed(source: RecordSource): Set<string> {
-  const ids = new Set<string>();
-  const parentOf = (id: string): string | null => {
-    const record = recordWithId(source, id);
-    return record ? parentIdOf(record) : null;
+/** With some of what `count` counts, or with none. */
+function presence(noun: string, count: (log: MarkerLog, reach: Reach) => number): Filter<boolean> {
+  return {
+    testFor: (wanted, reach) => (log) => count(log, reach) > 0 === wanted,
+    describe: (wanted) => `${wanted ? 'With' : 'Without'} ${noun}`,
   };
-  for (const { type, ownerId } of source.all('media')) {
-    if (type !== 'photo') continue;
-    for (let id: string | null = ownerId; id !== null && !ids.has(id); id = parentOf(id)) ids.add(id);
-  }
-  return ids;
+}
+
+function onDays<Setting>(
+  daysOf: (setting: Setting, today: string) => Range<string>,
+): Pick<Filter<Setting>, 'testFor' | 'workTestFor'> {
+  const workTestFor = (setting: Setting, { today }: PlaceAndDay): ((work: Work) => boolean) => {
+    const days = daysOf(setting, today);
+    return ({ day }) => inRange(day, days);
+  };
+  return {
+    workTestFor,
+    testFor(setting, surroundings) {
+      const passes = workTestFor(setting, surroundings);
+      return (log) => log.work(surroundings).some(passes);
+    },
+  };
+}
+
+function anyRun(
+  runTestFor: (limit: number) => (run: RunFigures) => boolean,
+): Pick<Filter<number>, 'holesOnly' | 'followsWindow' | 'testFor' | 'runTestFor'> {
+  return {
+    holesOnly: true,
+    followsWindow: true,
+    runTestFor,
+    testFor(limit, reach) {
+      const passes = runTestFor(limit);
+      return (log) => log.runs(reach).some(passes);
+    },
+  };
+}
+
+/** A frequency per metre is a length's inverse, so it converts the other way. */
+const shortFrequency = (perM: number, unit: LengthUnit): string =>
+  `${numberText(toMetres(perM, unit), 2)} fractures per ${unit}`;
+
+/** "between 100 and 300 m", "below 100 m" */
+export function depthWindowText({ min, max }: Range<number>, unit: LengthUnit): string {
+  if (min === null) return `above ${shortLength(max as number, unit)}`;
+  if (max === null) return `below ${shortLength(min, unit)}`;
+  if (min === max) return `at ${shortLength(min, unit)}`;
+  return `between ${numberText(fromMetres(min, unit), 2)} and ${shortLength(max, unit)}`;
 }
 
 const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
+  depthWindowM: {
+    holesOnly: true,
+    testFor:
+      ({ min }) =>
+      (log) =>
+        log.reaches(min ?? 0),
+    describe: (range, unit) => `Drilled ${depthWindowText(range, unit)}`,
+  },
   text: {
-    testFor(text, { source }) {
-      const matches = wordMatcher(text);
-      const codes = source.all('code');
-      return (marker) => matches(marker.kind === 'point' ? pointSearchText(marker, codes) : marker.name);
+    followsWindow: true,
+    testFor(text, reach) {
+      const search = new TextSearch(text, reach);
+      return (log) => search.finds(log);
     },
     describe: (text) => `Text "${text}"`,
   },
   days: {
-    testFor: (days) => (marker) => inRange(localDay(marker.createdAt), days),
+    ...onDays((days: Range<string>) => days),
     describe: (days) => `Logged ${rangeText(days, dayLabel)}`,
   },
   recentDays: {
     follows: 'today',
-    testFor(count, { today }) {
-      const days = { min: localDay(subDays(parseISO(today), count - 1).getTime()), max: today };
-      return (marker) => inRange(localDay(marker.createdAt), days);
-    },
+    ...onDays((count: number, today) => ({
+      min: localDay(subDays(parseISO(today), count - 1).getTime()),
+      max: today,
+    })),
     describe: (count) => (count === 1 ? 'Logged today' : `Logged in the last ${count} days`),
   },
   maxAccuracyM: {
-    testFor: (max) => (marker) => inRange(marker.accuracyM, { min: null, max }),
+    testFor:
+      (max) =>
+      ({ marker }) =>
+        inRange(marker.accuracyM, { min: null, max }),
     describe: (maxM, unit) => `GPS within ${shortLength(maxM, unit)}`,
   },
   hasStructures: {
-    testFor:
-      (wanted, { source }) =>
-      (marker) =>
-        source.childrenOf('structure', marker.id).length > 0 === wanted,
-    describe: (wanted) => (wanted ? 'With structures' : 'Without structures'),
+    ...presence('structures', (log, reach) => log.structures(reach).length),
+    followsWindow: true,
   },
-  hasSamples: {
-    testFor:
-      (wanted, { source }) =>
-      (marker) =>
-        source.childrenOf('sample', marker.id).length > 0 === wanted,
-    describe: (wanted) => (wanted ? 'With samples' : 'Without samples'),
-  },
-  hasPhotos: {
-    testFor(wanted, { source }) {
-      const ids = photographed(source);
-      return (marker) => ids.has(marker.id) === wanted;
-    },
-    describe: (wanted) => (wanted ? 'With photos' : 'Without photos'),
-  },
+  hasSamples: { ...presence('samples', (log, reach) => log.samples(reach).length), followsWindow: true },
+  hasPhotos: presence('photos', (log) => log.photoCount),
   withinM: {
     follows: 'here',
     testFor:
       (limitM, { here }) =>
-      (marker) =>
+      ({ marker }) =>
         here === null || isWithin(here, marker, limitM),
     describe: (limitM, unit) => `Within ${shortLength(limitM, unit)} of me`,
   },
@@ -145,53 +182,53 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
     holesOnly: true,
     testFor({ min, max }) {
       const rangeMm = { min: unlessNull(min, wholeMm), max: unlessNull(max, wholeMm) };
-      return (hole) => inRange(unlessNull((hole as Hole).totalDepthM, wholeMm), rangeMm);
+      return ({ marker }) => inRange(unlessNull((marker as Hole).totalDepthM, wholeMm), rangeMm);
     },
     describe: (range, unit) => `Total depth ${rangeText(range, (depthM) => shortLength(depthM, unit))}`,
   },
   weightedRqdPct: {
     holesOnly: true,
-    testFor:
-      (range, { source }) =>
-      (hole) =>
-        inRange(unlessNull(summaryOf(hole as Hole, source).rqdPct, roundPct), range),
+    followsWindow: true,
+    testFor: (range, reach) => (log) => inRange(unlessNull(log.rqdPct(reach), roundPct), range),
     describe: (range) => `Hole RQD ${rangeText(range, String)}`,
   },
   anyRunBelowPct: {
-    holesOnly: true,
-    testFor:
-      (limitPct, { source }) =>
-      (hole) =>
-        (unlessNull(summaryOf(hole as Hole, source).lowestRqdPct, roundPct) ?? Infinity) < limitPct,
+    ...anyRun(
+      (limitPct) =>
+        ({ shownRqdPct }) =>
+          shownRqdPct !== null && shownRqdPct < limitPct,
+    ),
     describe: (limitPct) => `Any run below RQD ${limitPct}`,
+    runLabel: (limitPct) => `RQD under ${limitPct}`,
+  },
+  anyRunAbovePerM: {
+    ...anyRun(
+      (limitPerM) =>
+        ({ fracturesPerM }) =>
+          fracturesPerM !== null && fracturesPerM > limitPerM + FLOAT_NOISE,
+    ),
+    describe: (limitPerM, unit) => `Any run over ${shortFrequency(limitPerM, unit)}`,
+    runLabel: (limitPerM, unit) => `Over ${shortFrequency(limitPerM, unit)}`,
   },
 };
 
 export const FILTER_KEYS = Object.keys(FILTERS) as FilterKey[];
 
-function filterKeysFor(kind: MarkerKind): FilterKey[] {
-  return FILTER_KEYS.filter((key) => kind === 'hole' || !FILTERS[key].holesOnly);
+/** One filter, whatever its setting. */
+export function filterOf(key: FilterKey): Filter<unknown> {
+  return FILTERS[key] as Filter<unknown>;
 }
 
-/** The filters that are set, paused or not. */
-export function filtersInUse(kind: MarkerKind, filters: Filters): FilterKey[] {
-  return filterKeysFor(kind).filter((key) => filters[key] !== undefined);
+/** The filters that are set, and not paused. */
+export function appliedFilters(kind: MarkerKind, { filters, filtersPaused }: Choices): FilterKey[] {
+  if (filtersPaused) return [];
+  return FILTER_KEYS.filter(
+    (key) => filters[key] !== undefined && (kind === 'hole' || !FILTERS[key].holesOnly),
+  );
 }
 
-/** Whether moving between two standpoints leaves a filter's answer as it was. */
-export function answersAlike(key: FilterKey, a: PlaceAndDay, b: PlaceAndDay): boolean {
+/** The part of the place and day that a filter's answer depends on, if any. */
+export function followedBy(key: FilterKey, placeAndDay: PlaceAndDay): unknown {
   const { follows } = FILTERS[key];
-  return !follows || a[follows] === b[follows];
-}
-
-export function filterTest(
-  key: FilterKey,
-  filters: Filters,
-  surroundings: Surroundings,
-): (marker: Marker) => boolean {
-  return (FILTERS[key] as Filter<unknown>).testFor(filters[key], surroundings);
-}
-
-export function describeFilter(key: FilterKey, filters: Filters, unit: LengthUnit): string {
-  return (FILTERS[key] as Filter<unknown>).describe(filters[key], unit);
+  return follows && placeAndDay[follows];
 }

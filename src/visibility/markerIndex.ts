@@ -1,42 +1,53 @@
-// What visibility needs to know about the records, worked out once and reused for every switch.
-// Records are referred to by their place in `markers`, so that a switch is a few passes over numbers.
+// What visibility needs to know about the records, worked out once and reused for every switch and after
+// every save. Records are referred to by their place in `markers`, so that a switch is a few passes over numbers.
 import { kindsUnder } from '@/records/definitions';
 import type { Kind, LiveRecords } from '@/records/register';
 
-import { answersAlike, filterTest, type PlaceAndDay } from './filters';
-import { type Group, NO_VALUE, valueLabel } from './groups';
-import type { FilterKey, Filters, Marker, MarkerKind } from './view';
+import { type Group, valueLabel } from './groups';
+import { KeptMap } from './logs/listChanges';
+import { LogKeeper } from './logs/logKeeper';
+import type { MarkerLog, Reach } from './logs/markerLog';
+import type { Marker, MarkerKind } from './view';
 
-interface Membership {
-  placesByValue: Map<string, number[]>;
-  /** Some record has more than one value. */
-  overlaps: boolean;
+/** Few markers have values that no other has, so a choice is judged once for each distinct list of values. */
+export interface Membership {
+  /** May hold lists that no marker has any more. */
+  lists: readonly (readonly string[])[];
+  /** For each marker, the place of its values in `lists`. */
+  listOf: readonly number[];
 }
 
+/** What outlives a save. */
+interface Memory {
+  keeper: LogKeeper;
+  answers: Map<string, { inputs: readonly unknown[]; kept: unknown }>;
+  latest?: MarkerIndex;
+}
+
+/** The markers of one kind, at one revision of the records. */
 export class MarkerIndex {
   readonly markers: readonly Marker[];
-  private places?: Map<string, number>;
+  private currentLogs?: readonly MarkerLog[];
+  private places?: ReadonlyMap<string, number>;
   private listed?: { ids: readonly string[]; places: number[] };
   private readonly labels = new Map<string, string>();
-  private readonly memberships = new Map<Group, Membership>();
-  private readonly failures = new Map<
-    FilterKey,
-    { setting: unknown; placeAndDay: PlaceAndDay; places: number[] }
-  >();
 
   constructor(
     readonly source: LiveRecords,
     readonly kind: MarkerKind,
+    readonly revision: number,
+    private readonly memory: Memory,
   ) {
     this.markers = source.all(kind);
   }
 
+  get logs(): readonly MarkerLog[] {
+    return (this.currentLogs ??= this.memory.keeper.logsOf(this.markers));
+  }
+
   placeOf(id: string): number | undefined {
-    if (!this.places) {
-      const places = (this.places = new Map());
-      this.markers.forEach((marker, place) => places.set(marker.id, place));
-    }
-    return this.places.get(id);
+    const place = (this.places ??= this.memory.keeper.placesOf(this.markers)).get(id);
+    return place !== undefined && place < this.markers.length ? place : undefined;
   }
 
   /** Ids of records that are gone are passed over. The last list is remembered, as most switches leave it alone. */
@@ -52,41 +63,50 @@ export class MarkerIndex {
     return label;
   }
 
-  membershipOf(group: Group): Membership {
-    let membership = this.memberships.get(group);
-    if (!membership) this.memberships.set(group, (membership = this.sortInto(group)));
-    return membership;
-  }
-
-  /** The places of the records that one filter turns away. */
-  failing(key: FilterKey, filters: Filters, placeAndDay: PlaceAndDay): number[] {
-    const known = this.failures.get(key);
-    if (known && known.setting === filters[key] && answersAlike(key, known.placeAndDay, placeAndDay))
-      return known.places;
-    const passes = filterTest(key, filters, { source: this.source, ...placeAndDay });
-    const places: number[] = [];
-    this.markers.forEach((marker, place) => passes(marker) || places.push(place));
-    this.failures.set(key, { setting: filters[key], placeAndDay, places });
-    return places;
-  }
-
-  private sortInto(group: Group): Membership {
-    const membership: Membership = { placesByValue: new Map(), overlaps: false };
-    const file = (value: string, place: number): void => {
-      const places = membership.placesByValue.get(value);
-      if (!places) membership.placesByValue.set(value, [place]);
-      else if (places[places.length - 1] !== place) places.push(place);
-    };
-    this.markers.forEach((marker, place) => {
-      const values = group.valuesOf(marker, this.source) ?? NO_VALUE;
-      if (typeof values === 'string') file(values, place);
-      else if (values.length === 0) file(NO_VALUE, place);
-      else {
-        membership.overlaps ||= values.length > 1;
-        for (const value of values) file(value, place);
-      }
+  membershipOf(group: Group, reach: Reach): Membership {
+    const { lists, listOf } = this.remembered(`group ${group.key}`, reach, [], () => {
+      const lists: (readonly string[])[] = [];
+      const places = new Map<string, number>();
+      const listOf = new KeptMap((log: MarkerLog) => {
+        const values = group.valuesOf(log, reach);
+        const key = values.length === 1 ? values[0] : values.join('\n');
+        let place = places.get(key);
+        if (place === undefined) places.set(key, (place = lists.push(values) - 1));
+        return place;
+      });
+      return { lists, listOf };
     });
-    return membership;
+    return { lists, listOf: listOf.of(this.logs) };
+  }
+
+  /** Whether each marker passes a test, which is made again only when one of `inputs` changes. */
+  passing(
+    name: string,
+    reach: Reach,
+    inputs: readonly unknown[],
+    makeTest: () => (log: MarkerLog) => boolean,
+  ): readonly boolean[] {
+    return this.remembered(name, reach, inputs, () => new KeptMap(makeTest())).of(this.logs);
+  }
+
+  private remembered<T>(name: string, reach: Reach, own: readonly unknown[], make: () => T): T {
+    const { source, memory } = this;
+    const { window, ownFieldsOnly } = reach;
+    const inputs = [
+      window?.fromM,
+      window?.toM,
+      ownFieldsOnly,
+      source.all('code'),
+      source.all('markerStyle'),
+      ...own,
+    ];
+    let answer = memory.answers.get(name);
+    if (
+      answer?.inputs.length !== inputs.length ||
+      answer.inputs.some((input, place) => input !== inputs[place])
+    )
+      memory.answers.set(name, (answer = { inputs, kept: make() }));
+    return answer.kept as T;
   }
 }
 
@@ -94,17 +114,14 @@ export class MarkerIndex {
 const kindsRead = (kind: MarkerKind): Kind[] => [kind, ...kindsUnder(kind), 'code', 'markerStyle', 'device'];
 const READS: Record<MarkerKind, Kind[]> = { point: kindsRead('point'), hole: kindsRead('hole') };
 
-const kept = new WeakMap<
-  LiveRecords,
-  Partial<Record<MarkerKind, { revision: number; markerIndex: MarkerIndex }>>
->();
+const memories = new WeakMap<LiveRecords, Partial<Record<MarkerKind, Memory>>>();
 
 /** The same index until a record that it reads changes. */
 export function markerIndexOf(source: LiveRecords, kind: MarkerKind): MarkerIndex {
   const revision = READS[kind].reduce((sum, read) => sum + source.revisionOf(read), 0);
-  const byKind = kept.get(source) ?? {};
-  kept.set(source, byKind);
-  if (byKind[kind]?.revision !== revision)
-    byKind[kind] = { revision, markerIndex: new MarkerIndex(source, kind) };
-  return byKind[kind].markerIndex;
+  const byKind = memories.get(source) ?? {};
+  memories.set(source, byKind);
+  const memory: Memory = (byKind[kind] ??= { keeper: new LogKeeper(source, kind), answers: new Map() });
+  if (memory.latest?.revision !== revision) memory.latest = new MarkerIndex(source, kind, revision, memory);
+  return memory.latest;
 }

@@ -91,14 +91,16 @@ const actions = fc.array(
 
 const valuesOf = (marker, key) => (marker[key].length > 0 ? marker[key] : ['']);
 
-function naivelyShown(marker, { on, hiddenValues, filters, filtersPaused, hiddenIds, pinnedIds }) {
+function naivelyShown(marker, { on, groups, filters, filtersPaused, hiddenIds, pinnedIds }) {
   if (pinnedIds.includes(marker.id)) return true;
   const passes =
     filtersPaused ||
     filters.maxAccuracyM === undefined ||
     (marker.accuracyM !== null && marker.accuracyM <= filters.maxAccuracyM);
   const inGroups = GROUP_KEYS[marker.kind].every((key) =>
-    valuesOf(marker, key).some((value) => !hiddenValues[key]?.includes(value)),
+    valuesOf(marker, key).some(
+      (value) => !groups[key] || groups[key].values.includes(value) !== (groups[key].mode === 'except'),
+    ),
   );
   return on && passes && inGroups && !hiddenIds.includes(marker.id);
 }
@@ -123,7 +125,8 @@ test('shown sets and counts agree with a naive evaluation, undo is exact, and no
       for (const action of steps) {
         const [before, shownSetsBefore] = [viewer.history, viewer.shownSets];
         viewer.do(action);
-        if (viewer.history !== before) states.push(JSON.stringify(before.present));
+        if (viewer.history !== before && action.type !== 'saveView')
+          states.push(JSON.stringify(before.present.view));
 
         for (const kind of KINDS) {
           const shownSet = viewer.shownSets[kind];
@@ -150,7 +153,7 @@ test('shown sets and counts agree with a naive evaluation, undo is exact, and no
       expect(visibilitySchema.parse(JSON.parse(JSON.stringify(present)))).toEqual(present);
       for (const state of states.reverse()) {
         viewer.undo();
-        expect(JSON.stringify(viewer.history.present)).toBe(state);
+        expect(JSON.stringify(viewer.history.present.view)).toBe(state);
       }
       expect(JSON.stringify(project.allHeads())).toBe(records);
     }),

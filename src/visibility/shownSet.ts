@@ -4,16 +4,15 @@ import type { LiveRecords } from '@/records/register';
 import { compareNames } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 
-import { answersAlike, describeFilter, FILTER_KEYS, filtersInUse, type PlaceAndDay } from './filters';
-import { type Group, GROUPS, NO_VALUE, valueLabel } from './groups';
+import { countsByList, type Fewer, fewerOf } from './counting';
+import { appliedFilters, followedBy, type PlaceAndDay } from './filters';
+import { EVERY_VALUE, isOn } from './groupChoice';
+import { type Group, NO_VALUE } from './groups';
+import { depthWindowOf } from './logs/depthWindow';
+import type { MarkerLog, Reach } from './logs/markerLog';
 import { type MarkerIndex, markerIndexOf } from './markerIndex';
-import { type Choices, type FilterKey, type Marker, MARKER_KIND_LABELS, type MarkerKind } from './view';
-
-// A record's reasons are the bits of one number.
-const OWN_EYE = 1;
-const MASTER = 2;
-const filterBit = (key: FilterKey): number => 4 << FILTER_KEYS.indexOf(key);
-const groupBit = (place: number): number => 4 << (FILTER_KEYS.length + place);
+import { hidingReasons, OWN_EYE, reasonTexts } from './reasons';
+import type { Choices, Marker, MarkerKind } from './view';
 
 export interface GroupRow {
   value: string;
@@ -30,6 +29,9 @@ export class ShownSet {
   /** 1 for shown, by place in `markers`. */
   readonly shown: Uint8Array;
   readonly shownCount: number;
+  /** `reach.window` is the depth window, if one applies. */
+  readonly reach: Reach;
+  private fewer?: Fewer;
   private readonly reasons: Int32Array;
   private readonly rows = new Map<Group, GroupRow[]>();
 
@@ -40,7 +42,9 @@ export class ShownSet {
   ) {
     this.kind = markerIndex.kind;
     this.markers = markerIndex.markers;
-    const reasons = (this.reasons = hidingReasons(markerIndex, choices, placeAndDay));
+    const window = this.kind === 'hole' ? depthWindowOf(choices) : null;
+    this.reach = { source: markerIndex.source, window, ownFieldsOnly: !!choices.ownFieldsOnly };
+    const reasons = (this.reasons = hidingReasons(markerIndex, choices, this.reach, placeAndDay));
     const shown = (this.shown = new Uint8Array(reasons.length));
     for (const id of choices.pinnedIds) {
       const place = markerIndex.placeOf(id);
@@ -62,7 +66,9 @@ export class ShownSet {
   holdsFor(choices: Choices, placeAndDay: PlaceAndDay): boolean {
     return (
       choices === this.choices &&
-      appliedFilters(this.kind, choices).every((key) => answersAlike(key, this.placeAndDay, placeAndDay))
+      appliedFilters(this.kind, choices).every(
+        (key) => followedBy(key, this.placeAndDay) === followedBy(key, placeAndDay),
+      )
     );
   }
 
@@ -88,28 +94,36 @@ export class ShownSet {
     return this.markers.filter((_, place) => this.shown[place] === 1);
   }
 
-  /** "Lithology GRT", "Drillholes off": what hides the record, or would but for its pin. */
-  reasonsFor(id: string, unit: LengthUnit): string[] {
-    const place = this.markerIndex.placeOf(id);
-    if (place === undefined) return [];
-    const bits = this.reasons[place];
-    const { source } = this.markerIndex;
-    const groupReason = (group: Group): string => {
-      const values = [...new Set([group.valuesOf(this.markers[place], source) ?? []].flat())];
-      const labels = values.map((value) => group.shortLabelOf?.(value) ?? group.labelOf(value, source));
-      return `${group.title} ${labels.join(', ') || valueLabel(group, NO_VALUE, source)}`;
-    };
-    return [
-      ...(bits & OWN_EYE ? ['Its own eye'] : []),
-      ...GROUPS[this.kind].filter((_, index) => bits & groupBit(index)).map(groupReason),
-      ...FILTER_KEYS.filter((key) => bits & filterBit(key)).map(
-        (key) => `Filter: ${describeFilter(key, this.choices.filters, unit)}`,
-      ),
-      ...(bits & MASTER ? [`${MARKER_KIND_LABELS[this.kind]} off`] : []),
-    ];
+  /** The record with all that is logged under it. */
+  logOf(id: string): MarkerLog | undefined {
+    return this.markerIndex.logs[this.markerIndex.placeOf(id) ?? -1];
   }
 
-  /** The project's own values, those that are off even if no record has them now, then "(none)". */
+  /** What hides the record, or would but for its pin. */
+  reasonsFor(id: string, unit: LengthUnit): string[] {
+    const bits = this.reasons[this.markerIndex.placeOf(id) ?? -1];
+    return bits ? reasonTexts(bits, this.logOf(id)!, this.choices, this.reach, unit) : [];
+  }
+
+  /** What other choices would show of the same records. */
+  under(choices: Choices): ShownSet {
+    return new ShownSet(this.markerIndex, choices, this.placeAndDay);
+  }
+
+  /** By place in `markers`: the first of each record's values that is on, or else its first. */
+  mainValuesOf(group: Group): string[] {
+    const choice = this.choices.groups[group.key] ?? EVERY_VALUE;
+    const { lists, listOf } = this.markerIndex.membershipOf(group, this.reach);
+    const mains = lists.map((values) => values.find((value) => isOn(choice, value)) ?? values[0]);
+    return listOf.map((list) => mains[list]);
+  }
+
+  /** Some record has more than one value, so "any" and "all" differ. */
+  overlapsIn(group: Group): boolean {
+    return this.rowsOf(group).reduce((sum, row) => sum + row.total, 0) > this.total;
+  }
+
+  /** The fixed values, the project's own, those chosen even if no record has them now, then "(none)". */
   rowsOf(group: Group): GroupRow[] {
     let rows = this.rows.get(group);
     if (!rows) this.rows.set(group, (rows = this.countRows(group)));
@@ -117,56 +131,45 @@ export class ShownSet {
   }
 
   private countRows(group: Group): GroupRow[] {
-    const { shown, markerIndex } = this;
-    const { placesByValue } = markerIndex.membershipOf(group);
-    const off = new Set(this.choices.hiddenValues[group.key]);
-    const values = new Set([...placesByValue.keys(), ...off, ...(group.alwaysSet ? [] : [NO_VALUE])]);
-    return Array.from(values, (value): GroupRow => {
-      const places = placesByValue.get(value) ?? [];
-      let shownCount = 0;
-      for (let index = places.length - 1; index >= 0; index--) shownCount += shown[places[index]];
-      return {
-        value,
-        label: markerIndex.labelOf(group, value),
-        on: !off.has(value),
-        shownCount,
-        total: places.length,
-      };
-    }).sort(
+    const { markerIndex } = this;
+    const choice = this.choices.groups[group.key] ?? EVERY_VALUE;
+    const rows = new Map<string, GroupRow>();
+    const rowOf = (value: string): GroupRow => {
+      let row = rows.get(value);
+      if (!row)
+        rows.set(
+          value,
+          (row = {
+            value,
+            label: markerIndex.labelOf(group, value),
+            on: isOn(choice, value),
+            shownCount: 0,
+            total: 0,
+          }),
+        );
+      return row;
+    };
+    [...(group.fixedValues ?? []), ...choice.values, ...(group.alwaysSet ? [] : [NO_VALUE])].forEach(rowOf);
+
+    const membership = markerIndex.membershipOf(group, this.reach);
+    const { totals, shownCounts } = countsByList(
+      membership,
+      (this.fewer ??= fewerOf(this.shown, this.shownCount)),
+    );
+    membership.lists.forEach((values, list) => {
+      if (!totals[list]) return;
+      values.forEach((value) => {
+        const row = rowOf(value);
+        row.total += totals[list];
+        row.shownCount += shownCounts[list];
+      });
+    });
+    return Array.from(rows.values()).sort(
       (a, b) =>
         Number(a.value === NO_VALUE) - Number(b.value === NO_VALUE) ||
         (group.compare ? group.compare(a.value, b.value) : compareNames(a.label, b.label)),
     );
   }
-}
-
-function appliedFilters(kind: MarkerKind, { filters, filtersPaused }: Choices): FilterKey[] {
-  return filtersPaused ? [] : filtersInUse(kind, filters);
-}
-
-function hidingReasons(markerIndex: MarkerIndex, choices: Choices, placeAndDay: PlaceAndDay): Int32Array {
-  const reasons = new Int32Array(markerIndex.markers.length).fill(choices.on ? 0 : MASTER);
-  const mark = (places: readonly number[], bit: number): void => {
-    for (let index = places.length - 1; index >= 0; index--) reasons[places[index]] |= bit;
-  };
-
-  GROUPS[markerIndex.kind].forEach((group, index) => {
-    const off = new Set(choices.hiddenValues[group.key]);
-    if (off.size === 0) return;
-    const bit = groupBit(index);
-    const { placesByValue, overlaps } = markerIndex.membershipOf(group);
-    off.forEach((value) => mark(placesByValue.get(value) ?? [], bit));
-    if (!overlaps) return;
-    placesByValue.forEach((places, value) => {
-      if (!off.has(value)) for (const place of places) reasons[place] &= ~bit;
-    });
-  });
-
-  for (const key of appliedFilters(markerIndex.kind, choices)) {
-    mark(markerIndex.failing(key, choices.filters, placeAndDay), filterBit(key));
-  }
-  mark(markerIndex.placesOf(choices.hiddenIds), OWN_EYE);
-  return reasons;
 }
 
 const latest = new WeakMap<MarkerIndex, ShownSet>();

@@ -1,8 +1,9 @@
-// A view says what this device draws. It stores what is hidden, so that new codes and merged
-// records show by default. It is never part of a record, and so never an edit.
+// A view says what this device draws. It is never part of a record, and so never an edit.
 import { z } from 'zod';
 
 import type { Hole, Point } from '@/records/register';
+
+import { upgradedChoices } from './upgradeView';
 
 export const MARKER_KINDS = ['point', 'hole'] as const;
 export type MarkerKind = (typeof MARKER_KINDS)[number];
@@ -33,6 +34,9 @@ const filtersSchema = z
     totalDepthM: rangeOf(z.number()),
     weightedRqdPct: rangeOf(z.number()),
     anyRunBelowPct: z.number(),
+    anyRunAbovePerM: z.number(),
+    /** The part of each hole that its groups and other filters look at. */
+    depthWindowM: rangeOf(z.number()),
   })
   .partial();
 export type Filters = z.infer<typeof filtersSchema>;
@@ -43,30 +47,45 @@ export const LABEL_CHOICES = {
   hole: ['off', 'id', 'depth', 'rqd'],
 } as const;
 
+export const TRACE_COLORINGS = ['style', 'lithology', 'rqdClass'] as const;
+
 const drawingSchema = z.object({
   label: z.enum([...LABEL_CHOICES.point, ...LABEL_CHOICES.hole]),
   /** Strike-and-dip symbols on points; traces in plan on holes. */
   orientation: z.boolean(),
   /** Hidden records drawn faintly. They still cannot be tapped. */
   ghosts: z.boolean(),
+  /** The key of the group that colours the markers. Null leaves that to their styles. */
+  colorBy: z.string().nullable().default(null),
+  /** Holes only. */
+  traceColorBy: z.enum(TRACE_COLORINGS).default('style'),
 });
 export type Drawing = z.infer<typeof drawingSchema>;
+
+/**
+ * `except`: the values are off, so one that turns up later is on.
+ * `any`, `all`: only the values are on, and a record needs one of them, or every one.
+ */
+const groupChoiceSchema = z.object({ mode: z.enum(['except', 'any', 'all']), values: z.array(z.string()) });
+export type GroupChoice = z.infer<typeof groupChoiceSchema>;
 
 /** What decides whether each record of one kind is shown. */
 const choicesSchema = z.object({
   on: z.boolean(),
-  /** By group, the values that are off. */
-  hiddenValues: z.record(z.string(), z.array(z.string())),
+  /** By the group's key. An absent group hides nothing. */
+  groups: z.record(z.string(), groupChoiceSchema),
   filters: filtersSchema,
   filtersPaused: z.boolean(),
   hiddenIds: z.array(z.string()),
   /** Shown whatever the switch, the groups and the filters say. */
   pinnedIds: z.array(z.string()),
+  /** From format 1: days, devices, text and styles go by the marker's own stored fields alone. */
+  ownFieldsOnly: z.literal(true).optional(),
 });
 export type Choices = z.infer<typeof choicesSchema>;
 
 const viewSchema = z.object({
-  choices: z.record(z.enum(MARKER_KINDS), choicesSchema),
+  choices: z.record(z.enum(MARKER_KINDS), z.preprocess(upgradedChoices, choicesSchema)),
   drawing: z.record(z.enum(MARKER_KINDS), drawingSchema),
 });
 export type View = z.infer<typeof viewSchema>;
@@ -76,25 +95,33 @@ export type SavedView = z.infer<typeof savedViewSchema>;
 
 export const NOTHING_HIDDEN: Choices = {
   on: true,
-  hiddenValues: {},
+  groups: {},
   filters: {},
   filtersPaused: false,
   hiddenIds: [],
   pinnedIds: [],
 };
 
-const FIRST_VIEW: View = {
-  choices: { point: NOTHING_HIDDEN, hole: NOTHING_HIDDEN },
-  drawing: {
-    point: { label: 'id', orientation: true, ghosts: false },
-    hole: { label: 'id', orientation: true, ghosts: false },
-  },
+const FIRST_DRAWING: Drawing = {
+  label: 'id',
+  orientation: true,
+  ghosts: false,
+  colorBy: null,
+  traceColorBy: 'style',
 };
 
-/** Each part falls back on its own: a damaged view shows everything, and keeps the saved ones. */
+const FIRST_VIEW: View = {
+  choices: { point: NOTHING_HIDDEN, hole: NOTHING_HIDDEN },
+  drawing: { point: FIRST_DRAWING, hole: FIRST_DRAWING },
+};
+
+/** Each part falls back on its own: a damaged view shows everything, and keeps the sound saved ones. */
 export const visibilitySchema = z.object({
   view: viewSchema.catch(FIRST_VIEW),
-  savedViews: z.array(savedViewSchema).catch([]),
+  savedViews: z
+    .array(savedViewSchema.nullable().catch(null))
+    .transform((views) => views.filter((view) => view !== null))
+    .catch([]),
   /** The saved view that `view` was last set from. It may have moved since. */
   savedViewId: z.string().nullable().catch(null),
 });

@@ -52,11 +52,11 @@ test('a record with several values shows while any of them is on', () => {
   expect(viewer.shownSets.point.reasonsFor('P1', 'm')).toEqual(['Structure type Joint, Vein']);
 });
 
-test('"only this" stores what is hidden, so a new code shows', async () => {
+test('after Only, a new code stays off', async () => {
   viewer.do({ type: 'onlyValue', kind: 'point', group: lithology, value: 'GRT' });
   expect(viewer.shown('point')).toEqual(['P1', 'P2']);
   await project.save('point', 'P5', pointFields({ name: 'P5', lithology: 'NEW' }));
-  expect(viewer.shown('point')).toEqual(['P1', 'P2', 'P5']);
+  expect(viewer.shown('point')).toEqual(['P1', 'P2']);
 });
 
 test('a value stays listed while it is off, and "(none)" comes last', async () => {
@@ -145,7 +145,7 @@ test('a new run moves its hole between groups', async () => {
   viewer.do({ type: 'onlyValue', kind: 'hole', group: groupOf('hole', 'loggingState'), value: 'noRuns' });
   expect(viewer.shown('hole')).toEqual(['H3']);
   await project.save('run', 'new', runFields('H3', 0, 3));
-  expect(viewer.shownSets.hole.reasonsFor('H3', 'm')).toEqual(['Logging state Partly logged']);
+  expect(viewer.shownSets.hole.reasonsFor('H3', 'm')).toEqual(['Logging state Partly logged (only No runs)']);
 });
 
 describe('a pin', () => {
@@ -193,7 +193,12 @@ test('a saved view knows when the state has moved from it, and when it is back',
 
 test('typing a filter is one step to undo', () => {
   viewer.do(
-    ...['g', 'gr', 'gra'].map((text) => ({ type: 'filters', kind: 'point', patch: { text }, typed: true })),
+    ...['g', 'gr', 'gra'].map((text) => ({
+      type: 'filters',
+      kind: 'point',
+      patch: { text },
+      edit: lithology,
+    })),
   );
   viewer.undo();
   expect(viewer.history.present).toEqual(FIRST_VISIBILITY);

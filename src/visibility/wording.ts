@@ -2,7 +2,8 @@
 import { sameName } from '@/util/names';
 import { countText } from '@/util/wording';
 
-import { type Group, NO_VALUE } from './groups';
+import { choiceText } from './groupChoice';
+import type { Group } from './groups';
 import type { ShownSet } from './shownSet';
 import type { SavedView } from './view';
 
@@ -11,17 +12,16 @@ export function shareText({ shownCount, total }: { shownCount: number; total: nu
   return `${countText(shownCount)} / ${countText(total)}`;
 }
 
-/** "Only GRT", "BAS off", "3 of 30 off". Null for a group that hides nothing, which is not counted at all. */
+/** "Only GRT", "PY and CPY", "BAS off", "3 of 30 off". Null for a group that hides nothing, which is not counted at all. */
 export function groupSummary(shownSet: ShownSet, group: Group): string | null {
-  if (!shownSet.choices.hiddenValues[group.key]?.length) return null;
-  const rows = shownSet.rowsOf(group);
-  const on = rows.filter((row) => row.on);
-  const off = rows.filter((row) => !row.on);
-  const nameOf = ([{ value, label }]: typeof rows): string =>
-    (value !== NO_VALUE && group.shortLabelOf?.(value)) || label;
-  if (on.length === 0) return 'All off';
-  if (on.length === 1) return `Only ${nameOf(on)}`;
-  return off.length === 1 ? `${nameOf(off)} off` : `${off.length} of ${rows.length} off`;
+  const choice = shownSet.choices.groups[group.key];
+  if (!choice) return null;
+  const { mode, values } = choice;
+  const names = choiceText(group, choice, shownSet.reach.source);
+  if (mode === 'except')
+    return values.length === 1 ? `${names} off` : `${values.length} of ${shownSet.rowsOf(group).length} off`;
+  if (values.length === 0) return 'All off';
+  return values.length === 1 ? `Only ${names}` : names;
 }
 
 /** What neither a group nor a filter accounts for. Empty where there is none. */

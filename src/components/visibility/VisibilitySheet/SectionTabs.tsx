@@ -19,7 +19,7 @@ interface Props {
 /** Groups and Filters say how many of them are active. */
 export function SectionTabs({ choices, section, onChange }: Props): ReactElement {
   const counts: Partial<Record<Section, number>> = {
-    Groups: Object.keys(choices.hiddenValues).length,
+    Groups: Object.keys(choices.groups).length,
     Filters: Object.keys(choices.filters).length,
   };
   return (

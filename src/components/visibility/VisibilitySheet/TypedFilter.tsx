@@ -42,7 +42,7 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
   function apply(typed: Draft): void {
     if (typed.typedOn !== store.getState().visibility) return;
     const { patch, errors } = readFilter(filter, typed.texts, typed.unit);
-    if (patch) change({ type: 'filters', kind, patch, typed: true });
+    if (patch) change({ type: 'filters', kind, patch, edit: TYPED_FILTERS[filter] });
     setDraft({ ...typed, errors, typedOn: store.getState().visibility });
   }
   const applySoon = useDebouncedCallback(apply, TYPING_PAUSE_MS);

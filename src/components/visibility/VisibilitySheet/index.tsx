@@ -27,6 +27,8 @@ interface Props {
   onClose: () => void;
   /** The kind that it opens on. */
   kind?: MarkerKind;
+  /** A group of that kind to open on. */
+  group?: Group;
   onZoomToShown?: () => void;
 }
 
@@ -51,11 +53,12 @@ function useKeyboardIsUp(): boolean {
 function OpenVisibilitySheet({
   onClose,
   kind: firstKind = 'point',
+  group: firstGroup,
   onZoomToShown,
 }: Omit<Props, 'visible'>): ReactElement {
   const [kind, setKind] = useState(firstKind);
   const [section, setSection] = useState<Section>('Groups');
-  const [group, setGroup] = useState<Group | null>(null);
+  const [group, setGroup] = useState(firstGroup ?? null);
   const [tall, setTall] = useState(false);
   const typing = useKeyboardIsUp();
   const shownSet = useShownSet(kind);

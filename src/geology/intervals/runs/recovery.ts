@@ -73,7 +73,12 @@ export function runPercentages(run: RunMeasures): Percentages {
   return { tcrPct: capped(tcrPct), scrPct: capped(scrPct), rqdPct: capped(rqdPct) };
 }
 
-class WeightedMean {
+/** Quicker than `runPercentages`, for a pass over every run of a project. */
+export function runRqdPct(run: RunMeasures): number | null {
+  return capped(share(run.piecesM, run.givenRqdPct, intervalLengthM(run)));
+}
+
+export class WeightedMean {
   private sum = 0;
   private weightM = 0;
 

@@ -1,0 +1,48 @@
+// A save gives a list that is like the last one but for a record or two. These find the difference by
+// identity, so that nothing is worked out again for the rest.
+
+/** How many items two lists share at their start, and then at their end. */
+function sharedEnds<T>(before: readonly T[], after: readonly T[]): { start: number; end: number } {
+  const most = Math.min(before.length, after.length);
+  let [start, end] = [0, 0];
+  while (start < most && before[start] === after[start]) start++;
+  while (start + end < most && before[before.length - 1 - end] === after[after.length - 1 - end]) end++;
+  return { start, end };
+}
+
+/** The items that are in only one of the lists. */
+export function changedItems<T>(before: readonly T[], after: readonly T[]): T[] {
+  if (before === after) return [];
+  const { start, end } = sharedEnds(before, after);
+  const gone = new Set(before.slice(start, before.length - end));
+  const added = after.slice(start, after.length - end).filter((item) => !gone.delete(item));
+  return [...gone, ...added];
+}
+
+/** Like `items.map(work)`, but an item that was in the last list keeps its result. */
+export class KeptMap<T, R> {
+  private items: readonly T[] = [];
+  private results: R[] = [];
+
+  constructor(private readonly work: (item: T) => R) {}
+
+  of(items: readonly T[]): R[] {
+    const { items: before, results, work } = this;
+    if (items === before) return results;
+    const { start, end } = sharedEnds(before, items);
+    const known = new Map<T, R>();
+    for (let place = start; place < before.length - end; place++) known.set(before[place], results[place]);
+    const between = items
+      .slice(start, items.length - end)
+      .map(known.size === 0 ? work : (item) => known.get(item) ?? work(item));
+    this.items = items;
+    return (this.results = results.slice(0, start).concat(between, results.slice(before.length - end)));
+  }
+
+  /** Works out anew the results at some places of the last list. */
+  redo(places: readonly number[]): R[] {
+    if (places.length > 0) this.results = this.results.slice();
+    for (const place of places) this.results[place] = this.work(this.items[place]);
+    return this.results;
+  }
+}
