@@ -128,7 +128,7 @@ test.describe('in the lists', { tag: '@visibility' }, () => {
     await expect(notice(page)).toContainText('Hid 10,000 points');
     await radio(page, 'Shown').click();
     await expect(page.getByText('Every point is hidden. None is lost.')).toBeVisible();
-    await button(page, 'Show all').click();
+    await button(page, 'Show all points').click();
     await expect(row(page, 'P-001')).toBeVisible();
   });
 });

@@ -42,7 +42,12 @@ test('its drafts, layer order, shape in hand and saved views come back, and show
   expect(drafts).toMatchObject(sideFile('drafts.a'));
   expect(layers).toMatchObject(sideFile('layers.b'));
   expect(drawing).toMatchObject(sideFile('drawing.b'));
-  expect(visibility.present).toMatchObject(sideFile('visibility.a'));
+  const listedAsOff = (_, value) => {
+    if (!value?.groups) return value;
+    const groups = Object.entries(value.groups).filter(([, { mode }]) => mode === 'except');
+    return { ...value, hiddenValues: Object.fromEntries(groups.map(([key, { values }]) => [key, values])) };
+  };
+  expect(JSON.parse(JSON.stringify(visibility.present, listedAsOff))).toMatchObject(sideFile('visibility.a'));
 
   const { point, hole } = currentShownSets(project);
   const shown = [...point.shownMarkers(), ...hole.shownMarkers()].map(({ name }) => name);
@@ -50,7 +55,7 @@ test('its drafts, layer order, shape in hand and saved views come back, and show
   const { choices } = visibility.present.savedViews[1].view;
   for (const kind of ['point', 'hole'])
     expect(GROUPS[kind].map(({ key }) => key)).toEqual(
-      expect.arrayContaining(Object.keys(choices[kind].hiddenValues)),
+      expect.arrayContaining(Object.keys(choices[kind].groups)),
     );
 });
 

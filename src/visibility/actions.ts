@@ -70,7 +70,7 @@ function nextChoices(action: ChoiceAction, shownSet: ShownSets[MarkerKind]): Cho
     case 'wholeGroup':
       return withGroupChoice(choices, action.group, action.on ? EVERY_VALUE : NO_VALUE_ON);
     case 'match':
-      return withMatch(shownSet, action.group, action.mode);
+      return withMatch(choices, action.group, action.mode);
     case 'todaysRules':
       return withTodaysRules(choices);
     case 'filters':

@@ -51,10 +51,10 @@ export function withOnlyValue(choices: Choices, group: Group, value: string): Ch
   });
 }
 
-/** Asks for any or all of the values that are on now. */
-export function withMatch(shownSet: ShownSet, group: Group, mode: 'any' | 'all'): Choices {
-  const values = shownSet.rowsOf(group).flatMap((row) => (row.on ? row.value : []));
-  return withGroupChoice(shownSet.choices, group, { mode, values: values.sort() });
+/** Asks for any or all of the values that a group keeps to. */
+export function withMatch(choices: Choices, group: Group, mode: 'any' | 'all'): Choices {
+  const choice = choices.groups[group.key] ?? EVERY_VALUE;
+  return choice.mode === 'except' ? choices : withGroupChoice(choices, group, { ...choice, mode });
 }
 
 /** Undefined, blank text or a range open at both ends takes a filter off. Setting one ends a pause. */

@@ -42,3 +42,9 @@ describe('typed filters', () => {
     );
   });
 });
+
+test('a fracture frequency is typed per foot and kept per metre', () => {
+  const { patch } = readFilter('anyRunAbovePerM', ['3.048'], 'ft');
+  expect(patch.anyRunAbovePerM).toBeCloseTo(10, 9);
+  expect(filterTexts('anyRunAbovePerM', patch, 'ft')).toEqual(['3.048']);
+});

@@ -1,12 +1,13 @@
 // The filters that are typed: their fields, and the way between a setting and its text.
-// Lengths are typed in the user's unit and kept in metres. A blank leaves that end open.
+// Lengths are typed in the user's unit and kept in metres, and a frequency converts the other way.
+// A blank leaves that end open.
 import { dayError } from '@/util/typedDay';
 import { numberText, parseTypedNumber } from '@/util/typedNumber';
 import { fromMetres, type LengthUnit, toMetres } from '@/util/units';
 
 import type { Filters } from './view';
 
-type Measure = 'words' | 'day' | 'length' | 'percent';
+type Measure = 'words' | 'day' | 'length' | 'percent' | 'frequency';
 
 /** One label is a single value; two are the ends of a range. */
 export const TYPED_FILTERS = {
@@ -17,6 +18,8 @@ export const TYPED_FILTERS = {
   totalDepthM: { measure: 'length', labels: ['Total depth from', 'Total depth to'] },
   weightedRqdPct: { measure: 'percent', labels: ['Hole RQD from', 'Hole RQD to'] },
   anyRunBelowPct: { measure: 'percent', labels: ['Any run below RQD'] },
+  anyRunAbovePerM: { measure: 'frequency', labels: ['Any run’s fractures over'] },
+  depthWindowM: { measure: 'length', labels: ['From depth', 'To depth'] },
 } satisfies { [Key in keyof Filters]: { measure: Measure; labels: string[] } };
 export type TypedFilterKey = keyof typeof TYPED_FILTERS;
 
@@ -45,8 +48,8 @@ function readEnd(typed: string, measure: Measure, unit: LengthUnit): Reading {
     return number >= 0 && number <= 100 ? { value: number } : refused('Type 0 to 100');
   // As a decimal comma it would make a kilometre one metre.
   if (/^[1-9]\d{0,2},\d{3}$/.test(text)) return refused(`Type ${text.replace(',', '')} or use a point`);
-  const lengthM = toMetres(number, unit);
-  return lengthM >= 0 && Number.isFinite(lengthM) ? { value: lengthM } : refused('Type a number, 0 or more');
+  const value = (measure === 'length' ? toMetres : fromMetres)(number, unit);
+  return value >= 0 && Number.isFinite(value) ? { value } : refused('Type a number, 0 or more');
 }
 
 export function filterTexts(key: TypedFilterKey, filters: Filters, unit: LengthUnit): string[] {
@@ -56,7 +59,9 @@ export function filterTexts(key: TypedFilterKey, filters: Filters, unit: LengthU
   const ends: End[] = typeof setting === 'object' ? [setting.min, setting.max] : [setting];
   return ends.map((end) => {
     if (typeof end !== 'number') return end ?? '';
-    return numberText(measure === 'length' ? fromMetres(end, unit) : end);
+    return numberText(
+      measure === 'percent' ? end : (measure === 'length' ? fromMetres : toMetres)(end, unit),
+    );
   });
 }
 

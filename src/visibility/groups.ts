@@ -15,7 +15,7 @@ import { capitalised } from '@/util/wording';
 
 import { dayLabel } from './logs/days';
 import type { MarkerLog, Reach, Work } from './logs/markerLog';
-import type { MarkerKind } from './view';
+import { MARKER_KINDS, type MarkerKind } from './view';
 
 export const NO_VALUE = '';
 
@@ -25,6 +25,8 @@ export interface Group {
   title: string;
   /** Every record has a value, so the group needs no "(none)" row. */
   alwaysSet?: boolean;
+  /** The kinds whose records have one value at most, so that "any or all" does not arise. */
+  singleFor?: readonly MarkerKind[];
   /** It looks only at the depth window. */
   followsWindow?: boolean;
   /** Listed in this order, whether or not a record has them. */
@@ -99,6 +101,7 @@ const codeGroups = ROCK_CODE_FIELDS.map((field): Group => ({
   key: field,
   title: CODE_FIELD_LABELS[field],
   ...ofRock((rock) => codesOf(rock, field)),
+  singleFor: field === 'weathering' ? ['point'] : [],
   assemblage: field === 'mineralization' || field === 'alteration',
   labelOf: (code, source) => codeWithLabel(field, code, source.all('code')),
   shortLabelOf: (code) => code,
@@ -140,6 +143,7 @@ const sampleStatus: Group = {
 const style: Group = {
   key: 'style',
   title: 'Marker style',
+  singleFor: MARKER_KINDS,
   alwaysSet: true,
   valuesOf: ({ marker: { styleId, kind } }, { source, ownFieldsOnly }) => [
     ownFieldsOnly ? styleId : styleOrDefault(markerStylesOf(source.all('markerStyle')), styleId, kind).id,
@@ -172,6 +176,7 @@ export const DEVICE_GROUP: Group = {
 const positionSource: Group = {
   key: 'source',
   title: 'GPS or manual',
+  singleFor: MARKER_KINDS,
   alwaysSet: true,
   valuesOf: ({ marker }) => [marker.source],
   ...fixed(['gps', 'manual'], (source) => ({ gps: 'GPS', manual: 'Manual' })[source]),
@@ -180,6 +185,7 @@ const positionSource: Group = {
 const rqdClass: Group = {
   key: 'rqdClass',
   title: 'RQD class',
+  singleFor: MARKER_KINDS,
   followsWindow: true,
   valuesOf(log, reach) {
     const rqdPct = log.rqdPct(reach);
@@ -191,6 +197,7 @@ const rqdClass: Group = {
 const loggingState: Group = {
   key: 'loggingState',
   title: 'Logging state',
+  singleFor: MARKER_KINDS,
   alwaysSet: true,
   valuesOf: ({ marker }, { source }) => [
     summariseHole(source.childrenOf('run', marker.id), marker as Hole).state,

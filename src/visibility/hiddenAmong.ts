@@ -1,7 +1,8 @@
 // Visibility of any record: a run or a structure is hidden with its point or hole.
 import { parentIdOf } from '@/records/definitions';
-import type { AnyRecord } from '@/records/register';
+import type { AnyRecord, Structure } from '@/records/register';
 
+import { isDepthIn } from './logs/depthWindow';
 import type { ShownSets } from './shownSet';
 import { MARKER_KINDS } from './view';
 
@@ -21,4 +22,14 @@ export function withoutHidden<R extends AnyRecord>(
 ): readonly R[] {
   if (MARKER_KINDS.every((kind) => shownSets[kind].shownCount === shownSets[kind].total)) return records;
   return records.filter((record) => !isHidden(shownSets, markerIdOf(record)));
+}
+
+/** Those of shown points and holes, and in a hole only those in the depth window. */
+export function shownStructures(
+  structures: readonly Structure[],
+  shownSets: ShownSets,
+): readonly Structure[] {
+  const shown = withoutHidden(structures, shownSets);
+  const { window } = shownSets.hole.reach;
+  return window ? shown.filter(({ holeId, depthM }) => holeId === null || isDepthIn(depthM, window)) : shown;
 }

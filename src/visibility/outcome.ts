@@ -24,7 +24,8 @@ function named(ids: readonly string[], shownSets: ShownSets): string {
 
 /** `after` are the shown sets once the action is done. */
 export function outcomeOf(action: VisibilityAction, after: ShownSets): string {
-  if (action.type === 'showAll') return 'Showing all';
+  if (action.type === 'showAll')
+    return action.kind ? `Showing all ${MARKER_NOUNS[action.kind]}s` : 'Showing all';
   if (!('ids' in action)) return 'View changed';
   const { type, ids } = action;
   if (type === 'invert') {

@@ -1,109 +1,147 @@
 import fc from 'fast-check';
 
+import { blankDomain } from '@/geology/intervals/domains/domainForm';
+import { blankSample } from '@/geology/samples/sampleForm';
+import { blankStructure } from '@/geology/structures/structureForm';
+import { blankMedia } from '@/records/kinds/media';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
-import { memoryProject } from '@test/support/projects';
+import { naiveMarker } from '@test/support/naiveVisibility';
+import { memoryLibrary, memoryProject } from '@test/support/projects';
 import { groupOf, Viewer } from '@test/support/viewer';
 
+import { isOn } from './groupChoice';
 import { visibilitySchema } from './view';
 
 const KINDS = ['point', 'hole'];
 const VALUES = {
   lithology: ['GRT', 'BAS', ''],
+  mineralization: ['PY', 'CPY', ''],
   structureType: ['joint', 'vein', ''],
+  sampleStatus: ['collected', 'resulted', ''],
   rqdClass: ['poor', 'good', ''],
+  day: ['2026-03-02', '2026-03-03'],
+  device: ['a', 'b'],
 };
-const GROUP_KEYS = { point: ['lithology', 'structureType'], hole: ['rqdClass', 'structureType'] };
+const one = fc.constantFrom;
+const kind = one('point', 'hole', 'hole');
 
-// Each generated marker lists its own group values, so the naive model needs none of the code under test.
-const plans = fc.array(
+/** A record to save. Ids are few, so that many are edits, and some move a record to another parent. */
+const arrival = fc.record({
+  type: one('save'),
+  what: one('marker', 'domain', 'domain', 'domain', 'run', 'structure', 'sample', 'media'),
+  kind,
+  markerPlace: fc.nat(1),
+  place: fc.nat(3),
+  day: one(...VALUES.day),
+  device: one(...VALUES.device),
+  lithology: fc.shuffledSubarray(['GRT', 'BAS']),
+  mineralization: fc.shuffledSubarray(['PY', 'CPY']),
+  fromM: fc.nat(4),
+  lengthM: one(1, 2),
+  high: fc.boolean(),
+  word: one('', 'gossan'),
+});
+
+function changeOf(
+  { what, kind, markerPlace, place, lithology, mineralization, fromM, lengthM, high, word },
+  records,
+  project,
+) {
+  const markerId = `${['domain', 'run'].includes(what) ? 'hole' : kind}${markerPlace}`;
+  const inHole = markerId.startsWith('hole');
+  const site = { holeId: inHole ? markerId : null, pointId: inHole ? null : markerId };
+  const rock = {
+    lithology: lithology[0] ?? null,
+    extraLithology: lithology.slice(1),
+    mineralization: mineralization[0] ?? null,
+    extraMineralization: mineralization.slice(1),
+    description: word,
+  };
+  const toM = fromM + lengthM;
+  if (what === 'marker' || !records.has(markerId)) {
+    const accuracyM = high ? 3 : null;
+    return {
+      id: markerId,
+      kind: inHole ? 'hole' : 'point',
+      fields: inHole ? holeFields({ accuracyM }) : pointFields({ accuracyM, ...rock }),
+    };
+  }
+  const parent = what === 'media' && high && records.has(`sample${place}`) ? `sample${place}` : markerId;
+  const fields = {
+    domain: () => ({ ...blankDomain(markerId, fromM, toM), ...rock }),
+    run: () => runFields(markerId, fromM, toM, { givenRqdPct: high ? 80 : 30, fractureCount: place }),
+    structure: () => ({
+      ...blankStructure(site, high ? 'vein' : 'joint'),
+      depthM: inHole ? fromM : null,
+      notes: word,
+    }),
+    sample: () => ({
+      ...blankSample('A', site, project),
+      ...(inHole && { fromM, toM }),
+      status: high ? 'resulted' : 'collected',
+      notes: word,
+    }),
+    media: () => blankMedia(parent, 'photo', ''),
+  }[what]();
+  return { id: `${what}${place}`, kind: what, parent, fields };
+}
+
+const groupAction = fc
+  .tuple(
+    one('value', 'value', 'onlyValue', 'wholeGroup', 'both'),
+    kind,
+    one('lithology', 'mineralization', ...Object.keys(VALUES)),
+    fc.nat(2),
+    fc.boolean(),
+  )
+  .map(([type, kind, key, place, on]) => {
+    const action = {
+      type,
+      kind: key === 'rqdClass' ? 'hole' : kind,
+      group: groupOf('hole', key),
+      value: VALUES[key][place % VALUES[key].length],
+      on,
+    };
+    if (type !== 'both') return [action];
+    return [
+      { ...action, type: 'onlyValue', value: VALUES[key][0] },
+      { ...action, type: 'value', value: VALUES[key][1], on: true },
+      { ...action, type: 'match', mode: on || place > 0 ? 'all' : 'any' },
+    ];
+  });
+
+const patch = fc.oneof(
+  ...Object.entries({
+    maxAccuracyM: [5],
+    hasPhotos: [true, false],
+    text: ['gossan'],
+    recentDays: [1],
+    anyRunBelowPct: [30, 50],
+    anyRunAbovePerM: [1],
+  }).map(([key, settings]) => one(undefined, ...settings).map((setting) => ({ [key]: setting }))),
+  {
+    weight: 3,
+    arbitrary: fc.record({ depthWindowM: fc.record({ min: one(null, 1, 2), max: one(null, 3, 4) }) }),
+  },
+);
+
+const step = fc.oneof(
+  { weight: 4, arbitrary: arrival },
+  { weight: 5, arbitrary: groupAction },
+  { weight: 3, arbitrary: fc.record({ type: one('filters'), kind, patch }) },
+  fc.record({ type: one('remove'), place: fc.nat(20) }),
+  fc.record({ type: one('master', 'pauseFilters'), kind, on: one(true, true, false), paused: fc.boolean() }),
   fc.record({
-    kind: fc.constantFrom(...KINDS),
-    lithology: fc.subarray(['GRT', 'BAS'], { maxLength: 1 }),
-    structureType: fc.array(fc.constantFrom('joint', 'vein'), { maxLength: 3 }),
-    rqdClass: fc.subarray(['poor', 'good'], { maxLength: 1 }),
-    accuracyM: fc.constantFrom(null, 3, 9),
+    type: one('hide', 'show', 'invert', 'onlyThese'),
+    ids: fc.subarray(['point0', 'point1', 'hole0', 'hole1']),
   }),
-  { minLength: 1, maxLength: 10 },
+  { weight: 2, arbitrary: fc.record({ type: one('showAll') }) },
+  fc.record({
+    type: one('saveView', 'useView', 'updateView', 'deleteView'),
+    id: one('a', 'b'),
+    name: one('View'),
+  }),
 );
-
-async function projectOf(markers) {
-  const project = await memoryProject();
-  await project.saveAll(
-    markers.flatMap(({ id, kind, lithology, structureType, rqdClass, accuracyM }) => [
-      {
-        kind,
-        id,
-        fields:
-          kind === 'hole'
-            ? holeFields({ accuracyM })
-            : pointFields({ accuracyM, lithology: lithology[0] ?? null }),
-      },
-      ...structureType.map((type, n) => ({
-        kind: 'structure',
-        id: `${id}s${n}`,
-        fields: { [`${kind}Id`]: id, type },
-      })),
-      ...rqdClass
-        .filter(() => kind === 'hole')
-        .map((name) => ({
-          kind: 'run',
-          id: `${id}r`,
-          fields: runFields(id, 0, 1, { piecesM: name === 'poor' ? 0.3 : 0.8 }),
-        })),
-    ]),
-  );
-  return project;
-}
-
-const kind = fc.constantFrom(...KINDS);
-const type = (...types) => fc.constantFrom(...types);
-const actions = fc.array(
-  fc.oneof(
-    fc.record({ type: type('master'), kind, on: fc.boolean() }),
-    fc
-      .tuple(type('value', 'value', 'onlyValue', 'wholeGroup'), kind, fc.nat(1), fc.nat(2), fc.boolean())
-      .map(([type, kind, g, v, on]) => ({
-        type,
-        kind,
-        group: groupOf(kind, GROUP_KEYS[kind][g]),
-        value: VALUES[GROUP_KEYS[kind][g]][v],
-        on,
-      })),
-    fc.record({
-      type: type('filters'),
-      kind,
-      patch: fc.record({ maxAccuracyM: fc.constantFrom(undefined, 5, 10) }),
-    }),
-    fc.record({ type: type('pauseFilters'), kind, paused: fc.boolean() }),
-    fc.record({
-      type: type('hide', 'show', 'invert', 'onlyThese'),
-      ids: fc.subarray(['m0', 'm1', 'm2', 'm3', 'm4']),
-    }),
-    fc.record({ type: type('showAll') }),
-    fc.record({
-      type: type('saveView', 'useView', 'updateView', 'deleteView'),
-      id: type('a', 'b'),
-      name: type('View'),
-    }),
-  ),
-  { maxLength: 30, size: 'max' },
-);
-
-const valuesOf = (marker, key) => (marker[key].length > 0 ? marker[key] : ['']);
-
-function naivelyShown(marker, { on, groups, filters, filtersPaused, hiddenIds, pinnedIds }) {
-  if (pinnedIds.includes(marker.id)) return true;
-  const passes =
-    filtersPaused ||
-    filters.maxAccuracyM === undefined ||
-    (marker.accuracyM !== null && marker.accuracyM <= filters.maxAccuracyM);
-  const inGroups = GROUP_KEYS[marker.kind].every((key) =>
-    valuesOf(marker, key).some(
-      (value) => !groups[key] || groups[key].values.includes(value) !== (groups[key].mode === 'except'),
-    ),
-  );
-  return on && passes && inGroups && !hiddenIds.includes(marker.id);
-}
 
 /** What an action on chosen records promises for one record, given whether it was shown. */
 function promised({ type, ids }, id, wasShown) {
@@ -113,50 +151,100 @@ function promised({ type, ids }, id, wasShown) {
   return ids.includes(id) ? { hide: false, show: true, invert: !wasShown }[type] : wasShown;
 }
 
-test('shown sets and counts agree with a naive evaluation, undo is exact, and no record changes', async () => {
+/** What an action on a group promises for a value, given whether it was on. "later" is one not yet logged. */
+function expectGroupPromise({ type, kind, group, value, on }, before, after) {
+  const isOnIn = (sets, each) =>
+    !sets[kind].choices.groups[group.key] || isOn(sets[kind].choices.groups[group.key], each);
+  for (const each of [...VALUES[group.key], 'later']) {
+    const was = isOnIn(before, each);
+    const expected = {
+      value: each === value ? on : was,
+      onlyValue: each === value,
+      wholeGroup: on,
+      match: was,
+    };
+    expect(isOnIn(after, each)).toBe(expected[type]);
+  }
+}
+
+function expectNaiveAnswers(viewer, records) {
+  for (const kind of KINDS) {
+    const shownSet = viewer.shownSets[kind];
+    const own = records
+      .filter((record) => record.kind === kind)
+      .map((marker) => naiveMarker(marker, records, shownSet.choices, viewer.today));
+    const shown = own.filter((marker) => marker.shown);
+    expect(viewer.shown(kind).sort()).toEqual(shown.map(({ id }) => id).sort());
+    const [counts, naiveCounts] = [{}, {}];
+    for (const key of Object.keys(own[0]?.values ?? {})) {
+      for (const row of shownSet.rowsOf(groupOf(kind, key)))
+        if (row.total > 0) counts[`${key} ${row.value}`] = [row.shownCount, row.total];
+      for (const value of own.flatMap(({ values }) => values[key]))
+        naiveCounts[`${key} ${value}`] = [shown, own].map(
+          (list) => list.filter(({ values }) => values[key].includes(value)).length,
+        );
+    }
+    expect(counts).toEqual(naiveCounts);
+    for (const { id, shown } of own)
+      expect(shownSet.reasonsFor(id, 'm').length > 0).toBe(!shown || shownSet.isPinned(id));
+  }
+}
+
+test('as records arrive between actions, shown sets and counts agree with a naive evaluation, and Undo and Redo are exact', async () => {
   await fc.assert(
-    fc.asyncProperty(plans, actions, async (plan, steps) => {
-      const markers = plan.map((marker, n) => ({ ...marker, id: `m${n}` }));
-      const project = await projectOf(markers);
-      const records = JSON.stringify(project.allHeads());
-      const viewer = new Viewer(project);
-      const states = [];
+    fc.asyncProperty(
+      fc.array(arrival, { minLength: 15, maxLength: 25 }),
+      fc.array(step, { maxLength: 30, size: 'max' }),
+      async (first, steps) => {
+        let today = VALUES.day[0];
+        const project = await memoryProject({}, memoryLibrary({ now: () => new Date(`${today}T12:00`) }));
+        const viewer = new Viewer(project);
+        const records = new Map();
+        const forget = (id) => {
+          records.delete(id);
+          for (const child of [...records.values()]) if (child.parent === id) forget(child.id);
+        };
+        const firstSaved = new Map();
+        const views = [viewer.history.present.view];
 
-      for (const action of steps) {
-        const [before, shownSetsBefore] = [viewer.history, viewer.shownSets];
-        viewer.do(action);
-        if (viewer.history !== before && action.type !== 'saveView')
-          states.push(JSON.stringify(before.present.view));
-
-        for (const kind of KINDS) {
-          const shownSet = viewer.shownSets[kind];
-          const own = markers.filter((marker) => marker.kind === kind);
-          const shown = own.filter((marker) => naivelyShown(marker, shownSet.choices));
-          expect(viewer.shown(kind)).toEqual(shown.map(({ id }) => id));
-          expect(shownSet.shownCount).toBe(shown.length);
-          for (const key of GROUP_KEYS[kind]) {
-            for (const row of shownSet.rowsOf(groupOf(kind, key))) {
-              const count = (list) =>
-                list.filter((marker) => valuesOf(marker, key).includes(row.value)).length;
-              expect([row.shownCount, row.total]).toEqual([count(shown), count(own)]);
-            }
+        for (const action of [...first, ...steps.flat()]) {
+          if (action.type === 'save') {
+            const { fields, ...record } = changeOf(action, records, project);
+            [today, project.author.deviceId] = [action.day, action.device];
+            await project.save(record.kind, record.id, fields);
+            if (!firstSaved.has(record.id))
+              firstSaved.set(record.id, { day: action.day, device: action.device });
+            records.set(record.id, { ...fields, ...record, ...firstSaved.get(record.id) });
+          } else if (action.type === 'remove') {
+            const id = [...records.keys()][action.place];
+            if (id) await project.remove(id).then(() => forget(id));
+          } else {
+            const [history, before, stored] = [viewer.history, viewer.shownSets, project.allHeads()];
+            viewer.do(action);
+            if (viewer.history.past.length > history.past.length) views.push(viewer.history.present.view);
+            if (action.group) expectGroupPromise(action, before, viewer.shownSets);
+            for (const { id, kind } of KINDS.flatMap((kind) => project.all(kind)))
+              expect(promised(action, id, before[kind].isShown(id))).not.toBe(
+                !viewer.shownSets[kind].isShown(id),
+              );
+            expect(project.allHeads().every((head, place) => head === stored[place])).toBe(true);
           }
-          for (const { id } of own) {
-            const isShown = shownSet.isShown(id);
-            expect(promised(action, id, shownSetsBefore[kind].isShown(id))).not.toBe(!isShown);
-            expect(shownSet.reasonsFor(id, 'm').length > 0).toBe(!isShown || shownSet.isPinned(id));
-          }
+          expectNaiveAnswers(viewer, [...records.values()]);
         }
-      }
 
-      const { present } = viewer.history;
-      expect(visibilitySchema.parse(JSON.parse(JSON.stringify(present)))).toEqual(present);
-      for (const state of states.reverse()) {
-        viewer.undo();
-        expect(JSON.stringify(viewer.history.present.view)).toBe(state);
-      }
-      expect(JSON.stringify(project.allHeads())).toBe(records);
-    }),
+        const { present } = viewer.history;
+        expect(visibilitySchema.parse(JSON.parse(JSON.stringify(present)))).toEqual(present);
+        for (const view of views.reverse().slice(1)) {
+          viewer.undo();
+          expect(viewer.history.present.view).toEqual(view);
+        }
+        views.forEach(() => viewer.redo());
+        expect([viewer.history.present.view, viewer.history.present.savedViews]).toEqual([
+          present.view,
+          present.savedViews,
+        ]);
+      },
+    ),
     { numRuns: 60 },
   );
-});
+}, 60_000);

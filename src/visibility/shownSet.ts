@@ -105,22 +105,12 @@ export class ShownSet {
     return bits ? reasonTexts(bits, this.logOf(id)!, this.choices, this.reach, unit) : [];
   }
 
-  /** What other choices would show of the same records. */
-  under(choices: Choices): ShownSet {
-    return new ShownSet(this.markerIndex, choices, this.placeAndDay);
-  }
-
   /** By place in `markers`: the first of each record's values that is on, or else its first. */
   mainValuesOf(group: Group): string[] {
     const choice = this.choices.groups[group.key] ?? EVERY_VALUE;
     const { lists, listOf } = this.markerIndex.membershipOf(group, this.reach);
     const mains = lists.map((values) => values.find((value) => isOn(choice, value)) ?? values[0]);
     return listOf.map((list) => mains[list]);
-  }
-
-  /** Some record has more than one value, so "any" and "all" differ. */
-  overlapsIn(group: Group): boolean {
-    return this.rowsOf(group).reduce((sum, row) => sum + row.total, 0) > this.total;
   }
 
   /** The fixed values, the project's own, those chosen even if no record has them now, then "(none)". */

@@ -59,6 +59,37 @@ test('after Only, a new code stays off', async () => {
   expect(viewer.shown('point')).toEqual(['P1', 'P2']);
 });
 
+test('after single values are switched off, a new code shows; after None it does not', async () => {
+  viewer.do({ type: 'value', kind: 'point', group: lithology, value: 'GRT', on: false });
+  await project.save('point', 'P5', pointFields({ name: 'P5', lithology: 'NEW' }));
+  expect(viewer.shown('point')).toEqual(['P3', 'P4', 'P5']);
+  viewer.do({ type: 'wholeGroup', kind: 'point', group: lithology, on: false });
+  await project.save('point', 'P6', pointFields({ name: 'P6', lithology: 'NEWER' }));
+  expect(viewer.shown('point')).toEqual([]);
+  expect(viewer.shownSets.point.reasonsFor('P6', 'm')).toEqual(['Lithology NEWER (all off)']);
+});
+
+test('a group of fixed values lists the empty ones too', () => {
+  const rows = viewer.shownSets.hole.rowsOf(groupOf('hole', 'rqdClass'));
+  expect(rows.map(({ label, total }) => `${label} ${total}`)).toEqual([
+    'Very poor 0',
+    'Poor 1',
+    'Fair 0',
+    'Good 1',
+    'Excellent 0',
+    '(none) 1',
+  ]);
+});
+
+test('a marker whose style was deleted counts under the style that it is drawn in', async () => {
+  await project.save('markerStyle', 'red', { name: 'Red', shape: 'star', color: '#FF0000', sizePx: 14 });
+  await project.save('point', 'P4', pointFields({ name: 'P4', styleId: 'red' }));
+  viewer.do({ type: 'onlyValue', kind: 'point', group: groupOf('point', 'style'), value: 'builtin-point' });
+  expect(viewer.shown('point')).toEqual(['P1', 'P2', 'P3']);
+  await project.remove('red');
+  expect(viewer.shown('point')).toEqual(['P1', 'P2', 'P3', 'P4']);
+});
+
 test('a value stays listed while it is off, and "(none)" comes last', async () => {
   viewer.do({ type: 'value', kind: 'point', group: lithology, value: 'XX', on: false });
   await project.remove('P3');
@@ -191,22 +222,10 @@ test('a saved view knows when the state has moved from it, and when it is back',
   expect(savedViewInUse(viewer.history.present)).toMatchObject({ moved: false });
 });
 
-test('typing a filter is one step to undo', () => {
-  viewer.do(
-    ...['g', 'gr', 'gra'].map((text) => ({
-      type: 'filters',
-      kind: 'point',
-      patch: { text },
-      edit: lithology,
-    })),
-  );
-  viewer.undo();
-  expect(viewer.history.present).toEqual(FIRST_VISIBILITY);
-});
-
-test('a damaged view shows everything, and keeps the saved views', () => {
+test('a damaged view shows everything, and keeps the sound saved views', () => {
   viewer.do({ type: 'hide', ids: ['P1'] }, { type: 'saveView', id: 'v', name: 'One' });
-  const read = visibilitySchema.parse({ ...viewer.history.present, view: { choices: 7 } });
+  const savedViews = [{ id: 'broken' }, ...viewer.history.present.savedViews];
+  const read = visibilitySchema.parse({ savedViews, view: { choices: 7 } });
   expect(read.view).toEqual(FIRST_VISIBILITY.view);
   expect(read.savedViews).toEqual(viewer.history.present.savedViews);
 });

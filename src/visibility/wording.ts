@@ -1,7 +1,9 @@
 // What the visibility controls say about their state.
 import { sameName } from '@/util/names';
+import type { LengthUnit } from '@/util/units';
 import { countText } from '@/util/wording';
 
+import { depthWindowText } from './filters';
 import { choiceText } from './groupChoice';
 import type { Group } from './groups';
 import type { ShownSet } from './shownSet';
@@ -40,4 +42,20 @@ export function viewNameError(name: string, others: readonly SavedView[]): strin
   if (name.trim() === '') return 'Type a name for the view';
   const namesake = others.find((other) => sameName(other.name, name));
   return namesake && `There is already a view called ${namesake.name}`;
+}
+
+/** "between 100 and 300 m". Null while no depth window applies. */
+export function windowText({ choices, reach }: ShownSet, unit: LengthUnit): string | null {
+  return reach.window && depthWindowText(choices.filters.depthWindowM!, unit);
+}
+
+/** What an Undo or a Redo did to the saved views, which cannot be seen on the map. Null if nothing. */
+export function savedViewsChange(before: readonly SavedView[], after: readonly SavedView[]): string | null {
+  const [changed] = after.filter((saved) => !before.includes(saved));
+  const [was] = before.filter((saved) => !after.includes(saved));
+  if (!changed) return was ? `Deleted the view ${was.name}` : null;
+  if (!was) return `Brought back the view ${changed.name}`;
+  return was.name === changed.name
+    ? `Changed the view ${changed.name}`
+    : `Renamed ${was.name} to ${changed.name}`;
 }

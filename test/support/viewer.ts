@@ -1,5 +1,5 @@
 import { GROUPS } from '@/visibility/groups';
-import { historyFrom, undone, withAction } from '@/visibility/history';
+import { historyFrom, redone, undone, withAction } from '@/visibility/history';
 import { shownSetOf } from '@/visibility/shownSet';
 import { FIRST_VISIBILITY } from '@/visibility/view';
 
@@ -28,6 +28,10 @@ export class Viewer {
 
   undo() {
     this.history = undone(this.history);
+  }
+
+  redo() {
+    this.history = redone(this.history);
   }
 
   shown(kind) {

@@ -3,6 +3,7 @@ import { type ComponentProps, createContext, type ReactElement, useContext } fro
 import { MarkerSymbol } from '@/components/records/MarkerSymbol';
 import { type CardFact, RecordCard } from '@/components/records/RecordCard';
 import { EyeAction } from '@/components/visibility/EyeAction';
+import { HoleMatches } from '@/components/visibility/HoleMatches';
 import { useDisputeText } from '@/hooks/project/useDispute';
 import { useSettings } from '@/hooks/useSettings';
 import { useShownSet } from '@/hooks/visibility/useShownSet';
@@ -61,6 +62,7 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
         onPress={selectedIds ? () => toggle(id) : onOpen}
         onLongPress={() => toggle(id)}
       />
+      {kind === 'hole' && <HoleMatches key={id} holeId={id} underCard />}
       {dispute && <ConflictingVersions id={id} />}
     </>
   );

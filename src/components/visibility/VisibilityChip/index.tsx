@@ -14,6 +14,9 @@ import type { MarkerKind, Visibility } from '@/visibility/view';
 
 const UNDO_OFFER_MS = 15_000;
 
+/** On a list it leaves the other kind alone, and says so. */
+const SHOW_ALL_OF = { point: 'Show all points', hole: 'Show all holes' };
+
 /** "28 of 40 shown", with Show all and then its Undo. It counts both kinds where none is given. */
 export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | null {
   const shownSets = Object.values(useShownSets()).filter((shownSet) => !kind || shownSet.kind === kind);
@@ -38,14 +41,14 @@ export function VisibilityChip({ kind }: { kind?: MarkerKind }): ReactElement | 
 
   return (
     <MaxTextScale value={1.2}>
-      <View style={[styles.chip, hiding && styles.hiding]}>
+      <View style={[styles.chip, hiding && styles.hiding, kind && styles.onList]}>
         <Icon name={hiding ? 'eye-off' : 'eye'} size={16} tone={hiding ? 'warning' : 'accent'} />
         <AppText variant="label" aria-live="polite" style={styles.count}>
           {hiding ? `${countText(shown)} of ${countText(total)} shown` : `All ${countText(total)} shown`}
         </AppText>
         <Tappable onPress={hiding ? showAll : undoVisibility} style={styles.action}>
-          <AppText variant="strong" tone="accent">
-            {hiding ? 'Show all' : 'Undo'}
+          <AppText variant={kind ? 'label' : 'strong'} tone="accent">
+            {hiding ? (kind ? SHOW_ALL_OF[kind] : 'Show all') : 'Undo'}
           </AppText>
         </Tappable>
       </View>
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     backgroundColor: palette.bar,
   },
+  onList: { maxWidth: '100%' },
   hiding: { borderColor: palette.warning },
   count: { flexShrink: 1, marginLeft: 6 },
   action: { minHeight: size.smallControl, paddingHorizontal: size.gap, justifyContent: 'center' },

@@ -8,7 +8,10 @@ import { WordAction } from '@/components/controls/WordAction';
 import { retryGps } from '@/device/sensors/location';
 import { useGps } from '@/hooks/sensors/useGps';
 import { useAppState } from '@/hooks/useAppState';
+import { useSettings } from '@/hooks/useSettings';
+import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
 import { type ShownSet, usesDistance } from '@/visibility/shownSet';
+import { windowText } from '@/visibility/wording';
 
 const WAITING = {
   searching: 'The distance filter is waiting for a GPS fix',
@@ -16,12 +19,28 @@ const WAITING = {
   denied: 'The distance filter is waiting. Allow location in the phone’s settings.',
 };
 
-/** Says why filters that are set hide nothing, whichever section is open. */
-export function FilterStatus({ shownSet: { choices } }: { shownSet: ShownSet }): ReactElement | null {
+interface Props {
+  shownSet: ShownSet;
+  /** The depth window's own fields are in sight. */
+  inFilters: boolean;
+}
+
+/** Says what the counts depend on that the open section does not show: the one that matters most. */
+export function FilterStatus({ shownSet, inFilters }: Props): ReactElement | null {
+  const { choices, kind } = shownSet;
   const hasFix = useAppState((state) => state.here !== null);
+  const change = useChangeVisibility();
+  const window = windowText(shownSet, useSettings().lengthUnit);
   if (choices.filtersPaused)
     return <Strip icon="pause-circle" message="Filters are paused, and hide nothing" />;
-  return usesDistance(choices) && !hasFix ? <WaitingForFix /> : null;
+  if (usesDistance(choices) && !hasFix) return <WaitingForFix />;
+  if (window && !inFilters) return <Strip icon="swap-vertical" message={`Looking only ${window}`} />;
+  if (!choices.ownFieldsOnly) return null;
+  return (
+    <Strip icon="time" message="This older view ignores work logged under a record">
+      <WordAction label="Count it" onPress={() => change({ type: 'todaysRules', kind })} />
+    </Strip>
+  );
 }
 
 function WaitingForFix(): ReactElement {

@@ -1,21 +1,34 @@
+import sameContent from 'fast-deep-equal';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
-import { Chip, ChipRow } from '@/components/controls/Chip';
+import { Chip } from '@/components/controls/Chip';
 import { FieldRow } from '@/components/controls/FieldRow';
 import { Segmented } from '@/components/form/Segmented';
+import { useProject } from '@/hooks/project/useProject';
 import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
 import { PRESENCE_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
+import { DEVICE_GROUP } from '@/visibility/groups';
 import type { ShownSet } from '@/visibility/shownSet';
 import type { Filters, MarkerKind } from '@/visibility/view';
 
 import { SheetForm } from './SheetForm';
+import { SheetTool } from './SheetTool';
 import { TypedFilter } from './TypedFilter';
 
-/** Above the distances: what each kind is most often filtered by. */
-const FIRST_FIELDS: Record<MarkerKind, TypedFilterKey[]> = {
-  point: ['text', 'days'],
-  hole: ['anyRunBelowPct', 'weightedRqdPct', 'totalDepthM', 'text', 'days'],
+/** Row by row, with what each kind is most often filtered by first. */
+const TYPED_ROWS: Record<MarkerKind, TypedFilterKey[][]> = {
+  point: [['text'], ['days'], ['withinM', 'maxAccuracyM']],
+  hole: [
+    ['depthWindowM'],
+    ['anyRunBelowPct', 'anyRunAbovePerM'],
+    ['text'],
+    ['weightedRqdPct'],
+    ['totalDepthM'],
+    ['days'],
+    ['withinM', 'maxAccuracyM'],
+  ],
 };
 
 const PERIODS = [
@@ -34,36 +47,57 @@ export function FiltersSection({ shownSet: { kind, choices } }: { shownSet: Show
   const { filters, filtersPaused } = choices;
   const inUse = Object.keys(filters);
   const set = (patch: Filters): void => change({ type: 'filters', kind, patch });
+  const { deviceId } = useProject().author;
+  const mine =
+    sameContent(choices.groups.device?.values, [deviceId]) && choices.groups.device.mode !== 'except';
+  const group = DEVICE_GROUP;
   return (
     <SheetForm>
-      <ChipRow>
-        {PERIODS.map(({ label, days }) => {
-          const selected = filters.recentDays === days;
-          return (
-            <Chip
-              key={label}
-              label={label}
-              selected={selected}
-              onPress={() => set({ recentDays: selected ? undefined : days })}
-            />
-          );
-        })}
-        {inUse.length > 0 && (
+      <View style={styles.top}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          {PERIODS.map(({ label, days }) => {
+            const selected = filters.recentDays === days;
+            return (
+              <Chip
+                key={label}
+                label={label}
+                selected={selected}
+                onPress={() => set({ recentDays: selected ? undefined : days })}
+              />
+            );
+          })}
           <Chip
-            icon={filtersPaused ? 'play' : 'pause'}
-            label={filtersPaused ? 'Resume' : 'Pause'}
-            accessibleName={filtersPaused ? 'Resume filters' : 'Pause filters'}
-            onPress={() => change({ type: 'pauseFilters', kind, paused: !filtersPaused })}
+            label="By me"
+            selected={mine}
+            onPress={() =>
+              change(
+                mine
+                  ? { type: 'wholeGroup', kind, group, on: true }
+                  : { type: 'onlyValue', kind, group, value: deviceId },
+              )
+            }
           />
-        )}
-      </ChipRow>
-      {FIRST_FIELDS[kind].map((key) => (
-        <TypedFilter key={key} kind={kind} filter={key} />
+        </ScrollView>
+        <SheetTool
+          icon={filtersPaused ? 'play' : 'pause'}
+          word={filtersPaused ? 'Resume' : 'Pause'}
+          name={filtersPaused ? 'Resume filters' : 'Pause filters'}
+          disabled={inUse.length === 0}
+          onPress={() => change({ type: 'pauseFilters', kind, paused: !filtersPaused })}
+        />
+      </View>
+      {TYPED_ROWS[kind].map((keys) => (
+        <FieldRow key={keys[0]}>
+          {keys.map((key) => (
+            <TypedFilter key={key} kind={kind} filter={key} />
+          ))}
+        </FieldRow>
       ))}
-      <FieldRow>
-        <TypedFilter kind={kind} filter="withinM" />
-        <TypedFilter kind={kind} filter="maxAccuracyM" />
-      </FieldRow>
       {PRESENCE_FILTERS.map(({ key, label }) => (
         <Segmented
           key={key}
@@ -82,3 +116,5 @@ export function FiltersSection({ shownSet: { kind, choices } }: { shownSet: Show
     </SheetForm>
   );
 }
+
+const styles = StyleSheet.create({ top: { flexDirection: 'row', marginRight: -6 }, chips: { gap: 6 } });

@@ -8,11 +8,15 @@ import { Icon } from '@/components/controls/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import { WordAction } from '@/components/controls/WordAction';
 import { SearchField } from '@/components/form/SearchField';
-import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
+import { useChangeVisibility, useVisibility } from '@/hooks/visibility/useShownSet';
 import { wordMatcher } from '@/util/search';
+import { valueColor } from '@/visibility/colouring/valueColor';
 import type { Group } from '@/visibility/groups';
 import type { GroupRow, ShownSet } from '@/visibility/shownSet';
 import { shareText } from '@/visibility/wording';
+
+import { AnyOrAll } from './AnyOrAll';
+import { SheetTool } from './SheetTool';
 
 const MOST_ROWS_WITHOUT_SEARCH = 8;
 const STAY_AT_TOP = { disabled: true };
@@ -28,7 +32,10 @@ export function OpenGroup({ shownSet, group, onFold }: Props & { onFold: () => v
   const [query, setQuery] = useState('');
   const rows = shownSet.rowsOf(group);
   const matches = wordMatcher(query);
-  const turnAll = (on: boolean): void => change({ type: 'wholeGroup', kind: shownSet.kind, group, on });
+  const { kind } = shownSet;
+  const choice = shownSet.choices.groups[group.key];
+  const colored = useVisibility().view.drawing[kind].colorBy === group.key;
+  const turnAll = (on: boolean): void => change({ type: 'wholeGroup', kind, group, on });
   return (
     <>
       <View style={styles.heading}>
@@ -38,23 +45,25 @@ export function OpenGroup({ shownSet, group, onFold }: Props & { onFold: () => v
             {group.title}
           </AppText>
         </Tappable>
-        <WordAction
-          label="All"
-          accessibleName="All on"
-          disabled={rows.every((row) => row.on)}
-          onPress={() => turnAll(true)}
+        <SheetTool
+          icon={colored ? 'color-palette' : 'color-palette-outline'}
+          word="Colour"
+          name={`Colour by ${group.title}`}
+          checked={colored}
+          onPress={() => change({ type: 'colorBy', kind, group: colored ? null : group })}
         />
+        <WordAction label="All" accessibleName="All on" disabled={!choice} onPress={() => turnAll(true)} />
         <WordAction
           label="None"
           accessibleName="None on"
-          disabled={!rows.some((row) => row.on)}
+          disabled={choice?.values.length === 0}
           onPress={() => turnAll(false)}
         />
       </View>
       <FlashList
         data={rows.filter((row) => matches(row.label))}
         keyExtractor={(row) => `=${row.value}`}
-        renderItem={({ item }) => <ValueRow shownSet={shownSet} group={group} row={item} />}
+        renderItem={({ item }) => <ValueRow shownSet={shownSet} group={group} row={item} colored={colored} />}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_TOP}
         ListHeaderComponent={
@@ -74,11 +83,17 @@ export function OpenGroup({ shownSet, group, onFold }: Props & { onFold: () => v
           </AppText>
         }
       />
+      <AnyOrAll shownSet={shownSet} group={group} />
     </>
   );
 }
 
-function ValueRow({ shownSet: { kind }, group, row }: Props & { row: GroupRow }): ReactElement {
+function ValueRow({
+  shownSet: { kind, reach },
+  group,
+  row,
+  colored,
+}: Props & { row: GroupRow; colored: boolean }): ReactElement {
   const change = useChangeVisibility();
   const { value, label, on } = row;
   return (
@@ -92,6 +107,12 @@ function ValueRow({ shownSet: { kind }, group, row }: Props & { row: GroupRow })
         style={styles.eye}
       >
         <Icon name={on ? 'eye' : 'eye-off-outline'} tone={on ? 'accent' : 'warning'} />
+        {colored && (
+          <View
+            testID="swatch"
+            style={[styles.swatch, { backgroundColor: valueColor(group, value, reach.source) }]}
+          />
+        )}
         <AppText tone={on ? 'text' : 'label'} numberOfLines={2} style={styles.fill}>
           {label}
         </AppText>
@@ -110,7 +131,7 @@ function ValueRow({ shownSet: { kind }, group, row }: Props & { row: GroupRow })
 
 const styles = StyleSheet.create({
   heading: { paddingRight: 6, flexDirection: 'row', borderBottomWidth: 2, borderColor: palette.card },
-  fold: { flex: 1, paddingLeft: 16, flexDirection: 'row', alignItems: 'center', gap: size.gap },
+  fold: { flex: 1, paddingLeft: 16, flexDirection: 'row', alignItems: 'center', gap: 6 },
   search: { paddingHorizontal: size.gap, paddingTop: 6 },
   row: { paddingRight: 6, flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.card },
   eye: {
@@ -122,6 +143,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: size.gap,
   },
+  swatch: { width: 20, height: 20, borderRadius: 10, borderWidth: 2, borderColor: palette.text },
   empty: { padding: size.gutter, textAlign: 'center' },
   fill: { flex: 1 },
 });

@@ -1,14 +1,18 @@
 import sameContent from 'fast-deep-equal';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { IconAction } from '@/components/controls/IconAction';
-import { WordAction } from '@/components/controls/WordAction';
 import { useAppState } from '@/hooks/useAppState';
-import { useChangeVisibility, useVisibility } from '@/hooks/visibility/useShownSet';
-import { undoVisibility } from '@/state/shownSets';
+import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
+import { notify } from '@/state/notify';
+import { redoVisibility, undoVisibility } from '@/state/shownSets';
+import { store } from '@/state/store';
 import { NOTHING_HIDDEN } from '@/visibility/view';
+import { savedViewsChange } from '@/visibility/wording';
+
+import { SheetTool } from './SheetTool';
 
 interface Props {
   tall: boolean;
@@ -17,38 +21,49 @@ interface Props {
   onClose: () => void;
 }
 
-/** On a narrower screen the icons are left out, so that the labels fit. */
-const MIN_WIDTH_FOR_ICONS = 350;
-
 /** At the bottom, so that it stays within reach at any sheet height. */
 export function Toolbar({ tall, onTall, onZoom, onClose }: Props): ReactElement {
   const change = useChangeVisibility();
-  const { width, fontScale } = useWindowDimensions();
-  const showsIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
-  const canUndo = useAppState((state) => state.visibility.past.length > 0);
-  const untouched = Object.values(useVisibility().view.choices).every((choices) =>
+  const { present, past, future } = useAppState((state) => state.visibility);
+  const untouched = Object.values(present.view.choices).every((choices) =>
     sameContent(choices, NOTHING_HIDDEN),
   );
+
+  function step(take: () => void): void {
+    const before = store.getState().visibility.present;
+    take();
+    const message = savedViewsChange(before.savedViews, store.getState().visibility.present.savedViews);
+    if (message) notify.info(message);
+  }
+
   return (
     <View style={styles.bar}>
-      <View style={styles.words}>
-        <WordAction
-          icon={showsIcons ? 'arrow-undo' : undefined}
-          label="Undo"
-          disabled={!canUndo}
-          onPress={undoVisibility}
-        />
-        <WordAction
-          icon={showsIcons ? 'eye' : undefined}
-          label="Show all"
-          disabled={untouched}
-          onPress={() => change({ type: 'showAll' })}
-        />
-      </View>
-      {onZoom && <IconAction icon="scan" label="Zoom to shown" onPress={onZoom} />}
-      <IconAction
+      <SheetTool
+        icon="arrow-undo"
+        word="Undo"
+        repeatable
+        disabled={past.length === 0}
+        onPress={() => step(undoVisibility)}
+      />
+      <SheetTool
+        icon="arrow-redo"
+        word="Redo"
+        repeatable
+        disabled={future.length === 0}
+        onPress={() => step(redoVisibility)}
+      />
+      <SheetTool
+        icon="eye"
+        word="Show all"
+        disabled={untouched}
+        onPress={() => change({ type: 'showAll' })}
+      />
+      <View style={styles.gap} />
+      {onZoom && <SheetTool icon="scan" word="Zoom" name="Zoom to shown" onPress={onZoom} />}
+      <SheetTool
         icon={tall ? 'chevron-down' : 'chevron-up'}
-        label={tall ? 'Make the sheet shorter' : 'Make the sheet taller'}
+        word={tall ? 'Shorter' : 'Taller'}
+        name={tall ? 'Make the sheet shorter' : 'Make the sheet taller'}
         onPress={() => onTall(!tall)}
       />
       <IconAction icon="close" label="Close" filled onPress={onClose} />
@@ -63,8 +78,8 @@ const styles = StyleSheet.create({
     paddingRight: size.gap,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 2,
     backgroundColor: palette.cardMuted,
   },
-  words: { flex: 1, flexDirection: 'row' },
+  gap: { flex: 1 },
 });

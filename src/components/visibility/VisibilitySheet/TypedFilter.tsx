@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { FieldRow } from '@/components/controls/FieldRow';
@@ -18,7 +18,13 @@ import type { MarkerKind } from '@/visibility/view';
 /** Long enough that 1 and 15 do not flash by on the way to 150. */
 const TYPING_PAUSE_MS = 400;
 
-const FIELDS = { words: TextField, day: DateField, length: NumberField, percent: NumberField };
+const FIELDS = {
+  words: TextField,
+  day: DateField,
+  length: NumberField,
+  percent: NumberField,
+  frequency: NumberField,
+};
 
 interface Draft {
   texts: string[];
@@ -27,6 +33,10 @@ interface Draft {
   typedOn: VisibilityHistory;
   /** So does a switch of unit. */
   unit: LengthUnit;
+  /** One step to undo: erasing, then typing on, until the field is left. */
+  edit: object;
+  /** The last key only took text away. */
+  erasing: boolean;
 }
 
 /** The field of one filter, or the two ends of its range. Bad input leaves the filter as it was. */
@@ -35,6 +45,7 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
   const { lengthUnit } = useSettings();
   const change = useChangeVisibility();
   const history = useAppState((state) => state.visibility);
+  const inField = useRef(false);
   const [lastDraft, setDraft] = useState<Draft | null>(null);
   const draft = lastDraft?.typedOn === history && lastDraft.unit === lengthUnit ? lastDraft : null;
   const texts = draft?.texts ?? filterTexts(filter, history.present.view.choices[kind].filters, lengthUnit);
@@ -42,14 +53,19 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
   function apply(typed: Draft): void {
     if (typed.typedOn !== store.getState().visibility) return;
     const { patch, errors } = readFilter(filter, typed.texts, typed.unit);
-    if (patch) change({ type: 'filters', kind, patch, edit: TYPED_FILTERS[filter] });
+    if (patch) change({ type: 'filters', kind, patch, edit: typed.edit });
     setDraft({ ...typed, errors, typedOn: store.getState().visibility });
   }
   const applySoon = useDebouncedCallback(apply, TYPING_PAUSE_MS);
   useEffect(() => () => void applySoon.flush(), [applySoon]);
 
   function type(place: number, text: string): void {
+    const before = texts[place];
+    const goesOn = draft && inField.current && (draft.erasing || text.startsWith(before));
+    inField.current = true;
     const typed = {
+      edit: goesOn ? draft.edit : {},
+      erasing: before.startsWith(text),
       texts: texts.map((old, at) => (at === place ? text : old)),
       errors: [],
       typedOn: history,
@@ -62,16 +78,18 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
   }
 
   function leave(): void {
+    inField.current = false;
     if (applySoon.isPending()) applySoon.flush();
     else if (draft && measure === 'day') apply(draft);
   }
 
   const Field = FIELDS[measure];
   const look = {
-    words: { placeholder: kind === 'point' ? 'ID, code or description' : 'Hole ID', autoCapitalize: 'none' },
+    words: { placeholder: 'ID, code, description or notes', autoCapitalize: 'none' },
     day: {},
     length: { placeholder: labels.length === 1 ? 'Within' : 'Any', unit: lengthUnit },
     percent: { placeholder: 'Any', unit: '%' },
+    frequency: { placeholder: 'Any', unit: `per ${lengthUnit}` },
   } as const;
   return (
     <FieldRow>
@@ -84,6 +102,7 @@ export function TypedFilter({ kind, filter }: { kind: MarkerKind; filter: TypedF
           onChangeText={(text) => type(place, text)}
           onBlur={leave}
           {...look[measure]}
+          {...(filter === 'depthWindowM' && { placeholder: ['Collar', 'End'][place] })}
         />
       ))}
     </FieldRow>

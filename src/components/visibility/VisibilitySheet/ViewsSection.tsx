@@ -33,8 +33,8 @@ export function ViewsSection(): ReactElement {
     <SheetForm>
       {visibility.savedViews.length === 0 && (
         <AppText tone="label" style={styles.empty}>
-          A view keeps the switches, groups, filters and display of both points and drillholes, to come back
-          to from the map.
+          A view keeps the switches, groups, filters, colours and display of both points and drillholes, to
+          come back to from the map.
         </AppText>
       )}
       <View>

@@ -5,6 +5,7 @@ import { palette, size } from '@/assets/theme';
 import { Raised } from '@/components/controls/AppTheme/raised';
 import { SlideUp } from '@/components/controls/SlideUp';
 import { useBackButton } from '@/hooks/useBackButton';
+import { usePreparedHoles } from '@/hooks/visibility/usePreparedHoles';
 import { useShownSet } from '@/hooks/visibility/useShownSet';
 import type { Group } from '@/visibility/groups';
 import { MARKER_KINDS, type MarkerKind } from '@/visibility/view';
@@ -63,6 +64,7 @@ function OpenVisibilitySheet({
   const typing = useKeyboardIsUp();
   const shownSet = useShownSet(kind);
 
+  usePreparedHoles();
   useBackButton(() => (group ? setGroup(null) : onClose()));
 
   function chooseKind(chosen: MarkerKind): void {
@@ -102,7 +104,7 @@ function OpenVisibilitySheet({
             </>
           )}
         </View>
-        <FilterStatus shownSet={shownSet} />
+        <FilterStatus shownSet={shownSet} inFilters={section === 'Filters' && !group} />
         <Toolbar tall={tall} onTall={setTall} onZoom={onZoomToShown && zoom} onClose={onClose} />
       </Raised>
     </SlideUp>

@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import type { StructureType } from '@/records/kinds/structure';
 import type { Structure } from '@/records/register';
 import { counted, countText } from '@/util/wording';
-import { withoutHidden } from '@/visibility/hiddenAmong';
+import { shownStructures } from '@/visibility/hiddenAmong';
 
 import { Legend } from './components/Legend';
 import { NetDrawing } from './components/NetDrawing';
@@ -62,7 +62,7 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
   const [choices, setChoices] = useState<PlottedStructure[]>([]);
 
   const ofParent = useMemo(() => structures.filter((each) => belongsTo(each, parent)), [structures, parent]);
-  const shown = useMemo(() => withoutHidden(ofParent, shownSets), [ofParent, shownSets]);
+  const shown = useMemo(() => shownStructures(ofParent, shownSets), [ofParent, shownSets]);
   const offered = shownOnly ? shown : ofParent;
   const { plotted, unorientedCount, countsByType } = useMemo(
     () => selectForStereonet(offered, holes, { parent, hiddenTypes }),
@@ -108,6 +108,7 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
         {countText(plotted.length)} plotted · {countText(unorientedCount)} unoriented
       </AppText>
       <ShownOnlySwitch
+        holes={shownSets.hole}
         hiddenCount={ofParent.length - shown.length}
         value={shownOnly}
         onChange={setShownOnly}

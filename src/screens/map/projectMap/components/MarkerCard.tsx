@@ -8,6 +8,7 @@ import { DisputeFlag } from '@/components/records/DisputeFlag';
 import { MarkerSymbol } from '@/components/records/MarkerSymbol';
 import { EyeAction } from '@/components/visibility/EyeAction';
 import { HiddenReason } from '@/components/visibility/HiddenReason';
+import { HoleMatches } from '@/components/visibility/HoleMatches';
 import type { GpsState } from '@/device/sensors/location';
 import { useProject, useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
@@ -41,6 +42,7 @@ export function MarkerCard({ chosen, gps, onClose }: Props): ReactElement | null
           {markerLine(project, marker, lengthUnit)}
         </AppText>
       </View>
+      {kind === 'hole' && <HoleMatches key={id} holeId={id} />}
       <CourseFromFix to={marker} gps={gps} />
       {kind === 'point' ? (
         <ActionButton

@@ -1,0 +1,131 @@
+import { blankSample } from '@/geology/samples/sampleForm';
+import { holeFields, pointFields, runFields } from '@test/support/fields';
+import { memoryProject } from '@test/support/projects';
+import { sixHoleRecords } from '@test/support/sixHoles';
+import { groupOf, Viewer } from '@test/support/viewer';
+
+import { shownStructures } from './hiddenAmong';
+import { matchesIn, matchLabel } from './holeMatches';
+
+let project;
+let viewer;
+
+beforeEach(async () => {
+  project = await memoryProject();
+  await project.saveAll(sixHoleRecords());
+  viewer = new Viewer(project);
+});
+
+const kind = 'hole';
+const only = (key, value, ...others) => [
+  { type: 'onlyValue', kind, group: groupOf(kind, key), value },
+  ...others.map((other) => ({ type: 'value', kind, group: groupOf(kind, key), value: other, on: true })),
+];
+const all = (key, ...values) => [
+  ...only(key, ...values),
+  { type: 'match', kind, group: groupOf(kind, key), mode: 'all' },
+];
+const filter = (patch) => [{ type: 'filters', kind, patch }];
+const between = (min, max = null) => filter({ depthWindowM: { min, max } });
+const matches = (id) => matchesIn(id, viewer.shownSets.hole, 'm').map((match) => matchLabel(match, 'm'));
+
+test.each([
+  ['granite', [only('lithology', 'GRT')], 'H1'],
+  ['granite with sericite', [only('lithology', 'GRT'), only('alteration', 'SER')], 'H1'],
+  ['granite with chlorite, which lie apart', [only('lithology', 'GRT'), only('alteration', 'CHL')], ''],
+  ['R5 basalt', [only('lithology', 'BAS'), only('strength', 'R5')], ''],
+  ['pyrite or chalcopyrite', [only('mineralization', 'PY', 'CPY')], 'H2 H3 H4'],
+  ['pyrite and chalcopyrite', [all('mineralization', 'PY', 'CPY')], 'H2'],
+  ['both basalt and shale', [all('lithology', 'BAS', 'SHL')], 'H3'],
+  ['pyritic basalt and pyritic shale', [all('lithology', 'BAS', 'SHL'), only('mineralization', 'PY')], ''],
+  ['no domains', [only('lithology', '')], 'H6'],
+  ['a run under RQD 25', [filter({ anyRunBelowPct: 25 })], 'H1 H2 H3 H4 H5'],
+  ['the same below 100 m', [filter({ anyRunBelowPct: 25 }), between(100)], 'H2 H3'],
+  ['drilled below 100 m', [between(100)], 'H1 H2 H3 H4'],
+  ['granite above 112 m', [only('lithology', 'GRT'), between(null, 112)], ''],
+  ['granite at 112 m', [only('lithology', 'GRT'), between(112, 112)], 'H1'],
+  [
+    'granite above 367.46 ft, which is 112 m as shown',
+    [only('lithology', 'GRT'), between(null, 112.0018)],
+    '',
+  ],
+  // From 175 to 225 m, H3 has 25 m at 90 and 25 m at 15.
+  ['RQD 52.5 pro rata', [filter({ weightedRqdPct: { min: 52.5, max: 52.5 } }), between(175, 225)], 'H3'],
+  ['very poor below 200 m', [only('rqdClass', 'veryPoor'), between(200)], 'H3'],
+  ['over 8 fractures a metre below 100 m', [filter({ anyRunAbovePerM: 8 }), between(100)], 'H3'],
+  ['a fault from 100 to 200 m', [only('structureType', 'fault'), between(100, 200)], 'H2'],
+  ['the text granite', [filter({ text: 'granite' })], 'H1'],
+  ['a description', [filter({ text: 'H1 tourmaline' })], 'H1'],
+  ['a description outside the window', [filter({ text: 'tourmaline' }), between(0, 200)], ''],
+  ['words from two domains', [filter({ text: 'granite tourmaline' })], ''],
+])('%s', (_, actions, shown) => {
+  viewer.do(...actions.flat());
+  expect(viewer.shown(kind).join(' ')).toBe(shown);
+});
+
+test('a hidden hole says what it has, where, and what was asked', () => {
+  const reasons = (id) => viewer.shownSets.hole.reasonsFor(id, 'm');
+  viewer.do(...all('mineralization', 'PY', 'CPY'));
+  expect(reasons('H3')).toEqual(['No one domain has CPY and PY']);
+  viewer.do(...between(100, 140));
+  expect(reasons('H3')).toEqual(['Mineralization PY between 100 and 140 m (needs CPY and PY)']);
+});
+
+test('a shown hole says where it matches, at the logged depths, with neighbours joined', () => {
+  viewer.do(...only('lithology', 'GRT'));
+  expect(matches('H1')).toEqual([
+    'Granite 112.00–140.50 m',
+    'Granite 200.00–220.00 m',
+    'Granite 260.00–300.00 m',
+  ]);
+  viewer.do(...between(120, 210), ...only('structureType', 'fault'));
+  expect(matches('H1')).toEqual(['Granite 112.00–140.50 m', 'Granite 200.00–220.00 m', 'Fault at 210.00 m']);
+  viewer.do({ type: 'showAll' }, ...filter({ anyRunBelowPct: 25 }), ...between(100));
+  expect([matches('H3'), matches('H1')]).toEqual([['RQD under 25 200.00–300.00 m'], []]);
+});
+
+test('a hole is coloured by the value that is on and fills most of the window', () => {
+  const main = () => viewer.shownSets.hole.mainValuesOf(groupOf(kind, 'lithology'))[0];
+  expect(main()).toBe('BAS');
+  viewer.do(...between(250));
+  expect(main()).toBe('GRT');
+  viewer.do({ type: 'value', group: groupOf(kind, 'lithology'), value: 'GRT', on: false });
+  expect(main()).toBe('BAS');
+});
+
+test('the stereonet keeps to the window, and a pause lifts it', () => {
+  const depths = () =>
+    shownStructures(project.all('structure'), viewer.shownSets).map(({ depthM }) => depthM);
+  viewer.do(...between(100, 300));
+  expect(depths()).toEqual([210, 100]);
+  viewer.do({ type: 'pauseFilters', kind, paused: true });
+  expect(depths()).toEqual([40, 210, 100, 60]);
+});
+
+test('a saved Only stays only: an excellent hole logged later is hidden, and says why', async () => {
+  viewer.do(...only('rqdClass', 'poor'), { type: 'saveView', id: 'v', name: 'Poor' }, { type: 'showAll' });
+  await project.save('hole', 'H7', holeFields());
+  await project.save('run', 'H7 run', runFields('H7', 0, 1, { piecesM: 0.95 }));
+  viewer.do({ type: 'useView', id: 'v' });
+  expect(viewer.shown(kind)).toEqual(['H2', 'H4']);
+  expect(viewer.shownSets.hole.reasonsFor('H7', 'm')).toEqual(['RQD class Excellent (only Poor)']);
+});
+
+test('a save keeps what is known of every marker that it did not touch', async () => {
+  await project.saveAll(['P1', 'P2', 'P3'].map((id) => ({ kind: 'point', id, fields: pointFields() })));
+  const asked = [];
+  const valuesOf = ({ marker }) => (asked.push(marker.id), ['']);
+  const spy = { ...groupOf(kind, 'lithology'), key: 'spy', valuesOf };
+  const askedAfter = async (save) => {
+    await save;
+    asked.length = 0;
+    Object.values(viewer.shownSets).forEach((shownSet) => shownSet.rowsOf(spy));
+    return [...asked];
+  };
+  expect(await askedAfter(null)).toHaveLength(9);
+  expect(await askedAfter(project.save('run', 'new', runFields('H5', 100, 103)))).toEqual(['H5']);
+  const sample = blankSample('A1', { pointId: 'P2', holeId: null }, project);
+  expect(await askedAfter(project.save('sample', 'A1', sample))).toEqual(['P2']);
+  expect(await askedAfter(project.save('point', 'P4', pointFields()))).toEqual(['P4']);
+  expect(await askedAfter(project.remove('P1'))).toEqual([]);
+});

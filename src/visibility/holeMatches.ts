@@ -1,0 +1,125 @@
+// Where down a hole it has what the view asks for. An interval keeps its logged depths, even where the
+// depth window cuts it, so that the window's edge is never taken for a contact.
+import { codeLabel } from '@/geology/codes/codeLists';
+import { downTheHole, type Interval, intervalLabel, isDeeper } from '@/geology/intervals/intervals';
+import { rqdLabel } from '@/geology/intervals/runs/recovery';
+import { type CodeField, ROCK_CODE_FIELDS } from '@/records/kinds/code';
+import { STRUCTURE_TYPE_LABELS } from '@/records/kinds/structure';
+import type { Domain, Sample, Structure } from '@/records/register';
+import { lengthLabel, type LengthUnit } from '@/util/units';
+
+import { appliedFilters, filterOf } from './filters';
+import { isOn } from './groupChoice';
+import { NO_VALUE } from './groups';
+import type { MarkerLog } from './logs/markerLog';
+import { TextSearch } from './logs/textSearch';
+import type { ShownSet } from './shownSet';
+import { rockTogether } from './together';
+
+/** A structure's two depths are the same. */
+export interface Match extends Interval {
+  what: string;
+}
+
+type Finder = (log: MarkerLog, shownSet: ShownSet, unit: LengthUnit) => Match[];
+
+/** None for a record without a depth. */
+function at(record: Domain | Sample | Structure, what: string): Match[] {
+  const [fromM, toM] =
+    record.kind === 'structure' ? [record.depthM, record.depthM] : [record.fromM, record.toM];
+  return fromM === null || toM === null ? [] : [{ what, fromM, toM }];
+}
+
+/** Switching a value off asks for nothing in particular, so only a group that keeps to some values names a match. */
+const inDomains: Finder = (log, { choices, reach }) => {
+  const rock = rockTogether('hole', choices);
+  const asked = rock.conditions.filter(({ choice }) => choice.mode !== 'except');
+  if (asked.length === 0) return [];
+  const nameOf = (key: string, value: string): string => {
+    if (value === NO_VALUE) return `No ${key}`;
+    return ROCK_CODE_FIELDS.some((field) => field === key)
+      ? codeLabel(key as CodeField, value, reach.source.all('code'))
+      : value;
+  };
+  return rock.matching(log.domains(reach)).flatMap((domain) => {
+    const names = asked.flatMap(({ group, choice, valuesOf }) =>
+      valuesOf(domain).flatMap((value) => (isOn(choice, value) ? nameOf(group.key, value) : [])),
+    );
+    return at(domain, names.join(' + '));
+  });
+};
+
+const inRuns: Finder = (log, { choices, reach }, unit) =>
+  appliedFilters('hole', choices).flatMap((key) => {
+    const { runTestFor, runLabel } = filterOf(key);
+    if (!runTestFor || !runLabel) return [];
+    const setting = choices.filters[key];
+    const what = runLabel(setting, unit);
+    return log
+      .runs(reach)
+      .filter(runTestFor(setting))
+      .map(({ fromM, toM }) => ({ what, fromM, toM }));
+  });
+
+/** The hole's row gives the RQD of the whole hole, which is not the one that was asked about. */
+const inWindow: Finder = (log, { choices, reach }) => {
+  const { window } = reach;
+  if (!window || !(choices.groups.rqdClass || choices.filters.weightedRqdPct)) return [];
+  const runs = downTheHole(log.runs(reach).filter((run) => run.rqdPct !== null));
+  if (runs.length === 0) return [];
+  const fromM = Math.max(window.fromM, runs[0].fromM);
+  return [
+    { what: `${rqdLabel(log.rqdPct(reach))},`, fromM, toM: Math.min(window.toM, runs[runs.length - 1].toM) },
+  ];
+};
+
+const inStructures: Finder = (log, { choices: { groups }, reach }) =>
+  groups.structureType && groups.structureType.mode !== 'except'
+    ? log
+        .structures(reach)
+        .flatMap((each) =>
+          isOn(groups.structureType, each.type) ? at(each, STRUCTURE_TYPE_LABELS[each.type]) : [],
+        )
+    : [];
+
+const inSamples: Finder = (log, { choices: { groups }, reach }) =>
+  groups.sampleStatus && groups.sampleStatus.mode !== 'except'
+    ? log
+        .samples(reach)
+        .flatMap((each) => (isOn(groups.sampleStatus, each.status) ? at(each, `Samples ${each.status}`) : []))
+    : [];
+
+const inText: Finder = (log, { choices: { filters, filtersPaused }, reach }) =>
+  filters.text === undefined || filtersPaused
+    ? []
+    : new TextSearch(filters.text, reach).foundIn(log).flatMap((record) => at(record, `“${filters.text}”`));
+
+/** Neighbours that say the same are one match. */
+function joined(matches: readonly Match[]): Match[] {
+  const result: Match[] = [];
+  const lastOf = new Map<string, Match>();
+  for (const match of downTheHole(matches)) {
+    const last = lastOf.get(match.what);
+    if (last && !isDeeper(match.fromM, last.toM)) last.toM = Math.max(last.toM, match.toM);
+    else lastOf.set(match.what, result[result.push({ ...match }) - 1]);
+  }
+  return result;
+}
+
+/** Down the hole. None for a hole that is hidden, or shown only by its pin. */
+export function matchesIn(holeId: string, shownSet: ShownSet, unit: LengthUnit): Match[] {
+  const { groups, filters } = shownSet.choices;
+  const asks = Object.keys({ ...groups, ...filters }).length > 0;
+  if (!asks || !shownSet.isShown(holeId) || shownSet.needsPin(holeId)) return [];
+  const log = shownSet.logOf(holeId)!;
+  return joined(
+    [inDomains, inRuns, inWindow, inStructures, inSamples, inText].flatMap((find) =>
+      find(log, shownSet, unit),
+    ),
+  );
+}
+
+/** "Granite 112.00–140.50 m", "Fault at 87.20 m" */
+export function matchLabel(match: Match, unit: LengthUnit): string {
+  return `${match.what} ${match.toM > match.fromM ? intervalLabel(match, unit) : `at ${lengthLabel(match.fromM, unit)}`}`;
+}
