@@ -8,7 +8,9 @@ import { badFieldOf, versionFault } from './faults';
 
 /** Takes an archive's versions one by one, and holds on only to those that bring something. */
 export class Arrivals {
-  /** The kind of each record that was taken, by id. */
+  /** The ids of the records that arrived as this device shows them. */
+  readonly sameIds: string[] = [];
+  /** The kind of each other record that was taken, by id. One with several heads may be in both. */
   readonly records = new Map<string, Kind>();
   /** To store. */
   readonly news: AnyRecord[] = [];
@@ -28,8 +30,14 @@ export class Arrivals {
     if (kind === 'project' && id !== this.projectId) return;
     // Nearly all of a daily archive is here already, and needs no check.
     const known = this.held.latest(kind, id);
-    if (known && known.version === arrived.version && !known.deleted && !known.contentOf) {
-      this.records.set(id, kind);
+    if (
+      known &&
+      known.version === arrived.version &&
+      !arrived.deleted &&
+      kind !== 'project' &&
+      kind !== 'device'
+    ) {
+      this.sameIds.push(known.id);
       return;
     }
 

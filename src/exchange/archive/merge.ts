@@ -57,13 +57,14 @@ function outcomeOf(
 }
 
 async function tally(
-  { records, news }: Arrivals,
+  { sameIds, records, news }: Arrivals,
   before: RecordIndex,
   after: RecordIndex,
   onProgress: OnProgress,
 ): Promise<Pick<MergePlan, 'counts' | 'newIds'>> {
   const tick = progressTicker(onProgress);
-  const counts = { new: 0, identical: 0, updated: 0, deleted: 0, conflicting: 0 };
+  const identical = sameIds.filter((id) => !records.has(id)).length;
+  const counts = { new: 0, identical, updated: 0, deleted: 0, conflicting: 0 };
   const changedIds = new Set(news.map(({ id }) => id));
   const newIds = new Set<string>();
   const ids = Array.from(records.keys());
@@ -119,7 +120,8 @@ export async function planMerge(
     arrivals.take(version);
   };
   const unread = await readVersions(archive, into.files, take, stage(onProgress, 0, 0.6));
-  if (arrivals.records.size === 0 && unread.length > 0) throw damaged('none of its records can be read');
+  if (arrivals.records.size + arrivals.sameIds.length === 0 && unread.length > 0)
+    throw damaged('none of its records can be read');
 
   const after = before.copy();
   const tried = arrivals.news.concat(arrivals.refills);

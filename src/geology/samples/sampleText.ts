@@ -3,9 +3,11 @@ import type { RecordSource, Sample } from '@/records/register';
 import { inNameOrder } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 import { downTheHole, intervalLabel } from '../intervals/intervals';
+import { distinctName } from '../twins';
 
 export function siteName({ holeId, pointId }: SampleFields, records: RecordSource): string {
-  return (records.get('hole', holeId) ?? records.get('point', pointId))?.name ?? '';
+  const site = records.get('hole', holeId) ?? records.get('point', pointId);
+  return site ? distinctName(site, records) : '';
 }
 
 /** "DDH-1, 10.00–11.00 m" */

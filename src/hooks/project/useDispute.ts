@@ -1,7 +1,7 @@
 // Hooks for unresolved merge conflicts.
-import { twinFlag } from '@/geology/twins';
+import { distinctName, twinFlag } from '@/geology/twins';
 import { DISPUTE_LABELS } from '@/records/dispute';
-import type { AnyRecord } from '@/records/register';
+import type { AnyRecord, Hole, Point } from '@/records/register';
 
 import { useFromProject } from './useProject';
 
@@ -12,6 +12,11 @@ export function useDisputeText(id: string): string | null {
     const conflict = dispute ? DISPUTE_LABELS[dispute] : index.holdsDispute(id) && 'Holds a merge conflict';
     return [conflict, record && twinFlag(record, index)].filter(Boolean).join('. ') || null;
   });
+}
+
+/** A point's or hole's name, and for a twin, whose it is. */
+export function useDistinctName(site: Point | Hole): string {
+  return useFromProject((project) => distinctName(site, project));
 }
 
 /** The conflicting versions of a record after a merge. Empty if it has only one. */

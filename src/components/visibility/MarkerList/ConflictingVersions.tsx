@@ -15,7 +15,7 @@ export function ConflictingVersions({ id }: { id: string }): ReactElement[] {
   const navigation = useNavigation();
   const project = useProject();
   const heads = useForkedVersions(id);
-  return sidesOf(heads.filter((head) => !head.deleted))
+  return sidesOf(heads)
     .slice(1)
     .map(([side]) => (
       <View key={side.version} style={styles.row}>

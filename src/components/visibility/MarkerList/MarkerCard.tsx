@@ -4,7 +4,7 @@ import { MarkerSymbol } from '@/components/records/MarkerSymbol';
 import { type CardFact, RecordCard } from '@/components/records/RecordCard';
 import { EyeAction } from '@/components/visibility/EyeAction';
 import { HoleMatches } from '@/components/visibility/HoleMatches';
-import { useDisputeText } from '@/hooks/project/useDispute';
+import { useDisputeText, useDistinctName } from '@/hooks/project/useDispute';
 import { useSettings } from '@/hooks/useSettings';
 import { useShownSet } from '@/hooks/visibility/useShownSet';
 import { reasonLine } from '@/visibility/outcome';
@@ -35,6 +35,7 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
   const { lengthUnit } = useSettings();
   const shownSet = useShownSet(kind);
   const dispute = useDisputeText(id);
+  const name = useDistinctName(marker);
   const hidden = !shownSet.isShown(id);
   const reason = reasonLine(shownSet, id, lengthUnit);
 
@@ -49,7 +50,7 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
     <>
       <RecordCard
         {...card}
-        title={marker.name}
+        title={name}
         facts={
           dispute
             ? [...shownFacts, { icon: 'git-compare-outline', tone: 'warning', text: dispute }]

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/controls/EmptyState';
 import { IconAction } from '@/components/controls/IconAction';
 import { Screen } from '@/components/controls/Screen';
 import { writerOf } from '@/exchange/archive/review';
-import { comparedFields } from '@/exchange/conflicts/comparedFields';
+import { type ComparedField, comparedFields } from '@/exchange/conflicts/comparedFields';
 import { combining, differencesOf, keeping, keepingAll, type Picks } from '@/exchange/conflicts/resolutions';
 import { distinctTitle, recordTitle } from '@/geology/recordTitle';
 import { useRecordToSettle } from '@/hooks/project/useDispute';
@@ -50,6 +50,9 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
   const heads = project.headsOf(record.kind, record.id);
   const sides = sidesOf(heads).map(([side]) => side);
   const differences = new Map(differencesOf(heads).map((difference) => [difference.name, difference]));
+  const clashes = ({ name, differs }: ComparedField): number =>
+    Number(differs && !!differences.get(name)?.clash);
+  const fields = comparedFields(project, sides, lengthUnit).sort((a, b) => clashes(b) - clashes(a));
   const deletion = heads.find(isOwnDeletion);
   // The first side is the one that this device shows and edits, whoever wrote it.
   const ownerOf = (place: number): string => (place === 0 ? 'Mine' : writerOf(project, sides[place]));
@@ -159,7 +162,7 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
           </View>
         ))}
       </View>
-      {comparedFields(project, sides, lengthUnit).map((field) => {
+      {fields.map((field) => {
         const difference = field.differs ? differences.get(field.name) : undefined;
         return (
           <ComparedRow

@@ -112,10 +112,10 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
         const damagedFiles = await applyMerge(plan, onProgress);
         // A new project is read from its files next, and a phone cannot hold a large one twice.
         plan.versions = [];
+        cancel();
         await workspace.switchTo(plan.projectId);
         takeView(archive, plan);
         setArrivedIds([...plan.newIds]);
-        cancel();
         announce(archive, plan);
         if (damagedFiles.length > 0 && workspace.project)
           void tell(

@@ -77,7 +77,8 @@ export function askingInitials<Name extends keyof Routes>(
     const project = useProject();
     const { initials } = useSettings();
     const draft = useInterruptedDraft();
-    const shared = project.all('device').some(({ id }) => id !== project.author.deviceId);
+    const deviceIds = [project.settings.createdBy, ...project.all('device').map(({ id }) => id)];
+    const shared = deviceIds.some((id) => id !== project.author.deviceId);
     const [asking, setAsking] = useState(
       shared && !initials && !draft && !declined.has(project) && isNew(props.route.params as Routes[Name]),
     );

@@ -4,6 +4,7 @@ import { ChoiceRow } from '@/components/controls/ChoiceRow';
 import { Sheet } from '@/components/controls/Sheet';
 import { MarkerSymbol } from '@/components/records/MarkerSymbol';
 import { RecordList } from '@/components/records/RecordList';
+import { distinctName } from '@/geology/twins';
 import { useProject } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import { inNameOrder } from '@/util/names';
@@ -36,7 +37,7 @@ export function StackChooser({ markers, onChoose, onClose }: Props): ReactElemen
         keyOf={({ id }) => id}
         renderItem={(marker) => (
           <ChoiceRow
-            label={marker.name}
+            label={distinctName(marker, project)}
             detail={markerLine(project, marker, lengthUnit)}
             leading={<MarkerSymbol styleId={marker.styleId} kind={marker.kind} />}
             onPress={() => onChoose(marker)}

@@ -2,7 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 
 import { PickerField, type PickerOption } from '@/components/form/PickerField';
 import { ALL_HOLES, ALL_POINTS, WHOLE_PROJECT } from '@/geology/structures/stereonetPlot';
-import { useRecord, useRecords } from '@/hooks/project/useProject';
+import { distinctName } from '@/geology/twins';
+import { useProject, useRecord, useRecords } from '@/hooks/project/useProject';
 import { compareNames } from '@/util/names';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function ParentFilter({ pointId, value, onChange }: Props): ReactElement {
+  const project = useProject();
   const holes = useRecords('hole');
   const point = useRecord('point', pointId);
   const options = useMemo(
@@ -21,13 +23,10 @@ export function ParentFilter({ pointId, value, onChange }: Props): ReactElement 
       { value: ALL_POINTS, label: 'All points' },
       { value: ALL_HOLES, label: 'All holes' },
       ...[...(point ? [point] : []), ...[...holes].sort((a, b) => compareNames(a.name, b.name))].map(
-        ({ id, name }) => ({
-          value: id,
-          label: name,
-        }),
+        (site) => ({ value: site.id, label: distinctName(site, project) }),
       ),
     ],
-    [holes, point],
+    [holes, point, project],
   );
   return <PickerField label="Structures from" options={options} value={value} onChange={onChange} />;
 }

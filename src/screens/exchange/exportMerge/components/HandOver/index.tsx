@@ -13,6 +13,7 @@ import { pointListPage } from '@/exchange/handOver/pointListPage';
 import { projectKmz } from '@/exchange/handOver/projectKmz';
 import { tablesZip } from '@/exchange/handOver/tablesZip';
 import { KMZ_TYPE } from '@/exchange/kml/writeKml';
+import { distinctName } from '@/geology/twins';
 import { usePrintHoleLog } from '@/hooks/project/usePrintHoleLog';
 import { useProject, useRecords } from '@/hooks/project/useProject';
 import { useTracks } from '@/hooks/sensors/useTracks';
@@ -104,7 +105,7 @@ export function HandOver(): ReactElement {
           label="Log of a drillhole (PDF)"
           placeholder="Choose a drillhole"
           value={null}
-          options={inNameOrder(holes).map(({ id, name }) => ({ value: id, label: name }))}
+          options={inNameOrder(holes).map((hole) => ({ value: hole.id, label: distinctName(hole, project) }))}
           onChange={(id) => {
             const hole = project.get('hole', id);
             if (hole) void printHoleLog(hole);
