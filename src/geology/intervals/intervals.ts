@@ -27,6 +27,11 @@ export function isDeeper(depthM: number, thanM: number): boolean {
   return wholeMm(depthM) > wholeMm(thanM);
 }
 
+/** Both ends count: a joint often lies where the core broke between two runs. */
+export function holdsDepth({ fromM, toM }: Interval, depthM: number): boolean {
+  return wholeMm(fromM) <= wholeMm(depthM) && wholeMm(depthM) <= wholeMm(toM);
+}
+
 /** A hole that is still being drilled has no total depth, and nothing is below it. */
 export function isBelowTotalDepth(depthM: number, totalDepthM: number | null): boolean {
   return totalDepthM !== null && isDeeper(depthM, totalDepthM);

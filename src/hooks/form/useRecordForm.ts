@@ -68,6 +68,8 @@ export interface RecordForm<K extends Kind, V> {
   set(patch: Partial<V>): void;
   /** As `set`, for what the app fills in: it does not count as unsaved work. */
   adopt(patch: Partial<V>): void;
+  /** Drops what was typed, and starts a new record. */
+  clear(): void;
   field(key: keyof V): FieldProps;
   /** Each save gives null where errors block it or the write fails. The form then keeps what was typed. */
   save(): Promise<Stored<K> | null>;
@@ -238,6 +240,7 @@ export function useRecordForm<K extends Kind, V extends object>({
     set,
     adopt: (patch) =>
       update((now) => ({ ...now, values: { ...now.values, ...patch }, clean: { ...now.clean, ...patch } })),
+    clear: () => update(() => freshState(project.newId(), blank())),
     field: (key) => ({
       value: state.values[key] as string,
       onChangeText: (text) => set({ [key]: text } as Partial<V>),

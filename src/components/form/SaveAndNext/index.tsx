@@ -10,24 +10,24 @@ interface Props {
   /** Resolves to the saved record, or to null where the form did not move on. */
   onNext: () => Promise<object | null>;
   onDone: () => void;
+  /** Takes the left button's place for a while. */
+  secondary?: { label: string; onPress: () => void };
 }
 
 /** The footer of a form for new records that come in a series. */
-export function SaveAndNext({ form, editing, onNext, onDone }: Props): ReactElement {
+export function SaveAndNext({ form, editing, onNext, onDone, secondary }: Props): ReactElement {
   const [advanced, setAdvanced] = useState(false);
   async function next(): Promise<void> {
     if (await onNext()) setAdvanced(true);
   }
-  if (editing) return <ActionButton label="Save" onPress={form.saveAndClose} />;
+  if (editing && !secondary) return <ActionButton label="Save" onPress={form.saveAndClose} />;
+  const save = { label: 'Save', onPress: form.saveAndClose };
+  // After the last record, the form holds only defaults, which must not be saved as a record.
+  const finish = advanced && !form.unsaved ? { label: 'Done', onPress: onDone } : save;
   return (
     <ButtonRow>
-      {/* After the last record, the form holds only defaults, which must not be saved as a record. */}
-      {advanced && !form.unsaved ? (
-        <ActionButton kind="secondary" label="Done" onPress={onDone} />
-      ) : (
-        <ActionButton kind="secondary" label="Save" onPress={form.saveAndClose} />
-      )}
-      <ActionButton label="Save & next" onPress={next} />
+      <ActionButton kind="secondary" {...(secondary ?? finish)} />
+      <ActionButton {...(editing ? save : { label: 'Save & next', onPress: next })} />
     </ButtonRow>
   );
 }

@@ -2,12 +2,16 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Banner } from '@/components/controls/Banner';
+import { Detail } from '@/components/controls/Detail';
+import { FieldRow } from '@/components/controls/FieldRow';
 import { IconAction } from '@/components/controls/IconAction';
 import { FormScreen } from '@/components/form/FormScreen';
+import { NumberField } from '@/components/form/NumberField';
 import { SaveAndNext } from '@/components/form/SaveAndNext';
 import { MediaAction } from '@/components/media/MediaStrip/MediaAction';
 import { IntervalFields } from '@/components/records/IntervalFields';
 import { nextInterval } from '@/geology/intervals/nextInterval';
+import { fracturesPerM, frequencyLabel } from '@/geology/intervals/runs/fractures';
 import { piecesNote } from '@/geology/intervals/runs/pieces';
 import { blankRun, runRules } from '@/geology/intervals/runs/runForm';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
@@ -18,6 +22,8 @@ import type { Run } from '@/records/register';
 
 import { LiveResults } from './components/LiveResults';
 import { MeasureFields } from './components/MeasureFields';
+import { RunStructures } from './components/RunStructures';
+import { useStructureEntry } from './useStructureEntry';
 
 export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>): ReactElement {
   const { holeId, runId, gap } = route.params;
@@ -27,10 +33,13 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   const { lengthUnit: unit } = useSettings();
   const totalDepthM = hole?.totalDepthM ?? null;
   const recovered = useRef<TextInput>(null);
+  const structureDepth = useRef<TextInput>(null);
 
+  const entry = useStructureEntry(holeId);
   const form = useRecordForm({
     kind: 'run',
     recordId: runId,
+    inner: entry,
     blank: () => blankRun(holeId, gap ?? nextInterval(runs, totalDepthM)),
     rules: (saved) =>
       runRules({
@@ -43,6 +52,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   });
   const [startsAtFrom] = useState(form.values.from === '');
   const { givenTcrPct = null, givenScrPct = null, givenRqdPct = null } = form.record ?? {};
+  const perM = fracturesPerM(form.fields);
 
   async function saveAndNext(): Promise<Run | null> {
     const next = await form.saveAndNext((saved) =>
@@ -52,10 +62,15 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
     return next;
   }
 
+  async function saveStructure(): Promise<void> {
+    if (await entry.save()) structureDepth.current?.focus();
+  }
+
   return (
     <FormScreen
       title={runId ? 'Edit run' : 'New run'}
       subtitle={hole?.name}
+      step={form.recordId}
       onBack={navigation.goBack}
       actions={
         <>
@@ -64,7 +79,15 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
         </>
       }
       pinned={<LiveResults run={form.fields} />}
-      footer={<SaveAndNext form={form} editing={!!runId} onNext={saveAndNext} onDone={navigation.goBack} />}
+      footer={
+        <SaveAndNext
+          form={form}
+          editing={!!runId}
+          onNext={saveAndNext}
+          onDone={navigation.goBack}
+          secondary={entry.unsaved ? { label: 'Save structure', onPress: saveStructure } : undefined}
+        />
+      }
     >
       <IntervalFields form={form} autoFocus={startsAtFrom} />
       <MeasureFields
@@ -85,6 +108,15 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
           },
         ]}
       />
+      <FieldRow>
+        <NumberField label="Natural fractures" keyboardType="number-pad" {...form.field('fractures')} />
+        <Detail
+          large
+          label="Frequency"
+          tone={perM === null ? 'hint' : undefined}
+          value={frequencyLabel(perM, unit)}
+        />
+      </FieldRow>
       {(givenTcrPct ?? givenScrPct ?? givenRqdPct) !== null && (
         <>
           <MeasureFields
@@ -98,6 +130,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
           <Banner message="This run was imported as percentages. Each counts until you type its length above." />
         </>
       )}
+      <RunStructures holeId={holeId} run={form.fields} entry={entry} depthRef={structureDepth} />
     </FormScreen>
   );
 }

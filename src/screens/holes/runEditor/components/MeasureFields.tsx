@@ -1,8 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { size } from '@/assets/theme';
-import { MaxTextScale } from '@/components/controls/AppText';
+import { AppText, MaxTextScale } from '@/components/controls/AppText';
 import { FieldFrame, type FieldNotes } from '@/components/form/FieldFrame';
 import { NumberField } from '@/components/form/NumberField';
 import type { FieldProps } from '@/hooks/form/useRecordForm';
@@ -15,8 +15,13 @@ interface MeasureField extends FieldProps {
   ref?: Ref<TextInput>;
 }
 
-/** Three numbers side by side. A column is too narrow for a sentence, so their notes run under the row. */
+/**
+ * Three numbers side by side. A column is too narrow for a sentence, so their notes run under the row. It is
+ * never narrower than the longest word of a label: with large text, the last field takes a line of its own.
+ */
 export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: string }): ReactElement {
+  const [minWidth, setMinWidth] = useState(0);
+  const words = fields.flatMap(({ label }) => label.split(' '));
   const summing = fields.some(({ sums, value }) => sums && value.includes('+'));
   const all = (note: keyof FieldNotes): string => fields.flatMap((field) => field[note] ?? []).join('\n');
   return (
@@ -27,8 +32,18 @@ export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: 
     >
       <MaxTextScale value={1.1}>
         <View style={[styles.row, !all('error') && styles.level]}>
+          <View
+            aria-hidden
+            style={styles.gauge}
+            onLayout={({ nativeEvent }) => setMinWidth(nativeEvent.layout.width + 1)}
+          >
+            <AppText variant="label">{words.join('\n')}</AppText>
+          </View>
           {fields.map(({ error, warning, hint, ...field }) => (
-            <View key={field.label} style={[styles.cell, summing && field.sums && styles.wideCell]}>
+            <View
+              key={field.label}
+              style={[styles.cell, { minWidth }, summing && field.sums && styles.wideCell]}
+            >
               <NumberField
                 {...field}
                 unit={summing ? undefined : unit}
@@ -45,9 +60,10 @@ export function MeasureFields({ fields, unit }: { fields: MeasureField[]; unit: 
 
 const styles = StyleSheet.create({
   // The form scrolls to its topmost error, which has to be the whole frame, sentence included.
-  row: { marginTop: 1, flexDirection: 'row', gap: size.gap },
+  row: { marginTop: 1, flexDirection: 'row', flexWrap: 'wrap', gap: size.gap },
   // On a narrow phone the longest label takes two lines.
   level: { alignItems: 'flex-end' },
-  cell: { flex: 1, minWidth: 0 },
+  gauge: { position: 'absolute', height: 1, overflow: 'hidden', opacity: 0 },
+  cell: { flex: 1 },
   wideCell: { flex: 1.7 },
 });

@@ -1,0 +1,59 @@
+import type { ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
+
+import { FieldRow } from '@/components/controls/FieldRow';
+import { NumberField } from '@/components/form/NumberField';
+import { TextField } from '@/components/form/TextField';
+import { ExtendHole } from '@/components/records/ExtendHole';
+import { holdsDepth, type Interval, intervalLabel, intervalLengthM } from '@/geology/intervals/intervals';
+import { useSettings } from '@/hooks/useSettings';
+
+import type { StructureEntry } from '../useStructureEntry';
+import {
+  AngleFields,
+  ConfidenceField,
+  ModeField,
+  PlaneResult,
+  SurfaceFields,
+  TypeField,
+  VeinFields,
+} from '@/components/records/StructureFields';
+
+interface Props {
+  entry: StructureEntry;
+  run: Interval;
+  /** The depth field. */
+  ref: Ref<TextInput>;
+}
+
+/** What is logged on core. A line or a photo is added in the structure's own editor. */
+export function StructureEntryFields({ entry, run, ref }: Props): ReactElement {
+  const { lengthUnit: unit } = useSettings();
+  const { depthM } = entry.fields;
+  const hasDepths = intervalLengthM(run) > 0;
+  const outside = hasDepths && depthM !== null && !holdsDepth(run, depthM);
+  return (
+    <>
+      <ModeField form={entry} />
+      <FieldRow>
+        <TypeField form={entry} />
+        <NumberField
+          ref={ref}
+          label="Depth"
+          unit={unit}
+          autoFocus
+          {...entry.field('depthM')}
+          hint={hasDepths ? intervalLabel(run, unit) : undefined}
+          warning={outside ? 'Outside this run' : undefined}
+        />
+      </FieldRow>
+      <ExtendHole form={entry} />
+      <AngleFields form={entry} />
+      <VeinFields form={entry} />
+      <SurfaceFields form={entry} />
+      <ConfidenceField form={entry} />
+      <TextField label="Notes" {...entry.field('notes')} />
+      <PlaneResult form={entry} />
+    </>
+  );
+}
