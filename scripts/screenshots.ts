@@ -30,6 +30,10 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
     await button(page, 'New run').click();
     await typeInto(page, { Recovered: '2.7', Solid: '2.4', 'Pieces ≥10 cm': '1.1+0.7' });
   },
+  async survey(page) {
+    await openHole(page);
+    await tab(page, 'Survey').click();
+  },
   stereonet: (page) => openFromMenu(page, 'Stereonet'),
   async 'map-card'(page) {
     // A made-up fix, in the sample's invented ground.

@@ -22,13 +22,17 @@ export function useFormState<S>(initial: () => S): [state: S, update: Update<S>,
   return [state, (change) => setState((latest.current = change(latest.current))), () => latest.current];
 }
 
-/** A fresh form, with what has been typed into `typedIn`. */
+/** A fresh form, with what was typed or adopted between the states `before` and `now`. */
 export function withTyping<F, V extends object>(
   fresh: FormState<F, V>,
-  typedIn: FormState<F, V>,
+  before: FormState<F, V>,
+  now: FormState<F, V>,
 ): FormState<F, V> {
-  const typed = Object.entries(typedIn.values).filter(
-    ([key, value]) => value !== typedIn.clean[key as keyof V],
-  );
-  return { ...fresh, values: { ...fresh.values, ...Object.fromEntries(typed) } };
+  const carried = (part: 'values' | 'clean'): V => ({
+    ...fresh[part],
+    ...Object.fromEntries(
+      Object.entries(now[part]).filter(([key, value]) => value !== before[part][key as keyof V]),
+    ),
+  });
+  return { ...fresh, values: carried('values'), clean: carried('clean') };
 }

@@ -214,7 +214,7 @@ export function useRecordForm<K extends Kind, V extends object>({
       const expected = { ...fields, kind, id: form.recordId } as unknown as Stored<K>;
       const next = freshState(project.newId(), nextBlank(expected));
       const written = write(form, fields).then((saved) => {
-        update((now) => (saved ? withTyping(freshState(next.recordId, nextBlank(saved)), now) : form));
+        update((now) => (saved ? withTyping(freshState(next.recordId, nextBlank(saved)), next, now) : form));
         return saved !== null;
       });
       update(() => ({ ...next, previous: { state: form, written } }));

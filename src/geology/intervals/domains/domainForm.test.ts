@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readForm } from '@/util/formRules';
 import { givenRun } from '@test/support/runs';
 
-import { blankDomain, domainRules, nextDomain } from './domainForm';
+import { blankDomain, domainAfter, domainRules, nextDomain } from './domainForm';
 import { domainRqd } from './domainRqd';
 
 function typing(typed, { start = blankDomain('hole'), unit = 'm' } = {}) {
@@ -66,4 +66,23 @@ test('a new domain starts at the top of the core, and then where the last one en
   const runs = [{ fromM: 6, toM: 9 }];
   expect(nextDomain('hole', [], runs).fromM).toBe(6);
   expect(nextDomain('hole', [{ fromM: 6, toM: 8 }], runs)).toMatchObject({ fromM: 8, toM: NaN });
+});
+
+test('codes carry down to the next domain, and what was counted or written does not', () => {
+  const codes = {
+    lithology: 'BAS',
+    alteration: 'SER',
+    extraAlteration: ['CHL'],
+    mineralization: 'PY',
+    strength: 'R4',
+  };
+  const saved = typing({
+    from: '13',
+    to: '16',
+    ...codes,
+    description: 'Pillowed',
+    fractures0To30: '4',
+    rqd: '50',
+  });
+  expect(domainAfter(saved.fields)).toEqual({ ...blankDomain('hole', 16), ...codes });
 });

@@ -36,6 +36,11 @@ export function blankDomain(holeId: string, fromM = NaN, toM = NaN): DomainField
   };
 }
 
+/** "Save & next": it starts where this one ends, and the codes and the strength carry down. */
+export function domainAfter(saved: DomainFields): DomainFields {
+  return { ...blankDomain(saved.holeId, saved.toM), ...rockCodesOf(saved), strength: saved.strength };
+}
+
 /** Starts where the deepest domain ends, or else at the top of the core. Only the rock says where it ends. */
 export function nextDomain(
   holeId: string,
