@@ -18,12 +18,13 @@ import { groupBy } from '@/util/groupBy';
 import { namesakes } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 
+import { surveyed } from './holes/holePath';
 import { surveyFlags } from './holes/survey/surveyFlags';
 import { faultsAmong, intervalFaults } from './intervals/intervals';
 import { blocksSaving, type RunFlag, runFlagLabel, runFlags } from './intervals/runs/runFlags';
 import { longSlips, noRunSlip } from './intervals/slips';
 import { linkFault } from './samples/sampleChecks';
-import { structureFlags } from './structures/structureChecks';
+import { lineSlip, structureFlags } from './structures/structureChecks';
 
 export type BrokenRules = [record: AnyRecord, messages: string[]];
 
@@ -88,10 +89,14 @@ const HOLE_CHECKS: { [K in Kind]: HoleCheck<Stored<K>> | null } = {
     const [flags, long] = [runFlags(runs, hole), longSlips(runs, unit)];
     return (run) => [...labelled(flags.get(run), unit), ...warnings(long.get(run))];
   },
-  structure(_, { hole, runs, unit }) {
+  structure(_, { hole, runs, source, unit }) {
+    const surveyedHole = surveyed(hole, source);
     return (structure) => [
       ...structureFlags(structure, hole, unit).map(fault),
-      ...warnings(structure.depthM !== null && noRunSlip(structure.depthM, runs, unit)),
+      ...warnings(
+        structure.depthM !== null && noRunSlip(structure.depthM, runs, unit),
+        lineSlip(structure, surveyedHole),
+      ),
     ];
   },
   domain(domains, { hole, unit }) {

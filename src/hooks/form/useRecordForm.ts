@@ -19,11 +19,11 @@ import { type FormState, useFormState, withTyping } from './useFormState';
 import { useLeaveGuard } from './useLeaveGuard';
 
 /** A form inside another, such as a structure's in a run's. */
-export interface InnerForm {
+interface InnerForm {
   unsaved: boolean;
   writing?: Promise<boolean>;
-  /** Null where it could not be saved. */
-  save(): Promise<object | null>;
+  /** Saves it and starts the next. Null where it could not be saved. */
+  advance(): Promise<object | null>;
 }
 
 interface RecordFormOptions<K extends Kind, V> {
@@ -193,7 +193,7 @@ export function useRecordForm<K extends Kind, V extends object>({
       const form = latest();
       const fields = await confirmed(form);
       const within = latestOptions.current.inner;
-      if (!fields || (within?.unsaved && !(await within.save()))) return null;
+      if (!fields || (within?.unsaved && !(await within.advance()))) return null;
       return await finish(form, fields);
     } finally {
       saving.current = false;

@@ -20,7 +20,7 @@ import { useSurveyedHole } from '@/hooks/project/useSurveyedHole';
 import { useSettings } from '@/hooks/useSettings';
 import { parseTypedNumber } from '@/util/typedNumber';
 
-import type { StructureForm } from './useStructureContext';
+import type { StructureForm } from './useStructureForm';
 
 const MODE_LABELS = { core: 'Alpha and beta', dip: 'Dip and direction', strike: 'Strike and dip' };
 

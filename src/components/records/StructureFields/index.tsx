@@ -12,10 +12,10 @@ import { showsVeinFields, typeValues } from '@/geology/structures/structureForm'
 import { CONFIDENCES, STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES } from '@/records/kinds/structure';
 import { capitalised } from '@/util/wording';
 
-import type { StructureForm } from './useStructureContext';
+import type { StructureForm } from './useStructureForm';
 
 export { AngleFields, ModeField, PlaneResult } from './AngleFields';
-export { type StructureForm, useStructureContext } from './useStructureContext';
+export { type StructureSeries, useStructureForm } from './useStructureForm';
 
 const TYPE_OPTIONS = STRUCTURE_TYPES.map((value) => ({
   value,

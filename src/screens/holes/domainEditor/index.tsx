@@ -12,12 +12,13 @@ import { TextField } from '@/components/form/TextField';
 import { MediaStrip } from '@/components/media/MediaStrip';
 import { CodePicker } from '@/components/records/CodePicker';
 import { IntervalFields } from '@/components/records/IntervalFields';
-import { blankDomain, domainRules, nextDomain } from '@/geology/intervals/domains/domainForm';
+import { domainAfter, domainRules, nextDomain } from '@/geology/intervals/domains/domainForm';
 import { percentLabel, weightedPercentages } from '@/geology/intervals/runs/recovery';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
 import { useChildren, useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
+import { ROCK_CODE_FIELDS } from '@/records/kinds/code';
 import { FRACTURE_CLASSES, STRENGTH_GRADES, STRENGTHS } from '@/records/kinds/domain';
 
 const STRENGTH_OPTIONS = STRENGTHS.map((value) => ({
@@ -58,13 +59,15 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
         <SaveAndNext
           form={form}
           editing={!!domainId}
-          onNext={() => form.saveAndNext(({ toM }) => blankDomain(holeId, toM))}
+          onNext={() => form.saveAndNext(domainAfter)}
           onDone={navigation.goBack}
         />
       }
     >
       <IntervalFields form={form} />
-      <CodePicker kind="domain" field="lithology" form={form} />
+      {ROCK_CODE_FIELDS.map((field) => (
+        <CodePicker key={field} kind="domain" field={field} form={form} />
+      ))}
       <PickerField
         label="Strength"
         options={STRENGTH_OPTIONS}
@@ -72,7 +75,6 @@ export function DomainEditorScreen({ route, navigation }: ScreenProps<'DomainEdi
         onChange={(strength) => form.set({ strength })}
         onClear={() => form.set({ strength: null })}
       />
-      <CodePicker kind="domain" field="weathering" form={form} />
       <TextField
         label="Joint condition"
         placeholder="Roughness, opening, infill"

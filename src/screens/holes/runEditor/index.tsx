@@ -10,6 +10,7 @@ import { NumberField } from '@/components/form/NumberField';
 import { SaveAndNext } from '@/components/form/SaveAndNext';
 import { MediaAction } from '@/components/media/MediaStrip/MediaAction';
 import { IntervalFields } from '@/components/records/IntervalFields';
+import { useStructureForm } from '@/components/records/StructureFields';
 import { nextInterval } from '@/geology/intervals/nextInterval';
 import { fracturesPerM, frequencyLabel } from '@/geology/intervals/runs/fractures';
 import { piecesNote } from '@/geology/intervals/runs/pieces';
@@ -23,7 +24,6 @@ import type { Run } from '@/records/register';
 import { LiveResults } from './components/LiveResults';
 import { MeasureFields } from './components/MeasureFields';
 import { RunStructures } from './components/RunStructures';
-import { useStructureEntry } from './useStructureEntry';
 
 export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>): ReactElement {
   const { holeId, runId, gap } = route.params;
@@ -35,7 +35,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   const recovered = useRef<TextInput>(null);
   const structureDepth = useRef<TextInput>(null);
 
-  const entry = useStructureEntry(holeId);
+  const entry = useStructureForm({ holeId, pointId: null }, { part: 'structure' });
   const form = useRecordForm({
     kind: 'run',
     recordId: runId,
@@ -63,7 +63,7 @@ export function RunEditorScreen({ route, navigation }: ScreenProps<'RunEditor'>)
   }
 
   async function saveStructure(): Promise<void> {
-    if (await entry.save()) structureDepth.current?.focus();
+    if (await entry.advance()) structureDepth.current?.focus();
   }
 
   return (

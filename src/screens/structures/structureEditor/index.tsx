@@ -18,12 +18,11 @@ import {
   PlaneResult,
   SurfaceFields,
   TypeField,
-  useStructureContext,
+  useStructureForm,
   VeinFields,
 } from '@/components/records/StructureFields';
 import type { CompassReading } from '@/geology/structures/compass';
-import { readingValues, structureAfter, structureRules } from '@/geology/structures/structureForm';
-import { useRecordForm } from '@/hooks/form/useRecordForm';
+import { readingValues } from '@/geology/structures/structureForm';
 import { useProject, useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
@@ -41,13 +40,7 @@ export function StructureEditorScreen({
   });
   const hole = useRecord('hole', parent.holeId);
   const point = useRecord('point', parent.pointId);
-  const context = useStructureContext(parent);
-  const form = useRecordForm({
-    kind: 'structure',
-    recordId: params.structureId,
-    blank: context.blank,
-    rules: () => structureRules(context),
-  });
+  const form = useStructureForm(parent, { recordId: params.structureId });
   const firstField = useRef<TextInput>(null);
 
   // The reading is removed from the route params once used, or it would overwrite a restored draft.
@@ -58,11 +51,8 @@ export function StructureEditorScreen({
   useEffect(() => params.reading && take(params.reading), [params.reading]);
 
   async function saveAndNext(): Promise<Structure | null> {
-    const { mode } = form.values;
-    const saved = await form.saveAndNext((last) => structureAfter(parent, last));
-    if (!saved) return null;
-    form.adopt({ mode });
-    firstField.current?.focus();
+    const saved = await form.advance();
+    if (saved) firstField.current?.focus();
     return saved;
   }
 

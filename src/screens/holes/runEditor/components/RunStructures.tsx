@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { AppText } from '@/components/controls/AppText';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { WordAction } from '@/components/controls/WordAction';
+import type { StructureSeries } from '@/components/records/StructureFields';
 import { StructureCard } from '@/components/records/StructureList/StructureCard';
 import { holdsDepth, type Interval } from '@/geology/intervals/intervals';
 import { inLogOrder } from '@/geology/structures/structureSummary';
@@ -12,7 +13,6 @@ import { editorOpener } from '@/navigation/recordEditors';
 import { useAppNavigation } from '@/navigation/routes';
 import { countText } from '@/util/wording';
 
-import type { StructureEntry } from '../useStructureEntry';
 import { StructureEntryFields } from './StructureEntryFields';
 
 /** A half-typed depth can span the whole hole, and these cards are not virtualised. */
@@ -21,7 +21,7 @@ const MOST_LISTED = 30;
 interface Props {
   holeId: string;
   run: Interval;
-  entry: StructureEntry;
+  entry: StructureSeries;
   depthRef: Ref<TextInput>;
 }
 

@@ -5,22 +5,21 @@ import { FieldRow } from '@/components/controls/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
 import { TextField } from '@/components/form/TextField';
 import { ExtendHole } from '@/components/records/ExtendHole';
-import { holdsDepth, type Interval, intervalLabel, intervalLengthM } from '@/geology/intervals/intervals';
-import { useSettings } from '@/hooks/useSettings';
-
-import type { StructureEntry } from '../useStructureEntry';
 import {
   AngleFields,
   ConfidenceField,
   ModeField,
   PlaneResult,
+  type StructureSeries,
   SurfaceFields,
   TypeField,
   VeinFields,
 } from '@/components/records/StructureFields';
+import { holdsDepth, type Interval, intervalLabel, intervalLengthM } from '@/geology/intervals/intervals';
+import { useSettings } from '@/hooks/useSettings';
 
 interface Props {
-  entry: StructureEntry;
+  entry: StructureSeries;
   run: Interval;
   /** The depth field. */
   ref: Ref<TextInput>;
