@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { IconAction } from '@/components/controls/IconAction';
+import { FieldFrame } from '@/components/form/FieldFrame';
 import { PickerField } from '@/components/form/PickerField';
 import { PickerSheet } from '@/components/form/PickerField/PickerSheet';
 import { codesFor, codeWithLabel, findCode } from '@/geology/codes/codeLists';
@@ -19,6 +20,8 @@ interface Props {
   kind: 'point' | 'domain' | 'structure';
   field: CodeField;
   form: { values: Coded; set(patch: Coded): void };
+  /** Only the chips and a button for the whole list, where the room above a keypad is short. */
+  compact?: boolean;
 }
 
 type Choices = Omit<
@@ -30,7 +33,7 @@ type Choices = Omit<
  * A field's codes, from the starter list and the project's own, to which it can add. The field picks the main
  * code. Where the field takes several, its plus button and the chips add a second and a third.
  */
-export function CodePicker({ kind, field, form }: Props): ReactElement {
+export function CodePicker({ kind, field, form, compact }: Props): ReactElement {
   const project = useProject();
   const { replacedCodeLists } = useProjectSettings();
   const custom = useRecords('code');
@@ -52,7 +55,7 @@ export function CodePicker({ kind, field, form }: Props): ReactElement {
   const most = mostCodesIn(field);
   const codes = codesOf(form.values, field).map((code) => findCode(field, code, custom)?.code ?? code);
   // Each of several codes has a chip, which takes it off again.
-  const chips = [...new Set([...quick, ...(codes.length > 1 ? codes : [])])];
+  const chips = [...new Set([...quick, ...(compact || codes.length > 1 ? codes : [])])];
 
   const set = (chosen: string[]): void => form.set(asCodeFields(field, [...new Set(chosen)]));
   const setMain = (code: string): void => set([code, ...codes.slice(1)]);
@@ -84,13 +87,50 @@ export function CodePicker({ kind, field, form }: Props): ReactElement {
   });
 
   const another = `another ${label.toLowerCase()}`;
+  const valueText = codes.map(named).join(' + ');
+  const codeChips = chips.map((code) => (
+    <Chip
+      key={code}
+      label={code}
+      accessibleName={named(code)}
+      selected={codes.includes(code)}
+      onPress={() => (codes.includes(code) ? set(codes.filter((held) => held !== code)) : add(code))}
+    />
+  ));
+  const sheet = (title: string): ReactElement => (
+    <PickerSheet
+      {...choices(add)}
+      visible={adding}
+      title={title}
+      value={null}
+      onPick={add}
+      onClose={() => setAdding(false)}
+    />
+  );
+
+  if (compact) {
+    return (
+      <FieldFrame label={valueText ? `${label}: ${valueText}` : label}>
+        <ChipRow>
+          {codeChips}
+          <IconAction
+            filled
+            icon="ellipsis-horizontal"
+            label={`All ${label.toLowerCase()} codes`}
+            onPress={() => setAdding(true)}
+          />
+        </ChipRow>
+        {sheet(label)}
+      </FieldFrame>
+    );
+  }
   return (
     <View style={styles.picker}>
       <PickerField
         {...choices(setMain)}
         label={label}
         value={codes[0] ?? null}
-        valueText={codes.map(named).join(' + ')}
+        valueText={valueText}
         onChange={setMain}
         onClear={() => set([])}
         action={
@@ -100,29 +140,8 @@ export function CodePicker({ kind, field, form }: Props): ReactElement {
           )
         }
       />
-      {chips.length > 0 && (
-        <ChipRow>
-          {chips.map((code) => (
-            <Chip
-              key={code}
-              label={code}
-              accessibleName={named(code)}
-              selected={codes.includes(code)}
-              onPress={() => (codes.includes(code) ? set(codes.filter((held) => held !== code)) : add(code))}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {most > 1 && (
-        <PickerSheet
-          {...choices(add)}
-          visible={adding}
-          title={`Add ${another}`}
-          value={null}
-          onPick={add}
-          onClose={() => setAdding(false)}
-        />
-      )}
+      {chips.length > 0 && <ChipRow>{codeChips}</ChipRow>}
+      {most > 1 && sheet(`Add ${another}`)}
     </View>
   );
 }

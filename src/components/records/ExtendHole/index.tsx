@@ -16,7 +16,7 @@ export function ExtendHole({ form: { extension } }: { form: ExtendingForm }): Re
   if (!extension) return null;
   const depth = lengthLabel(extension.toM, lengthUnit);
   return extension.accepted ? (
-    <Banner icon="arrow-down" message={`Saving makes ${extension.hole.name} ${depth} deep.`} />
+    <Banner icon="arrow-down" message={`Saving will extend the hole to ${depth}.`} />
   ) : (
     <ActionButton
       kind="secondary"

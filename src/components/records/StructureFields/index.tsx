@@ -61,11 +61,11 @@ export function VeinFields({ form: { values, field } }: Props): ReactElement | n
 }
 
 /** Roughness and infill, each one tap away on a chip, and the width. */
-export function SurfaceFields({ form }: Props): ReactElement {
+export function SurfaceFields({ form, compact }: Props & { compact?: boolean }): ReactElement {
   return (
     <>
-      <CodePicker kind="structure" field="roughness" form={form} />
-      <CodePicker kind="structure" field="infill" form={form} />
+      <CodePicker kind="structure" field="roughness" form={form} compact={compact} />
+      <CodePicker kind="structure" field="infill" form={form} compact={compact} />
       <NumberField label="Width" unit="mm" {...form.field('widthMm')} />
     </>
   );

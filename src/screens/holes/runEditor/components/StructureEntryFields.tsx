@@ -49,7 +49,7 @@ export function StructureEntryFields({ entry, run, ref }: Props): ReactElement {
       <ExtendHole form={entry} />
       <AngleFields form={entry} />
       <VeinFields form={entry} />
-      <SurfaceFields form={entry} />
+      <SurfaceFields compact form={entry} />
       <ConfidenceField form={entry} />
       <TextField label="Notes" {...entry.field('notes')} />
       <PlaneResult form={entry} />
