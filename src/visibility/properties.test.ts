@@ -200,9 +200,19 @@ test('as records arrive between actions, shown sets and counts agree with a naiv
         const project = await memoryProject({}, memoryLibrary({ now: () => new Date(`${today}T12:00`) }));
         const viewer = new Viewer(project);
         const records = new Map();
+        const goneWithParent = new Map();
         const forget = (id) => {
           records.delete(id);
-          for (const child of [...records.values()]) if (child.parent === id) forget(child.id);
+          for (const child of [...records.values()].filter(({ parent }) => parent === id)) {
+            goneWithParent.set(child.id, child);
+            forget(child.id);
+          }
+        };
+        // What was deleted with a record comes back with it.
+        const remember = (record) => {
+          records.set(record.id, record);
+          goneWithParent.delete(record.id);
+          for (const child of [...goneWithParent.values()]) if (child.parent === record.id) remember(child);
         };
         const firstSaved = new Map();
         const views = [viewer.history.present.view];
@@ -214,7 +224,7 @@ test('as records arrive between actions, shown sets and counts agree with a naiv
             await project.save(record.kind, record.id, fields);
             if (!firstSaved.has(record.id))
               firstSaved.set(record.id, { day: action.day, device: action.device });
-            records.set(record.id, { ...fields, ...record, ...firstSaved.get(record.id) });
+            remember({ ...fields, ...record, ...firstSaved.get(record.id) });
           } else if (action.type === 'remove') {
             const id = [...records.keys()][action.place];
             if (id) await project.remove(id).then(() => forget(id));
