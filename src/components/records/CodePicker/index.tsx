@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { IconAction } from '@/components/controls/IconAction';
@@ -111,15 +111,22 @@ export function CodePicker({ kind, field, form, compact }: Props): ReactElement 
   if (compact) {
     return (
       <FieldFrame label={valueText ? `${label}: ${valueText}` : label}>
-        <ChipRow>
-          {codeChips}
+        <View style={styles.line}>
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.picker}
+          >
+            {codeChips}
+          </ScrollView>
           <IconAction
             filled
             icon="ellipsis-horizontal"
             label={`All ${label.toLowerCase()} codes`}
             onPress={() => setAdding(true)}
           />
-        </ChipRow>
+        </View>
         {sheet(label)}
       </FieldFrame>
     );
@@ -146,4 +153,4 @@ export function CodePicker({ kind, field, form, compact }: Props): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ picker: { gap: 8 } });
+const styles = StyleSheet.create({ picker: { gap: 8 }, line: { flexDirection: 'row', gap: 4 } });
