@@ -12,6 +12,8 @@ const { buildWeb, DIST } = require('./support/webBuild');
 const DEFAULT_PORT = 4180;
 // Another port, so that unfinished code never opens the projects of `npm start`.
 const DEV_PORT = 4179;
+// Phones run Hermes, which has no JIT.
+const BENCH_FLAGS = ['--jitless', '--no-expose-wasm', '--expose-gc'];
 
 function openBrowser(url) {
   const opener = { darwin: 'open', win32: 'explorer' }[process.platform] ?? 'xdg-open';
@@ -126,8 +128,9 @@ const TASKS = {
   scenes: (args) => runTypeScript('scripts/scenes.ts', [inRoot('src/assets/scenes'), ...args]),
   'map-art': () => runTypeScript('scripts/mapArt.ts', [inRoot()]),
   'bench:browser': benchInBrowser,
-  // Phones run Hermes, which has no JIT.
-  bench: (args) => runTypeScript('bench/main.ts', args, ['--jitless', '--no-expose-wasm', '--expose-gc']),
+  'bench:capped': ([program, ...args]) =>
+    runTypeScript(program, args, [...BENCH_FLAGS, '--max-old-space-size=512']),
+  bench: (args) => runTypeScript('bench/main.ts', args, BENCH_FLAGS),
 };
 
 const [task, ...args] = process.argv.slice(2);

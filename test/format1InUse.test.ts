@@ -1,5 +1,6 @@
 // A device as format 1 left it in the middle of a day's work. e2e/format1.spec.ts saves each of its drafts.
 import { tileDownloader } from '@/mapping/imagery/downloader';
+import { unpackVertices } from '@/records/packedVertices';
 import { RECORD_SCHEMAS } from '@/records/register';
 import { keepProjectSlices } from '@/state/projectSlices';
 import { settingsSchema } from '@/state/settings';
@@ -10,7 +11,7 @@ import { countUnexported } from '@/storage/project/exportLog';
 import { ProjectLibrary } from '@/storage/project/projectLibrary';
 import { GROUPS } from '@/visibility/groups';
 import { merged } from '@test/support/archives';
-import { memoryLibrary } from '@test/support/projects';
+import { memoryLibrary, reopened } from '@test/support/projects';
 import { fixtureFiles } from '@test/support/storedFixtures';
 
 const stored = (path) => JSON.parse(fixtureFiles('format-1-in-use').contents.get(path).toString());
@@ -73,6 +74,30 @@ test('its interrupted track ends as the same walk that was finished', async () =
   const { vertices, lengthM, endedAt } = project.get('track', 'track-1');
   expect(project.get('track', 'track-2')).toMatchObject({ vertices, endedAt });
   expect(project.get('track', 'track-2').lengthM).toBeCloseTo(lengthM, 2);
+});
+
+test('its finished track keeps each vertex to a millimetre', async () => {
+  const path = `projects/${lastProjectId}/snapshot-000003.jsonl`;
+  const before = stored(path).versions.find(({ id }) => id === 'track-1');
+  const track = (await device().open(lastProjectId)).get('track', 'track-1');
+  expect({ ...track, vertices: unpackVertices(track.vertices) }).toEqual({
+    ...before,
+    vertices: before.vertices.map(({ lat, lon, accuracyM, elevM, timeMs }) => ({
+      lat: expect.closeTo(lat, 8),
+      lon: expect.closeTo(lon, 8),
+      accuracyM: expect.closeTo(accuracyM, 3),
+      elevM: elevM && expect.closeTo(elevM, 3),
+      timeMs,
+    })),
+  });
+});
+
+test('opening it writes two checked generations, which hold the same', async () => {
+  const project = await device().open(lastProjectId);
+  await project.settled();
+  for (const name of ['snapshot-000004', 'snapshot-000005'])
+    expect(await project.files.readText(`${project.folder}/${name}.jsonl`)).toMatch(/^\n\{"check"/);
+  expect((await reopened(project)).allHeads()).toEqual(project.allHeads());
 });
 
 test('its settings and imagery regions are kept', async () => {

@@ -26,6 +26,8 @@ export async function inDemoProjects<Scene>(
         locale: 'en-GB',
         deviceScaleFactor,
       });
+      // The manual shows the app as on a phone, where projects are never at risk.
+      await page.addInitScript('navigator.storage.persisted = async () => true');
       await openDemoProject(page);
       await take(page, name, scene);
       await page.close();

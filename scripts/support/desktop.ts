@@ -14,19 +14,20 @@ export function desktopFiles(root: string): FileStore {
     fs.mkdirSync(path.dirname(at(relative)), { recursive: true });
     return at(relative);
   };
+  function readRange(file: string, start = 0, length?: number): Uint8Array {
+    const descriptor = fs.openSync(at(file), 'r');
+    try {
+      const bytes = new Uint8Array(length ?? fs.fstatSync(descriptor).size - start);
+      return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, bytes.length, start));
+    } finally {
+      fs.closeSync(descriptor);
+    }
+  }
   return {
     list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
     sizeOf: async (file) => fs.statSync(at(file), { throwIfNoEntry: false })?.size ?? null,
-    readText: async (file) => fs.readFileSync(at(file), 'utf8'),
-    async readBytes(file, start = 0, length) {
-      const descriptor = fs.openSync(at(file), 'r');
-      try {
-        const bytes = new Uint8Array(length ?? fs.fstatSync(descriptor).size - start);
-        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, bytes.length, start));
-      } finally {
-        fs.closeSync(descriptor);
-      }
-    },
+    readText: async (file, start, length) => new TextDecoder().decode(readRange(file, start, length)),
+    readBytes: async (file, start, length) => readRange(file, start, length),
     async openWriter(file, mode) {
       const descriptor = fs.openSync(withFolder(file), mode === 'append' ? 'a' : 'w');
       return {

@@ -52,6 +52,8 @@ function buildWeb() {
 
   runTool('expo', ['export', '--platform', 'web', '--output-dir', DIST]);
   for (const { source, served } of MAP_FILES) fs.cpSync(source, path.join(DIST, served));
+  // The web manifest's icon.
+  fs.cpSync(inRoot('src/assets/images/icon.png'), path.join(DIST, 'icon.png'));
   // The worker is written last, so it also marks the build as complete.
   const filesLine = `const FILES = ${JSON.stringify(filesUnder(DIST))};\n`;
   fs.writeFileSync(WORKER, buildLine + filesLine + fs.readFileSync(inRoot(WORKER_SOURCE), 'utf8'));

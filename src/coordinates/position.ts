@@ -6,6 +6,11 @@ export interface LatLon {
   lon: number;
 }
 
+/** The copy of a longitude that is nearest another, which may lie past 180. */
+export function lonNear(lon: number, other: number): number {
+  return lon + 360 * Math.round((other - lon) / 360);
+}
+
 export const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),

@@ -78,11 +78,6 @@ export function sameCentreAndZoom(a: Camera, b: Camera): boolean {
   return Math.hypot(x, y) < 0.05 && Math.abs(a.zoom - b.zoom) < 1e-4;
 }
 
-/** The copy of a longitude that is nearest another, which may lie past 180. */
-export function lonNear(lon: number, other: number): number {
-  return lon + 360 * Math.round((other - lon) / 360);
-}
-
 /** The short way round, clockwise positive. */
 export function turnBetweenDeg(fromDeg: number, toDeg: number): number {
   return toDeg - fromDeg - 360 * Math.round((toDeg - fromDeg) / 360);

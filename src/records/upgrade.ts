@@ -1,5 +1,6 @@
 // Brings a stored version of an earlier format up to today's. It keeps its version id: this is no edit,
 // and every device upgrades it alike.
+import { appendVertices, NO_VERTICES } from './packedVertices';
 import type { AnyRecord, Fields, Kind } from './register';
 
 const NO_EXTRA_CODES = { extraLithology: [], extraMineralization: [], extraAlteration: [] };
@@ -23,5 +24,8 @@ const ADDED_IN_FORMAT_2: { [K in Kind]?: Partial<Fields<K>> } = {
 
 export function upgraded(version: AnyRecord, format: number): AnyRecord {
   if (format >= 2 || version.purged) return version;
+  // An archive's versions are checked only after this.
+  if (version.kind === 'track' && Array.isArray(version.vertices) && version.vertices.every(Boolean))
+    return { ...version, vertices: appendVertices(NO_VERTICES, version.vertices) };
   return { ...ADDED_IN_FORMAT_2[version.kind], ...version } as AnyRecord;
 }

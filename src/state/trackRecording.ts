@@ -61,7 +61,7 @@ export async function stopTrack(): Promise<void> {
   try {
     const track = await trackRecorder.stop();
     if (track)
-      notify.saved(`Stopped and saved the track: ${counted(track.vertices.length, 'vertex', 'vertices')}`);
+      notify.saved(`Stopped and saved the track: ${counted(track.vertices.count, 'vertex', 'vertices')}`);
   } catch (cause) {
     notify.failed(
       `The track is kept, and will appear when the project is next opened. ${failureText(cause)}`,

@@ -4,6 +4,7 @@ import { randomId } from '@/device/files/randomId';
 import type { OpenProject } from '@/storage/project/openProject';
 import { ProjectLibrary } from '@/storage/project/projectLibrary';
 import { Listeners } from '@/util/listeners';
+import type { OnProgress } from '@/util/progress';
 import { TaskQueue } from '@/util/taskQueue';
 
 import { notify } from './notify';
@@ -45,11 +46,11 @@ export class Workspace {
   readonly subscribe = this.listeners.subscribe;
 
   /** Opens a project, or with null goes back to the projects list. */
-  switchTo(projectId: string | null): Promise<void> {
+  switchTo(projectId: string | null, onProgress?: OnProgress): Promise<void> {
     return this.switching.run(async () => {
       const previous = this.project;
       if (projectId === (previous?.id ?? null)) return;
-      const next = projectId === null ? null : await this.library.open(projectId);
+      const next = projectId === null ? null : await this.library.open(projectId, onProgress);
       // An Undo left on the screen would act on the project that was closed.
       notify.withdrawAction();
       await stopTrack();

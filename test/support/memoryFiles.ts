@@ -50,8 +50,8 @@ export class MemoryFiles implements FileStore {
   }
 
   // Strict about UTF-8, as iOS is.
-  async readText(path: string) {
-    return new TextDecoder('utf-8', { fatal: true }).decode(this.read(path));
+  async readText(path: string, start = 0, length = Infinity) {
+    return new TextDecoder('utf-8', { fatal: true }).decode(this.read(path).subarray(start, start + length));
   }
 
   async readBytes(path: string, start = 0, length = Infinity) {

@@ -20,6 +20,8 @@ jest.mock('expo-file-system/legacy', () => {
   const { File } = require('expo-file-system');
   return {
     copyAsync: jest.fn(async ({ from, to }) => new File(to).write(await new File(from).bytes())),
+    readAsStringAsync: async (uri, { position, length }) =>
+      new TextDecoder().decode((await new File(uri).bytes()).subarray(position, position + length)),
     getFreeDiskStorageAsync: jest.fn(async () => 400e6),
   };
 });

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { getFreeDiskStorageAsync, readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { FileStore, FileWriter, WriteMode } from '@/storage/files/fileStore';
@@ -42,7 +42,9 @@ export const deviceFiles: FileStore = {
     return file.exists ? file.size : null;
   },
 
-  readText: async (path) => fileAt(path).text(),
+  // Only the legacy module decodes a part of a file.
+  readText: (path, position = 0, length) =>
+    readAsStringAsync(fileAt(path).uri, { position, length: length ?? fileAt(path).size - position }),
 
   async readBytes(path, start = 0, length) {
     const file = fileAt(path);

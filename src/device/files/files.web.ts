@@ -26,6 +26,10 @@ async function fileAt(path: string): Promise<File> {
   return (await handleAt(path)).getFile();
 }
 
+async function partOf(path: string, start = 0, length?: number): Promise<Blob> {
+  return (await fileAt(path)).slice(start, length === undefined ? undefined : start + length);
+}
+
 function nullIfMissing(cause: DOMException): null {
   if (cause.name === 'NotFoundError') return null;
   throw cause;
@@ -41,12 +45,9 @@ export const deviceFiles: FileStore = {
 
   sizeOf: (path) => fileAt(path).then((file) => file.size, nullIfMissing),
 
-  readText: async (path) => (await fileAt(path)).text(),
+  readText: async (...range) => (await partOf(...range)).text(),
 
-  async readBytes(path, start = 0, length) {
-    const part = (await fileAt(path)).slice(start, length === undefined ? undefined : start + length);
-    return new Uint8Array(await part.arrayBuffer());
-  },
+  readBytes: async (...range) => new Uint8Array(await (await partOf(...range)).arrayBuffer()),
 
   async openWriter(path, mode) {
     const handle = await handleAt(path, true);
@@ -78,7 +79,6 @@ const SECOND_TAB_NOTICE_MS = 500;
 
 /** Resolves when this tab is the only one that writes, and calls `onWait` if another is in the way. */
 export function claimFiles(onWait: () => void): Promise<void> {
-  void navigator.storage.persist();
   const notice = setTimeout(onWait, SECOND_TAB_NOTICE_MS);
   return new Promise((claimed) => {
     void navigator.locks.request('project-files', () => {

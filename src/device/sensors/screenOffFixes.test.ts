@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { BLANK_PROJECT } from '@/records/kinds/project';
+import { unpackVertices } from '@/records/packedVertices';
 import { ask } from '@/state/questions';
 import { location, receiver, resetLocation } from '@test/support/phone/location';
 
@@ -24,9 +25,10 @@ const reading = (second, accuracy) => ({
   timestamp: START_MS + 3.6e6 + second * 1000,
 });
 const vertices = () =>
-  trackRecorder
-    .current()
-    .track.vertices.map(({ timeMs, accuracyM }) => [(timeMs - START_MS) / 1000, accuracyM]);
+  unpackVertices(trackRecorder.current().track.vertices).map(({ timeMs, accuracyM }) => [
+    (timeMs - START_MS) / 1000,
+    accuracyM,
+  ]);
 let workspace;
 
 beforeEach(async () => {
@@ -100,7 +102,7 @@ test('leaving the project asks first, and then saves the track and stops both fe
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith(taskName);
   await workspace.switchTo(id);
   expect(workspace.project.all('track')).toMatchObject([
-    { endedAt: expect.any(String), vertices: [{ accuracyM: 3 }] },
+    { endedAt: expect.any(String), vertices: { count: 1, last: { accuracyM: 3 } } },
   ]);
   expect(ask).toHaveBeenCalledTimes(2);
 });

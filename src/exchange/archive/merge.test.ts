@@ -149,6 +149,10 @@ test('purging waits for a full archive, clears the disk, and takes nothing from 
   await purgeDeleted(a);
   await send(a, b);
   await send(b, a);
+  // The generation from before the purge goes once the newer ones have lasted.
+  jest.spyOn(a.author, 'now').mockReturnValue(new Date(Date.now() + 600_000));
+  a.startUpkeep();
+  await a.settled();
   expect([...(a.files as any).contents.values()].join()).not.toContain('secret');
   expect([await a.files.sizeOf(photo), await b.files.sizeOf(photo), b.all('point')]).toEqual([null, 6, []]);
   await b.restore('p');

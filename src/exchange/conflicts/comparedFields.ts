@@ -7,6 +7,7 @@ import { FRACTURE_CLASSES } from '@/records/kinds/domain';
 import { BUILT_IN_STYLES } from '@/records/kinds/markerStyle';
 import { SAMPLE_TYPE_LABELS } from '@/records/kinds/sample';
 import { STRUCTURE_TYPE_LABELS } from '@/records/kinds/structure';
+import type { PackedVertices } from '@/records/kinds/track';
 import type { AnyRecord } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
 import { lengthLabel, type LengthUnit } from '@/util/units';
@@ -72,6 +73,7 @@ function labelOf(key: string): string {
 function textOf(project: OpenProject, key: string, value: unknown, unit: LengthUnit): string {
   if (value === null || value === undefined || value === '' || UNSHOWN.includes(key)) return BLANK;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (key === 'vertices') return `${(value as PackedVertices).count} in all`;
   if (Array.isArray(value))
     return value.some((item) => typeof item === 'object')
       ? `${value.length} in all`

@@ -8,6 +8,7 @@ import { PNG } from 'pngjs';
 
 import { DEMO_PROJECT, demoRecords } from '@/demo/demoProject';
 import { blankDomain } from '@/geology/intervals/domains/domainForm';
+import { appendVertices, NO_VERTICES } from '@/records/packedVertices';
 import { fieldsOf } from '@/records/register';
 import { holeFields, runFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
@@ -25,7 +26,12 @@ const TRACK = {
   startedAt: '2026-01-01T00:00:00Z',
   endedAt: null,
   lengthM: 22,
-  vertices: [vertex(0, -30.75), vertex(5, -30.7501), vertex(70, -30.76), vertex(75, -30.7601)],
+  vertices: appendVertices(NO_VERTICES, [
+    vertex(0, -30.75),
+    vertex(5, -30.7501),
+    vertex(70, -30.76),
+    vertex(75, -30.7601),
+  ]),
 };
 
 const folder = mkdtempSync(path.join(tmpdir(), 'hand-over-'));

@@ -8,6 +8,7 @@ import { stretchesOf } from '@/geology/tracks/trackRules';
 import type { Part } from '@/records/kinds/layer';
 import { type MarkerStyle, markerStylesOf, styleOrDefault } from '@/records/kinds/markerStyle';
 import { type TrackFields } from '@/records/kinds/track';
+import { unpackVertices } from '@/records/packedVertices';
 import type { Hole, Point } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
 import { inNameOrder } from '@/util/names';
@@ -45,7 +46,8 @@ function siteMark(project: OpenProject, site: Point | Hole, style: MarkerStyle):
   return placemark(site.name, style.color, [{ type: 'Point', coordinates: vertexOf(site) }], attributes);
 }
 
-function trackMark({ name, startedAt, endedAt, lengthM, vertices }: TrackFields): Placemark {
+function trackMark({ name, startedAt, endedAt, lengthM, vertices: packed }: TrackFields): Placemark {
+  const vertices = unpackVertices(packed);
   const parts = stretchesOf(vertices).map((stretch): Part =>
     stretch.length > 1
       ? { type: 'LineString', coordinates: stretch.map(vertexOf) }
@@ -87,7 +89,7 @@ export async function projectKmz(
     await tick(index, sites.length);
   }
   for (const track of tracks) {
-    if (track.vertices.length > 0) marks.track.push(trackMark(track));
+    if (track.vertices.count > 0) marks.track.push(trackMark(track));
     await tick(1, 1);
   }
   const folders = [

@@ -3,7 +3,9 @@
 import type { Fix } from '@/coordinates/fix';
 import { courseBetween } from '@/coordinates/geodesic';
 import type { TrackFields } from '@/records/kinds/track';
+import { appendVertices, NO_VERTICES } from '@/records/packedVertices';
 import { wholeMm } from '@/util/units';
+import { momentLabel } from '@/util/wording';
 
 const STEP_MS = 5000;
 const STEP_M = 5;
@@ -14,7 +16,7 @@ export function breaksBetween(last: Fix, next: Fix): boolean {
   return Math.abs(next.timeMs - last.timeMs) > SILENCE_MS;
 }
 
-export function takesFix(last: Fix | undefined, fix: Fix, thresholdM: number): boolean {
+export function takesFix(last: Fix | null, fix: Fix, thresholdM: number): boolean {
   if (wholeMm(fix.accuracyM) > wholeMm(thresholdM)) return false;
   if (!last || breaksBetween(last, fix)) return true;
   if (fix.timeMs <= last.timeMs) return false;
@@ -23,14 +25,19 @@ export function takesFix(last: Fix | undefined, fix: Fix, thresholdM: number): b
   );
 }
 
+export function blankTrack(start: Date): TrackFields {
+  const startedAt = start.toISOString();
+  return { name: momentLabel(startedAt), startedAt, endedAt: null, lengthM: 0, vertices: NO_VERTICES };
+}
+
 export function withVertices(track: TrackFields, added: readonly Fix[]): TrackFields {
   let { lengthM } = track;
-  let last = track.vertices.at(-1);
+  let { last } = track.vertices;
   for (const vertex of added) {
     if (last && !breaksBetween(last, vertex)) lengthM += courseBetween(last, vertex).distanceM;
     last = vertex;
   }
-  return { ...track, lengthM, vertices: track.vertices.concat(added) };
+  return { ...track, lengthM, vertices: appendVertices(track.vertices, added) };
 }
 
 /** The unbroken stretches, in order. One may be a single vertex. */

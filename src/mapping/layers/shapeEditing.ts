@@ -2,12 +2,12 @@
 import type { Feature } from 'geojson';
 
 import { mapColors } from '@/assets/theme';
-import type { LatLon } from '@/coordinates/position';
+import { type LatLon, lonNear } from '@/coordinates/position';
 import type { Part, ShapeFields, Vertex } from '@/records/kinds/layer';
 import { distanceToSegment } from '@/util/arithmetic';
 
 import { type MapDescription, type MapLayer, pointFeature, shapeSource, stacked } from '../description';
-import { lonNear, toPlace, toScreen, type Viewport, worldWidth, type XY } from '../viewport';
+import { toPlace, toScreen, type Viewport, worldWidth, type XY } from '../viewport';
 import { shapesMap } from './layerDrawing';
 import type { ShapeDraft } from './shapeDraft';
 import { cornersAround, LEAST_VERTICES, partFrom, pathsOf, placeOf } from './shapes';

@@ -2,10 +2,10 @@ import type { Feature } from 'geojson';
 
 import { mapColors } from '@/assets/theme';
 import type { Fix } from '@/coordinates/fix';
+import { lonNear } from '@/coordinates/position';
 import { stretchesOf } from '@/geology/tracks/trackRules';
 
 import { type LonLat, type MapDescription, pointFeature, shapeSource } from '../description';
-import { lonNear } from '../viewport';
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
 

@@ -1,5 +1,6 @@
 import { placeAlong } from '@/coordinates/geodesic';
 import { stretchesOf } from '@/geology/tracks/trackRules';
+import { unpackVertices } from '@/records/packedVertices';
 import { recoverTracks } from '@/storage/journal/trackLog';
 import { memoryProject, reopened } from '@test/support/projects';
 
@@ -29,7 +30,7 @@ test.each([
   await recorder.stop();
   const [track, ...others] = (await reopened(project)).all('track');
   expect(others).toEqual([]);
-  expect(track.vertices).toHaveLength(count);
+  expect(track.vertices.count).toBe(count);
   expect(track.lengthM).toBeCloseTo(lengthM, 3);
   expect(await project.files.list(`${project.folder}/recording`)).toEqual([]);
 });
@@ -42,10 +43,9 @@ test('takes 10.0 m, refuses 10.1 m, and breaks only after more than 60 s', async
     fixAt(121, 500),
   ]);
   const track = await recorder.stop();
-  expect(stretchesOf(track.vertices).map((line) => line.map(({ accuracyM }) => accuracyM))).toEqual([
-    [10, 4],
-    [4],
-  ]);
+  expect(
+    stretchesOf(unpackVertices(track.vertices)).map((line) => line.map(({ accuracyM }) => accuracyM)),
+  ).toEqual([[10, 4], [4]]);
   expect(track.lengthM).toBeCloseTo(40, 3);
 });
 
@@ -55,7 +55,7 @@ test('a vertex makes no new version, and a checkpoint puts all of them in the re
   for (const fix of walk(3)) await recorder.offer(fix, 10);
   expect(project.revision).toBe(revision);
   await recorder.checkpoint();
-  expect(project.all('track')[0].vertices).toHaveLength(31);
+  expect(project.all('track')[0].vertices.count).toBe(31);
   expect(recorder.current()).not.toBeNull();
 });
 
@@ -72,7 +72,7 @@ test('a kill in the middle of a line keeps every vertex before it, once', async 
   const again = await reopened(project);
   expect(await recoverTracks(again)).toHaveLength(1);
   expect(await recoverTracks(again)).toEqual([]);
-  expect(again.all('track')[0].vertices).toHaveLength(32);
+  expect(again.all('track')[0].vertices.count).toBe(32);
   expect(again.all('track')[0].endedAt).toBe(new Date(1.8e12 + 65_000).toISOString());
 });
 

@@ -1,12 +1,11 @@
 import type { Fix } from '@/coordinates/fix';
-import { takesFix, withVertices } from '@/geology/tracks/trackRules';
+import { blankTrack, takesFix, withVertices } from '@/geology/tracks/trackRules';
 import { type TrackFields } from '@/records/kinds/track';
 import { failureText } from '@/storage/files/failure';
 import { beginTrack, logVertex, saveTrack } from '@/storage/journal/trackLog';
 import type { OpenProject } from '@/storage/project/openProject';
 import { Listeners } from '@/util/listeners';
 import { TaskQueue } from '@/util/taskQueue';
-import { momentLabel } from '@/util/wording';
 
 export interface Recording {
   project: OpenProject;
@@ -32,8 +31,7 @@ export class TrackRecorder {
     return this.queued(async (recording) => {
       if (recording) return false;
       const id = project.newId();
-      const startedAt = project.author.now().toISOString();
-      const track = { name: momentLabel(startedAt), startedAt, endedAt: null, lengthM: 0, vertices: [] };
+      const track = blankTrack(project.author.now());
       await beginTrack(project, id, track);
       this.show({ project, id, track, failure: null });
       return true;
@@ -42,7 +40,7 @@ export class TrackRecorder {
 
   offer(fix: Fix, thresholdM: number): Promise<void> {
     return this.queued(async (recording) => {
-      if (!recording || !takesFix(recording.track.vertices.at(-1), fix, thresholdM)) return;
+      if (!recording || !takesFix(recording.track.vertices.last, fix, thresholdM)) return;
       try {
         await logVertex(recording.project, recording.id, fix);
         this.show({ ...recording, track: withVertices(recording.track, [fix]), failure: null });

@@ -13,7 +13,8 @@ export interface FileStore {
   list(folder: string): Promise<string[]>;
   /** Null if the file does not exist. */
   sizeOf(path: string): Promise<number | null>;
-  readText(path: string): Promise<string>;
+  /** Decoded by the platform: on a phone, TextDecoder is slow JavaScript. */
+  readText(path: string, start?: number, length?: number): Promise<string>;
   readBytes(path: string, start?: number, length?: number): Promise<Uint8Array>;
   /** Creates the file and its folders where they are missing. */
   openWriter(path: string, mode: WriteMode): Promise<FileWriter>;

@@ -31,7 +31,23 @@ export function asciiJson(value: unknown): string {
 /** Small enough for a phone to encode and write without holding up the screen. */
 const LIST_LETTERS = 500_000;
 
-/** The values as JSON arrays in ASCII. Each ends with the value that fills it. */
+/** The values from `start` up to `end` as a JSON array in ASCII. It ends with the value that fills it. */
+export function asciiJsonList(
+  values: readonly unknown[],
+  start: number,
+  separator: ',' | ',\n',
+): { json: string; end: number } {
+  const texts: string[] = [];
+  let end = start;
+  for (let letters = 0; letters < LIST_LETTERS && end < values.length; end++) {
+    const text = JSON.stringify(values[end]);
+    texts.push(text);
+    letters += text.length;
+  }
+  return { json: inAscii(`[${texts.join(separator)}]`), end };
+}
+
+/** All the values, in as many such arrays as they need. */
 export async function asciiJsonLists(
   values: readonly unknown[],
   separator: ',' | ',\n',
@@ -40,13 +56,9 @@ export async function asciiJsonLists(
   const tick = progressTicker(onProgress);
   const lists: string[] = [];
   for (let next = 0; next < values.length;) {
-    const texts: string[] = [];
-    for (let letters = 0; letters < LIST_LETTERS && next < values.length; next++) {
-      const text = JSON.stringify(values[next]);
-      texts.push(text);
-      letters += text.length;
-    }
-    lists.push(inAscii(`[${texts.join(separator)}]`));
+    const { json, end } = asciiJsonList(values, next, separator);
+    lists.push(json);
+    next = end;
     await tick(next, values.length);
   }
   return lists;

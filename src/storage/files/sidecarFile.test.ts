@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { withFlippedBit } from '@test/support/damage';
 import { MemoryFiles } from '@test/support/memoryFiles';
 
 import { SidecarFile } from './sidecarFile';
@@ -30,6 +31,19 @@ test('a burst of values is one write, of the last', async () => {
   await Promise.all(['2', '2.', '2.7'].map((text) => note.write(text)));
   expect(files.writesOpened).toBe(1);
   expect(await noteIn(files).read()).toBe('2.7');
+});
+
+test('a flipped bit gives the value as it was written, or the one before it', async () => {
+  const base = new MemoryFiles();
+  const note = noteIn(base);
+  await note.write('first');
+  await note.write('second');
+  const newest = base.contents.get('p/note.a.json');
+  for (let bit = 0; bit < newest.length * 8; bit++) {
+    const files = base.copy();
+    files.contents.set('p/note.a.json', withFlippedBit(newest, bit));
+    expect(['first', 'second']).toContain(await noteIn(files).read());
+  }
 });
 
 test('a value of the wrong shape reads as nothing', async () => {

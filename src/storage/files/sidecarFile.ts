@@ -1,17 +1,17 @@
 import type { z } from 'zod';
 
+import { checkedLine, readLines } from './checkedLines';
 import { type FileStore, writeFile } from './fileStore';
-import { asciiJson, FORMAT_VERSION, knownFormatSchema, parseJsonOrNull } from './format';
+import { asciiJson } from './format';
 
 interface Slot {
-  format: number;
   serial: number;
   value: unknown;
 }
 
 /**
  * A small document beside a project's records, such as drafts or what is hidden. It is written to two
- * files by turns, so a cut write leaves the one before it.
+ * files by turns, so a cut write or damage leaves the one before it.
  */
 export class SidecarFile<T> {
   private serial = 0;
@@ -29,8 +29,7 @@ export class SidecarFile<T> {
     const slots = (await Promise.all([this.readSlot(0), this.readSlot(1)])).flatMap((slot) => slot ?? []);
     const [newest] = slots.sort((a, b) => b.serial - a.serial);
     this.serial = newest?.serial ?? 0;
-    const known = knownFormatSchema.safeParse(newest?.format).success;
-    return known ? (this.schema.safeParse(newest.value).data ?? null) : null;
+    return newest ? (this.schema.safeParse(newest.value).data ?? null) : null;
   }
 
   /** Values that arrive during a write are merged into one more write, of the last. */
@@ -43,8 +42,8 @@ export class SidecarFile<T> {
       value,
       written: this.writes.then(async () => {
         this.waiting = null;
-        const slot: Slot = { format: FORMAT_VERSION, serial: this.serial + 1, value: turn.value };
-        await writeFile(this.files, this.pathOf(slot.serial), asciiJson(slot));
+        const slot: Slot = { serial: this.serial + 1, value: turn.value };
+        await writeFile(this.files, this.pathOf(slot.serial), await checkedLine(this.files, asciiJson(slot)));
         this.serial = slot.serial;
       }),
     };
@@ -66,8 +65,7 @@ export class SidecarFile<T> {
   }
 
   private async readSlot(serial: number): Promise<Slot | null> {
-    const text = await this.files.readText(this.pathOf(serial)).catch(() => '');
-    const slot = parseJsonOrNull(text) as Slot | null;
-    return Number.isInteger(slot?.serial) ? slot : null;
+    const lines = await readLines<Slot>(this.files, this.pathOf(serial)).catch(() => []);
+    return lines.find((slot) => Number.isInteger(slot?.serial)) ?? null;
   }
 }

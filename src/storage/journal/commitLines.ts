@@ -1,78 +1,94 @@
-// Journals and snapshots are JSON lines. A commit is one or more lines, and counts only when all of
-// them are there. Each line starts with its line break, so a cut write never spoils the next one.
-import type { AnyRecord } from '@/records/register';
+// A commit is one or more checked lines, and counts only when all of them are there. Its last line says
+// how many there are.
+import { type AnyRecord, KINDS } from '@/records/register';
 import { upgraded } from '@/records/upgrade';
 
 import { addTo } from '@/util/groupBy';
-import { type OnProgress, progressTicker, stage } from '@/util/progress';
-import { asciiJsonLists, FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '../files/format';
+import { type OnProgress, progressTicker } from '@/util/progress';
+import { checkedLine, readLines, type StoredLine } from '../files/checkedLines';
+import type { FileStore } from '../files/fileStore';
+import { asciiJsonList, FORMAT_VERSION } from '../files/format';
 
-interface Line {
+type Line = StoredLine<{
   format: number;
   commit: number;
+  /** Not in format 1. */
+  timeMs?: number;
   versions: AnyRecord[];
   part: number;
-  parts: number;
+  parts?: number;
+}>;
+
+export interface Commit {
+  number: number;
+  timeMs: number;
+  versions: readonly AnyRecord[];
 }
 
-const LINE_START = '{"format":';
-const LINE_END = /"parts":\d+\}$/;
-
 export async function writeCommit(
+  files: FileStore,
   write: (text: string) => Promise<void>,
-  commit: number,
-  versions: readonly AnyRecord[],
+  { number, timeMs, versions }: Commit,
   onProgress?: OnProgress,
 ): Promise<void> {
-  // All are made first, since the first line must say how many there are.
-  const lists = await asciiJsonLists(versions, ',', stage(onProgress, 0, 0.6));
-  const tick = progressTicker(stage(onProgress, 0.6, 1));
-  for (const [done, list] of lists.entries()) {
-    await tick(done, lists.length);
+  const tick = progressTicker(onProgress);
+  for (let done = 0, part = 1; done < versions.length; part++) {
+    await tick(done, versions.length);
+    const { json, end } = asciiJsonList(versions, done, ',');
+    const parts = end === versions.length ? `,"parts":${part}` : '';
     await write(
-      `\n${LINE_START}${FORMAT_VERSION},"commit":${commit},"versions":${list},"part":${done + 1},"parts":${lists.length}}`,
+      await checkedLine(
+        files,
+        `{"commit":${number},"timeMs":${timeMs},"versions":${json},"part":${part}${parts}}`,
+      ),
     );
+    done = end;
   }
 }
 
-interface Commits {
-  /** The versions of each finished commit, line by line, in order. */
+export interface Commits {
+  /** The versions of each finished commit, line by line. After damage, those of every readable line. */
   batches: AnyRecord[][];
   lastCommit: number;
   /** Something is wrong that an interrupted write cannot explain. */
   damaged: boolean;
-  /** Readable lines of commits that are not whole. */
-  leftovers: AnyRecord[][];
+  /** Has lines without a check. */
+  unchecked: boolean;
+  /** When each line was written, with null for each that is damaged or does not say. */
+  timesMs: (number | null)[];
 }
 
-function versionsOf({ versions, format }: Line): AnyRecord[] {
-  return format === FORMAT_VERSION ? versions : versions.map((version) => upgraded(version, format));
-}
-
-function isCutShort(text: string): boolean {
-  return LINE_START.startsWith(text) || (text.startsWith(LINE_START) && !LINE_END.test(text));
-}
-
-export function readCommits(fileText: string): Commits {
+export async function readCommits(files: FileStore, path: string, onProgress?: OnProgress): Promise<Commits> {
+  const lines = (await readLines<Line>(files, path, onProgress)).map((line) =>
+    line && isSound(line) ? line : null,
+  );
   // A commit that was reported as failed has its number used again, and gives way to the later one.
   const commits = new Map<number, Line[]>();
-  // The app writes only ASCII, so this is a byte that could not be read.
-  let damaged = fileText.includes('\ufffd');
-  for (const text of fileText.split('\n')) {
-    const line = parseJsonOrNull(text) as Line | null;
-    if (line && line.format > FORMAT_VERSION) throw new NewerFormatError(line.format);
-    if (!line || !Array.isArray(line.versions)) damaged ||= !isCutShort(text);
-    else if (line.part === 1) commits.set(line.commit, [line]);
-    else addTo(commits, line.commit, line);
+  for (const line of lines) {
+    if (line?.part === 1) commits.set(line.commit, [line]);
+    else if (line) addTo(commits, line.commit, line);
   }
+  const finished = [...commits.values()].filter((parts) => parts.length === parts[parts.length - 1].parts);
+  const damaged = lines.includes(null) || finished.some(([{ commit }], place) => commit !== place + 1);
 
-  const read: Commits = { batches: [], lastCommit: 0, damaged, leftovers: [] };
-  for (const [commit, lines] of commits) {
-    const whole = lines.length === lines[0].parts;
-    (whole ? read.batches : read.leftovers).push(...lines.map(versionsOf));
-    if (!whole) continue;
-    if (commit !== read.lastCommit + 1) read.damaged = true;
-    read.lastCommit = commit;
+  const tick = progressTicker();
+  const batches: AnyRecord[][] = [];
+  for (const { versions, format } of (damaged ? [...commits.values()] : finished).flat()) {
+    batches.push(format === FORMAT_VERSION ? versions : versions.map((version) => upgraded(version, format)));
+    await tick(batches.length, lines.length);
   }
-  return read;
+  return {
+    batches,
+    lastCommit: finished.length,
+    damaged,
+    unchecked: lines.some((line) => line && !line.check),
+    timesMs: lines.map((line) => line?.timeMs ?? null),
+  };
+}
+
+/** Damage to a line without a check must at least not stop the project opening. */
+function isSound({ check, versions }: Line): boolean {
+  const hasEnvelope = (version: AnyRecord | null): boolean =>
+    KINDS.includes(version?.kind as AnyRecord['kind']) && !!version?.id && Array.isArray(version.replaces);
+  return Array.isArray(versions) && (check !== undefined || versions.every(hasEnvelope));
 }

@@ -1,130 +1,168 @@
-// A project's records on disk: snapshot N holds everything from before journal N. Nothing is ever
-// rewritten in place, and the generation before the newest snapshot is kept as a spare.
+// Reads and writes a project's generations. Nothing is ever rewritten in place, and the generation before
+// the newest snapshot is kept as a spare.
 import type { AnyRecord } from '@/records/register';
 
-import type { OnProgress } from '@/util/progress';
+import { type OnProgress, progressTicker } from '@/util/progress';
 import { type FileStore, writeChunks, writeWhole } from '../files/fileStore';
-import { readCommits, writeCommit } from './commitLines';
+import { type Commit, writeCommit } from './commitLines';
+import { DamageReport } from './damageReport';
+import { fileName, lossIn, readNeededFiles, recordFilesIn } from './generations';
+import { type HeldVersions, withShortAncestry, withWholeAncestry } from './shortAncestry';
 
-interface RecordFile {
-  name: string;
-  role: 'snapshot' | 'journal';
-  generation: number;
+/** The records in memory. */
+interface Records extends HeldVersions {
+  add(versions: readonly AnyRecord[]): void;
+  allHeads(): AnyRecord[];
 }
 
 const MIN_COMPACTION_BYTES = 512 * 1024;
-
-function fileName(role: RecordFile['role'], generation: number): string {
-  return `${role}-${String(generation).padStart(6, '0')}.jsonl`;
-}
-
-/** A folder's snapshots and journals, oldest first. */
-export async function recordFilesIn(files: FileStore, folder: string): Promise<RecordFile[]> {
-  return (await files.list(folder))
-    .flatMap((name) => {
-      const match = /^(snapshot|journal)-(\d+)\.jsonl$/.exec(name);
-      return match ? [{ name, role: match[1] as RecordFile['role'], generation: Number(match[2]) }] : [];
-    })
-    .sort((a, b) => a.generation - b.generation || (a.role === 'snapshot' ? -1 : 1));
-}
+/** Nothing here can sync a file to disk. The system does so within about a minute of its writing. */
+const LASTS_AFTER_MS = 5 * 60_000;
+const SET_ASIDE_FOLDER = 'damaged';
 
 export class Journal {
-  /** Files that could not be read in full. They are never written to or removed. */
-  readonly damagedFiles: string[] = [];
+  /** The files that could not be read in full when the project opened. */
+  damagedFiles: string[] = [];
+  readonly damage: DamageReport;
   private generation = 1;
   private lastCommit = 0;
-  private snapshotGeneration = 1;
+  /** The generations of the snapshots on disk, oldest first. */
+  private snapshots: number[] = [];
+  private snapshotTimeMs: number | null = null;
   private snapshotBytes = 0;
   private journalBytes = 0;
+  /** Some of what was read is damaged, or has no checks. */
+  private needsRenewal = false;
+  /** Until there is a spare, the journal holds a second copy of these: no project opens without them. */
+  private settings: AnyRecord[] = [];
 
   constructor(
     private readonly files: FileStore,
     private readonly folder: string,
-  ) {}
-
-  /** Every stored version that may still count, oldest first. */
-  async read(): Promise<AnyRecord[][]> {
-    const all = await recordFilesIn(this.files, this.folder);
-    const base = Math.max(0, all.map((file) => file.role).lastIndexOf('snapshot'));
-    const recent = await this.readFiles(all.slice(base));
-    // After damage the spare generation fills in what it can. Reading a version twice is harmless.
-    if (this.damagedFiles.length === 0) return recent;
-    return [...(await this.readFiles(all.slice(0, base), true)), ...recent];
+    private readonly clock: { now(): Date },
+  ) {
+    this.damage = new DamageReport(files, folder);
   }
 
-  private async readFiles(recordFiles: RecordFile[], spare = false): Promise<AnyRecord[][]> {
-    const batches: AnyRecord[][][] = [];
-    for (const { name, role, generation } of recordFiles) {
-      const text = await this.textOf(name);
-      const commits = readCommits(text);
-      const damaged = commits.damaged || (role === 'snapshot' && commits.lastCommit !== 1);
-      batches.push(damaged ? [...commits.batches, ...commits.leftovers] : commits.batches);
-      if (damaged) this.damagedFiles.push(name);
-      if (spare) continue;
-      if (role === 'snapshot') {
-        this.snapshotGeneration = generation;
-        this.snapshotBytes = text.length;
-      } else this.journalBytes += text.length;
-      const appendable = role === 'journal' && !damaged;
-      this.generation = role === 'journal' && damaged ? generation + 1 : generation;
-      this.lastCommit = appendable ? commits.lastCommit : 0;
+  /** Adds every stored version that may still count, oldest first. It writes nothing. */
+  async read(records: Records, onProgress?: OnProgress): Promise<void> {
+    const recordFiles = await recordFilesIn(this.files, this.folder);
+    const read = await readNeededFiles(this.files, this.folder, recordFiles, onProgress);
+    const tick = progressTicker();
+    for (const { role, name, generation, lastCommit, batches, timesMs } of read) {
+      for (const [done, versions] of batches.entries()) {
+        records.add(role === 'journal' ? withWholeAncestry(versions, records) : versions);
+        await tick(done, batches.length);
+      }
+      const bytes = (await this.files.sizeOf(`${this.folder}/${name}`)) ?? 0;
+      if (role === 'snapshot') [this.snapshotBytes, this.snapshotTimeMs] = [bytes, timesMs[0]];
+      else this.journalBytes += bytes;
+      this.generation = generation;
+      this.lastCommit = role === 'journal' ? lastCommit : 0;
     }
-    return batches.flat();
+    this.snapshots = recordFiles.flatMap(({ role, generation }) => (role === 'snapshot' ? generation : []));
+    if (recordFiles.length === 1) this.settings = records.allHeads().filter(({ kind }) => kind === 'project');
+    this.damagedFiles = read.flatMap(({ name, damaged }) => (damaged ? name : []));
+    this.needsRenewal =
+      read.some(({ damaged, unchecked }) => damaged || unchecked) || read[0]?.role === 'journal';
+    if (this.needsRenewal) this.snapshotTimeMs = null;
+    await this.damage.read();
+    const loss = lossIn(read, this.clock.now());
+    if (loss || this.damagedFiles.length > 0) this.damage.add(loss, this.damagedFiles);
   }
 
-  /** iOS refuses a whole file as text for one damaged byte. */
-  private textOf(name: string): Promise<string> {
-    const path = `${this.folder}/${name}`;
-    return this.files
-      .readText(path)
-      .catch(async () => new TextDecoder().decode(await this.files.readBytes(path)));
-  }
-
-  /** Stores the versions all together or not at all. One append at a time. */
-  async append(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
+  /** Stores the versions all together or not at all. One append at a time, and before `held` has them. */
+  async append(versions: readonly AnyRecord[], held: HeldVersions, onProgress?: OnProgress): Promise<void> {
     const path = `${this.folder}/${fileName('journal', this.generation)}`;
-    await writeChunks(this.files, path, 'append', (write) => {
+    const commit = this.commitOf(
+      this.lastCommit + 1,
+      this.settings.concat(withShortAncestry(versions, held)),
+    );
+    const produce: Parameters<typeof writeWhole>[2] = (write) => {
       const counted = (text: string): Promise<void> => {
         this.journalBytes += text.length;
         return write(text);
       };
-      return writeCommit(counted, this.lastCommit + 1, versions, onProgress);
-    });
+      return writeCommit(this.files, counted, commit, onProgress);
+    };
+    // A journal appears with its first commit, so that an empty one can only be damage.
+    const isNew = this.lastCommit === 0 && (await this.files.sizeOf(path)) === null;
+    await (isNew ? writeWhole(this.files, path, produce) : writeChunks(this.files, path, 'append', produce));
     this.lastCommit++;
+    this.settings = [];
   }
 
-  get needsCompaction(): boolean {
-    const limit = Math.max(MIN_COMPACTION_BYTES, this.snapshotBytes / 16);
-    return this.journalBytes > limit && this.damagedFiles.length === 0;
+  get needsUpkeep(): boolean {
+    return this.needsRenewal || this.needsCompaction || this.hasOutlivedFiles;
+  }
+
+  /** Mends, compacts and frees space. Start it between appends, which may then go on. A failure loses nothing. */
+  upkeep(records: Records): Promise<void> {
+    // Twice, since the generation that was read will not do as a spare.
+    if (this.needsRenewal) return this.startGeneration(records.allHeads(), 2);
+    return this.needsCompaction ? this.compact(records.allHeads()) : this.removeOutlivedFiles();
   }
 
   /** Starts the next generation from `versions`. Appends may go on while the snapshot is written. */
-  async compact(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
-    const generation = ++this.generation;
-    this.lastCommit = 0;
-    this.journalBytes = 0;
-    await this.writeSnapshot(generation, versions, onProgress);
-    const spare = this.snapshotGeneration;
-    this.snapshotGeneration = generation;
-    for (const name of await this.files.list(this.folder)) {
-      // This also clears snapshots that a kill left unfinished.
-      const age = /^(?:snapshot|journal)-(\d+)\./.exec(name);
-      if (age && Number(age[1]) < spare) await this.files.remove(`${this.folder}/${name}`);
-    }
+  compact(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    return this.startGeneration(versions, 1, onProgress);
   }
 
   /** The first snapshot of a new project. */
   begin(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
-    return this.writeSnapshot(1, versions, onProgress);
+    return this.writeSnapshot(1, this.commitOf(1, versions), onProgress);
   }
 
-  private async writeSnapshot(
-    generation: number,
+  private get needsCompaction(): boolean {
+    return this.journalBytes > Math.max(MIN_COMPACTION_BYTES, this.snapshotBytes / 16);
+  }
+
+  /** Generations older than the spare stay until a power cut can no longer empty the newer two. */
+  private get hasOutlivedFiles(): boolean {
+    if (this.snapshots.length <= 2 || this.snapshotTimeMs === null) return false;
+    return Math.abs(this.clock.now().getTime() - this.snapshotTimeMs) > LASTS_AFTER_MS;
+  }
+
+  private async startGeneration(
     versions: readonly AnyRecord[],
+    copies: 1 | 2,
     onProgress?: OnProgress,
   ): Promise<void> {
+    const generation = (this.generation += copies);
+    this.lastCommit = 0;
+    this.journalBytes = 0;
+    this.needsRenewal = false;
+    // A new snapshot hides the damage behind it.
+    await this.damage.save();
+    await this.removeOutlivedFiles();
+    for (let next = generation - copies + 1; next <= generation; next++)
+      await this.writeSnapshot(next, this.commitOf(1, versions), onProgress);
+  }
+
+  private async removeOutlivedFiles(): Promise<void> {
+    if (!this.hasOutlivedFiles) return;
+    const staying = this.snapshots.slice(-2);
+    // Snapshots go before journals, so that a kill leaves none without the journals that follow it.
+    for (const name of (await this.files.list(this.folder)).sort().reverse()) {
+      // This also finds files that a kill left unfinished.
+      const generation = /^(?:snapshot|journal)-(\d+)\./.exec(name)?.[1];
+      if (!generation || Number(generation) >= staying[0]) continue;
+      const path = `${this.folder}/${name}`;
+      if (this.damage.keeps(name)) await this.files.move(path, `${this.folder}/${SET_ASIDE_FOLDER}/${name}`);
+      else await this.files.remove(path);
+    }
+    this.snapshots = staying;
+  }
+
+  private commitOf(number: number, versions: readonly AnyRecord[]): Commit {
+    return { number, timeMs: this.clock.now().getTime(), versions };
+  }
+
+  private async writeSnapshot(generation: number, commit: Commit, onProgress?: OnProgress): Promise<void> {
     const path = `${this.folder}/${fileName('snapshot', generation)}`;
-    await writeWhole(this.files, path, (write) => writeCommit(write, 1, versions, onProgress));
+    await writeWhole(this.files, path, (write) => writeCommit(this.files, write, commit, onProgress));
+    this.snapshots.push(generation);
+    this.snapshotTimeMs = commit.timeMs;
     this.snapshotBytes = (await this.files.sizeOf(path)) ?? 0;
   }
 }

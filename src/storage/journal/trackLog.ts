@@ -1,25 +1,27 @@
 // While a track is recorded, each vertex is one line appended to `recording/<track id>.jsonl`.
 // The track's record takes them over in one version when it ends, and only then does the log go.
 import type { Fix } from '@/coordinates/fix';
-import { withVertices } from '@/geology/tracks/trackRules';
+import { blankTrack, withVertices } from '@/geology/tracks/trackRules';
 import { type TrackFields, vertexSchema } from '@/records/kinds/track';
+import { unpackVertices } from '@/records/packedVertices';
 import { fieldsOf } from '@/records/register';
 
+import { checkedLine, readLines } from '../files/checkedLines';
 import { writeChunks } from '../files/fileStore';
-import { FORMAT_VERSION, NewerFormatError, parseJsonOrNull } from '../files/format';
 import type { OpenProject } from '../project/openProject';
+import { lossAmong } from './damageReport';
 
 const logFolder = (project: OpenProject): string => `${project.folder}/recording`;
 const logPath = (project: OpenProject, trackId: string): string => `${logFolder(project)}/${trackId}.jsonl`;
 
-/** A line starts with its line end, so one that was cut cannot spoil the next. */
-function appendLine(project: OpenProject, trackId: string, value: unknown): Promise<void> {
-  const line = `\n${JSON.stringify(value)}`;
+async function appendLine(project: OpenProject, trackId: string, value: { timeMs: number }): Promise<void> {
+  const line = await checkedLine(project.files, JSON.stringify(value));
   return writeChunks(project.files, logPath(project, trackId), 'append', (write) => write(line));
 }
 
 export async function beginTrack(project: OpenProject, trackId: string, track: TrackFields): Promise<void> {
-  await appendLine(project, trackId, { format: FORMAT_VERSION });
+  // Before the record, so that a record's log is never empty unless it is damaged.
+  await appendLine(project, trackId, { timeMs: Date.parse(track.startedAt) });
   await project.save('track', trackId, track);
 }
 
@@ -40,24 +42,30 @@ export async function recoverTracks(project: OpenProject): Promise<string[]> {
   const names: string[] = [];
   for (const file of await project.files.list(logFolder(project))) {
     const trackId = file.replace(/\.jsonl$/, '');
-    const lines = (await project.files.readText(logPath(project, trackId))).split('\n').map(parseJsonOrNull);
-    const format = (lines[1] as { format?: number } | null)?.format ?? FORMAT_VERSION;
-    if (format > FORMAT_VERSION) throw new NewerFormatError(format);
+    const lines = await readLines<Partial<Fix>>(project.files, logPath(project, trackId));
     const vertices = lines.flatMap((line) => vertexSchema.safeParse(line).data ?? []);
     const stored = project.everLogged('track').find(({ id }) => id === trackId);
-    if (stored && stored.endedAt === null) {
-      // An export has put the earlier vertices in the record, and a power cut may have taken some from the log.
-      const held = new Set(stored.vertices.map(({ timeMs }) => timeMs));
-      const track = withVertices(
-        fieldsOf(stored),
-        vertices.filter(({ timeMs }) => !held.has(timeMs)),
-      );
-      const endedAt = new Date(track.vertices.at(-1)?.timeMs ?? stored.startedAt).toISOString();
-      await saveTrack(project, trackId, { ...track, endedAt });
-      names.push(stored.name);
-    } else if (stored || vertices.length === 0) {
+    if (stored ? stored.endedAt !== null : vertices.length === 0) {
       await project.files.remove(logPath(project, trackId));
+      continue;
     }
+    // Damage may have taken the record.
+    const begun = stored ? fieldsOf(stored) : blankTrack(new Date(vertices[0].timeMs));
+    if (lines.length === 0 || lines.includes(null)) {
+      const startMs = Date.parse(begun.startedAt);
+      const timesMs = lines.length > 0 ? lines.map((line) => line && (line.timeMs ?? startMs)) : [null];
+      project.damage.add(lossAmong([startMs, ...timesMs], project.author.now()));
+      await project.damage.save();
+    }
+    // An export has put the earlier vertices in the record, and a power cut may have taken some from the log.
+    const held = new Set(unpackVertices(begun.vertices).map(({ timeMs }) => timeMs));
+    const track = withVertices(
+      begun,
+      vertices.filter(({ timeMs }) => !held.has(Math.trunc(timeMs))),
+    );
+    const endedAt = new Date(track.vertices.last?.timeMs ?? track.startedAt).toISOString();
+    await saveTrack(project, trackId, { ...track, endedAt });
+    names.push(track.name);
   }
   return names;
 }

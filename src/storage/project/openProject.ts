@@ -15,6 +15,7 @@ import { haveSameContent, isOwnDeletion, sidesOf } from '@/records/versions';
 import { Listeners } from '@/util/listeners';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 import type { FileStore } from '../files/fileStore';
+import type { DamageReport } from '../journal/damageReport';
 import { Journal } from '../journal/journal';
 import { type Author, type Change, type Resolution, type Stamp, stampFor } from './author';
 import { restoredAlongside, stampEachSide } from './disputedVersions';
@@ -41,7 +42,7 @@ export class OpenProject implements LiveRecords {
     readonly author: Author,
     private readonly queue: WriteQueue,
   ) {
-    this.journal = new Journal(files, folder);
+    this.journal = new Journal(files, folder, author);
   }
 
   static async load(
@@ -50,9 +51,10 @@ export class OpenProject implements LiveRecords {
     id: string,
     author: Author,
     queue = new WriteQueue(),
+    onProgress?: OnProgress,
   ): Promise<OpenProject> {
     const project = new OpenProject(files, folder, id, author, queue);
-    for (const versions of await project.journal.read()) project.index.add(versions);
+    await project.journal.read(project.index, onProgress);
     project.index.review();
     if (!project.get('project', id)) {
       throw new Error('The files of this project cannot be read. They have been left as they are.');
@@ -66,6 +68,15 @@ export class OpenProject implements LiveRecords {
 
   get damagedFiles(): readonly string[] {
     return this.journal.damagedFiles;
+  }
+
+  get damage(): DamageReport {
+    return this.journal.damage;
+  }
+
+  /** Mends, compacts or tidies the files in the background, where they need it. Never call it during a save. */
+  startUpkeep(): void {
+    if (this.journal.needsUpkeep) this.queue.startBackground(() => this.journal.upkeep(this.index));
   }
 
   get<K extends Kind>(kind: K, id: string | null | undefined): Stored<K> | undefined {
@@ -179,7 +190,9 @@ export class OpenProject implements LiveRecords {
   /** Strips the content of deleted records from both generations. `choose` is asked once earlier writes are done. */
   purge(choose: () => AnyRecord[], onProgress?: OnProgress): Promise<void> {
     return this.queue.run(async () => {
-      if (this.damagedFiles.length > 0) throw new Error('A project with damaged files cannot be purged.');
+      // The photos of a missing record would be taken for strays.
+      if (this.damage.mayLackRecords)
+        throw new Error('Records may be missing after damage. Check them, and dismiss that warning first.');
       await this.queue.backgroundDone();
       const heads = choose().flatMap(({ kind, id }) => this.headsOf(kind, id));
       const tombstones = new Map(heads.map((head) => [head, tombstoneOf(head, this.author.deviceId)]));
@@ -244,12 +257,11 @@ export class OpenProject implements LiveRecords {
 
   private async store(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
     if (versions.length === 0) return;
-    await this.journal.append(versions, onProgress);
+    await this.journal.append(versions, this.index, onProgress);
     this.index.add(versions);
     this.index.review();
     this.announce(versions);
-    // A failed compaction loses nothing: the journals stay, and a later save tries again.
-    if (this.journal.needsCompaction) this.queue.startBackground(() => this.journal.compact(this.allHeads()));
+    this.startUpkeep();
   }
 
   private announce(versions: readonly AnyRecord[]): void {

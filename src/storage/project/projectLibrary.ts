@@ -8,7 +8,8 @@ import { clearArchivesOf, clearOldArchives } from '../files/exportFolder';
 import { failureText } from '../files/failure';
 import { type FileStore, writeFile } from '../files/fileStore';
 import { SidecarFile } from '../files/sidecarFile';
-import { Journal, recordFilesIn } from '../journal/journal';
+import { recordFilesIn } from '../journal/generations';
+import { Journal } from '../journal/journal';
 import { type Author, stampFor } from './author';
 import { OpenProject } from './openProject';
 import { type ProjectSummary, projectSummarySchema, summariseProject } from './projectSummary';
@@ -60,7 +61,7 @@ export class ProjectLibrary {
   async create(fields: ProjectFields): Promise<OpenProject> {
     const id = this.author.newId();
     const first = stampFor(this.author, id)({ kind: 'project', id, fields }, []);
-    await new Journal(this.files, folderOf(id)).begin([first]);
+    await new Journal(this.files, folderOf(id), this.author).begin([first]);
     return this.open(id);
   }
 
@@ -78,7 +79,7 @@ export class ProjectLibrary {
       if ((await this.files.list(folder)).length === 0)
         await writeFile(this.files, `${folder}/${IMPORT_MARK}`, '');
       await addFiles();
-      await new Journal(this.files, folder).begin(versions, onProgress);
+      await new Journal(this.files, folder, this.author).begin(versions, onProgress);
     } finally {
       await this.endImport(id).catch(() => undefined);
     }
@@ -96,11 +97,11 @@ export class ProjectLibrary {
     return (await this.fingerprintOf(id)) !== '';
   }
 
-  open(id: string): Promise<OpenProject> {
+  open(id: string, onProgress?: OnProgress): Promise<OpenProject> {
     this.closing.delete(id);
     let opening = this.opened.get(id);
     if (!opening) {
-      opening = this.load(id);
+      opening = this.load(id, onProgress);
       void this.tidied();
       void clearOldArchives(this.files, this.author.now()).catch(() => undefined);
       this.opened.set(id, opening);
@@ -127,11 +128,13 @@ export class ProjectLibrary {
     await clearArchivesOf(this.files, id);
   }
 
-  private async load(id: string): Promise<OpenProject> {
+  private async load(id: string, onProgress?: OnProgress): Promise<OpenProject> {
     const [earlier, queue] = [this.writers.get(id), new WriteQueue()];
     this.writers.set(id, queue);
     await earlier?.end();
-    return OpenProject.load(this.files, folderOf(id), id, this.author, queue);
+    const project = await OpenProject.load(this.files, folderOf(id), id, this.author, queue, onProgress);
+    project.startUpkeep();
+    return project;
   }
 
   /** No list shows a folder without records, so nothing else would free its space. */

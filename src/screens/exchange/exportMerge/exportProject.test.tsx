@@ -57,7 +57,7 @@ test('a track that is being recorded goes out with its latest vertex, and record
 
   const other = memoryLibrary({ device: 'tablet-2' });
   await merged(await project.files.readBytes(shareAsync.mock.lastCall[0].replace('memory:', '')), other);
-  expect((await other.open(project.id)).all('track')[0].vertices).toHaveLength(3);
+  expect((await other.open(project.id)).all('track')[0].vertices.count).toBe(3);
   expect([trackRecorder.current() !== null, await countUnexported(project)]).toEqual([true, 0]);
   await trackRecorder.stop();
 });

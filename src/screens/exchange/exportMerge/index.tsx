@@ -7,6 +7,7 @@ import { Banner } from '@/components/controls/Banner';
 import { ProgressDialog } from '@/components/controls/ProgressDialog';
 import { Screen } from '@/components/controls/Screen';
 import { SectionTitle } from '@/components/controls/SectionTitle';
+import { StorageRiskBanner } from '@/components/records/StorageRiskBanner';
 import { HiddenAmong } from '@/components/visibility/HiddenAmong';
 import { absentFiles } from '@/exchange/archive/copyFiles';
 import { disputesOf } from '@/exchange/archive/review';
@@ -79,6 +80,7 @@ export function ExportMergeScreen({ navigation }: ScreenProps<'ExportMerge'>): R
       footer={job.failure && <Banner kind="error" message={job.failure} />}
     >
       <HiddenAmong ids={importing.arrivedIds} where="that arrived" />
+      <StorageRiskBanner />
       <SectionTitle title="Archive" />
       <AppText tone="label">
         An archive is your only backup. It holds every record, hidden or shown. Send it off this device.

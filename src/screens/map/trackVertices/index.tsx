@@ -15,12 +15,13 @@ import { useProjectSettings } from '@/hooks/project/useProject';
 import { useTracks } from '@/hooks/sensors/useTracks';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
+import { unpackVertices } from '@/records/packedVertices';
 
 export function TrackVerticesScreen({ route, navigation }: ScreenProps<'TrackVertices'>): ReactElement {
   const track = useTracks().find(({ id }) => id === route.params.trackId);
   const system = useProjectSettings();
   const { lengthUnit } = useSettings();
-  const vertices = track?.vertices ?? [];
+  const vertices = track ? unpackVertices(track.vertices) : [];
 
   return (
     <Screen

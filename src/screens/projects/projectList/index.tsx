@@ -12,6 +12,7 @@ import { ProgressDialog } from '@/components/controls/ProgressDialog';
 import { Screen } from '@/components/controls/Screen';
 import { SearchField } from '@/components/form/SearchField';
 import { RecordList } from '@/components/records/RecordList';
+import { StorageRiskBanner } from '@/components/records/StorageRiskBanner';
 import { useWorkspace } from '@/hooks/project/useWorkspace';
 import { useLongJob } from '@/hooks/useLongJob';
 import type { ProjectListScreenProps } from '@/navigation/routes';
@@ -22,12 +23,20 @@ import { useArchiveImport } from '@/screens/exchange/exportMerge/useArchiveImpor
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/files/failure';
 import type { ProjectListing } from '@/storage/project/projectLibrary';
+import type { OnProgress } from '@/util/progress';
 import { OpenDemo } from './components/OpenDemo';
 import { nameOf, ProjectEntry } from './components/ProjectEntry';
 import { ProjectOptions } from './components/ProjectOptions';
 
 /** Fewer projects than this fit on one screen. */
 const SEARCH_FROM = 6;
+/** A project that opens this quickly shows no progress, which would only flash. */
+const QUIET_OPENING_MS = 500;
+
+function onceSlow(onProgress: OnProgress): OnProgress {
+  const quietUntilMs = Date.now() + QUIET_OPENING_MS;
+  return (fraction) => Date.now() > quietUntilMs && onProgress(fraction);
+}
 
 export function ProjectsScreen({ navigation }: ProjectListScreenProps<'Projects'>): ReactElement {
   const workspace = useWorkspace();
@@ -43,8 +52,10 @@ export function ProjectsScreen({ navigation }: ProjectListScreenProps<'Projects'
   useFocusEffect(refresh);
 
   const create = (): void => navigation.navigate('ProjectEditor', {});
-  const open = (id: string): void =>
-    void workspace.switchTo(id).catch((cause) => notify.failed(failureText(cause)));
+  const open = (id: string): Promise<void> =>
+    job.run('Opening the project', (onProgress) => workspace.switchTo(id, onceSlow(onProgress)), {
+      cancellable: false,
+    });
   const wanted = search.trim().toLowerCase();
 
   async function exportFull(id: string): Promise<boolean> {
@@ -72,8 +83,9 @@ export function ProjectsScreen({ navigation }: ProjectListScreenProps<'Projects'
       }
     >
       <ProgressDialog {...job.dialog} />
+      <StorageRiskBanner style={styles.aboveList} />
       {entries && (entries.length >= SEARCH_FROM || search !== '') && (
-        <View style={styles.search}>
+        <View style={styles.aboveList}>
           <SearchField label="Search projects" value={search} onChangeText={setSearch} />
         </View>
       )}
@@ -109,4 +121,4 @@ export function ProjectsScreen({ navigation }: ProjectListScreenProps<'Projects'
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: size.gutter, paddingBottom: size.gap } });
+const styles = StyleSheet.create({ aboveList: { paddingHorizontal: size.gutter, paddingBottom: size.gap } });
