@@ -23,6 +23,22 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: chromiumOptions(),
   },
+  projects: [
+    { name: 'browser' },
+    {
+      // Phones hide markers by a layer filter, which no real renderer would try otherwise.
+      name: 'phone masking',
+      testMatch: /map(Drawing|Colours)\.spec/,
+      use: {
+        storageState: {
+          cookies: [],
+          origins: [
+            { origin: new URL(baseURL).origin, localStorage: [{ name: 'mapMasking', value: 'filter' }] },
+          ],
+        },
+      },
+    },
+  ],
   webServer: {
     command: 'node scripts/tasks.js start --no-open',
     url: baseURL,

@@ -3,6 +3,7 @@ import {
   button,
   chooseMapTool,
   chooseFile,
+  colorAt,
   cutNetwork,
   expect,
   mapAtRest,
@@ -26,19 +27,9 @@ const GEOLOGY = zipSync({
 
 /** The canvas's own pixel inside the polygon, clear of the marker. */
 async function expectPixel(page, colour) {
-  const pixel = () =>
-    page.getByTestId('map').evaluate(async ({ map }) => {
-      return new Promise((done) => {
-        map.once('render', () => {
-          const { x, y } = map.project([121.4697, -30.7503]);
-          const [canvas, copy] = [map.getCanvas(), new OffscreenCanvas(1, 1).getContext('2d')];
-          const scale = canvas.width / canvas.clientWidth;
-          copy.drawImage(canvas, -Math.round(x * scale), -Math.round(y * scale));
-          done([...copy.getImageData(0, 0, 1, 1).data.slice(0, 3)]);
-        });
-        map.triggerRepaint();
-      });
-    });
+  const pixel = async () => [
+    ...Buffer.from((await colorAt(page, { lat: -30.7503, lon: 121.4697 })).slice(1), 'hex'),
+  ];
   await expect.poll(pixel).toEqual(colour.map((channel) => expect.closeTo(channel, -1)));
 }
 

@@ -46,8 +46,8 @@ test.describe('@visibility on the map', () => {
   test('control 5: labels, traces and symbols follow their choices', async ({ page }) => {
     await expectDrawn(page, 'labels', ALL);
     await expectDrawn(page, 'traces', ['DH1']);
-    await expectDrawn(page, 'dips', ['45']);
-    expect((await drawnFeatures(page, 'symbols')).map(({ properties }) => properties.dipDirDeg)).toEqual([
+    await expectDrawn(page, 'figures', ['45']);
+    expect((await drawnFeatures(page, 'symbols')).map(({ properties }) => properties.directionDeg)).toEqual([
       120,
     ]);
 
@@ -58,7 +58,7 @@ test.describe('@visibility on the map', () => {
     await labelBy(page, 'Off');
     await sheetSwitch(page, 'Strike and dip symbols').click();
     await expectDrawn(page, 'symbols', []);
-    await expectDrawn(page, 'dips', []);
+    await expectDrawn(page, 'figures', []);
 
     await openSection(page, 'Drillholes', 'Display');
     await labelBy(page, 'Depth');
@@ -86,7 +86,7 @@ test.describe('@visibility on the map', () => {
     }
     await expectDrawn(page, 'markers', ['DH2', 'P2', 'P3']);
     await expectDrawn(page, 'labels', ['DH2', 'P2', 'P3']);
-    for (const what of ['traces', 'symbols', 'dips', 'ghosts']) await expectDrawn(page, what, []);
+    for (const what of ['traces', 'symbols', 'figures', 'ghosts']) await expectDrawn(page, what, []);
     await expect(page.getByText('3 of 5 shown').last()).toBeVisible();
     await button(page, 'Show all').click();
     await expectDrawn(page, 'markers', ALL);
@@ -150,7 +150,7 @@ test.describe('@visibility on the map', () => {
     await expectDrawn(page, 'markers', ['DH2', 'P2']);
   });
 
-  test('a switch does not send the markers again', async ({ page }) => {
+  test('a switch does not send the markers again', async ({ page }, { project }) => {
     await openVisibility(page);
     await openGroup(page, 'Points', 'Lithology');
     await mapAtRest(page);
@@ -165,5 +165,7 @@ test.describe('@visibility on the map', () => {
     await visibilitySheet(page).getByRole('switch', { name: 'Basalt' }).click();
     await expectDrawn(page, 'labels', ['DH1', 'DH2', 'P1']);
     expect(await sent.evaluate((ids) => [...ids].sort())).toEqual(['labels', 'symbols']);
+    const filter = await page.getByTestId('map').evaluate(({ map }) => map.getFilter('point-markers-round'));
+    expect(JSON.stringify(filter).includes('["get","n"]')).toBe(project.name === 'phone masking');
   });
 });

@@ -4,7 +4,14 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { MARKER_OUTLINES } from '@/geology/markers/markerShapes';
-import { GLYPH_STARTS, glyphRange, ICON_SHAPE_PX, MAP_FONT } from '@/mapping/markers/artwork';
+import {
+  GLYPH_STARTS,
+  glyphRange,
+  ICON_SHAPE_PX,
+  MAP_FONT,
+  SYMBOL_ICON_SIZE,
+  SYMBOL_PX,
+} from '@/mapping/artwork';
 
 import { chromiumOptions } from './support/chromium';
 import { distanceFields, fieldAsPng, type Figure } from './support/distanceFields';
@@ -35,14 +42,27 @@ const marker = (shape: keyof typeof MARKER_OUTLINES): Figure =>
       .join(' ')}Z`,
   );
 
-// A plane is drawn dipping north: the strike runs across, and the tick points up.
+const [strike, tick, cross, arrow] = (['strike', 'tick', 'cross', 'arrow'] as const).map(
+  (part) => SYMBOL_PX[part] / SYMBOL_ICON_SIZE,
+);
+/** Up the icon for -1, and down it for 1. */
+const arrowPath = (way: number): string =>
+  `M0 0V${way * arrow}M-8 ${way * (arrow - 14)}L0 ${way * arrow}M8 ${way * (arrow - 14)}L0 ${way * arrow}`;
+
+// A plane is drawn dipping north, and a line plunging north: the tick and the arrow point up.
 const ICONS: Record<string, Figure> = {
   triangle: marker('triangle'),
   square: marker('square'),
   star: marker('star'),
-  inclined: centred(112, 'M-47 0H47M0 0V-26', 4),
-  vertical: centred(112, 'M-47 0H47M0 26V-26', 4),
-  horizontal: centred(96, 'M-25 0H25M0 25V-25M25 0A25 25 0 1 1-25 0A25 25 0 1 1 25 0', 4),
+  inclined: centred(112, `M-${strike} 0H${strike}M0 0V-${tick}`, 4),
+  vertical: centred(112, `M-${strike} 0H${strike}M0 ${tick}V-${tick}`, 4),
+  horizontal: centred(
+    96,
+    `M-${cross} 0H${cross}M0 ${cross}V-${cross}M${cross} 0A${cross} ${cross} 0 1 1-${cross} 0A${cross} ${cross} 0 1 1 ${cross} 0`,
+    4,
+  ),
+  plungingLine: centred(148, arrowPath(-1), 4),
+  levelLine: centred(148, arrowPath(-1) + arrowPath(1), 4),
 };
 
 function measure({ codePoints, font }: { codePoints: number[]; font: string }): Glyph[] {

@@ -2,15 +2,19 @@
 import { expect, type Page } from '@playwright/test';
 import type { Map as LibreMap } from 'maplibre-gl';
 
+import type { LatLon } from '@/coordinates/position';
+
 import { button, openTab } from './controls';
 
 const LAYERS = {
   markers: /-markers-/,
   ghosts: /-ghosts-/,
-  traces: /-traces$/,
+  traces: /-full-lines$/,
+  faintTraces: /-faint-lines$/,
+  traceValues: /^trace-values$/,
   labels: /-labels$/,
   symbols: /^symbols$/,
-  dips: /^dips$/,
+  figures: /^figures$/,
   fix: /^fix$/,
   accuracy: /^accuracy$/,
 };
@@ -59,7 +63,7 @@ export async function drawnFeatures(page: Page, what: Drawn): Promise<DrawnFeatu
       .filter(({ layer, state }) => {
         // A query works out an icon's paint without its state, so the layer's own "case" is followed here.
         const opacity = layer.type === 'symbol' && map.getPaintProperty(layer.id, 'icon-opacity');
-        return !Array.isArray(opacity) || opacity[state.hidden ? 2 : 3] !== 0;
+        return !Array.isArray(opacity) || (opacity[1] as unknown[])[2] === (state.mask ?? 1);
       })
       .map(({ properties, geometry }) => {
         const { x, y } = map.project((geometry as any).coordinates.flat(2).slice(0, 2));
@@ -68,10 +72,30 @@ export async function drawnFeatures(page: Page, what: Drawn): Promise<DrawnFeatu
   }, LAYERS[what].source);
 }
 
-/** Sorted: the texts of labels and dips, and for the rest their records' names. Use it in `expect.poll`. */
+/** Sorted: the texts of labels, figures and traces’ values, and for the rest their records' names. Use it in `expect.poll`. */
 export async function drawn(page: Page, what: Drawn = 'markers'): Promise<string[]> {
-  const key = what === 'labels' || what === 'dips' ? 'text' : 'name';
+  const key = ['labels', 'figures', 'traceValues'].includes(what) ? 'text' : 'name';
   return [...new Set((await drawnFeatures(page, what)).map(({ properties }) => properties[key]))].sort();
+}
+
+/** The canvas's own pixel, as "#RRGGBB", at a place or some screen points from it. */
+export async function colorAt(page: Page, { lat, lon }: LatLon, offset = { x: 0, y: 0 }): Promise<string> {
+  await mapAtRest(page);
+  const channels = await page.getByTestId('map').evaluate(
+    ({ map }: any, at) =>
+      new Promise<number[]>((done) => {
+        map.once('render', () => {
+          const { x, y } = map.project(at);
+          const [canvas, copy] = [map.getCanvas(), new OffscreenCanvas(1, 1).getContext('2d')!];
+          const scale = canvas.width / canvas.clientWidth;
+          copy.drawImage(canvas, -Math.floor((x + at.x) * scale), -Math.floor((y + at.y) * scale));
+          done([...copy.getImageData(0, 0, 1, 1).data.slice(0, 3)]);
+        });
+        map.triggerRepaint();
+      }),
+    { lat, lon, ...offset },
+  );
+  return `#${Buffer.from(channels).toString('hex').toUpperCase()}`;
 }
 
 /** These markers are drawn, and no others. */

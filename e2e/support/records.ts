@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { blankDomain } from '@/geology/intervals/domains/domainForm';
 import { blankStructure } from '@/geology/structures/structureForm';
 import { BLANK_PROJECT } from '@/records/kinds/project';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
@@ -32,11 +33,25 @@ export const run = (holeId, fromM, toM, piecesM) => ({
   fields: runFields(holeId, fromM, toM, { piecesM }),
 });
 
-export const bedding = (pointId, dipDirDeg, dipDeg) => ({
-  kind: 'structure',
-  id: `${pointId} bedding`,
-  fields: { ...blankStructure({ pointId, holeId: null }, 'bedding'), dipDirDeg, dipDeg },
+export const domain = (holeId, fromM, toM, fields = {}) => ({
+  kind: 'domain',
+  id: `${holeId} domain ${fromM}`,
+  fields: { ...blankDomain(holeId, fromM, toM), ...fields },
 });
+
+export const surveyStation = (holeId, depthM, azimuthDeg, dipDeg) => ({
+  kind: 'surveyStation',
+  id: `${holeId} station ${depthM}`,
+  fields: { holeId, depthM, azimuthDeg, dipDeg },
+});
+
+export const structure = (pointId, type, fields) => ({
+  kind: 'structure',
+  id: `${pointId} ${type}`,
+  fields: { ...blankStructure({ pointId, holeId: null }, type), ...fields },
+});
+
+export const bedding = (pointId, dipDirDeg, dipDeg) => structure(pointId, 'bedding', { dipDirDeg, dipDeg });
 
 /** Starts the app on a project of these records, and opens it. */
 export async function openProjectOf(page: Page, records, settings: object = { crs: 'WGS84' }): Promise<void> {

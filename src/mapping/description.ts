@@ -7,15 +7,20 @@ import type { LatLon } from '@/coordinates/position';
 export type Expression = readonly unknown[];
 export type LonLat = [lon: number, lat: number];
 
+/** How a feature is drawn. */
+export const MASK = { faint: 0, full: 1, none: 2 } as const;
+
 export interface ShapeSource {
   id: string;
   type: 'geojson';
   data: FeatureCollection;
   /**
-   * 1 for shown, by each feature's property `n`. Changing it sends no data. A feature's `id` is n + 1,
+   * A value of MASK by each feature's property `n`. Changing it sends no data. A feature's `id` is n + 1,
    * as maplibre's queries ignore the state of feature 0.
    */
-  shown?: Uint8Array;
+  mask?: Uint8Array;
+  /** How far lines may be simplified, in screen points. */
+  tolerance?: number;
 }
 
 /** Its addresses may be `file://` on a phone. A source with other tiles needs another id. */
@@ -48,8 +53,8 @@ export interface MapLayer {
   filter?: Expression;
   layout?: Record<string, unknown>;
   paint?: Record<string, unknown>;
-  /** Draws only the shown, or only the hidden, features of its source. Its opacities must be plain numbers. */
-  draws?: 'shown' | 'hidden';
+  /** Draws only the features of its source that have this mask. Its opacities must be plain numbers. */
+  draws?: 'full' | 'faint';
 }
 
 /** Layers are in drawing order, lowest first. */

@@ -5,8 +5,12 @@ import { mapColors } from '@/assets/theme';
 import type { Fix } from '@/coordinates/fix';
 import { placeAlong } from '@/coordinates/geodesic';
 import type { LatLon } from '@/coordinates/position';
+import type { RecordSource } from '@/records/register';
+import type { Marker } from '@/visibility/view';
 
 import { lonLat, type MapDescription, type MapLayer, pointFeature, shapeSource } from './description';
+import { styleFinder } from './markers/markerFeatures';
+import { markerRadiusPx } from './markers/markerLayers';
 
 export const CREDITS = [
   ['https://www.mapbox.com/about/maps/', '© Mapbox'],
@@ -93,28 +97,33 @@ export function fixOverlay(fix: Fix | null, live: boolean): Record<'accuracy' | 
   };
 }
 
-const SELECTION_LAYERS: MapLayer[] = [
-  {
-    id: 'selection',
-    type: 'circle',
-    source: 'selection',
-    paint: {
-      'circle-radius': 14,
-      'circle-color': mapColors.selectionFill,
-      'circle-stroke-color': mapColors.selection,
-      'circle-stroke-width': 2.5,
-    },
+const RING_PX = 14;
+/** Between a large marker and its ring. */
+const RING_GAP_PX = 5;
+
+const ringLayer = (id: string, color: string, widthPx: number, fill: string): MapLayer => ({
+  id,
+  type: 'circle',
+  source: 'selection',
+  paint: {
+    // A stroke lies outside its circle, so the casing starts further in.
+    'circle-radius': ['-', ['get', 'radiusPx'], widthPx / 2],
+    'circle-color': fill,
+    'circle-stroke-color': color,
+    'circle-stroke-width': widthPx,
   },
+});
+
+const SELECTION_LAYERS = [
+  ringLayer('selection-casing', mapColors.casing, 4.5, mapColors.selectionFill),
+  ringLayer('selection', mapColors.selection, 2.5, 'rgba(0, 0, 0, 0)'),
 ];
 
-export function selectionRings(places: readonly LatLon[]): MapDescription {
-  return {
-    sources: [
-      shapeSource(
-        'selection',
-        places.map((place) => pointFeature(place)),
-      ),
-    ],
-    layers: SELECTION_LAYERS,
-  };
+export function selectionRings(ringed: readonly (Marker | LatLon)[], source: RecordSource): MapDescription {
+  const styleOf = styleFinder(source);
+  const features = ringed.map((each) => {
+    const markerPx = 'styleId' in each ? markerRadiusPx(styleOf(each)) : 0;
+    return pointFeature(each, { radiusPx: Math.max(RING_PX, markerPx + RING_GAP_PX) + 1 });
+  });
+  return { sources: [shapeSource('selection', features)], layers: SELECTION_LAYERS };
 }

@@ -232,3 +232,12 @@ export function valueLabel(group: Group, value: string, source: RecordSource): s
 export function shortValueLabel(group: Group, value: string, source: RecordSource): string {
   return (value !== NO_VALUE && group.shortLabelOf?.(value)) || valueLabel(group, value, source);
 }
+
+type Row = { value: string; label: string };
+
+/** The order of a group's values in the sheet and the legend. "(none)" is last. */
+export function rowOrder({ compare }: Group): (a: Row, b: Row) => number {
+  return (a, b) =>
+    Number(a.value === NO_VALUE) - Number(b.value === NO_VALUE) ||
+    (compare ? compare(a.value, b.value) : compareNames(a.label, b.label));
+}

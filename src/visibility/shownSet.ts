@@ -1,13 +1,12 @@
 // The one answer to "shown, or hidden for these reasons". The map, taps, lists, counts, the stereonet
 // and exports all ask here. A record is shown when it is pinned, or when nothing hides it.
 import type { LiveRecords } from '@/records/register';
-import { compareNames } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 
 import { countsByList, type Fewer, fewerOf } from './counting';
 import { appliedFilters, followedBy, type PlaceAndDay } from './filters';
 import { EVERY_VALUE, isOn } from './groupChoice';
-import { type Group, NO_VALUE } from './groups';
+import { type Group, NO_VALUE, rowOrder } from './groups';
 import { depthWindowOf } from './logs/depthWindow';
 import type { MarkerLog, Reach } from './logs/markerLog';
 import { type MarkerIndex, markerIndexOf } from './markerIndex';
@@ -154,11 +153,7 @@ export class ShownSet {
         row.shownCount += shownCounts[list];
       });
     });
-    return Array.from(rows.values()).sort(
-      (a, b) =>
-        Number(a.value === NO_VALUE) - Number(b.value === NO_VALUE) ||
-        (group.compare ? group.compare(a.value, b.value) : compareNames(a.label, b.label)),
-    );
+    return Array.from(rows.values()).sort(rowOrder(group));
   }
 }
 

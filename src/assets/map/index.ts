@@ -9,6 +9,8 @@ export const MAP_ICONS: Record<string, number> = {
   inclined: require('./inclined.png'),
   vertical: require('./vertical.png'),
   horizontal: require('./horizontal.png'),
+  plungingLine: require('./plungingLine.png'),
+  levelLine: require('./levelLine.png'),
 };
 
 export const MAP_GLYPHS: Record<string, number> = {

@@ -5,17 +5,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { NativeModules } from 'react-native';
 
+import { codeColor } from '@/geology/codes/codeColor';
+import { annotationsOf } from '@/mapping/annotations/annotations';
 import { stacked } from '@/mapping/description';
 import { regionMap } from '@/mapping/imagery/regionDrawing';
 import { picturesMap } from '@/mapping/layers/layerDrawing';
-import { annotationsOf } from '@/mapping/markers/annotations';
-import { RecordsMap } from '@/mapping/markers/recordsMap';
 import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
+import { recordsMap } from '@/mapping/recordsMap';
 import { writeFile } from '@/storage/files/fileStore';
-import { FIRST_VISIBILITY } from '@/visibility/view';
 import { holeFields, pointFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
-import { Viewer } from '@test/support/viewer';
+import { groupOf, Viewer } from '@test/support/viewer';
 
 import { deviceFiles } from '../files/files';
 import { MapView } from './MapView';
@@ -34,19 +34,31 @@ const nativeWithId = (pattern, id) => natives(pattern).find(({ props }) => props
 async function mount(beforeLayout = {}) {
   const project = await memoryProject();
   await project.saveAll([
-    ...['P1', 'P2', 'P3'].map((id) => ({ kind: 'point', id, fields: pointFields({ name: id }) })),
+    ...['P1', 'P2', 'P3'].map((id) => ({
+      kind: 'point',
+      id,
+      fields: pointFields({ name: id, lithology: 'GRT' }),
+    })),
     { kind: 'hole', id: 'H1', fields: holeFields({ totalDepthM: 100 }) },
   ]);
   const viewer = new Viewer(project);
-  const map = new RecordsMap(project);
-  const { drawing } = FIRST_VISIBILITY.view;
+  const map = recordsMap(project);
   const others = [
     satellite({ address: 'http://127.0.0.1', token: 'pk.a.b' }),
-    selectionRings([goal.centre]),
+    selectionRings([goal.centre], project),
     ...Object.values(fixOverlay({ ...goal.centre, accuracyM: 5 }, true)),
-    ...Object.values(annotationsOf(project, viewer.shownSets, drawing, 'm', { ...goal, reachPx: 400 })),
   ];
-  const describe = () => stacked([...others, ...Object.values(map.describe(viewer.shownSets, drawing))]);
+  function describe() {
+    const { shownSets } = viewer;
+    const { drawing } = viewer.history.present.view;
+    const { beneath, markers, traces } = map(shownSets, drawing);
+    const annotations = annotationsOf({ shownSets, drawing, traces }, 'm', {
+      ...goal,
+      reachPx: 400,
+      upDeg: 0,
+    });
+    return stacked([...others, beneath, markers, ...Object.values(annotations)]);
+  }
   const handlers = { onCamera: jest.fn(), onTap: jest.fn(), onLongPress: jest.fn() };
   const element = (props) => (
     <MapView description={describe()} goal={goal} token="pk.a.b" {...handlers} {...props} />
@@ -97,6 +109,26 @@ test('a switch changes a filter, and does not turn the markers into text again',
     false,
     true,
   ]);
+});
+
+test('colours and a depth window reach the native map, and a trace keeps its shortest stretches', async () => {
+  const { viewer, redraw } = await mount();
+  viewer.do(
+    { type: 'colorBy', kind: 'point', group: groupOf('point', 'lithology') },
+    { type: 'filters', kind: 'hole', patch: { depthWindowM: { min: 40, max: null } } },
+  );
+  redraw();
+  const sent = (id) => JSON.parse(nativeWithId(/ShapeSource$/, id).shape).features;
+  expect(sent('point-recent').map(({ properties }) => properties.color)).toEqual(
+    Array(3).fill(codeColor('GRT')),
+  );
+  expect(sent('traces-recent')).toHaveLength(2);
+  const left = (id) => nativeWithId(/Layer$/, `traces-recent-${id}-lines`).filter.slice(2);
+  expect([left('faint'), left('full')]).toEqual([
+    [[1], false, true],
+    [[0], false, true],
+  ]);
+  expect(nativeWithId(/ShapeSource$/, 'traces').tolerance).toBe(0);
 });
 
 test('a goal that comes before the layout is where the map starts', async () => {

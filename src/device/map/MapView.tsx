@@ -15,7 +15,7 @@ import { StyleSheet } from 'react-native';
 
 import { MAP_ICONS } from '@/assets/map';
 import { lonLat, type MapLayer, type MapSource, type ShapeSource } from '@/mapping/description';
-import { filterByNumber } from '@/mapping/markers/masking';
+import { filterByNumber } from '@/mapping/masking';
 import { type CameraGoal, MAX_ZOOM } from '@/mapping/viewport';
 
 import { unpackGlyphs } from './mapGlyphs';
@@ -42,13 +42,18 @@ const LAYERS = {
 } as unknown as Record<MapLayer['type'], ComponentType<Record<string, unknown>>>;
 
 // ShapeSource turns its data into text at every render, so the layers stand beside it and not inside.
-const Shapes = memo(function Shapes({ id, data }: Pick<ShapeSource, 'id' | 'data'>): ReactElement {
-  return <Mapbox.ShapeSource id={id} shape={data} />;
+const Shapes = memo(function Shapes({
+  id,
+  data,
+  tolerance,
+}: Pick<ShapeSource, 'id' | 'data' | 'tolerance'>): ReactElement {
+  return <Mapbox.ShapeSource id={id} shape={data} tolerance={tolerance} />;
 });
 
 function sourceElement(source: MapSource): ReactElement {
   const { id } = source;
-  if (source.type === 'geojson') return <Shapes key={id} id={id} data={source.data} />;
+  if (source.type === 'geojson')
+    return <Shapes key={id} id={id} data={source.data} tolerance={source.tolerance} />;
   if (source.type === 'image') {
     return <Mapbox.ImageSource key={id} id={id} url={source.url} coordinates={source.coordinates} />;
   }
@@ -69,9 +74,9 @@ function sourceElement(source: MapSource): ReactElement {
 const Layer = memo(function Layer(props: {
   layer: MapLayer;
   above: string;
-  shown?: Uint8Array;
+  mask?: Uint8Array;
 }): ReactElement {
-  const { layer, above, shown } = props;
+  const { layer, above, mask } = props;
   const Native = LAYERS[layer.type];
   const style = Object.entries({ ...layer.layout, ...layer.paint }).map(([name, value]) => [
     name.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase()),
@@ -82,7 +87,7 @@ const Layer = memo(function Layer(props: {
       id={layer.id}
       sourceID={layer.source}
       aboveLayerID={above}
-      filter={filterByNumber(layer, shown)}
+      filter={filterByNumber(layer, mask)}
       style={Object.fromEntries(style)}
     />
   );
@@ -180,8 +185,8 @@ function PreparedMap({ ref, ...props }: MapViewProps & { styleJSON: string }): R
       {[...sources].sort((a, b) => (a.id < b.id ? -1 : 1)).map(sourceElement)}
       {layers.map((layer, index) => {
         const { key, above } = placeInOrder(order, index);
-        const { shown } = sources.find(({ id }) => id === layer.source) as ShapeSource;
-        return <Layer key={key} layer={layer} above={above} shown={shown} />;
+        const { mask } = sources.find(({ id }) => id === layer.source) as ShapeSource;
+        return <Layer key={key} layer={layer} above={above} mask={mask} />;
       })}
     </Mapbox.MapView>
   );

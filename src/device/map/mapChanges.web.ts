@@ -1,22 +1,33 @@
 // Brings maplibre from one description to the next, touching only what differs.
-import type { AddLayerObject, GeoJSONSource, Map as LibreMap } from 'maplibre-gl';
+import type { AddLayerObject, FilterSpecification, GeoJSONSource, Map as LibreMap } from 'maplibre-gl';
 
-import type { MapDescription, MapLayer, MapSource, ShapeSource } from '@/mapping/description';
-import { paintByState } from '@/mapping/markers/masking';
+import {
+  type MapDescription,
+  type MapLayer,
+  type MapSource,
+  MASK,
+  type ShapeSource,
+} from '@/mapping/description';
+import { filterByNumber, paintByState } from '@/mapping/masking';
+
+/** Hides by a filter, as a phone does. Browser tests set it, to try that way on a real renderer. */
+const BY_FILTER = localStorage.getItem('mapMasking') === 'filter';
 
 function updateShapes(
   map: LibreMap,
   before: ShapeSource | undefined,
-  { id, data, shown }: ShapeSource,
+  { id, mask, ...specification }: ShapeSource,
 ): void {
-  if (!before) map.addSource(id, { type: 'geojson', data });
-  else if (before.data !== data) void map.getSource<GeoJSONSource>(id)!.setData(data);
-  if (!shown || shown === before?.shown) return;
-  // Feature state outlives the data, so feature numbers that are no longer used are reset to shown.
-  const was = before?.shown ?? [];
-  for (let number = 0; number < Math.max(shown.length, was.length); number++) {
-    const hidden = shown[number] === 0;
-    if (hidden !== (was[number] === 0)) map.setFeatureState({ source: id, id: number + 1 }, { hidden });
+  if (!before) map.addSource(id, specification);
+  else if (before.data !== specification.data)
+    void map.getSource<GeoJSONSource>(id)!.setData(specification.data);
+  if (BY_FILTER || !mask || mask === before?.mask) return;
+  // Feature state outlives the data, so feature numbers that are no longer used are reset.
+  const was = before?.mask ?? [];
+  for (let number = 0; number < Math.max(mask.length, was.length); number++) {
+    const now = mask[number] ?? MASK.full;
+    if (now !== (was[number] ?? MASK.full))
+      map.setFeatureState({ source: id, id: number + 1 }, { mask: now });
   }
 }
 
@@ -28,7 +39,7 @@ function updateSource(map: LibreMap, before: MapSource | undefined, source: MapS
 
 function specificationOf(layer: MapLayer): AddLayerObject {
   const { draws, ...specification } = layer;
-  return { ...specification, paint: paintByState(layer) } as AddLayerObject;
+  return (BY_FILTER ? specification : { ...specification, paint: paintByState(layer) }) as AddLayerObject;
 }
 
 export function applyChanges(
@@ -45,9 +56,12 @@ export function applyChanges(
       source,
     );
 
-  if (layers.every((layer, index) => layer === before.layers[index])) return;
+  const inOrder = layers.every((layer, index) => layer === before.layers[index]);
   for (const layer of layers) {
-    if (before.layers.includes(layer)) map.moveLayer(layer.id);
-    else map.addLayer(specificationOf(layer));
+    if (!before.layers.includes(layer)) map.addLayer(specificationOf(layer));
+    else if (!inOrder) map.moveLayer(layer.id);
+    if (!BY_FILTER || !layer.draws) continue;
+    const { mask } = sources.find(({ id }) => id === layer.source) as ShapeSource;
+    map.setFilter(layer.id, filterByNumber(layer, mask) as FilterSpecification);
   }
 }

@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { MAP_GLYPHS } from '@/assets/map';
-import { MAP_FONT } from '@/mapping/markers/artwork';
+import { MAP_FONT } from '@/mapping/artwork';
 
 /** Mapbox reads glyphs only by an address pattern, so the bundled files are copied to names that fit one. */
 export async function unpackGlyphs(): Promise<string> {

@@ -1,38 +1,30 @@
 import { mapColors } from '@/assets/theme';
+import type { MarkerStyleFields } from '@/records/kinds/markerStyle';
 
+import { ICON_SHAPE_PX } from '../artwork';
 import type { Expression, MapLayer } from '../description';
-import { ICON_SHAPE_PX } from './artwork';
 
 const GHOST_OPACITY = 0.28;
 const COLOR = ['get', 'color'];
 const SIZE = ['get', 'sizePx'];
+
+/** To the outside of its casing, which ticks, labels and rings must clear. Corners reach a little further. */
+export function markerRadiusPx({ shape, sizePx }: Pick<MarkerStyleFields, 'shape' | 'sizePx'>): number {
+  return sizePx * (shape === 'circle' ? 0.45 : 0.55) + 1.5;
+}
 
 /** Markers shrink a little from far off, where they would otherwise merge into one blot. */
 function sized(share: number): Expression {
   return ['interpolate', ['linear'], ['zoom'], 10, ['*', SIZE, share * 0.6], 13, ['*', SIZE, share]];
 }
 
-export function traceLayers(source: string): MapLayer[] {
-  const trace = {
-    type: 'line',
-    source,
-    draws: 'shown',
-    filter: ['==', ['get', 'shape'], 'trace'],
-    layout: { 'line-cap': 'round' },
-  } as const;
-  return [
-    { ...trace, id: `${source}-trace-casings`, paint: { 'line-color': mapColors.casing, 'line-width': 4.5 } },
-    { ...trace, id: `${source}-traces`, paint: { 'line-color': COLOR, 'line-width': 2 } },
-  ];
-}
-
 /**
  * Circles have a layer of their own, as they cost far less to draw than icons. Neither drops overlapping
  * markers.
  */
-export function markerLayers(source: string, draws: 'shown' | 'hidden'): MapLayer[] {
-  const id = `${source}-${draws === 'shown' ? 'markers' : 'ghosts'}`;
-  const opacity = draws === 'shown' ? 1 : GHOST_OPACITY;
+export function markerLayers(source: string, draws: 'full' | 'faint'): MapLayer[] {
+  const id = `${source}-${draws === 'full' ? 'markers' : 'ghosts'}`;
+  const opacity = draws === 'full' ? 1 : GHOST_OPACITY;
   return [
     {
       id: `${id}-round`,
@@ -54,7 +46,7 @@ export function markerLayers(source: string, draws: 'shown' | 'hidden'): MapLaye
       type: 'symbol',
       source,
       draws,
-      filter: ['match', ['get', 'shape'], ['circle', 'trace'], false, true],
+      filter: ['!=', ['get', 'shape'], 'circle'],
       layout: {
         'icon-image': ['get', 'shape'],
         'icon-size': sized(1 / ICON_SHAPE_PX),

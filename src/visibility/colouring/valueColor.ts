@@ -3,7 +3,9 @@ import { codeColor, colorInTurn } from '@/geology/codes/codeColor';
 import { markerStylesOf } from '@/records/kinds/markerStyle';
 import type { RecordSource } from '@/records/register';
 
-import { type Group, NO_VALUE } from '../groups';
+import { type Group, groupWithKey, NO_VALUE } from '../groups';
+import type { ShownSet } from '../shownSet';
+import type { Drawing } from '../view';
 
 const DAY_MS = 86_400_000;
 const { red, orange, yellow, cream, teal, blue } = valueColors;
@@ -28,4 +30,21 @@ function ownColor({ key }: Group, value: string, source: RecordSource): string |
 /** The colour of one of a group's values, on the map and in its legend. */
 export function valueColor(group: Group, value: string, source: RecordSource): string {
   return value === NO_VALUE ? NO_VALUE_COLOR : (ownColor(group, value, source) ?? codeColor(value));
+}
+
+/** By place in the shown set's markers. Null where their styles colour them. */
+export function markerColorsOf(shownSet: ShownSet, colorBy: Drawing['colorBy']): string[] | null {
+  const group = groupWithKey(shownSet.kind, colorBy);
+  if (!group) return null;
+  const colors = new Map<string, string>();
+  return shownSet.mainValuesOf(group).map((value) => {
+    let color = colors.get(value);
+    if (!color) colors.set(value, (color = valueColor(group, value, shownSet.reach.source)));
+    return color;
+  });
+}
+
+/** Undefined where traces take the colour of their marker's style. */
+export function traceGroupOf(colorBy: Drawing['traceColorBy']): Group | undefined {
+  return colorBy === 'style' ? undefined : groupWithKey('hole', colorBy);
 }

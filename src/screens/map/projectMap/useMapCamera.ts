@@ -3,7 +3,7 @@ import { useThrottledCallback } from 'use-debounce';
 
 import type { LatLon } from '@/coordinates/position';
 import { shownAround } from '@/mapping/markers/picking';
-import { shownPlaces } from '@/mapping/markers/recordsMap';
+import { shownPlaces } from '@/mapping/recordsMap';
 import {
   type Camera,
   cameraFitting,
@@ -22,9 +22,8 @@ import { labelsUpDeg } from './useMapDescription';
 import type { Scene } from './useScene';
 
 const WHOLE_WORLD: Camera = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0 };
-/** Clear of the credits, the chips and the buttons. */
-const MARGINS = { top: 110, right: 56, bottom: 110, left: 56 };
-const BESIDE_SHEET = { top: 90, right: 56, bottom: 24, left: 56 };
+/** Clear of the credits and the chips, with room for a label. The foot counts from whatever covers it. */
+const MARGINS = { top: 96, right: 56, bottom: 28, left: 56 };
 const FOLLOW_MS = 250;
 
 export interface MapCamera {
@@ -45,13 +44,19 @@ export interface MapCamera {
   shiftAbovePanel: (cover: number) => void;
 }
 
-export function useMapCamera(size: MapSize, { shownSets, drawing }: Scene, fix: LatLon | null): MapCamera {
+/** `footPx` is the height of the buttons and the legend. */
+export function useMapCamera(
+  size: MapSize,
+  { shownSets, drawing }: Scene,
+  fix: LatLon | null,
+  footPx: number,
+): MapCamera {
   function fitting(
     camera: Camera,
     cover = 0,
     places: readonly LatLon[] = shownPlaces(shownSets, drawing),
   ): CameraGoal | null {
-    const margins = cover ? { ...BESIDE_SHEET, bottom: BESIDE_SHEET.bottom + cover * size.height } : MARGINS;
+    const margins = { ...MARGINS, bottom: MARGINS.bottom + (cover * size.height || footPx) };
     return places.length > 0 ? cameraFitting({ ...camera, ...size }, places, margins) : null;
   }
 

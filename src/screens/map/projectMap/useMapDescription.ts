@@ -6,11 +6,12 @@ import type { GpsState } from '@/device/sensors/location';
 import { useIsOnline, useMapboxAccess } from '@/hooks/map/useMapbox';
 import { useProject } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
+import { annotationsOf } from '@/mapping/annotations/annotations';
 import { type MapDescription, NOTHING, stacked } from '@/mapping/description';
-import { annotationsOf } from '@/mapping/markers/annotations';
-import { RecordsMap } from '@/mapping/markers/recordsMap';
 import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
+import { recordsMap } from '@/mapping/recordsMap';
 import type { Viewport } from '@/mapping/viewport';
+import type { Marker } from '@/visibility/view';
 
 import type { Scene } from './useScene';
 
@@ -39,35 +40,31 @@ export function useMapDescription(
   scene: Scene,
   { centre: { lat, lon }, zoom, width, height, bearingDeg }: Viewport,
   { fix, problem }: GpsState,
-  ringed: readonly LatLon[],
+  ringed: readonly (Marker | LatLon)[],
   layers: readonly MapDescription[],
 ): MapDescription {
   const project = useProject();
   const { lengthUnit } = useSettings();
   const access = useMapboxAccess();
   const online = useIsOnline();
-  const [recordsMap] = useState(() => new RecordsMap(project));
+  const [drawRecords] = useState(() => recordsMap(project));
 
   const imagery = useMemo(() => (access.token && online ? satellite(access) : NOTHING), [access, online]);
-  const { beneath, markers } = useMemo(
-    () => recordsMap.describe(scene.shownSets, scene.drawing),
-    [recordsMap, scene],
+  const drawn = useMemo(
+    () => ({ ...scene, ...drawRecords(scene.shownSets, scene.drawing) }),
+    [drawRecords, scene],
   );
+  const { beneath, markers } = drawn;
   // After a visibility change, the markers update first and the labels later.
-  const { shownSets, drawing } = useDeferredValue(scene);
+  const annotated = useDeferredValue(drawn);
   const upDeg = labelsUpDeg(bearingDeg);
   const { symbols, labels } = useMemo(() => {
     const reachPx = Math.hypot(width, height) / 2 + LABEL_MARGIN_PX;
-    return annotationsOf(project, shownSets, drawing, lengthUnit, {
-      centre: { lat, lon },
-      zoom,
-      reachPx,
-      upDeg,
-    });
-  }, [project, shownSets, drawing, lengthUnit, lat, lon, zoom, width, height, upDeg]);
+    return annotationsOf(annotated, lengthUnit, { centre: { lat, lon }, zoom, reachPx, upDeg });
+  }, [annotated, lengthUnit, lat, lon, zoom, width, height, upDeg]);
   const live = useIsFresh(fix) && problem === null;
   const { accuracy, dot } = useMemo(() => fixOverlay(fix, live), [fix, live]);
-  const rings = useMemo(() => selectionRings(ringed), [ringed]);
+  const rings = useMemo(() => selectionRings(ringed, project), [ringed, project]);
 
   return stacked([imagery, ...layers, accuracy, beneath, rings, symbols, markers, labels, dot]);
 }

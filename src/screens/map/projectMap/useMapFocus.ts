@@ -6,6 +6,7 @@ import type { LatLon } from '@/coordinates/position';
 import type { MapTouch } from '@/device/map/mapViewProps';
 import { markersAt, markersInBox } from '@/mapping/markers/picking';
 import type { XY } from '@/mapping/viewport';
+import type { Group } from '@/visibility/groups';
 import type { ShownSets } from '@/visibility/shownSet';
 import { type Marker, MARKER_KINDS, type MarkerKind } from '@/visibility/view';
 
@@ -13,7 +14,7 @@ import type { MapCamera } from './useMapCamera';
 
 export type Focus =
   | { on: 'map' }
-  | { on: 'visibility'; kind?: MarkerKind }
+  | { on: 'visibility'; kind?: MarkerKind; group?: Group }
   | { on: 'layers' }
   | { on: 'draw' }
   | { on: 'marker'; marker: Marker }

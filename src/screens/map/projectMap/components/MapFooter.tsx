@@ -92,6 +92,7 @@ export function MapFooter({
         <VisibilitySheet
           visible
           kind={focus.kind}
+          group={focus.group}
           onClose={close}
           onZoomToShown={() => zoomToShown(VISIBILITY_SHEET_SHARE)}
         />

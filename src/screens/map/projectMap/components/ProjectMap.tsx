@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 
 import { MapView } from '@/device/map/MapView';
 import type { MapHandle } from '@/device/map/mapViewProps';
@@ -9,6 +9,7 @@ import type { MapSize } from '@/mapping/viewport';
 import { ShapeEditor } from '@/screens/map/layers/ShapeEditor';
 import { useDrawing } from '@/screens/map/layers/useDrawing';
 import { partsOf, useLayerStack } from '@/screens/map/layers/useLayerStack';
+import { legendsOf } from '@/visibility/colouring/legend';
 import { useCompassLock } from '../useCompassLock';
 import { useMapCamera } from '../useMapCamera';
 import { useMapDescription } from '../useMapDescription';
@@ -16,6 +17,7 @@ import { useMapFocus } from '../useMapFocus';
 import { useGpsInFront, useScene } from '../useScene';
 import { AzimuthReadout } from './AzimuthReadout';
 import { MapFooter } from './MapFooter';
+import { footHeight, legendRows, MapLegend } from './MapLegend';
 import { MapNotices } from './MapNotices';
 import { ScaleBar } from './ScaleBar';
 
@@ -25,7 +27,9 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const lock = useCompassLock(view);
   const scene = useScene();
   const gps = useGpsInFront();
-  const camera = useMapCamera(size, scene, gps.fix);
+  const legends = useMemo(() => legendsOf(scene.shownSets, scene.drawing), [scene]);
+  const rows = legendRows(legends, size.height);
+  const camera = useMapCamera(size, scene, gps.fix, footHeight(rows));
   const mapFocus = useMapFocus(scene.shownSets, camera);
   const stack = useLayerStack();
   const drawing = useDrawing(stack, camera);
@@ -59,6 +63,13 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
               />
             )}
           </MapNotices>
+          {rows > 0 && !draws && mapFocus.focus.on === 'map' && (
+            <MapLegend
+              legends={legends}
+              rows={rows}
+              onOpen={({ kinds: [kind], group }) => mapFocus.changeFocus({ on: 'visibility', kind, group })}
+            />
+          )}
           {drawing.draft ? (
             <ShapeEditor draft={drawing.draft} />
           ) : (

@@ -1,6 +1,6 @@
 // Two ways to honour a layer's `draws` without sending its data again. In a browser, feature state
 // is the quicker. On a phone each feature's state is a native call of its own, so one filter is.
-import type { Expression, MapLayer } from '../description';
+import { type Expression, type MapLayer, MASK } from './description';
 
 const OPACITIES: Record<MapLayer['type'], string[]> = {
   raster: [],
@@ -10,28 +10,24 @@ const OPACITIES: Record<MapLayer['type'], string[]> = {
   symbol: ['icon-opacity', 'text-opacity'],
 };
 
-/** The layer's paint, transparent for the features that it does not draw. A feature's state is `{ hidden }`. */
+/**
+ * The layer's paint, transparent for the features that it does not draw. A feature's state is `{ mask }`,
+ * and one with none is drawn in full.
+ */
 export function paintByState({ type, paint = {}, draws }: MapLayer): Record<string, unknown> {
   if (!draws) return paint;
-  const isHidden = ['boolean', ['feature-state', 'hidden'], false];
-  const masked = OPACITIES[type].map((name) => {
-    const opacity = paint[name] ?? 1;
-    return [name, draws === 'shown' ? ['case', isHidden, 0, opacity] : ['case', isHidden, opacity, 0]];
-  });
+  const isDrawn = ['==', ['number', ['feature-state', 'mask'], MASK.full], MASK[draws]];
+  const masked = OPACITIES[type].map((name) => [name, ['case', isDrawn, paint[name] ?? 1, 0]]);
   return { ...paint, ...Object.fromEntries(masked) };
 }
 
-/**
- * The layer's filter, narrowed to the features that it draws. It lists the shown or the hidden, whichever
- * are fewer.
- */
-export function filterByNumber({ filter, draws }: MapLayer, shown?: Uint8Array): Expression | undefined {
-  if (!draws || !shown) return filter;
-  const wanted = draws === 'shown' ? 1 : 0;
+/** The layer's filter, narrowed to the features that it draws. It lists those or the rest, whichever are fewer. */
+export function filterByNumber({ filter, draws }: MapLayer, mask?: Uint8Array): Expression | undefined {
+  if (!draws || !mask) return filter;
+  const wanted = MASK[draws];
   const drawn: number[] = [];
   const left: number[] = [];
-  for (let number = 0; number < shown.length; number++)
-    (shown[number] === wanted ? drawn : left).push(number);
+  for (let number = 0; number < mask.length; number++) (mask[number] === wanted ? drawn : left).push(number);
   const listsDrawn = drawn.length < left.length;
   const listed = listsDrawn ? drawn : left;
   // A match needs at least one label, and no feature is numbered -1.

@@ -1,0 +1,96 @@
+// The project's points and holes on the map, as the shown sets and the drawing choices have them.
+import type { LatLon } from '@/coordinates/position';
+import type { Hole, LiveRecords } from '@/records/register';
+import type { ShownSet, ShownSets } from '@/visibility/shownSet';
+import { type Drawing, MARKER_KINDS, type MarkerKind, type View } from '@/visibility/view';
+
+import { type MapDescription, type MapLayer, NOTHING, type ShapeSource, stacked } from './description';
+import { MarkerFeatures } from './markers/markerFeatures';
+import { markerLayers } from './markers/markerLayers';
+import { MaskedSources } from './maskedSources';
+import { planTraceOf } from './traces/planTrace';
+import { TraceFeatures, type Traces } from './traces/traceFeatures';
+import { traceLayers } from './traces/traceLayers';
+
+interface RecordParts {
+  /** Faded hidden markers, and hole traces. */
+  beneath: MapDescription;
+  markers: MapDescription;
+  /** For their labels. Null while they are off. */
+  traces: Traces | null;
+}
+
+/** The last result again, while its inputs are the same. A phone sends a filter anew for each new mask. */
+function keptWhileSame<Inputs extends unknown[], Result>(
+  work: (...inputs: Inputs) => Result,
+): (...inputs: Inputs) => Result {
+  let last: { inputs: Inputs; result: Result } | undefined;
+  return (...inputs) => {
+    if (!last || inputs.some((input, place) => input !== last!.inputs[place]))
+      last = { inputs, result: work(...inputs) };
+    return last.result;
+  };
+}
+
+function markerDrawer(
+  records: LiveRecords,
+  kind: MarkerKind,
+): {
+  ghosts: MapLayer[];
+  layers: MapLayer[];
+  sources: (shownSet: ShownSet, colorBy: string | null) => ShapeSource[];
+} {
+  const [features, sources] = [new MarkerFeatures(records), new MaskedSources(kind)];
+  return {
+    ghosts: sources.ids.flatMap((id) => markerLayers(id, 'faint')),
+    layers: sources.ids.flatMap((id) => markerLayers(id, 'full')),
+    // A hidden marker's 0 is MASK.faint, which is drawn only where ghosts are on.
+    sources: keptWhileSame((shownSet, colorBy) =>
+      sources.sourcesFor(features.of(shownSet, colorBy), shownSet.shown),
+    ),
+  };
+}
+
+function traceDrawer(
+  records: LiveRecords,
+): (holes: ShownSet, colorBy: Drawing['traceColorBy']) => { traces: Traces; description: MapDescription } {
+  // From far off a run is under a pixel long, and simplifying the lines would drop it.
+  const [features, sources] = [new TraceFeatures(records), new MaskedSources('traces', { tolerance: 0 })];
+  const layers = traceLayers(sources.ids);
+  return keptWhileSame((holes, colorBy) => {
+    const traces = features.of(holes, colorBy);
+    return { traces, description: { sources: sources.sourcesFor(traces.features, traces.mask), layers } };
+  });
+}
+
+/** It remembers what it has sent, so keep one for as long as the map is mounted. */
+export function recordsMap(
+  records: LiveRecords,
+): (shownSets: ShownSets, drawing: View['drawing']) => RecordParts {
+  const drawers = { point: markerDrawer(records, 'point'), hole: markerDrawer(records, 'hole') };
+  const drawTraces = traceDrawer(records);
+  return (shownSets, drawing) => {
+    const ghosts = MARKER_KINDS.flatMap((kind) => (drawing[kind].ghosts ? drawers[kind].ghosts : []));
+    const traced = drawing.hole.orientation ? drawTraces(shownSets.hole, drawing.hole.traceColorBy) : null;
+    return {
+      beneath: stacked([{ sources: [], layers: ghosts }, traced?.description ?? NOTHING]),
+      markers: {
+        sources: MARKER_KINDS.flatMap((kind) =>
+          drawers[kind].sources(shownSets[kind], drawing[kind].colorBy),
+        ),
+        layers: MARKER_KINDS.flatMap((kind) => drawers[kind].layers),
+      },
+      traces: traced?.traces ?? null,
+    };
+  };
+}
+
+/** What "Zoom to shown" takes in: the shown markers, and the ends of their traces. */
+export function shownPlaces(shownSets: ShownSets, drawing: View['drawing']): LatLon[] {
+  const holes = shownSets.hole.shownMarkers() as Hole[];
+  const toes = (drawing.hole.orientation ? holes : []).flatMap((hole) => {
+    const toe = planTraceOf(hole, shownSets.hole.reach.source)?.line.at(-1);
+    return toe ? { lon: toe[0], lat: toe[1] } : [];
+  });
+  return [...shownSets.point.shownMarkers(), ...holes, ...toes];
+}
