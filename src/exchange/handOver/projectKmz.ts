@@ -5,6 +5,9 @@ import kmzIcons from '@/assets/map/kmzIcons.json';
 import { mapColors } from '@/assets/theme';
 import type { LatLon } from '@/coordinates/position';
 import { stretchesOf } from '@/geology/tracks/trackRules';
+import { distinctName } from '@/geology/twins';
+import { planTraceOf } from '@/mapping/traces/planTrace';
+import { lonNear } from '@/mapping/viewport';
 import type { Part } from '@/records/kinds/layer';
 import { type MarkerStyle, markerStylesOf, styleOrDefault } from '@/records/kinds/markerStyle';
 import { type TrackFields } from '@/records/kinds/track';
@@ -43,7 +46,26 @@ function siteMark(project: OpenProject, site: Point | Hole, style: MarkerStyle):
     created_at: site.createdAt,
     updated_at: site.updatedAt,
   };
-  return placemark(site.name, style.color, [{ type: 'Point', coordinates: vertexOf(site) }], attributes);
+  return placemark(
+    distinctName(site, project),
+    style.color,
+    [{ type: 'Point', coordinates: vertexOf(site) }],
+    attributes,
+  );
+}
+
+/** In plan, on the ground: a viewer would hide a line that ran below it. */
+function traceMark(project: OpenProject, site: Point | Hole, { color }: MarkerStyle): Placemark[] {
+  const trace = site.kind === 'hole' && planTraceOf(site, project);
+  if (!trace) return [];
+  const name = distinctName(site, project);
+  const coordinates = trace.line.map(([lon, lat]) => vertexOf({ lat, lon: lonNear(lon, 0) }));
+  const attributes = {
+    hole_id: name,
+    to_m: trace.endM.toFixed(3),
+    surveyed: trace.path.surveyed ? 'yes' : 'no',
+  };
+  return [placemark(name, color, [{ type: 'LineString', coordinates }], attributes)];
 }
 
 function trackMark({ name, startedAt, endedAt, lengthM, vertices: packed }: TrackFields): Placemark {
@@ -82,10 +104,16 @@ export async function projectKmz(
   const known = markerStylesOf(project.all('markerStyle'));
   const sites = [...inNameOrder(project.all('point')), ...inNameOrder(project.all('hole'))].filter(includes);
   const styles = sites.map(({ styleId, kind }) => styleOrDefault(known, styleId, kind));
-  const marks: Record<'point' | 'hole' | 'track', Placemark[]> = { point: [], hole: [], track: [] };
+  const marks: Record<'point' | 'hole' | 'trace' | 'track', Placemark[]> = {
+    point: [],
+    hole: [],
+    trace: [],
+    track: [],
+  };
   const tick = progressTicker(stage(onProgress, 0, 0.25));
   for (const [index, site] of sites.entries()) {
     marks[site.kind].push(siteMark(project, site, styles[index]));
+    marks.trace.push(...traceMark(project, site, styles[index]));
     await tick(index, sites.length);
   }
   for (const track of tracks) {
@@ -95,6 +123,7 @@ export async function projectKmz(
   const folders = [
     { name: 'Points', placemarks: marks.point },
     { name: 'Drillholes', placemarks: marks.hole },
+    { name: 'Drillhole traces', placemarks: marks.trace },
     { name: 'Tracks', placemarks: marks.track },
   ].filter(({ placemarks }) => placemarks.length > 0);
   const kml = await kmlText(project.settings.name, folders, stage(onProgress, 0.25, 0.5));

@@ -27,8 +27,15 @@ interface Question {
 }
 
 interface ExportScopeChooser {
-  /** `records` are all that the export could hold. It asks only where some are hidden. Null if cancelled. */
-  chooseScope: (records: readonly AnyRecord[], noun: string) => Promise<ExportScope | null>;
+  /**
+   * `records` are all that the export could hold, and `isOff` marks those that another control hides, such as
+   * tracks. It asks only where some are hidden. Null if cancelled.
+   */
+  chooseScope: (
+    records: readonly AnyRecord[],
+    noun: string,
+    isOff?: (record: AnyRecord) => boolean,
+  ) => Promise<ExportScope | null>;
   /** Render it anywhere in the screen. */
   scopeDialog: ReactElement | null;
 }
@@ -75,9 +82,9 @@ export function useExportScope(): ExportScopeChooser {
   const project = useProject();
   const [question, setQuestion] = useState<Question | null>(null);
 
-  async function chooseScope(records: readonly AnyRecord[], noun: string): Promise<ExportScope | null> {
+  const chooseScope: ExportScopeChooser['chooseScope'] = async (records, noun, isOff) => {
     const shownSets = currentShownSets(project);
-    const shownCount = withoutHidden(records, shownSets).length;
+    const shownCount = withoutHidden(records, shownSets).filter((record) => !isOff?.(record)).length;
     if (shownCount === records.length) return EVERYTHING;
     const shownOnly = await new Promise<boolean | null>((answer) =>
       setQuestion({ total: records.length, shownCount, noun, answer }),
@@ -87,7 +94,7 @@ export function useExportScope(): ExportScopeChooser {
     return shownOnly
       ? { includes: ({ kind, id }) => shownSets[kind].isShown(id), nameSuffix: '-shown' }
       : EVERYTHING;
-  }
+  };
 
   return { chooseScope, scopeDialog: question && <ScopeDialog {...question} /> };
 }

@@ -36,11 +36,14 @@ interface Product {
 /** Files for people who do not have the app. A section of a scrolling screen. */
 export function HandOver(): ReactElement {
   const project = useProject();
-  const [points, holes, tracks] = [useRecords('point'), useRecords('hole'), useTracks()];
+  const [points, holes] = [useRecords('point'), useRecords('hole')];
+  const tracks = useTracks().filter(({ vertices }) => vertices.length > 0);
   const looks = useAppState((state) => state.layers.looks);
   const job = useLongJob();
   const { chooseScope, scopeDialog } = useExportScope();
   const printHoleLog = usePrintHoleLog();
+
+  const isOff = ({ id }: AnyRecord): boolean => looks[id]?.visible === false;
 
   const products: Product[] = [
     {
@@ -60,7 +63,7 @@ export function HandOver(): ReactElement {
       icon: 'earth-outline',
       records: [...points, ...holes, ...tracks],
       async share(stem, { includes, nameSuffix }, onProgress) {
-        const chosen = tracks.filter(({ id }) => !nameSuffix || looks[id]?.visible !== false);
+        const chosen = tracks.filter((track) => !nameSuffix || !isOff(track));
         await shareContent(
           { name: `${stem}.kmz`, mimeType: KMZ_TYPE },
           await projectKmz(project, includes, chosen, onProgress),
@@ -79,7 +82,7 @@ export function HandOver(): ReactElement {
 
   async function handOver({ title, records, share }: Product): Promise<void> {
     if (records.length === 0) return notify.info('Nothing has been logged for that file yet.');
-    const scope = await chooseScope(records, 'record');
+    const scope = await chooseScope(records, 'record', isOff);
     if (scope)
       await job.run(title, (onProgress) =>
         share(project.settings.name + scope.nameSuffix, scope, onProgress),
