@@ -12,6 +12,7 @@ import {
   openMap,
   radio,
   restart,
+  tapMarker,
   test,
 } from './support';
 import { domain, hole, openProjectOf, point, run, surveyStation } from './support/records';
@@ -91,6 +92,9 @@ test.describe('@visibility part 5', () => {
     await legendEntry(page, 'Basalt').click();
     await expectColors(page, [P2], [BASALT]);
 
+    await tapMarker(page, 'P1');
+    await expect(page.getByText('Lithology on the map: GRT Granite')).toBeVisible();
+    await button(page, 'Close').click();
     await button(legend(page), 'Lithology of points').click();
     await expect(visibilitySheet(page).getByRole('switch', { name: 'Sandstone' })).not.toBeChecked();
   });

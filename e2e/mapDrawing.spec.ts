@@ -4,10 +4,14 @@ import {
   drawn,
   drawnFeatures,
   expect,
+  field,
   mapAtRest,
   markerOnScreen,
   openMap,
+  openTab,
   radio,
+  row,
+  tab,
   tapMarker,
   test,
   zoomMapBy,
@@ -146,8 +150,19 @@ test.describe('@visibility on the map', () => {
     await expect(page.getByText('3 selected')).toBeVisible();
     await tapMarker(page, 'P3');
     await expect(page.getByText('2 selected')).toBeVisible();
+
+    // An edit makes a new version of a selected marker, which is still the one marker.
+    await openTab(page, 'Points');
+    await row(page, 'P2').click();
+    await tab(page, 'Geology').click();
+    await field(page, 'Description').fill('Pillowed');
+    await button(page, 'Save').click();
+    await openMap(page);
+    await tapMarker(page, 'P2');
+    await expect(page.getByText('1 selected')).toBeVisible();
+    await tapMarker(page, 'P3');
     await button(page, 'Only these').click();
-    await expectDrawn(page, 'markers', ['DH2', 'P2']);
+    await expectDrawn(page, 'markers', ['DH2', 'P3']);
   });
 
   test('a switch does not send the markers again', async ({ page }, { project }) => {

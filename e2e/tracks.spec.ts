@@ -47,6 +47,15 @@ test('a walk is drawn with the accuracy of each vertex, and survives a kill @che
   await button(page, 'Close').click();
   await openMap(page);
   await expect.poll(() => accuracies(page)).toEqual([3, 4, 5, 6, 7, 8, 9]);
+
+  // The KMZ's question counts a hidden track as hidden.
+  await chooseMapTool(page, 'Layers');
+  await page.getByRole('listitem').getByRole('switch').last().click();
+  await openFromMenu(page, 'Export/Merge');
+  await page.getByText('Map (KMZ)').click();
+  await expect(page.getByText('All 1, or the 0 shown?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Back').click();
   await openFromMenu(page, 'Tracks');
   await page.getByText('67 m · 7 vertices').click();
   await expect(page.getByText('±9.0 m')).toBeVisible();

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { restart } from '../e2e/support/app';
 import { button, openFromMenu, row, tab, typeInto } from '../e2e/support/controls';
-import { openMap, tapMarker, zoomMapBy } from '../e2e/support/map';
+import { chooseMapTool, mapAtRest, openMap, tapMarker, zoomMapBy } from '../e2e/support/map';
 import { openGroup, openSection, openVisibility, sheetButton, sheetField } from '../e2e/support/visibility';
 import { inDemoProjects } from './support/demoBrowser';
 
@@ -43,6 +43,24 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
     await openMap(page);
     await zoomMapBy(page, 1);
     await tapMarker(page, 'DDH-001');
+  },
+  async 'map-colours'(page) {
+    await button(page, 'Dismiss').click();
+    await openVisibility(page);
+    await openSection(page, 'Points', 'Display');
+    await page.getByRole('switch', { name: 'Strike and dip symbols' }).click();
+    for (const kind of ['Points', 'Drillholes'] as const) {
+      await openGroup(page, kind, 'Lithology');
+      await page.getByLabel('Colour by Lithology').click();
+    }
+    await page.getByRole('switch', { name: 'Points' }).click();
+    await sheetButton(page, 'Close').click();
+    await chooseMapTool(page, 'Zoom to shown');
+    await mapAtRest(page);
+    await button(page, 'Show all').click();
+    await zoomMapBy(page, 0.2);
+    // The offer to undo goes by itself.
+    await button(page, 'Undo').waitFor({ state: 'hidden' });
   },
   async 'visibility-groups'(page) {
     await openVisibility(page);

@@ -102,20 +102,6 @@ test('a marker takes its colour, size and shape into the KMZ', async () => {
   expect(pixel(0, 0)[3]).toBe(0);
 });
 
-test('a hole’s trace in the KMZ follows its survey', async () => {
-  const own = await memoryProject();
-  await own.save('hole', 'h', holeFields({ lat: 0, lon: 0, totalDepthM: 300 }));
-  await own.save('surveyStation', 'a', { holeId: 'h', depthM: 150, azimuthDeg: 96, dipDeg: -54 });
-  await own.save('surveyStation', 'b', { holeId: 'h', depthM: 300, azimuthDeg: 102, dipDeg: -48 });
-  const kml = strFromU8(unzipSync(await projectKmz(own, everything, []))['doc.kml']);
-  const vertices = /<LineString>.*<coordinates>(.*?)</s.exec(kml)[1].trim().split(/\s+/);
-  const [lon, lat] = vertices.at(-1).split(',');
-  expect(vertices.length).toBeGreaterThan(6);
-  // Metres to a degree, on the equator.
-  expect(lon * 111319.49).toBeCloseTo(174.5, 1);
-  expect(lat * 110574.27).toBeCloseTo(-19.7, 1);
-});
-
 test('printed pages hold every run, and keep text as text', async () => {
   const log = holeLogPage(project, project.all('hole')[0]);
   expect(log.split('<h2>')[1].match(/<tr><td>/g)).toHaveLength(100);

@@ -3,11 +3,10 @@ import { strToU8 } from 'fflate';
 
 import kmzIcons from '@/assets/map/kmzIcons.json';
 import { mapColors } from '@/assets/theme';
-import type { LatLon } from '@/coordinates/position';
+import { type LatLon, lonNear } from '@/coordinates/position';
 import { stretchesOf } from '@/geology/tracks/trackRules';
 import { distinctName } from '@/geology/twins';
 import { planTraceOf } from '@/mapping/traces/planTrace';
-import { lonNear } from '@/mapping/viewport';
 import type { Part } from '@/records/kinds/layer';
 import { type MarkerStyle, markerStylesOf, styleOrDefault } from '@/records/kinds/markerStyle';
 import { type TrackFields } from '@/records/kinds/track';

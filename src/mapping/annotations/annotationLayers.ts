@@ -43,7 +43,13 @@ export const LABEL_LAYERS: MapLayer[] = [
     source: 'labels',
     filter: ['==', ['get', 'role'], 'trace'],
     // The map leaves out a text that is longer than its stretch.
-    layout: { ...TEXT, 'symbol-placement': 'line-center', 'text-size': 11, 'text-offset': [0, 1] },
+    layout: {
+      ...TEXT,
+      'symbol-placement': 'line-center',
+      'text-size': 11,
+      'text-padding': 6,
+      'text-offset': [0, 1],
+    },
     paint: { ...HALO, 'text-color': mapColors.label },
   },
   {

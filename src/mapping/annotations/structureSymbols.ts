@@ -44,7 +44,7 @@ function symbolsOf(structure: Structure): MapSymbol[] {
   return symbols;
 }
 
-/** The features of both the icons and their figures, for each point that is clear of those already drawn. */
+/** The features of both the icons and their figures, for each point that has room for them. */
 export function structureFeatures(
   source: RecordSource,
   spots: readonly Spot[],
@@ -61,7 +61,7 @@ export function structureFeatures(
         Math.hypot(other.spot.x - spot.x, other.spot.y - spot.y) <
         (scale + other.scale) * SYMBOL_PX.strike * 0.8,
     );
-    if (crowded) continue;
+    if (crowded || placer.isInCluster(spot, SYMBOL_PX.strike * scale)) continue;
     const symbols = symbolsAt(spot);
     drawn.push({ spot, scale, symbols });
     for (const { icon, directionDeg } of symbols) {

@@ -11,6 +11,8 @@ export const FIGURE_SIZE_PX = 12;
 const LETTER_WIDTH = 0.66;
 const LINE_HEIGHT = 1.2;
 const LABEL_GAP_PX = 2;
+/** The empty part of a line, above and below its letters. */
+const LINE_SLACK_PX = 3;
 /** From a label to the edge of any marker but its own. */
 const CLEARANCE_PX = 9;
 const STEP_PX = 5;
@@ -53,6 +55,11 @@ function gapPx(box: Box, { x, y, radiusPx }: Disc): number {
 
 function overlap(a: Box, b: Box): boolean {
   return Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight && Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth;
+}
+
+/** Markers at one place look like one, and share their label. */
+function isApart(a: XY, b: XY): boolean {
+  return Math.hypot(a.x - b.x, a.y - b.y) > LABEL_GAP_PX;
 }
 
 const cellOf = (px: number): number => Math.floor(px / CELL_PX);
@@ -98,6 +105,17 @@ export class TextPlacer {
     }
   }
 
+  /** Two or more other markers reach within this distance of it. */
+  isInCluster(at: Disc, withinPx: number): boolean {
+    const centre = { x: at.x, y: at.y, halfWidth: 0, halfHeight: 0 };
+    let count = 0;
+    return this.markers.some(
+      centre,
+      withinPx + this.widestMarkerPx,
+      (other) => gapPx(centre, other) < withinPx && isApart(other, at) && ++count > 1,
+    );
+  }
+
   /** A tick, an arrow or a trace that leaves a marker. Texts keep off it where they can. */
   addStroke(from: Disc, directionDeg: number, lengthPx: number): void {
     const { x, y } = heading(directionDeg);
@@ -129,14 +147,15 @@ export class TextPlacer {
     let best: { box: Box; placing: Placing } | undefined;
     for (const side of SIDES) {
       const { x, y } = heading(side * 45);
+      const down = y * awayPx - Math.round(y) * LINE_SLACK_PX;
       const box = {
         x: at.x + x * awayPx + Math.round(x) * halves.halfWidth,
-        y: at.y + y * awayPx + Math.round(y) * halves.halfHeight,
+        y: at.y + down + Math.round(y) * halves.halfHeight,
         ...halves,
       };
       if (this.nearsOther(box, at, CLEARANCE_PX) || this.coversText(box)) continue;
       const clear = !this.coversStroke(box);
-      const offset: Placing['offset'] = [(x * awayPx) / LABEL_SIZE_PX, (y * awayPx) / LABEL_SIZE_PX];
+      const offset: Placing['offset'] = [(x * awayPx) / LABEL_SIZE_PX, down / LABEL_SIZE_PX];
       if (clear || !best) best = { box, placing: { anchor: ANCHORS[side], offset } };
       if (clear) break;
     }
@@ -149,13 +168,11 @@ export class TextPlacer {
     this.widestTextPx = Math.max(this.widestTextPx, box.halfWidth);
   }
 
-  /** Markers at one place look like one, and share their label. */
   private nearsOther(box: Box, own: Disc, clearancePx: number): boolean {
     return this.markers.some(
       box,
       this.widestMarkerPx + clearancePx,
-      (other) =>
-        gapPx(box, other) < clearancePx && Math.hypot(other.x - own.x, other.y - own.y) > LABEL_GAP_PX,
+      (other) => gapPx(box, other) < clearancePx && isApart(other, own),
     );
   }
 

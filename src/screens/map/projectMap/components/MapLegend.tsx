@@ -15,6 +15,7 @@ const CELL_WIDTH = 78;
 const MOST_CELLS_IN_ONE_ROW = 4;
 const LEAST_MAP_FOR_TWO_ROWS = 480;
 const ABOVE_BUTTONS = 8;
+const SWATCH = 14;
 const KIND_NAMES = { point: 'Points', hole: 'Holes' };
 
 /** A legend's heading is a cell with no entry. */
@@ -49,32 +50,37 @@ interface Props {
 
 /** A tap on a value hides or shows it. A tap on the heading opens the group's full rows. */
 export function MapLegend({ legends, rows, onOpen }: Props): ReactElement {
-  const columns = legends.flatMap((legend) => columnsOf(legend, rows));
+  // A second legend starts a row of its own, so that it is not scrolled out of sight.
+  const strips = rows > 1 && legends.length > 1 ? [legends.slice(0, 1), legends.slice(1)] : [legends];
+  const columnsByStrip = strips.map((some) =>
+    some.flatMap((legend) => columnsOf(legend, rows / strips.length)),
+  );
+  const width = Math.max(...columnsByStrip.map(({ length }) => length)) * CELL_WIDTH + 6;
+  const drawColumn = ({ item }: { item: Cell[] }): ReactElement => (
+    <View>
+      {item.map(({ legend, entry }) =>
+        entry ? (
+          <Entry key={`=${entry.value}`} legend={legend} entry={entry} />
+        ) : (
+          <Heading key="" legend={legend} onOpen={onOpen} />
+        ),
+      )}
+    </View>
+  );
   return (
     <MaxTextScale value={1.15}>
       <View style={styles.place}>
-        <View
-          role="group"
-          aria-label="Legend"
-          style={[styles.plate, { width: columns.length * CELL_WIDTH + 6 }]}
-        >
-          <FlatList
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            data={columns}
-            keyExtractor={([{ legend, entry }]) => `${legend.group.key} ${entry?.value}`}
-            renderItem={({ item }) => (
-              <View>
-                {item.map(({ legend, entry }) =>
-                  entry ? (
-                    <Entry key={`=${entry.value}`} legend={legend} entry={entry} />
-                  ) : (
-                    <Heading key="" legend={legend} onOpen={onOpen} />
-                  ),
-                )}
-              </View>
-            )}
-          />
+        <View role="group" aria-label="Legend" style={[styles.plate, { width }]}>
+          {columnsByStrip.map((columns, strip) => (
+            <FlatList
+              key={strip}
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              data={columns}
+              keyExtractor={([{ legend, entry }]) => `${legend.group.key} ${entry?.value}`}
+              renderItem={drawColumn}
+            />
+          ))}
         </View>
       </View>
     </MaxTextScale>
@@ -94,7 +100,7 @@ function Heading({ legend, onOpen }: Pick<Props, 'onOpen'> & { legend: Legend })
           {group.title}
         </AppText>
         <AppText variant="meta" tone="label" numberOfLines={1}>
-          {kinds.length > 1 ? 'Both kinds' : KIND_NAMES[kinds[0]]}
+          {kinds.length > 1 ? 'All markers' : KIND_NAMES[kinds[0]]}
         </AppText>
       </View>
     </Tappable>
@@ -139,8 +145,6 @@ function Entry({ legend: { group, kinds }, entry }: Required<Cell>): ReactElemen
     </Tappable>
   );
 }
-
-const SWATCH = 14;
 
 const styles = StyleSheet.create({
   place: {

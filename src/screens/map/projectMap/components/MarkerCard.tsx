@@ -10,12 +10,14 @@ import { EyeAction } from '@/components/visibility/EyeAction';
 import { HiddenReason } from '@/components/visibility/HiddenReason';
 import { HoleMatches } from '@/components/visibility/HoleMatches';
 import type { GpsState } from '@/device/sensors/location';
+import { distinctName } from '@/geology/twins';
 import { useProject, useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppNavigation } from '@/navigation/routes';
 import type { Marker } from '@/visibility/view';
 
 import { markerLine } from '../markerLine';
+import { ColoredValue } from './ColoredValue';
 import { CourseFromFix } from './CourseFromFix';
 
 interface Props {
@@ -31,9 +33,15 @@ export function MarkerCard({ chosen, gps, onClose }: Props): ReactElement | null
   const { lengthUnit } = useSettings();
   const marker = useRecord(chosen.kind, chosen.id) as Marker | undefined;
   if (!marker) return null;
-  const { id, kind, name, styleId } = marker;
+  const { id, kind, styleId } = marker;
   return (
-    <Sheet visible modal={false} title={name} onClose={onClose} actions={<EyeAction marker={marker} />}>
+    <Sheet
+      visible
+      modal={false}
+      title={distinctName(marker, project)}
+      onClose={onClose}
+      actions={<EyeAction marker={marker} />}
+    >
       <HiddenReason marker={marker} />
       <DisputeFlag id={id} />
       <View style={styles.summary}>
@@ -42,6 +50,7 @@ export function MarkerCard({ chosen, gps, onClose }: Props): ReactElement | null
           {markerLine(project, marker, lengthUnit)}
         </AppText>
       </View>
+      <ColoredValue marker={marker} />
       {kind === 'hole' && <HoleMatches key={id} holeId={id} />}
       <CourseFromFix to={marker} gps={gps} />
       {kind === 'point' ? (

@@ -37,7 +37,7 @@ interface Product {
 export function HandOver(): ReactElement {
   const project = useProject();
   const [points, holes] = [useRecords('point'), useRecords('hole')];
-  const tracks = useTracks().filter(({ vertices }) => vertices.length > 0);
+  const tracks = useTracks().filter(({ vertices }) => vertices.count > 0);
   const looks = useAppState((state) => state.layers.looks);
   const job = useLongJob();
   const { chooseScope, scopeDialog } = useExportScope();
