@@ -48,7 +48,7 @@ test.describe('with a fix', () => {
     await expect(page.getByRole('img', { name: 'Scale bar, 100 m' })).toBeVisible();
     await expect.poll(() => drawnFeatures(page, 'accuracy')).not.toEqual([]);
     await button(page, 'New point here').click();
-    await expect(field(page, 'Latitude')).toHaveValue(/^-30\.750*$/);
+    await expect(page.getByRole('button', { name: /^GPS fix.* -30\.75000, / })).toBeVisible();
     await button(page, 'Save').click();
     await expect.poll(() => drawn(page)).toEqual(['P-001']);
     const [[marker], [fix]] = [await drawnFeatures(page, 'markers'), await drawnFeatures(page, 'fix')];
@@ -73,6 +73,7 @@ test('with location denied, a banner says so, and a held place becomes a point',
   const [west, east] = [await markerOnScreen(page, 'P1'), await markerOnScreen(page, 'P2')];
   await page.mouse.click((west.x + east.x) / 2, west.y, { delay: 1500 });
   await button(page, 'New point here').click();
+  await page.getByRole('tab', { name: 'Location' }).click();
   expect(Number(await field(page, 'Longitude').inputValue())).toBeCloseTo(121.4721, 4);
   expect(Number(await field(page, 'Latitude').inputValue())).toBeCloseTo(-30.75, 4);
 });
@@ -84,6 +85,7 @@ test('stacked markers open a chooser, and an edit or a deletion shows on the map
   await page.getByRole('dialog', { name: '2 markers here' }).getByRole('button', { name: 'P2' }).click();
   await expect(page.getByRole('dialog', { name: 'P2' })).toContainText('Granite');
   await button(page, 'Open point').click();
+  await page.getByRole('tab', { name: 'Location' }).click();
   await field(page, 'Point ID').fill('P9');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog', { name: 'P9' })).toBeVisible();

@@ -57,7 +57,7 @@ test(
     await savePoint(page, 'P-001');
 
     await row(page, 'P-001').click();
-    await expect(page.getByText('Manual position')).toBeVisible();
+    await page.getByRole('button', { name: /^Manual position/ }).click();
     await expect(field(page, 'Easting')).toHaveValue('353548.897');
     await expect(field(page, 'Northing')).toHaveValue('6597103.888');
   },
@@ -83,7 +83,7 @@ test('the 10,000th point is found by search and edited', async ({ page }) => {
 
   // The list must stay virtualised under an editor too.
   await row(page, 'P-001').click();
-  await expect(field(page, 'Point ID')).toHaveValue('P-001');
+  await expect(page.getByRole('heading', { name: 'P-001' })).toBeVisible();
   expect(await page.getByText(/^P-\d+$/).count()).toBeLessThan(50);
   await savePoint(page, 'P-001');
 
@@ -123,9 +123,8 @@ test.describe('with a GPS fix', () => {
   test.use({ permissions: ['geolocation'], geolocation: OUTCROP });
   test.beforeEach(({ page }) => openPoints(page));
 
-  test('a point takes codes, and the next on the same rock takes four taps', async ({ page }) => {
+  test('a point takes codes, and the next on the same rock takes three taps', async ({ page }) => {
     await startPoint(page);
-    await button(page, 'Next: Geology').click();
     await pickCode(page, 'Lithology', 'granite', 'GRT Granite');
     await pickCode(page, 'Alteration', 'ser', 'SER Sericite');
     await picker(page, 'Weathering').click();
@@ -134,7 +133,7 @@ test.describe('with a GPS fix', () => {
     await expect(row(page, 'P-001')).toContainText('Granite · SER · W2');
 
     await button(page, 'New point').tap();
-    await button(page, 'Next: Geology').tap();
+    await expect(page.getByText('GPS fix')).toBeVisible();
     await page.getByRole('checkbox', { name: 'GRT Granite' }).tap();
     await button(page, 'Save').tap();
     await expect(row(page, 'P-002')).toContainText('Granite');
@@ -159,6 +158,7 @@ test.describe('with a GPS fix', () => {
     await startPoint(page);
     await savePoint(page, 'P-001');
     await startPoint(page);
+    await openTab(page, 'Location');
     await field(page, 'Point ID').fill('p-001');
     await button(page, 'Save').click();
     await expect(page.getByText('There is already a point P-001')).toBeVisible();
@@ -170,6 +170,7 @@ test.describe('with a GPS fix', () => {
     await expect(page.getByText('1 point', { exact: true })).toBeVisible();
     await expect(button(page, 'Save')).toHaveCount(0);
     await startPoint(page);
+    await openTab(page, 'Location');
     await expect(field(page, 'Point ID')).toHaveValue('P-003');
   });
 

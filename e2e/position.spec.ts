@@ -1,8 +1,11 @@
-import { button, expect, field, radio, restart, test } from './support';
+import { button, expect, field, openTab, radio, restart, test } from './support';
 
 const KALGOORLIE = { latitude: -30.75, longitude: 121.47 };
 
-const openPoint = (page) => page.getByRole('button', { name: /^P-001/ }).click();
+async function openPoint(page) {
+  await page.getByRole('button', { name: /^P-001/ }).click();
+  await openTab(page, 'Location');
+}
 
 /** Opens a new point in a new UTM project that fixes no zone. */
 async function startPoint(page) {
@@ -13,6 +16,7 @@ async function startPoint(page) {
   await page.getByRole('button', { name: /^Test/ }).click();
   await page.getByRole('tab', { name: /Points/ }).click();
   await button(page, 'New point').click();
+  await openTab(page, 'Location');
 }
 
 async function save(page) {
@@ -62,7 +66,7 @@ test.describe('with location allowed', () => {
   test('a fix of 10.1 m needs confirming', async ({ page, context }) => {
     await context.setGeolocation({ ...KALGOORLIE, accuracy: 10.1 });
     await startPoint(page);
-    await expect(page.getByText('GPS now: ±10.1 m, weak')).toBeVisible();
+    await expect(page.getByText(/^GPS .*: ±10.1 m, weak/)).toBeVisible();
     await button(page, 'Use GPS').click();
     await expect(page.getByText('Its accuracy is ±10.1 m, and your limit is ±10.0 m')).toBeVisible();
     await button(page, 'Wait').click();
@@ -82,26 +86,61 @@ test.describe('with location allowed', () => {
     await expect(page.getByText(/old, and you may have moved since/)).toBeVisible();
   });
 
-  test('a good fix leaves coordinates that are being typed alone', async ({ page, context }) => {
+  test('a good fix fills fields that were only tapped, and leaves typed ones alone', async ({
+    page,
+    context,
+  }) => {
     await context.setGeolocation({ ...KALGOORLIE, accuracy: 50 });
     await startPoint(page);
-    await field(page, 'Easting').click();
+    await field(page, 'Easting').fill('35');
     await context.setGeolocation({ ...KALGOORLIE, accuracy: 3 });
-    await expect(page.getByText('GPS now: ±3.0 m')).toBeVisible();
-    await expect(field(page, 'Easting')).toHaveValue('');
+    await expect(page.getByText(/^GPS .*: ±3.0 m/)).toBeVisible();
+    await expect(field(page, 'Easting')).toHaveValue('35');
+
+    await field(page, 'Easting').fill('');
+    await expect(field(page, 'Easting')).toBeFocused();
+    await context.setGeolocation({ ...KALGOORLIE, accuracy: 4 });
+    await expect(field(page, 'Easting')).toHaveValue('353548.897');
+    await expect(field(page, 'Easting')).not.toBeFocused();
   });
 
-  test('a saved point moves only when asked to', async ({ page, context }) => {
+  test('a good fix far from where the point was begun is asked about, even after a kill', async ({
+    page,
+    context,
+  }) => {
+    await context.setGeolocation({ ...KALGOORLIE, accuracy: 40 });
+    await startPoint(page);
+    await openTab(page, 'Geology');
+    await expect(page.getByText(/±40.0 m, weak/)).toBeVisible();
+    await field(page, 'Description').fill('Gossan');
+    await restart(page);
+    await context.setGeolocation({ ...KALGOORLIE, latitude: -30.74, accuracy: 4 });
+    await expect(page.getByText('GPS fix ±4.0 m')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toContainText('1.109 km from where this was begun');
+    await button(page, 'Keep editing').click();
+    await button(page, 'Use the first fix, ±40.0 m').click();
+    await save(page);
+    await expect(page.getByText('51 south, E 353549, N 6597104')).toBeVisible();
+  });
+
+  test('a saved point moves only when asked to, and keeps its elevation', async ({ page, context }) => {
     await startPoint(page);
     await expect(page.getByText('GPS fix ±10.0 m')).toBeVisible();
+    await field(page, 'Elevation').fill('412');
     await save(page);
     await context.setGeolocation({ latitude: -30.7, longitude: 121.53, accuracy: 3 });
     await openPoint(page);
     await radio(page, 'WGS 84').click();
-    await expect(page.getByText('GPS now: ±3.0 m')).toBeVisible();
+    await expect(page.getByText(/^GPS .*: ±3.0 m/)).toBeVisible();
+    await button(page, 'Use GPS').click();
+    await expect(page.getByText('Move it by 7.984 km?')).toBeVisible();
+    await button(page, 'Leave it').click();
     await expect(field(page, 'Latitude')).toHaveValue('-30.75');
     await button(page, 'Use GPS').click();
+    await button(page, 'Move it').click();
     await expect(field(page, 'Latitude')).toHaveValue('-30.7');
+    await expect(field(page, 'Elevation')).toHaveValue('412');
     await expect(page.getByText('GPS fix ±3.0 m')).toBeVisible();
   });
 

@@ -22,7 +22,6 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
   async 'point-geology'(page) {
     await tab(page, 'Points').click();
     await row(page, 'P-001').click();
-    await tab(page, 'Geology').click();
   },
   'hole-log': openHole,
   async 'run-form'(page) {

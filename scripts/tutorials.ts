@@ -13,19 +13,17 @@ const FIX = { latitude: -30.7512, longitude: 121.4685, accuracy: 4 };
 type Finders = Record<'button' | 'tab' | 'textbox' | 'radio', (name: string | RegExp) => Locator>;
 
 const TUTORIALS: Record<string, (film: Film, page: Page, find: Finders) => Promise<void>> = {
-  async 'log-a-point'(film, page, { button, tab, textbox, radio }) {
+  async 'log-a-point'(film, page, { button, textbox, radio }) {
     await film.say('To log a point, tap the plus on the Points tab.');
     await page.context().setGeolocation(FIX);
     await film.tap(button('New point'));
     await page.getByText('GPS fix').waitFor();
-    await film.say('The ID and the GPS fix fill themselves in. You can also type coordinates.');
-    await film.tap(tab('Geology'));
+    await film.say('The ID and the GPS fix fill themselves in. Tap the position to type another.');
     await film.say('Pick the codes, and describe the rock.');
     await film.tap(page.getByRole('combobox', { name: 'Lithology' }));
     await film.type(page.getByRole('dialog').getByRole('searchbox'), 'granite');
     await film.tap(page.getByRole('dialog').getByText('GRT Granite', { exact: true }));
     await film.type(textbox('Description'), 'Pink, coarse, cut by quartz veins');
-    await film.tap(tab('Structures'));
     await film.say('Add each structure with its dip direction and dip.');
     await film.tap(button('Add structure'));
     await film.tap(page.getByRole('combobox', { name: 'Type' }));

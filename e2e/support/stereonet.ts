@@ -18,10 +18,14 @@ async function screenCircle(shape: Locator): Promise<{ x: number; y: number; rad
   });
 }
 
-/** Where a type's only pole is on the screen, as a trend from the top of the net and a part of its radius. */
-export async function drawnPole(page: Page, type: string): Promise<{ trendDeg: number; radius: number }> {
+/** Where a type's only pole or line is on the screen, as a trend from the top of the net and a part of its radius. */
+export async function drawnPole(
+  page: Page,
+  type: string,
+  shapes: 'poles' | 'lines' = 'poles',
+): Promise<{ trendDeg: number; radius: number }> {
   const net = await screenCircle(page.getByTestId('net-edge'));
-  const pole = await screenCircle(page.getByTestId(`poles-${type}`));
+  const pole = await screenCircle(page.getByTestId(`${shapes}-${type}`));
   const [east, north] = [pole.x - net.x, net.y - pole.y];
   return {
     trendDeg: ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360,

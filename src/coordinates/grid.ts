@@ -31,11 +31,11 @@ export class GridError extends Error {
 export const NO_HEMISPHERE = 'Choose north or south';
 
 const FALSE_EASTING_M = 500_000;
-const ZONE_PREFIX_M = 1_000_000;
+export const ZONE_PREFIX_M = 1_000_000;
 const SOUTH_FALSE_NORTHING_M = 10_000_000;
 /** Equator to pole on each grid, rounded up. */
 const POLE_M = { UTM: 9_997_965, GK: 10_002_138 };
-/** How far a UTM zone may be stretched from its central meridian: well into both neighbours. */
+/** How far a UTM zone may be stretched from its central meridian, or a southern one over the equator. */
 const UTM_REACH_M = 1_000_000;
 
 // Parsing a definition costs far more than converting a point.
@@ -79,6 +79,7 @@ function offGrid({ easting, northing, zone, hemisphere }: Grid): 'easting' | 'no
     : Math.floor(easting / ZONE_PREFIX_M) === zone;
   if (!eastingFits) return 'easting';
   const fromEquatorM = northing - (hemisphere === 'S' ? SOUTH_FALSE_NORTHING_M : 0);
+  if (hemisphere === 'S' && fromEquatorM > UTM_REACH_M) return 'northing';
   return Math.abs(fromEquatorM) <= POLE_M[hemisphere ? 'UTM' : 'GK'] ? null : 'northing';
 }
 
@@ -121,7 +122,7 @@ function gaussKrugerGrid({ easting, northing, zone }: GridEntry): Grid {
 
 const OFF_GRID = {
   easting: 'The easting is far outside the zone. Check its digits, and that it is not the northing',
-  northing: 'The northing is beyond the pole. Check its digits',
+  northing: 'The northing is far outside the zone. Check its digits',
 };
 
 /** The place at a grid position, in the entry's own zone. Throws a GridError if there is none. */

@@ -4,7 +4,14 @@ import { readForm } from '@/util/formRules';
 
 import { BLANK_POSITION, parsePosition, positionToValues, withFix, withTyped } from './positionForm';
 import { DEFAULT_PULKOVO_SHIFT } from './system';
-import { coordinatesText, readCoordinates, systemAs, zoneWarning } from './typedCoordinates';
+import {
+  coordinatesText,
+  distanceWarning,
+  readCoordinates,
+  systemAs,
+  withZoneText,
+  zoneWarning,
+} from './typedCoordinates';
 
 const PROJECT = { crs: 'UTM', zone: 51, hemisphere: 'S', pulkovoShift: DEFAULT_PULKOVO_SHIFT };
 const STORED = {
@@ -72,6 +79,8 @@ test.each([
   ['WGS84', { lon: '' }, { lon: 'Type the longitude' }],
   ['UTM', { easting: '2,7,1' }, { easting: 'Type a number, such as 2.7' }],
   ['UTM', { zone: '51.5' }, { zone: 'Give a zone from 1 to 60' }],
+  ['UTM', { zone: '51U' }, { hemisphere: 'Zone 51U is north' }],
+  ['UTM', { northing: '16597103' }, { northing: expect.stringContaining('Check its digits') }],
   ['GK', { easting: '413305' }, { easting: expect.stringContaining('with its zone') }],
 ])('in %s, %j is an error on its field', (crs, text, errors) => {
   const edit = (values) => type(values, crs, text);
@@ -89,11 +98,17 @@ test('elevation is typed in feet, may be negative or blank, and leaves the fix a
   expect(typed('12x').errors.position).toBeDefined();
 });
 
-test('a fix is stored with its accuracy, and replaces the old elevation but not one just typed', () => {
-  const taken = { lat: -30.7, lon: 121.53, elevM: 412.3, accuracyM: 6, source: 'gps' };
-  expect(save(STORED, (values) => withFix(values, FIX, 'm')).fields).toEqual(taken);
-  expect(save(STORED, (values) => withFix(values, { ...FIX, elevM: null }, 'm')).fields.elevM).toBeNull();
+test('a fix is stored with its accuracy, and replaces only an elevation that a fix gave', () => {
+  const taken = { lat: -30.7, lon: 121.53, accuracyM: 6, source: 'gps' };
+  const after = (start, ...fixes) =>
+    save(start, (values) => fixes.reduce((last, fix) => withFix(last, fix, 'm'), values)).fields;
+  const noAltitude = { ...FIX, elevM: null };
+  expect(after(BLANK_POSITION, FIX)).toEqual({ ...taken, elevM: 412.3 });
+  expect(after(BLANK_POSITION, FIX, noAltitude).elevM).toBeNull();
+  expect(after(STORED, FIX)).toEqual({ ...taken, elevM: STORED.elevM });
+  expect(after(STORED, noAltitude, FIX).elevM).toBe(STORED.elevM);
   expect(save(STORED, (values) => withFix({ ...values, elevation: '400' }, FIX, 'm')).fields.elevM).toBe(400);
+  expect(save(STORED, (values) => withFix({ ...values, elevation: '' }, FIX, 'm')).fields.elevM).toBe(412.3);
 });
 
 test("typing over an automatic fix drops the phone's elevation too", () => {
@@ -124,4 +139,44 @@ test('a lost digit or sign that leaves the zone is warned of', () => {
   expect(warning('UTM', { hemisphere: 'N' })).toMatch(/far outside/);
   expect(warning('WGS84', { lat: '0.2' })).toBeNull();
   expect(warning('WGS84', { lon: '-121.47' })).toMatch(/far outside the project's UTM zone 51 south/);
+});
+
+test.each([
+  ['51J', 'N', 'S'],
+  ['51 j', null, 'S'],
+  ['51N', 'S', 'N'],
+  // S is a northern band, or means south, so the switch decides.
+  ['51S', 'S', 'S'],
+  ['51S', 'N', 'N'],
+])('zone %s, with the switch at %s, is zone 51 %s', (zone, switched, hemisphere) => {
+  const typed = withZoneText({ ...coordinatesText(STORED, PROJECT), hemisphere: switched }, zone);
+  const { place } = readCoordinates(typed, PROJECT);
+  expect(place).toEqual(readCoordinates({ ...typed, zone: '51', hemisphere }, PROJECT).place);
+  expect(place.lat < 0).toBe(hemisphere === 'S');
+});
+
+describe('Gauss-Krüger', () => {
+  const free = { ...PROJECT, crs: 'GK', zone: null, hemisphere: null };
+  const fixed = { ...free, zone: 7 };
+  function read(northing, easting, project) {
+    const typed = { ...coordinatesText(null, project), northing, easting };
+    const { place } = readCoordinates(typed, project);
+    return { ...place, warning: zoneWarning(place, typed, project) };
+  }
+
+  test.each(['7413305.557', '413305.557'])("easting %s is read in the project's zone", (easting) => {
+    expect(read('6182341.067', easting, fixed)).toEqual({
+      lat: expect.closeTo(55.7558, 7),
+      lon: expect.closeTo(37.6173, 7),
+      warning: null,
+    });
+  });
+
+  test('X and Y swapped warn, by the zone or else by the distance from the last point', () => {
+    expect(read('7413305', '6182341', free).warning).toMatch(/X and Y are not swapped/);
+    expect(read('7413305', '6182341', fixed).warning).toMatch(/far outside/);
+    const last = [{ name: 'P-001', ...read('6482000', '7413000', free) }];
+    expect(distanceWarning(read('7413305', '6482341', free), last, 'm')).toMatch(/km from P-001/);
+    expect(distanceWarning(read('6482341', '7413305', free), last, 'm')).toBeNull();
+  });
 });

@@ -21,6 +21,12 @@ export interface PositionValues {
   elevation: string;
   /** `exact` is a fix that the form took by itself. */
   automatic: boolean;
+  /** The fix that `exact` came from, if it was taken in this form. */
+  fix?: Fix;
+  /** Where the phone was as the form was begun, by a fix that was too weak or too old to keep. */
+  begunAt?: Fix;
+  /** The automatic fix came long after, and nothing shows that the phone had stayed put. */
+  late?: boolean;
 }
 
 type PositionMessages = Messages<TypedCoordinates & { elevation: string }>;
@@ -62,11 +68,16 @@ export function manualPosition({ lat, lon }: LatLon): Position {
   return { ...BLANK_POSITION, lat, lon };
 }
 
-function elevationWasTyped({ exact, elevation }: PositionValues, unit: LengthUnit): boolean {
-  return elevation.trim() !== '' && elevation !== elevationText(exact?.elevM ?? null, unit);
+/** Typed here or stored before, and not just read from the GPS. */
+export function hasOwnElevation(
+  { exact, elevation, fix, automatic }: PositionValues,
+  unit: LengthUnit,
+): boolean {
+  if (elevation.trim() === '') return false;
+  return !(fix || automatic) || elevation !== elevationText(exact?.elevM ?? null, unit);
 }
 
-/** Takes a GPS fix. An elevation just typed is kept: it is likely to be better than the phone's. */
+/** Takes a GPS fix. An elevation that was typed or stored is kept: it is likely to be better than the phone's. */
 export function withFix(
   values: PositionValues,
   fix: Fix,
@@ -77,8 +88,9 @@ export function withFix(
   return {
     exact: { lat: fix.lat, lon: fix.lon, elevM, accuracyM: fix.accuracyM, source: 'gps' },
     typed: null,
-    elevation: elevationWasTyped(values, unit) ? values.elevation : elevationText(elevM, unit),
+    elevation: hasOwnElevation(values, unit) ? values.elevation : elevationText(elevM, unit),
     automatic,
+    fix,
   };
 }
 
@@ -91,7 +103,7 @@ export function withTyped(
 ): PositionValues {
   const unchanged = sameContent(typed, coordinatesText(values.exact, systemAs(typed.crs, system)));
   // The height of where the phone happened to be says nothing about a place that is typed in.
-  const dropElevation = values.automatic && !unchanged && !elevationWasTyped(values, unit);
+  const dropElevation = values.automatic && !unchanged && !hasOwnElevation(values, unit);
   return { ...values, typed: unchanged ? null : typed, elevation: dropElevation ? '' : values.elevation };
 }
 

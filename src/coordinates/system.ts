@@ -38,6 +38,13 @@ export type Hemisphere = NonNullable<CoordinateSystem['hemisphere']>;
 export const CRS_LABELS: Record<Crs, string> = { WGS84: 'WGS 84', UTM: 'UTM', GK: 'Gauss-Krüger' };
 export const HEMISPHERE_LABELS: Record<Hemisphere, string> = { N: 'north', S: 'south' };
 
+/** The hemisphere of a UTM latitude band, as in 51J. Null for S, which is a northern band but may mean south. */
+export function bandHemisphere(letter: string): Hemisphere | null {
+  const band = letter.toUpperCase();
+  if (!/^[C-HJ-NP-RT-X]$/.test(band)) return null;
+  return band < 'N' ? 'S' : 'N';
+}
+
 /** "UTM zone 51 south", or just the system where no zone is fixed. */
 export function systemLabel({ crs, zone, hemisphere }: Omit<CoordinateSystem, 'pulkovoShift'>): string {
   if (crs === 'WGS84' || zone === null) return CRS_LABELS[crs];

@@ -1,24 +1,11 @@
-// Distances and bearings as the map writes them.
+// Bearings and scales as the map writes them.
 import { courseBetween } from '@/coordinates/geodesic';
 import { wrapDirection } from '@/geology/structures/orientation';
+import { LONG_UNITS } from '@/util/distance';
 import { fromMetres, type LengthUnit, toMetres } from '@/util/units';
 import { countText } from '@/util/wording';
 
 import { type CameraGoal, toPlace, type Viewport } from './viewport';
-
-const LONG_UNITS = {
-  m: { name: 'km', holds: 1000, decimals: 3 },
-  ft: { name: 'mi', holds: 5280, decimals: 4 },
-};
-
-/** "84.2 m", "7.984 km": good to a metre at any distance. */
-export function distanceLabel(distanceM: number, unit: LengthUnit): string {
-  const { name, holds, decimals } = LONG_UNITS[unit];
-  const short = fromMetres(distanceM, unit).toFixed(1);
-  return Number(short) < holds
-    ? `${short} ${unit}`
-    : `${(fromMetres(distanceM, unit) / holds).toFixed(decimals)} ${name}`;
-}
 
 /** "046.1°", or a dash from a place to itself. */
 export function bearingLabel(bearingDeg: number | null): string {

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { bearingLabel, distanceLabel, scaleBar } from './measures';
+import { distanceLabel } from '@/util/distance';
+
+import { bearingLabel, scaleBar } from './measures';
 import { cameraFitting, toPlace, toScreen } from './viewport';
 
 const PHONE = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0, width: 360, height: 616 };

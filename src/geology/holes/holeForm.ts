@@ -1,4 +1,5 @@
 // The collar editor's rules.
+import { automaticFixQuestion } from '@/coordinates/automaticFix';
 import {
   BLANK_POSITION,
   parsePosition,
@@ -88,5 +89,6 @@ export function holeRules(context: HoleContext): FormRules<HoleFields, HoleValue
       totalDepthM: knownAsShownM(totalDepthM, saved ? [deepestRecordM(records, saved.id)] : [], unit),
     }),
     check: (hole) => checkHole(hole, context),
+    question: (_, { position }) => (saved ? null : automaticFixQuestion(position, unit)),
   };
 }

@@ -1,4 +1,5 @@
 // The point editor's rules.
+import { automaticFixQuestion } from '@/coordinates/automaticFix';
 import type { Position } from '@/coordinates/position';
 import {
   BLANK_POSITION,
@@ -13,7 +14,7 @@ import type { PointFields } from '@/records/kinds/point';
 import { NO_ROCK_CODES, type RockCodes, rockCodesOf } from '@/records/kinds/rockCodes';
 import type { Point } from '@/records/register';
 import type { FormRules } from '@/util/formRules';
-import { namesakes, nextName } from '@/util/names';
+import { namesakes, nextOwnName } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 
 export interface PointValues extends RockCodes, Pick<PointFields, 'name' | 'description' | 'styleId'> {
@@ -28,14 +29,8 @@ interface PointContext {
   unit: LengthUnit;
 }
 
-/** Continues this device's own series, above every ID ever used, deleted or merged in. */
 export function nextPointName(everLogged: readonly Point[], deviceId: string, initials: string): string {
-  const others = everLogged.filter((point) => point.createdBy !== deviceId);
-  const own = everLogged.filter((point) => point.createdBy === deviceId);
-  return nextName(
-    [...others, ...own].map((point) => point.name),
-    { prefix: 'P', initials },
-  );
+  return nextOwnName(everLogged, deviceId, { prefix: 'P', initials });
 }
 
 export function blankPoint(name: string, position: Position = BLANK_POSITION): PointFields {
@@ -73,5 +68,6 @@ export function pointRules({
       // A twin that a merge brought only warns, so that the rest of the point stays editable.
       return name === saved?.name ? { warnings: message } : { errors: message };
     },
+    question: (_, { position }) => (saved ? null : automaticFixQuestion(position, unit)),
   };
 }

@@ -45,6 +45,24 @@ test.each([
   expect(select(filter).unorientedCount).toBe(unoriented);
 });
 
+test('a line is plotted as a line and never as a pole, with or without a plane', () => {
+  const lineation = structureWith({ id: 'lineation', type: 'other', trendDeg: 300, plungeDeg: 45 });
+  const fault = structureWith({ id: 'fault', dipDirDeg: 90, dipDeg: 60, trendDeg: 90, plungeDeg: 60 });
+  const selection = selectForStereonet([lineation, fault], new Map(), {
+    parent: WHOLE_PROJECT,
+    hiddenTypes: [],
+  });
+  expect([ids(selection.plotted), ids(selection.lines)]).toEqual([['fault'], ['lineation', 'fault']]);
+  expect(selection).toMatchObject({
+    orientedCount: 2,
+    unorientedCount: 0,
+    countsByType: { other: 1, joint: 1 },
+  });
+  // On its own great circle, the fault's line is found once.
+  const drawn = [...selection.plotted, ...selection.lines];
+  expect(structuresNear(drawn, 'schmidt', 'greatCircles', { x: 0.366, y: 0 }, 0.01)).toEqual([fault]);
+});
+
 test('a hidden type stays in the legend', () => {
   expect(select({ hiddenTypes: ['vein'] }).countsByType).toEqual({ vein: 1, bedding: 1, joint: 1 });
 });
@@ -52,7 +70,9 @@ test('a hidden type stays in the legend', () => {
 test('a tap finds the poles under it, nearest first', () => {
   const { plotted } = select();
   const veinPole = { x: -0.4687, y: 0.2706 };
-  expect(ids(structuresNear(plotted.reverse(), 'schmidt', 'poles', veinPole, 0.1))).toEqual(['vein', 'bed']);
+  expect(structuresNear(plotted.reverse(), 'schmidt', 'poles', veinPole, 0.1)).toEqual(
+    structures.slice(0, 2),
+  );
   expect(structuresNear(plotted, 'wulff', 'poles', veinPole, 0.1)).toEqual([]);
   expect(structuresNear(plotted, 'schmidt', 'greatCircles', veinPole, 0.01)).toEqual([]);
 });
@@ -63,7 +83,7 @@ test('a tap anywhere along a great circle finds it', () => {
     fc.property(net, fc.nat(359), fc.nat(90), fc.nat(18), (kind, dipDirDeg, dipDeg, step) => {
       const plotted = [plane(dipDirDeg, dipDeg)];
       const place = greatCircle(kind, { dipDirDeg, dipDeg }, 18)[step]!;
-      expect(structuresNear(plotted, kind, 'greatCircles', place, 1e-4)).toEqual(plotted);
+      expect(structuresNear(plotted, kind, 'greatCircles', place, 1e-4)).toEqual([structures[0]]);
     }),
   );
 });

@@ -3,7 +3,7 @@ import type { StructureType } from '@/records/kinds/structure';
 import type { Structure } from '@/records/register';
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 import type { SurveyedHole } from '../holes/holePath';
-import { type Plane, planeOf } from './orientation';
+import { type Line, lineOf, type Plane, planeOf } from './orientation';
 import { lineAt, type Net, type NetPoint, nearestOnTrace, poleOf, projectLine, towards } from './stereonet';
 
 export type PlotStyle = 'poles' | 'greatCircles';
@@ -11,6 +11,11 @@ export type PlotStyle = 'poles' | 'greatCircles';
 export interface PlottedStructure {
   structure: Structure;
   plane: Plane;
+}
+
+export interface PlottedLine {
+  structure: Structure;
+  line: Line;
 }
 
 export interface StereonetFilter {
@@ -21,6 +26,9 @@ export interface StereonetFilter {
 
 export interface StereonetSelection {
   plotted: PlottedStructure[];
+  /** A fault with slickenlines is among both the planes and the lines. */
+  lines: PlottedLine[];
+  orientedCount: number;
   unorientedCount: number;
   /** Oriented structures of each type that is present, hidden types included, for the legend. */
   countsByType: Partial<Record<StructureType, number>>;
@@ -41,35 +49,50 @@ export function selectForStereonet(
   holesById: ReadonlyMap<string | null, SurveyedHole>,
   { parent, hiddenTypes }: StereonetFilter,
 ): StereonetSelection {
-  const selection: StereonetSelection = { plotted: [], unorientedCount: 0, countsByType: {} };
+  const selection: StereonetSelection = {
+    plotted: [],
+    lines: [],
+    orientedCount: 0,
+    unorientedCount: 0,
+    countsByType: {},
+  };
   for (const structure of structures) {
     if (!belongsTo(structure, parent)) continue;
     const plane = planeOf(structure, holesById.get(structure.holeId));
-    selection.countsByType[structure.type] = (selection.countsByType[structure.type] ?? 0) + (plane ? 1 : 0);
+    const line = lineOf(structure);
+    selection.countsByType[structure.type] =
+      (selection.countsByType[structure.type] ?? 0) + (plane || line ? 1 : 0);
     if (hiddenTypes.includes(structure.type)) continue;
     if (plane) selection.plotted.push({ structure, plane });
+    if (line) selection.lines.push({ structure, line });
+    if (plane || line) selection.orientedCount++;
     else selection.unorientedCount++;
   }
   return selection;
 }
 
-/** The structures drawn within `reach` of a place on the net, nearest first. */
+/** The structures drawn within `reach` of a place on the net, nearest first, each once. */
 export function structuresNear(
-  plotted: readonly PlottedStructure[],
+  drawn: readonly (PlottedStructure | PlottedLine)[],
   net: Net,
   style: PlotStyle,
   place: NetPoint,
   reach: number,
-): PlottedStructure[] {
+): Structure[] {
   const tapped = towards(lineAt(net, place));
-  const hits: { hit: PlottedStructure; distance: number }[] = [];
-  for (const hit of plotted) {
-    const drawn =
-      style === 'poles' ? projectLine(net, poleOf(hit.plane)) : nearestOnTrace(net, hit.plane, tapped);
-    const distance = Math.hypot(drawn.x - place.x, drawn.y - place.y);
-    if (distance <= reach) hits.push({ hit, distance });
+  function nearestOf(shape: PlottedStructure | PlottedLine): NetPoint {
+    if ('line' in shape) return projectLine(net, shape.line);
+    return style === 'poles'
+      ? projectLine(net, poleOf(shape.plane))
+      : nearestOnTrace(net, shape.plane, tapped);
   }
-  return hits.sort((a, b) => a.distance - b.distance).map(({ hit }) => hit);
+  const hits: { structure: Structure; distance: number }[] = [];
+  for (const shape of drawn) {
+    const { x, y } = nearestOf(shape);
+    const distance = Math.hypot(x - place.x, y - place.y);
+    if (distance <= reach) hits.push({ structure: shape.structure, distance });
+  }
+  return [...new Set(hits.sort((a, b) => a.distance - b.distance).map(({ structure }) => structure))];
 }
 
 /**

@@ -2,6 +2,7 @@ import { recordTitle } from '@/geology/recordTitle';
 import type { AnyRecord, LiveRecords } from '@/records/register';
 import { notify } from '@/state/notify';
 import { currentShownSets } from '@/state/shownSets';
+import { store } from '@/state/store';
 import type { LengthUnit } from '@/util/units';
 import { isHidden, markerIdOf } from '@/visibility/hiddenAmong';
 import { reasonLine } from '@/visibility/outcome';
@@ -19,7 +20,7 @@ export function prepareSavedNotice(
 ): (saved: AnyRecord) => void {
   const before = currentShownSets(source);
   return (saved) => {
-    const text = `${verb} ${recordTitle(saved, unit)}`;
+    const text = `${verb} ${recordTitle(saved, unit, store.getState().settings.planeNotation)}`;
     const id = markerIdOf(saved);
     const marker = source.get('point', id) ?? source.get('hole', id);
     const after = currentShownSets(source);

@@ -1,7 +1,6 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentProps, Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { size } from '@/assets/theme';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -12,9 +11,10 @@ interface FormStep<V> {
   label: string;
   /** The values whose errors belong to this step. */
   fields?: readonly (keyof V)[];
-  /** Stays mounted while another step shows, so that a position can still receive its GPS fix. */
-  staysMounted?: boolean;
-  content: ReactNode;
+  /** As a function, it is given the way to another step. */
+  content: ReactNode | ((goTo: (place: number) => void) => ReactNode);
+  /** Buttons that stand beside Save, in place of Next. */
+  actions?: ReactNode;
 }
 
 interface Props<V> extends Omit<
@@ -23,14 +23,24 @@ interface Props<V> extends Omit<
 > {
   form: { errors: Messages<V>; blockedSaves: number };
   steps: readonly FormStep<V>[];
+  /** The step on show until the user chooses one. */
+  opensOn?: number;
   onSave: () => void;
   /** Above the fields of every step. */
   note?: ReactNode;
 }
 
 /** A long form in short steps, which can be jumped between and saved from any. */
-export function SteppedForm<V>({ form, steps, onSave, note, ...screen }: Props<V>): ReactElement {
-  const [place, setPlace] = useState(0);
+export function SteppedForm<V>({
+  form,
+  steps,
+  opensOn = 0,
+  onSave,
+  note,
+  ...screen
+}: Props<V>): ReactElement {
+  const [chosenPlace, setPlace] = useState<number>();
+  const place = chosenPlace ?? opensOn;
   const hasError = ({ fields = [] }: FormStep<V>): boolean => fields.some((key) => form.errors[key]);
 
   // A blocked save opens the step with the error in the same render, so that its error can scroll into view.
@@ -45,6 +55,8 @@ export function SteppedForm<V>({ form, steps, onSave, note, ...screen }: Props<V
     setPlace(chosen);
   }
 
+  const { content, actions } = steps[place];
+  const save = <ActionButton label="Save" onPress={onSave} />;
   const following = steps.at(place + 1);
   return (
     <FormScreen
@@ -58,27 +70,27 @@ export function SteppedForm<V>({ form, steps, onSave, note, ...screen }: Props<V
         />
       }
       footer={
-        <ButtonRow>
-          <ActionButton
-            kind="secondary"
-            label={following ? `Next: ${following.label}` : 'Previous'}
-            onPress={() => goTo(following ? place + 1 : place - 1)}
-          />
-          <ActionButton label="Save" onPress={onSave} />
-        </ButtonRow>
+        actions ? (
+          <View style={styles.actions}>
+            {actions}
+            <View style={styles.save}>{save}</View>
+          </View>
+        ) : (
+          <ButtonRow>
+            <ActionButton
+              kind="secondary"
+              label={following ? `Next: ${following.label}` : 'Previous'}
+              onPress={() => goTo(following ? place + 1 : place - 1)}
+            />
+            {save}
+          </ButtonRow>
+        )
       }
     >
       {note}
-      {steps.map(
-        (step, index) =>
-          (index === place || step.staysMounted) && (
-            <View key={step.label} style={index === place ? styles.shown : styles.hidden}>
-              {step.content}
-            </View>
-          ),
-      )}
+      <Fragment key={place}>{typeof content === 'function' ? content(goTo) : content}</Fragment>
     </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({ shown: { gap: size.gap }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: 8 }, save: { flex: 1.3 } });

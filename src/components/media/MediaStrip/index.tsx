@@ -3,11 +3,10 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { palette, size } from '@/assets/theme';
+import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { EmptyState } from '@/components/controls/EmptyState';
-import { Icon } from '@/components/controls/Icon';
-import { Tappable } from '@/components/controls/Tappable';
+import { TileButton } from '@/components/controls/TileButton';
 import { MEDIA_ICONS, MediaTile } from '@/components/media/MediaTile';
 import { useChildren } from '@/hooks/project/useProject';
 import { MEDIA_LABELS, type MediaType, newestFirst } from '@/records/kinds/media';
@@ -45,19 +44,18 @@ export function MediaStrip({ ownerId, form, types = ALL_TYPES, fullScreen }: Pro
 
   return (
     <View style={styles.strip}>
-      <View style={styles.buttons}>
-        {types.map((type) => (
-          <Tappable
-            key={type}
-            aria-label={`Add ${type}`}
-            style={styles.add}
-            onPress={() => whenReady(() => add(type))}
-          >
-            <Icon name={MEDIA_ICONS[type]} />
-            <AppText variant="label">{MEDIA_LABELS[type]}</AppText>
-          </Tappable>
-        ))}
-      </View>
+      {types.length > 0 && (
+        <View style={styles.buttons}>
+          {types.map((type) => (
+            <TileButton
+              key={type}
+              icon={MEDIA_ICONS[type]}
+              label={MEDIA_LABELS[type]}
+              onPress={() => whenReady(() => add(type))}
+            />
+          ))}
+        </View>
+      )}
       {fullScreen && owned.length === 0 && (
         <EmptyState message="No media yet. Add some with the buttons above." />
       )}
@@ -82,15 +80,6 @@ export function MediaStrip({ ownerId, form, types = ALL_TYPES, fullScreen }: Pro
 const styles = StyleSheet.create({
   strip: { gap: size.gap },
   buttons: { flexDirection: 'row', gap: 8 },
-  add: {
-    flex: 1,
-    minHeight: size.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: size.radius,
-    backgroundColor: palette.sheet,
-  },
   tiles: { gap: 8 },
   tile: { width: 94 },
   rows: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },

@@ -6,7 +6,7 @@ import { MaxTextScale } from '@/components/controls/AppText';
 import { FieldRow } from '@/components/controls/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
 import { Segmented } from '@/components/form/Segmented';
-import type { TypedCoordinates } from '@/coordinates/typedCoordinates';
+import { type TypedCoordinates, withZoneText } from '@/coordinates/typedCoordinates';
 import type { Messages } from '@/util/formRules';
 
 import { HEMISPHERES } from './choices';
@@ -33,12 +33,13 @@ interface Props {
   value: TypedCoordinates;
   errors: Messages<TypedCoordinates>;
   onChange: (value: TypedCoordinates) => void;
-  onFocus: () => void;
+  /** When a fix filled the fields. A new one takes the cursor out of them, so that no digit is added to it. */
+  filledMs?: number;
   /** Shares a row with the UTM zone. */
   elevationField: ReactElement;
 }
 
-export function CoordinateInputs({ value, errors, onChange, onFocus, elevationField }: Props): ReactElement {
+export function CoordinateInputs({ value, errors, onChange, filledMs, elevationField }: Props): ReactElement {
   const field = (key: NumberKey, label: string, placeholder?: string): ReactElement => (
     <NumberField
       key={key}
@@ -47,15 +48,16 @@ export function CoordinateInputs({ value, errors, onChange, onFocus, elevationFi
       signed={key !== 'zone'}
       value={value[key]}
       error={errors[key]}
-      onFocus={onFocus}
-      onChangeText={(text) => onChange({ ...value, [key]: text })}
+      onChangeText={(text) =>
+        onChange(key === 'zone' ? withZoneText(value, text) : { ...value, [key]: text })
+      }
     />
   );
   const unit = value.crs === 'WGS84' ? 'degrees' : 'metres';
 
   return (
     <>
-      <FieldRow>{AXES[value.crs].map(([key, label]) => field(key, label, unit))}</FieldRow>
+      <FieldRow key={filledMs}>{AXES[value.crs].map(([key, label]) => field(key, label, unit))}</FieldRow>
       {value.crs === 'UTM' ? (
         <MaxTextScale value={1.1}>
           <View style={styles.row}>

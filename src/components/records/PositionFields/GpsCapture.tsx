@@ -1,48 +1,39 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
 import { Banner } from '@/components/controls/Banner';
-import { ConfirmDialog } from '@/components/controls/ConfirmDialog';
-import { type Fix, fixDoubts } from '@/coordinates/fix';
+import type { Fix } from '@/coordinates/fix';
 import type { Position } from '@/coordinates/position';
 import { retryGps } from '@/device/sensors/location';
 import { useGps } from '@/hooks/sensors/useGps';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
+import { ask } from '@/state/questions';
 
-import { doubtMessage, gpsStatus, sourceLabel } from './gpsWording';
+import { captureQuestion, gpsStatus, sourceLabel } from './gpsWording';
 
 interface Props {
   position: Position | null;
   /** There are no coordinates yet, so a refused location permission shows a banner. */
   offersTyping: boolean;
   onCapture: (fix: Fix) => void;
-  /** If set, it is called with a fix that needs no confirming. */
-  onGoodFix?: (fix: Fix) => void;
 }
 
 /** Where the position came from, the receiver's accuracy now, and the button that takes its fix. */
-export function GpsCapture({ position, offersTyping, onCapture, onGoodFix }: Props): ReactElement {
+export function GpsCapture({ position, offersTyping, onCapture }: Props): ReactElement {
   const settings = useSettings();
-  const { gpsThresholdM, lengthUnit } = settings;
+  const { lengthUnit } = settings;
   const gps = useGps();
   const nowMs = useNow();
-  // Held while the question is open, so that the fix taken is the one that was asked about.
-  const [doubted, setDoubted] = useState<{ fix: Fix; message: string } | null>(null);
   const { fix, problem } = gps;
 
-  useEffect(() => {
-    if (fix && fixDoubts(fix, gpsThresholdM, Date.now()).length === 0) onGoodFix?.(fix);
-  }, [fix, gpsThresholdM, onGoodFix]);
-
-  function capture(): void {
+  async function capture(): Promise<void> {
     if (!fix) return;
-    const message = doubtMessage(fix, settings, Date.now());
-    if (message) setDoubted({ fix, message });
-    else onCapture(fix);
+    const question = captureQuestion(fix, position, settings, Date.now());
+    if (!question || (await ask(question))) onCapture(fix);
   }
 
   if (problem === 'denied' && offersTyping) {
@@ -68,21 +59,6 @@ export function GpsCapture({ position, offersTyping, onCapture, onGoodFix }: Pro
         <ActionButton kind="secondary" icon="refresh" label="Retry GPS" onPress={retryGps} />
       ) : (
         <ActionButton kind="secondary" icon="locate" label="Use GPS" disabled={!fix} onPress={capture} />
-      )}
-      {doubted && (
-        <ConfirmDialog
-          visible
-          icon="locate"
-          title="Use this fix?"
-          message={doubted.message}
-          confirmLabel="Use it"
-          cancelLabel="Wait"
-          onCancel={() => setDoubted(null)}
-          onConfirm={() => {
-            setDoubted(null);
-            onCapture(doubted.fix);
-          }}
-        />
       )}
     </View>
   );

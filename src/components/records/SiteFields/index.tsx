@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/TextField';
 import { MarkerStyleField } from '@/components/records/MarkerStyleField';
 import { PositionFields } from '@/components/records/PositionFields';
+import type { PositionForm } from '@/components/records/PositionFields/useAutomaticFix';
 import type { PositionValues } from '@/coordinates/positionForm';
 import type { RecordForm } from '@/hooks/form/useRecordForm';
 import type { MarkerKind } from '@/visibility/view';
@@ -13,7 +14,7 @@ const ID_LABELS = { point: 'Point ID', hole: 'Hole ID' };
 
 interface Props {
   kind: MarkerKind;
-  form: Pick<RecordForm<MarkerKind, SiteValues>, 'values' | 'errors' | 'field' | 'set' | 'adopt'>;
+  form: Pick<RecordForm<MarkerKind, SiteValues>, keyof PositionForm | 'field'>;
 }
 
 /** What a point and a collar share: an ID, a position and a marker style. */
@@ -21,12 +22,7 @@ export function SiteFields({ kind, form }: Props): ReactElement {
   return (
     <>
       <TextField label={ID_LABELS[kind]} autoCapitalize="characters" {...form.field('name')} />
-      <PositionFields
-        value={form.values.position}
-        error={form.errors.position}
-        onChange={(position) => form.set({ position })}
-        onAdopt={(position) => form.adopt({ position })}
-      />
+      <PositionFields form={form} />
       <MarkerStyleField
         kind={kind}
         value={form.values.styleId}

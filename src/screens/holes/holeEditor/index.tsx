@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { IconAction } from '@/components/controls/IconAction';
 import { SteppedForm } from '@/components/form/SteppedForm';
+import { useAutomaticFix } from '@/components/records/PositionFields/useAutomaticFix';
 import { SiteFields } from '@/components/records/SiteFields';
 import { EyeAction } from '@/components/visibility/EyeAction';
 import { HiddenReason } from '@/components/visibility/HiddenReason';
@@ -14,6 +15,7 @@ import { useHoleForm } from './useHoleForm';
 export function HoleEditorScreen({ navigation, route }: ScreenProps<'HoleEditor'>): ReactElement {
   const holeId = route.params?.holeId;
   const form = useHoleForm(holeId);
+  useAutomaticFix(form);
   const hole = holeId ? form.record : undefined;
 
   const createdId = holeId || form.unsaved ? undefined : form.record?.id;
@@ -40,7 +42,6 @@ export function HoleEditorScreen({ navigation, route }: ScreenProps<'HoleEditor'
         {
           label: 'Collar',
           fields: ['name', 'position'],
-          staysMounted: true,
           content: <SiteFields kind="hole" form={form} />,
         },
         {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconAction } from '@/components/controls/IconAction';
 import { SteppedForm } from '@/components/form/SteppedForm';
 import { MediaStrip } from '@/components/media/MediaStrip';
+import { useAutomaticFix } from '@/components/records/PositionFields/useAutomaticFix';
 import { PointSamples } from '@/components/records/SampleList';
 import { SiteFields } from '@/components/records/SiteFields';
 import { StructureList } from '@/components/records/StructureList';
@@ -12,11 +13,15 @@ import type { PointValues } from '@/geology/points/pointForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { ROCK_CODE_FIELDS } from '@/records/kinds/code';
 
+import { AddButtons } from './components/AddButtons';
 import { GeologyStep } from './components/GeologyStep';
 import { usePointForm } from './usePointForm';
 
+const [LOCATION, GEOLOGY] = [0, 1];
+
 export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEditor'>): ReactElement {
   const form = usePointForm(route.params?.pointId, route.params?.position);
+  const { mustType } = useAutomaticFix(form);
 
   /** A new point is saved before any child record is added to it. */
   const logUnder = (screen: 'StructureEditor' | 'SampleEditor' | 'Compass') => async (): Promise<void> => {
@@ -27,6 +32,7 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
   return (
     <SteppedForm<PointValues>
       title={form.record?.name ?? 'New point'}
+      subtitle={form.record ? undefined : form.values.name}
       onBack={navigation.goBack}
       actions={
         form.record && (
@@ -38,18 +44,19 @@ export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEdito
       }
       note={form.record && <HiddenReason marker={form.record} />}
       form={form}
+      opensOn={mustType ? LOCATION : GEOLOGY}
       onSave={form.saveAndClose}
       steps={[
         {
           label: 'Location',
           fields: ['name', 'position'],
-          staysMounted: true,
           content: <SiteFields kind="point" form={form} />,
         },
         {
           label: 'Geology',
           fields: [...ROCK_CODE_FIELDS, 'description'],
-          content: <GeologyStep form={form} />,
+          content: (goTo) => <GeologyStep form={form} onPosition={() => goTo(LOCATION)} />,
+          actions: <AddButtons form={form} />,
         },
         {
           label: 'Structures',

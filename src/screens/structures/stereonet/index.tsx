@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { Banner } from '@/components/controls/Banner';
 import { EmptyState } from '@/components/controls/EmptyState';
-import { FieldRow } from '@/components/controls/FieldRow';
 import { Screen } from '@/components/controls/Screen';
 import { Segmented } from '@/components/form/Segmented';
 import type { Net } from '@/geology/structures/stereonet';
 import {
   belongsTo,
   type PlotStyle,
-  type PlottedStructure,
   representativePlanes,
   selectForStereonet,
   WHOLE_PROJECT,
@@ -59,12 +59,12 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
   const [plotStyle, setPlotStyle] = useState<PlotStyle>('poles');
   const [parent, setParent] = useState(params?.holeId ?? params?.pointId ?? WHOLE_PROJECT);
   const [hiddenTypes, setHiddenTypes] = useState<StructureType[]>([]);
-  const [choices, setChoices] = useState<PlottedStructure[]>([]);
+  const [choices, setChoices] = useState<Structure[]>([]);
 
   const ofParent = useMemo(() => structures.filter((each) => belongsTo(each, parent)), [structures, parent]);
   const shown = useMemo(() => shownStructures(ofParent, shownSets), [ofParent, shownSets]);
   const offered = shownOnly ? shown : ofParent;
-  const { plotted, unorientedCount, countsByType } = useMemo(
+  const { plotted, lines, orientedCount, unorientedCount, countsByType } = useMemo(
     () => selectForStereonet(offered, holes, { parent, hiddenTypes }),
     [offered, holes, parent, hiddenTypes],
   );
@@ -89,23 +89,31 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
     );
   }
 
-  const shapes = counted(drawn.length, plotStyle === 'poles' ? 'pole' : 'great circle');
+  const shapes =
+    counted(drawn.length, plotStyle === 'poles' ? 'pole' : 'great circle') +
+    (lines.length > 0 ? `, ${counted(lines.length, 'line')}` : '');
   return (
     <Screen title="Stereonet" subtitle={NET_NOTES[net]} onBack={navigation.goBack} scroll>
       <ParentFilter pointId={params?.pointId} value={parent} onChange={setParent} />
-      <FieldRow>
-        <Segmented label="Net" hideLabel options={NETS} value={net} onChange={setNet} />
-        <Segmented label="Plot" hideLabel options={PLOT_STYLES} value={plotStyle} onChange={setPlotStyle} />
-      </FieldRow>
+      <View style={styles.choices}>
+        <View style={styles.choice}>
+          <Segmented label="Net" hideLabel options={NETS} value={net} onChange={setNet} />
+        </View>
+        <View style={styles.choice}>
+          <Segmented label="Plot" hideLabel options={PLOT_STYLES} value={plotStyle} onChange={setPlotStyle} />
+        </View>
+      </View>
       <NetDrawing
         net={net}
         plotStyle={plotStyle}
         drawn={drawn}
+        lines={lines}
         summary={`${net === 'schmidt' ? 'Schmidt' : 'Wulff'} net, ${shapes}`}
-        onTap={(hits) => (hits.length === 1 ? open(hits[0].structure) : setChoices(hits))}
+        onTap={(hits) => (hits.length === 1 ? open(hits[0]) : setChoices(hits))}
       />
       <AppText variant="label" tone="label" aria-live="polite">
-        {countText(plotted.length)} plotted · {countText(unorientedCount)} unoriented
+        {countText(orientedCount)} plotted · {countText(unorientedCount)} unoriented
+        {lines.length > 0 && ` · ${counted(lines.length, 'line')}, ringed`}
       </AppText>
       <ShownOnlySwitch
         holes={shownSets.hole}
@@ -128,3 +136,9 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
     </Screen>
   );
 }
+
+// With large text the two choices take a row each, rather than break their words.
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: size.gap },
+  choice: { flexGrow: 1 },
+});

@@ -8,7 +8,7 @@ import {
   poleOf,
   projectLine,
 } from '@/geology/structures/stereonet';
-import type { PlotStyle, PlottedStructure } from '@/geology/structures/stereonetPlot';
+import type { PlotStyle, PlottedLine, PlottedStructure } from '@/geology/structures/stereonetPlot';
 import { symbolOutline } from '@/geology/structures/symbolOutline';
 import type { StructureType } from '@/records/kinds/structure';
 import { groupBy } from '@/util/groupBy';
@@ -67,16 +67,28 @@ export function symbolRadius(count: number): number {
 }
 
 /** The commonest type comes first, so that rare ones are drawn over it. */
+function byType<T extends PlottedStructure | PlottedLine>(drawn: readonly T[]): [StructureType, T[]][] {
+  return [...groupBy(drawn, ({ structure }) => structure.type)].sort(([, a], [, b]) => b.length - a.length);
+}
+
 export function structurePaths(drawn: readonly PlottedStructure[], net: Net, style: PlotStyle): TypePath[] {
-  const byType = groupBy(drawn, ({ structure }) => structure.type);
-  return [...byType]
-    .sort(([, a], [, b]) => b.length - a.length)
-    .map(([type, group]) => {
-      const outline = symbolOutline(type, symbolRadius(drawn.length));
-      const shapes = group.map(({ plane }) => {
-        if (style === 'poles') return `M${place(projectLine(net, poleOf(plane)))}${outline}`;
-        return tracePath(greatCircle(net, plane, TRACE_STEPS));
-      });
-      return { type, d: shapes.join('') };
+  return byType(drawn).map(([type, group]) => {
+    const outline = symbolOutline(type, symbolRadius(drawn.length));
+    const shapes = group.map(({ plane }) => {
+      if (style === 'poles') return `M${place(projectLine(net, poleOf(plane)))}${outline}`;
+      return tracePath(greatCircle(net, plane, TRACE_STEPS));
     });
+    return { type, d: shapes.join('') };
+  });
+}
+
+/** A line has its type's symbol inside a ring, which no pole has. */
+export function linePaths(lines: readonly PlottedLine[], net: Net): (TypePath & { rings: string })[] {
+  const radius = symbolRadius(lines.length);
+  const ring = symbolOutline('bedding', radius * 1.6);
+  return byType(lines).map(([type, group]) => {
+    const centres = group.map(({ line }) => `M${place(projectLine(net, line))}`);
+    const outline = symbolOutline(type, radius * 0.7);
+    return { type, d: centres.join(outline) + outline, rings: centres.join(ring) + ring };
+  });
 }

@@ -10,7 +10,8 @@ import type { LatLon } from '@/coordinates/position';
 import type { GpsState } from '@/device/sensors/location';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
-import { bearingLabel, distanceLabel } from '@/mapping/measures';
+import { bearingLabel } from '@/mapping/measures';
+import { distanceLabel } from '@/util/distance';
 
 /** How far a place is and which way, with how far the fix can be trusted. */
 export function CourseFromFix({ to, gps: { fix, problem } }: { to: LatLon; gps: GpsState }): ReactElement {

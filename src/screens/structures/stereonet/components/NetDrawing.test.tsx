@@ -13,7 +13,14 @@ const plotted = (count: number) =>
 
 test('20,000 poles are all drawn, in one path a type', () => {
   render(
-    <NetDrawing net="schmidt" plotStyle="poles" drawn={plotted(20_000)} summary="Net" onTap={jest.fn()} />,
+    <NetDrawing
+      net="schmidt"
+      plotStyle="poles"
+      drawn={plotted(20_000)}
+      lines={[]}
+      summary="Net"
+      onTap={jest.fn()}
+    />,
   );
   const paths = screen.getAllByTestId(/^poles-/);
   expect(paths).toHaveLength(7);
@@ -22,9 +29,9 @@ test('20,000 poles are all drawn, in one path a type', () => {
 
 test('a touch up and to the left of the centre finds the pole at 300/45', () => {
   const [drawn, onTap] = [plotted(2), jest.fn()];
-  render(<NetDrawing net="schmidt" plotStyle="poles" drawn={drawn} summary="Net" onTap={onTap} />);
+  render(<NetDrawing net="schmidt" plotStyle="poles" drawn={drawn} lines={[]} summary="Net" onTap={onTap} />);
   const net = screen.getByLabelText('Net');
   fireEvent(net, 'layout', { nativeEvent: { layout: { width: 320 } } });
   fireEvent(net, 'responderRelease', { nativeEvent: { locationX: 96, locationY: 123 }, preventDefault() {} });
-  expect(onTap).toHaveBeenCalledWith([drawn[0]]);
+  expect(onTap).toHaveBeenCalledWith([drawn[0].structure]);
 });

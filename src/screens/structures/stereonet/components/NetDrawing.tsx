@@ -1,14 +1,21 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { fonts, palette, size, structureColours } from '@/assets/theme';
 import type { Net } from '@/geology/structures/stereonet';
-import { type PlotStyle, type PlottedStructure, structuresNear } from '@/geology/structures/stereonetPlot';
+import {
+  type PlotStyle,
+  type PlottedLine,
+  type PlottedStructure,
+  structuresNear,
+} from '@/geology/structures/stereonetPlot';
+import type { Structure } from '@/records/register';
 
 import {
   FEW_STRUCTURES,
   graticulePath,
+  linePaths,
   NET_RADIUS,
   structurePaths,
   symbolRadius,
@@ -23,12 +30,18 @@ interface Props {
   net: Net;
   plotStyle: PlotStyle;
   drawn: readonly PlottedStructure[];
+  lines: readonly PlottedLine[];
   /** What a screen reader says in place of the picture. */
   summary: string;
-  onTap: (underFinger: PlottedStructure[]) => void;
+  onTap: (underFinger: Structure[]) => void;
 }
 
-const Plot = memo(function Plot({ net, plotStyle, drawn }: Omit<Props, 'summary' | 'onTap'>): ReactElement {
+const Plot = memo(function Plot({
+  net,
+  plotStyle,
+  drawn,
+  lines,
+}: Omit<Props, 'summary' | 'onTap'>): ReactElement {
   const grid = useMemo(() => graticulePath(net), [net]);
   const few = drawn.length <= FEW_STRUCTURES;
   return (
@@ -68,11 +81,23 @@ const Plot = memo(function Plot({ net, plotStyle, drawn }: Omit<Props, 'summary'
           />
         ),
       )}
+      {linePaths(lines, net).map(({ type, d, rings }) => (
+        <G key={`lines-${type}`}>
+          <Path
+            testID={`lines-${type}`}
+            d={rings}
+            fill="none"
+            stroke={structureColours[type]}
+            strokeWidth={symbolRadius(lines.length) / 3.5}
+          />
+          <Path d={d} fill={structureColours[type]} />
+        </G>
+      ))}
     </Svg>
   );
 });
 
-export function NetDrawing({ net, plotStyle, drawn, summary, onTap }: Props): ReactElement {
+export function NetDrawing({ net, plotStyle, drawn, lines, summary, onTap }: Props): ReactElement {
   const [sidePx, setSidePx] = useState(0);
 
   const findTapped = (event: GestureResponderEvent): void => {
@@ -81,7 +106,7 @@ export function NetDrawing({ net, plotStyle, drawn, summary, onTap }: Props): Re
     const { locationX, locationY } = event.nativeEvent;
     const radiiPerPx = (2 * EXTENT) / NET_RADIUS / sidePx;
     const place = { x: (locationX - sidePx / 2) * radiiPerPx, y: (sidePx / 2 - locationY) * radiiPerPx };
-    onTap(structuresNear(drawn, net, plotStyle, place, (size.smallControl / 2) * radiiPerPx));
+    onTap(structuresNear([...drawn, ...lines], net, plotStyle, place, (size.smallControl / 2) * radiiPerPx));
   };
 
   return (
@@ -95,7 +120,7 @@ export function NetDrawing({ net, plotStyle, drawn, summary, onTap }: Props): Re
       onResponderRelease={findTapped}
     >
       <View style={styles.plot}>
-        <Plot net={net} plotStyle={plotStyle} drawn={drawn} />
+        <Plot net={net} plotStyle={plotStyle} drawn={drawn} lines={lines} />
       </View>
     </View>
   );

@@ -5,7 +5,6 @@ import { Sheet } from '@/components/controls/Sheet';
 import { RecordList } from '@/components/records/RecordList';
 import { StructureSymbol } from '@/components/records/StructureSymbol';
 import { surveyed } from '@/geology/holes/holePath';
-import type { PlottedStructure } from '@/geology/structures/stereonetPlot';
 import { structureTitle } from '@/geology/structures/structureSummary';
 import { useProject } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
@@ -16,7 +15,7 @@ import { countText } from '@/util/wording';
 const MAX_WITHOUT_LIST = 8;
 
 interface Props {
-  choices: readonly PlottedStructure[];
+  choices: readonly Structure[];
   onPick: (structure: Structure) => void;
   onClose: () => void;
 }
@@ -27,7 +26,7 @@ export function StructureChooser({ choices, onPick, onClose }: Props): ReactElem
   const { lengthUnit, planeNotation } = useSettings();
   const few = choices.length <= MAX_WITHOUT_LIST;
 
-  const row = ({ structure }: PlottedStructure): ReactElement => {
+  const row = (structure: Structure): ReactElement => {
     const hole = project.get('hole', structure.holeId);
     const place = hole
       ? `${hole.name} at ${lengthLabel(structure.depthM, lengthUnit)}`
@@ -53,7 +52,7 @@ export function StructureChooser({ choices, onPick, onClose }: Props): ReactElem
       {few ? (
         choices.map(row)
       ) : (
-        <RecordList items={choices} keyOf={({ structure }) => structure.id} renderItem={row} gap={0} />
+        <RecordList items={choices} keyOf={({ id }) => id} renderItem={row} gap={0} />
       )}
     </Sheet>
   );
