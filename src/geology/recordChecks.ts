@@ -123,13 +123,22 @@ const HOLE_CHECKS: { [K in Kind]: HoleCheck<Stored<K>> | null } = {
   track: null,
 };
 
+/** What gives the flags of each of a hole's records of one kind. Undefined for a kind with no checks. */
+export function flagsOfKind<K extends Kind>(
+  kind: K,
+  hole: Hole,
+  source: RecordSource,
+  unit: LengthUnit,
+): ((record: Stored<K>) => Flag[]) | undefined {
+  const context = { hole, runs: source.childrenOf('run', hole.id), source, unit };
+  return HOLE_CHECKS[kind]?.(source.childrenOf(kind, hole.id), context);
+}
+
 /** Every record of a hole that has checks, with its flags. */
 function flagsIn(hole: Hole, source: RecordSource, unit: LengthUnit): [AnyRecord, Flag[]][] {
-  const context = { hole, runs: source.childrenOf('run', hole.id), source, unit };
   return KINDS.flatMap(<K extends Kind>(kind: K): [AnyRecord, Flag[]][] => {
-    const records = source.childrenOf(kind, hole.id);
-    const flagsOf = HOLE_CHECKS[kind]?.(records, context);
-    return flagsOf ? records.map((record) => [record, flagsOf(record)]) : [];
+    const flagsOf = flagsOfKind(kind, hole, source, unit);
+    return flagsOf ? source.childrenOf(kind, hole.id).map((record) => [record, flagsOf(record)]) : [];
   });
 }
 

@@ -6,8 +6,9 @@ import { counted } from '@/util/wording';
 import { disputesOf } from '../archive/review';
 import { exportTable } from '../tables/exportTable';
 import { EXPORT_TABLES } from '../tables/register';
+import { writableText } from '../writableText';
 import { zipBytes, type ZipItem } from '../zip/writeZip';
-import { CONVENTIONS, gridNote } from './conventions';
+import { CONVENTIONS, convergenceNote, gridNote } from './conventions';
 
 export type Includes = (site: Point | Hole) => boolean;
 
@@ -16,7 +17,7 @@ function note(project: OpenProject, includes: Includes, contents: readonly strin
   const leftOut = [...project.all('point'), ...project.all('hole')].filter((site) => !includes(site)).length;
   const conflicts = disputesOf(project).length;
   return [
-    `\ufeff${settings.name}`,
+    `\ufeff${writableText(settings.name)}`,
     `Exported ${project.author.now().toISOString()} from ${project.author.deviceName()}.`,
     ...(settings.synthetic ? ['This is a sample project. Its records are synthetic.'] : []),
     ...(leftOut > 0 ? [`Hidden points and drillholes left out, with their records: ${leftOut}.`] : []),
@@ -30,6 +31,7 @@ function note(project: OpenProject, includes: Includes, contents: readonly strin
     '',
     'lat, lon: WGS 84 (EPSG:4326), in decimal degrees.',
     `easting, northing: ${gridNote(settings)}`,
+    ...convergenceNote(project.all('hole').filter(includes), settings),
     'elev_m: as typed, or as the GPS gave it. accuracy_m: the horizontal accuracy of the GPS fix.',
     '',
     ...CONVENTIONS,

@@ -1,6 +1,8 @@
 import type { Part, Picture, ShapeFields, Vertex } from '@/records/kinds/layer';
 import { type OnProgress, progressTicker } from '@/util/progress';
 
+import { writableText } from '../writableText';
+
 export const KMZ_TYPE = 'application/vnd.google-earth.kmz';
 
 export type Placemark = Omit<ShapeFields, 'layerId' | 'sequence'>;
@@ -10,9 +12,8 @@ interface KmlFolder {
   pictures?: readonly Picture[];
 }
 
-// XML has no way to write control characters.
 const escaped = (text: string): string =>
-  text.replace(/[\0-\x08\v\f\x0e-\x1f]/g, '').replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+  writableText(text).replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 const tag = (name: string, content: string | number): string => `<${name}>${content}</${name}>`;
 const coordinates = (path: readonly Vertex[]): string => tag('coordinates', path.join(' '));
 

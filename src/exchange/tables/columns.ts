@@ -6,8 +6,9 @@ export type Cell = string | number | null;
 /** One row, by column name. */
 export type Cells = Record<string, Cell>;
 
-const DECIMALS = { degrees: 8, length: 3, grid: 3, angle: 1, percent: 1, thickness: 3, number: 3 };
-export type ColumnType = 'text' | keyof typeof DECIMALS;
+const DECIMALS = { degrees: 8, length: 3, grid: 3, angle: 1, percent: 1, frequency: 1 };
+/** A thickness is centimetres and a width millimetres. They and plain numbers have no trailing zeros. */
+export type ColumnType = 'text' | 'thickness' | 'width' | 'number' | keyof typeof DECIMALS;
 
 export interface Column {
   name: string;
@@ -26,8 +27,9 @@ export function column(name: string, type: ColumnType, aliases = ''): Column {
 /** A cell at the precision of an export, before any quoting. */
 export function cellText(cell: Cell | undefined, type: ColumnType): string {
   if (typeof cell !== 'number') return cell ?? '';
-  if (type === 'text' || type === 'thickness' || type === 'number') return numberText(cell);
-  const text = cell.toFixed(DECIMALS[type]);
+  const decimals = DECIMALS[type as keyof typeof DECIMALS];
+  if (decimals === undefined) return numberText(cell);
+  const text = cell.toFixed(decimals);
   return cell < 0 && Number(text) === 0 ? text.slice(1) : text;
 }
 

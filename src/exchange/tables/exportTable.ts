@@ -6,6 +6,7 @@ import type { OpenProject } from '@/storage/project/openProject';
 import { inNameOrder } from '@/util/names';
 import { type OnProgress, progressTicker } from '@/util/progress';
 
+import { writableText } from '../writableText';
 import { type Cells, cellText, type Column, guardFormula } from './columns';
 import type { ExportSource, ExportTable } from './table';
 
@@ -28,7 +29,7 @@ function csvLines(rows: readonly Cells[], columns: readonly Column[]): string {
   const texts = rows.map((cells) =>
     columns.map(({ name, type }) => {
       const cell = cells[name];
-      return typeof cell === 'string' ? guardFormula(cell) : cellText(cell, type);
+      return typeof cell === 'string' ? guardFormula(writableText(cell)) : cellText(cell, type);
     }),
   );
   // Some spreadsheets split on semicolons and tabs too.

@@ -1,12 +1,18 @@
 // The tables of each kind of record. A kind without an entry is a type error.
 import type { Kind } from '@/records/register';
 
+import { codesTable } from './kinds/codesTable';
 import { domainsTable } from './kinds/domainsTable';
-import { holesTable, surveyTable } from './kinds/holesTable';
+import { holesTable } from './kinds/holesTable';
 import { pointsTable } from './kinds/pointsTable';
-import { runsExport, runsImport } from './kinds/runsTable';
+import { runsExport } from './kinds/runsTable';
 import { samplesTable } from './kinds/samplesTable';
 import { structuresTable } from './kinds/structuresTable';
+import { surveyTable } from './kinds/surveyTable';
+import { holesTable as holeRows } from './rows/holeRows';
+import { pointsTable as pointRows } from './rows/pointRows';
+import { runsImport } from './rows/runRows';
+import { structuresTable as structureRows } from './rows/structureRows';
 import type { ExportTable, ImportTable } from './table';
 
 /** In the order of the export list. */
@@ -18,6 +24,7 @@ const TABLES: Record<Kind, ExportTable[]> = {
   structure: [structuresTable],
   domain: [domainsTable],
   sample: [samplesTable],
+  code: [codesTable],
   project: [],
   device: [],
   collection: [],
@@ -26,7 +33,6 @@ const TABLES: Record<Kind, ExportTable[]> = {
   shape: [],
   coreBox: [],
   media: [],
-  code: [],
   markerStyle: [],
   track: [],
 };
@@ -34,4 +40,4 @@ const TABLES: Record<Kind, ExportTable[]> = {
 export const EXPORT_TABLES: readonly ExportTable[] = Object.values(TABLES).flat();
 
 /** A header is the first of these that it fits. */
-export const IMPORT_TABLES: readonly ImportTable[] = [runsImport, structuresTable, holesTable, pointsTable];
+export const IMPORT_TABLES: readonly ImportTable[] = [runsImport, structureRows, holeRows, pointRows];

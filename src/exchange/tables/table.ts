@@ -1,7 +1,9 @@
 // What a table must say about itself to be exported, and what more to be imported.
 import type { CoordinateSystem } from '@/coordinates/system';
+import { flagsOfKind } from '@/geology/recordChecks';
+import { twinFlag } from '@/geology/twins';
 import { DISPUTE_LABELS } from '@/records/dispute';
-import type { Fields, Hole, Kind, Point, RecordSource } from '@/records/register';
+import type { AnyRecord, Fields, Hole, Kind, Point, RecordSource, Stored } from '@/records/register';
 import type { ProgressTick } from '@/util/progress';
 
 import type { Cells, Column } from './columns';
@@ -20,17 +22,33 @@ export interface ExportTable {
   /** Ends the file's name. */
   name: string;
   title: string;
-  /** The table has one row for each record of this kind. */
   kind: Kind;
+  /** The record that each row stands for, where that is not simply each one of its kind. */
+  rowRecords?(records: RecordSource): readonly AnyRecord[];
   columns: readonly Column[];
   /** One lazy batch of rows for each point or hole, so that an export can pause between them. */
   batches(source: ExportSource): (() => Cells[])[];
 }
 
+type Flag = string | null | undefined;
+
 /** A row's flags, and then what a merge left unsettled about its record. */
-export function flagsCell(flags: readonly string[], id: string, records: RecordSource): string {
+export function flagsCell(flags: readonly Flag[], id: string, records: RecordSource): string {
+  const named = records.get('point', id) ?? records.get('hole', id) ?? records.get('sample', id);
   const dispute = records.disputeOf?.(id);
-  return (dispute ? [...flags, DISPUTE_LABELS[dispute]] : flags).join('; ');
+  const all = [...flags, named && twinFlag(named, records), dispute && DISPUTE_LABELS[dispute]];
+  return all.filter((flag, place) => flag && all.indexOf(flag) === place).join('; ');
+}
+
+/** What gives the flags cell of each of a hole's records: its faults and likely slips, and any more. */
+export function flagsCellsIn<K extends Kind>(
+  kind: K,
+  hole: Hole,
+  records: RecordSource,
+): (record: Stored<K>, more?: readonly Flag[]) => string {
+  const flagsOf = flagsOfKind(kind, hole, records, 'm')!;
+  return (record, more = []) =>
+    flagsCell([...flagsOf(record).map(({ message }) => message), ...more], record.id, records);
 }
 
 export type ImportKind = 'point' | 'hole' | 'run' | 'structure';

@@ -16,10 +16,10 @@ test('domains go out by depth, with the source of their RQD and their flags', as
     fractures60To90: 7,
   });
   expect(await lines(project, 'domains')).toEqual([
-    'hole_id,from_m,to_m,lithology,strength_class,weathering,joint_condition,fractures_0_30,fractures_30_60,fractures_60_90,rqd,rqd_source,description,flags',
-    'DH-001,0.000,3.500,BAS,R4,W2,Rough,0,,7,85.7,runs,,',
-    `DH-001,3.700,6.000,,,,,,,,40.0,typed,'=1+1,"Gap of 0.20 m above; Overlaps 5.00–21.00 m"`,
-    'DH-001,5.000,21.000,,,,,,,,,,,"Overlaps 3.70–6.00 m; Below total depth"',
+    'hole_id,from_m,to_m,lithology,strength_class,weathering,joint_condition,fractures_0_30,fractures_30_60,fractures_60_90,rqd,rqd_source,description,flags,mineralization,alteration,lithology_2,lithology_3,mineralization_2,mineralization_3,alteration_2,alteration_3',
+    'DH-001,0.000,3.500,BAS,R4,W2,Rough,0,,7,85.7,runs,,,,,,,,,,',
+    `DH-001,3.700,6.000,,,,,,,,40.0,typed,'=1+1,"Gap of 0.20 m above; Overlaps 5.00–21.00 m",,,,,,,,`,
+    'DH-001,5.000,21.000,,,,,,,,,,,"Overlaps 3.70–6.00 m; Below total depth",,,,,,,,',
   ]);
 });
 

@@ -1,35 +1,38 @@
 import { domainRqd } from '@/geology/intervals/domains/domainRqd';
-import { downTheHole, intervalFaultLabel, intervalFaults } from '@/geology/intervals/intervals';
-import { roundPct } from '@/geology/intervals/runs/recovery';
-import type { Hole, RecordSource } from '@/records/register';
+import { downTheHole } from '@/geology/intervals/intervals';
+import { percentLabel, roundPct } from '@/geology/intervals/runs/recovery';
+import { distinctName } from '@/geology/twins';
+import type { DomainFields } from '@/records/kinds/domain';
+import type { Hole, RecordSource, Run } from '@/records/register';
 
 import { type Cells, column } from '../columns';
-import { type ExportTable, flagsCell } from '../table';
-import { HOLE_ID } from './holesTable';
+import { type ExportTable, flagsCellsIn } from '../table';
+import { EXTRA_CODE_COLUMNS, rockCodeCells } from './rockCodeColumns';
+
+export function domainCells(domain: DomainFields, runs: readonly Run[]): Cells {
+  const { rqdPct, typed } = domainRqd(domain, runs);
+  return {
+    from_m: domain.fromM,
+    to_m: domain.toM,
+    ...rockCodeCells(domain),
+    strength_class: domain.strength,
+    joint_condition: domain.jointCondition,
+    fractures_0_30: domain.fractures0To30,
+    fractures_30_60: domain.fractures30To60,
+    fractures_60_90: domain.fractures60To90,
+    rqd: rqdPct === null ? null : roundPct(Math.min(rqdPct, 100)),
+    rqd_source: rqdPct === null ? null : typed ? 'typed' : 'runs',
+    description: domain.description,
+  };
+}
 
 function rowsOf(hole: Hole, records: RecordSource): Cells[] {
-  const domains = downTheHole(records.childrenOf('domain', hole.id));
-  const faults = intervalFaults(domains, hole.totalDepthM);
+  const [name, flagsOf] = [distinctName(hole, records), flagsCellsIn('domain', hole, records)];
   const runs = records.childrenOf('run', hole.id);
-  return domains.map((domain) => {
-    const { rqdPct, typed } = domainRqd(domain, runs);
-    const flags = (faults.get(domain) ?? []).map((fault) => intervalFaultLabel(fault, 'm'));
-    return {
-      hole_id: hole.name,
-      from_m: domain.fromM,
-      to_m: domain.toM,
-      lithology: domain.lithology,
-      strength_class: domain.strength,
-      weathering: domain.weathering,
-      joint_condition: domain.jointCondition,
-      fractures_0_30: domain.fractures0To30,
-      fractures_30_60: domain.fractures30To60,
-      fractures_60_90: domain.fractures60To90,
-      rqd: rqdPct === null ? null : roundPct(rqdPct),
-      rqd_source: rqdPct === null ? null : typed ? 'typed' : 'runs',
-      description: domain.description,
-      flags: flagsCell(flags, domain.id, records),
-    };
+  return downTheHole(records.childrenOf('domain', hole.id)).map((domain) => {
+    const capped =
+      (domain.typedRqdPct ?? 0) > 100 ? `RQD measured ${percentLabel(domain.typedRqdPct)} %` : null;
+    return { hole_id: name, ...domainCells(domain, runs), flags: flagsOf(domain, [capped]) };
   });
 }
 
@@ -38,20 +41,16 @@ export const domainsTable: ExportTable = {
   title: 'Domains',
   kind: 'domain',
   columns: [
-    HOLE_ID,
+    column('hole_id', 'text'),
     column('from_m', 'length'),
     column('to_m', 'length'),
-    column('lithology', 'text'),
-    column('strength_class', 'text'),
-    column('weathering', 'text'),
-    column('joint_condition', 'text'),
-    column('fractures_0_30', 'number'),
-    column('fractures_30_60', 'number'),
-    column('fractures_60_90', 'number'),
+    ...['lithology', 'strength_class', 'weathering', 'joint_condition'].map((name) => column(name, 'text')),
+    ...['fractures_0_30', 'fractures_30_60', 'fractures_60_90'].map((name) => column(name, 'number')),
     column('rqd', 'percent'),
-    column('rqd_source', 'text'),
-    column('description', 'text'),
-    column('flags', 'text'),
+    ...['rqd_source', 'description', 'flags', 'mineralization', 'alteration'].map((name) =>
+      column(name, 'text'),
+    ),
+    ...EXTRA_CODE_COLUMNS,
   ],
   batches: ({ sites, records }) => sites('hole').map((hole) => () => rowsOf(hole, records)),
 };

@@ -1,33 +1,39 @@
-import { linkedInterval, sampleFlags } from '@/geology/samples/sampleChecks';
+import { linkedInterval } from '@/geology/samples/sampleChecks';
 import { inSiteOrder } from '@/geology/samples/sampleText';
-import { SAMPLE_TYPE_LABELS } from '@/records/kinds/sample';
+import { distinctName } from '@/geology/twins';
+import { SAMPLE_TYPE_LABELS, type SampleFields } from '@/records/kinds/sample';
 import type { Hole, Point, RecordSource } from '@/records/register';
 
 import { type Cells, column } from '../columns';
-import { type ExportTable, flagsCell } from '../table';
-import { HOLE_ID } from './holesTable';
+import { type ExportTable, flagsCell, flagsCellsIn } from '../table';
+
+export function sampleCells(sample: SampleFields, records: RecordSource): Cells {
+  const linked = linkedInterval(sample, records);
+  return {
+    from_m: sample.fromM,
+    to_m: sample.toM,
+    type: SAMPLE_TYPE_LABELS[sample.type].toLowerCase(),
+    linked_interval: linked?.kind ?? null,
+    linked_from_m: linked?.fromM ?? null,
+    linked_to_m: linked?.toM ?? null,
+    weight_kg: sample.weightKg,
+    bag_no: sample.bagNumber,
+    lab: sample.lab,
+    dispatch_date: sample.dispatchedOn,
+    status: sample.status,
+    notes: sample.notes,
+  };
+}
 
 function rowsOf(site: Point | Hole, records: RecordSource): Cells[] {
-  return inSiteOrder(records.childrenOf('sample', site.id)).map((sample) => {
-    const linked = linkedInterval(sample, records);
-    return {
-      sample_id: sample.name,
-      [`${site.kind}_id`]: site.name,
-      from_m: sample.fromM,
-      to_m: sample.toM,
-      type: SAMPLE_TYPE_LABELS[sample.type].toLowerCase(),
-      linked_interval: linked?.kind ?? null,
-      linked_from_m: linked?.fromM ?? null,
-      linked_to_m: linked?.toM ?? null,
-      weight_kg: sample.weightKg,
-      bag_no: sample.bagNumber,
-      lab: sample.lab,
-      dispatch_date: sample.dispatchedOn,
-      status: sample.status,
-      notes: sample.notes,
-      flags: flagsCell(sampleFlags(sample, records, 'm'), sample.id, records),
-    };
-  });
+  const flagsInHole = site.kind === 'hole' && flagsCellsIn('sample', site, records);
+  return inSiteOrder(records.childrenOf('sample', site.id)).map((sample) => ({
+    // Even a twin keeps its own name: it is the number on the bag.
+    sample_id: sample.name,
+    [`${site.kind}_id`]: distinctName(site, records),
+    ...sampleCells(sample, records),
+    flags: flagsInHole ? flagsInHole(sample) : flagsCell([], sample.id, records),
+  }));
 }
 
 export const samplesTable: ExportTable = {
@@ -35,9 +41,7 @@ export const samplesTable: ExportTable = {
   title: 'Samples',
   kind: 'sample',
   columns: [
-    column('sample_id', 'text'),
-    column('point_id', 'text'),
-    HOLE_ID,
+    ...['sample_id', 'point_id', 'hole_id'].map((name) => column(name, 'text')),
     column('from_m', 'length'),
     column('to_m', 'length'),
     column('type', 'text'),
@@ -45,12 +49,7 @@ export const samplesTable: ExportTable = {
     column('linked_from_m', 'length'),
     column('linked_to_m', 'length'),
     column('weight_kg', 'number'),
-    column('bag_no', 'text'),
-    column('lab', 'text'),
-    column('dispatch_date', 'text'),
-    column('status', 'text'),
-    column('notes', 'text'),
-    column('flags', 'text'),
+    ...['bag_no', 'lab', 'dispatch_date', 'status', 'notes', 'flags'].map((name) => column(name, 'text')),
   ],
   batches: ({ sites, records }) =>
     [...sites('point'), ...sites('hole')].map((site) => () => rowsOf(site, records)),

@@ -33,7 +33,7 @@ describe('a table as users save it gives the same runs as a clean one', () => {
     const { project, plan } = await importRuns(content);
     expect(plan).toMatchObject({ refusal: null, refused: [], newCount: 1, unusedColumns: [] });
     expect((await exportedText(project, 'runs')).split('\r\n')[1]).toBe(
-      'DD1,10.000,13.000,2.700,2.400,1.800,90.0,80.0,60.0,',
+      'DD1,10.000,13.000,2.700,2.400,1.800,90.0,80.0,60.0,,,,',
     );
   });
 });

@@ -14,7 +14,9 @@ import { counted } from '@/util/wording';
 
 function ExportCard({ table, job }: { table: ExportTable; job: LongJob }): ReactElement {
   const project = useProject();
-  const records = useRecords(table.kind);
+  const ofKind = useRecords(table.kind);
+  useRecords('hole');
+  const records = table.rowRecords?.(project) ?? ofKind;
   const rowCount = records.length;
   const { chooseScope, scopeDialog } = useExportScope();
 
