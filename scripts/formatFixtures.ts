@@ -14,7 +14,7 @@ import { PROJECT_SLICES } from '@/state/store';
 import type { FileStore } from '@/storage/files/fileStore';
 import { FORMAT_VERSION } from '@/storage/files/format';
 import { SidecarFile } from '@/storage/files/sidecarFile';
-import { beginTrack, logVertex, recoverTracks } from '@/storage/journal/trackLog';
+import { logVertex, recoverTracks, saveTrack } from '@/storage/journal/trackLog';
 import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
 import type { Change } from '@/storage/project/author';
 import { noteExport } from '@/storage/project/exportLog';
@@ -99,7 +99,7 @@ async function main(fixtures: string): Promise<void> {
   await storeAgain(files, `${regionFolder('region-1')}/region`, regionSchema);
 
   const vertices = unpackVertices(project.all('track')[0].vertices);
-  await beginTrack(project, 'recording', blankTrack(new Date(vertices[0].timeMs)));
+  await saveTrack(project, 'recording', blankTrack(new Date(vertices[0].timeMs)));
   for (const vertex of vertices) await logVertex(project, 'recording', vertex);
 
   const { parts, versions } = await writeProjectArchive(project, 'full');

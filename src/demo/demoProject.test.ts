@@ -31,6 +31,9 @@ test('the large project has the stated numbers of records, and 30 built-in litho
   );
   expect(counts).toEqual([10_000, 500, 50_000, 20_000, 50_000]);
   expect(fieldsOfKind(records, 'hole').at(-1).totalDepthM).toBe(2_000);
+  expect(fieldsOfKind(records, 'track').map(({ vertices }) => vertices.count)).toEqual(
+    Array(100).fill(9_000),
+  );
   for (const kind of ['surveyStation', 'domain'])
     expect(new Set(fieldsOfKind(records, kind).map(({ holeId }) => holeId)).size).toBe(500);
 

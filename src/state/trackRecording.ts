@@ -59,9 +59,9 @@ export async function startTrack(project: OpenProject): Promise<void> {
 
 export async function stopTrack(): Promise<void> {
   try {
-    const track = await trackRecorder.stop();
-    if (track)
-      notify.saved(`Stopped and saved the track: ${counted(track.vertices.count, 'vertex', 'vertices')}`);
+    const count = (await trackRecorder.stop())?.vertices.count;
+    if (count) notify.saved(`Stopped and saved the track: ${counted(count, 'vertex', 'vertices')}`);
+    else if (count === 0) notify.info('No good GPS fix came, so there is no track to save.');
   } catch (cause) {
     notify.failed(
       `The track is kept, and will appear when the project is next opened. ${failureText(cause)}`,

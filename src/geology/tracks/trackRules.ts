@@ -1,9 +1,9 @@
 // A track takes a fix that meets the accuracy threshold after 5 s or 5 m, whichever comes first.
-// Its line breaks where two vertices are over 60 s apart, and a break adds nothing to its length.
+// Its line breaks where two vertices are over 60 s apart.
 import type { Fix } from '@/coordinates/fix';
 import { courseBetween } from '@/coordinates/geodesic';
 import type { TrackFields } from '@/records/kinds/track';
-import { appendVertices, NO_VERTICES } from '@/records/packedVertices';
+import { NO_VERTICES } from '@/records/packedVertices';
 import { wholeMm } from '@/util/units';
 import { momentLabel } from '@/util/wording';
 
@@ -28,16 +28,6 @@ export function takesFix(last: Fix | null, fix: Fix, thresholdM: number): boolea
 export function blankTrack(start: Date): TrackFields {
   const startedAt = start.toISOString();
   return { name: momentLabel(startedAt), startedAt, endedAt: null, lengthM: 0, vertices: NO_VERTICES };
-}
-
-export function withVertices(track: TrackFields, added: readonly Fix[]): TrackFields {
-  let { lengthM } = track;
-  let { last } = track.vertices;
-  for (const vertex of added) {
-    if (last && !breaksBetween(last, vertex)) lengthM += courseBetween(last, vertex).distanceM;
-    last = vertex;
-  }
-  return { ...track, lengthM, vertices: appendVertices(track.vertices, added) };
 }
 
 /** The unbroken stretches, in order. One may be a single vertex. */

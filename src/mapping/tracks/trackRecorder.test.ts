@@ -4,7 +4,6 @@ import { unpackVertices } from '@/records/packedVertices';
 import { recoverTracks } from '@/storage/journal/trackLog';
 import { memoryProject, reopened } from '@test/support/projects';
 
-import { trackMap } from './trackDrawing';
 import { TrackRecorder } from './trackRecorder';
 
 const fixAt = (second, metres, accuracyM = 4) => ({
@@ -50,7 +49,7 @@ test('takes 10.0 m, refuses 10.1 m, and breaks only after more than 60 s', async
 });
 
 test('a vertex makes no new version, and a checkpoint puts all of them in the record', async () => {
-  const { project, recorder } = await recordingOf([]);
+  const { project, recorder } = await recordingOf([fixAt(0, 0)]);
   const { revision } = project;
   for (const fix of walk(3)) await recorder.offer(fix, 10);
   expect(project.revision).toBe(revision);
@@ -76,10 +75,11 @@ test('a kill in the middle of a line keeps every vertex before it, once', async 
   expect(again.all('track')[0].endedAt).toBe(new Date(1.8e12 + 65_000).toISOString());
 });
 
-test('a walk over the antimeridian is drawn the short way', () => {
-  const [line] = trackMap('t', [
-    { ...fixAt(0, 0), lon: 179.5 },
-    { ...fixAt(5, 0), lon: -179.5 },
-  ]).sources;
-  expect(line.data.features[0].geometry.coordinates.map(([lon]) => lon)).toEqual([179.5, 180.5]);
+test('a recording with no good fix stores nothing, whether it is exported, killed or stopped', async () => {
+  const { project, recorder } = await recordingOf([fixAt(0, 0, 25)]);
+  await recorder.checkpoint();
+  expect(await recoverTracks(await reopened(project))).toEqual([]);
+  await recorder.stop();
+  expect(recorder.current()).toBeNull();
+  expect((await reopened(project)).everLogged('track')).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import type { Fix } from '@/coordinates/fix';
-import { blankTrack, takesFix, withVertices } from '@/geology/tracks/trackRules';
+import { withVertices } from '@/geology/tracks/trackLength';
+import { blankTrack, takesFix } from '@/geology/tracks/trackRules';
 import { type TrackFields } from '@/records/kinds/track';
 import { failureText } from '@/storage/files/failure';
-import { beginTrack, logVertex, saveTrack } from '@/storage/journal/trackLog';
+import { logVertex, saveTrack } from '@/storage/journal/trackLog';
 import type { OpenProject } from '@/storage/project/openProject';
 import { Listeners } from '@/util/listeners';
 import { TaskQueue } from '@/util/taskQueue';
@@ -26,14 +27,11 @@ export class TrackRecorder {
 
   readonly subscribe = this.listeners.subscribe;
 
-  /** False if a track is being recorded already. */
+  /** False if a track is being recorded already. Nothing is stored before the first vertex. */
   start(project: OpenProject): Promise<boolean> {
     return this.queued(async (recording) => {
       if (recording) return false;
-      const id = project.newId();
-      const track = blankTrack(project.author.now());
-      await beginTrack(project, id, track);
-      this.show({ project, id, track, failure: null });
+      this.show({ project, id: project.newId(), track: blankTrack(project.author.now()), failure: null });
       return true;
     });
   }
@@ -41,9 +39,12 @@ export class TrackRecorder {
   offer(fix: Fix, thresholdM: number): Promise<void> {
     return this.queued(async (recording) => {
       if (!recording || !takesFix(recording.track.vertices.last, fix, thresholdM)) return;
+      const { project, id, track } = recording;
       try {
-        await logVertex(recording.project, recording.id, fix);
-        this.show({ ...recording, track: withVertices(recording.track, [fix]), failure: null });
+        await logVertex(project, id, fix);
+        // After the vertex, so that no kill leaves a record with an empty log.
+        if (track.vertices.count === 0) await saveTrack(project, id, track);
+        this.show({ ...recording, track: withVertices(track, [fix]), failure: null });
       } catch (cause) {
         this.show({ ...recording, failure: failureText(cause) });
       }
@@ -53,7 +54,7 @@ export class TrackRecorder {
   /** Brings the record up to date for an export. Recording goes on. */
   checkpoint(): Promise<void> {
     return this.queued(async (recording) => {
-      if (recording) await saveTrack(recording.project, recording.id, recording.track);
+      if (recording?.track.vertices.last) await saveTrack(recording.project, recording.id, recording.track);
     });
   }
 
@@ -62,7 +63,11 @@ export class TrackRecorder {
     return this.queued(async (recording) => {
       if (!recording) return null;
       const track = { ...recording.track, endedAt: recording.project.author.now().toISOString() };
-      await saveTrack(recording.project, recording.id, track).finally(() => this.show(null));
+      try {
+        if (track.vertices.last) await saveTrack(recording.project, recording.id, track);
+      } finally {
+        this.show(null);
+      }
       return track;
     });
   }

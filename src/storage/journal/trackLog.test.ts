@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { blankTrack, withVertices } from '@/geology/tracks/trackRules';
+import { withVertices } from '@/geology/tracks/trackLength';
+import { blankTrack } from '@/geology/tracks/trackRules';
 import { unpackVertices } from '@/records/packedVertices';
 import { anyDamage } from '@test/support/damage';
 import { memoryProject, reopened } from '@test/support/projects';
 
-import { beginTrack, logVertex, recoverTracks, saveTrack } from './trackLog';
+import { logVertex, recoverTracks, saveTrack } from './trackLog';
 
 const fixes = [0, 1, 2].map((n) => ({ lat: n / 1e4, lon: 121, accuracyM: 4, elevM: null, timeMs: n * 5e3 }));
 const track = blankTrack(new Date(0));
@@ -13,7 +14,7 @@ const track = blankTrack(new Date(0));
 /** Killed while recording, and opened again after `spoil` has been at one of its files. */
 async function recoveredAfter(file, spoil) {
   const project = await memoryProject();
-  await beginTrack(project, 't', track);
+  await saveTrack(project, 't', track);
   for (const fix of fixes) await logVertex(project, 't', fix);
   const path = `${project.folder}/${file}`;
   project.files.contents.set(path, spoil(project.files.contents.get(path)));
@@ -26,7 +27,6 @@ async function recoveredAfter(file, spoil) {
 
 test('a track whose log lost lines keeps the vertices that its record already held', async () => {
   const project = await memoryProject();
-  await beginTrack(project, 't', track);
   await saveTrack(project, 't', withVertices(track, fixes.slice(0, 2)));
   for (const fix of fixes.slice(1)) await logVertex(project, 't', { ...fix, timeMs: fix.timeMs + 0.6 });
 

@@ -1,7 +1,8 @@
 // While a track is recorded, each vertex is one line appended to `recording/<track id>.jsonl`.
 // The track's record takes them over in one version when it ends, and only then does the log go.
 import type { Fix } from '@/coordinates/fix';
-import { blankTrack, withVertices } from '@/geology/tracks/trackRules';
+import { withVertices } from '@/geology/tracks/trackLength';
+import { blankTrack } from '@/geology/tracks/trackRules';
 import { type TrackFields, vertexSchema } from '@/records/kinds/track';
 import { unpackVertices } from '@/records/packedVertices';
 import { fieldsOf } from '@/records/register';
@@ -14,19 +15,9 @@ import { lossAmong } from './damageReport';
 const logFolder = (project: OpenProject): string => `${project.folder}/recording`;
 const logPath = (project: OpenProject, trackId: string): string => `${logFolder(project)}/${trackId}.jsonl`;
 
-async function appendLine(project: OpenProject, trackId: string, value: { timeMs: number }): Promise<void> {
-  const line = await checkedLine(project.files, JSON.stringify(value));
+export async function logVertex(project: OpenProject, trackId: string, vertex: Fix): Promise<void> {
+  const line = await checkedLine(project.files, JSON.stringify(vertex));
   return writeChunks(project.files, logPath(project, trackId), 'append', (write) => write(line));
-}
-
-export async function beginTrack(project: OpenProject, trackId: string, track: TrackFields): Promise<void> {
-  // Before the record, so that a record's log is never empty unless it is damaged.
-  await appendLine(project, trackId, { timeMs: Date.parse(track.startedAt) });
-  await project.save('track', trackId, track);
-}
-
-export function logVertex(project: OpenProject, trackId: string, vertex: Fix): Promise<void> {
-  return appendLine(project, trackId, vertex);
 }
 
 /** Keeps the name that the record has now, which may have changed since the start. */

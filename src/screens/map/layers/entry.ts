@@ -1,3 +1,5 @@
+import type { Feature } from 'geojson';
+
 import type { IconName } from '@/components/controls/Icon';
 import type { LatLon } from '@/coordinates/position';
 import type { MapDescription } from '@/mapping/description';
@@ -14,6 +16,8 @@ export interface LayerEntry {
   tier: Tier;
   /** At full opacity. Keep its identity, and that of its sources and layers, while they are unchanged. */
   description: MapDescription;
+  /** In place of a description, for a track that is drawn together with its neighbours. */
+  trackLines?: readonly Feature[];
   /** What "Zoom to layer" frames. */
   places: () => LatLon[];
   /** A rejection is shown to the user. */

@@ -1,6 +1,8 @@
 import { useAppState } from '@/hooks/useAppState';
 import type { MapDescription } from '@/mapping/description';
 import { faded, inViewOrder, type LayerLook, PLAIN_LOOK } from '@/mapping/layers/layerView';
+import { withTracksJoined } from '@/mapping/tracks/joinedTracks';
+import type { Viewport } from '@/mapping/viewport';
 
 import type { LayerEntry } from './entry';
 import { useLayerEntries } from './providers';
@@ -8,9 +10,9 @@ import { useLayerEntries } from './providers';
 export type StackedLayer = LayerEntry & LayerLook;
 
 /** Topmost first. */
-export function useLayerStack(): StackedLayer[] {
+export function useLayerStack(viewport: Viewport): StackedLayer[] {
   const { order, looks } = useAppState((state) => state.layers);
-  return inViewOrder(useLayerEntries(), order).map((entry) => ({
+  return inViewOrder(useLayerEntries(viewport), order).map((entry) => ({
     ...entry,
     ...(looks[entry.id] ?? PLAIN_LOOK),
   }));
@@ -20,8 +22,7 @@ const lastFaded = new WeakMap<MapDescription, { opacity: number; result: MapDesc
 
 /** Lowest first. A part keeps its identity while its layer and opacity are unchanged. */
 export function partsOf(stack: readonly StackedLayer[]): MapDescription[] {
-  return stack
-    .filter(({ visible }) => visible)
+  return withTracksJoined(stack.filter(({ visible }) => visible))
     .map(({ description, opacity }) => {
       if (lastFaded.get(description)?.opacity !== opacity)
         lastFaded.set(description, { opacity, result: faded(description, opacity) });

@@ -40,7 +40,7 @@ export function AreaMap({ viewport, onViewport, rectangle, onRectangle }: Props)
     viewport,
     useGpsInFront(),
     NO_PLACES,
-    partsOf(useLayerStack()),
+    partsOf(useLayerStack(viewport)),
   );
   // Compared as text, so that a download's progress does not redraw the outlines.
   const boxes = JSON.stringify(useRegions().map(({ bbox }) => bbox));

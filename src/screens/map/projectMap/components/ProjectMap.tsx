@@ -31,7 +31,7 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const rows = legendRows(legends, size.height);
   const camera = useMapCamera(size, scene, gps.fix, footHeight(rows));
   const mapFocus = useMapFocus(scene.shownSets, camera);
-  const stack = useLayerStack();
+  const stack = useLayerStack(camera.viewport);
   const drawing = useDrawing(stack, camera);
   const draws = drawing.draft !== null || mapFocus.focus.on === 'draw';
   const drawn = useMapDescription(scene, camera.viewport, gps, mapFocus.ringed, partsOf(stack));
