@@ -1,7 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
 import type { LiveRegion } from '@/mapping/imagery/downloader';
-import type { Region } from '@/mapping/imagery/region';
+import { gapsNote, type Region } from '@/mapping/imagery/region';
 import { imagery } from '@/state/imagery';
 import { notify } from '@/state/notify';
 import { ask } from '@/state/questions';
@@ -18,6 +18,14 @@ export function useRegions(): readonly LiveRegion[] {
   return useWhileInFront(imagery.subscribe, imagery.regions);
 }
 
+function announceIfStopped(region: Region): void {
+  const { name, status, problem } = region;
+  const gaps = gapsNote(region);
+  if (gaps) notify.failed(`${name} has gaps. ${gaps}`);
+  else if (problem) notify.failed(`${name} is paused. ${problem}`);
+  else if (status === 'complete') notify.saved(`${name} is downloaded`);
+}
+
 /** Runs the downloads for as long as the app does, and says when one stops, on whatever screen. True while one runs. */
 export function useImageryDownloads(): boolean {
   const access = useMapboxAccess();
@@ -26,10 +34,8 @@ export function useImageryDownloads(): boolean {
     imagery.load().catch(reportFailure);
     let before = imagery.regions();
     return imagery.subscribe(() => {
-      for (const { id, name, status, problem } of imagery.regions()) {
-        if (before.find((region) => region.id === id)?.status !== 'downloading') continue;
-        if (problem) notify.failed(`${name} is paused. ${problem}`);
-        else if (status === 'complete') notify.saved(`${name} is downloaded`);
+      for (const region of imagery.regions()) {
+        if (before.find(({ id }) => id === region.id)?.status === 'downloading') announceIfStopped(region);
       }
       before = imagery.regions();
     });

@@ -4,9 +4,10 @@ import { SidecarFile } from '@/storage/files/sidecarFile';
 import { Listeners } from '@/util/listeners';
 
 import type { MapboxAccess } from '../overlays';
-import { fetchTile, Unreachable } from './fetchTile';
+import { fetchTile } from './fetchTile';
 import { fillRegion } from './fillRegion';
 import { type Region, regionFolder, regionSchema } from './region';
+import { damagedTiles } from './tileFiles';
 import type { TileArea } from './tiles';
 
 /** `waiting` is true while a download is held up by the network. */
@@ -25,24 +26,40 @@ interface ImageryDownloader {
   rename(id: string, name: string): Promise<void>;
   pause(id: string): Promise<void>;
   resume(id: string): Promise<void>;
+  /** Asks again for every tile that is not stored, also those that the provider lacked. */
+  retry(id: string): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
 const REPORT_MS = 250;
+const NOTE_NAME = 'region';
+const RUNNING = { status: 'downloading', problem: null } as const;
+
+function delay(ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(end, ms);
+    function end(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', end);
+      resolve();
+    }
+    signal.addEventListener('abort', end);
+  });
+}
 
 export function tileDownloader(files: FileStore, retryMs = 10_000): ImageryDownloader {
   let regions: readonly LiveRegion[] = [];
   let access: MapboxAccess | null = null;
-  let retry: ReturnType<typeof setTimeout> | undefined;
   const notes = new Map<string, SidecarFile<Region>>();
-  const running = new Map<string, Promise<void>>();
+  const checks = new Map<string, Promise<void>>();
+  const downloads = new Map<string, { stop: AbortController; over: Promise<void> }>();
   const listeners = new Listeners();
 
   const find = (id: string): LiveRegion | undefined => regions.find((region) => region.id === id);
-  const wanted = (id: string): boolean => access !== null && find(id)?.status === 'downloading';
 
   function noteOf(id: string): SidecarFile<Region> {
-    if (!notes.has(id)) notes.set(id, new SidecarFile(files, `${regionFolder(id)}/region`, regionSchema));
+    if (!notes.has(id))
+      notes.set(id, new SidecarFile(files, `${regionFolder(id)}/${NOTE_NAME}`, regionSchema));
     return notes.get(id)!;
   }
 
@@ -56,87 +73,111 @@ export function tileDownloader(files: FileStore, retryMs = 10_000): ImageryDownl
     if (find(id)) await noteOf(id).write(regionSchema.parse(find(id)));
   }
 
-  async function run(region: Region): Promise<void> {
+  /** Removes damaged tiles, so that the map draws coarser ones there until they are fetched again. */
+  async function check(id: string): Promise<void> {
+    const damaged = await damagedTiles(files, regionFolder(id), () => !!find(id));
+    const region = find(id);
+    if (!region) return;
+    if (damaged.length > 0 && region.status === 'complete') await change(id, RUNNING);
+    for (const path of damaged) await files.remove(path);
+    await change(id, { stored: Math.max(0, region.stored - damaged.length), checked: true });
+  }
+
+  async function download(region: Region, from: MapboxAccess, stop: AbortController): Promise<void> {
     const { id } = region;
-    let latest: Partial<LiveRegion> = {};
-    let reportedAt = 0;
+    let news: Partial<LiveRegion> = { checked: false };
+    let timer: ReturnType<typeof setTimeout> | undefined;
     // The saved progress only avoids a count at start-up: the tiles are counted again on resuming.
-    const report = (): Promise<void> => change(id, latest).catch(() => undefined);
-    const from = access!;
+    function report(more?: Partial<LiveRegion>): Promise<void> {
+      const fields = { ...news, ...more };
+      clearTimeout(timer);
+      [news, timer] = [{}, undefined];
+      return change(id, fields).catch(() => undefined);
+    }
     try {
-      const complete = await fillRegion(region, {
+      const outcome = await fillRegion(region, {
         files,
-        fetch: (tile) => fetchTile(from, tile),
-        wanted: () => wanted(id) && access === from,
+        stop,
+        fetch: (tile) => fetchTile(from, tile, stop.signal),
+        async wait() {
+          if (!stop.signal.aborted)
+            await Promise.all([delay(retryMs, stop.signal), report({ waiting: true })]);
+        },
         onTally(tally) {
-          latest = { ...tally, waiting: false };
-          if (Date.now() - reportedAt < REPORT_MS) return;
-          reportedAt = Date.now();
-          void report();
+          news = { ...news, ...tally, waiting: false };
+          timer ??= setTimeout(() => report(), REPORT_MS);
         },
       });
-      if (complete) latest.status = 'complete';
+      await report(outcome ? { ...outcome, status: 'complete' } : {});
     } catch (cause) {
-      if (cause instanceof Unreachable) latest.waiting = true;
-      else latest = { ...latest, status: 'paused', problem: failureText(cause) };
+      await report({ status: 'paused', problem: failureText(cause) });
     }
-    await report();
   }
 
   function start(id: string): void {
-    if (running.has(id) || !wanted(id)) return;
-    const job = run(find(id)!).then(() => {
-      running.delete(id);
-      if (!find(id)?.waiting) return start(id);
-      clearTimeout(retry);
-      if (access) retry = setTimeout(startAll, retryMs);
+    const region = find(id);
+    if (!access || region?.status !== 'downloading' || checks.has(id) || downloads.has(id)) return;
+    const stop = new AbortController();
+    const over = download(region, access, stop).then(() => {
+      downloads.delete(id);
+      start(id);
     });
-    running.set(id, job);
+    downloads.set(id, { stop, over });
   }
 
-  function startAll(): void {
-    regions.forEach(({ id }) => start(id));
+  function checkThenStart(id: string): void {
+    // One that fails is made again at the next launch.
+    const over = check(id)
+      .catch(() => undefined)
+      .then(() => {
+        checks.delete(id);
+        start(id);
+      });
+    checks.set(id, over);
+  }
+
+  /** A folder with no note is what a kill left of a deletion. One whose note cannot be read is kept. */
+  async function clearIfDeleted(id: string): Promise<void> {
+    const names = await files.list(regionFolder(id));
+    if (!names.some((name) => name.startsWith(NOTE_NAME))) await files.remove(regionFolder(id));
   }
 
   return {
     regions: () => regions,
     subscribe: listeners.subscribe,
     async load() {
-      const found = await Promise.all((await files.list('imagery')).map((id) => noteOf(id).read()));
+      const ids = await files.list('imagery');
+      const found = await Promise.all(ids.map((id) => noteOf(id).read()));
       publish(found.flatMap((region) => region ?? []).sort((a, b) => a.createdAt.localeCompare(b.createdAt)));
-      startAll();
+      for (const { id, checked } of regions) (checked ? start : checkThenStart)(id);
+      for (const id of ids) if (!find(id)) await clearIfDeleted(id);
     },
     connect(next) {
       access = next;
-      clearTimeout(retry);
-      startAll();
+      downloads.forEach(({ stop }) => stop.abort());
+      regions.forEach(({ id }) => start(id));
     },
     async add(id, name, area) {
       const createdAt = new Date().toISOString();
-      const region: Region = {
-        id,
-        name,
-        ...area,
-        createdAt,
-        status: 'downloading',
-        problem: null,
-        stored: 0,
-        missing: 0,
-        bytes: 0,
-      };
+      const region: Region = { id, name, ...area, createdAt, ...RUNNING, stored: 0, missing: 0, bytes: 0 };
       await noteOf(id).write(region);
       publish([...regions, region]);
       start(id);
     },
     rename: (id, name) => change(id, { name }),
-    pause: (id) => change(id, { status: 'paused' }),
-    async resume(id) {
-      await change(id, { status: 'downloading', problem: null, waiting: false }).finally(() => start(id));
+    pause(id) {
+      downloads.get(id)?.stop.abort();
+      return change(id, { status: 'paused' });
     },
+    resume: (id) => change(id, { ...RUNNING, waiting: false }).finally(() => start(id)),
+    retry: (id) => change(id, { ...RUNNING, waiting: false, missing: 0 }).finally(() => start(id)),
     async remove(id) {
       publish(regions.filter((region) => region.id !== id));
-      await running.get(id);
+      downloads.get(id)?.stop.abort();
+      // The note goes first: the tiles can take long, and a kill meanwhile must not bring the region back.
       await noteOf(id).settled();
+      await noteOf(id).remove();
+      await Promise.all([checks.get(id), downloads.get(id)?.over]);
       await files.remove(regionFolder(id));
     },
   };

@@ -1,8 +1,12 @@
 import { type MapboxAccess, satelliteTileTemplate } from '../overlays';
+import { isWholePicture } from './tileFiles';
 import type { Tile } from './tiles';
 
-/** Worth trying again without the user: no connection, a server fault, or a page in place of a picture. */
-export class Unreachable extends Error {}
+/** This tile did not arrive, but others may. The message is the cause, in a few words. */
+export class TileFault extends Error {}
+
+/** Nothing came from the provider: no connection, a silence, or a network's sign-in page. */
+export class NoAnswer extends TileFault {}
 
 const TIMEOUT_MS = 60_000;
 
@@ -12,29 +16,46 @@ const REFUSALS: Record<number, string> = {
   429: 'Mapbox is limiting requests (429). Wait a few minutes, then resume.',
 };
 
-function isWholePicture(bytes: Uint8Array): boolean {
-  const [head, tail] = [bytes.subarray(0, 4), bytes.subarray(-16)].map((part) =>
-    String.fromCharCode(...part),
-  );
-  if (head.startsWith('\xff\xd8\xff')) return tail.includes('\xff\xd9');
-  return head === '\x89PNG' && tail.includes('IEND');
+interface Answer {
+  status: number;
+  bytes: Uint8Array;
 }
 
-/** Null where the provider has no such tile. */
-export async function fetchTile(access: MapboxAccess, { zoom, x, y }: Tile): Promise<Uint8Array | null> {
-  const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
-  const address = satelliteTileTemplate(access).replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`);
-  const { status, bytes } = await fetch(address, { signal: abort.signal })
-    .then(async (response) => ({
-      status: response.status,
-      bytes: new Uint8Array(await response.arrayBuffer()),
-    }))
-    .catch(() => Promise.reject(new Unreachable()))
-    .finally(() => clearTimeout(timer));
+function answerFrom(address: string, signal: AbortSignal): Promise<Answer> {
+  const request = new AbortController();
+  const giveUp = (): void => request.abort();
+  const timer = setTimeout(giveUp, TIMEOUT_MS);
+  signal.addEventListener('abort', giveUp);
+  return new Promise<Answer>((resolve, reject) => {
+    const fail = (): void => reject(new NoAnswer());
+    // On Android, Expo's fetch never settles the read of a body that was cut off or aborted.
+    request.signal.addEventListener('abort', fail);
+    if (signal.aborted) return giveUp();
+    fetch(address, { signal: request.signal })
+      .then(async (response) => ({
+        status: response.status,
+        bytes: new Uint8Array(await response.arrayBuffer()),
+      }))
+      .then(resolve, fail);
+  }).finally(() => {
+    clearTimeout(timer);
+    signal.removeEventListener('abort', giveUp);
+  });
+}
 
+const isWebPage = (bytes: Uint8Array): boolean => /^\s*</.test(String.fromCharCode(...bytes.subarray(0, 64)));
+
+/** Null where the provider has no such tile. */
+export async function fetchTile(
+  access: MapboxAccess,
+  { zoom, x, y }: Tile,
+  signal: AbortSignal,
+): Promise<Uint8Array | null> {
+  const address = satelliteTileTemplate(access).replace('{z}/{x}/{y}', `${zoom}/${x}/${y}`);
+  const { status, bytes } = await answerFrom(address, signal);
   if (status === 200 && isWholePicture(bytes)) return bytes;
   if (status === 404) return null;
-  if (status < 400 || status === 408 || status >= 500) throw new Unreachable();
+  if (status < 400) throw isWebPage(bytes) ? new NoAnswer() : new TileFault('a damaged picture');
+  if (status === 408 || status >= 500) throw new TileFault(`a server error (${status})`);
   throw new Error(REFUSALS[status] ?? `Mapbox refused the request (${status}). Try other zoom levels.`);
 }

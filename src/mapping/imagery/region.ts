@@ -19,13 +19,16 @@ export const regionSchema = z.object({
   minZoom: z.int(),
   maxZoom: z.int(),
   createdAt: z.iso.datetime(),
+  /** Complete once every tile has been asked for, even if some did not arrive. */
   status: z.enum(['downloading', 'paused', 'complete']),
-  /** Why it paused by itself. */
+  /** Why it paused by itself, or why tiles failed. */
   problem: z.string().nullable(),
   stored: z.int(),
   /** Tiles that the provider does not have. */
   missing: z.int(),
   bytes: z.int(),
+  /** A launch has looked its tiles over since the last of them was written. */
+  checked: z.boolean().optional(),
 });
 export type Region = z.infer<typeof regionSchema>;
 
@@ -38,9 +41,13 @@ export function megabytesText(bytes: number): string {
 }
 
 export function progressText(region: Region): string {
-  const { stored, missing, bytes } = region;
-  const skipped = missing > 0 ? `, ${countText(missing)} not available` : '';
-  return `${countText(stored)} of ${counted(tileCount(region), 'tile')}${skipped}, ${megabytesText(bytes)}`;
+  return `${countText(region.stored)} of ${counted(tileCount(region), 'tile')}, ${megabytesText(region.bytes)}`;
+}
+
+/** Why a download that has ended lacks tiles. Null if it has them all, or has not ended. */
+export function gapsNote({ status, problem, missing }: Region): string | null {
+  const causes = [problem, missing > 0 && `Mapbox has no imagery for ${counted(missing, 'tile')} (404).`];
+  return (status === 'complete' && causes.filter(Boolean).join(' ')) || null;
 }
 
 /** Mapbox's terms are reported to limit stored tiles to this. The app never removes them: the user may be far from a network. */

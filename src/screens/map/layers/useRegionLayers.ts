@@ -1,7 +1,7 @@
 import { storedTileTemplate } from '@/device/map/storedTiles';
 import { askToDeleteRegion, useRegions } from '@/hooks/map/useImagery';
 import type { MapDescription } from '@/mapping/description';
-import { type Region, regionFolder } from '@/mapping/imagery/region';
+import { gapsNote, type Region, regionFolder } from '@/mapping/imagery/region';
 import { revisionOf, regionMap } from '@/mapping/imagery/regionDrawing';
 import { cornersOf } from '@/mapping/imagery/tiles';
 import { imagery } from '@/state/imagery';
@@ -22,7 +22,7 @@ export function useRegionLayers(): LayerEntry[] {
   return useRegions().map((region) => ({
     id: region.id,
     name: region.name,
-    detail: `${region.status === 'complete' ? 'Imagery' : 'Unfinished imagery'}, ${momentLabel(region.createdAt)}`,
+    detail: `${region.status === 'complete' && !gapsNote(region) ? 'Imagery' : 'Unfinished imagery'}, ${momentLabel(region.createdAt)}`,
     icon: 'earth',
     tier: 'imagery',
     description: descriptionOf(region),

@@ -4,11 +4,12 @@ import { ProgressBar } from 'react-native-paper';
 
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
+import { Banner } from '@/components/controls/Banner';
 import { IconAction } from '@/components/controls/IconAction';
 import { askToDeleteRegion, reportFailure } from '@/hooks/map/useImagery';
 import { useIsOnline } from '@/hooks/map/useMapbox';
 import type { LiveRegion } from '@/mapping/imagery/downloader';
-import { ageNote, progressText } from '@/mapping/imagery/region';
+import { ageNote, gapsNote, progressText } from '@/mapping/imagery/region';
 import { tileCount } from '@/mapping/imagery/tiles';
 import { imagery } from '@/state/imagery';
 import { momentLabel } from '@/util/wording';
@@ -19,6 +20,7 @@ export function RegionCard({ region }: { region: LiveRegion }): ReactElement {
   const { id, name, status, problem } = region;
   const [nowMs] = useState(Date.now);
   const age = ageNote(region, nowMs);
+  const gaps = gapsNote(region);
   const online = useIsOnline();
   const waiting = status === 'downloading' && (region.waiting || !online);
   return (
@@ -29,7 +31,7 @@ export function RegionCard({ region }: { region: LiveRegion }): ReactElement {
             {name}
           </AppText>
           <AppText variant="label" tone="label">
-            {waiting ? 'Waiting for a connection' : STATUS[status]}
+            {waiting ? 'Waiting for a connection' : gaps ? 'Has gaps' : STATUS[status]}
           </AppText>
         </View>
         {status === 'downloading' && (
@@ -71,7 +73,14 @@ export function RegionCard({ region }: { region: LiveRegion }): ReactElement {
           {age}
         </AppText>
       )}
-      {problem && (
+      {gaps && (
+        <Banner
+          kind="warning"
+          message={gaps}
+          action={{ label: 'Retry', onPress: () => void imagery.retry(id).catch(reportFailure) }}
+        />
+      )}
+      {status === 'paused' && problem && (
         <AppText role="alert" tone="error">
           {problem}
         </AppText>
