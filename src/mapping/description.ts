@@ -61,6 +61,8 @@ export interface MapLayer {
 export interface MapDescription {
   sources: readonly MapSource[];
   layers: readonly MapLayer[];
+  /** On a region of stored imagery: the zoom that its tiles reach. */
+  storedZoom?: number;
 }
 
 export const NOTHING: MapDescription = { sources: [], layers: [] };

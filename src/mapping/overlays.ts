@@ -8,7 +8,14 @@ import type { LatLon } from '@/coordinates/position';
 import type { RecordSource } from '@/records/register';
 import type { Marker } from '@/visibility/view';
 
-import { lonLat, type MapDescription, type MapLayer, pointFeature, shapeSource } from './description';
+import {
+  lonLat,
+  type MapDescription,
+  type MapLayer,
+  NOTHING,
+  pointFeature,
+  shapeSource,
+} from './description';
 import { styleFinder } from './markers/markerFeatures';
 import { markerRadiusPx } from './markers/markerLayers';
 
@@ -39,15 +46,22 @@ export function satelliteTileTemplate({ address, token }: MapboxAccess): string 
   return `${address}/v4/mapbox.satellite/{z}/{x}/{y}@2x.jpg90?access_token=${encodeURIComponent(token)}`;
 }
 
-export function satellite(access: MapboxAccess): MapDescription {
-  const template = satelliteTileTemplate(access);
-  const id = `satellite-${access.token.slice(-8)}`;
+function satellite(access: MapboxAccess, minzoom: number, maxzoom: number): MapDescription {
+  const tiles = [satelliteTileTemplate(access)];
+  const id = `satellite-${access.token.slice(-8)}-${minzoom}-${maxzoom}`;
   return {
-    sources: [
-      { id, type: 'raster', tiles: [template], tileSize: 256, maxzoom: 19, attribution: ATTRIBUTION },
-    ],
+    sources: [{ id, type: 'raster', tiles, tileSize: 256, minzoom, maxzoom, attribution: ATTRIBUTION }],
     layers: [{ id, type: 'raster', source: id }],
   };
+}
+
+/** The tiles of a range of zooms. The same range gives the same object. */
+export type OnlineImagery = (minZoom: number, maxZoom: number) => MapDescription;
+
+/** With no access, it draws nothing. */
+export function onlineImagery(access: MapboxAccess | null): OnlineImagery {
+  const ranges: Record<string, MapDescription> = {};
+  return (...zooms) => (ranges[zooms.join()] ??= access ? satellite(access, ...zooms) : NOTHING);
 }
 
 const ACCURACY_LAYERS: MapLayer[] = [

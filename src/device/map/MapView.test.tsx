@@ -10,7 +10,7 @@ import { annotationsOf } from '@/mapping/annotations/annotations';
 import { stacked } from '@/mapping/description';
 import { regionMap } from '@/mapping/imagery/regionDrawing';
 import { picturesMap } from '@/mapping/layers/layerDrawing';
-import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
+import { fixOverlay, onlineImagery, selectionRings } from '@/mapping/overlays';
 import { recordsMap } from '@/mapping/recordsMap';
 import { writeFile } from '@/storage/files/fileStore';
 import { holeFields, pointFields } from '@test/support/fields';
@@ -44,7 +44,7 @@ async function mount(beforeLayout = {}) {
   const viewer = new Viewer(project);
   const map = recordsMap(project);
   const others = [
-    satellite({ address: 'http://127.0.0.1', token: 'pk.a.b' }),
+    onlineImagery({ address: 'http://127.0.0.1', token: 'pk.a.b' })(0, 19),
     selectionRings([goal.centre], project),
     ...Object.values(fixOverlay({ ...goal.centre, accuracyM: 5 }, true)),
   ];

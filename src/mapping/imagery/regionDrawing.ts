@@ -2,38 +2,43 @@ import type { Feature } from 'geojson';
 
 import { mapColors } from '@/assets/theme';
 
-import { lonLat, type MapDescription, type MapLayer, shapeSource, stacked } from '../description';
+import { lonLat, type MapDescription, type MapLayer, shapeSource, type TileSource } from '../description';
 import { ATTRIBUTION } from '../overlays';
 import type { Region } from './region';
-import { type Bbox, cornersOf, sidesOf } from './tiles';
+import { type Bbox, cornersOf, sidesOf, tileCount } from './tiles';
 
 /** Changes when the map should look again for tiles that were not there: each time their number doubles, and at a stop. */
 export function revisionOf({ id, status, stored }: Region): string {
   return `region-${id}-${status === 'downloading' ? `part${Math.floor(Math.log2(stored + 1))}` : stored}`;
 }
 
+/** Tiles come coarsest first, so 15.5 stands for all of zoom 15 and half of zoom 16. */
+function storedZoomOf({ bbox, minZoom, maxZoom, stored }: Region): number {
+  let left = stored;
+  for (let zoom = minZoom; zoom <= maxZoom; zoom++) {
+    const count = tileCount({ bbox, minZoom: zoom, maxZoom: zoom });
+    if (left < count) return zoom - 1 + left / count;
+    left -= count;
+  }
+  return maxZoom;
+}
+
 export function regionMap(region: Region, template: string): MapDescription {
-  const { bbox, minZoom: minzoom, maxZoom: maxzoom } = region;
-  return stacked(
-    sidesOf(bbox).map((bounds, side): MapDescription => {
-      const id = `${revisionOf(region)}-${side}`;
-      return {
-        sources: [
-          {
-            id,
-            type: 'raster',
-            tiles: [template],
-            tileSize: 256,
-            minzoom,
-            maxzoom,
-            bounds,
-            attribution: ATTRIBUTION,
-          },
-        ],
-        layers: [{ id, type: 'raster', source: id }],
-      };
-    }),
-  );
+  const sources = sidesOf(region.bbox).map((bounds, side): TileSource => ({
+    id: `${revisionOf(region)}-${side}`,
+    type: 'raster',
+    tiles: [template],
+    tileSize: 256,
+    minzoom: region.minZoom,
+    maxzoom: region.maxZoom,
+    bounds,
+    attribution: ATTRIBUTION,
+  }));
+  return {
+    sources,
+    layers: sources.map(({ id }) => ({ id, type: 'raster', source: id })),
+    storedZoom: storedZoomOf(region),
+  };
 }
 
 function outlineFeature(bbox: Bbox): Feature {

@@ -71,5 +71,5 @@ export function faded(description: MapDescription, opacity: number): MapDescript
     }
     return { ...layer, paint };
   });
-  return { sources: description.sources, layers };
+  return { ...description, layers };
 }

@@ -7,8 +7,9 @@ import { useIsOnline, useMapboxAccess } from '@/hooks/map/useMapbox';
 import { useProject } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import { annotationsOf } from '@/mapping/annotations/annotations';
-import { type MapDescription, NOTHING, stacked } from '@/mapping/description';
-import { fixOverlay, satellite, selectionRings } from '@/mapping/overlays';
+import { type MapDescription, stacked } from '@/mapping/description';
+import { sharpestOnTop } from '@/mapping/imagery/sharpestOnTop';
+import { fixOverlay, onlineImagery, selectionRings } from '@/mapping/overlays';
 import { recordsMap } from '@/mapping/recordsMap';
 import type { Viewport } from '@/mapping/viewport';
 import type { Marker } from '@/visibility/view';
@@ -49,7 +50,7 @@ export function useMapDescription(
   const online = useIsOnline();
   const [drawRecords] = useState(() => recordsMap(project));
 
-  const imagery = useMemo(() => (access.token && online ? satellite(access) : NOTHING), [access, online]);
+  const imagery = useMemo(() => onlineImagery(access.token && online ? access : null), [access, online]);
   const drawn = useMemo(
     () => ({ ...scene, ...drawRecords(scene.shownSets, scene.drawing) }),
     [drawRecords, scene],
@@ -66,5 +67,14 @@ export function useMapDescription(
   const { accuracy, dot } = useMemo(() => fixOverlay(fix, live), [fix, live]);
   const rings = useMemo(() => selectionRings(ringed, project), [ringed, project]);
 
-  return stacked([imagery, ...layers, accuracy, beneath, rings, symbols, markers, labels, dot]);
+  return stacked([
+    ...sharpestOnTop(layers, imagery),
+    accuracy,
+    beneath,
+    rings,
+    symbols,
+    markers,
+    labels,
+    dot,
+  ]);
 }
