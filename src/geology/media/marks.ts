@@ -1,35 +1,27 @@
 // Drawing on a sketch or photo. Distances are in the picture's pixels.
-import type { Mark, Spot } from '@/records/kinds/media';
-import { clamp, distanceToSegment } from '@/util/arithmetic';
+import type { Mark, PictureSize, Spot } from '@/records/kinds/media';
+import { distanceToSegment } from '@/util/arithmetic';
 
-/** The height of lettering, in hundredths of the picture's width. */
-export const TEXT_EM = 4.5;
-
-/** A letter is about 0.6 of its height wide. */
-const halfLength = (words: string, width: number): number => (words.length * 0.3 * TEXT_EM * width) / 100;
-
-/** Where to centre words that were put at `x`, so that the picture's edge does not cut them. */
-export function wordsMiddle(words: string, x: number, width: number): number {
-  const half = Math.min(halfLength(words, width), width / 2);
-  return clamp(x, half, width - half);
-}
+import { layOutWords } from './markWords';
 
 /** The line that a mark covers. */
-function traceOf({ tool, text, spots }: Mark, width: number): Spot[] {
-  if (tool !== 'text') return spots;
-  return spots.flatMap(([x, y]) =>
-    [-1, 1].map((side): Spot => [wordsMiddle(text, x, width) + side * halfLength(text, width), y]),
-  );
+function traceOf(mark: Mark, picture: PictureSize): Spot[] {
+  if (mark.tool !== 'text') return mark.spots;
+  return layOutWords(mark.text, mark, picture).lines.flatMap(({ x, y, width }): Spot[] => [
+    [x - width / 2, y],
+    [x + width / 2, y],
+  ]);
 }
 
 /** How near a finger has to come, as a share of the picture's width. */
 const REACH = 0.04;
 
 /** The eraser takes whole marks: any that it touches. */
-export function erasedAt(marks: readonly Mark[], spot: Spot, width: number): Mark[] {
+export function erasedAt(marks: readonly Mark[], spot: Spot, picture: PictureSize): Mark[] {
   return marks.filter((mark) =>
-    traceOf(mark, width).every(
-      (start, place, trace) => distanceToSegment(spot, start, trace[place + 1] ?? start) > REACH * width,
+    traceOf(mark, picture).every(
+      (start, place, trace) =>
+        distanceToSegment(spot, start, trace[place + 1] ?? start) > REACH * picture.width,
     ),
   );
 }

@@ -68,7 +68,12 @@ export function blankSketch(ownerId: string, capturedAt: string): MediaFields {
   return { ...blankMedia(ownerId, 'sketch', capturedAt), widthPx: 1000, heightPx: 1250, grid: true };
 }
 
-export function pictureSize({ widthPx, heightPx }: MediaFields): { width: number; height: number } {
+export interface PictureSize {
+  width: number;
+  height: number;
+}
+
+export function pictureSize({ widthPx, heightPx }: MediaFields): PictureSize {
   return { width: widthPx || 1000, height: heightPx || 1000 };
 }
 

@@ -1,24 +1,26 @@
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import { markPath, TEXT_EM, wordsMiddle } from '@/geology/media/marks';
-import type { Mark } from '@/records/kinds/media';
-import { lengthLabel, type LengthUnit } from '@/util/units';
+import { markPath } from '@/geology/media/marks';
+import { layOutWords, scaleBarLabel } from '@/geology/media/markWords';
+import type { Mark, PictureSize } from '@/records/kinds/media';
+import type { LengthUnit } from '@/util/units';
 
 import { casingOf, Lettering } from './Lettering';
 
-interface Props {
+interface Props extends PictureSize {
   mark: Mark;
-  /** A hundredth of the picture's width. */
-  em: number;
   unit: LengthUnit;
 }
 
-export const MarkShape = memo(function MarkShape({ mark, em, unit }: Props): ReactElement | null {
-  if (mark.spots.length === 0) return null;
-  const [start, end = start] = mark.spots;
+/** Below a line's middle, in font sizes. */
+const BASELINE = 1 / 3;
+
+export const MarkShape = memo(function MarkShape({ mark, unit, ...picture }: Props): ReactElement {
+  const em = picture.width / 100;
   const path = markPath(mark, 4 * em);
-  const words = mark.tool === 'scale' ? lengthLabel(mark.lengthM, unit) : mark.text;
+  const text = mark.tool === 'scale' ? scaleBarLabel(mark.lengthM, unit) : mark.text;
+  const { fontSize, lines } = layOutWords(text, mark, picture);
   return (
     <>
       {path !== '' && (
@@ -27,17 +29,18 @@ export const MarkShape = memo(function MarkShape({ mark, em, unit }: Props): Rea
           <Path d={path} stroke={mark.color} strokeWidth={0.7 * em} />
         </G>
       )}
-      {words !== '' && (
+      {lines.map(({ words, x, y }, place) => (
         <Lettering
-          x={wordsMiddle(words, (start[0] + end[0]) / 2, 100 * em)}
-          y={(start[1] + end[1]) / 2 + (mark.tool === 'scale' ? -2.5 : 1.5) * em}
-          fontSize={TEXT_EM * em}
+          key={place}
+          x={x}
+          y={y + BASELINE * fontSize}
+          fontSize={fontSize}
           color={mark.color}
           textAnchor="middle"
         >
           {words}
         </Lettering>
-      )}
+      ))}
     </>
   );
 });

@@ -60,7 +60,7 @@ export function MarkedPicture({ media, thumbnail, sharp, unsavedBox, overlay }: 
             {media.grid && <Path d={gridPath(width, height)} stroke={sketchColors.grid} strokeWidth={2} />}
             {box && media.tray && !thumbnail && <DepthTicks tray={media.tray} {...{ box, em, unit }} />}
             {media.marks.map((mark, place) => (
-              <MarkShape key={place} mark={mark} em={em} unit={unit} />
+              <MarkShape key={place} {...{ mark, width, height, unit }} />
             ))}
           </Svg>
           {overlay?.(scale)}

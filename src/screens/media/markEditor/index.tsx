@@ -55,7 +55,7 @@ export function MarkEditorScreen({ route: { params }, navigation }: ScreenProps<
   const [text, setText] = useState('');
   const [length, setLength] = useState('');
   const [refused, setRefused] = useState<Tool | null>(null);
-  const strokes = useStrokes(marks, (next) => form.set({ marks: next }), pictureSize(form.fields).width);
+  const strokes = useStrokes(marks, (next) => form.set({ marks: next }), pictureSize(form.fields));
 
   const lengthM = toMetres(parseTypedNumber(length) ?? NaN, unit);
   const lacking = (tool === 'text' && text.trim() === '') || (tool === 'scale' && !(lengthM > 0));

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { drawnTo, erasedAt, isDrawn } from '@/geology/media/marks';
-import type { Mark, Spot } from '@/records/kinds/media';
+import type { Mark, PictureSize, Spot } from '@/records/kinds/media';
 
 interface Stroke {
   marks: Mark[];
@@ -20,7 +20,7 @@ interface Strokes {
 }
 
 /** A stroke reaches `onChange`, and so the draft, only when the finger lifts. */
-export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, width: number): Strokes {
+export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, picture: PictureSize): Strokes {
   const [past, setPast] = useState<Mark[][]>([]);
   const [shownStroke, setShownStroke] = useState<Stroke | null>(null);
   // Touch events can come faster than renders.
@@ -33,7 +33,7 @@ export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, wid
     begin: (spot, style) =>
       update(
         style === 'eraser'
-          ? { marks: erasedAt(marks, spot, width), drawing: null }
+          ? { marks: erasedAt(marks, spot, picture), drawing: null }
           : { marks, drawing: { ...style, spots: [spot] } },
       ),
     move(spot) {
@@ -42,14 +42,15 @@ export function useStrokes(marks: Mark[], onChange: (marks: Mark[]) => void, wid
       update(
         now.drawing
           ? { ...now, drawing: drawnTo(now.drawing, spot) }
-          : { ...now, marks: erasedAt(now.marks, spot, width) },
+          : { ...now, marks: erasedAt(now.marks, spot, picture) },
       );
     },
     end() {
       const done = stroke.current;
       if (!done) return;
       update(null);
-      const next = done.drawing && isDrawn(done.drawing, width) ? [...done.marks, done.drawing] : done.marks;
+      const next =
+        done.drawing && isDrawn(done.drawing, picture.width) ? [...done.marks, done.drawing] : done.marks;
       if (next.length === marks.length) return;
       setPast([...past, marks]);
       onChange(next);
