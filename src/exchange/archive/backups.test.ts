@@ -71,7 +71,7 @@ test.each([
   async (_, spoilt) => {
     const a = await logged();
     const [backup, path] = [await exported(a), pathOf(a, 'photo')];
-    const thumbnail = path.replace('/media/', '/thumbnails/');
+    const thumbnail = path.replace(/media\/(\w+)/, 'thumbnails/$1.upright');
     for (const each of [path, thumbnail]) await writeFile(a.files, each, spoilt);
     const seen = [];
     a.subscribe(() => seen.push(a.filesRevision));

@@ -6,6 +6,7 @@ import { blankMedia } from '@/records/kinds/media';
 import { pointFields } from '@test/support/fields';
 import { memoryProject, memoryLibrary } from '@test/support/projects';
 
+import { writeFile } from '../files/fileStore';
 import { streamHash } from '../files/streamHash';
 import { saveMedia, thumbnailUri } from './mediaFiles';
 import { bytesSource, projectFileUri } from './projectFiles';
@@ -84,4 +85,22 @@ test('a thumbnail is made once, only if wanted, and again when the cache is gone
   await project.files.remove(`${project.folder}/thumbnails`);
   await show();
   expect(shrink).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['of format 1, which may be sideways,', 'jpg', 'sideways'],
+  ['that a power cut left empty', 'upright.jpg', ''],
+])('a thumbnail %s is replaced', async (_, ending, content) => {
+  const project = await memoryProject();
+  const { files, folder } = project;
+  const { file } = await addPhoto(project, 'a');
+  await writeFile(files, `${folder}/thumbnails/${sha256(BYTES)}.${ending}`, content);
+  const uri = await thumbnailUri(
+    project,
+    file,
+    async () => Buffer.from('fresh'),
+    () => true,
+  );
+  expect(await files.readText(uri.replace('memory:', ''))).toBe('fresh');
+  expect(await files.list(`${folder}/thumbnails`)).toHaveLength(1);
 });

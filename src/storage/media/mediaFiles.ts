@@ -5,7 +5,13 @@ import type { OnProgress } from '@/util/progress';
 import { TaskQueue } from '@/util/taskQueue';
 import { writeWhole } from '../files/fileStore';
 import type { OpenProject } from '../project/openProject';
-import { addProjectFile, type ByteSource, projectFileUri, thumbnailOf } from './projectFiles';
+import {
+  addProjectFile,
+  type ByteSource,
+  format1ThumbnailOf,
+  projectFileUri,
+  thumbnailOf,
+} from './projectFiles';
 
 /** The file is copied in first, so that no record ever names a file that is not there. */
 export async function saveMedia(
@@ -34,11 +40,13 @@ export async function thumbnailUri(
 ): Promise<string | null> {
   const { files, folder } = project;
   const path = `${folder}/${thumbnailOf(file)}`;
-  const exists = async (): Promise<boolean> => (await files.sizeOf(path)) !== null;
+  // A power cut can leave one empty.
+  const exists = async (): Promise<boolean> => !!(await files.sizeOf(path));
   if (!(await exists())) {
     await shrinking.run(async () => {
       if (!wanted() || (await exists())) return;
       const bytes = await shrink(await projectFileUri(project, file));
+      for (const stale of [path, `${folder}/${format1ThumbnailOf(file)}`]) await files.remove(stale);
       await writeWhole(files, path, (write) => write(bytes));
     });
   }

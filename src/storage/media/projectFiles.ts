@@ -18,7 +18,9 @@ export interface ByteSource {
 
 const CHUNK_BYTES = 512 * 1024;
 
-export const thumbnailOf = (file: string): string => `thumbnails/${hashOf(file)}.jpg`;
+export const thumbnailOf = (file: string): string => `thumbnails/${hashOf(file)}.upright.jpg`;
+/** One that a browser made may lie on its side. */
+export const format1ThumbnailOf = (file: string): string => `thumbnails/${hashOf(file)}.jpg`;
 
 /** Waits for a source that is still on its way, as the first half of a job. Gives the progress of the rest. */
 export async function afterArrival(source: ByteSource, onProgress?: OnProgress): Promise<OnProgress> {

@@ -79,7 +79,7 @@ test('a purge clears thumbnails and stray files, and keeps those of other record
   const file = await addProjectFile(a, bytesSource(Buffer.from('core')), 'jpg');
   await a.save('media', 'core', { ...blankMedia('h', 'photo', ''), file });
   const kept = `${a.folder}/${file}`;
-  const thumbnailOf = (path) => path.replace('/media/', '/thumbnails/');
+  const thumbnailOf = (path) => path.replace(/media\/(\w+)/, 'thumbnails/$1.upright');
   const strays = [`${kept}.part`, `${a.folder}/media/${'0'.repeat(64)}.jpg`, thumbnailOf(gone)];
   for (const path of [...strays, thumbnailOf(kept)]) await writeFile(a.files, path, 'x');
   await a.remove('m');
