@@ -60,19 +60,35 @@ test('importing twice adds nothing, and a later export adds only what is new', a
   expect(namesIn(other)).toEqual(['Granite', 'Slate']);
 });
 
-test.each([false, true])(
-  'importing a collection that was deleted brings it back (purged: %s)',
-  async (purged) => {
-    const { own, file, zip } = await twoDevices();
-    await own.remove('c');
-    await fullArchive(own);
-    if (purged) await purgeDeleted(own);
-    expect(await importCollection(own, bytesSource(zip))).toMatch(/^Restored/);
-    const opened = await reopened(own);
-    expect([namesIn(opened), opened.get('media', 'photo')?.file]).toEqual([['Granite', 'Ore'], file]);
-    expect(await opened.files.sizeOf(`${opened.folder}/${file}`)).toBe(PHOTO.length);
-  },
-);
+describe.each([false, true])('importing again brings back what was deleted (purged: %s)', (purged) => {
+  test.each([
+    [['c'], 'Restored collection Type rocks, which had been deleted here'],
+    [['granite'], 'Imported Type rocks: 1 deleted specimen restored'],
+    [['photo'], 'Imported Type rocks: 1 deleted photo restored'],
+    [['photo', 'granite', 'c'], 'Restored collection Type rocks, which had been deleted here'],
+  ])('%j', async (ids, outcome) => {
+    const { own, other, file, zip } = await twoDevices();
+    await importCollection(other, bytesSource(zip));
+    for (const project of [own, other]) {
+      for (const id of ids) await project.remove(id);
+      await fullArchive(project);
+      if (purged) await purgeDeleted(project);
+      expect(await importCollection(project, bytesSource(zip))).toBe(outcome);
+      const opened = await reopened(project);
+      expect(opened.childrenOf('specimen', 'c').map(fieldsOf)).toEqual([specimen('c', 'Granite')]);
+      expect([opened.get('media', 'photo')?.file, opened.index.disputed()]).toEqual([file, []]);
+      expect(await opened.files.sizeOf(`${opened.folder}/${file}`)).toBe(PHOTO.length);
+    }
+  });
+});
+
+test('a specimen that comes back keeps the edits made here', async () => {
+  const { own, zip } = await twoDevices();
+  await own.save('specimen', 'granite', specimen('c', 'Monzogranite'));
+  await own.remove('granite');
+  await importCollection(own, bytesSource(zip));
+  expect(namesIn(own)).toEqual(['Monzogranite', 'Ore']);
+});
 
 test.each([
   ['cut short', (zip) => zip.slice(0, zip.length - 40)],

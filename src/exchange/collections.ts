@@ -1,5 +1,5 @@
 // A collection travels as an archive of its own records. Ids are kept, so importing it again is a
-// merge: it adds only what is new.
+// merge: it adds only what is new, and brings back what was deleted here.
 import type { AnyRecord, Collection } from '@/records/register';
 import type { ByteSource } from '@/storage/media/projectFiles';
 import type { OpenProject } from '@/storage/project/openProject';
@@ -44,30 +44,38 @@ export async function importCollection(
   const records: Pick<AnyRecord, 'kind' | 'id'>[] = [];
   await readVersions(archive, project.files, ({ kind, id }) => void records.push({ kind, id }));
   if (records.some(({ kind }) => !COLLECTION_KINDS.includes(kind))) throw notACollection;
-  const collection = records.find(({ kind }) => kind === 'collection');
-  if (!collection) throw damaged('its collection cannot be read');
+  if (!records.some(({ kind }) => kind === 'collection')) throw damaged('its collection cannot be read');
 
-  // A deletion outlives older copies, but whoever imports a collection wants to see it.
-  const plan = await planMerge(archive, project, stage(onProgress, 0.1, 0.2), [collection.id]);
+  // A deletion outlives older copies, but whoever imports a collection wants to see all of it.
+  const ids = records.map(({ id }) => id);
+  const deleted = [...new Set(ids)]
+    .flatMap((id) => project.index.find(id) ?? [])
+    .filter((held) => held.deleted);
+  const plan = await planMerge(archive, project, stage(onProgress, 0.1, 0.2), ids);
   const leftOut = plan.leftOut.concat(
     damagedFileLines(project, await applyMerge(plan, stage(onProgress, 0.2, 1))),
   );
-  const outcome = await outcomeOf(project, plan, collection.id, name);
+  for (const { id } of deleted) await project.restore(id);
+  const restored = deleted.filter(({ kind, id }) => project.get(kind, id));
+  const outcome = outcomeOf(project, plan, restored, name);
   return leftOut.length === 0 ? outcome : `${outcome}. Left out:\n${faultList(leftOut)}`;
 }
 
-async function outcomeOf(project: OpenProject, plan: MergePlan, id: string, name: string): Promise<string> {
-  if (project.index.latest('collection', id)?.deleted) {
-    await project.restore(id);
-    return `Restored collection ${name}, which had been deleted here`;
-  }
-  if (plan.versions.length === 0 && plan.files.length === 0)
+function outcomeOf(project: OpenProject, plan: MergePlan, restored: AnyRecord[], name: string): string {
+  const restoredOf = (kind: AnyRecord['kind']): number =>
+    restored.filter((record) => record.kind === kind && !record.deletedWith).length;
+  if (restoredOf('collection') > 0) return `Restored collection ${name}, which had been deleted here`;
+  if (plan.versions.length + plan.files.length + restored.length === 0)
     return `Collection ${name} is already here. Nothing was added`;
   const added = project.all('specimen').filter((specimen) => plan.newIds.has(specimen.id));
-  const { updated, conflicting } = plan.counts;
-  return [
-    `Imported ${name}: ${counted(added.length, 'new specimen')}`,
-    ...(updated > 0 ? [`${counted(updated, 'record')} updated`] : []),
-    ...(conflicting > 0 ? [`${counted(conflicting, 'conflict')} with both versions kept`] : []),
-  ].join(', ');
+  const ifAny = (count: number, noun: string, outcome: string): string[] =>
+    count > 0 ? [`${counted(count, noun)} ${outcome}`] : [];
+  const changes = [
+    ...ifAny(restoredOf('specimen'), 'deleted specimen', 'restored'),
+    ...ifAny(restoredOf('media'), 'deleted photo', 'restored'),
+    ...ifAny(plan.counts.updated, 'record', 'updated'),
+    ...ifAny(plan.counts.conflicting, 'conflict', 'with both versions kept'),
+  ];
+  if (added.length > 0 || changes.length === 0) changes.unshift(counted(added.length, 'new specimen'));
+  return `Imported ${name}: ${changes.join(', ')}`;
 }
