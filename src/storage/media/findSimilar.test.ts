@@ -18,20 +18,21 @@ const PICTURES = {
   [fileOf('c')]: atWorkingSize(turned(cropped(drawnRock('Diorite'), 0.8))),
 };
 const photos = [photo('Gneiss', 'a'), photo('Diorite', 'b'), photo('Chert', 'f')];
-const records = {
-  all: () => photos.map(({ ownerId }) => ({ id: ownerId, rockName: ownerId })),
-  childrenOf: (_kind, id) => photos.filter(({ ownerId }) => ownerId === id),
-};
+const recordsOf = (all) => ({
+  all: () => all.map(({ ownerId }) => ({ id: ownerId, rockName: ownerId })),
+  childrenOf: (_kind, id) => all.filter(({ ownerId }) => ownerId === id),
+});
+const records = recordsOf(photos);
 
 /** A search as after a fresh start of the app. */
-async function search(files, query = photo('point', 'c')) {
+async function search(files, query = photo('point', 'c'), among = records) {
   const decoded = [];
   const vectors = new PhotoVectors(files, 'p', async (file) => {
     if (!PICTURES[file]) throw new Error('Not a picture');
     decoded.push(file);
     return PICTURES[file];
   });
-  const { matches, unread } = await findSimilar(records, vectors, query);
+  const { matches, unread } = await findSimilar(among, vectors, query);
   return {
     order: matches.map((match) => match.specimenId),
     scores: matches.map((match) => match.score),
@@ -50,8 +51,11 @@ test('a photo that cannot be read is refused, and nothing is written', async () 
   expect(await files.list('p')).toEqual([]);
 });
 
-test("a specimen's photo finds the other specimens", async () => {
-  expect((await search(new MemoryFiles(), photos[1])).order).toEqual(['Gneiss']);
+test("a specimen's own photo ranks it first, even where another holds the same photo", async () => {
+  const among = recordsOf([photo('Twin', 'b'), ...photos]);
+  const { order, scores } = await search(new MemoryFiles(), photos[1], among);
+  expect(order).toEqual(['Diorite', 'Twin', 'Gneiss']);
+  expect(scores[0]).toBeCloseTo(1, 4);
 });
 
 test('each photo is described once, across restarts', async () => {

@@ -38,7 +38,7 @@ export async function readSpecimens(
   return { photos, unread: [...unread] };
 }
 
-/** Ranks the specimens of every collection. A specimen's own photo is not matched with that specimen. */
+/** Ranks the specimens of every collection. A specimen's own photo puts that specimen first. */
 export async function findSimilar(
   records: RecordSource,
   vectors: PhotoVectors,
@@ -52,7 +52,9 @@ export async function findSimilar(
     );
   });
 
-  const specimens = records.all('specimen').filter(({ id }) => id !== query.ownerId);
+  // A tie keeps this order, and another specimen may hold the same photo.
+  const owns = ({ id }: Specimen): number => Number(id === query.ownerId);
+  const specimens = [...records.all('specimen')].sort((a, b) => owns(b) - owns(a));
   const { photos, unread } = await readSpecimens(records, vectors, specimens, onProgress);
   return { matches: rankSpecimens(wanted, photos), unread };
 }

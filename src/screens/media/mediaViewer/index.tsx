@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/controls/ButtonRow';
 import { IconAction } from '@/components/controls/IconAction';
 import { Screen } from '@/components/controls/Screen';
 import { MarkedPicture } from '@/components/media/MarkedPicture';
+import { useCloseWhenDeleted } from '@/hooks/project/useCloseWhenDeleted';
 import { useOwnerTitle } from '@/hooks/project/useOwnerTitle';
 import { useRecord } from '@/hooks/project/useProject';
 import { useRemoveRecord } from '@/hooks/project/useRemoveRecord';
@@ -25,6 +26,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   const box = useRecord('coreBox', media?.ownerId);
   const [zoomed, setZoomed] = useState(false);
   const [bare, setBare] = useState(false);
+  useCloseWhenDeleted(!media);
   if (!media) return <Screen title="Media" onBack={navigation.goBack} />;
 
   const { type, ownerId } = media;
@@ -53,11 +55,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
               onPress={() => setBare(!bare)}
             />
           )}
-          <IconAction
-            icon="trash-outline"
-            label={`Delete ${type}`}
-            onPress={async () => (await removeRecord(media)) && navigation.goBack()}
-          />
+          <IconAction icon="trash-outline" label={`Delete ${type}`} onPress={() => removeRecord(media)} />
         </>
       }
       footer={

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { AddButton } from '@/components/controls/AddButton';
 import { EmptyState } from '@/components/controls/EmptyState';
@@ -10,6 +9,7 @@ import { ReferencePhoto } from '@/components/media/ReferencePhoto';
 import { RecordCard } from '@/components/records/RecordCard';
 import { SearchableList } from '@/components/records/SearchableList';
 import { photosOf, specimenText } from '@/geology/media/specimens';
+import { useCloseWhenDeleted } from '@/hooks/project/useCloseWhenDeleted';
 import { useNameSearch } from '@/hooks/project/useNameSearch';
 import { useChildren, useProject, useRecord, useRecords } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,11 +29,7 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
   );
   const search = useNameSearch<(typeof named)[number]>(named, specimenText);
   const { job, exportOne } = useCollectionFiles();
-
-  const deleted = useIsFocused() && !collection;
-  useEffect(() => {
-    if (deleted) navigation.goBack();
-  }, [deleted, navigation]);
+  useCloseWhenDeleted(!collection);
 
   return (
     <Screen

@@ -9,7 +9,8 @@ import { EmptyState } from '@/components/controls/EmptyState';
 import { Screen } from '@/components/controls/Screen';
 import { ReferencePhoto } from '@/components/media/ReferencePhoto';
 import { RecordCard } from '@/components/records/RecordCard';
-import { useProject } from '@/hooks/project/useProject';
+import { useCloseWhenDeleted } from '@/hooks/project/useCloseWhenDeleted';
+import { useProject, useRecord } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
 import { scoreText } from '@/similarity/ranking';
 
@@ -20,13 +21,15 @@ const NAMED_AT_MOST = 5;
 export function SimilarScreen({ navigation, route }: ScreenProps<'Similar'>): ReactElement {
   const { mediaId } = route.params;
   const project = useProject();
-  const { found, failure, progress } = useSimilar(mediaId);
+  const photo = useRecord('media', mediaId);
+  useCloseWhenDeleted(!photo);
+  const { found, failure, progress } = useSimilar(photo);
   const unread = found?.unread ?? [];
 
   return (
     <Screen scroll title="Similar specimens" onBack={navigation.goBack}>
       <View style={styles.query}>
-        <ReferencePhoto file={project.get('media', mediaId)?.file} />
+        <ReferencePhoto file={photo?.file} />
         <AppText variant="label" tone="label" style={styles.fill}>
           Scores run from 0 to 1, and say how alike two photos look. They do not identify the rock.
         </AppText>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useProject } from '@/hooks/project/useProject';
+import { useProject, useRecords } from '@/hooks/project/useProject';
+import type { Media } from '@/records/register';
 import { failureText } from '@/storage/files/failure';
 import { findSimilar, type Similar } from '@/storage/media/findSimilar';
 
@@ -12,12 +13,12 @@ interface Search {
   progress?: number;
 }
 
-/** Leaving the screen stops the work. The photos read so far stay read. */
-export function useSimilar(mediaId: string): Search {
+/** Ranks again when photos come or go. Leaving the screen stops the work. The photos read so far stay read. */
+export function useSimilar(photo: Media | undefined): Search {
   const project = useProject();
+  const media = useRecords('media');
   const [search, setSearch] = useState<Search>({});
   useEffect(() => {
-    const photo = project.get('media', mediaId);
     if (!photo) return;
     let wanted = true;
     findSimilar(project, vectorsOf(project), photo, (progress) => {
@@ -28,6 +29,6 @@ export function useSimilar(mediaId: string): Search {
       (cause) => wanted && setSearch({ failure: failureText(cause) }),
     );
     return () => void (wanted = false);
-  }, [project, mediaId]);
+  }, [project, photo, media]);
   return search;
 }

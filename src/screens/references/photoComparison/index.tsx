@@ -8,6 +8,7 @@ import { Icon } from '@/components/controls/Icon';
 import { Screen } from '@/components/controls/Screen';
 import { Tappable } from '@/components/controls/Tappable';
 import { ReferencePhoto } from '@/components/media/ReferencePhoto';
+import { useCloseWhenDeleted } from '@/hooks/project/useCloseWhenDeleted';
 import { useRecord } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
 import { scoreText } from '@/similarity/ranking';
@@ -18,6 +19,7 @@ export function PhotoComparisonScreen({ navigation, route }: ScreenProps<'Compar
   const reference = useRecord('media', photoId);
   const specimen = useRecord('specimen', reference?.ownerId);
   const collection = useRecord('collection', specimen?.collectionId);
+  useCloseWhenDeleted(!own || !reference);
   const sides = [
     { label: 'Your photo', photo: own },
     { label: 'Reference photo', photo: reference },
