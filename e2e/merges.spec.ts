@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
 
-import { blankSample } from '@/geology/samples/sampleForm';
+import { blankSample } from '@/geology/samples/sampleSeries';
 import { blankMedia } from '@/records/kinds/media';
 import { fieldsOf } from '@/records/register';
 import { saveMedia } from '@/storage/media/mediaFiles';

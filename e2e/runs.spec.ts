@@ -56,7 +56,7 @@ test.describe('in a hole 20 m deep', () => {
       await expectResults(page, 90, 80, 60);
       await button(page, 'Save').click();
       await expect(button(page, 'Run 10.00–13.00 m, TCR 90, SCR 80, RQD 60 fair')).toBeVisible();
-      await expect(page.getByText('Not cored')).toBeVisible();
+      await expect(page.getByText('No runs', { exact: true })).toBeVisible();
 
       await page.getByRole('button', { name: /^Summary/ }).click();
       await expect(page.getByRole('img', { name: /Metres by RQD class.*Fair 3.00 m/ })).toBeVisible();

@@ -1,14 +1,16 @@
-import { PROJECT_SIZES, DEMO_PROJECT, demoRecords } from '@/demo/demoProject';
+import { PROJECT_SIZES, DEMO_PROJECT, demoRecords, type ProjectSize } from '@/demo/demoProject';
 
 import { desktopLibrary } from './desktop';
 
 export type SizeName = keyof typeof PROJECT_SIZES;
 
 /** Writes a synthetic project into `root` through the app's own storage, and gives its id. */
-export async function writeDemoProject(root: string, size: SizeName): Promise<string> {
+export async function writeDemoProject(root: string, size: SizeName | ProjectSize): Promise<string> {
   const library = desktopLibrary(root);
   const project = await library.create(DEMO_PROJECT);
-  await project.saveAll(demoRecords(PROJECT_SIZES[size], () => project.newId()));
+  await project.saveAll(
+    demoRecords(typeof size === 'string' ? PROJECT_SIZES[size] : size, () => project.newId()),
+  );
   await library.close(project.id);
   return project.id;
 }

@@ -1,6 +1,15 @@
 import { contrast, leastDifference, VISIONS } from '@test/support/colorVision';
 
-import { mapColors, NO_VALUE_COLOR, palette, previewGrounds, raisedPalette, valueColors } from './theme';
+import {
+  mapColors,
+  NO_VALUE_COLOR,
+  palette,
+  previewGrounds,
+  raisedPalette,
+  rqdColors,
+  stripInks,
+  valueColors,
+} from './theme';
 
 const TEXT_TONES = ['text', 'label', 'hint', 'sheetText', 'accent', 'warning', 'error'];
 
@@ -18,6 +27,16 @@ it.each([
 it('button labels have a contrast of 4.5', () => {
   expect(contrast(palette.onAccent, palette.accent)).toBeGreaterThanOrEqual(4.5);
   expect(contrast(palette.text, palette.destructive)).toBeGreaterThanOrEqual(4.5);
+});
+
+it.each(Object.entries(stripInks))('the strip log’s lettering has a contrast of 4.5 on %s', (_, inks) => {
+  const pairs = [
+    ...[inks.paper, inks.track, inks.recovery, inks.fractures].map((ground) => [inks.text, ground]),
+    ...[...Object.values(rqdColors), inks.sample, inks.warning].map((ground) => [inks.onBright, ground]),
+    [inks.label, inks.paper],
+    [inks.paper, inks.error],
+  ];
+  expect(pairs.filter(([ink, ground]) => contrast(ink, ground) < 4.5)).toEqual([]);
 });
 
 describe('the colours of values', () => {

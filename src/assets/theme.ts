@@ -139,17 +139,17 @@ export const mapColors = {
   plate: 'rgba(5, 18, 26, 0.86)',
 } as const;
 
-/** The strip log's inks. Every bar is light enough to bear `onBar` text. */
+/** The strip log's inks. Recovery and fracture bars bear `text`, and the brighter ones `onBright`. */
 export const stripInks = {
   screen: {
     text: palette.text,
     label: palette.label,
     rule: palette.outline,
     paper: palette.screen,
-    track: palette.card,
-    onBar: palette.bar,
-    recovery: '#A9BCCB',
-    fractures: '#D7A8F5',
+    track: palette.bar,
+    onBright: palette.bar,
+    recovery: '#587488',
+    fractures: '#8659B0',
     sample: '#8CCFF3',
     warning: palette.warning,
     error: palette.error,
@@ -161,7 +161,7 @@ export const stripInks = {
     rule: '#B5B5B5',
     paper: '#FFFFFF',
     track: '#F1F1F1',
-    onBar: '#000000',
+    onBright: '#000000',
     recovery: '#B4C2CD',
     fractures: '#CDB4E0',
     sample: '#BFE0F5',

@@ -2,7 +2,6 @@
 // merge. Everything else warns.
 import { UNIQUELY_NAMED_KINDS } from '@/records/definitions';
 import { DISPUTE_LABELS } from '@/records/dispute';
-import { hasDepths } from '@/records/kinds/sample';
 import {
   type AnyRecord,
   type CoreBox,
@@ -11,7 +10,6 @@ import {
   KINDS,
   type RecordSource,
   type Run,
-  type Sample,
   type Stored,
 } from '@/records/register';
 import { groupBy } from '@/util/groupBy';
@@ -20,10 +18,10 @@ import type { LengthUnit } from '@/util/units';
 
 import { surveyed } from './holes/holePath';
 import { surveyFlags } from './holes/survey/surveyFlags';
-import { faultsAmong, intervalFaults } from './intervals/intervals';
+import { intervalFaults } from './intervals/intervals';
 import { blocksSaving, type RunFlag, runFlagLabel, runFlags } from './intervals/runs/runFlags';
 import { longSlips, noRunSlip } from './intervals/slips';
-import { linkFault } from './samples/sampleChecks';
+import { flagsInHole } from './samples/sampleChecks';
 import { lineSlip, structureFlags } from './structures/structureChecks';
 
 export type BrokenRules = [record: AnyRecord, messages: string[]];
@@ -57,21 +55,6 @@ const warnings = (...messages: (string | false | undefined)[]): Flag[] =>
 
 const labelled = (flags: RunFlag[] | undefined, unit: LengthUnit): Flag[] =>
   (flags ?? []).map((flag) => ({ message: runFlagLabel(flag, unit), faulty: blocksSaving(flag) }));
-
-const checkSamples: HoleCheck<Sample> = (samples, { hole, runs, source, unit }) => {
-  const inGround = samples.filter(hasDepths);
-  const originals = inGround.filter(({ type }) => type !== 'duplicate');
-  const [faults, long] = [intervalFaults(originals, hole.totalDepthM), longSlips(inGround, unit)];
-  return (sample) => {
-    if (!hasDepths(sample)) return warnings(linkFault(sample, source));
-    const own = sample.type === 'duplicate' ? faultsAmong(sample, [], hole.totalDepthM) : faults.get(sample);
-    return [
-      // Unsampled ground is no gap.
-      ...labelled(own?.filter(blocksSaving), unit),
-      ...warnings(long.get(sample), noRunSlip(sample, runs, unit), linkFault(sample, source)),
-    ];
-  };
-};
 
 const checkBoxes: HoleCheck<CoreBox> = (boxes, { hole, runs, unit }) => {
   const faults = intervalFaults(boxes, hole.totalDepthM);
@@ -108,7 +91,12 @@ const HOLE_CHECKS: { [K in Kind]: HoleCheck<Stored<K>> | null } = {
     return (station) => flags.get(station) ?? [];
   },
   coreBox: checkBoxes,
-  sample: checkSamples,
+  sample(_, { hole, source, unit }) {
+    return (sample) => {
+      const { faults, doubts } = flagsInHole(sample, hole, source, unit);
+      return [...faults.map(fault), ...warnings(...doubts)];
+    };
+  },
   project: null,
   device: null,
   collection: null,

@@ -1,4 +1,4 @@
-import { blankSample } from '@/geology/samples/sampleForm';
+import { blankSample } from '@/geology/samples/sampleSeries';
 import { holeFields, pointFields, runFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 import { sixHoleRecords } from '@test/support/sixHoles';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { blankDomain } from '@/geology/intervals/domains/domainForm';
-import { blankSample } from '@/geology/samples/sampleForm';
+import { blankSample } from '@/geology/samples/sampleSeries';
 import { blankStructure } from '@/geology/structures/structureForm';
 import { blankMedia } from '@/records/kinds/media';
 import { holeFields, pointFields, runFields } from '@test/support/fields';

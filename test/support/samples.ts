@@ -1,5 +1,5 @@
 import { blankDomain } from '@/geology/intervals/domains/domainForm';
-import { blankSample } from '@/geology/samples/sampleForm';
+import { blankSample } from '@/geology/samples/sampleSeries';
 
 import { holeFields, pointFields, runFields } from './fields';
 import { memoryProject } from './projects';
@@ -20,5 +20,6 @@ export const saveDomain = (project, id, fromM, toM, fields = {}) =>
 export const saveSample = (project, name, fields = {}) =>
   project.save('sample', project.newId(), {
     ...blankSample(name, { holeId: 'hole', pointId: null }, project),
+    intervalId: null,
     ...fields,
   });

@@ -1,4 +1,4 @@
-import { blankSample } from '@/geology/samples/sampleForm';
+import { blankSample } from '@/geology/samples/sampleSeries';
 import { fieldsOf } from '@/records/register';
 import { purgeDeleted } from '@/storage/project/purge';
 import { cloned, exported, merged, send } from '@test/support/archives';

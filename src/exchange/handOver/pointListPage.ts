@@ -2,7 +2,8 @@ import { accuracyLabel } from '@/coordinates/fix';
 import { positionLabel } from '@/coordinates/positionLabel';
 import { systemLabel } from '@/coordinates/system';
 import { codesLine } from '@/geology/points/pointText';
-import { inLogOrder, structureTitle } from '@/geology/structures/structureSummary';
+import { inLogOrder, structureDetails, structureTitle } from '@/geology/structures/structureSummary';
+import type { Point, Structure } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
 import { inNameOrder } from '@/util/names';
 import { type OnProgress, progressTicker } from '@/util/progress';
@@ -10,10 +11,14 @@ import { lengthLabel } from '@/util/units';
 import { counted, countText } from '@/util/wording';
 
 import { flagsCell } from '../tables/table';
+import { codeKey } from './codeKey';
 import { idCell, printedPage, row, section } from './printedPage';
 import type { Includes } from './tablesZip';
 
 const NOTES = ['Structures are dip direction/dip, in degrees from true north. A dash means not measured.'];
+
+const structureLine = (structure: Structure): string =>
+  [structureTitle(structure, undefined), structureDetails(structure)].filter(Boolean).join(' · ');
 
 export async function pointListPage(
   project: OpenProject,
@@ -24,10 +29,10 @@ export async function pointListPage(
   const points = all.filter(includes);
   const tick = progressTicker(onProgress);
   const rows: string[] = [];
+  const coded: (Point | Structure)[] = [];
   for (const point of points) {
-    const structures = inLogOrder(project.childrenOf('structure', point.id)).map((each) =>
-      structureTitle(each, undefined),
-    );
+    const structures = inLogOrder(project.childrenOf('structure', point.id));
+    coded.push(point, ...structures);
     rows.push(
       row([
         idCell(point.name),
@@ -37,7 +42,7 @@ export async function pointListPage(
         [
           codesLine(point, project.all('code')),
           point.description,
-          structures.join(' · '),
+          ...structures.map(structureLine),
           flagsCell([], point.id, project),
         ]
           .filter(Boolean)
@@ -54,5 +59,6 @@ export async function pointListPage(
     'Accuracy',
     'Geology and structures',
   ];
-  return printedPage(project, 'Field points', [section(title, headings, rows)], NOTES);
+  const sections = [section(title, headings, rows), codeKey(coded, project.all('code'), { colors: false })];
+  return printedPage(project, { title: 'Field points', sections, notes: NOTES });
 }

@@ -1,17 +1,16 @@
-// The sample editor's rules, and what the next sample takes from the last.
-import { hasDepths, type SampleFields, takesDepths } from '@/records/kinds/sample';
+// The sample editor's rules.
+import { hasDepths, SAMPLE_TYPE_LABELS, type SampleFields, takesDepths } from '@/records/kinds/sample';
 import type { RecordSource, Sample } from '@/records/register';
-import type { Findings, FormRules, Typing } from '@/util/formRules';
-import { namesakes, nextName, steppedName } from '@/util/names';
+import { FieldReader, type Findings, type FormRules, type SaveQuestion, type Typing } from '@/util/formRules';
+import { namesakes } from '@/util/names';
 import { dayError } from '@/util/typedDay';
 import { numberText } from '@/util/typedNumber';
 import { lengthText, type LengthUnit } from '@/util/units';
 import { onKnownDepths } from '../intervals/intervalForm';
 import { intervalAdvice, intervalFaultLabel } from '../intervals/intervals';
-import { nextInterval } from '../intervals/nextInterval';
-import { depthFaults, linkedInterval, linkFault, overlap } from './sampleChecks';
-
-export type SampleSite = Pick<SampleFields, 'pointId' | 'holeId'>;
+import { noRunSlip } from '../intervals/slips';
+import { depthChecks, linkedInterval, linkFault } from './sampleChecks';
+import { linkAt, type SamplePlace, seriesIn } from './sampleSeries';
 
 export type SampleValues = Omit<SampleFields, 'fromM' | 'toM' | 'weightKg' | 'dispatchedOn'> &
   Record<'from' | 'to' | 'weight' | 'dispatchedOn', string>;
@@ -23,51 +22,73 @@ interface SampleContext {
   unit: LengthUnit;
 }
 
-const OWN_SERIES = /^S-\d+$/;
+type PlaceValues = Pick<SampleValues, 'from' | 'to' | 'intervalId'>;
 
-/** A ticket book's numbers go on from this device's last one. `everLogged` is oldest first, deleted ones too. */
-export function nextSampleName(everLogged: readonly Sample[], deviceId: string, initials: string): string {
-  const used = everLogged.map(({ name }) => name);
-  const last = everLogged.filter(({ createdBy }) => createdBy === deviceId).at(-1)?.name;
-  const stepped = last && !(initials && OWN_SERIES.test(last)) ? steppedName(last, used) : null;
-  return stepped ?? nextName(used, { prefix: 'S', initials });
+const placeValues = ({ fromM, toM, intervalId }: SamplePlace, unit: LengthUnit): PlaceValues => ({
+  from: lengthText(fromM, unit),
+  to: lengthText(toM, unit),
+  intervalId,
+});
+
+/** The depths and link that the app fills in for a new sample of this type. */
+function offeredPlace({ holeId, type }: SampleValues, { records, unit }: SampleContext): PlaceValues {
+  const { last, next } = seriesIn(holeId, records);
+  return placeValues(type === 'duplicate' && last ? last : next, unit);
 }
 
-/** In a hole, it follows on from the samples that are there. */
-export function blankSample(
-  name: string,
-  site: SampleSite,
-  records: RecordSource,
-  after?: Sample,
-): SampleFields {
-  const { pointId, holeId } = site;
-  const logged = holeId === null ? [] : records.childrenOf('sample', holeId).filter(hasDepths);
-  const totalDepthM = records.get('hole', holeId)?.totalDepthM ?? null;
-  const depths = nextInterval(logged, totalDepthM, after && hasDepths(after) ? after : undefined);
+function hasOwnDepths(values: SampleValues, context: SampleContext): boolean {
+  const { from, to } = context.saved ? { from: '', to: '' } : offeredPlace(values, context);
+  return (values.from !== from || values.to !== to) && values.from + values.to !== '';
+}
+
+/** The run or domain that holds most of the typed depths, of the kind that is linked. */
+function movedLink(values: SampleValues, { records, unit }: SampleContext): string | null {
+  const read = new FieldReader(values, unit);
+  const [fromM, toM, linked] = [read.lengthM('from'), read.lengthM('to'), linkedInterval(values, records)];
+  const moved = linked && fromM !== null && toM !== null && linkAt({ fromM, toM }, linked, records);
+  return moved || values.intervalId;
+}
+
+/** A change in the form, with all that follows from it. */
+export function sampleChange(
+  before: SampleValues,
+  change: Partial<SampleValues>,
+  context: SampleContext,
+): Partial<SampleValues> {
+  const { saved } = context;
+  const values = { ...before, ...change };
+  if (change.dispatchedOn !== undefined) {
+    if (values.status === 'collected' && !dayError(values.dispatchedOn))
+      return { ...change, status: 'dispatched' };
+    // Taking the date out again takes back the status that came with it.
+    const takenBack =
+      values.dispatchedOn === '' && values.status === 'dispatched' && saved?.status !== 'dispatched';
+    return takenBack ? { ...change, status: 'collected' } : change;
+  }
+  const moved = values.holeId !== before.holeId;
+  if (saved) return moved ? { ...change, intervalId: null } : change;
+  if (moved || (values.type === 'duplicate') !== (before.type === 'duplicate')) {
+    if (hasOwnDepths(before, context)) return moved ? { ...change, intervalId: null } : change;
+    return { ...change, ...offeredPlace(values, context) };
+  }
+  const retyped = (change.from ?? change.to) !== undefined && change.intervalId === undefined;
+  return retyped ? { ...change, intervalId: movedLink(values, context) } : change;
+}
+
+/** A standard, a blank or a sample at a point has no depths, so changing to one drops any that were logged. */
+function depthsQuestion(
+  sample: SampleFields,
+  values: SampleValues,
+  context: SampleContext,
+): SaveQuestion | null {
+  if (takesDepths(sample) || !hasOwnDepths(values, context)) return null;
+  const what = sample.holeId === null ? 'sample at a point' : SAMPLE_TYPE_LABELS[sample.type].toLowerCase();
+  const link = values.intervalId === null ? '' : ' and the link';
   return {
-    name,
-    pointId,
-    holeId,
-    intervalId: null,
-    fromM: depths?.fromM ?? null,
-    toM: depths?.toM ?? null,
-    type: holeId === null ? 'rock' : 'halfCore',
-    weightKg: null,
-    bagNumber: '',
-    lab: '',
-    dispatchedOn: null,
-    status: 'collected',
-    notes: '',
+    title: 'Drop the depths?',
+    message: `A ${what} has no depths, so ${values.from}–${values.to} ${context.unit}${link} will not be kept.`,
+    confirmLabel: 'Drop and save',
   };
-}
-
-/** "Save & next": the type and the lab stay, and a link moves to the run or domain at the new depths. */
-export function sampleAfter(saved: Sample, name: string, records: RecordSource): SampleFields {
-  const next = { ...blankSample(name, saved, records, saved), type: saved.type, lab: saved.lab };
-  const linked = linkedInterval(saved, records);
-  if (!linked || !hasDepths(next)) return next;
-  const atNext = records.childrenOf(linked.kind, linked.holeId).filter((interval) => overlap(interval, next));
-  return { ...next, intervalId: atNext.sort((a, b) => a.fromM - b.fromM).at(0)?.id ?? null };
 }
 
 function checkSample(sample: SampleFields, { records, saved, unit }: SampleContext): Findings<SampleValues> {
@@ -77,10 +98,15 @@ function checkSample(sample: SampleFields, { records, saved, unit }: SampleConte
   if (twin)
     (sample.name === saved?.name ? warnings : errors).name =
       `There is already a sample ${twin.name}. Check the ID`;
-  if (hasDepths(sample)) {
-    for (const fault of depthFaults(sample, saved?.id, records)) {
+  const hole = records.get('hole', sample.holeId);
+  if (hole && hasDepths(sample)) {
+    const others = records.childrenOf('sample', hole.id).filter(({ id }) => id !== saved?.id);
+    const { faults, tooLong } = depthChecks([...others, sample], hole.totalDepthM, unit);
+    const slip = tooLong.get(sample) ?? noRunSlip(sample, records.childrenOf('run', hole.id), unit);
+    if (slip) warnings.to = slip;
+    for (const fault of faults.get(sample) ?? []) {
       const { end, message } = intervalAdvice(fault, sample, 'sample', unit);
-      if (fault.code === 'overlap') warnings[end] = `${intervalFaultLabel(fault, unit)}, already sampled`;
+      if (fault.code === 'overlap') warnings[end] ??= `${intervalFaultLabel(fault, unit)}, already sampled`;
       else errors[end] ??= message;
     }
   }
@@ -112,8 +138,7 @@ export function sampleRules(context: SampleContext): FormRules<SampleFields, Sam
   return {
     toValues: ({ fromM, toM, weightKg, dispatchedOn, ...asTyped }) => ({
       ...asTyped,
-      from: lengthText(fromM, unit),
-      to: lengthText(toM, unit),
+      ...placeValues({ ...asTyped, fromM, toM }, unit),
       weight: numberText(weightKg),
       dispatchedOn: dispatchedOn ?? '',
     }),
@@ -143,5 +168,6 @@ export function sampleRules(context: SampleContext): FormRules<SampleFields, Sam
     },
     exact: (sample, typing) => exactDepths(sample, typing, context),
     check: (sample) => checkSample(sample, context),
+    question: (sample, values) => depthsQuestion(sample, values, context),
   };
 }

@@ -4,12 +4,17 @@ import type { Hole } from '@/records/register';
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/files/failure';
 
+import { useSettings } from '../useSettings';
 import { useProject } from './useProject';
 
 export function usePrintHoleLog(): (hole: Hole) => Promise<void> {
   const project = useProject();
-  return (hole) =>
-    sharePdf(`${project.settings.name}-${hole.name}-log`, holeLogPage(project, hole)).catch((cause) =>
-      notify.failed(`The PDF was not made. ${failureText(cause)}`),
-    );
+  const { lengthUnit } = useSettings();
+  return async (hole) => {
+    try {
+      await sharePdf(`${project.settings.name}-${hole.name}-log`, holeLogPage(project, hole, lengthUnit));
+    } catch (cause) {
+      notify.failed(`The PDF was not made. ${failureText(cause)}`);
+    }
+  };
 }

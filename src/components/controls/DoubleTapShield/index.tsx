@@ -1,7 +1,7 @@
 // A gloved finger often lands twice. By then a dialog, the next row or another screen may lie under it,
 // so for a moment after a tap, the spot is covered. A cover also protects the map and text fields.
 import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
-import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { KEEPS_FOCUS } from '@/components/controls/Screen/fieldFocus';
 import { Listeners } from '@/util/listeners';
@@ -18,7 +18,9 @@ function cover(next: typeof spot): void {
 }
 
 /** A control's `onPress`, after which a second tap in the same place does nothing. */
-export function shielded(onPress: () => void): (event?: GestureResponderEvent) => void {
+export function shielded(
+  onPress: () => void,
+): (event?: { nativeEvent: { pageX: number; pageY: number } }) => void {
   return (event) => {
     const { pageX, pageY } = event?.nativeEvent ?? {};
     // A keyboard or a screen reader presses with no place.

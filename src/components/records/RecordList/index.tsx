@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { size } from '@/assets/theme';
 
-interface Props<T> extends Pick<FlashListProps<T>, 'extraData' | 'getItemType' | 'initialScrollIndex'> {
+interface Props<T> extends Pick<
+  FlashListProps<T>,
+  'extraData' | 'getItemType' | 'initialScrollIndex' | 'onScroll'
+> {
   items: readonly T[];
   keyOf: (item: T) => string;
   renderItem: (item: T, index: number) => ReactElement;

@@ -2,7 +2,8 @@
 // 164.04 ft, which is 49.999 m.
 import fc from 'fast-check';
 import { BLANK_HOLE, holeRules } from '@/geology/holes/holeForm';
-import { blankSample, sampleRules } from '@/geology/samples/sampleForm';
+import { sampleRules } from '@/geology/samples/sampleForm';
+import { blankSample } from '@/geology/samples/sampleSeries';
 import { blankStructure, structureRules } from '@/geology/structures/structureForm';
 import { readForm } from '@/util/formRules';
 import { memoryProject } from '@test/support/projects';

@@ -1,12 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { IconAction } from '@/components/controls/IconAction';
 import { Screen } from '@/components/controls/Screen';
-import { FormSteps } from '@/components/form/FormSteps';
 import { EyeAction } from '@/components/visibility/EyeAction';
 import { HiddenReason } from '@/components/visibility/HiddenReason';
 import { collarLabel } from '@/geology/holes/holeGeometry';
@@ -15,16 +14,17 @@ import { useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { HOLE_TABS } from './tabs';
-
-const TABS = HOLE_TABS.map((tab) => ({ value: tab, label: tab.label }));
+import { useToCheck } from '../toCheck/useToCheck';
+import { HoleTabs } from './components/HoleTabs';
+import { RUNS_TAB, STRIP_TAB } from './tabs';
 
 export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): ReactElement {
-  const { holeId } = route.params;
+  const { holeId, depths } = route.params;
   const hole = useRecord('hole', holeId);
   const { lengthUnit } = useSettings();
   const print = usePrintHoleLog();
-  const [tab, setTab] = useState(HOLE_TABS[0]);
+  const toCheck = useToCheck(holeId);
+  const [tab, setTab] = useState(depths ? STRIP_TAB : RUNS_TAB);
 
   // Deleting the hole in its editor closes its log too.
   useFocusEffect(useCallback(() => (hole ? undefined : navigation.goBack()), [hole, navigation]));
@@ -54,10 +54,8 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
         </AppText>
       )}
       <HiddenReason marker={hole} style={styles.reason} />
-      <View style={styles.tabs}>
-        <FormSteps steps={TABS} value={tab} onChange={setTab} inThrees />
-      </View>
-      <tab.Content holeId={holeId} />
+      <HoleTabs value={tab} toCheck={toCheck} onChange={setTab} />
+      <tab.Content holeId={holeId} toCheck={toCheck} depths={depths} />
     </Screen>
   );
 }
@@ -65,5 +63,4 @@ export function HoleLogScreen({ route, navigation }: ScreenProps<'HoleLog'>): Re
 const styles = StyleSheet.create({
   collar: { marginTop: -2, paddingHorizontal: size.gutter, textAlign: 'center' },
   reason: { marginHorizontal: size.gutter },
-  tabs: { marginBottom: size.gap, paddingHorizontal: size.gutter },
 });

@@ -10,20 +10,14 @@ import { SaveAndNext } from '@/components/form/SaveAndNext';
 import { Segmented } from '@/components/form/Segmented';
 import { TextField } from '@/components/form/TextField';
 import { MediaStrip } from '@/components/media/MediaStrip';
-import {
-  blankSample,
-  nextSampleName,
-  sampleAfter,
-  sampleRules,
-  type SampleSite,
-} from '@/geology/samples/sampleForm';
+import { sampleChange, sampleRules, type SampleValues } from '@/geology/samples/sampleForm';
+import { blankSample, nextSampleName, sampleAfter, type SampleSite } from '@/geology/samples/sampleSeries';
 import { siteName } from '@/geology/samples/sampleText';
 import { useRecordForm } from '@/hooks/form/useRecordForm';
-import { useProject, useProjectRevision } from '@/hooks/project/useProject';
+import { useProject } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 import { SAMPLE_STATUSES, SAMPLE_TYPE_LABELS, SAMPLE_TYPES, takesDepths } from '@/records/kinds/sample';
-import { lengthText } from '@/util/units';
 import { capitalised } from '@/util/wording';
 
 import { DepthFields } from './components/DepthFields';
@@ -35,29 +29,29 @@ const STATUSES = SAMPLE_STATUSES.map((value) => ({ value, label: capitalised(val
 export function SampleEditorScreen({ route, navigation }: ScreenProps<'SampleEditor'>): ReactElement {
   const { sampleId, holeId = null, pointId = null } = route.params;
   const project = useProject();
-  // Extending the hole clears an error here.
-  useProjectRevision();
   const { lengthUnit: unit, initials } = useSettings();
   const nextName = (): string =>
     nextSampleName(project.everLogged('sample'), project.author.deviceId, initials);
-  const form = useRecordForm({
+  const plainForm = useRecordForm({
     kind: 'sample',
     recordId: sampleId,
     blank: () => blankSample(nextName(), { holeId, pointId }, project),
     rules: (saved) => sampleRules({ records: project, saved, unit }),
   });
-  const { values } = form;
+  const { values, record: saved } = plainForm;
+
+  const set = (change: Partial<SampleValues>): void =>
+    plainForm.set(sampleChange(values, change, { records: project, saved, unit }));
+  const form: typeof plainForm = {
+    ...plainForm,
+    set,
+    field: (key) => ({ ...plainForm.field(key), onChangeText: (text) => set({ [key]: text }) }),
+  };
 
   function moveTo(site: SampleSite): void {
-    const { fromM, toM, type } = blankSample(values.name, site, project);
-    // Only a sample that had no site yet takes the site's defaults.
-    const unplaced = values.holeId === null && values.pointId === null;
-    const defaults = {
-      from: lengthText(fromM, unit),
-      to: lengthText(toM, unit),
-      type: values.type === 'rock' ? type : values.type,
-    };
-    form.set({ ...site, intervalId: null, ...(unplaced && defaults) });
+    // Only a sample that had no site yet takes the site's usual type.
+    const unplaced = values.holeId === null && values.pointId === null && values.type === 'rock';
+    set({ ...site, type: unplaced ? blankSample(values.name, site, project).type : values.type });
   }
 
   return (

@@ -4,39 +4,42 @@ import { AddButton } from '@/components/controls/AddButton';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { type CardFact, RecordCard } from '@/components/records/RecordCard';
 import { RecordList } from '@/components/records/RecordList';
-import {
-  downTheHole,
-  intervalFaultLabel,
-  intervalFaults,
-  intervalLabel,
-} from '@/geology/intervals/intervals';
-import { useChildren, useProject, useRecord, useRecords } from '@/hooks/project/useProject';
+import { downTheHole, intervalLabel } from '@/geology/intervals/intervals';
+import type { ItemToCheck } from '@/geology/recordChecks';
+import { useChildren, useProject } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppNavigation } from '@/navigation/routes';
 import type { CoreBox } from '@/records/register';
+import { groupBy } from '@/util/groupBy';
 import { counted } from '@/util/wording';
 
-export function CoreBoxesTab({ holeId }: { holeId: string }): ReactElement {
+export function CoreBoxesTab({
+  holeId,
+  toCheck,
+}: {
+  holeId: string;
+  toCheck: readonly ItemToCheck[];
+}): ReactElement {
   const navigation = useAppNavigation();
   const project = useProject();
   const { lengthUnit: unit } = useSettings();
-  const totalDepthM = useRecord('hole', holeId)?.totalDepthM ?? null;
   const logged = useChildren('coreBox', holeId);
-  const media = useRecords('media');
   const boxes = useMemo(() => downTheHole(logged), [logged]);
-  const faults = useMemo(() => intervalFaults(logged, totalDepthM), [logged, totalDepthM]);
+  const flags = useMemo(() => groupBy(toCheck, ({ record }) => record), [toCheck]);
 
   function card(box: CoreBox): ReactElement {
     const photos = project.childrenOf('media', box.id).length;
-    const flags = (faults.get(box) ?? []).map((fault) => intervalFaultLabel(fault, unit));
-    if (boxes.some((other) => other !== box && other.number === box.number)) flags.push('Number used twice');
     return (
       <RecordCard
         title={`Box ${box.number}`}
         subtitle={intervalLabel(box, unit)}
         facts={[
           { icon: 'camera-outline', text: photos === 0 ? 'No photo' : counted(photos, 'photo') },
-          ...flags.map((text): CardFact => ({ icon: 'warning-outline', tone: 'warning', text })),
+          ...(flags.get(box) ?? []).map(({ message }): CardFact => ({
+            icon: 'warning-outline',
+            tone: 'warning',
+            text: message,
+          })),
         ]}
         onPress={() => navigation.navigate('CoreBoxEditor', { holeId, boxId: box.id })}
       />
@@ -47,7 +50,7 @@ export function CoreBoxesTab({ holeId }: { holeId: string }): ReactElement {
     <>
       <RecordList
         items={boxes}
-        extraData={media}
+        extraData={flags}
         keyOf={(box) => box.id}
         renderItem={card}
         empty={

@@ -17,6 +17,8 @@ import { rqdLabel } from '@/geology/intervals/runs/recovery';
 import { useChildren, useProject, useProjectRevision, useRecord } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
 import { useAppNavigation } from '@/navigation/routes';
+import type { CodeField } from '@/records/kinds/code';
+import { codesOf } from '@/records/kinds/rockCodes';
 import type { Domain } from '@/records/register';
 
 export function DomainsTab({ holeId }: { holeId: string }): ReactElement {
@@ -31,18 +33,24 @@ export function DomainsTab({ holeId }: { holeId: string }): ReactElement {
 
   function card(domain: Domain): ReactElement {
     const { rqdPct, typed } = domainRqd(domain, project.childrenOf('run', holeId));
-    const rock = domain.lithology && codeLabel('lithology', domain.lithology, project.all('code'));
+    const rock = codesOf(domain, 'lithology').map((code) =>
+      codeLabel('lithology', code, project.all('code')),
+    );
+    const codes = (field: CodeField, icon: CardFact['icon']): CardFact[] =>
+      codesOf(domain, field).length > 0 ? [{ icon, text: codesOf(domain, field).join(', ') }] : [];
     const grades = [domain.strength, domain.weathering].filter(Boolean).join(', ');
     return (
       <RecordCard
         title={intervalLabel(domain, unit)}
-        subtitle={[rock, domain.description].filter(Boolean).join('. ')}
+        subtitle={[rock.join(', '), domain.description].filter(Boolean).join('. ')}
         facts={[
           {
             icon: typed ? 'create-outline' : 'stats-chart-outline',
             text: rqdLabel(rqdPct) + (typed ? ', typed' : ''),
           },
           ...(grades ? [{ icon: 'hammer-outline', text: grades } as const] : []),
+          ...codes('alteration', 'water-outline'),
+          ...codes('mineralization', 'diamond-outline'),
           ...(faults.get(domain) ?? []).map((fault): CardFact => ({
             icon: 'warning-outline',
             tone: 'warning',

@@ -19,7 +19,7 @@ interface Props {
 /** An interval of the hole that no run covers. */
 export function NoRunRow({ kind, interval, unit, onPress }: Props): ReactElement {
   const gap = `Gap of ${lengthLabel(intervalLengthM(interval), unit)}`;
-  const name = { notCored: 'Not cored', gap, notLogged: 'Still to log' }[kind];
+  const name = { notCored: 'No runs', gap, notLogged: 'Still to log' }[kind];
   const depths = intervalLabel(interval, unit);
   const text = (
     <>
@@ -47,7 +47,7 @@ export function NoRunRow({ kind, interval, unit, onPress }: Props): ReactElement
 const styles = StyleSheet.create({
   row: {
     minHeight: size.smallControl,
-    paddingHorizontal: size.gap - 1,
+    paddingHorizontal: 7,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
-import { Icon } from '@/components/controls/Icon';
 import { Tappable } from '@/components/controls/Tappable';
+import { FlagLine } from '@/components/records/FlagLine';
 import { RqdBar } from '@/components/records/RqdBar';
 import { intervalLabel } from '@/geology/intervals/intervals';
+import { fracturesPerM, frequencyText } from '@/geology/intervals/runs/fractures';
 import {
   percentLabel,
   RQD_CLASS_LABELS,
@@ -19,17 +20,22 @@ import { useDisputeText } from '@/hooks/project/useDispute';
 import type { Run } from '@/records/register';
 import { lengthText, type LengthUnit } from '@/util/units';
 
-interface Props {
+interface Columns {
+  unit: LengthUnit;
+  withFractures: boolean;
+}
+
+interface Props extends Columns {
   run: Run;
   flags: RunFlag[];
-  unit: LengthUnit;
+  slip?: string;
   onPress: () => void;
 }
 
 // The columns are a table's, which larger text would push out of line.
 const CELL = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
 
-export function RunColumns({ unit }: { unit: LengthUnit }): ReactElement {
+export function RunColumns({ unit, withFractures }: Columns): ReactElement {
   const heading = { ...CELL, variant: 'meta', tone: 'label' } as const;
   return (
     <View aria-hidden style={[styles.columns, styles.headings]}>
@@ -45,22 +51,31 @@ export function RunColumns({ unit }: { unit: LengthUnit }): ReactElement {
       <AppText {...heading} style={styles.rqd}>
         RQD, %
       </AppText>
+      {withFractures && (
+        <AppText {...heading} style={styles.percent}>
+          FF/{unit}
+        </AppText>
+      )}
     </View>
   );
 }
 
-export function RunRow({ run, flags, unit, onPress }: Props): ReactElement {
+export function RunRow({ run, flags, slip, unit, withFractures, onPress }: Props): ReactElement {
   const { tcrPct, scrPct, rqdPct } = runPercentages(run);
   const [tcr, scr] = [percentLabel(tcrPct), percentLabel(scrPct)];
-  const remarks = flags.map((flag) => runFlagLabel(flag, unit));
+  const perM = fracturesPerM(run);
   const dispute = useDisputeText(run.id);
-  if (dispute) remarks.push(dispute);
+  const remarks = [
+    ...flags.map((flag) => ({ message: runFlagLabel(flag, unit), faulty: blocksSaving(flag) })),
+    ...[slip, dispute].flatMap((message) => (message ? { message, faulty: false } : [])),
+  ];
   const spoken = [
     `Run ${intervalLabel(run, unit)}`,
     `TCR ${tcr}`,
     `SCR ${scr}`,
     rqdLabel(rqdPct),
-    ...remarks,
+    ...(perM === null ? [] : [`${frequencyText(perM, unit)} fractures per ${unit}`]),
+    ...remarks.map(({ message }) => message),
   ];
   return (
     <Tappable aria-label={spoken.join(', ')} onPress={onPress} style={styles.row}>
@@ -90,21 +105,15 @@ export function RunRow({ run, flags, unit, onPress }: Props): ReactElement {
           </View>
           <RqdBar rqdPct={rqdPct} />
         </View>
+        {withFractures && (
+          <AppText {...CELL} style={styles.percent}>
+            {frequencyText(perM, unit)}
+          </AppText>
+        )}
       </View>
-      {remarks.map((remark, index) => {
-        const [icon, tone] =
-          index < flags.length && blocksSaving(flags[index])
-            ? (['flag', 'error'] as const)
-            : (['warning', 'warning'] as const);
-        return (
-          <View key={index} style={styles.flag}>
-            <Icon name={icon} size={14} tone={tone} />
-            <AppText variant="label" tone={tone} style={styles.shrink}>
-              {remark}
-            </AppText>
-          </View>
-        );
-      })}
+      {remarks.map((remark, index) => (
+        <FlagLine key={index} {...remark} />
+      ))}
     </Tappable>
   );
 }
@@ -118,13 +127,12 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     backgroundColor: palette.card,
   },
-  columns: { paddingHorizontal: size.gap, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  columns: { paddingHorizontal: 8, flexDirection: 'row', alignItems: 'center', gap: 2 },
   headings: { marginBottom: -6 },
-  depth: { flex: 2.8, gap: 2 },
+  depth: { flex: 3.2, gap: 2 },
   percent: { flex: 2, textAlign: 'right' },
-  rqd: { flex: 4.6, marginLeft: size.gutter, gap: 4 },
+  rqd: { flex: 4.7, marginLeft: size.gap, gap: 4 },
   rqdText: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: 4 },
-  flag: { paddingHorizontal: size.gap, flexDirection: 'row', alignItems: 'center', gap: 6 },
   whole: { flexShrink: 0 },
   shrink: { flexShrink: 1 },
 });

@@ -5,13 +5,14 @@ import { Detail } from '@/components/controls/Detail';
 import { FieldRow } from '@/components/controls/FieldRow';
 import { Panel } from '@/components/controls/Panel';
 import type { HoleSummary } from '@/geology/holes/holeSummary';
+import { frequencyLabel } from '@/geology/intervals/runs/fractures';
 import { percentLabel, rqdLabel } from '@/geology/intervals/runs/recovery';
 import { lengthLabel, type LengthUnit } from '@/util/units';
 
 import { RqdClassChart } from './RqdClassChart';
 
 export function SummaryPanel({ summary, unit }: { summary: HoleSummary; unit: LengthUnit }): ReactElement {
-  const { loggedM, tcrPct, scrPct, rqdPct, withoutRqdM } = summary;
+  const { loggedM, tcrPct, scrPct, rqdPct, withoutRqdM, fracturesPerM } = summary;
   return (
     <Panel
       title="Summary"
@@ -26,6 +27,9 @@ export function SummaryPanel({ summary, unit }: { summary: HoleSummary; unit: Le
         Percentages, weighted by run length.
         {withoutRqdM > 0 && ` ${lengthLabel(withoutRqdM, unit)} with no RQD is left out.`}
       </AppText>
+      {fracturesPerM !== null && (
+        <Detail label="Fracture frequency" value={frequencyLabel(fracturesPerM, unit)} />
+      )}
       {rqdPct !== null && <RqdClassChart metresByClass={summary.metresByClass} unit={unit} />}
     </Panel>
   );

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { PickerField } from '@/components/form/PickerField';
 import { IntervalFields } from '@/components/records/IntervalFields';
 import { downTheHole } from '@/geology/intervals/intervals';
 import { recordTitle } from '@/geology/recordTitle';
-import { overlap } from '@/geology/samples/sampleChecks';
+import { sharedMm } from '@/geology/samples/sampleChecks';
 import type { SampleValues } from '@/geology/samples/sampleForm';
 import type { RecordForm } from '@/hooks/form/useRecordForm';
 import { useChildren } from '@/hooks/project/useProject';
@@ -25,19 +25,26 @@ export function DepthFields({
   const domains = useChildren('domain', holeId);
   const runs = useChildren('run', holeId);
   const { fields, values } = form;
-  const intervals = [...downTheHole(domains), ...downTheHole(runs)];
-  const here = intervals.filter((interval) => hasDepths(fields) && overlap(interval, fields));
-  const options = [...new Set([...here, ...intervals])].map((interval) => ({
-    value: interval.id,
-    label: capitalised(recordTitle(interval, unit)),
-    detail: here.includes(interval) ? 'At these depths' : undefined,
-  }));
-  if (values.intervalId !== null && !intervals.some(({ id }) => id === values.intervalId)) {
-    options.unshift({ value: values.intervalId, label: 'Deleted interval', detail: undefined });
+  const choices = useMemo(
+    () =>
+      [...downTheHole(domains), ...downTheHole(runs)].map((interval) => ({
+        interval,
+        value: interval.id,
+        label: capitalised(recordTitle(interval, unit)),
+      })),
+    [domains, runs, unit],
+  );
+  const here = choices.filter(({ interval }) => hasDepths(fields) && sharedMm(interval, fields) > 0);
+  const options: { value: string; label: string; detail?: string }[] = [
+    ...here.map((choice) => ({ ...choice, detail: 'At these depths' })),
+    ...choices.filter((choice) => !here.includes(choice)),
+  ];
+  if (values.intervalId !== null && !choices.some(({ value }) => value === values.intervalId)) {
+    options.unshift({ value: values.intervalId, label: 'Deleted interval' });
   }
 
   function link(intervalId: string): void {
-    const interval = intervals.find(({ id }) => id === intervalId);
+    const interval = choices.find(({ value }) => value === intervalId)?.interval;
     const fills = interval && values.from === '' && values.to === '';
     form.set({
       intervalId,

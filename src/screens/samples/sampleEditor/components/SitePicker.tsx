@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { PickerField } from '@/components/form/PickerField';
-import type { SampleSite } from '@/geology/samples/sampleForm';
+import type { SampleSite } from '@/geology/samples/sampleSeries';
 import { useProject, useRecords } from '@/hooks/project/useProject';
 import { inNameOrder } from '@/util/names';
 
