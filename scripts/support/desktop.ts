@@ -1,5 +1,5 @@
 // The app's storage over Node's file system, for the command line and the benchmark.
-import { randomUUID, subtle } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -7,7 +7,7 @@ import { pathToFileURL } from 'node:url';
 import type { FileStore } from '@/storage/files/fileStore';
 import { ProjectLibrary } from '@/storage/project/projectLibrary';
 
-/** Synchronous underneath, as expo-file-system's handles are. */
+/** Synchronous underneath, as expo-file-system's handles and expo-crypto's hash are. */
 export function desktopFiles(root: string): FileStore {
   const at = (relative: string): string => path.join(root, relative);
   const withFolder = (relative: string): string => {
@@ -41,7 +41,7 @@ export function desktopFiles(root: string): FileStore {
       const { bavail, bsize } = fs.statfsSync(root);
       return bavail * bsize;
     },
-    sha256: (bytes) => subtle.digest('SHA-256', bytes),
+    sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
     uriOf: async (file) => pathToFileURL(at(file)).href,
   };
 }
