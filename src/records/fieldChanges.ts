@@ -22,7 +22,7 @@ const FIELD_GROUPS: Record<string, readonly string[]> = {
   pieces: ['piecesM', 'pieceLengthsM', 'givenRqdPct'],
   crs: ['crs', 'zone', 'hemisphere'],
   code: ['field', 'code'],
-  route: ['vertices', 'bounds', 'lengthM', 'startedAt', 'endedAt'],
+  route: ['vertices', 'lengthM', 'startedAt', 'endedAt'],
   picture: ['file', 'widthPx', 'heightPx'],
   ...Object.fromEntries(Object.entries(EXTRA_CODE_KEYS).map(([main, extra]) => [main, [main, extra]])),
 };

@@ -165,6 +165,35 @@ test('merged work counts as not exported, a fresh import does not, and neither a
   expect([await countUnexported(lead), (await exportStateOf(lead)).backedUp]).toEqual([1, false]);
 });
 
+test('photos and records that arrive after an export are not in it, though their commits were', async () => {
+  const a = await logged();
+  await a.saveAll(['q', 's'].map((id) => ({ kind: 'point', id, fields: pointFields({ name: id }) })));
+  const sound = await exported(a);
+  const withoutOne = edited(sound, (versions) => (versions.find(({ id }) => id === 'q').lat = 91));
+  for (const first of [await exported(a, 'database'), withoutOne]) {
+    const { project: lead } = await imported(first);
+    await exported(lead);
+    await merged(sound, lead);
+    expect((await exportStateOf(lead)).backedUp).toBe(false);
+    await exported(lead);
+    await merged(sound, lead);
+    expect((await exportStateOf(lead)).backedUp).toBe(true);
+  }
+});
+
+test('a photo that the system cannot read stops no backup, and an earlier one mends it', async () => {
+  const a = await logged();
+  const [backup, path] = [await exported(a), pathOf(a, 'photo')];
+  const [read, unreadable] = [a.files.readBytes.bind(a.files), a.files.contents.get(path)];
+  a.files.readBytes = (file, ...range) =>
+    a.files.contents.get(file) === unreadable ? Promise.reject(new Error('EIO')) : read(file, ...range);
+  const { parts, faults } = await writeProjectArchive(a, 'full');
+  expect(faults).toEqual(['Photo of point P-001: damaged on this device']);
+  expect((await imported(await read(parts[0].path))).project.all('run')).toHaveLength(1);
+  await merged(backup, a);
+  expect((await writeProjectArchive(a, 'full')).faults).toEqual([]);
+});
+
 test('a deleted project takes its archives along, and leaves those of others', async () => {
   const library = memoryLibrary();
   const [gone, kept] = [await memoryProject({}, library), await memoryProject({}, library)];
@@ -225,7 +254,7 @@ test('any archive that the app writes, it imports: each record and file arrives,
         limit.versions,
       );
       expect(records.reduce((sum, [, json]) => sum + json.length, 0)).toBeLessThanOrEqual(limit.recordBytes);
-      await merged(bytes, (await library.has(a.id)) ? await library.open(a.id) : library);
+      await merged(bytes, await library.destinationOf(a.id));
     }
     const b = await library.open(a.id);
     expect(b.settings).toEqual(a.settings);
@@ -244,6 +273,6 @@ test('any archive that the app writes, it imports: each record and file arrives,
   const scope = fc.constantFrom('full', 'full', 'database');
   await fc.assert(
     fc.asyncProperty(text, fc.array(station, { maxLength: 9 }), limits, scope, fc.boolean(), play),
-    { seed: 13, numRuns: 60 },
+    { numRuns: 60 },
   );
 });

@@ -1,12 +1,12 @@
 // A merge is the union of both sides' versions, less those that another replaces. It writes no
 // version of its own and reads no clock, so archives give the same result in any order.
-import { KINDS_WITH_FILES } from '@/records/definitions';
+import { filesOf, KINDS_WITH_FILES } from '@/records/definitions';
 import { BLANK_PROJECT } from '@/records/kinds/project';
 import { projectLimitProblem } from '@/records/limits';
 import type { AnyRecord, Kind } from '@/records/register';
 import { haveSameContent } from '@/records/versions';
 import { type Author, stampFor } from '@/storage/project/author';
-import { noteImport } from '@/storage/project/exportLog';
+import { noteArrivals, noteImport } from '@/storage/project/exportLog';
 import type { OpenProject } from '@/storage/project/openProject';
 import { folderOf, type ProjectLibrary } from '@/storage/project/projectLibrary';
 import { RecordIndex } from '@/storage/project/recordIndex';
@@ -97,6 +97,12 @@ function neededBack(
   );
 }
 
+function headsWithFiles(index: RecordIndex): AnyRecord[] {
+  return KINDS_WITH_FILES.flatMap((kind) =>
+    index.everLogged(kind).flatMap(({ id }) => index.headsOf(kind, id)),
+  );
+}
+
 /** So that the other records of a backup can still be reached. A sound archive later offers the real ones. */
 function standInSettings({ projectId: id, name }: Manifest, author: Author): AnyRecord {
   return stampFor(author, id)({ kind: 'project', id, fields: { ...BLANK_PROJECT, name } }, []);
@@ -149,9 +155,7 @@ export async function planMerge(
   if (!('index' in into)) await into.tidied();
   const stillPurged = new Set(arrivals.refills);
   for (const version of back) stillPurged.delete(version);
-  const owners = KINDS_WITH_FILES.flatMap((kind): AnyRecord[] => after.everLogged(kind))
-    .flatMap(({ kind, id }) => after.headsOf(kind, id))
-    .filter((head) => !stillPurged.has(head));
+  const owners = headsWithFiles(after).filter((head) => !stillPurged.has(head));
   const place = { files: into.files, folder: folderOf(projectId) };
   const { copies, faults } = await filesToCopy(archive, owners, place, stage(onProgress, 0.8, 1));
   return {
@@ -176,6 +180,9 @@ export async function applyMerge(
     damagedFiles = await copyFiles(files, place, stage(onProgress, 0, split));
   };
   if ('index' in into) {
+    const names = new Set(files.map(({ name }) => name));
+    const owners = headsWithFiles(into.index).filter((head) => filesOf(head).some((file) => names.has(file)));
+    await noteArrivals(place, versions.concat(owners));
     await addFiles();
     if (files.length > 0) into.filesArrived();
     // The files stay if this fails: a commit that reports a failure may yet have reached the disk.
@@ -189,6 +196,6 @@ export async function applyMerge(
 
 /** A line for each record of the project that lists one of the files that `applyMerge` left out. */
 export function damagedFileLines({ index }: OpenProject, damagedFiles: readonly string[]): string[] {
-  const owners = KINDS_WITH_FILES.flatMap((kind): AnyRecord[] => index.everLogged(kind));
-  return fileFaults(owners, new Map(damagedFiles.map((file) => [file, 'damaged in the archive'])), index);
+  const faults = new Map(damagedFiles.map((file) => [file, 'damaged in the archive']));
+  return fileFaults(headsWithFiles(index), faults, index);
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { FIRST_VIEW, layerViewSchema } from '@/mapping/layers/layerView';
 import { SidecarFile } from '@/storage/files/sidecarFile';
+import { periodText } from '@/storage/journal/damageReport';
 import type { ArchiveScope } from '@/storage/project/exportLog';
 import type { OpenProject } from '@/storage/project/openProject';
 import type { OnProgress } from '@/util/progress';
@@ -34,7 +35,10 @@ export async function writeProjectArchive(
   });
   const versions = project.allHeads();
   const order: ArchiveOrder = { content: 'project', name: project.settings.name, scope, versions, view };
-  return { ...(await writeArchive(project, order, onProgress)), versions };
+  const { parts, faults } = await writeArchive(project, order, onProgress);
+  const { loss } = project.damage;
+  if (loss) faults.unshift(`Any work saved ${periodText(loss)} that damage took. Keep your earlier archives`);
+  return { parts, faults, versions };
 }
 
 /** Records that are new here arrive hidden or pinned as they were. Switches and filters stay this device's. */

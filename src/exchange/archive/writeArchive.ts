@@ -72,7 +72,7 @@ async function contentOf(
 function mediaItem({ files, folder }: OpenProject, { file, size, intact }: CheckedFile): ZipItem {
   const read = (offset: number, length: number): Promise<Uint8Array> =>
     files.readBytes(`${folder}/${file}`, offset, Math.min(length, size - offset));
-  return { name: intact ? file : damagedEntry(file), content: { size, read } };
+  return { name: intact ? file : damagedEntry(file), content: size > 0 ? { size, read } : '' };
 }
 
 /** Writes any set of versions with their files, in as many parts as the limits ask for. */

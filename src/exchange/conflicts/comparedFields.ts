@@ -23,9 +23,6 @@ export interface ComparedField {
 
 const BLANK = '–';
 
-/** Stored in a form that means nothing to a reader. */
-const UNSHOWN = ['vertices', 'bounds'];
-
 /** A key's ending is its unit. Lengths, which end in M, follow the user's setting. */
 const KEY = /^(.+?)(PerM|Mm|M|Cm|Kg|Deg|Pct|Px|Id)?$/;
 const UNITS: Record<string, string> = {
@@ -71,7 +68,7 @@ function labelOf(key: string): string {
 }
 
 function textOf(project: OpenProject, key: string, value: unknown, unit: LengthUnit): string {
-  if (value === null || value === undefined || value === '' || UNSHOWN.includes(key)) return BLANK;
+  if (value === null || value === undefined || value === '') return BLANK;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (key === 'vertices') return `${(value as PackedVertices).count} in all`;
   if (Array.isArray(value))

@@ -121,7 +121,7 @@ async function expectAlike(devices) {
 
 const step = fc.tuple(fc.constantFrom(...ACTIONS), fc.nat(2), fc.nat(11), fc.nat(2));
 const orders = fc.array(fc.nat(99), { minLength: 17, maxLength: 17 });
-const RUNS = { seed: 11, numRuns: Number(process.env.PROPERTY_RUNS ?? 60) };
+const RUNS = { numRuns: Number(process.env.PROPERTY_RUNS ?? 60) };
 
 test('three devices that work at random, then exchange in any order, hold the same content', async () => {
   const play = async (steps, order) => {

@@ -19,9 +19,8 @@ const PIECE_BYTES = 1024 * 1024;
 
 const encoder = new TextEncoder();
 
-async function hashOf(files: FileStore, text: string): Promise<string> {
-  return (await sha256Hex(files, encoder.encode(text))).slice(0, 16);
-}
+const hashOf = (files: FileStore, text: string): Promise<string> =>
+  sha256Hex(files, encoder.encode(text), 16);
 
 /** `json` is an object with at least one member, in ASCII. The line adds the format to it. */
 export async function checkedLine(files: FileStore, json: string): Promise<string> {
@@ -35,11 +34,22 @@ export async function readLines<T>(
   path: string,
   onProgress?: OnProgress,
 ): Promise<(StoredLine<T> | null)[]> {
+  const lines: (StoredLine<T> | null)[] = [];
+  await eachLine<T>(files, path, (line) => lines.push(line), onProgress);
+  return lines;
+}
+
+/** The same lines, one at a time, for a caller that cannot hold them all. */
+export async function eachLine<T>(
+  files: FileStore,
+  path: string,
+  take: (line: StoredLine<T> | null) => void,
+  onProgress?: OnProgress,
+): Promise<void> {
   const size = (await files.sizeOf(path)) ?? 0;
   const pieceAt = async (start: number): Promise<string> =>
     start < size ? pieceOf(files, path, start, Math.min(PIECE_BYTES, size - start)) : '';
   const tick = progressTicker(onProgress);
-  const lines: (StoredLine<T> | null)[] = [];
   let text = await pieceAt(0);
   for (let end = PIECE_BYTES; text !== ''; end += PIECE_BYTES) {
     const texts = text.split('\n');
@@ -49,11 +59,10 @@ export async function readLines<T>(
       pieceAt(end),
       Promise.all(texts.map((each) => readLine<T>(files, each))),
     ]);
-    for (const line of read) if (line !== undefined) lines.push(line);
+    for (const line of read) if (line !== undefined) take(line);
     text = unfinished + next;
     await tick(Math.min(end, size), size);
   }
-  return lines;
 }
 
 async function pieceOf(files: FileStore, path: string, start: number, length: number): Promise<string> {
@@ -72,7 +81,9 @@ async function readLine<T>(files: FileStore, text: string): Promise<StoredLine<T
   // Started first, as a browser hashes on another thread.
   const hashing = hash && hashOf(files, rest);
   const line = parseJsonOrNull(text) as StoredLine<T> | null;
-  const whole = hash ? (await hashing) === hash : mayBeFormat1(text) && !/[\u0080-\uffff]/.test(text);
+  const whole = hash
+    ? (await hashing) === hash
+    : mayBeFormat1(text) && (line?.format ?? 1) === 1 && !/[\u0080-\uffff]/.test(text);
   if (line && whole) {
     if (line.format && line.format > FORMAT_VERSION) throw new NewerFormatError(line.format);
     return line;

@@ -30,6 +30,8 @@ export interface FileStore {
 }
 
 type Chunk = string | Uint8Array;
+/** Hands a file's content to `write`, piece by piece. */
+export type Produce = (write: (chunk: Chunk) => Promise<void>) => Promise<void>;
 
 const encoder = new TextEncoder();
 
@@ -37,7 +39,7 @@ export async function writeChunks(
   files: FileStore,
   path: string,
   mode: WriteMode,
-  produce: (write: (chunk: Chunk) => Promise<void>) => Promise<void>,
+  produce: Produce,
 ): Promise<void> {
   const writer = await files.openWriter(path, mode);
   try {
@@ -53,9 +55,20 @@ export async function writeChunks(
 /** Any photo or audio note. The platform's hash takes a whole file, so a long video is hashed as it is copied. */
 export const MOST_HASHED_WHOLE_BYTES = 24e6;
 
-export async function sha256Hex(files: FileStore, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
-  const hash = new Uint8Array(await files.sha256(bytes));
-  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+/** The first `digits` of the hash, a multiple of eight. */
+export async function sha256Hex(
+  files: FileStore,
+  bytes: Uint8Array<ArrayBuffer>,
+  digits = 64,
+): Promise<string> {
+  const hash = new DataView(await files.sha256(bytes));
+  let hex = '';
+  while (hex.length < digits)
+    hex += hash
+      .getUint32(hex.length / 2)
+      .toString(16)
+      .padStart(8, '0');
+  return hex;
 }
 
 export function writeFile(files: FileStore, path: string, content: Chunk): Promise<void> {
@@ -63,11 +76,7 @@ export function writeFile(files: FileStore, path: string, content: Chunk): Promi
 }
 
 /** Writes a file that either appears whole under its unused name, or does not appear. */
-export async function writeWhole(
-  files: FileStore,
-  path: string,
-  produce: Parameters<typeof writeChunks>[3],
-): Promise<void> {
+export async function writeWhole(files: FileStore, path: string, produce: Produce): Promise<void> {
   const unfinished = `${path}.part`;
   try {
     await writeChunks(files, unfinished, 'replace', produce);

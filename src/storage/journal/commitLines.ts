@@ -5,7 +5,7 @@ import { upgraded } from '@/records/upgrade';
 
 import { addTo } from '@/util/groupBy';
 import { type OnProgress, progressTicker } from '@/util/progress';
-import { checkedLine, readLines, type StoredLine } from '../files/checkedLines';
+import { checkedLine, eachLine, readLines, type StoredLine } from '../files/checkedLines';
 import type { FileStore } from '../files/fileStore';
 import { asciiJsonList, FORMAT_VERSION } from '../files/format';
 
@@ -86,9 +86,22 @@ export async function readCommits(files: FileStore, path: string, onProgress?: O
   };
 }
 
+/** Whether every line passes its check, and the last one ends a commit. It holds on to no version. */
+export async function isWhole(files: FileStore, path: string): Promise<boolean> {
+  let [damaged, finished] = [false, false];
+  await eachLine<Line>(files, path, (line) => {
+    damaged ||= !line?.check;
+    finished = line?.parts !== undefined;
+  });
+  return finished && !damaged;
+}
+
 /** Damage to a line without a check must at least not stop the project opening. */
 function isSound({ check, versions }: Line): boolean {
   const hasEnvelope = (version: AnyRecord | null): boolean =>
-    KINDS.includes(version?.kind as AnyRecord['kind']) && !!version?.id && Array.isArray(version.replaces);
+    KINDS.includes(version?.kind as AnyRecord['kind']) &&
+    !!version?.id &&
+    Array.isArray(version.replaces) &&
+    (version.kind !== 'project' || version.id === version.projectId);
   return Array.isArray(versions) && (check !== undefined || versions.every(hasEnvelope));
 }

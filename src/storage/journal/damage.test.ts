@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { exported, merged } from '@test/support/archives';
+import { writeProjectArchive } from '@/exchange/archive/projectArchive';
+import { cloned, exported, merged } from '@test/support/archives';
 import { anyDamage, withFlippedBit } from '@test/support/damage';
 import { pointFields } from '@test/support/fields';
 import { memoryLibrary, memoryProject, reopened } from '@test/support/projects';
@@ -187,24 +188,59 @@ test('a purge keeps the older generation until the newer two have lasted', async
   expect([...files.contents.values()].join()).not.toContain('Secret');
 });
 
-test('a first snapshot, which has no spare, cannot take the work that was logged since', async () => {
-  const next = await openedAfter(await withThreePoints(), ['snapshot-000001'], emptied);
-  expect([next.settings.name, names(next), next.damage.mayLackRecords]).toEqual([
-    'Test',
-    ['A', 'B', 'C'],
-    true,
-  ]);
+test.each([
+  ['emptied', emptied],
+  ['zero-filled', (bytes) => Buffer.alloc(bytes.length)],
+])('a spare that came back %s is replaced before the older generation goes', async (_, spoil) => {
+  const project = await withThreePoints();
+  await purgeDeleted(project);
+  const next = await openedAfter(project, ['snapshot-000002'], spoil);
+  for (const name of ['D', 'E', 'F']) {
+    clockMs += 10 * MINUTE_MS;
+    await savePoint(next, name);
+    await next.settled();
+  }
+  const snapshots = (await recordFiles(next)).filter((name) => name.startsWith('snapshot'));
+  expect(snapshots).toHaveLength(2);
+  const last = await openedAfter(next, [snapshots[1].replace('.jsonl', '')], emptied);
+  expect([names(last).join(''), last.damage.current()]).toEqual(['ABCDEF', 'mended']);
 });
 
-test('an unreadable project is listed with its problem, and left as it is', async () => {
-  const project = await newProject();
-  project.files.contents.set(pathOf(project, 'snapshot-000001'), Buffer.alloc(0));
-  const library = memoryLibrary({ files: project.files.copy() });
+test('a project has a spare from the moment that it is created or imported', async () => {
+  const created = await withThreePoints();
+  for (const project of [created, await cloned(created, 'tablet-2')]) {
+    const next = await openedAfter(project, ['snapshot-000001'], emptied);
+    expect([names(next), next.damage.current()]).toEqual([['A', 'B', 'C'], 'mended']);
+  }
+});
+
+test('an unreadable project is left as it is, and its archive mends it without the loss of later work', async () => {
+  const project = await withThreePoints();
+  const archive = await exported(project);
+  await savePoint(project, 'D');
+  for (const name of ['snapshot-000000', 'snapshot-000001'])
+    project.files.contents.set(pathOf(project, name), emptied());
+  const library = new ProjectLibrary(project.files.copy(), project.author);
   await expect(library.open(project.id)).rejects.toThrow(/cannot be read/);
   expect(await library.list()).toEqual([
     { id: project.id, summary: null, problem: expect.stringMatching(/cannot be read/) },
   ]);
   expect(library.files.bytesSpent).toBe(0);
+
+  await merged(archive, await library.destinationOf(project.id));
+  const last = await later(await library.open(project.id));
+  expect([names(last), last.damagedFiles, last.damage.mayLackRecords]).toEqual([
+    ['A', 'B', 'C', 'D'],
+    [],
+    true,
+  ]);
+});
+
+test('an export says that work may be missing from it', async () => {
+  const next = await openedAfter(await withThreePoints(), ['journal-000001'], emptied);
+  expect((await writeProjectArchive(next, 'full')).faults).toEqual([
+    expect.stringMatching(/saved between .* Keep your earlier archives/),
+  ]);
 });
 
 test('a newer format is refused', async () => {
@@ -219,10 +255,14 @@ test('format 1 has no checks, but damage to it still never stops a project that 
   const files = fixtureFiles('format-1-in-use');
   const id = JSON.parse(files.contents.get('preferences.json').toString()).lastProjectId;
   const project = { id, files, folder: `projects/${id}`, author: memoryLibrary().author };
+  const swapped = (from, to) => asText((text) => text.replace(from, to));
   return fc.assert(
     fc.asyncProperty(anyDamage, async (spoil) => {
       expect((await openedAfter(project, ['snapshot-000003'], spoil)).all('point').length).toBeGreaterThan(2);
     }),
-    { numRuns: 300 },
+    {
+      numRuns: 300,
+      examples: [[swapped('"format":1', '"format":3')], [swapped(`"id":"${id}`, `"id":"b${id.slice(1)}`)]],
+    },
   );
 });

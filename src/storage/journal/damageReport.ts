@@ -31,6 +31,10 @@ export class DamageReport {
 
   readonly current = (): Damage | null => this.note.loss ?? (this.mended ? 'mended' : null);
 
+  get loss(): Loss | null {
+    return this.note.loss;
+  }
+
   get mayLackRecords(): boolean {
     return this.note.loss !== null;
   }
@@ -87,7 +91,8 @@ function spanning(a: Loss, b: Loss): Loss {
   };
 }
 
-function periodText({ fromMs, untilMs }: Loss): string {
+/** "between … and …" */
+export function periodText({ fromMs, untilMs }: Loss): string {
   const label = (timeMs: number): string => momentLabel(new Date(timeMs).toISOString());
   if (fromMs === null) return `before ${label(untilMs)}`;
   return label(fromMs) === label(untilMs)

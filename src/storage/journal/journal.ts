@@ -3,10 +3,10 @@
 import type { AnyRecord } from '@/records/register';
 
 import { type OnProgress, progressTicker } from '@/util/progress';
-import { type FileStore, writeChunks, writeWhole } from '../files/fileStore';
-import { type Commit, writeCommit } from './commitLines';
+import { type FileStore, type Produce, writeChunks, writeWhole } from '../files/fileStore';
+import { type Commit, isWhole, writeCommit } from './commitLines';
 import { DamageReport } from './damageReport';
-import { fileName, lossIn, readNeededFiles, recordFilesIn } from './generations';
+import { fileName, lossIn, readNeededFiles, type RecordFile, recordFilesIn } from './generations';
 import { type HeldVersions, withShortAncestry, withWholeAncestry } from './shortAncestry';
 
 /** The records in memory. */
@@ -24,17 +24,16 @@ export class Journal {
   /** The files that could not be read in full when the project opened. */
   damagedFiles: string[] = [];
   readonly damage: DamageReport;
-  private generation = 1;
+  /** A new project starts with generation 1, and 0 as its spare. */
+  private generation = -1;
   private lastCommit = 0;
   /** The generations of the snapshots on disk, oldest first. */
   private snapshots: number[] = [];
   private snapshotTimeMs: number | null = null;
   private snapshotBytes = 0;
   private journalBytes = 0;
-  /** Some of what was read is damaged, or has no checks. */
+  /** A file is damaged or has no checks, or there is no spare. */
   private needsRenewal = false;
-  /** Until there is a spare, the journal holds a second copy of these: no project opens without them. */
-  private settings: AnyRecord[] = [];
 
   constructor(
     private readonly files: FileStore,
@@ -61,10 +60,9 @@ export class Journal {
       this.lastCommit = role === 'journal' ? lastCommit : 0;
     }
     this.snapshots = recordFiles.flatMap(({ role, generation }) => (role === 'snapshot' ? generation : []));
-    if (recordFiles.length === 1) this.settings = records.allHeads().filter(({ kind }) => kind === 'project');
     this.damagedFiles = read.flatMap(({ name, damaged }) => (damaged ? name : []));
     this.needsRenewal =
-      read.some(({ damaged, unchecked }) => damaged || unchecked) || read[0]?.role === 'journal';
+      read.some(({ damaged, unchecked }) => damaged || unchecked) || this.snapshots.length < 2;
     if (this.needsRenewal) this.snapshotTimeMs = null;
     await this.damage.read();
     const loss = lossIn(read, this.clock.now());
@@ -73,12 +71,9 @@ export class Journal {
 
   /** Stores the versions all together or not at all. One append at a time, and before `held` has them. */
   async append(versions: readonly AnyRecord[], held: HeldVersions, onProgress?: OnProgress): Promise<void> {
-    const path = `${this.folder}/${fileName('journal', this.generation)}`;
-    const commit = this.commitOf(
-      this.lastCommit + 1,
-      this.settings.concat(withShortAncestry(versions, held)),
-    );
-    const produce: Parameters<typeof writeWhole>[2] = (write) => {
+    const path = this.pathOf('journal', this.generation);
+    const commit = this.commitOf(this.lastCommit + 1, withShortAncestry(versions, held));
+    const produce: Produce = (write) => {
       const counted = (text: string): Promise<void> => {
         this.journalBytes += text.length;
         return write(text);
@@ -89,7 +84,6 @@ export class Journal {
     const isNew = this.lastCommit === 0 && (await this.files.sizeOf(path)) === null;
     await (isNew ? writeWhole(this.files, path, produce) : writeChunks(this.files, path, 'append', produce));
     this.lastCommit++;
-    this.settings = [];
   }
 
   get needsUpkeep(): boolean {
@@ -98,19 +92,13 @@ export class Journal {
 
   /** Mends, compacts and frees space. Start it between appends, which may then go on. A failure loses nothing. */
   upkeep(records: Records): Promise<void> {
-    // Twice, since the generation that was read will not do as a spare.
-    if (this.needsRenewal) return this.startGeneration(records.allHeads(), 2);
-    return this.needsCompaction ? this.compact(records.allHeads()) : this.removeOutlivedFiles();
+    if (this.needsRenewal) return this.renew(records.allHeads());
+    return this.needsCompaction ? this.startGeneration(records.allHeads(), 1) : this.removeOutlivedFiles();
   }
 
-  /** Starts the next generation from `versions`. Appends may go on while the snapshot is written. */
-  compact(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
-    return this.startGeneration(versions, 1, onProgress);
-  }
-
-  /** The first snapshot of a new project. */
-  begin(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
-    return this.writeSnapshot(1, this.commitOf(1, versions), onProgress);
+  /** Starts the next generation from `versions`, with a spare of its own, so that it needs no earlier file. */
+  renew(versions: readonly AnyRecord[], onProgress?: OnProgress): Promise<void> {
+    return this.startGeneration(versions, 2, onProgress);
   }
 
   private get needsCompaction(): boolean {
@@ -128,41 +116,63 @@ export class Journal {
     copies: 1 | 2,
     onProgress?: OnProgress,
   ): Promise<void> {
-    const generation = (this.generation += copies);
+    const generations = Array.from({ length: copies }, () => ++this.generation);
     this.lastCommit = 0;
     this.journalBytes = 0;
     this.needsRenewal = false;
     // A new snapshot hides the damage behind it.
     await this.damage.save();
     await this.removeOutlivedFiles();
-    for (let next = generation - copies + 1; next <= generation; next++)
-      await this.writeSnapshot(next, this.commitOf(1, versions), onProgress);
+
+    const commit = this.commitOf(1, versions);
+    const paths = generations.map((generation) => this.pathOf('snapshot', generation));
+    await writeCopies(this.files, paths, (write) => writeCommit(this.files, write, commit, onProgress));
+    this.snapshots.push(...generations);
+    this.snapshotTimeMs = commit.timeMs;
+    this.snapshotBytes = (await this.files.sizeOf(paths[0])) ?? 0;
   }
 
   private async removeOutlivedFiles(): Promise<void> {
     if (!this.hasOutlivedFiles) return;
-    const staying = this.snapshots.slice(-2);
+    const [spare, newest] = this.snapshots.slice(-2);
+    if (!(await this.haveLasted(spare, newest))) {
+      [this.needsRenewal, this.snapshotTimeMs] = [true, null];
+      return;
+    }
     // Snapshots go before journals, so that a kill leaves none without the journals that follow it.
     for (const name of (await this.files.list(this.folder)).sort().reverse()) {
       // This also finds files that a kill left unfinished.
       const generation = /^(?:snapshot|journal)-(\d+)\./.exec(name)?.[1];
-      if (!generation || Number(generation) >= staying[0]) continue;
+      if (!generation || Number(generation) >= spare) continue;
       const path = `${this.folder}/${name}`;
       if (this.damage.keeps(name)) await this.files.move(path, `${this.folder}/${SET_ASIDE_FOLDER}/${name}`);
       else await this.files.remove(path);
     }
-    this.snapshots = staying;
+    this.snapshots = [spare, newest];
+  }
+
+  /** Reads both snapshots back, and the journals between them. Opening never looks at a spare that it does not need. */
+  private async haveLasted(spare: number, newest: number): Promise<boolean> {
+    for (const { role, generation } of await recordFilesIn(this.files, this.folder)) {
+      const stays = generation >= spare && (role === 'snapshot' || generation < newest);
+      if (stays && !(await isWhole(this.files, this.pathOf(role, generation)))) return false;
+    }
+    return true;
+  }
+
+  private pathOf(role: RecordFile['role'], generation: number): string {
+    return `${this.folder}/${fileName(role, generation)}`;
   }
 
   private commitOf(number: number, versions: readonly AnyRecord[]): Commit {
     return { number, timeMs: this.clock.now().getTime(), versions };
   }
+}
 
-  private async writeSnapshot(generation: number, commit: Commit, onProgress?: OnProgress): Promise<void> {
-    const path = `${this.folder}/${fileName('snapshot', generation)}`;
-    await writeWhole(this.files, path, (write) => writeCommit(this.files, write, commit, onProgress));
-    this.snapshots.push(generation);
-    this.snapshotTimeMs = commit.timeMs;
-    this.snapshotBytes = (await this.files.sizeOf(path)) ?? 0;
-  }
+/** Makes the content once, and writes it whole under each name. The first name appears first. */
+function writeCopies(files: FileStore, [first, second]: readonly string[], produce: Produce): Promise<void> {
+  if (!second) return writeWhole(files, first, produce);
+  return writeWhole(files, second, (toSecond) =>
+    writeWhole(files, first, (toFirst) => produce((chunk) => toFirst(chunk).then(() => toSecond(chunk)))),
+  );
 }

@@ -3,6 +3,7 @@
 // made of the platform's hashes of its pieces.
 import { type OnProgress, progressTicker } from '@/util/progress';
 
+import { failureText } from '../files/failure';
 import { type FileStore, MOST_HASHED_WHOLE_BYTES, sha256Hex, writeFile } from '../files/fileStore';
 import { streamHash } from '../files/streamHash';
 
@@ -16,19 +17,31 @@ const PIECE_BYTES = 4e6;
 export const hashOf = (file: string): string => file.slice('media/'.length, 'media/'.length + 64);
 export const checksumFileOf = (file: string): string => `checksums/${hashOf(file)}.txt`;
 
-async function eachPiece(
+class UnreadableFileError extends Error {}
+
+async function bytesOf(
   { files, folder }: ProjectPlace,
+  file: string,
+  start?: number,
+  length?: number,
+): Promise<Uint8Array<ArrayBuffer>> {
+  try {
+    return (await files.readBytes(`${folder}/${file}`, start, length)) as Uint8Array<ArrayBuffer>;
+  } catch (cause) {
+    throw new UnreadableFileError(failureText(cause));
+  }
+}
+
+async function eachPiece(
+  place: ProjectPlace,
   file: string,
   take: (bytes: Uint8Array<ArrayBuffer>) => Promise<unknown>,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const path = `${folder}/${file}`;
-  const size = (await files.sizeOf(path)) ?? 0;
+  const size = (await place.files.sizeOf(`${place.folder}/${file}`)) ?? 0;
   const tick = progressTicker(onProgress);
   for (let offset = 0; offset < size; offset += PIECE_BYTES) {
-    await take(
-      (await files.readBytes(path, offset, Math.min(PIECE_BYTES, size - offset))) as Uint8Array<ArrayBuffer>,
-    );
+    await take(await bytesOf(place, file, offset, Math.min(PIECE_BYTES, size - offset)));
     await tick(offset, size);
   }
 }
@@ -47,17 +60,15 @@ export async function noteIntact(place: ProjectPlace, file: string, size: number
   await writeFile(place.files, `${place.folder}/${checksumFileOf(file)}`, checksum).catch(() => undefined);
 }
 
-export async function isIntact(
+async function isIntact(
   place: ProjectPlace,
   file: string,
   size: number,
   onProgress?: OnProgress,
 ): Promise<boolean> {
   const { files, folder } = place;
-  if (size <= MOST_HASHED_WHOLE_BYTES) {
-    const bytes = (await files.readBytes(`${folder}/${file}`)) as Uint8Array<ArrayBuffer>;
-    return (await sha256Hex(files, bytes)) === hashOf(file);
-  }
+  if (size <= MOST_HASHED_WHOLE_BYTES)
+    return (await sha256Hex(files, await bytesOf(place, file))) === hashOf(file);
   const noted = await files.readText(`${folder}/${checksumFileOf(file)}`).catch(() => null);
   if (noted && noted === (await checksumOf(place, file))) return true;
   const hash = streamHash();
@@ -73,7 +84,7 @@ export interface CheckedFile {
   intact: boolean;
 }
 
-/** Those of `listed` that the folder has. */
+/** Those of `listed` that the folder has. One that the system cannot read counts as empty, and stops no backup. */
 export async function checkedFiles(
   place: ProjectPlace,
   listed: readonly string[],
@@ -85,8 +96,13 @@ export async function checkedFiles(
     await tick(done, listed.length);
     const size = await place.files.sizeOf(`${place.folder}/${file}`);
     if (size === null) continue;
-    const intact = await isIntact(place, file, size, (part) => onProgress?.((done + part) / listed.length));
-    present.push({ file, size, intact });
+    try {
+      const intact = await isIntact(place, file, size, (part) => onProgress?.((done + part) / listed.length));
+      present.push({ file, size, intact });
+    } catch (cause) {
+      if (!(cause instanceof UnreadableFileError)) throw cause;
+      present.push({ file, size: 0, intact: false });
+    }
   }
   return present;
 }

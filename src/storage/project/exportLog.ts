@@ -47,6 +47,18 @@ export function noteImport(place: ProjectPlace, versions: readonly AnyRecord[]):
   return changeLog(place, { imported: idsOf(versions) });
 }
 
+/**
+ * No earlier export holds a version or a file that arrives now. It may hold the rest of that version's
+ * commit, or that file's record, as after a damaged or a database-only archive.
+ */
+export async function noteArrivals(place: ProjectPlace, versions: readonly AnyRecord[]): Promise<void> {
+  const { full, database } = (await logFile(place).read()) ?? NEVER_EXPORTED;
+  const arriving = new Set(idsOf(versions));
+  const stays = (id: string): boolean => !arriving.has(id);
+  if (!full.every(stays) || !database.every(stays))
+    await changeLog(place, { full: full.filter(stays), database: database.filter(stays) });
+}
+
 export interface ExportState {
   /** Records changed here or merged in since this device last exported or first imported the project. */
   unexportedCount: number;

@@ -24,6 +24,14 @@ import { WriteQueue } from './writeQueue';
 
 export type { Change };
 
+export class UnreadableProjectError extends Error {
+  constructor() {
+    super(
+      'The files of this project cannot be read, and have been left as they are. Import its archive to mend it.',
+    );
+  }
+}
+
 /** The repository of one project. Memory changes only after the disk has: what is shown is saved. */
 export class OpenProject implements LiveRecords {
   /** Rises with every change to the records. */
@@ -56,9 +64,7 @@ export class OpenProject implements LiveRecords {
     const project = new OpenProject(files, folder, id, author, queue);
     await project.journal.read(project.index, onProgress);
     project.index.review();
-    if (!project.get('project', id)) {
-      throw new Error('The files of this project cannot be read. They have been left as they are.');
-    }
+    if (!project.get('project', id)) throw new UnreadableProjectError();
     return project;
   }
 
@@ -196,13 +202,10 @@ export class OpenProject implements LiveRecords {
       await this.queue.backgroundDone();
       const heads = choose().flatMap(({ kind, id }) => this.headsOf(kind, id));
       const tombstones = new Map(heads.map((head) => [head, tombstoneOf(head, this.author.deviceId)]));
-      await this.journal.compact(
-        this.allHeads().map((head) => tombstones.get(head) ?? head),
-        stage(onProgress, 0, 0.5),
-      );
+      const remaining = this.allHeads().map((head) => tombstones.get(head) ?? head);
+      await this.journal.renew(remaining, onProgress);
       this.index.strip(Array.from(tombstones.values()));
       this.announce([]);
-      await this.journal.compact(this.allHeads(), stage(onProgress, 0.5, 1));
     });
   }
 

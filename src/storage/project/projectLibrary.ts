@@ -11,8 +11,9 @@ import { SidecarFile } from '../files/sidecarFile';
 import { recordFilesIn } from '../journal/generations';
 import { Journal } from '../journal/journal';
 import { type Author, stampFor } from './author';
-import { OpenProject } from './openProject';
+import { OpenProject, UnreadableProjectError } from './openProject';
 import { type ProjectSummary, projectSummarySchema, summariseProject } from './projectSummary';
+import { RecordIndex } from './recordIndex';
 import { WriteQueue } from './writeQueue';
 
 export type ProjectListing =
@@ -30,6 +31,13 @@ type CachedSummary = z.infer<typeof cachedSummarySchema>;
 
 export function folderOf(id: string): string {
   return `${PROJECTS_FOLDER}/${id}`;
+}
+
+async function withRemains(journal: Journal, versions: readonly AnyRecord[]): Promise<AnyRecord[]> {
+  const index = new RecordIndex();
+  await journal.read(index);
+  index.add(versions);
+  return index.allHeads();
 }
 
 /** All the projects on this device. The folders are the only list. */
@@ -61,11 +69,20 @@ export class ProjectLibrary {
   async create(fields: ProjectFields): Promise<OpenProject> {
     const id = this.author.newId();
     const first = stampFor(this.author, id)({ kind: 'project', id, fields }, []);
-    await new Journal(this.files, folderOf(id), this.author).begin([first]);
+    await new Journal(this.files, folderOf(id), this.author).renew([first]);
     return this.open(id);
   }
 
-  /** Makes a project that is new to this device: its files first, then its records. */
+  /** Where a project's own archive goes: into the project, or to `receive` if it is not here or cannot be read. */
+  async destinationOf(id: string): Promise<OpenProject | ProjectLibrary> {
+    if (!(await this.has(id))) return this;
+    return this.open(id).catch((cause) => {
+      if (cause instanceof UnreadableProjectError) return this;
+      throw cause;
+    });
+  }
+
+  /** Makes a project from an archive: its files first, then its records. Any that can still be read here stay. */
   async receive(
     id: string,
     versions: readonly AnyRecord[],
@@ -79,7 +96,9 @@ export class ProjectLibrary {
       if ((await this.files.list(folder)).length === 0)
         await writeFile(this.files, `${folder}/${IMPORT_MARK}`, '');
       await addFiles();
-      await new Journal(this.files, folder, this.author).begin(versions, onProgress);
+      const journal = new Journal(this.files, folder, this.author);
+      const heads = (await this.has(id)) ? await withRemains(journal, versions) : versions;
+      await journal.renew(heads, onProgress);
     } finally {
       await this.endImport(id).catch(() => undefined);
     }

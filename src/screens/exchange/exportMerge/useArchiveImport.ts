@@ -64,11 +64,8 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
   const [arrivedIds, setArrivedIds] = useState<string[]>([]);
   useEffect(() => () => file?.release(), [file]);
 
-  async function planForItsOwn(
-    { archive, known }: PendingImport,
-    onProgress: OnProgress,
-  ): Promise<MergePlan> {
-    return planMerge(archive, known ? await library.open(archive.manifest.projectId) : library, onProgress);
+  async function planForItsOwn(archive: Archive, onProgress: OnProgress): Promise<MergePlan> {
+    return planMerge(archive, await library.destinationOf(archive.manifest.projectId), onProgress);
   }
 
   function cancel(): void {
@@ -87,7 +84,7 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
         throw new Error('This is a reference collection. Import it from the References tab.');
       const read = { archive, known: await library.has(projectId), plan: null };
       const mustAsk = workspace.project !== null && workspace.project.id !== projectId;
-      setPending(mustAsk ? read : { ...read, plan: await planForItsOwn(read, stage(onProgress, 0.3, 1)) });
+      setPending(mustAsk ? read : { ...read, plan: await planForItsOwn(archive, stage(onProgress, 0.3, 1)) });
     });
   }
 
@@ -102,7 +99,7 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
         if (!pending || !workspace.project) return;
         const plan = await (into === 'thisOne'
           ? planMerge(pending.archive, workspace.project, onProgress)
-          : planForItsOwn(pending, onProgress));
+          : planForItsOwn(pending.archive, onProgress));
         setPending({ ...pending, plan });
       }),
     apply: () =>
