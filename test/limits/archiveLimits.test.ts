@@ -1,27 +1,6 @@
-import { execFile } from 'node:child_process';
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
+import { jobInSmallHeap, TIME_CAP_MS } from './smallHeap';
 
-import { buildSync } from 'esbuild';
-
-/** Many times what the largest case takes: it is there to catch a freeze. */
-const TIME_CAP_MS = 240_000;
-
-const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'geolog-limits-'));
-const job = path.join(scratch, 'job.js');
-beforeAll(
-  () =>
-    void buildSync({
-      entryPoints: [path.join(__dirname, 'archiveJob.ts')],
-      bundle: true,
-      platform: 'node',
-      outfile: job,
-    }),
-);
-afterAll(() => fs.rmSync(scratch, { recursive: true }));
-
+const runJob = jobInSmallHeap('archiveJob.ts');
 const taken = (records, hidden = 0) => ({ records, identical: records, hidden, faults: [] });
 const refused = (text) => ({ refused: expect.stringContaining(text) });
 
@@ -42,12 +21,6 @@ test.each([
   ['manifestBytes', 5e6 + 1, refused('archive.json cannot be read')],
 ])(
   'in a 512 MB heap, an archive with %s at %d gives %j',
-  async (limit, size, expected) => {
-    const folder = fs.mkdtempSync(path.join(scratch, 'data-'));
-    const args = ['--max-old-space-size=512', job, folder, limit, String(size)];
-    const { stdout } = await promisify(execFile)(process.execPath, args, { timeout: TIME_CAP_MS });
-    fs.rmSync(folder, { recursive: true });
-    expect(JSON.parse(stdout)).toEqual(expected);
-  },
+  async (limit, size, expected) => expect(await runJob(limit, size)).toEqual(expected),
   TIME_CAP_MS,
 );

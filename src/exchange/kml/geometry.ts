@@ -3,7 +3,7 @@ import { LEAST_VERTICES, partFrom } from '@/mapping/layers/shapes';
 import type { Part, Picture, Vertex } from '@/records/kinds/layer';
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 
-import { child, findAll, textOf, type XmlNode } from './xmlTree';
+import { child, findAll, textOf, type XmlNode } from './xmlElements';
 
 const numberOf = (text: string): number => (text === '' ? NaN : Number(text));
 
@@ -17,10 +17,21 @@ function isPlace(vertex: Vertex): boolean {
 }
 
 function pathOf(node: XmlNode | undefined): Vertex[] {
+  // Runs of spaces are shortened first: looking for a comma from each space of a long run takes minutes.
   const tuples = textOf(node, 'coordinates')
-    .replace(/\s*,\s*/g, ',')
-    .split(/\s+/);
-  return tuples.map((tuple) => tuple.replace(/,$/, '').split(',').map(numberOf));
+    .replace(/\s+/g, ' ')
+    .replace(/ , ?|, /g, ',')
+    .replace(/,$/, '')
+    .split(' ');
+  return tuples.map((tuple) => tuple.split(',').map(numberOf));
+}
+
+/** A 3D symbol, such as a strike and dip, stands for the point where it is placed. */
+function locationOf(model: XmlNode): Vertex {
+  const [lon, lat, height] = ['longitude', 'latitude', 'altitude'].map((name) =>
+    textOf(child(model, 'Location'), name),
+  );
+  return (height ? [lon, lat, height] : [lon, lat]).map(numberOf);
 }
 
 function ringOf(node: XmlNode): Vertex[] {
@@ -36,7 +47,7 @@ function checked(type: Part['type'], paths: Vertex[][]): Part | null {
 }
 
 function partOf(node: XmlNode): Part | null {
-  if (node.name === 'Model') return null;
+  if (node.name === 'Model') return checked('Point', [[locationOf(node)]]);
   if (node.name === 'Point') return checked('Point', [pathOf(node)]);
   if (node.name === 'Track') {
     const path = findAll(node, ['coord']).flatMap(({ text }) =>

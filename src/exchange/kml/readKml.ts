@@ -1,87 +1,34 @@
-// Reads a KML or KMZ. A link is followed only to a file inside the same KMZ: nothing is fetched.
+// Reads a KML or KMZ into shapes and overlays, and counts what it leaves out.
+import { PLAIN_STYLE, vertexCount } from '@/mapping/layers/shapes';
 import type { Picture } from '@/records/kinds/layer';
+import { fileLimitProblem, projectLimitProblem } from '@/records/limits';
 import { afterArrival, type ByteSource } from '@/storage/media/projectFiles';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
-import { readZip } from '../zip/readZip';
 
 import { cornersOf, partsOf } from './geometry';
-import { colorOf, styleReader } from './styles';
+import { type Bundle, bundleOf, isKml, kmlTextOf, linkedPath } from './kmlBundle';
+import { checkLimit } from './limits';
+import { type PictureFault, type PictureFile, readPicture } from './pictures';
+import { colorOf, type KmlStyle, ownStyleOf, shapeStyle, styleIn } from './styles';
 import type { Placemark } from './writeKml';
-import { attributeOf, child, findAll, textOf, type XmlNode, xmlTree } from './xmlTree';
-
-const MAX_KML_BYTES = 50 * 2 ** 20;
-const MAX_KMZ_BYTES = 200 * 2 ** 20;
-const TOO_LARGE =
-  'It is over the limit of 50 MB of KML, or 200 MB with pictures. Split it, or clip it to your area.';
+import { attributeOf, child, findAll, flagOf, readElements, textOf, type XmlNode } from './xmlElements';
 
 export type KmlFile = ByteSource & { name: string };
 
-export type Overlay = Omit<Picture, 'file'> & { bytes: Uint8Array; extension: string; drawOrder: number };
-export type Skip = 'placemark' | 'part' | 'picture' | 'link' | 'screen';
+type Placement = Omit<Picture, 'file'>;
+export type Skip = 'placemark' | 'part' | 'corners' | 'pictureMissing' | PictureFault | 'link' | 'screen';
 
 export interface KmlContent {
   placemarks: Placemark[];
-  overlays: Overlay[];
+  /** Lowest first. Those of one picture share its object. */
+  overlays: (Placement & { picture: PictureFile })[];
   skipped: Partial<Record<Skip, number>>;
+  /** How many of the placemarks and overlays the file hides. */
+  switchedOff: number;
 }
 
-interface Bundle {
-  /** In lower case, as Windows ignores it. */
-  names: string[];
-  bytesOf(name: string): Promise<Uint8Array>;
-}
-
-const plainPath = (path: string): string => path.replace(/\\/g, '/').toLowerCase();
-
-async function bundleOf(file: KmlFile): Promise<Bundle> {
-  if (file.size === 0) throw new Error('It is empty. Copy it to this device again.');
-  const [first, second] = await file.read(0, 2);
-  if (first !== 0x50 || second !== 0x4b) {
-    if (file.size > MAX_KML_BYTES) throw new Error(TOO_LARGE);
-    return { names: ['doc.kml'], bytesOf: () => file.read(0, file.size) };
-  }
-  const entries = new Map([...(await readZip(file))].map(([name, entry]) => [plainPath(name), entry]));
-  const names = [...entries.keys()].filter((name) => !name.startsWith('__macosx/'));
-  const bytesIn = (some: string[]): number => some.reduce((sum, name) => sum + entries.get(name)!.size, 0);
-  if (
-    bytesIn(names.filter((name) => name.endsWith('.kml'))) > MAX_KML_BYTES ||
-    bytesIn(names) > MAX_KMZ_BYTES
-  )
-    throw new Error(TOO_LARGE);
-  return { names, bytesOf: (name) => entries.get(name)!.bytes() };
-}
-
-function linked({ names }: Bundle, from: string, href: string): string | undefined {
-  const steps = from.split('/').slice(0, -1);
-  for (const step of plainPath(href).split('/')) {
-    if (step === '..') steps.pop();
-    else if (step !== '.') steps.push(step);
-  }
-  const spellings = [steps.join('/'), plainPath(href)].flatMap((path) => [path, path.replace(/%20/g, ' ')]);
-  return spellings.find((path) => names.includes(path));
-}
-
-const DECODE_STEP_BYTES = 256 * 1024;
-
-/** In steps: on a phone the decoder is JavaScript. */
-async function decode(bytes: Uint8Array, onProgress: OnProgress): Promise<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const tick = progressTicker(onProgress);
-  const pieces: string[] = [];
-  for (let start = 0, end; start < bytes.length; start = end) {
-    end = start + DECODE_STEP_BYTES;
-    // The two bytes of a Windows line end stay together.
-    if (bytes[end] === 0x0a) end++;
-    try {
-      const piece = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
-      pieces.push(piece.replace(/\r\n?/g, '\n'));
-    } catch {
-      throw new Error('It is not a KML in UTF-8. Open it in Google Earth or QGIS, and save it again.');
-    }
-    await tick(start, bytes.length);
-  }
-  return pieces.join('');
-}
+const STYLES = ['Style', 'StyleMap', 'CascadingStyle'];
+const FEATURES = ['Placemark', 'GroundOverlay', 'NetworkLink', 'ScreenOverlay', 'PhotoOverlay', 'Tour'];
 
 function attributesOf(placemark: XmlNode): Record<string, string> {
   const cells = findAll(placemark, ['Data', 'SimpleData']);
@@ -90,56 +37,146 @@ function attributesOf(placemark: XmlNode): Record<string, string> {
   );
 }
 
-const FEATURES = ['Placemark', 'GroundOverlay', 'NetworkLink', 'ScreenOverlay', 'PhotoOverlay', 'Tour'];
-const PICTURE_TYPES: Record<string, string> = { '137,80': 'png', '255,216': 'jpg' };
+/** Gathers the content of a bundle's KML files, and then their pictures. */
+class ContentReader {
+  readonly content: KmlContent = { placemarks: [], overlays: [], skipped: {}, switchedOff: 0 };
+  private readonly overlays: { placement: Placement; path: string; drawOrder: number; off: boolean }[] = [];
+  private vertices = 0;
 
-export async function readKml(file: KmlFile, onProgress?: OnProgress): Promise<KmlContent> {
+  constructor(private readonly bundle: Bundle) {}
+
+  async readFeatures(path: string, xml: string, onProgress: OnProgress): Promise<void> {
+    const sharedStyles = new Map<string, KmlStyle>();
+    const styled: { placemark: Placemark; style: KmlStyle }[] = [];
+    const foldersOff = new WeakSet<XmlNode>();
+    const share = (style?: XmlNode): void => {
+      const id = style && attributeOf(style, 'id');
+      if (id) sharedStyles.set(id, styleIn(style));
+    };
+    const takeFeature = (node: XmlNode, folders: readonly XmlNode[]): void => {
+      const off = flagOf(child(node, 'visibility')) === false || folders.some((each) => foldersOff.has(each));
+      if (node.name === 'Placemark') {
+        share(ownStyleOf(node));
+        const placemark = this.addPlacemark(node, off);
+        if (placemark) styled.push({ placemark, style: styleIn(node) });
+        return;
+      }
+      const link = child(node, 'Link') ?? child(node, 'Url') ?? child(node, 'Icon');
+      const target = link && linkedPath(this.bundle, path, textOf(link, 'href'));
+      if (node.name === 'GroundOverlay') this.addOverlay(node, target, off);
+      else if (node.name !== 'NetworkLink') this.skip('screen');
+      // Every KML in a KMZ is read once, so a link to one has nothing left to do, and a loop is harmless.
+      else if (!target || !isKml(target) || target === path) this.skip('link');
+    };
+    await readElements(
+      xml,
+      [...FEATURES, ...STYLES, 'visibility'],
+      (node, folders) => {
+        if (FEATURES.includes(node.name)) takeFeature(node, folders);
+        else if (STYLES.includes(node.name)) share(node);
+        else if (!flagOf(node)) foldersOff.add(folders[folders.length - 1]);
+      },
+      stage(onProgress, 0, 0.9),
+    );
+    // Only now, since a style may come after the placemarks that name it.
+    const tick = progressTicker(stage(onProgress, 0.9, 1));
+    for (let done = 0; done < styled.length; done++) {
+      const { placemark, style } = styled[done];
+      Object.assign(placemark, shapeStyle(style, sharedStyles, placemark.parts));
+      if (done % 256 === 0) await tick(done, styled.length);
+    }
+  }
+
+  async readPictures(onProgress: OnProgress): Promise<void> {
+    const tick = progressTicker(onProgress);
+    const pictures = new Map<string, PictureFile | PictureFault>();
+    let pixels = 0;
+    this.overlays.sort((a, b) => a.drawOrder - b.drawOrder);
+    for (const [done, { placement, path, off }] of this.overlays.entries()) {
+      const picture = pictures.get(path) ?? (await readPicture(this.bundle.get(path)!));
+      pictures.set(path, picture);
+      if (typeof picture === 'string') this.skip(picture);
+      else {
+        checkLimit('overlayPixels', (pixels += picture.pixels));
+        this.content.overlays.push({ ...placement, picture });
+        if (off) this.content.switchedOff++;
+      }
+      await tick(done + 1, this.overlays.length);
+    }
+  }
+
+  private addPlacemark(node: XmlNode, off: boolean): Placemark | undefined {
+    const read = partsOf(node);
+    const parts = read.filter((part) => part !== null);
+    if (parts.length === 0) return void this.skip('placemark');
+    if (parts.length < read.length) this.skip('part', read.length - parts.length);
+    const vertices = vertexCount(parts);
+    checkLimit('shapeVertices', vertices);
+    checkLimit('vertices', (this.vertices += vertices));
+    const placemark = {
+      name: textOf(node, 'name'),
+      description: textOf(node, 'description'),
+      attributes: attributesOf(node),
+      // A filtered array keeps room to grow, which would double the memory of a point.
+      parts: parts.slice(),
+      ...PLAIN_STYLE,
+    };
+    this.content.placemarks.push(placemark);
+    if (off) this.content.switchedOff++;
+    return placemark;
+  }
+
+  private addOverlay(node: XmlNode, path: string | undefined, off: boolean): void {
+    const corners = cornersOf(node);
+    if (!corners || !path) return this.skip(corners ? 'pictureMissing' : 'corners');
+    const placement = { name: textOf(node, 'name'), corners, opacity: colorOf(node)?.opacity ?? 1 };
+    this.overlays.push({ placement, path, drawOrder: Number(textOf(node, 'drawOrder')) || 0, off });
+    checkLimit('overlays', this.overlays.length);
+  }
+
+  private skip(what: Skip, count = 1): void {
+    this.content.skipped[what] = (this.content.skipped[what] ?? 0) + count;
+  }
+}
+
+async function placemarkCount(xml: string, onProgress: OnProgress): Promise<number> {
+  const [start, tick] = [/<(?:[^\s<>/:]+:)?Placemark[\s>]/g, progressTicker(onProgress)];
+  let count = 0;
+  while (start.test(xml)) if (++count % 64 === 0) await tick(start.lastIndex, xml.length);
+  return count;
+}
+
+/** `heldCount` is how many records the project would have without the file's shapes. */
+export async function readKml(file: KmlFile, heldCount = 0, onProgress?: OnProgress): Promise<KmlContent> {
   const reading = await afterArrival(file, onProgress);
   const bundle = await bundleOf(file);
-  const kmls = bundle.names.filter((name) => name.endsWith('.kml'));
-  if (kmls.length === 0) throw new Error('It is a zip file with no KML in it.');
-  const content: KmlContent = { placemarks: [], overlays: [], skipped: {} };
-  const skip = (what: Skip): void => void (content.skipped[what] = (content.skipped[what] ?? 0) + 1);
-
-  const paceFiles = progressTicker(reading);
-  // Every KML in a KMZ is read once, so a link inside it has nothing left to do, and a loop is harmless.
-  for (const [index, path] of kmls.entries()) {
-    const progress = stage(reading, index / kmls.length, (index + 1) / kmls.length);
-    const xml = await decode(await bundle.bytesOf(path), stage(progress, 0, 0.2));
-    if (!/<(\w+:)?(kml|Document|Folder|Placemark)[\s>]/.test(xml))
-      throw new Error('It is not a KML or KMZ file.');
-    const root = await xmlTree(xml, stage(progress, 0.2, 0.5));
-    const styleOf = styleReader(root);
-    const features = findAll(root, FEATURES);
-    const tick = progressTicker(stage(progress, 0.5, 1));
-
-    for (const [done, node] of features.entries()) {
-      await tick(done, features.length);
-      const name = textOf(node, 'name');
-      const link = child(node, 'Link') ?? child(node, 'Url') ?? child(node, 'Icon');
-      const target = link && linked(bundle, path, textOf(link, 'href'));
-      if (node.name === 'Placemark') {
-        const read = partsOf(node);
-        const parts = read.flatMap((part) => part ?? []);
-        if (parts.length === 0) skip('placemark');
-        else {
-          read.forEach((part) => part || skip('part'));
-          const texts = { name, description: textOf(node, 'description'), attributes: attributesOf(node) };
-          content.placemarks.push({ ...texts, parts, ...styleOf(node, parts) });
-        }
-      } else if (node.name === 'GroundOverlay') {
-        const corners = cornersOf(node);
-        const bytes = target ? await bundle.bytesOf(target) : new Uint8Array();
-        const extension = PICTURE_TYPES[`${bytes[0]},${bytes[1]}`];
-        const [opacity, drawOrder] = [colorOf(node)?.opacity ?? 1, Number(textOf(node, 'drawOrder')) || 0];
-        if (corners && extension)
-          content.overlays.push({ name, corners, opacity, bytes, extension, drawOrder });
-        else skip('picture');
-      } else if (node.name !== 'NetworkLink') skip('screen');
-      else if (!target?.endsWith('.kml') || target === path) skip('link');
+  const paths = [...bundle.keys()].filter(isKml);
+  async function forEachKml(
+    progress: OnProgress,
+    work: (path: string, onProgress: OnProgress) => Promise<void>,
+  ): Promise<void> {
+    const tick = progressTicker(progress);
+    for (const [done, path] of paths.entries()) {
+      await work(path, stage(progress, done / paths.length, (done + 1) / paths.length));
+      await tick(done + 1, paths.length);
     }
-    await paceFiles(index + 1, kmls.length);
   }
-  content.overlays.sort((a, b) => a.drawOrder - b.drawOrder);
-  return content;
+
+  // Shapes are counted first, so that too many are refused before memory is spent on them.
+  const texts = new Map<string, string>();
+  let shapeCount = 0;
+  await forEachKml(stage(reading, 0, 0.2), async (path, progress) => {
+    const xml = await kmlTextOf(bundle.get(path)!, stage(progress, 0, 0.7));
+    texts.set(path, xml);
+    shapeCount += await placemarkCount(xml, stage(progress, 0.7, 1));
+  });
+  const problem = fileLimitProblem(shapeCount, 'shapes') ?? projectLimitProblem(heldCount, shapeCount);
+  if (problem) throw new Error(problem);
+
+  const reader = new ContentReader(bundle);
+  await forEachKml(stage(reading, 0.2, 0.85), (path, progress) =>
+    reader.readFeatures(path, texts.get(path)!, progress),
+  );
+  await reader.readPictures(stage(reading, 0.85, 1));
+  return reader.content;
 }

@@ -1,52 +1,81 @@
 import { PLAIN_STYLE, type ShapeStyle } from '@/mapping/layers/shapes';
 import type { Part } from '@/records/kinds/layer';
 
-import { attributeOf, child, findAll, textOf, type XmlNode } from './xmlTree';
+import { child, flagOf, textOf, type XmlNode } from './xmlElements';
 
-export function colorOf(node: XmlNode | undefined): { hex: string; opacity: number } | undefined {
-  const [, alpha = 'ff', blue, green, red] =
-    /^#?(\w\w)?(\w\w)(\w\w)(\w\w)$/.exec(textOf(node, 'color')) ?? [];
-  if (!/^[\da-f]{8}$/i.test(alpha + blue + green + red)) return undefined;
+interface Color {
+  hex: string;
+  opacity: number;
+}
+
+/** What one element says of a style. The rest comes from the shared style that it names. */
+export interface KmlStyle {
+  iconColor?: Color;
+  lineColor?: Color;
+  fillColor?: Color;
+  widthPx?: number;
+  filled?: boolean;
+  outlined?: boolean;
+  sharedId?: string;
+}
+
+const WIDEST_PX = 20;
+/** Ends a circle of styles that name each other. */
+const LONGEST_CHAIN = 5;
+
+export function colorOf(node: XmlNode | undefined): Color | undefined {
+  const digits = /^#?((?:[\da-f]{2}){3,4})$/i.exec(textOf(node, 'color'))?.[1];
+  if (!digits) return undefined;
+  const [alpha, blue, green, red] = digits.padStart(8, 'f').match(/../g)!;
   return { hex: `#${red}${green}${blue}`.toUpperCase(), opacity: parseInt(alpha, 16) / 255 };
 }
 
-/** A placemark's own style lies over the shared one that it names. */
-export function styleReader(root: XmlNode): (placemark: XmlNode, parts: Part[]) => ShapeStyle {
-  const definitions = findAll(root, ['Style', 'StyleMap', 'CascadingStyle']);
-  const shared = new Map(definitions.map((node) => [attributeOf(node, 'id'), node]));
-  shared.delete('');
+export function ownStyleOf(node: XmlNode): XmlNode | undefined {
+  return child(node, 'Style') ?? child(node, 'StyleMap');
+}
 
-  function stylesOf(node: XmlNode | undefined, hops = 0): XmlNode[] {
-    if (!node || hops > 5) return [];
-    if (node.name === 'Style') return [node];
-    if (node.name === 'StyleMap')
-      return stylesOf(
-        node.children.find((pair) => textOf(pair, 'key') === 'normal'),
-        hops + 1,
-      );
-    const named = shared.get(textOf(node, 'styleUrl').replace(/.*#/, ''));
-    return [child(node, 'Style') ?? child(node, 'StyleMap'), named].flatMap((each) =>
-      stylesOf(each, hops + 1),
-    );
+/** Of a Style, a StyleMap, or an element that holds or names one. */
+export function styleIn(node: XmlNode | undefined): KmlStyle {
+  if (!node) return {};
+  if (node.name === 'StyleMap')
+    return styleIn(node.children.find((pair) => textOf(pair, 'key') === 'normal'));
+  if (node.name !== 'Style') {
+    const style = styleIn(ownStyleOf(node));
+    const url = textOf(node, 'styleUrl');
+    if (url) style.sharedId = url.slice(url.lastIndexOf('#') + 1);
+    return style;
   }
+  const [line, polygon] = [child(node, 'LineStyle'), child(node, 'PolyStyle')];
+  const widthPx = parseFloat(textOf(line, 'width'));
+  return {
+    iconColor: colorOf(child(node, 'IconStyle')),
+    lineColor: colorOf(line),
+    fillColor: colorOf(polygon),
+    widthPx: widthPx >= 0 ? Math.min(widthPx, WIDEST_PX) : undefined,
+    filled: flagOf(child(polygon, 'fill')),
+    outlined: flagOf(child(polygon, 'outline')),
+  };
+}
 
-  return (placemark, parts) => {
-    const styles = stylesOf(placemark);
-    const giving = (group: string, name: string): XmlNode | undefined =>
-      styles.map((style) => child(style, group)).find((node) => child(node, name));
-    const off = (name: string): boolean => ['0', 'false'].includes(textOf(giving('PolyStyle', name), name));
-    const all = (type: Part['type']): boolean => parts.every((part) => part.type === type);
+/** A placemark's own style lies over the shared one that it names. */
+export function shapeStyle(own: KmlStyle, shared: ReadonlyMap<string, KmlStyle>, parts: Part[]): ShapeStyle {
+  const chain: KmlStyle[] = [];
+  for (let style: KmlStyle | undefined = own; style && chain.length < LONGEST_CHAIN;) {
+    chain.push(style);
+    style = style.sharedId ? shared.get(style.sharedId) : undefined;
+  }
+  const given = <K extends keyof KmlStyle>(key: K): KmlStyle[K] =>
+    chain.find((style) => style[key] !== undefined)?.[key];
+  const all = (type: Part['type']): boolean => parts.every((part) => part.type === type);
 
-    const color =
-      colorOf(giving(all('Point') ? 'IconStyle' : 'LineStyle', 'color'))?.hex ?? PLAIN_STYLE.color;
-    const fill = colorOf(giving('PolyStyle', 'color'));
-    const width = parseFloat(textOf(giving('LineStyle', 'width'), 'width'));
-    const widthPx = width >= 0 ? Math.min(width, 20) : PLAIN_STYLE.widthPx;
-    return {
-      color,
-      widthPx: all('Polygon') ? (off('outline') && !off('fill') ? 0 : widthPx) : Math.max(1, widthPx),
-      fillColor: fill?.hex ?? color,
-      fillOpacity: off('fill') ? 0 : (fill?.opacity ?? PLAIN_STYLE.fillOpacity),
-    };
+  const color = given(all('Point') ? 'iconColor' : 'lineColor')?.hex ?? PLAIN_STYLE.color;
+  const fill = given('fillColor');
+  const filled = given('filled') ?? true;
+  const widthPx = given('widthPx') ?? PLAIN_STYLE.widthPx;
+  return {
+    color,
+    widthPx: all('Polygon') ? (filled && given('outlined') === false ? 0 : widthPx) : Math.max(1, widthPx),
+    fillColor: fill?.hex ?? color,
+    fillOpacity: filled ? (fill?.opacity ?? PLAIN_STYLE.fillOpacity) : 0,
   };
 }

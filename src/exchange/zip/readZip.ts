@@ -1,10 +1,11 @@
 // A zip is read from its directory, so names and sizes are checked before anything is unpacked.
 // fflate's own streaming reader searches for signatures, and is misled by a zip stored inside a zip.
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import { Inflate, strFromU8 } from 'fflate';
 
 import type { ByteSource } from '@/storage/media/projectFiles';
 import { progressTicker } from '@/util/progress';
 
+import { Crc32 } from './crc32';
 import { joinBytes } from './writeZip';
 
 export interface ZipEntry {
@@ -38,7 +39,8 @@ export class NotZipError extends Error {}
 /** One entry cannot be read. The others may be sound. */
 export class DamagedEntryError extends Error {}
 
-const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+export const viewOf = (bytes: Uint8Array): DataView =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** The files in a zip, by name. */
 export async function readZip(source: ByteSource): Promise<Map<string, ZipEntry>> {
@@ -107,9 +109,7 @@ async function unpack(
   const header = viewOf(await source.read(headerOffset, 30));
   if (header.byteLength < 30) throw damaged();
   const start = headerOffset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
-  // fflate exposes its CRC-32 only through this class.
-  const checksum = new ZipPassThrough(name);
-  checksum.ondata = () => undefined;
+  const checksum = new Crc32();
   const ready: Uint8Array[] = [];
   const inflate = new Inflate((bytes) => ready.push(bytes));
   // Deflate can expand a thousandfold, so it is fed in small steps.
@@ -128,11 +128,10 @@ async function unpack(
     }
     for (const bytes of ready.splice(0)) {
       if ((unpackedBytes += bytes.length) > size) throw damaged();
-      if (checked) checksum.push(bytes);
+      if (checked) checksum.add(bytes);
       await take(bytes);
     }
     await tick(offset, packedSize);
   }
-  checksum.push(new Uint8Array(0), true);
-  if (unpackedBytes !== size || (checked && (checksum.crc | 0) !== crc)) throw damaged();
+  if (unpackedBytes !== size || (checked && checksum.finish() !== crc)) throw damaged();
 }

@@ -18,6 +18,10 @@ export function partFrom(type: Part['type'], paths: readonly Vertex[][]): Part {
   return { type, coordinates: paths.map((ring) => [...ring, ring[0]]) };
 }
 
+export function vertexCount(parts: readonly Part[]): number {
+  return parts.reduce((sum, part) => pathsOf(part).reduce((count, path) => count + path.length, sum), 0);
+}
+
 export const LEAST_VERTICES = { Point: 1, LineString: 2, Polygon: 3 } as const;
 
 /** South-west and north-east; for a point, itself. */
