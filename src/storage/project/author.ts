@@ -36,6 +36,8 @@ export function stampFor(author: Author, projectId: string): Stamp {
     // A stored record passes for fields, but its envelope must not carry over.
     const fields = 'version' in given ? fieldsOf(given as AnyRecord) : given;
     return {
+      // Before the spread: V8 gives each object that starts with one a class of its own, twice its size.
+      version,
       ...fields,
       kind,
       id,
@@ -44,7 +46,6 @@ export function stampFor(author: Author, projectId: string): Stamp {
       updatedAt,
       createdBy: replaced[0]?.createdBy ?? author.deviceId,
       deviceId: author.deviceId,
-      version,
       replaces: replaced.length === 0 ? [] : ancestryOf(replaced),
       ...changesIn(version, fields, replaced),
       deleted: false,
