@@ -9,7 +9,7 @@ import { type SizeName, writeDemoProject } from '../../scripts/support/demoOnDis
 import { serve } from '../../scripts/support/server';
 import { openProject } from './projects';
 
-/** Copies a data folder that `desktopShelf` wrote into the browser's storage, and starts the app on it. */
+/** Copies a data folder that `desktopLibrary` wrote into the browser's storage, and starts the app on it. */
 async function seedFolder(page: Page, root: string): Promise<void> {
   const names = (fs.readdirSync(root, { recursive: true }) as string[])
     .filter((name) => fs.statSync(path.join(root, name)).isFile())
