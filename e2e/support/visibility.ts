@@ -40,3 +40,14 @@ export async function saveView(page: Page, name: string): Promise<void> {
   await sheetField(page, 'View name').fill(name);
   await sheetButton(page, 'Save view').click();
 }
+
+/** Counts what the page itself receives. */
+export async function tapsIn(page: Page, steps: () => Promise<void>): Promise<number> {
+  const taps = await page.evaluateHandle(() => {
+    const seen: Event[] = [];
+    addEventListener('pointerdown', (event) => seen.push(event), true);
+    return seen;
+  });
+  await steps();
+  return taps.evaluate((seen) => seen.length);
+}
