@@ -39,7 +39,11 @@ async function openSixHoles(page: Page): Promise<void> {
   await seedWith(page, async (root) => {
     const { files, author } = desktopLibrary(root);
     let timeMs = Date.now() - 7 * 86_400_000;
-    const library = new ProjectLibrary(files, { ...author, now: () => new Date(timeMs) });
+    const library = new ProjectLibrary(files, {
+      ...author,
+      deviceId: 'colleague',
+      now: () => new Date(timeMs),
+    });
     const project = await library.create({ ...BLANK_PROJECT, name: 'Six' });
     await project.saveAll(sixHoleRecords());
     timeMs = Date.now();

@@ -3,13 +3,13 @@
 
 const fold = (text: string): string => text.toLowerCase().replace(/[-_]/g, '');
 
-const wordsOf = (query: string): string[] =>
+export const wordsOf = (query: string): string[] =>
   fold(query)
     .split(/[\s,;]+/)
     .filter(Boolean);
 
-/** The padded form stays too, so that P-005 does not find P-050. */
-function searchable(text: string): string {
+/** Text in which to look for `wordsOf` a query. The padded form stays too, so that P-005 does not find P-050. */
+export function searchable(text: string): string {
   const folded = fold(text);
   const unpadded = folded.replace(/([^\d\s.,])0+(?=\d)/g, '$1');
   return unpadded === folded ? folded : `${folded}\n${unpadded}`;

@@ -21,6 +21,7 @@ import {
   type Choices,
   type Drawing,
   type Filters,
+  type GroupChoice,
   MARKER_KINDS,
   type MarkerKind,
   NOTHING_HIDDEN,
@@ -35,7 +36,7 @@ type ChoiceAction =
   | { type: 'value'; kind?: MarkerKind; group: Group; value: string; on: boolean }
   | { type: 'onlyValue'; kind: MarkerKind; group: Group; value: string }
   | { type: 'wholeGroup'; kind: MarkerKind; group: Group; on: boolean }
-  | { type: 'match'; kind: MarkerKind; group: Group; mode: 'any' | 'all' }
+  | { type: 'match'; kind: MarkerKind; group: Group; mode: GroupChoice['mode'] }
   /** Consecutive actions of one `edit` are one step to undo. */
   | { type: 'filters'; kind: MarkerKind; patch: Filters; edit?: object }
   | { type: 'todaysRules'; kind: MarkerKind }

@@ -1,6 +1,6 @@
 // Each way that a user changes what is shown, as a plain function from choices to choices.
 // Lists are kept sorted and empty groups dropped, so that the same state always compares equal.
-import { EVERY_VALUE } from './groupChoice';
+import { EVERY_VALUE, keepsToValues } from './groupChoice';
 import type { Group } from './groups';
 import type { ShownSet } from './shownSet';
 import { readsFurtherNow } from './upgradeView';
@@ -30,13 +30,13 @@ export function withTodaysRules(choices: Choices): Choices {
 
 export function withGroupChoice(choices: Choices, { key }: Group, choice: GroupChoice): Choices {
   const groups = { ...choices.groups, [key]: choice };
-  if (choice.mode === 'except' && choice.values.length === 0) delete groups[key];
+  if (!keepsToValues(choice) && choice.values.length === 0) delete groups[key];
   return { ...edited(choices, [key]), groups };
 }
 
 export function withValue(choices: Choices, group: Group, value: string, on: boolean): Choices {
   const { mode, values } = choices.groups[group.key] ?? EVERY_VALUE;
-  const listed = on !== (mode === 'except');
+  const listed = on === keepsToValues({ mode });
   return withGroupChoice(choices, group, {
     mode,
     values: listed ? amended(values, [value], []) : amended(values, [], [value]),
@@ -51,10 +51,12 @@ export function withOnlyValue(choices: Choices, group: Group, value: string): Ch
   });
 }
 
-/** Asks for any or all of the values that a group keeps to. */
-export function withMatch(choices: Choices, group: Group, mode: 'any' | 'all'): Choices {
+/** Changes how a record with several values is judged. Which values are on stays as it is. */
+export function withMatch(choices: Choices, group: Group, mode: GroupChoice['mode']): Choices {
   const choice = choices.groups[group.key] ?? EVERY_VALUE;
-  return choice.mode === 'except' ? choices : withGroupChoice(choices, group, { ...choice, mode });
+  return keepsToValues(choice) === keepsToValues({ mode })
+    ? withGroupChoice(choices, group, { ...choice, mode })
+    : choices;
 }
 
 /** Undefined, blank text or a range open at both ends takes a filter off. Setting one ends a pause. */

@@ -28,7 +28,7 @@ type Surroundings = PlaceAndDay & Reach;
 
 interface Filter<Setting> {
   holesOnly?: boolean;
-  /** It looks only at the depth window. */
+  /** It looks only at the depth window, and the chosen rock. */
   followsWindow?: boolean;
   /** Its answer changes with this, though no record does. */
   follows?: keyof PlaceAndDay;
@@ -137,6 +137,8 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
         log.reaches(min ?? 0),
     describe: (range, unit) => `Drilled ${depthWindowText(range, unit)}`,
   },
+  // It narrows what the others look at, and hides nothing by itself.
+  inChosenRock: { holesOnly: true, testFor: () => () => true, describe: () => 'In the chosen rock' },
   text: {
     followsWindow: true,
     testFor(text, reach) {

@@ -7,8 +7,13 @@ import type { GroupChoice } from './view';
 export const EVERY_VALUE: GroupChoice = { mode: 'except', values: [] };
 export const NO_VALUE_ON: GroupChoice = { mode: 'any', values: [] };
 
-export function isOn({ mode, values }: GroupChoice, value: string): boolean {
-  return values.includes(value) !== (mode === 'except');
+/** As after Only or None: its values are the ones that are on. */
+export function keepsToValues({ mode }: Pick<GroupChoice, 'mode'>): boolean {
+  return mode === 'any' || mode === 'all';
+}
+
+export function isOn(choice: GroupChoice, value: string): boolean {
+  return choice.values.includes(value) === keepsToValues(choice);
 }
 
 export function hasAnyOn(choice: GroupChoice, values: readonly string[]): boolean {
@@ -16,6 +21,7 @@ export function hasAnyOn(choice: GroupChoice, values: readonly string[]): boolea
 }
 
 export function meets(choice: GroupChoice, values: readonly string[]): boolean {
+  if (choice.mode === 'without') return values.every((value) => isOn(choice, value));
   return (
     hasAnyOn(choice, values) &&
     (choice.mode !== 'all' || choice.values.every((value) => values.includes(value)))

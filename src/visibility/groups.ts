@@ -27,7 +27,7 @@ export interface Group {
   alwaysSet?: boolean;
   /** The kinds whose records have one value at most, so that "any or all" does not arise. */
   singleFor?: readonly MarkerKind[];
-  /** It looks only at the depth window. */
+  /** It looks only at the depth window and, unless it is what chooses it, the chosen rock. */
   followsWindow?: boolean;
   /** Listed in this order, whether or not a record has them. */
   fixedValues?: readonly string[];

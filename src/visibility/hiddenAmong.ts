@@ -24,12 +24,16 @@ export function withoutHidden<R extends AnyRecord>(
   return records.filter((record) => !isHidden(shownSets, markerIdOf(record)));
 }
 
-/** Those of shown points and holes, and in a hole only those in the depth window. */
+/** Those of shown points and holes, and in a hole only those in the depth window and the chosen rock. */
 export function shownStructures(
   structures: readonly Structure[],
   shownSets: ShownSets,
 ): readonly Structure[] {
   const shown = withoutHidden(structures, shownSets);
-  const { window } = shownSets.hole.reach;
-  return window ? shown.filter(({ holeId, depthM }) => holeId === null || isDepthIn(depthM, window)) : shown;
+  const { hole: holes } = shownSets;
+  if (!holes.reach.window && !holes.reach.chosenRock) return shown;
+  return shown.filter(
+    ({ holeId, depthM }) =>
+      holeId === null || isDepthIn(depthM, holes.logOf(holeId)?.depths(holes.reach) ?? null),
+  );
 }

@@ -6,6 +6,7 @@ import { groupOf, Viewer } from '@test/support/viewer';
 
 import { shownStructures } from './hiddenAmong';
 import { matchesIn, matchLabel } from './holeMatches';
+import { rockToOffer } from './wording';
 
 let project;
 let viewer;
@@ -25,8 +26,13 @@ const all = (key, ...values) => [
   ...only(key, ...values),
   { type: 'match', kind, group: groupOf(kind, key), mode: 'all' },
 ];
+const off = (key, value, mode) => [
+  { type: 'value', kind, group: groupOf(kind, key), value, on: false },
+  { type: 'match', kind, group: groupOf(kind, key), mode },
+];
 const filter = (patch) => [{ type: 'filters', kind, patch }];
 const between = (min, max = null) => filter({ depthWindowM: { min, max } });
+const inThatRock = filter({ inChosenRock: true });
 const matches = (id) => matchesIn(id, viewer.shownSets.hole, 'm').map((match) => matchLabel(match, 'm'));
 
 test.each([
@@ -38,6 +44,9 @@ test.each([
   ['pyrite and chalcopyrite', [all('mineralization', 'PY', 'CPY')], 'H2'],
   ['both basalt and shale', [all('lithology', 'BAS', 'SHL')], 'H3'],
   ['pyritic basalt and pyritic shale', [all('lithology', 'BAS', 'SHL'), only('mineralization', 'PY')], ''],
+  ['more than shale', [off('lithology', 'SHL', 'except')], 'H1 H2 H3 H6'],
+  ['no shale at all', [off('lithology', 'SHL', 'without')], 'H1 H2 H6'],
+  ['no shale above 150 m', [off('lithology', 'SHL', 'without'), between(null, 150)], 'H1 H2 H3 H6'],
   ['no domains', [only('lithology', '')], 'H6'],
   ['a run under RQD 25', [filter({ anyRunBelowPct: 25 })], 'H1 H2 H3 H4 H5'],
   ['the same below 100 m', [filter({ anyRunBelowPct: 25 }), between(100)], 'H2 H3'],
@@ -54,6 +63,23 @@ test.each([
   ['very poor below 200 m', [only('rqdClass', 'veryPoor'), between(200)], 'H3'],
   ['over 8 fractures a metre below 100 m', [filter({ anyRunAbovePerM: 8 }), between(100)], 'H3'],
   ['a fault from 100 to 200 m', [only('structureType', 'fault'), between(100, 200)], 'H2'],
+  [
+    'basalt, and a run under RQD 20 anywhere',
+    [only('lithology', 'BAS'), filter({ anyRunBelowPct: 20 })],
+    'H1 H2 H3',
+  ],
+  [
+    'a run under RQD 20 in basalt',
+    [only('lithology', 'BAS'), filter({ anyRunBelowPct: 20 }), inThatRock],
+    'H1 H2',
+  ],
+  [
+    'a fault in basalt below 50 m',
+    [only('lithology', 'BAS'), only('structureType', 'fault'), between(50), inThatRock],
+    'H2',
+  ],
+  ['a fault, with no rock chosen', [only('structureType', 'fault'), inThatRock], 'H1 H2 H4'],
+  ['the text fault below 150 m', [filter({ text: 'fault' }), between(150)], 'H1'],
   ['the text granite', [filter({ text: 'granite' })], 'H1'],
   ['a description', [filter({ text: 'H1 tourmaline' })], 'H1'],
   ['a description outside the window', [filter({ text: 'tourmaline' }), between(0, 200)], ''],
@@ -69,6 +95,8 @@ test('a hidden hole says what it has, where, and what was asked', () => {
   expect(reasons('H3')).toEqual(['No one domain has CPY and PY']);
   viewer.do(...between(100, 140));
   expect(reasons('H3')).toEqual(['Mineralization PY between 100 and 140 m (needs CPY and PY)']);
+  viewer.do({ type: 'showAll' }, ...off('lithology', 'SHL', 'without'));
+  expect(reasons('H3')).toEqual(['Lithology SHL']);
 });
 
 test('a shown hole says where it matches, at the logged depths, with neighbours joined', () => {
@@ -82,6 +110,36 @@ test('a shown hole says where it matches, at the logged depths, with neighbours 
   expect(matches('H1')).toEqual(['Granite 112.00–140.50 m', 'Granite 200.00–220.00 m', 'Fault at 210.00 m']);
   viewer.do({ type: 'showAll' }, ...filter({ anyRunBelowPct: 25 }), ...between(100));
   expect([matches('H3'), matches('H1')]).toEqual([['RQD under 25 200.00–300.00 m'], []]);
+});
+
+test('the sheet offers to look only in the chosen rock, which then narrows matches, reasons and the stereonet', () => {
+  viewer.do(...only('lithology', 'GRT'));
+  expect(rockToOffer(viewer.shownSets.hole, null)).toBeNull();
+  viewer.do(...only('structureType', 'fault'));
+  expect(rockToOffer(viewer.shownSets.hole, null)).toBe('GRT');
+  viewer.do(...inThatRock);
+  expect(matches('H1')).toEqual(['Fault at 210.00 m']);
+  expect(shownStructures(project.all('structure'), viewer.shownSets).map(({ id }) => id)).toEqual([
+    'H1 fault 210',
+  ]);
+
+  // H3's shale has 50 m each at RQD 90, 15 and 10, though the hole as a whole is fair.
+  viewer.do({ type: 'showAll' }, ...only('lithology', 'SHL'), ...only('rqdClass', 'poor'), ...inThatRock);
+  expect(matches('H3')).toEqual(['RQD 38.3 poor in SHL, 150.00–300.00 m']);
+  expect(viewer.shownSets.hole.reasonsFor('H5', 'm')).toEqual(['RQD class Fair in SHL (only Poor)']);
+});
+
+test('a question that comes while the logs are being prepared gets the whole answer', async () => {
+  for (let steps = 0; steps < 3; steps++) viewer.shownSets.hole.prepareSome();
+  await project.remove('H2');
+  viewer.do(...only('lithology', 'SHL'));
+  expect(viewer.shown(kind)).toEqual(['H3', 'H4', 'H5']);
+
+  while (viewer.shownSets.hole.prepareSome());
+  const read = jest.spyOn(project, 'childrenOf');
+  viewer.do(...only('rqdClass', 'poor'), ...filter({ text: 'pyrite' }));
+  expect(viewer.shown(kind)).toEqual(['H4']);
+  expect(read).not.toHaveBeenCalled();
 });
 
 test('a hole is coloured by the value that is on and fills most of the window', () => {

@@ -9,7 +9,7 @@ import type { Domain, Sample, Structure } from '@/records/register';
 import { lengthLabel, type LengthUnit } from '@/util/units';
 
 import { appliedFilters, filterOf } from './filters';
-import { isOn } from './groupChoice';
+import { isOn, keepsToValues } from './groupChoice';
 import { NO_VALUE } from './groups';
 import type { MarkerLog } from './logs/markerLog';
 import { TextSearch } from './logs/textSearch';
@@ -33,7 +33,7 @@ function at(record: Domain | Sample | Structure, what: string): Match[] {
 /** Switching a value off asks for nothing in particular, so only a group that keeps to some values names a match. */
 const inDomains: Finder = (log, { choices, reach }) => {
   const rock = rockTogether('hole', choices);
-  const asked = rock.conditions.filter(({ choice }) => choice.mode !== 'except');
+  const asked = rock.conditions.filter(({ choice }) => keepsToValues(choice));
   if (asked.length === 0) return [];
   const nameOf = (key: string, value: string): string => {
     if (value === NO_VALUE) return `No ${key}`;
@@ -62,19 +62,18 @@ const inRuns: Finder = (log, { choices, reach }, unit) =>
   });
 
 /** The hole's row gives the RQD of the whole hole, which is not the one that was asked about. */
-const inWindow: Finder = (log, { choices, reach }) => {
-  const { window } = reach;
-  if (!window || !(choices.groups.rqdClass || choices.filters.weightedRqdPct)) return [];
+const asAverage: Finder = (log, { choices, reach }) => {
+  const depths = log.depths(reach);
+  if (!depths || !(choices.groups.rqdClass || choices.filters.weightedRqdPct)) return [];
   const runs = downTheHole(log.runs(reach).filter((run) => run.rqdPct !== null));
   if (runs.length === 0) return [];
-  const fromM = Math.max(window.fromM, runs[0].fromM);
-  return [
-    { what: `${rqdLabel(log.rqdPct(reach))},`, fromM, toM: Math.min(window.toM, runs[runs.length - 1].toM) },
-  ];
+  const what = `${rqdLabel(log.rqdPct(reach))}${reach.chosenRock ? ` in ${reach.chosenRock.label}` : ''},`;
+  const fromM = Math.max(depths[0].fromM, runs[0].fromM);
+  return [{ what, fromM, toM: Math.min(depths[depths.length - 1].toM, runs[runs.length - 1].toM) }];
 };
 
 const inStructures: Finder = (log, { choices: { groups }, reach }) =>
-  groups.structureType && groups.structureType.mode !== 'except'
+  groups.structureType && keepsToValues(groups.structureType)
     ? log
         .structures(reach)
         .flatMap((each) =>
@@ -83,7 +82,7 @@ const inStructures: Finder = (log, { choices: { groups }, reach }) =>
     : [];
 
 const inSamples: Finder = (log, { choices: { groups }, reach }) =>
-  groups.sampleStatus && groups.sampleStatus.mode !== 'except'
+  groups.sampleStatus && keepsToValues(groups.sampleStatus)
     ? log
         .samples(reach)
         .flatMap((each) => (isOn(groups.sampleStatus, each.status) ? at(each, `Samples ${each.status}`) : []))
@@ -92,7 +91,9 @@ const inSamples: Finder = (log, { choices: { groups }, reach }) =>
 const inText: Finder = (log, { choices: { filters, filtersPaused }, reach }) =>
   filters.text === undefined || filtersPaused
     ? []
-    : new TextSearch(filters.text, reach).foundIn(log).flatMap((record) => at(record, `“${filters.text}”`));
+    : (new TextSearch(filters.text, reach).foundIn(log) ?? []).flatMap((record) =>
+        at(record, `“${filters.text}”`),
+      );
 
 /** Neighbours that say the same are one match. */
 function joined(matches: readonly Match[]): Match[] {
@@ -112,11 +113,12 @@ export function matchesIn(holeId: string, shownSet: ShownSet, unit: LengthUnit):
   const asks = Object.keys({ ...groups, ...filters }).length > 0;
   if (!asks || !shownSet.isShown(holeId) || shownSet.needsPin(holeId)) return [];
   const log = shownSet.logOf(holeId)!;
-  return joined(
-    [inDomains, inRuns, inWindow, inStructures, inSamples, inText].flatMap((find) =>
-      find(log, shownSet, unit),
-    ),
+  const found = [inRuns, asAverage, inStructures, inSamples, inText].flatMap((find) =>
+    find(log, shownSet, unit),
   );
+  // "Faults in granite" is answered by the faults.
+  const rock = shownSet.reach.chosenRock && found.length > 0 ? [] : inDomains(log, shownSet, unit);
+  return joined([...rock, ...found]);
 }
 
 /** "Granite 112.00–140.50 m", "Fault at 87.20 m" */

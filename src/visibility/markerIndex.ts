@@ -3,7 +3,7 @@
 import { kindsUnder } from '@/records/definitions';
 import type { Kind, LiveRecords } from '@/records/register';
 
-import { type Group, valueLabel } from './groups';
+import { type Group, GROUPS, valueLabel } from './groups';
 import { KeptMap } from './logs/listChanges';
 import { LogKeeper } from './logs/logKeeper';
 import type { MarkerLog, Reach } from './logs/markerLog';
@@ -16,6 +16,11 @@ export interface Membership {
   /** For each marker, the place of its values in `lists`. */
   listOf: readonly number[];
 }
+
+/** Each group is prepared in so many steps, of a few milliseconds each in a season's project. */
+const PREPARING_STEPS = 40;
+/** Prepared first, then the text, then the other groups. */
+const MOST_ASKED = ['lithology', 'rqdClass'];
 
 /** What outlives a save. */
 interface Memory {
@@ -64,19 +69,24 @@ export class MarkerIndex {
   }
 
   membershipOf(group: Group, reach: Reach): Membership {
-    const { lists, listOf } = this.remembered(`group ${group.key}`, reach, [], () => {
-      const lists: (readonly string[])[] = [];
-      const places = new Map<string, number>();
-      const listOf = new KeptMap((log: MarkerLog) => {
-        const values = group.valuesOf(log, reach);
-        const key = values.length === 1 ? values[0] : values.join('\n');
-        let place = places.get(key);
-        if (place === undefined) places.set(key, (place = lists.push(values) - 1));
-        return place;
-      });
-      return { lists, listOf };
-    });
+    const { lists, listOf } = this.keptMembership(group, reach);
     return { lists, listOf: listOf.of(this.logs) };
+  }
+
+  /** Does one short step of what a first question would have to wait for. False when none is left. */
+  prepareSome(reach: Reach): boolean {
+    const count = Math.ceil(this.logs.length / PREPARING_STEPS);
+    const advance = (group: Group): boolean =>
+      this.keptMembership(group, reach).listOf.advance(this.logs, count);
+    const groups = GROUPS[this.kind];
+    return (
+      groups.filter(({ key }) => MOST_ASKED.includes(key)).some(advance) ||
+      this.remembered('text', reach, [], () => new KeptMap((log: MarkerLog) => log.text)).advance(
+        this.logs,
+        count,
+      ) ||
+      groups.some(advance)
+    );
   }
 
   /** Whether each marker passes a test, which is made again only when one of `inputs` changes. */
@@ -89,12 +99,31 @@ export class MarkerIndex {
     return this.remembered(name, reach, inputs, () => new KeptMap(makeTest())).of(this.logs);
   }
 
+  private keptMembership(
+    group: Group,
+    reach: Reach,
+  ): { lists: Membership['lists']; listOf: KeptMap<MarkerLog, number> } {
+    return this.remembered(`group ${group.key}`, reach, [], () => {
+      const lists: (readonly string[])[] = [];
+      const places = new Map<string, number>();
+      const listOf = new KeptMap((log: MarkerLog) => {
+        const values = group.valuesOf(log, reach);
+        const key = values.length === 1 ? values[0] : values.join('\n');
+        let place = places.get(key);
+        if (place === undefined) places.set(key, (place = lists.push(values) - 1));
+        return place;
+      });
+      return { lists, listOf };
+    });
+  }
+
   private remembered<T>(name: string, reach: Reach, own: readonly unknown[], make: () => T): T {
     const { source, memory } = this;
-    const { window, ownFieldsOnly } = reach;
+    const { window, chosenRock, ownFieldsOnly } = reach;
     const inputs = [
       window?.fromM,
       window?.toM,
+      chosenRock?.key,
       ownFieldsOnly,
       source.all('code'),
       source.all('markerStyle'),

@@ -1,147 +1,15 @@
 import fc from 'fast-check';
 
-import { blankDomain } from '@/geology/intervals/domains/domainForm';
-import { blankSample } from '@/geology/samples/sampleSeries';
-import { blankStructure } from '@/geology/structures/structureForm';
-import { blankMedia } from '@/records/kinds/media';
-import { holeFields, pointFields, runFields } from '@test/support/fields';
 import { naiveMarker } from '@test/support/naiveVisibility';
 import { memoryLibrary, memoryProject } from '@test/support/projects';
 import { groupOf, Viewer } from '@test/support/viewer';
+import { arrival, changeOf, step, VALUES } from '@test/support/visibilitySteps';
 
 import { isOn } from './groupChoice';
+import { shownStructures } from './hiddenAmong';
 import { visibilitySchema } from './view';
 
 const KINDS = ['point', 'hole'];
-const VALUES = {
-  lithology: ['GRT', 'BAS', ''],
-  mineralization: ['PY', 'CPY', ''],
-  structureType: ['joint', 'vein', ''],
-  sampleStatus: ['collected', 'resulted', ''],
-  rqdClass: ['poor', 'good', ''],
-  day: ['2026-03-02', '2026-03-03'],
-  device: ['a', 'b'],
-};
-const one = fc.constantFrom;
-const kind = one('point', 'hole', 'hole');
-
-/** A record to save. Ids are few, so that many are edits, and some move a record to another parent. */
-const arrival = fc.record({
-  type: one('save'),
-  what: one('marker', 'domain', 'domain', 'domain', 'run', 'structure', 'sample', 'media'),
-  kind,
-  markerPlace: fc.nat(1),
-  place: fc.nat(3),
-  day: one(...VALUES.day),
-  device: one(...VALUES.device),
-  lithology: fc.shuffledSubarray(['GRT', 'BAS']),
-  mineralization: fc.shuffledSubarray(['PY', 'CPY']),
-  fromM: fc.nat(4),
-  lengthM: one(1, 2),
-  high: fc.boolean(),
-  word: one('', 'gossan'),
-});
-
-function changeOf(
-  { what, kind, markerPlace, place, lithology, mineralization, fromM, lengthM, high, word },
-  records,
-  project,
-) {
-  const markerId = `${['domain', 'run'].includes(what) ? 'hole' : kind}${markerPlace}`;
-  const inHole = markerId.startsWith('hole');
-  const site = { holeId: inHole ? markerId : null, pointId: inHole ? null : markerId };
-  const rock = {
-    lithology: lithology[0] ?? null,
-    extraLithology: lithology.slice(1),
-    mineralization: mineralization[0] ?? null,
-    extraMineralization: mineralization.slice(1),
-    description: word,
-  };
-  const toM = fromM + lengthM;
-  if (what === 'marker' || !records.has(markerId)) {
-    const accuracyM = high ? 3 : null;
-    return {
-      id: markerId,
-      kind: inHole ? 'hole' : 'point',
-      fields: inHole ? holeFields({ accuracyM }) : pointFields({ accuracyM, ...rock }),
-    };
-  }
-  const parent = what === 'media' && high && records.has(`sample${place}`) ? `sample${place}` : markerId;
-  const fields = {
-    domain: () => ({ ...blankDomain(markerId, fromM, toM), ...rock }),
-    run: () => runFields(markerId, fromM, toM, { givenRqdPct: high ? 80 : 30, fractureCount: place }),
-    structure: () => ({
-      ...blankStructure(site, high ? 'vein' : 'joint'),
-      depthM: inHole ? fromM : null,
-      notes: word,
-    }),
-    sample: () => ({
-      ...blankSample('A', site, project),
-      ...(inHole && { fromM, toM }),
-      status: high ? 'resulted' : 'collected',
-      notes: word,
-    }),
-    media: () => blankMedia(parent, 'photo', ''),
-  }[what]();
-  return { id: `${what}${place}`, kind: what, parent, fields };
-}
-
-const groupAction = fc
-  .tuple(
-    one('value', 'value', 'onlyValue', 'wholeGroup', 'both'),
-    kind,
-    one('lithology', 'mineralization', ...Object.keys(VALUES)),
-    fc.nat(2),
-    fc.boolean(),
-  )
-  .map(([type, kind, key, place, on]) => {
-    const action = {
-      type,
-      kind: key === 'rqdClass' ? 'hole' : kind,
-      group: groupOf('hole', key),
-      value: VALUES[key][place % VALUES[key].length],
-      on,
-    };
-    if (type !== 'both') return [action];
-    return [
-      { ...action, type: 'onlyValue', value: VALUES[key][0] },
-      { ...action, type: 'value', value: VALUES[key][1], on: true },
-      { ...action, type: 'match', mode: on || place > 0 ? 'all' : 'any' },
-    ];
-  });
-
-const patch = fc.oneof(
-  ...Object.entries({
-    maxAccuracyM: [5],
-    hasPhotos: [true, false],
-    text: ['gossan'],
-    recentDays: [1],
-    anyRunBelowPct: [30, 50],
-    anyRunAbovePerM: [1],
-  }).map(([key, settings]) => one(undefined, ...settings).map((setting) => ({ [key]: setting }))),
-  {
-    weight: 3,
-    arbitrary: fc.record({ depthWindowM: fc.record({ min: one(null, 1, 2), max: one(null, 3, 4) }) }),
-  },
-);
-
-const step = fc.oneof(
-  { weight: 4, arbitrary: arrival },
-  { weight: 5, arbitrary: groupAction },
-  { weight: 3, arbitrary: fc.record({ type: one('filters'), kind, patch }) },
-  fc.record({ type: one('remove'), place: fc.nat(20) }),
-  fc.record({ type: one('master', 'pauseFilters'), kind, on: one(true, true, false), paused: fc.boolean() }),
-  fc.record({
-    type: one('hide', 'show', 'invert', 'onlyThese'),
-    ids: fc.subarray(['point0', 'point1', 'hole0', 'hole1']),
-  }),
-  { weight: 2, arbitrary: fc.record({ type: one('showAll') }) },
-  fc.record({
-    type: one('saveView', 'useView', 'updateView', 'deleteView'),
-    id: one('a', 'b'),
-    name: one('View'),
-  }),
-);
 
 /** What an action on chosen records promises for one record, given whether it was shown. */
 function promised({ type, ids }, id, wasShown) {
@@ -162,6 +30,7 @@ function expectGroupPromise({ type, kind, group, value, on }, before, after) {
       onlyValue: each === value,
       wholeGroup: on,
       match: was,
+      colorBy: was,
     };
     expect(isOnIn(after, each)).toBe(expected[type]);
   }
@@ -185,8 +54,15 @@ function expectNaiveAnswers(viewer, records) {
         );
     }
     expect(counts).toEqual(naiveCounts);
-    for (const { id, shown } of own)
-      expect(shownSet.reasonsFor(id, 'm').length > 0).toBe(!shown || shownSet.isPinned(id));
+    expect(own.map(({ id }) => shownSet.reasonsFor(id, 'm').length)).toEqual(
+      own.map((marker) => marker.reasonCount),
+    );
+    const structures = records.filter(
+      (record) => record.kind === 'structure' && record.parent.startsWith(kind),
+    );
+    expect(new Set(shownStructures(structures, viewer.shownSets))).toEqual(
+      new Set(shown.flatMap((marker) => marker.structures)),
+    );
   }
 }
 
@@ -216,6 +92,7 @@ test('as records arrive between actions, shown sets and counts agree with a naiv
         };
         const firstSaved = new Map();
         const views = [viewer.history.present.view];
+        let undoneViews = [];
 
         for (const action of [...first, ...steps.flat()]) {
           if (action.type === 'save') {
@@ -228,11 +105,21 @@ test('as records arrive between actions, shown sets and counts agree with a naiv
           } else if (action.type === 'remove') {
             const id = [...records.keys()][action.place];
             if (id) await project.remove(id).then(() => forget(id));
+          } else if (action.type === 'undo' || action.type === 'redo') {
+            if (action.type === 'undo' && views.length > 1) undoneViews.push(views.pop());
+            if (action.type === 'redo' && undoneViews.length > 0) views.push(undoneViews.pop());
+            viewer[action.type]();
+            expect(viewer.history.present.view).toEqual(views.at(-1));
           } else {
             const [history, before, stored] = [viewer.history, viewer.shownSets, project.allHeads()];
             viewer.do(action);
-            if (viewer.history.past.length > history.past.length) views.push(viewer.history.present.view);
-            if (action.group) expectGroupPromise(action, before, viewer.shownSets);
+            if (viewer.history.past.length > history.past.length) {
+              views.push(viewer.history.present.view);
+              undoneViews = [];
+            }
+            for (const kind of 'value' in action ? KINDS : [])
+              if ((action.kind ?? kind) === kind && groupOf(kind, action.group.key))
+                expectGroupPromise({ ...action, kind }, before, viewer.shownSets);
             for (const { id, kind } of KINDS.flatMap((kind) => project.all(kind)))
               expect(promised(action, id, before[kind].isShown(id))).not.toBe(
                 !viewer.shownSets[kind].isShown(id),
@@ -248,7 +135,7 @@ test('as records arrive between actions, shown sets and counts agree with a naiv
           viewer.undo();
           expect(viewer.history.present.view).toEqual(view);
         }
-        views.forEach(() => viewer.redo());
+        views.slice(1).forEach(() => viewer.redo());
         expect([viewer.history.present.view, viewer.history.present.savedViews]).toEqual([
           present.view,
           present.savedViews,

@@ -9,11 +9,11 @@ import {
   followedBy,
   type PlaceAndDay,
 } from './filters';
-import { choiceText, meets, valuesText } from './groupChoice';
+import { choiceText, isOn, keepsToValues, meets, valuesText } from './groupChoice';
 import { type Group, GROUPS, NO_VALUE } from './groups';
 import type { MarkerLog, Reach } from './logs/markerLog';
 import type { MarkerIndex } from './markerIndex';
-import { rockTogether, workTogether } from './together';
+import { chosenRockOf, rockTogether, workTogether } from './together';
 import { type Choices, type FilterKey, MARKER_KIND_LABELS } from './view';
 
 export const OWN_EYE = 1;
@@ -88,27 +88,25 @@ export function reasonTexts(
   unit: LengthUnit,
 ): string[] {
   const { kind } = log.marker;
-  const { source, window } = reach;
-  const where = window ? ` ${depthWindowText(choices.filters.depthWindowM!, unit)}` : '';
+  const { source, window, chosenRock } = reach;
+  const inWindow = window ? ` ${depthWindowText(choices.filters.depthWindowM!, unit)}` : '';
+  const where = chosenRock ? ` in ${chosenRock.label}${inWindow}` : inWindow;
 
   const groupReason = (group: Group): string => {
     const choice = choices.groups[group.key];
-    const values = group.valuesOf(log, reach).filter((value, place) => value !== NO_VALUE || place === 0);
-    const has = `${group.title} ${valuesText(group, values, ', ', source)}${group.followsWindow ? where : ''}`;
-    if (choice.mode === 'except') return has;
+    const values = group
+      .valuesOf(log, reach)
+      .filter((value) => keepsToValues(choice) || !isOn(choice, value))
+      .filter((value, place) => value !== NO_VALUE || place === 0);
+    const there = group.valuesOfRock ? inWindow : where;
+    const has = `${group.title} ${valuesText(group, values, ', ', source)}${group.followsWindow ? there : ''}`;
+    if (!keepsToValues(choice)) return has;
     if (choice.values.length === 0) return `${has} (all off)`;
     return `${has} (${choice.mode === 'all' ? 'needs' : 'only'} ${choiceText(group, choice, source)})`;
   };
   const filterReason = (key: FilterKey): string => {
     const { describe, followsWindow } = filterOf(key);
     return `Filter: ${describe(choices.filters[key], unit)}${followsWindow ? where : ''}`;
-  };
-  const rockReason = (): string => {
-    const wanted = rockTogether(kind, choices).conditions.map(
-      ({ group, choice }) =>
-        `${choice.mode === 'except' ? `${group.title.toLowerCase()} other than ` : ''}${choiceText(group, choice, source)}`,
-    );
-    return `No one domain${where} has ${wanted.join(' with ')}`;
   };
 
   const single = [
@@ -117,7 +115,7 @@ export function reasonTexts(
   ];
   // Values that lie apart are worth a mention only when the record has them all.
   const apart = [
-    bits & ROCK_APART && rockReason(),
+    bits & ROCK_APART && `No one domain${inWindow} has ${chosenRockOf(choices, source)?.label}`,
     bits & WORK_APART && 'No work on the chosen days by the chosen devices',
   ];
   return [

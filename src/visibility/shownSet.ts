@@ -7,10 +7,10 @@ import { countsByList, type Fewer, fewerOf } from './counting';
 import { appliedFilters, followedBy, type PlaceAndDay } from './filters';
 import { EVERY_VALUE, isOn } from './groupChoice';
 import { type Group, NO_VALUE, rowOrder } from './groups';
-import { depthWindowOf } from './logs/depthWindow';
 import type { MarkerLog, Reach } from './logs/markerLog';
 import { type MarkerIndex, markerIndexOf } from './markerIndex';
 import { hidingReasons, OWN_EYE, reasonTexts } from './reasons';
+import { reachOf } from './together';
 import type { Choices, Marker, MarkerKind } from './view';
 
 export interface GroupRow {
@@ -41,8 +41,7 @@ export class ShownSet {
   ) {
     this.kind = markerIndex.kind;
     this.markers = markerIndex.markers;
-    const window = this.kind === 'hole' ? depthWindowOf(choices) : null;
-    this.reach = { source: markerIndex.source, window, ownFieldsOnly: !!choices.ownFieldsOnly };
+    this.reach = reachOf(this.kind, choices, markerIndex.source);
     const reasons = (this.reasons = hidingReasons(markerIndex, choices, this.reach, placeAndDay));
     const shown = (this.shown = new Uint8Array(reasons.length));
     for (const id of choices.pinnedIds) {
@@ -96,6 +95,11 @@ export class ShownSet {
   /** The record with all that is logged under it. */
   logOf(id: string): MarkerLog | undefined {
     return this.markerIndex.logs[this.markerIndex.placeOf(id) ?? -1];
+  }
+
+  /** As in `MarkerIndex`. */
+  prepareSome(): boolean {
+    return this.markerIndex.prepareSome(this.reach);
   }
 
   /** What hides the record, or would but for its pin. */

@@ -1,11 +1,12 @@
 // Some choices are asked of one part of a record together. "Granite with sericite" is one domain, not granite
 // here and sericite there; "today, by me" is one piece of work.
-import type { Domain, Point } from '@/records/register';
+import type { Domain, Point, RecordSource } from '@/records/register';
 
 import { appliedFilters, filterOf, type PlaceAndDay } from './filters';
-import { hasAnyOn, meets } from './groupChoice';
+import { choiceText, hasAnyOn, keepsToValues, meets } from './groupChoice';
 import { type Group, GROUPS } from './groups';
-import type { Work } from './logs/markerLog';
+import { depthWindowOf } from './logs/depthWindow';
+import type { ChosenRock, Reach, Work } from './logs/markerLog';
 import type { Choices, GroupChoice, MarkerKind } from './view';
 
 interface Condition<Part> {
@@ -63,6 +64,32 @@ export class Together<Part> {
 
 export function rockTogether(kind: MarkerKind, choices: Choices): Together<Domain | Point> {
   return new Together(kind, choices, (group) => group.valuesOfRock);
+}
+
+/** Null while no group of a hole's rock codes or strength has a choice. */
+export function chosenRockOf(choices: Choices, source: RecordSource): ChosenRock | null {
+  const rock = rockTogether('hole', choices);
+  if (rock.conditions.length === 0) return null;
+  const names = rock.conditions.map(({ group, choice }) => {
+    const values = choiceText(group, choice, source);
+    if (!keepsToValues(choice)) return `${group.title.toLowerCase()} other than ${values}`;
+    return values || `no ${group.title.toLowerCase()} on`;
+  });
+  return {
+    key: JSON.stringify(rock.conditions.map(({ group, choice }) => [group.key, choice])),
+    label: names.join(' with '),
+    among: (domains) => rock.matching(domains),
+  };
+}
+
+export function reachOf(kind: MarkerKind, choices: Choices, source: RecordSource): Reach {
+  const inChosenRock = appliedFilters(kind, choices).includes('inChosenRock');
+  return {
+    source,
+    window: kind === 'hole' ? depthWindowOf(choices) : null,
+    chosenRock: inChosenRock ? chosenRockOf(choices, source) : null,
+    ownFieldsOnly: !!choices.ownFieldsOnly,
+  };
 }
 
 export function workTogether(kind: MarkerKind, choices: Choices, placeAndDay: PlaceAndDay): Together<Work> {

@@ -37,6 +37,8 @@ const filtersSchema = z
     anyRunAbovePerM: z.number(),
     /** The part of each hole that its groups and other filters look at. */
     depthWindowM: rangeOf(z.number()),
+    /** Narrows that part to the domains that the groups of rock codes and strength choose. */
+    inChosenRock: z.literal(true),
   })
   .partial();
 export type Filters = z.infer<typeof filtersSchema>;
@@ -63,10 +65,14 @@ const drawingSchema = z.object({
 export type Drawing = z.infer<typeof drawingSchema>;
 
 /**
- * `except`: the values are off, so one that turns up later is on.
+ * `except`, `without`: the values are off, so one that turns up later is on. They hide a record that has no
+ * others, or one that has any of them.
  * `any`, `all`: only the values are on, and a record needs one of them, or every one.
  */
-const groupChoiceSchema = z.object({ mode: z.enum(['except', 'any', 'all']), values: z.array(z.string()) });
+const groupChoiceSchema = z.object({
+  mode: z.enum(['except', 'without', 'any', 'all']),
+  values: z.array(z.string()),
+});
 export type GroupChoice = z.infer<typeof groupChoiceSchema>;
 
 /** What decides whether each record of one kind is shown. */

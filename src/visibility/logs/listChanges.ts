@@ -39,6 +39,13 @@ export class KeptMap<T, R> {
     return (this.results = results.slice(0, start).concat(between, results.slice(before.length - end)));
   }
 
+  /** Works out `count` more results than it holds, ahead of need. False once it holds as many as `items`. */
+  advance(items: readonly T[], count: number): boolean {
+    const isBehind = this.items.length < items.length;
+    if (isBehind) this.of(items.slice(0, this.items.length + count));
+    return isBehind;
+  }
+
   /** Works out anew the results at some places of the last list. */
   redo(places: readonly number[]): R[] {
     if (places.length > 0) this.results = this.results.slice();

@@ -18,12 +18,24 @@ import {
 
 import type { Marker } from '../view';
 import { dayOfRecord } from './days';
-import { goesBelow, intervalsIn, isDepthIn } from './depthWindow';
+import { type Depths, depthsCovered, goesBelow, intervalsIn, isDepthIn } from './depthWindow';
+import { LogText } from './logText';
+
+/** The domains that the groups of rock codes and strength choose. */
+export interface ChosenRock {
+  /** The same for the same choices. */
+  key: string;
+  /** "GRT with SER" */
+  label: string;
+  among(domains: readonly Domain[]): Domain[];
+}
 
 /** How much of a log a question looks at. */
 export interface Reach {
   source: RecordSource;
   window: Interval | null;
+  /** If set, runs, structures, samples and text count only inside it. */
+  chosenRock: ChosenRock | null;
   /** As in `Choices`. */
   ownFieldsOnly: boolean;
 }
@@ -46,7 +58,8 @@ const KINDS_UNDER = Object.fromEntries(KINDS.map((kind) => [kind, kindsUnder(kin
 export class MarkerLog {
   private everyRun?: RunFigures[];
   private whole?: { work: Work[]; photoCount: number };
-  private cut?: { window: Interval | null; domains?: readonly Domain[]; runs?: readonly RunFigures[] };
+  private knownText?: LogText;
+  private cut?: { reach: Reach; domains: readonly Domain[]; depths: Depths; runs?: readonly RunFigures[] };
 
   constructor(
     private readonly source: RecordSource,
@@ -58,33 +71,38 @@ export class MarkerLog {
     return this.marker.kind === 'point' ? [this.marker] : this.domains(reach);
   }
 
-  domains({ window }: Reach): readonly Domain[] {
-    return (this.cutTo(window).domains ??= intervalsIn(
-      this.source.childrenOf('domain', this.marker.id),
-      window,
-    ));
+  /** In the window, of any rock. */
+  domains(reach: Reach): readonly Domain[] {
+    return this.cutTo(reach).domains;
   }
 
-  runs({ window }: Reach): readonly RunFigures[] {
-    return (this.cutTo(window).runs ??= intervalsIn(this.allRuns(), window));
+  /** Where its runs, structures and samples count: in the window, and in the chosen rock. */
+  depths(reach: Reach): Depths {
+    return reach.window || reach.chosenRock ? this.cutTo(reach).depths : null;
   }
 
-  structures({ window }: Reach): readonly Structure[] {
-    const structures = this.source.childrenOf('structure', this.marker.id);
-    return window ? structures.filter(({ depthM }) => isDepthIn(depthM, window)) : structures;
+  runs(reach: Reach): readonly RunFigures[] {
+    const cut = this.cutTo(reach);
+    return (cut.runs ??= intervalsIn(this.allRuns(), cut.depths));
   }
 
-  samples({ window }: Reach): readonly Sample[] {
-    return intervalsIn(this.source.childrenOf('sample', this.marker.id), window);
+  structures(reach: Reach): readonly Structure[] {
+    const [structures, depths] = [this.source.childrenOf('structure', this.marker.id), this.depths(reach)];
+    return depths ? structures.filter((each) => isDepthIn(each.depthM, depths)) : structures;
   }
 
-  /** Weighted by length. Runs that straddle an end of the window are shared pro rata. */
+  samples(reach: Reach): readonly Sample[] {
+    return intervalsIn(this.source.childrenOf('sample', this.marker.id), this.depths(reach));
+  }
+
+  /** Weighted by length. A run that straddles an end of the window, or a contact, is shared pro rata. */
   rqdPct(reach: Reach): number | null {
-    const { fromM: topM = -Infinity, toM: bottomM = Infinity } = reach.window ?? {};
     const mean = new WeightedMean();
-    this.runs(reach).forEach(({ fromM, toM, rqdPct }) =>
-      mean.add(rqdPct, (toM < bottomM ? toM : bottomM) - (fromM > topM ? fromM : topM)),
-    );
+    for (const { fromM: topM, toM: bottomM } of this.depths(reach) ?? [{ fromM: -Infinity, toM: Infinity }])
+      this.runs(reach).forEach(({ fromM, toM, rqdPct }) => {
+        const sharedM = (toM < bottomM ? toM : bottomM) - (fromM > topM ? fromM : topM);
+        if (sharedM > 0) mean.add(rqdPct, sharedM);
+      });
     return mean.value;
   }
 
@@ -110,9 +128,19 @@ export class MarkerLog {
     return this.surveyWhole().photoCount;
   }
 
-  private cutTo(window: Interval | null): NonNullable<MarkerLog['cut']> {
-    if (this.cut?.window !== window) this.cut = { window };
-    return this.cut;
+  /** Made again when a code gets another meaning. */
+  get text(): LogText {
+    const custom = this.source.all('code');
+    if (this.knownText?.custom !== custom) this.knownText = new LogText(this.marker, this.source, custom);
+    return this.knownText;
+  }
+
+  private cutTo(reach: Reach): NonNullable<MarkerLog['cut']> {
+    if (this.cut?.reach === reach) return this.cut;
+    const { window, chosenRock } = reach;
+    const domains = intervalsIn(this.source.childrenOf('domain', this.marker.id), window && [window]);
+    const depths = chosenRock ? depthsCovered(chosenRock.among(domains), window) : window && [window];
+    return (this.cut = { reach, domains, depths });
   }
 
   private allRuns(): RunFigures[] {

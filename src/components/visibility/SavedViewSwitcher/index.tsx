@@ -7,6 +7,7 @@ import { Icon } from '@/components/controls/Icon';
 import { Sheet } from '@/components/controls/Sheet';
 import { Tappable } from '@/components/controls/Tappable';
 import { SavedViewRow } from '@/components/visibility/SavedViewRow';
+import { usePreparedLogs } from '@/hooks/visibility/usePreparedLogs';
 import { useChangeVisibility, useVisibility } from '@/hooks/visibility/useShownSet';
 import { inNameOrder } from '@/util/names';
 import { savedViewInUse } from '@/visibility/actions';
@@ -16,6 +17,7 @@ export function SavedViewSwitcher(): ReactElement | null {
   const visibility = useVisibility();
   const change = useChangeVisibility();
   const [open, setOpen] = useState(false);
+  usePreparedLogs(open ? 'hole' : null);
   if (visibility.savedViews.length === 0) return null;
 
   const inUse = savedViewInUse(visibility);

@@ -10,8 +10,9 @@ import { useGps } from '@/hooks/sensors/useGps';
 import { useAppState } from '@/hooks/useAppState';
 import { useSettings } from '@/hooks/useSettings';
 import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
+import type { Group } from '@/visibility/groups';
 import { type ShownSet, usesDistance } from '@/visibility/shownSet';
-import { windowText } from '@/visibility/wording';
+import { reachText, rockToOffer } from '@/visibility/wording';
 
 const WAITING = {
   searching: 'The distance filter is waiting for a GPS fix',
@@ -23,18 +24,47 @@ interface Props {
   shownSet: ShownSet;
   /** The depth window's own fields are in sight. */
   inFilters: boolean;
+  openGroup: Group | null;
 }
 
 /** Says what the counts depend on that the open section does not show: the one that matters most. */
-export function FilterStatus({ shownSet, inFilters }: Props): ReactElement | null {
+export function FilterStatus({ shownSet, inFilters, openGroup }: Props): ReactElement | null {
   const { choices, kind } = shownSet;
   const hasFix = useAppState((state) => state.here !== null);
   const change = useChangeVisibility();
-  const window = windowText(shownSet, useSettings().lengthUnit);
+  const where = reachText(shownSet, useSettings().lengthUnit);
+  const rock = rockToOffer(shownSet, openGroup);
   if (choices.filtersPaused)
     return <Strip icon="pause-circle" message="Filters are paused, and hide nothing" />;
   if (usesDistance(choices) && !hasFix) return <WaitingForFix />;
-  if (window && !inFilters) return <Strip icon="swap-vertical" message={`Looking only ${window}`} />;
+  if (rock)
+    return (
+      <Strip
+        icon="swap-vertical"
+        message={`Looking in any rock${where ? ` ${where}` : ''}, not just ${rock}`}
+      >
+        <WordAction
+          label="Just there"
+          accessibleName={`Look only in ${rock}`}
+          onPress={() => change({ type: 'filters', kind, patch: { inChosenRock: true } })}
+        />
+      </Strip>
+    );
+  if (where && (!inFilters || shownSet.reach.chosenRock))
+    return (
+      <Strip icon="swap-vertical" message={`Looking only ${where}`}>
+        <WordAction
+          label={shownSet.reach.chosenRock ? 'Any rock' : 'Any depth'}
+          onPress={() =>
+            change({
+              type: 'filters',
+              kind,
+              patch: { [shownSet.reach.chosenRock ? 'inChosenRock' : 'depthWindowM']: undefined },
+            })
+          }
+        />
+      </Strip>
+    );
   if (!choices.ownFieldsOnly) return null;
   return (
     <Strip icon="time" message="This older view ignores work logged under a record">

@@ -1,16 +1,19 @@
 import sameContent from 'fast-deep-equal';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { Chip } from '@/components/controls/Chip';
 import { FieldRow } from '@/components/controls/FieldRow';
+import { SwitchRow } from '@/components/controls/SwitchRow';
 import { Segmented } from '@/components/form/Segmented';
 import { useProject } from '@/hooks/project/useProject';
 import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
 import { PRESENCE_FILTERS, type TypedFilterKey } from '@/visibility/filterForm';
+import { keepsToValues } from '@/visibility/groupChoice';
 import { DEVICE_GROUP } from '@/visibility/groups';
 import type { ShownSet } from '@/visibility/shownSet';
+import { chosenRockOf } from '@/visibility/together';
 import type { Filters, MarkerKind } from '@/visibility/view';
 
 import { SheetForm } from './SheetForm';
@@ -42,15 +45,15 @@ const PRESENCE = [
   { value: false, label: 'Without' },
 ];
 
-export function FiltersSection({ shownSet: { kind, choices } }: { shownSet: ShownSet }): ReactElement {
+export function FiltersSection({ shownSet: { kind, choices, reach } }: { shownSet: ShownSet }): ReactElement {
   const change = useChangeVisibility();
   const { filters, filtersPaused } = choices;
   const inUse = Object.keys(filters);
   const set = (patch: Filters): void => change({ type: 'filters', kind, patch });
   const { deviceId } = useProject().author;
-  const mine =
-    sameContent(choices.groups.device?.values, [deviceId]) && choices.groups.device.mode !== 'except';
+  const mine = sameContent(choices.groups.device?.values, [deviceId]) && keepsToValues(choices.groups.device);
   const group = DEVICE_GROUP;
+  const rock = chosenRockOf(choices, reach.source);
   return (
     <SheetForm>
       <View style={styles.top}>
@@ -92,11 +95,26 @@ export function FiltersSection({ shownSet: { kind, choices } }: { shownSet: Show
         />
       </View>
       {TYPED_ROWS[kind].map((keys) => (
-        <FieldRow key={keys[0]}>
-          {keys.map((key) => (
-            <TypedFilter key={key} kind={kind} filter={key} />
-          ))}
-        </FieldRow>
+        <Fragment key={keys[0]}>
+          <FieldRow>
+            {keys.map((key) => (
+              <TypedFilter key={key} kind={kind} filter={key} />
+            ))}
+          </FieldRow>
+          {keys.includes('anyRunBelowPct') && (
+            <SwitchRow
+              label="Only in the chosen rock"
+              detail={
+                rock
+                  ? `Runs, structures and samples in ${rock.label}`
+                  : 'First choose a lithology or another code under Groups'
+              }
+              value={!!filters.inChosenRock}
+              disabled={!rock && !filters.inChosenRock}
+              onChange={(on) => set({ inChosenRock: on || undefined })}
+            />
+          )}
+        </Fragment>
       ))}
       {PRESENCE_FILTERS.map(({ key, label }) => (
         <Segmented

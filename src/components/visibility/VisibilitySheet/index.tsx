@@ -4,9 +4,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { palette, size } from '@/assets/theme';
 import { Raised } from '@/components/controls/AppTheme/raised';
 import { SlideUp } from '@/components/controls/SlideUp';
+import { useProject } from '@/hooks/project/useProject';
 import { useBackButton } from '@/hooks/useBackButton';
-import { usePreparedHoles } from '@/hooks/visibility/usePreparedHoles';
+import { usePreparedLogs } from '@/hooks/visibility/usePreparedLogs';
 import { useShownSet } from '@/hooks/visibility/useShownSet';
+import type { RecordSource } from '@/records/register';
 import type { Group } from '@/visibility/groups';
 import { MARKER_KINDS, type MarkerKind } from '@/visibility/view';
 
@@ -26,7 +28,7 @@ export const VISIBILITY_SHEET_SHARE = 0.62;
 interface Props {
   visible: boolean;
   onClose: () => void;
-  /** The kind that it opens on. */
+  /** The kind that it opens on. Without one, the kind that was last chosen in it. */
   kind?: MarkerKind;
   /** A group of that kind to open on. */
   group?: Group;
@@ -36,6 +38,12 @@ interface Props {
 /** Leaves what is behind it usable. Make it the last child of a Screen that does not scroll. */
 export function VisibilitySheet({ visible, ...sheet }: Props): ReactElement | null {
   return visible ? <OpenVisibilitySheet {...sheet} /> : null;
+}
+
+const lastKinds = new WeakMap<RecordSource, MarkerKind>();
+
+function usualKind(source: RecordSource): MarkerKind {
+  return source.all('point').length === 0 && source.all('hole').length > 0 ? 'hole' : 'point';
 }
 
 function useKeyboardIsUp(): boolean {
@@ -53,21 +61,23 @@ function useKeyboardIsUp(): boolean {
 
 function OpenVisibilitySheet({
   onClose,
-  kind: firstKind = 'point',
+  kind: firstKind,
   group: firstGroup,
   onZoomToShown,
 }: Omit<Props, 'visible'>): ReactElement {
-  const [kind, setKind] = useState(firstKind);
+  const project = useProject();
+  const [kind, setKind] = useState(() => firstKind ?? lastKinds.get(project) ?? usualKind(project));
   const [section, setSection] = useState<Section>('Groups');
   const [group, setGroup] = useState(firstGroup ?? null);
   const [tall, setTall] = useState(false);
   const typing = useKeyboardIsUp();
   const shownSet = useShownSet(kind);
 
-  usePreparedHoles();
+  usePreparedLogs(kind);
   useBackButton(() => (group ? setGroup(null) : onClose()));
 
   function chooseKind(chosen: MarkerKind): void {
+    lastKinds.set(project, chosen);
     setKind(chosen);
     setGroup(null);
   }
@@ -104,7 +114,7 @@ function OpenVisibilitySheet({
             </>
           )}
         </View>
-        <FilterStatus shownSet={shownSet} inFilters={section === 'Filters' && !group} />
+        <FilterStatus shownSet={shownSet} inFilters={section === 'Filters' && !group} openGroup={group} />
         <Toolbar tall={tall} onTall={setTall} onZoom={onZoomToShown && zoom} onClose={onClose} />
       </Raised>
     </SlideUp>

@@ -4,10 +4,10 @@ import { SwitchRow } from '@/components/controls/SwitchRow';
 import { useSettings } from '@/hooks/useSettings';
 import { counted } from '@/util/wording';
 import type { ShownSet } from '@/visibility/shownSet';
-import { windowText } from '@/visibility/wording';
+import { reachText } from '@/visibility/wording';
 
 interface Props {
-  /** Structures whose point or hole is hidden, or that lie outside the depth window. */
+  /** Structures whose point or hole is hidden, or that lie outside the depth window or the chosen rock. */
   hiddenCount: number;
   holes: ShownSet;
   value: boolean;
@@ -15,8 +15,8 @@ interface Props {
 }
 
 export function ShownOnlySwitch({ hiddenCount, holes, ...state }: Props): ReactElement {
-  const window = windowText(holes, useSettings().lengthUnit);
-  const which = `of hidden points and holes${window ? `, or not ${window},` : ''}`;
+  const where = reachText(holes, useSettings().lengthUnit);
+  const which = `of hidden points and holes${where ? `, or not ${where},` : ''}`;
   const detail =
     hiddenCount === 0
       ? 'None of these is hidden'
