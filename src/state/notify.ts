@@ -16,6 +16,8 @@ let offersAction = false;
 function show(kind: NoticeKind, text: string, action?: NoticeAction): void {
   const visibilityTime = kind === 'saved' && !action ? GLANCE_MS : READ_MS;
   offersAction = !!action;
+  // Stops the last notice's timer, which could otherwise hide this one before it is drawn.
+  Toast.hide();
   Toast.show({ type: kind, text1: text, props: { action }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(text);
 }
