@@ -11,6 +11,7 @@ import { useProject } from '@/hooks/project/useProject';
 import { useAppDispatch } from '@/hooks/useAppState';
 import { useSettings } from '@/hooks/useSettings';
 import type { Routes, ScreenProps } from '@/navigation/routes';
+import type { Kind } from '@/records/register';
 import { settingsChanged } from '@/state/settings';
 import type { OpenProject } from '@/storage/project/openProject';
 import { readForm } from '@/util/formRules';
@@ -68,6 +69,16 @@ function InitialsScreen({ onBack, onDone }: { onBack: () => void; onDone: () => 
   );
 }
 
+/** An imported collection brings its author's device too, which gives no IDs here. */
+function hasOtherLoggers(project: OpenProject): boolean {
+  const byAnother = ({ createdBy }: { createdBy: string }): boolean => createdBy !== project.author.deviceId;
+  const hasTheirs = (kind: Kind): boolean => project.all(kind).some(byAnother);
+  return (
+    byAnother(project.settings) ||
+    (hasTheirs('device') && (['point', 'hole', 'sample'] as const).some(hasTheirs))
+  );
+}
+
 /** An editor that gives auto IDs. In a project with another device's work, it first asks for missing initials. */
 export function askingInitials<Name extends keyof Routes>(
   Editor: ComponentType<ScreenProps<Name>>,
@@ -77,10 +88,13 @@ export function askingInitials<Name extends keyof Routes>(
     const project = useProject();
     const { initials } = useSettings();
     const draft = useInterruptedDraft();
-    const deviceIds = [project.settings.createdBy, ...project.all('device').map(({ id }) => id)];
-    const shared = deviceIds.some((id) => id !== project.author.deviceId);
     const [asking, setAsking] = useState(
-      shared && !initials && !draft && !declined.has(project) && isNew(props.route.params as Routes[Name]),
+      () =>
+        !initials &&
+        !draft &&
+        !declined.has(project) &&
+        isNew(props.route.params as Routes[Name]) &&
+        hasOtherLoggers(project),
     );
     if (!asking) return <Editor {...props} />;
     return <InitialsScreen onBack={props.navigation.goBack} onDone={() => setAsking(false)} />;
