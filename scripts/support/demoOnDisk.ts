@@ -11,6 +11,10 @@ export async function writeDemoProject(root: string, size: SizeName | ProjectSiz
   await project.saveAll(
     demoRecords(typeof size === 'string' ? PROJECT_SIZES[size] : size, () => project.newId()),
   );
+  await project.settled();
+  // As if an hour had passed, so that no later opening has outgrown files to clear while it is being timed.
+  library.author.now = () => new Date(Date.now() + 3_600_000);
+  project.startUpkeep();
   await library.close(project.id);
   return project.id;
 }

@@ -87,4 +87,6 @@ export function recordWithId(source: RecordSource, id: string): AnyRecord | unde
 export interface LiveRecords extends RecordSource {
   /** Rises whenever a record of this kind changes. */
   revisionOf(kind: Kind): number;
+  /** The old and new parent of each record that has changed since the first call. The list only grows. */
+  changedParentIds(): readonly string[];
 }

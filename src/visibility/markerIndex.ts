@@ -150,7 +150,7 @@ export function markerIndexOf(source: LiveRecords, kind: MarkerKind): MarkerInde
   const revision = READS[kind].reduce((sum, read) => sum + source.revisionOf(read), 0);
   const byKind = memories.get(source) ?? {};
   memories.set(source, byKind);
-  const memory: Memory = (byKind[kind] ??= { keeper: new LogKeeper(source, kind), answers: new Map() });
+  const memory: Memory = (byKind[kind] ??= { keeper: new LogKeeper(source), answers: new Map() });
   if (memory.latest?.revision !== revision) memory.latest = new MarkerIndex(source, kind, revision, memory);
   return memory.latest;
 }

@@ -107,3 +107,13 @@ test('any text comes back as typed', async () => {
     }),
   );
 });
+
+test('a move names both of a record’s parents as changed, and a deletion its last', async () => {
+  const project = await memoryProject();
+  await project.save('run', 'r', runFields('first', 0, 3));
+  expect(project.changedParentIds()).toEqual([]);
+  await project.save('run', 'r', runFields('second', 0, 3));
+  expect(project.changedParentIds()).toEqual(['first', 'second']);
+  await project.remove('r');
+  expect(new Set(project.changedParentIds().slice(2))).toEqual(new Set(['second']));
+});

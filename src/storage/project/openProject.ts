@@ -101,6 +101,10 @@ export class OpenProject implements LiveRecords {
     return this.index.revisionOf(kind);
   }
 
+  changedParentIds(): readonly string[] {
+    return this.index.changedParentIds();
+  }
+
   /** Deleted records too, so that an auto ID is never given twice. */
   everLogged<K extends Kind>(kind: K): Stored<K>[] {
     return this.index.everLogged(kind);

@@ -38,6 +38,7 @@ export class RecordIndex implements LiveRecords {
   private inDoubt = false;
   /** The records that are shown although they were deleted, because work under them is alive. */
   broughtBack: readonly AnyRecord[] = NONE;
+  private changedParents?: string[];
 
   /** An index to try a merge on, far quicker than one built from the versions. */
   copy(): RecordIndex {
@@ -88,6 +89,10 @@ export class RecordIndex implements LiveRecords {
 
   revisionOf(kind: Kind): number {
     return this.tables[kind].revision;
+  }
+
+  changedParentIds(): readonly string[] {
+    return (this.changedParents ??= []);
   }
 
   headsOf(kind: Kind, id: string): readonly AnyRecord[] {
@@ -228,6 +233,8 @@ export class RecordIndex implements LiveRecords {
     table.revision++;
     table.live = undefined;
     if (table.childrenByParent) moveAmongChildren(table.childrenByParent, before, after);
+    if (!this.changedParents) return;
+    for (const id of [before && parentIdOf(before), parentIdOf(after)]) if (id) this.changedParents.push(id);
   }
 
   private settle(version: AnyRecord): AnyRecord {

@@ -10,15 +10,6 @@ function sharedEnds<T>(before: readonly T[], after: readonly T[]): { start: numb
   return { start, end };
 }
 
-/** The items that are in only one of the lists. */
-export function changedItems<T>(before: readonly T[], after: readonly T[]): T[] {
-  if (before === after) return [];
-  const { start, end } = sharedEnds(before, after);
-  const gone = new Set(before.slice(start, before.length - end));
-  const added = after.slice(start, after.length - end).filter((item) => !gone.delete(item));
-  return [...gone, ...added];
-}
-
 /** Like `items.map(work)`, but an item that was in the last list keeps its result. */
 export class KeptMap<T, R> {
   private items: readonly T[] = [];

@@ -1,26 +1,21 @@
-import { kindsUnder, parentIdOf } from '@/records/definitions';
-import { type AnyRecord, type Kind, type RecordSource, recordWithId } from '@/records/register';
+import { parentIdOf } from '@/records/definitions';
+import { type LiveRecords, recordWithId } from '@/records/register';
 
-import type { Marker, MarkerKind } from '../view';
-import { changedItems, KeptMap } from './listChanges';
+import type { Marker } from '../view';
+import { KeptMap } from './listChanges';
 import { MarkerLog } from './markerLog';
 
 /** Keeps the logs of one kind of marker, and after a save replaces only those that it touched. */
 export class LogKeeper {
   private readonly logs: KeptMap<Marker, MarkerLog>;
-  private readonly kindsUnder: Kind[];
-  private readonly seen = new Map<Kind, readonly AnyRecord[]>();
+  private changesSeen = 0;
   private listed: { markers: readonly Marker[]; places: Map<string, number> } = {
     markers: [],
     places: new Map(),
   };
 
-  constructor(
-    private readonly source: RecordSource,
-    kind: MarkerKind,
-  ) {
+  constructor(private readonly source: LiveRecords) {
     this.logs = new KeptMap((marker) => new MarkerLog(source, marker));
-    this.kindsUnder = kindsUnder(kind);
   }
 
   logsOf(markers: readonly Marker[]): readonly MarkerLog[] {
@@ -50,17 +45,14 @@ export class LogKeeper {
   /** The ids of everything above a record that has changed since the last call. */
   private touchedIds(): Set<string> {
     const ids = new Set<string>();
-    for (const kind of this.kindsUnder) {
-      const records = this.source.all(kind);
-      for (const changed of changedItems(this.seen.get(kind) ?? records, records)) {
-        let id = parentIdOf(changed);
-        while (id !== null && !ids.has(id)) {
-          ids.add(id);
-          const parent = recordWithId(this.source, id);
-          id = parent ? parentIdOf(parent) : null;
-        }
+    const changed = this.source.changedParentIds();
+    while (this.changesSeen < changed.length) {
+      let id: string | null = changed[this.changesSeen++];
+      while (id !== null && !ids.has(id)) {
+        ids.add(id);
+        const parent = recordWithId(this.source, id);
+        id = parent ? parentIdOf(parent) : null;
       }
-      this.seen.set(kind, records);
     }
     return ids;
   }
