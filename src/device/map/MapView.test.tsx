@@ -72,8 +72,10 @@ async function mount(beforeLayout = {}) {
 
 test('it starts with the token, without telemetry, on a style that is all local', async () => {
   await mount();
+  await mount();
   expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.a.b');
-  expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  // Once only: on Android each call leaves a native map behind.
+  expect(NativeModules.RNMBXModule.setTelemetryEnabled.mock.calls).toEqual([[false]]);
   const { styleURL } = natives(/MapView$/)[0].props;
   expect(JSON.parse(styleURL)).toMatchObject({
     glyphs: 'file:///cache/{fontstack}-{range}.pbf',

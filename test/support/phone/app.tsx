@@ -1,6 +1,6 @@
 // Starts and drives the real app under jest-expo.
 import { navigation } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { App } from '@/App';
@@ -20,14 +20,26 @@ export const settle = (ms = 800) => act(() => jest.advanceTimersByTimeAsync(ms))
 export async function launch(): Promise<Workspace> {
   const running = await start.mock.results.at(-1)?.value;
   await running?.slices?.release();
-  if (running) screen.unmount?.();
+  await cleanupAsync();
   render(<App />);
   await settle();
   return start.mock.results.at(-1).value;
 }
 
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** What can be read on the screen, a line for each piece. */
+export const screenText = (): string => screen.queryAllByText(/\w/).map(textOf).join('\n');
+
+/** The one in front, where there are several. The library's own error would print the whole tree. */
+export function control(name: string | RegExp, role = 'button') {
+  const found = screen.queryAllByRole(role, { name }).at(-1);
+  if (!found) throw new Error(`No ${role} named ${name} in:\n${screenText()}`);
+  return found;
+}
+
+export async function press(name: string | RegExp, role?: string): Promise<void> {
+  fireEvent.press(control(name, role));
   await settle();
 }
 
