@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { chooseFile } from './app';
 import { button, openTab, tab, typeInto, typePosition } from './controls';
 
-const photoTiles = (page: Page) => page.getByRole('button', { name: /^Photo, / });
+export const photoTiles = (page: Page) => page.getByRole('button', { name: /^Photo, / });
 export const matches = (page: Page) => page.getByRole('button').filter({ hasText: /Score \d/ });
 
 export async function importPhoto(page: Page, buffer: Buffer): Promise<void> {
