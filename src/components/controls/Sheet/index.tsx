@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useLayoutEffect } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +24,7 @@ interface Props {
   modal?: boolean;
   /** False for content that scrolls by itself, such as a list. The sheet then takes its full height. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** IconActions, drawn before the close button. */
   actions?: ReactNode;
   footer?: ReactNode;
@@ -43,6 +44,7 @@ function OpenSheet({
   onClose,
   modal = true,
   scroll = true,
+  scrollRef,
   actions,
   footer,
   children,
@@ -70,7 +72,11 @@ function OpenSheet({
               <IconAction icon="close" label="Close" onPress={onClose} />
             </View>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </ScrollView>
             ) : (

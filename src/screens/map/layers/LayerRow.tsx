@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,6 +9,7 @@ import { SwitchTrack } from '@/components/controls/SwitchTrack';
 import { Tappable } from '@/components/controls/Tappable';
 
 interface Props {
+  ref?: Ref<View>;
   name: string;
   detail: string;
   icon: IconName;
@@ -21,7 +22,17 @@ interface Props {
   children?: ReactNode;
 }
 
-export function LayerRow({ name, detail, icon, on, onSwitch, onPress, drag, children }: Props): ReactElement {
+export function LayerRow({
+  ref,
+  name,
+  detail,
+  icon,
+  on,
+  onSwitch,
+  onPress,
+  drag,
+  children,
+}: Props): ReactElement {
   const [offset, setOffset] = useState<number | null>(null);
   const [height, setHeight] = useState<number>(size.control);
   const pan = Gesture.Pan()
@@ -33,6 +44,7 @@ export function LayerRow({ name, detail, icon, on, onSwitch, onPress, drag, chil
     .onFinalize(() => setOffset(null));
   return (
     <View
+      ref={ref}
       role="listitem"
       aria-label={name}
       style={[

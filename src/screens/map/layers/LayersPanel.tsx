@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { Banner } from '@/components/controls/Banner';
 import { ProgressDialog } from '@/components/controls/ProgressDialog';
@@ -57,9 +58,27 @@ export function LayersPanel({ stack, onFrame, onVisibility, onClose }: Props): R
   const ids = stack.map(({ id }) => id);
   const move = (from: number, by: number): void => void dispatch(layersOrdered(moved(ids, from, from + by)));
 
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const openRow = useRef<View>(null);
+  const openIndex = stack.findIndex(({ id }) => id === openId);
+  // A row that is opened or moved goes to the top, so that its actions are in view. It is laid out first.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() =>
+      openRow.current?.measureLayout(content.current!, (_, y) =>
+        scroller.current?.scrollTo({ y, animated: false }),
+      ),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [openIndex]);
+  useEffect(() => {
+    if (outcome || job.failure) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [outcome, job.failure]);
+
   const importFile = (): Promise<void> =>
     job.run('Importing the layer', async (onProgress) => {
       setOutcome('');
+      setOpenId(undefined);
       const file = await pickFile();
       if (!file) return;
       setFailed(`${file.name} was not imported.`);
@@ -82,42 +101,46 @@ export function LayersPanel({ stack, onFrame, onVisibility, onClose }: Props): R
       visible
       modal={false}
       title="Layers"
+      scrollRef={scroller}
       onClose={onClose}
       actions={
         <WordAction icon="add" label="Import KMZ" accessibleName="Import KMZ or KML" onPress={importFile} />
       }
     >
-      {job.failure ? (
-        <Banner kind="error" message={`${failed} ${job.failure}`} />
-      ) : (
-        !!outcome && <Banner message={outcome} />
-      )}
-      <View role="list" style={styles.list}>
-        {MARKER_KINDS.map((kind) => (
-          <MarkerRow key={kind} kind={kind} onPress={() => onVisibility(kind)} />
-        ))}
-        {stack.map((layer, index) => (
-          <LayerRow
-            key={layer.id}
-            name={layer.name}
-            detail={layer.detail}
-            icon={layer.icon}
-            on={layer.visible}
-            onSwitch={(visible) => dispatch(layerLookSet({ id: layer.id, visible }))}
-            onPress={() => setOpenId(openId === layer.id ? undefined : layer.id)}
-            drag={{ onLift: () => setOpenId(undefined), onDrop: (rows) => move(index, rows) }}
-          >
-            {openId === layer.id && (
-              <LayerOptions
-                layer={layer}
-                onZoom={() => onFrame(layer.places())}
-                onRaise={index > 0 ? () => move(index, -1) : undefined}
-                onLower={index < stack.length - 1 ? () => move(index, 1) : undefined}
-                onExport={project.get('layer', layer.id) && (() => exportLayer(layer))}
-              />
-            )}
-          </LayerRow>
-        ))}
+      <View ref={content} collapsable={false} style={styles.content}>
+        {job.failure ? (
+          <Banner kind="error" message={`${failed} ${job.failure}`} />
+        ) : (
+          !!outcome && <Banner message={outcome} />
+        )}
+        <View role="list" style={styles.list}>
+          {MARKER_KINDS.map((kind) => (
+            <MarkerRow key={kind} kind={kind} onPress={() => onVisibility(kind)} />
+          ))}
+          {stack.map((layer, index) => (
+            <LayerRow
+              key={layer.id}
+              ref={index === openIndex ? openRow : undefined}
+              name={layer.name}
+              detail={layer.detail}
+              icon={layer.icon}
+              on={layer.visible}
+              onSwitch={(visible) => dispatch(layerLookSet({ id: layer.id, visible }))}
+              onPress={() => setOpenId(openId === layer.id ? undefined : layer.id)}
+              drag={{ onLift: () => setOpenId(undefined), onDrop: (rows) => move(index, rows) }}
+            >
+              {index === openIndex && (
+                <LayerOptions
+                  layer={layer}
+                  onZoom={() => onFrame(layer.places())}
+                  onRaise={index > 0 ? () => move(index, -1) : undefined}
+                  onLower={index < stack.length - 1 ? () => move(index, 1) : undefined}
+                  onExport={project.get('layer', layer.id) && (() => exportLayer(layer))}
+                />
+              )}
+            </LayerRow>
+          ))}
+        </View>
       </View>
       {stack.length === 0 && (
         <AppText variant="label" tone="label">
@@ -129,4 +152,4 @@ export function LayersPanel({ stack, onFrame, onVisibility, onClose }: Props): R
   );
 }
 
-const styles = StyleSheet.create({ list: { marginHorizontal: -10 } });
+const styles = StyleSheet.create({ content: { gap: size.gap }, list: { marginHorizontal: -10 } });
