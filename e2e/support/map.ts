@@ -16,6 +16,7 @@ const LAYERS = {
   symbols: /^symbols$/,
   figures: /^figures$/,
   fix: /^fix$/,
+  vertices: /^vertices$/,
   accuracy: /^accuracy$/,
 };
 type Drawn = keyof typeof LAYERS;

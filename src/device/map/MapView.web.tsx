@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Asset } from 'expo-asset';
-import type { Map as LibreMap, MapMouseEvent, MapTouchEvent, StyleSpecification } from 'maplibre-gl';
+import type { Map as LibreMap, StyleSpecification } from 'maplibre-gl';
 import {
   type ReactElement,
   useEffect,
@@ -20,15 +20,15 @@ import { type CameraGoal, MAX_ZOOM } from '@/mapping/viewport';
 import { deviceFiles } from '../files/files';
 import { applyChanges } from './mapChanges.web';
 import { MapCredits } from './MapCredits.web';
+import { reportTouches } from './mapTouches.web';
 import { MapTurner, TURN_MS } from './mapTurner';
-import { bareStyle, type MapTouch, type MapViewProps, MOVE_MS } from './mapViewProps';
+import { bareStyle, type MapViewProps, MOVE_MS } from './mapViewProps';
 
 export const MAP_NEEDS_TOKEN: boolean = false;
 
 // The build copies the library here with its worker, which it finds beside itself.
 const LIBRARY = '/maplibre/maplibre-gl.mjs';
 const GLYPHS = 'glyphs://';
-const LONG_PRESS_MS = 550;
 
 const addressOf = (module: number): string => new URL(Asset.fromModule(module).uri, location.href).href;
 
@@ -67,31 +67,8 @@ async function openMap(container: HTMLElement, goal: CameraGoal): Promise<LibreM
   return map;
 }
 
-function listen(map: LibreMap, report: (what: 'onTap' | 'onLongPress', touch: MapTouch) => void): void {
-  const touchOf = ({ lngLat, point }: MapMouseEvent | MapTouchEvent): MapTouch => ({
-    place: { lat: lngLat.lat, lon: lngLat.wrap().lng },
-    at: { x: point.x, y: point.y },
-  });
-  let timer: ReturnType<typeof setTimeout>;
-  let held = false;
-  const press = (event: MapMouseEvent | MapTouchEvent): void => {
-    held = false;
-    clearTimeout(timer);
-    timer = setTimeout(() => {
-      held = true;
-      report('onLongPress', touchOf(event));
-    }, LONG_PRESS_MS);
-  };
-  map.on('mousedown', press);
-  map.on('touchstart', press);
-  for (const end of ['mouseup', 'mouseout', 'touchend', 'touchcancel', 'dragstart', 'zoomstart'] as const) {
-    map.on(end, () => clearTimeout(timer));
-  }
-  map.on('click', (event) => held || report('onTap', touchOf(event)));
-}
-
 export function MapView(props: MapViewProps): ReactElement {
-  const { description, goal, ref } = props;
+  const { description, goal, ref, singleTapsOnly } = props;
   const container = useRef<HTMLDivElement>(null);
   const drawn = useRef(NOTHING);
   const [map, setMap] = useState<LibreMap>();
@@ -105,7 +82,7 @@ export function MapView(props: MapViewProps): ReactElement {
     const opening = openMap(element, latest().goal);
     opening.then(
       (opened) => {
-        listen(opened, (what, touch) => latest()[what](touch));
+        reportTouches(opened, () => latest());
         // Browser tests and the benchmark ask the map itself what it has drawn.
         Object.assign(element, { map: opened });
         setMap(opened);
@@ -140,6 +117,7 @@ export function MapView(props: MapViewProps): ReactElement {
     turner.onMove();
     map?.easeTo({ center: lonLat(goal.centre), zoom: goal.zoom, duration: MOVE_MS });
   }, [map, turner, goal]);
+  useEffect(() => map?.doubleClickZoom[singleTapsOnly ? 'disable' : 'enable'](), [map, singleTapsOnly]);
 
   return (
     <>

@@ -24,6 +24,8 @@ export interface MapViewProps {
   token: string;
   onCamera: (camera: Camera) => void;
   onTap: (touch: MapTouch) => void;
+  /** Holds a tap back until it cannot be half of a double tap, which zooms. A phone's map always does. */
+  singleTapsOnly?: boolean;
   onLongPress: (touch: MapTouch) => void;
 }
 

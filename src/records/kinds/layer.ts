@@ -54,7 +54,7 @@ export const shapeSchema = z.object({
   sequence: z.number(),
   name: z.string(),
   description: z.string(),
-  /** A file's own attribute table, kept for export. */
+  /** A file's own attribute table. */
   attributes: z.record(z.string(), z.string()),
   /** More than one for a multi-geometry. */
   parts: z.array(partSchema),

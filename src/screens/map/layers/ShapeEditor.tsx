@@ -13,7 +13,7 @@ import { useProject, useRecord } from '@/hooks/project/useProject';
 import { useRemoveRecord } from '@/hooks/project/useRemoveRecord';
 import { useAppDispatch } from '@/hooks/useAppState';
 import type { ShapeDraft } from '@/mapping/layers/shapeDraft';
-import { isComplete, shapeOf, withoutVertex } from '@/mapping/layers/shapeEditing';
+import { canClose, isComplete, isGrowing, shapeOf, withoutVertex } from '@/mapping/layers/shapeEditing';
 import { fieldsOf } from '@/records/register';
 import { drawingKept } from '@/state/drawing';
 import { layerLookSet } from '@/state/layers';
@@ -26,11 +26,13 @@ import { PART_LABELS } from './DrawChooser';
 
 type Fields = ShapeDraft['fields'];
 
-function hintFor({ held, parts }: ShapeDraft, isNew: boolean): string {
+function hintFor(draft: ShapeDraft, isNew: boolean): string {
+  const { held, parts } = draft;
   if (held) return 'Tap where this vertex should go.';
   if (parts.length === 1 && parts[0].type === 'Point') return 'Tap where the point should be.';
-  return isNew
-    ? 'Tap to add a vertex. Tap one to move it.'
+  if (canClose(draft, isNew)) return 'Tap to add a corner, or the first to close.';
+  return isGrowing(draft, isNew)
+    ? 'Tap the map for each vertex.'
     : 'Tap a vertex to move it, or an edge to add one.';
 }
 

@@ -1,17 +1,16 @@
 import { useMemo } from 'react';
 
 import type { MapTouch } from '@/device/map/mapViewProps';
-import { useProject } from '@/hooks/project/useProject';
+import { useRecord } from '@/hooks/project/useProject';
 import { useAppDispatch, useAppState } from '@/hooks/useAppState';
 import { type MapDescription, NOTHING } from '@/mapping/description';
-import { inDrawingOrder } from '@/mapping/layers/layerDrawing';
 import type { ShapeDraft } from '@/mapping/layers/shapeDraft';
-import { afterTap, draftMap, draftOf, shapeAt } from '@/mapping/layers/shapeEditing';
+import { afterTap, draftMap, draftOf } from '@/mapping/layers/shapeEditing';
 import { fieldsOf } from '@/records/register';
 import { drawingKept } from '@/state/drawing';
 
 import type { MapCamera } from '../projectMap/useMapCamera';
-import type { StackedLayer } from './useLayerStack';
+import type { ShownShapes } from './useShownShapes';
 
 interface Drawing {
   draft: ShapeDraft | null;
@@ -20,23 +19,19 @@ interface Drawing {
   onTap: (touch: MapTouch) => void;
 }
 
-export function useDrawing(stack: readonly StackedLayer[], camera: MapCamera): Drawing {
-  const project = useProject();
+export function useDrawing(shapes: ShownShapes, camera: MapCamera): Drawing {
   const dispatch = useAppDispatch();
   const draft = useAppState((state) => state.drawing);
+  const isNew = !useRecord('shape', draft?.shapeId);
   return {
     draft,
-    description: useMemo(() => (draft ? draftMap(draft) : NOTHING), [draft]),
+    description: useMemo(() => (draft ? draftMap(draft, isNew) : NOTHING), [draft, isNew]),
     onTap({ at }) {
-      const viewport = camera.viewportNow();
       if (draft) {
-        dispatch(drawingKept(afterTap(draft, !project.get('shape', draft.shapeId), viewport, at)));
+        dispatch(drawingKept(afterTap(draft, isNew, camera.viewportNow(), at)));
         return;
       }
-      const shapes = stack.flatMap(({ id, visible }) =>
-        visible ? inDrawingOrder(project.childrenOf('shape', id)).reverse() : [],
-      );
-      const shape = shapeAt(shapes, viewport, at);
+      const shape = shapes.under(at);
       if (shape) dispatch(drawingKept(draftOf(shape.id, fieldsOf(shape))));
     },
   };

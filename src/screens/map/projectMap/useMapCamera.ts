@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
 import type { LatLon } from '@/coordinates/position';
+import { useAppState } from '@/hooks/useAppState';
+import { draftPlaces } from '@/mapping/layers/shapeDraft';
 import { shownAround } from '@/mapping/markers/picking';
 import { shownPlaces } from '@/mapping/recordsMap';
 import {
@@ -24,6 +26,7 @@ import type { Scene } from './useScene';
 const WHOLE_WORLD: Camera = { centre: { lat: 0, lon: 0 }, zoom: 0, bearingDeg: 0 };
 /** Clear of the credits and the chips, with room for a label. The foot counts from whatever covers it. */
 const MARGINS = { top: 96, right: 56, bottom: 28, left: 56 };
+const SHAPE_EDITOR_SHARE = 0.35;
 const FOLLOW_MS = 250;
 
 export interface MapCamera {
@@ -60,7 +63,14 @@ export function useMapCamera(
     return places.length > 0 ? cameraFitting({ ...camera, ...size }, places, margins) : null;
   }
 
-  const [goal, setGoal] = useState(() => fitting(WHOLE_WORLD) ?? WHOLE_WORLD);
+  // The map opens on an unfinished shape, if there is one.
+  const draft = useAppState((state) => state.drawing);
+  const [goal, setGoal] = useState(
+    () =>
+      (draft && fitting(WHOLE_WORLD, SHAPE_EDITOR_SHARE, draftPlaces(draft))) ??
+      fitting(WHOLE_WORLD) ??
+      WHOLE_WORLD,
+  );
   const [camera, setCamera] = useState<Camera>({ ...WHOLE_WORLD, ...goal });
   const exact = useRef(camera);
   const followed = useRef(camera);

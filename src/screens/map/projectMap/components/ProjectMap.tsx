@@ -9,6 +9,7 @@ import type { MapSize } from '@/mapping/viewport';
 import { ShapeEditor } from '@/screens/map/layers/ShapeEditor';
 import { useDrawing } from '@/screens/map/layers/useDrawing';
 import { partsOf, useLayerStack } from '@/screens/map/layers/useLayerStack';
+import { useShownShapes } from '@/screens/map/layers/useShownShapes';
 import { legendsOf } from '@/visibility/colouring/legend';
 import { useCompassLock } from '../useCompassLock';
 import { useMapCamera } from '../useMapCamera';
@@ -30,9 +31,10 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const legends = useMemo(() => legendsOf(scene.shownSets, scene.drawing), [scene]);
   const rows = legendRows(legends, size.height);
   const camera = useMapCamera(size, scene, gps.fix, footHeight(rows));
-  const mapFocus = useMapFocus(scene.shownSets, camera);
   const stack = useLayerStack(camera.viewport);
-  const drawing = useDrawing(stack, camera);
+  const shapes = useShownShapes(stack, camera);
+  const mapFocus = useMapFocus(scene.shownSets, camera);
+  const drawing = useDrawing(shapes, camera);
   const draws = drawing.draft !== null || mapFocus.focus.on === 'draw';
   const drawn = useMapDescription(scene, camera.viewport, gps, mapFocus.ringed, partsOf(stack));
   return (
@@ -44,6 +46,7 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
         token={token}
         onCamera={camera.onCamera}
         onTap={draws ? drawing.onTap : mapFocus.onTap}
+        singleTapsOnly={draws || shapes.any}
         onLongPress={draws ? drawing.onTap : mapFocus.onLongPress}
       />
       {inFront && (
