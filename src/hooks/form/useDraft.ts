@@ -46,7 +46,7 @@ export function useDraft<V extends object>(
   unsaved: boolean,
   part?: string,
 ): DraftControls {
-  const { key: routeKey } = useRoute();
+  const { key: routeKey, params } = useRoute();
   const key = draftKey(routeKey, part);
   const navigation = useNavigation();
   const workspace = useWorkspace();
@@ -73,7 +73,7 @@ export function useDraft<V extends object>(
   useEffect(() => {
     if (kept) keep(kept);
     else store.dispatch(draftDropped(key));
-  }, [keep, key, kept]);
+  }, [keep, key, kept, params]);
 
   useEffect(
     () => () => {

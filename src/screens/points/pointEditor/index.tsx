@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { IconAction } from '@/components/controls/IconAction';
 import { SteppedForm } from '@/components/form/SteppedForm';
 import { MediaStrip } from '@/components/media/MediaStrip';
+import { useOwnerReady } from '@/components/media/MediaStrip/useOwnerReady';
 import { useAutomaticFix } from '@/components/records/PositionFields/useAutomaticFix';
 import { PointSamples } from '@/components/records/SampleList';
 import { SiteFields } from '@/components/records/SiteFields';
@@ -22,12 +23,9 @@ const [LOCATION, GEOLOGY] = [0, 1];
 export function PointEditorScreen({ navigation, route }: ScreenProps<'PointEditor'>): ReactElement {
   const form = usePointForm(route.params?.pointId, route.params?.position);
   const { mustType } = useAutomaticFix(form);
-
-  /** A new point is saved before any child record is added to it. */
-  const logUnder = (screen: 'StructureEditor' | 'SampleEditor' | 'Compass') => async (): Promise<void> => {
-    const point = form.record ?? (await form.save());
-    if (point) navigation.navigate(screen, { pointId: point.id });
-  };
+  const whenReady = useOwnerReady(form);
+  const logUnder = (screen: 'StructureEditor' | 'SampleEditor' | 'Compass') => (): Promise<void> =>
+    whenReady(() => navigation.navigate(screen, { pointId: form.recordId }));
 
   return (
     <SteppedForm<PointValues>

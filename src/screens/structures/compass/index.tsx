@@ -8,6 +8,7 @@ import { Screen } from '@/components/controls/Screen';
 import { DeclinationOffer } from '@/components/records/DeclinationOffer';
 import { declinationLabel, modelField } from '@/geology/project/declination';
 import type { CompassReading } from '@/geology/structures/compass';
+import { useDraft } from '@/hooks/form/useDraft';
 import { useChangeProject } from '@/hooks/project/useChangeProject';
 import { useProjectSettings, useRecord } from '@/hooks/project/useProject';
 import type { ScreenProps } from '@/navigation/routes';
@@ -19,6 +20,8 @@ const DECLINATION_DRIFT_DEG = 2;
 
 export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): ReactElement {
   const { pointId, overForm } = route.params;
+  // Nothing is typed here: the draft only brings the screen back after a kill.
+  useDraft(pointId, {}, false);
   const changeProject = useChangeProject();
   const { declinationDeg } = useProjectSettings();
   const point = useRecord('point', pointId);
