@@ -58,7 +58,9 @@ export function CodePicker({ kind, field, form, compact }: Props): ReactElement 
   const chips = [...new Set([...quick, ...(compact || codes.length > 1 ? codes : [])])];
 
   const set = (chosen: string[]): void => form.set(asCodeFields(field, [...new Set(chosen)]));
-  const setMain = (code: string): void => set([code, ...codes.slice(1)]);
+  /** A second or third code changes places with the main one. */
+  const setMain = (code: string): void =>
+    set([code, ...codes.slice(1).map((held) => (held === code ? codes[0] : held))]);
 
   function add(code: string): void {
     if (most === 1) set([code]);
