@@ -52,7 +52,12 @@ export function recordTitle(record: AnyRecord, unit: LengthUnit, notation?: Plan
 }
 
 /** As `recordTitle`, and for a point or hole with a twin, whose it is. */
-export function distinctTitle(record: AnyRecord, source: RecordSource, unit: LengthUnit): string {
+export function distinctTitle(
+  record: AnyRecord,
+  source: RecordSource,
+  unit: LengthUnit,
+  notation?: PlaneNotation,
+): string {
   const isSite = record.kind === 'point' || record.kind === 'hole';
-  return recordTitle(isSite ? { ...record, name: distinctName(record, source) } : record, unit);
+  return recordTitle(isSite ? { ...record, name: distinctName(record, source) } : record, unit, notation);
 }

@@ -8,11 +8,13 @@ const shortTitle = (title: string): string => title.replace(/^(point|hole|collec
 
 /** The record that media belongs to, after its own parent: "DDH-1, core box 3". */
 export function useOwnerTitle(ownerId: string): string {
-  const { lengthUnit } = useSettings();
+  const { lengthUnit, planeNotation } = useSettings();
   return useFromProject((project) => {
     const owner = recordWithId(project, ownerId);
     return [owner && project.parentOf(owner), owner]
-      .flatMap((record) => (record ? shortTitle(distinctTitle(record, project, lengthUnit)) : []))
+      .flatMap((record) =>
+        record ? shortTitle(distinctTitle(record, project, lengthUnit, planeNotation)) : [],
+      )
       .join(', ');
   });
 }

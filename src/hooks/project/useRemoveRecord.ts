@@ -27,10 +27,10 @@ export function restoreRecord(project: OpenProject, record: AnyRecord, unit: Len
 /** Deletes a record and offers Undo. It asks first where other records would go with it. False if it stays. */
 export function useRemoveRecord(): (record: AnyRecord) => Promise<boolean> {
   const project = useProject();
-  const { lengthUnit } = useSettings();
+  const { lengthUnit, planeNotation } = useSettings();
 
   return async (record) => {
-    const title = recordTitle(record, lengthUnit);
+    const title = recordTitle(record, lengthUnit, planeNotation);
     const dependants = project.descendantsOf(record.id).length;
     const confirmed =
       dependants === 0 ||

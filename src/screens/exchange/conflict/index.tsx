@@ -33,7 +33,7 @@ import { ComparedRow } from './components/ComparedRow';
 export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
   const project = useProject();
   useProjectRevision();
-  const { lengthUnit } = useSettings();
+  const { lengthUnit, planeNotation } = useSettings();
   const job = useLongJob();
   const removeRecord = useRemoveRecord();
   const [picks, setPicks] = useState<Picks>({});
@@ -70,7 +70,7 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
   function keepAll(): void {
     const resolutions = keepingAll(project, heads);
     const titles = resolutions.map(({ change, replaced }) =>
-      recordTitle({ ...replaced[0], ...change.fields } as AnyRecord, lengthUnit),
+      recordTitle({ ...replaced[0], ...change.fields } as AnyRecord, lengthUnit, planeNotation),
     );
     void settle(resolutions, `Kept ${titles.join(' and ')}`);
   }
@@ -135,7 +135,7 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
   return (
     <Screen
       title="Compare"
-      subtitle={capitalised(distinctTitle(record, project, lengthUnit))}
+      subtitle={capitalised(distinctTitle(record, project, lengthUnit, planeNotation))}
       onBack={navigation.goBack}
       actions={edit && <IconAction icon="create-outline" label="Edit mine" onPress={edit} />}
       scroll

@@ -23,7 +23,7 @@ import { capitalised, counted, countText, momentLabel } from '@/util/wording';
 export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
   const project = useProject();
   const revision = useProjectRevision();
-  const { lengthUnit } = useSettings();
+  const { lengthUnit, planeNotation } = useSettings();
   const job = useLongJob();
   const [findings, combinable] = useMemo(
     () => [findingsOf(project, lengthUnit), combiningAllWithoutClash(project)] as const,
@@ -77,9 +77,11 @@ export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactE
             });
           return (
             <RecordCard
-              title={capitalised(distinctTitle(record, project, lengthUnit))}
+              title={capitalised(distinctTitle(record, project, lengthUnit, planeNotation))}
               subtitle={
-                parent && !parent.purged ? capitalised(distinctTitle(parent, project, lengthUnit)) : undefined
+                parent && !parent.purged
+                  ? capitalised(distinctTitle(parent, project, lengthUnit, planeNotation))
+                  : undefined
               }
               facts={facts}
               onPress={() => open(record)}

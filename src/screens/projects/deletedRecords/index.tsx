@@ -15,7 +15,7 @@ import { capitalised, momentLabel } from '@/util/wording';
 export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>): ReactElement {
   const project = useProject();
   const revision = useProjectRevision();
-  const { lengthUnit } = useSettings();
+  const { lengthUnit, planeNotation } = useSettings();
   const records = useMemo(
     () =>
       project
@@ -35,13 +35,15 @@ export function DeletedScreen({ navigation }: ScreenProps<'Deleted'>): ReactElem
           <EmptyState message="Nothing has been deleted. What you delete waits here, and can be brought back." />
         }
         renderItem={(record) => {
-          const title = recordTitle(record, lengthUnit);
+          const title = recordTitle(record, lengthUnit, planeNotation);
           const parent = project.parentOf(record);
           return (
             <RecordCard
               title={capitalised(title)}
               subtitle={
-                parent && !parent.purged ? capitalised(distinctTitle(parent, project, lengthUnit)) : undefined
+                parent && !parent.purged
+                  ? capitalised(distinctTitle(parent, project, lengthUnit, planeNotation))
+                  : undefined
               }
               facts={[{ icon: 'trash-outline', text: momentLabel(record.updatedAt) }]}
               trailing={
