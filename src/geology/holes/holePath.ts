@@ -27,7 +27,7 @@ export interface Offset {
 
 export type PathPoint = Station & Offset;
 
-type Triple = [east: number, north: number, up: number];
+export type Triple = [east: number, north: number, up: number];
 type Collar = Pick<HoleFields, 'azimuthDeg' | 'dipDeg'>;
 export type Drilling = Collar & Pick<HoleFields, 'totalDepthM'>;
 
@@ -35,6 +35,8 @@ interface Node {
   station: Station;
   tangent: Triple;
   place: Triple;
+  /** From the station above, in radians. */
+  turn: number;
 }
 
 /** Under this turn, in radians, an arc is a straight line to a micrometre. */
@@ -105,27 +107,36 @@ export class HolePath {
       if (last && wholeMm(depthM) === wholeMm(last.station.depthM)) continue;
       const tangent = tangentOf(station);
       const place: Triple = last ? endOfArc(last, tangent, depthM - last.station.depthM) : [0, 0, 0];
-      this.nodes.push({ station, tangent, place });
+      this.nodes.push({ station, tangent, place, turn: last ? turnBetween(last.tangent, tangent) : 0 });
       this.stations.push(station);
     }
   }
 
+  /** The unit vector down the hole. Null where the hole's direction is unknown. */
+  tangentAt(depthM: number): Triple | null {
+    if (this.nodes.length === 0) return null;
+    const place = this.placeAbove(depthM);
+    const from = this.nodes[place];
+    const to: Node | undefined = this.nodes[place + 1];
+    const lengthM = depthM - from.station.depthM;
+    if (!to || !(lengthM > 0) || !isArc(to.turn)) return from.tangent;
+    const turned = (to.turn * lengthM) / (to.station.depthM - from.station.depthM);
+    const sine = Math.sin(to.turn);
+    return blend(from.tangent, Math.sin(to.turn - turned) / sine, to.tangent, Math.sin(turned) / sine);
+  }
+
   /** Null where the hole's direction is unknown. */
   at(depthM: number): PathPoint | null {
-    if (this.nodes.length === 0) return null;
-    const place = Math.max(0, firstIndexWhere(this.stations, (station) => station.depthM > depthM) - 1);
-    const [from, to] = [this.nodes[place], this.nodes.at(place + 1)];
-    const lengthM = depthM - from.station.depthM;
-    const turn = to && lengthM > 0 ? turnBetween(from.tangent, to.tangent) : 0;
-    let [{ tangent }, direction]: [Node, Direction] = [from, from.station];
-    if (to && isArc(turn)) {
-      const part = lengthM / (to.station.depthM - from.station.depthM);
-      const share = (fraction: number): number => Math.sin(fraction * turn) / Math.sin(turn);
-      tangent = blend(from.tangent, share(1 - part), to.tangent, share(part));
-      direction = directionOf(tangent);
-    }
-    const [eastM, northM, upM] = endOfArc(from, tangent, lengthM);
-    return { depthM, azimuthDeg: direction.azimuthDeg, dipDeg: direction.dipDeg, eastM, northM, upM };
+    const tangent = this.tangentAt(depthM);
+    if (!tangent) return null;
+    const from = this.nodes[this.placeAbove(depthM)];
+    const { azimuthDeg, dipDeg } = tangent === from.tangent ? from.station : directionOf(tangent);
+    const [eastM, northM, upM] = endOfArc(from, tangent, depthM - from.station.depthM);
+    return { depthM, azimuthDeg, dipDeg, eastM, northM, upM };
+  }
+
+  private placeAbove(depthM: number): number {
+    return Math.max(0, firstIndexWhere(this.stations, (station) => station.depthM > depthM) - 1);
   }
 }
 

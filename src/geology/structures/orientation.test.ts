@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { fixtureTable } from '@test/support/fixtureTable';
 import { inclinedHole, structureWith, turnBetween } from '@test/support/structures';
 
-import { planeFromCore, planeLabel, planeOf, wrapDirection } from './orientation';
+import { planeLabel, planeOf, wrapDirection } from './orientation';
 import { poleOf, towards } from './stereonet';
 
 const onCore = (alphaDeg: number | null, betaDeg: number | null) =>
@@ -67,7 +67,7 @@ test('the derived plane meets the hole at alpha', () => {
       degrees(0, 90),
       degrees(0, 359),
       (azimuthDeg, dipDeg, alpha, beta) => {
-        const pole = towards(poleOf(planeFromCore(alpha, beta, inclinedHole({ azimuthDeg, dipDeg }))!));
+        const pole = towards(poleOf(planeOf(onCore(alpha, beta), inclinedHole({ azimuthDeg, dipDeg }))!));
         const axis = towards({ trendDeg: azimuthDeg, plungeDeg: -dipDeg });
         const sine = Math.abs(pole.east * axis.east + pole.north * axis.north + pole.up * axis.up);
         expect(sine).toBeCloseTo(Math.sin((alpha * Math.PI) / 180), 7);

@@ -71,25 +71,30 @@ export function isVertical(hole: Pick<HoleOrientation, 'dipDeg'>): boolean {
   return hole.dipDeg !== null && Math.abs(hole.dipDeg) >= 90;
 }
 
-/** The plane that alpha and beta describe, or null where the hole cannot orient its core. */
-export function planeFromCore(alphaDeg: number, betaDeg: number, hole: HoleOrientation): Plane | null {
-  if (hole.azimuthDeg === null || hole.dipDeg === null || isVertical(hole)) return null;
-  const azimuth = hole.azimuthDeg * RADIANS_PER_DEGREE;
-  const holeDip = hole.dipDeg * RADIANS_PER_DEGREE;
+/** A unit normal of the plane that alpha and beta describe. Null where they, or the hole, cannot orient it. */
+export function normalOnCore(
+  { alphaDeg, betaDeg, depthM }: StructureAngles,
+  hole?: SurveyedHole | null,
+): Vector | null {
+  const axis = hole?.path.tangentAt(depthM ?? 0);
+  if (!hole || !axis || !isInclination(alphaDeg) || betaDeg === null) return null;
+  const level = Math.sqrt(axis[0] * axis[0] + axis[1] * axis[1]);
+  if (level < 1e-12) return null;
   const alpha = alphaDeg * RADIANS_PER_DEGREE;
   const beta = (hole.coreLine === 'top' ? betaDeg + 180 : betaDeg) * RADIANS_PER_DEGREE;
 
   // The normal in the core's frame: down the hole, towards its top side, and to the right.
   const along = Math.sin(alpha);
-  const topward = Math.cos(alpha) * Math.cos(beta);
-  const right = Math.cos(alpha) * Math.sin(beta);
+  const across = Math.cos(alpha);
+  const topward = across * Math.cos(beta);
+  const right = across * Math.sin(beta);
 
-  const ahead = along * Math.cos(holeDip) - topward * Math.sin(holeDip);
-  return planeFromNormal({
-    east: ahead * Math.sin(azimuth) + right * Math.cos(azimuth),
-    north: ahead * Math.cos(azimuth) - right * Math.sin(azimuth),
-    up: along * Math.sin(holeDip) + topward * Math.cos(holeDip),
-  });
+  const ahead = along * level - topward * axis[2];
+  return {
+    east: (ahead * axis[0] + right * axis[1]) / level,
+    north: (ahead * axis[1] - right * axis[0]) / level,
+    up: along * axis[2] + topward * level,
+  };
 }
 
 /** The alpha and beta at which a hole cuts a plane, or null where it cannot orient its core. */
@@ -121,13 +126,11 @@ export function isInclination(angleDeg: number | null): angleDeg is number {
 
 /** A structure's plane in the ground, unrounded, or null where it is unoriented. */
 export function planeOf(structure: StructureAngles, hole?: SurveyedHole | null): Plane | null {
-  const { dipDeg, dipDirDeg, alphaDeg, betaDeg } = structure;
   if (isMeasuredOnCore(structure)) {
-    const direction = hole?.path.at(structure.depthM ?? 0);
-    return hole && direction && isInclination(alphaDeg) && betaDeg !== null
-      ? planeFromCore(alphaDeg, betaDeg, { ...direction, coreLine: hole.coreLine })
-      : null;
+    const normal = normalOnCore(structure, hole);
+    return normal && planeFromNormal(normal);
   }
+  const { dipDeg, dipDirDeg } = structure;
   // A level plane needs no direction.
   if (!isInclination(dipDeg) || (dipDirDeg === null && dipDeg > 0)) return null;
   return { dipDirDeg: dipDirDeg ?? 0, dipDeg };

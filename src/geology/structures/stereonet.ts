@@ -1,7 +1,7 @@
 // Nets are lower hemisphere, of radius 1, with x east and y north. Schmidt keeps areas, Wulff angles.
 // A line's trend is clockwise from true north and its plunge is downward, both in degrees.
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
-import type { Line, Plane, Vector } from './orientation';
+import { type Line, type Plane, planeFromNormal, type Vector } from './orientation';
 
 export type Net = 'schmidt' | 'wulff';
 
@@ -36,18 +36,21 @@ export function offPlaneDeg(line: Line, plane: Plane): number {
   return Math.asin(Math.min(1, sine)) / RADIANS_PER_DEGREE;
 }
 
-export function projectLine(net: Net, line: Line): NetPoint {
-  const { east, north, up } = towards(line);
-  return project(net, east, north, -up);
+/** Where the line along a unit vector plots, whichever way the vector points. */
+export function projectAxis(net: Net, { east, north, up }: Vector): NetPoint {
+  return up > 0 ? project(net, -east, -north, up) : project(net, east, north, -up);
 }
 
-/** Where a plane's great circle passes closest to a direction. */
-export function nearestOnTrace(net: Net, plane: Plane, direction: Vector): NetPoint {
-  const pole = towards(poleOf(plane));
+export function projectLine(net: Net, line: Line): NetPoint {
+  return projectAxis(net, towards(line));
+}
+
+/** Where the great circle about a pole passes closest to a direction. */
+export function nearestOnTrace(net: Net, pole: Vector, direction: Vector): NetPoint {
   const offPlane = cosineBetween(pole, direction);
   const length = Math.sqrt(1 - offPlane * offPlane);
   // The pole itself is equally far from the whole trace.
-  if (!(length > 1e-6)) return projectLine(net, { trendDeg: plane.dipDirDeg, plungeDeg: plane.dipDeg });
+  if (!(length > 1e-6)) return greatCircle(net, planeFromNormal(pole), 2)[1];
   return project(
     net,
     (direction.east - offPlane * pole.east) / length,

@@ -1,117 +1,111 @@
 // What a stereonet shows, and what lies under a finger. Places and distances are in net radii.
+// A season has tens of thousands of structures, so they stay vectors here, and never go through degrees.
 import type { StructureType } from '@/records/kinds/structure';
 import type { Structure } from '@/records/register';
-import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 import type { SurveyedHole } from '../holes/holePath';
-import { type Line, lineOf, type Plane, planeOf } from './orientation';
-import { lineAt, type Net, type NetPoint, nearestOnTrace, poleOf, projectLine, towards } from './stereonet';
+import { isMeasuredOnCore, lineOf, normalOnCore, planeOf, type Vector } from './orientation';
+import { lineAt, type Net, type NetPoint, nearestOnTrace, poleOf, projectAxis, towards } from './stereonet';
 
 export type PlotStyle = 'poles' | 'greatCircles';
 
-export interface PlottedStructure {
+/** A plane's pole, or a line. */
+export interface Plotted {
   structure: Structure;
-  plane: Plane;
+  axis: Vector;
 }
 
-export interface PlottedLine {
-  structure: Structure;
-  line: Line;
-}
-
-export interface StereonetFilter {
-  /** The id of one hole or point, or one of the three constants below. */
-  parent: string;
-  hiddenTypes: readonly StructureType[];
-}
-
-export interface StereonetSelection {
-  plotted: PlottedStructure[];
-  /** A fault with slickenlines is among both the planes and the lines. */
-  lines: PlottedLine[];
+export interface TypePlot {
+  type: StructureType;
+  poles: Plotted[];
+  /** A fault with slickenlines is among both the poles and the lines. */
+  lines: Plotted[];
   orientedCount: number;
   unorientedCount: number;
-  /** Oriented structures of each type that is present, hidden types included, for the legend. */
-  countsByType: Partial<Record<StructureType, number>>;
 }
 
 export const WHOLE_PROJECT = 'whole-project';
 export const ALL_HOLES = 'all-holes';
 export const ALL_POINTS = 'all-points';
 
-export function belongsTo({ holeId, pointId }: Structure, parent: string): boolean {
-  if (parent === ALL_HOLES) return holeId !== null;
-  if (parent === ALL_POINTS) return holeId === null;
-  return parent === WHOLE_PROJECT || holeId === parent || pointId === parent;
+/** `parent` is the id of one hole or point, or one of the three constants above. */
+export function structuresFrom(structures: readonly Structure[], parent: string): readonly Structure[] {
+  if (parent === WHOLE_PROJECT) return structures;
+  if (parent === ALL_HOLES) return structures.filter(({ holeId }) => holeId !== null);
+  if (parent === ALL_POINTS) return structures.filter(({ holeId }) => holeId === null);
+  return structures.filter(({ holeId, pointId }) => holeId === parent || pointId === parent);
 }
 
-export function selectForStereonet(
+function poleAxis(structure: Structure, holesById: ReadonlyMap<string | null, SurveyedHole>): Vector | null {
+  if (isMeasuredOnCore(structure)) return normalOnCore(structure, holesById.get(structure.holeId));
+  const plane = planeOf(structure);
+  return plane && towards(poleOf(plane));
+}
+
+/** Each type that is present. The commonest comes first, so that rare ones are drawn over it. */
+export function plotsByType(
   structures: readonly Structure[],
   holesById: ReadonlyMap<string | null, SurveyedHole>,
-  { parent, hiddenTypes }: StereonetFilter,
-): StereonetSelection {
-  const selection: StereonetSelection = {
-    plotted: [],
-    lines: [],
-    orientedCount: 0,
-    unorientedCount: 0,
-    countsByType: {},
-  };
+): TypePlot[] {
+  const plots: Partial<Record<StructureType, TypePlot>> = {};
   for (const structure of structures) {
-    if (!belongsTo(structure, parent)) continue;
-    const plane = planeOf(structure, holesById.get(structure.holeId));
+    const { type } = structure;
+    const plot = (plots[type] ??= { type, poles: [], lines: [], orientedCount: 0, unorientedCount: 0 });
+    const pole = poleAxis(structure, holesById);
     const line = lineOf(structure);
-    selection.countsByType[structure.type] =
-      (selection.countsByType[structure.type] ?? 0) + (plane || line ? 1 : 0);
-    if (hiddenTypes.includes(structure.type)) continue;
-    if (plane) selection.plotted.push({ structure, plane });
-    if (line) selection.lines.push({ structure, line });
-    if (plane || line) selection.orientedCount++;
-    else selection.unorientedCount++;
+    if (pole) plot.poles.push({ structure, axis: pole });
+    if (line) plot.lines.push({ structure, axis: towards(line) });
+    if (pole || line) plot.orientedCount++;
+    else plot.unorientedCount++;
   }
-  return selection;
+  return Object.values(plots).sort((a, b) => b.orientedCount - a.orientedCount);
+}
+
+/** Over all the types. */
+export function countOf(plots: readonly TypePlot[], shapes: 'poles' | 'lines'): number {
+  return plots.reduce((count, plot) => count + plot[shapes].length, 0);
 }
 
 /** The structures drawn within `reach` of a place on the net, nearest first, each once. */
 export function structuresNear(
-  drawn: readonly (PlottedStructure | PlottedLine)[],
+  plots: readonly TypePlot[],
   net: Net,
   style: PlotStyle,
   place: NetPoint,
   reach: number,
 ): Structure[] {
   const tapped = towards(lineAt(net, place));
-  function nearestOf(shape: PlottedStructure | PlottedLine): NetPoint {
-    if ('line' in shape) return projectLine(net, shape.line);
-    return style === 'poles'
-      ? projectLine(net, poleOf(shape.plane))
-      : nearestOnTrace(net, shape.plane, tapped);
-  }
   const hits: { structure: Structure; distance: number }[] = [];
-  for (const shape of drawn) {
-    const { x, y } = nearestOf(shape);
+  function offer(structure: Structure, { x, y }: NetPoint): void {
     const distance = Math.hypot(x - place.x, y - place.y);
-    if (distance <= reach) hits.push({ structure: shape.structure, distance });
+    if (distance <= reach) hits.push({ structure, distance });
+  }
+  for (const { poles, lines } of plots) {
+    for (const { structure, axis } of poles)
+      offer(structure, style === 'poles' ? projectAxis(net, axis) : nearestOnTrace(net, axis, tapped));
+    for (const { structure, axis } of lines) offer(structure, projectAxis(net, axis));
   }
   return [...new Set(hits.sort((a, b) => a.distance - b.distance).map(({ structure }) => structure))];
+}
+
+/** The first pole in each square of the Schmidt net that has this side. */
+function onePerCell(poles: readonly Plotted[], side: number): Plotted[] {
+  const across = Math.ceil(2 / side) + 1;
+  const taken = new Uint8Array(across * across);
+  return poles.filter(({ axis }) => {
+    const { x, y } = projectAxis('schmidt', axis);
+    const cell = (((x + 1) / side) | 0) * across + (((y + 1) / side) | 0);
+    return !taken[cell] && (taken[cell] = 1);
+  });
 }
 
 /**
  * At most `limit` planes that stand for them all: near-parallel planes of one type are drawn once,
  * so every set and every stray plane still shows. Thousands of great circles would only fill the net.
  */
-export function representativePlanes(
-  plotted: readonly PlottedStructure[],
-  limit: number,
-): readonly PlottedStructure[] {
-  if (plotted.length <= limit) return plotted;
-  let kept = plotted.map((member) => ({ member, pole: projectLine('schmidt', poleOf(member.plane)) }));
-  // Once a cell is as wide as the net, nothing more can merge.
-  for (let cell = RADIANS_PER_DEGREE; kept.length > limit && cell < 4; cell *= Math.SQRT2) {
-    const taken = new Set<string>();
-    kept = kept.filter(({ member, pole }) => {
-      const key = `${member.structure.type} ${Math.round(pole.x / cell)} ${Math.round(pole.y / cell)}`;
-      return !taken.has(key) && taken.add(key);
-    });
-  }
-  return kept.map(({ member }) => member);
+export function representativePlanes(plots: readonly TypePlot[], limit: number): readonly TypePlot[] {
+  let kept = plots;
+  // Cells start at about 2 degrees. Once one is as wide as the net, nothing more can merge.
+  for (let side = 0.025; countOf(kept, 'poles') > limit && side < 4; side *= Math.SQRT2)
+    kept = kept.map((plot) => ({ ...plot, poles: onePerCell(plot.poles, side) }));
+  return kept;
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +9,11 @@ import { Screen } from '@/components/controls/Screen';
 import { Segmented } from '@/components/form/Segmented';
 import type { Net } from '@/geology/structures/stereonet';
 import {
-  belongsTo,
+  countOf,
+  plotsByType,
   type PlotStyle,
   representativePlanes,
-  selectForStereonet,
+  structuresFrom,
   WHOLE_PROJECT,
 } from '@/geology/structures/stereonetPlot';
 import { useRecords } from '@/hooks/project/useProject';
@@ -42,18 +42,10 @@ const PLOT_STYLES = [
   { value: 'greatCircles', label: 'Great circles' },
 ] as const;
 
-/** Holds a value while another screen is on top, so that saves there do not wait for the net to redraw. */
-function useWhileVisible<T>(value: T): T {
-  const inView = useIsFocused();
-  const [held, setHeld] = useState(value);
-  if (inView && held !== value) setHeld(value);
-  return inView ? value : held;
-}
-
 export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'Stereonet'>): ReactElement {
-  const structures = useWhileVisible(useRecords('structure'));
-  const holes = useWhileVisible(useSurveyedHoles());
-  const shownSets = useWhileVisible(useShownSets());
+  const structures = useRecords('structure');
+  const holes = useSurveyedHoles();
+  const shownSets = useShownSets();
   const [shownOnly, setShownOnly] = useState(false);
   const [net, setNet] = useState<Net>('schmidt');
   const [plotStyle, setPlotStyle] = useState<PlotStyle>('poles');
@@ -61,16 +53,17 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
   const [hiddenTypes, setHiddenTypes] = useState<StructureType[]>([]);
   const [choices, setChoices] = useState<Structure[]>([]);
 
-  const ofParent = useMemo(() => structures.filter((each) => belongsTo(each, parent)), [structures, parent]);
+  const ofParent = useMemo(() => structuresFrom(structures, parent), [structures, parent]);
   const shown = useMemo(() => shownStructures(ofParent, shownSets), [ofParent, shownSets]);
   const offered = shownOnly ? shown : ofParent;
-  const { plotted, lines, orientedCount, unorientedCount, countsByType } = useMemo(
-    () => selectForStereonet(offered, holes, { parent, hiddenTypes }),
-    [offered, holes, parent, hiddenTypes],
+  const everyType = useMemo(() => plotsByType(offered, holes), [offered, holes]);
+  const plots = useMemo(
+    () => everyType.filter(({ type }) => !hiddenTypes.includes(type)),
+    [everyType, hiddenTypes],
   );
   const drawn = useMemo(
-    () => (plotStyle === 'poles' ? plotted : representativePlanes(plotted, MOST_GREAT_CIRCLES)),
-    [plotted, plotStyle],
+    () => (plotStyle === 'poles' ? plots : representativePlanes(plots, MOST_GREAT_CIRCLES)),
+    [plots, plotStyle],
   );
 
   function open(structure: Structure): void {
@@ -89,9 +82,12 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
     );
   }
 
+  const [planeCount, lineCount] = [countOf(drawn, 'poles'), countOf(drawn, 'lines')];
+  const total = (count: 'orientedCount' | 'unorientedCount'): string =>
+    countText(plots.reduce((sum, plot) => sum + plot[count], 0));
   const shapes =
-    counted(drawn.length, plotStyle === 'poles' ? 'pole' : 'great circle') +
-    (lines.length > 0 ? `, ${counted(lines.length, 'line')}` : '');
+    counted(planeCount, plotStyle === 'poles' ? 'pole' : 'great circle') +
+    (lineCount > 0 ? `, ${counted(lineCount, 'line')}` : '');
   return (
     <Screen title="Stereonet" subtitle={NET_NOTES[net]} onBack={navigation.goBack} scroll>
       <ParentFilter pointId={params?.pointId} value={parent} onChange={setParent} />
@@ -106,14 +102,13 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
       <NetDrawing
         net={net}
         plotStyle={plotStyle}
-        drawn={drawn}
-        lines={lines}
+        plots={drawn}
         summary={`${net === 'schmidt' ? 'Schmidt' : 'Wulff'} net, ${shapes}`}
         onTap={(hits) => (hits.length === 1 ? open(hits[0]) : setChoices(hits))}
       />
       <AppText variant="label" tone="label" aria-live="polite">
-        {countText(orientedCount)} plotted · {countText(unorientedCount)} unoriented
-        {lines.length > 0 && ` · ${counted(lines.length, 'line')}, ringed`}
+        {total('orientedCount')} plotted · {total('unorientedCount')} unoriented
+        {lineCount > 0 && ` · ${counted(lineCount, 'line')}, ringed`}
       </AppText>
       <ShownOnlySwitch
         holes={shownSets.hole}
@@ -121,17 +116,12 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
         value={shownOnly}
         onChange={setShownOnly}
       />
-      {drawn.length < plotted.length && (
+      {planeCount < countOf(plots, 'poles') && (
         <Banner
-          message={`Near-parallel planes share a trace: ${drawn.length} are drawn. Filter, or choose Poles, to see every one.`}
+          message={`Near-parallel planes share a trace: ${planeCount} are drawn. Filter, or choose Poles, to see every one.`}
         />
       )}
-      <Legend
-        counts={countsByType}
-        plotStyle={plotStyle}
-        hiddenTypes={hiddenTypes}
-        onChange={setHiddenTypes}
-      />
+      <Legend plots={everyType} plotStyle={plotStyle} hiddenTypes={hiddenTypes} onChange={setHiddenTypes} />
       <StructureChooser choices={choices} onPick={open} onClose={() => setChoices([])} />
     </Screen>
   );

@@ -1,17 +1,17 @@
 // The net as a few SVG paths, one a structure type: a node for each of 20,000 structures would
 // stall a phone. Drawing units have their origin at the net's centre, and y runs down the screen.
+import { planeFromNormal } from '@/geology/structures/orientation';
 import {
   graticule,
   greatCircle,
   type Net,
   type NetPoint,
-  poleOf,
+  projectAxis,
   projectLine,
 } from '@/geology/structures/stereonet';
-import type { PlotStyle, PlottedLine, PlottedStructure } from '@/geology/structures/stereonetPlot';
+import type { Plotted, TypePlot } from '@/geology/structures/stereonetPlot';
 import { symbolOutline } from '@/geology/structures/symbolOutline';
 import type { StructureType } from '@/records/kinds/structure';
-import { groupBy } from '@/util/groupBy';
 
 export const NET_RADIUS = 1000;
 export const MOST_GREAT_CIRCLES = 600;
@@ -31,11 +31,9 @@ export const TRACE_DASHES: Record<StructureType, number[] | undefined> = {
 
 const TRACE_STEPS = 36;
 
-interface TypePath {
-  type: StructureType;
-  /** Each structure starts with one "M", at its pole or at the end of its trace. */
-  d: string;
-}
+/** A symbol this small is a pixel or two, so it gets the outline that is quickest to draw. */
+const DOT_RADIUS = 7;
+const DOT = 'm-6-6h12v12h-12z';
 
 function place({ x, y }: NetPoint): string {
   return `${Math.round(x * NET_RADIUS)} ${Math.round(-y * NET_RADIUS)}`;
@@ -63,32 +61,30 @@ export const TICKS_PATH = Array.from({ length: 36 }, (_, index) => {
 export function symbolRadius(count: number): number {
   if (count <= FEW_STRUCTURES) return 32;
   if (count <= 1000) return 20;
-  return count <= 5000 ? 12 : 7;
+  return count <= 5000 ? 12 : DOT_RADIUS;
 }
 
-/** The commonest type comes first, so that rare ones are drawn over it. */
-function byType<T extends PlottedStructure | PlottedLine>(drawn: readonly T[]): [StructureType, T[]][] {
-  return [...groupBy(drawn, ({ structure }) => structure.type)].sort(([, a], [, b]) => b.length - a.length);
+/** A symbol's outline at each place. Each starts with one "M". */
+function symbolsPath(plotted: readonly Plotted[], net: Net, outline: string): string {
+  return plotted.map(({ axis }) => `M${place(projectAxis(net, axis))}`).join(outline) + outline;
 }
 
-export function structurePaths(drawn: readonly PlottedStructure[], net: Net, style: PlotStyle): TypePath[] {
-  return byType(drawn).map(([type, group]) => {
-    const outline = symbolOutline(type, symbolRadius(drawn.length));
-    const shapes = group.map(({ plane }) => {
-      if (style === 'poles') return `M${place(projectLine(net, poleOf(plane)))}${outline}`;
-      return tracePath(greatCircle(net, plane, TRACE_STEPS));
-    });
-    return { type, d: shapes.join('') };
-  });
+export function polesPath({ type, poles }: TypePlot, net: Net, radius: number): string {
+  return symbolsPath(poles, net, radius > DOT_RADIUS ? symbolOutline(type, radius) : DOT);
+}
+
+export function greatCirclesPath({ poles }: TypePlot, net: Net): string {
+  return poles.map(({ axis }) => tracePath(greatCircle(net, planeFromNormal(axis), TRACE_STEPS))).join('');
 }
 
 /** A line has its type's symbol inside a ring, which no pole has. */
-export function linePaths(lines: readonly PlottedLine[], net: Net): (TypePath & { rings: string })[] {
-  const radius = symbolRadius(lines.length);
-  const ring = symbolOutline('bedding', radius * 1.6);
-  return byType(lines).map(([type, group]) => {
-    const centres = group.map(({ line }) => `M${place(projectLine(net, line))}`);
-    const outline = symbolOutline(type, radius * 0.7);
-    return { type, d: centres.join(outline) + outline, rings: centres.join(ring) + ring };
-  });
+export function linePaths(
+  { type, lines }: TypePlot,
+  net: Net,
+  radius: number,
+): { symbols: string; rings: string } {
+  return {
+    symbols: symbolsPath(lines, net, symbolOutline(type, radius * 0.7)),
+    rings: symbolsPath(lines, net, symbolOutline('bedding', radius * 1.6)),
+  };
 }

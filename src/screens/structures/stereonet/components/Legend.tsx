@@ -4,14 +4,15 @@ import Svg, { Path } from 'react-native-svg';
 import { structureColours } from '@/assets/theme';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { StructureSymbol } from '@/components/records/StructureSymbol';
-import type { PlotStyle, StereonetSelection } from '@/geology/structures/stereonetPlot';
+import type { PlotStyle, TypePlot } from '@/geology/structures/stereonetPlot';
 import { STRUCTURE_TYPE_LABELS, STRUCTURE_TYPES, type StructureType } from '@/records/kinds/structure';
 import { countText } from '@/util/wording';
 
 import { TRACE_DASHES } from '../netPaths';
 
 interface Props {
-  counts: StereonetSelection['countsByType'];
+  /** Hidden types included. */
+  plots: readonly TypePlot[];
   plotStyle: PlotStyle;
   hiddenTypes: readonly StructureType[];
   onChange: (hiddenTypes: StructureType[]) => void;
@@ -31,15 +32,17 @@ function TraceSample({ type }: { type: StructureType }): ReactElement {
 }
 
 /** The key to the net, and its filter by type. */
-export function Legend({ counts, plotStyle, hiddenTypes, onChange }: Props): ReactElement {
+export function Legend({ plots, plotStyle, hiddenTypes, onChange }: Props): ReactElement {
   return (
     <ChipRow>
-      {STRUCTURE_TYPES.filter((type) => type in counts).map((type) => {
+      {STRUCTURE_TYPES.map((type) => {
+        const plot = plots.find((each) => each.type === type);
+        if (!plot) return null;
         const shown = !hiddenTypes.includes(type);
         return (
           <Chip
             key={type}
-            label={`${STRUCTURE_TYPE_LABELS[type]} ${countText(counts[type] ?? 0)}`}
+            label={`${STRUCTURE_TYPE_LABELS[type]} ${countText(plot.orientedCount)}`}
             leading={plotStyle === 'poles' ? <StructureSymbol type={type} /> : <TraceSample type={type} />}
             selected={shown}
             onPress={() =>

@@ -4,20 +4,16 @@ import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import { fonts, palette, size, structureColours } from '@/assets/theme';
 import type { Net } from '@/geology/structures/stereonet';
-import {
-  type PlotStyle,
-  type PlottedLine,
-  type PlottedStructure,
-  structuresNear,
-} from '@/geology/structures/stereonetPlot';
+import { countOf, type PlotStyle, structuresNear, type TypePlot } from '@/geology/structures/stereonetPlot';
 import type { Structure } from '@/records/register';
 
 import {
   FEW_STRUCTURES,
   graticulePath,
+  greatCirclesPath,
   linePaths,
   NET_RADIUS,
-  structurePaths,
+  polesPath,
   symbolRadius,
   TICKS_PATH,
   TRACE_DASHES,
@@ -29,21 +25,62 @@ const EXTENT = NET_RADIUS * 1.17;
 interface Props {
   net: Net;
   plotStyle: PlotStyle;
-  drawn: readonly PlottedStructure[];
-  lines: readonly PlottedLine[];
+  plots: readonly TypePlot[];
   /** What a screen reader says in place of the picture. */
   summary: string;
   onTap: (underFinger: Structure[]) => void;
 }
 
-const Plot = memo(function Plot({
-  net,
-  plotStyle,
-  drawn,
-  lines,
-}: Omit<Props, 'summary' | 'onTap'>): ReactElement {
+interface TypeProps {
+  net: Net;
+  plot: TypePlot;
+  /** Of all types together, which sets how heavily each is drawn. */
+  count: number;
+}
+
+function Poles({ net, plot, count }: TypeProps): ReactElement {
+  const radius = symbolRadius(count);
+  return (
+    <Path
+      testID={`poles-${plot.type}`}
+      d={polesPath(plot, net, radius)}
+      fill={structureColours[plot.type]}
+      stroke={count <= FEW_STRUCTURES ? palette.bar : 'none'}
+      strokeWidth={radius / 6}
+    />
+  );
+}
+
+function GreatCircles({ net, plot, count }: TypeProps): ReactElement {
+  return (
+    <Path
+      testID={`great-circles-${plot.type}`}
+      d={greatCirclesPath(plot, net)}
+      fill="none"
+      stroke={structureColours[plot.type]}
+      strokeWidth={count <= FEW_STRUCTURES ? 10 : 4}
+      strokeDasharray={TRACE_DASHES[plot.type]}
+    />
+  );
+}
+
+function Lines({ net, plot, count }: TypeProps): ReactElement {
+  const [colour, radius] = [structureColours[plot.type], symbolRadius(count)];
+  const { symbols, rings } = linePaths(plot, net, radius);
+  return (
+    <G>
+      <Path testID={`lines-${plot.type}`} d={rings} fill="none" stroke={colour} strokeWidth={radius / 3.5} />
+      <Path d={symbols} fill={colour} />
+    </G>
+  );
+}
+
+const Plot = memo(function Plot({ net, plotStyle, plots }: Omit<Props, 'summary' | 'onTap'>): ReactElement {
   const grid = useMemo(() => graticulePath(net), [net]);
-  const few = drawn.length <= FEW_STRUCTURES;
+  const drawn = (shapes: 'poles' | 'lines', Shapes: typeof Poles): ReactElement[] =>
+    plots
+      .filter((plot) => plot[shapes].length > 0)
+      .map((plot) => <Shapes key={plot.type} net={net} plot={plot} count={countOf(plots, shapes)} />);
   return (
     <Svg width="100%" height="100%" viewBox={`${-EXTENT} ${-EXTENT} ${2 * EXTENT} ${2 * EXTENT}`}>
       <Circle testID="net-edge" r={NET_RADIUS} fill={palette.bar} />
@@ -59,45 +96,13 @@ const Plot = memo(function Plot({
       >
         N
       </Text>
-      {structurePaths(drawn, net, plotStyle).map(({ type, d }) =>
-        plotStyle === 'poles' ? (
-          <Path
-            key={type}
-            testID={`poles-${type}`}
-            d={d}
-            fill={structureColours[type]}
-            stroke={few ? palette.bar : 'none'}
-            strokeWidth={symbolRadius(drawn.length) / 6}
-          />
-        ) : (
-          <Path
-            key={type}
-            testID={`great-circles-${type}`}
-            d={d}
-            fill="none"
-            stroke={structureColours[type]}
-            strokeWidth={few ? 10 : 4}
-            strokeDasharray={TRACE_DASHES[type]}
-          />
-        ),
-      )}
-      {linePaths(lines, net).map(({ type, d, rings }) => (
-        <G key={`lines-${type}`}>
-          <Path
-            testID={`lines-${type}`}
-            d={rings}
-            fill="none"
-            stroke={structureColours[type]}
-            strokeWidth={symbolRadius(lines.length) / 3.5}
-          />
-          <Path d={d} fill={structureColours[type]} />
-        </G>
-      ))}
+      {drawn('poles', plotStyle === 'poles' ? Poles : GreatCircles)}
+      {drawn('lines', Lines)}
     </Svg>
   );
 });
 
-export function NetDrawing({ net, plotStyle, drawn, lines, summary, onTap }: Props): ReactElement {
+export function NetDrawing({ net, plotStyle, plots, summary, onTap }: Props): ReactElement {
   const [sidePx, setSidePx] = useState(0);
 
   const findTapped = (event: GestureResponderEvent): void => {
@@ -106,7 +111,7 @@ export function NetDrawing({ net, plotStyle, drawn, lines, summary, onTap }: Pro
     const { locationX, locationY } = event.nativeEvent;
     const radiiPerPx = (2 * EXTENT) / NET_RADIUS / sidePx;
     const place = { x: (locationX - sidePx / 2) * radiiPerPx, y: (sidePx / 2 - locationY) * radiiPerPx };
-    onTap(structuresNear([...drawn, ...lines], net, plotStyle, place, (size.smallControl / 2) * radiiPerPx));
+    onTap(structuresNear(plots, net, plotStyle, place, (size.smallControl / 2) * radiiPerPx));
   };
 
   return (
@@ -120,7 +125,7 @@ export function NetDrawing({ net, plotStyle, drawn, lines, summary, onTap }: Pro
       onResponderRelease={findTapped}
     >
       <View style={styles.plot}>
-        <Plot net={net} plotStyle={plotStyle} drawn={drawn} lines={lines} />
+        <Plot net={net} plotStyle={plotStyle} plots={plots} />
       </View>
     </View>
   );
