@@ -48,6 +48,7 @@ describe('the next auto ID', () => {
 
   it.each([
     [['JK-P-003', 'A00099'], [], 'A00100'],
+    [['KAL24-P-099', 'Old adit'], [], 'KAL24-P-100'],
     [['P-004'], [], 'JK-P-001'],
     [['AB-P-004'], [], 'JK-P-001'],
     [['JK-P-003'], ['A00099'], 'JK-P-004'],
@@ -63,6 +64,8 @@ describe('the next auto ID', () => {
   it('does not go on with an imported series, which every phone would', () => {
     const imported = { id: '2ed6657d-e927-568b-95e1-2665a8aea6a2', name: 'HAM-59', createdBy: 'me' };
     expect(nextOwnName([imported], 'me', { prefix: 'P', initials: 'JK' })).toBe('JK-P-001');
+    const typed = { id: 'typed', name: 'A00099', createdBy: 'me' };
+    expect(nextOwnName([typed, imported], 'me', { prefix: 'P', initials: 'JK' })).toBe('A00100');
   });
 
   it('never repeats a name', () => {

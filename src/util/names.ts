@@ -96,24 +96,33 @@ export function nextName(existingNames: readonly string[], { prefix, initials = 
 /** A name-based uuid. */
 const IMPORTED_ID = /^.{8}-.{4}-5/;
 
+type Logged = readonly { id: string; name: string; createdBy: string }[];
+
 /**
- * The next name for this device, given every record ever logged, oldest first. A series that the logger typed
- * here, such as A00099, goes on even with initials set. The app's own series gives way to the initials, and so
- * does an imported one, which the whole team may hold.
+ * The name whose series this device goes on with, given every record ever logged, oldest first: the last one
+ * given here, such as a typed A00099. The app's own series gives way to the initials. An imported name is
+ * passed over, as the whole team may hold it.
  */
-export function nextOwnName(
-  everLogged: readonly { id: string; name: string; createdBy: string }[],
+export function nameToFollow(
+  everLogged: Logged,
   deviceId: string,
-  series: NameSeries,
-): string {
-  const namesOf = (own: boolean): string[] =>
-    everLogged.filter(({ createdBy }) => (createdBy === deviceId) === own).map(({ name }) => name);
-  const last = everLogged.findLast(
-    ({ name, createdBy }) => createdBy === deviceId && NUMBERED.test(name.trim()),
-  );
-  const automatic = new RegExp(`^(.+-)?${series.prefix}-\\d+$`, 'i');
-  const typed = last && !automatic.test(last.name.trim()) && !IMPORTED_ID.test(last.id);
-  return nextName([...namesOf(false), ...namesOf(true)], typed ? { prefix: series.prefix } : series);
+  { prefix, initials }: NameSeries,
+): string | undefined {
+  const last = everLogged
+    .findLast(
+      ({ id, name, createdBy }) =>
+        createdBy === deviceId && !IMPORTED_ID.test(id) && NUMBERED.test(name.trim()),
+    )
+    ?.name.trim();
+  const automatic = new RegExp(`^(\\D{1,4}-)?${prefix}-\\d+$`, 'i');
+  return last && initials && automatic.test(last) ? undefined : last;
+}
+
+/** The next name for this device: one above the highest that its series has had on any device. */
+export function nextOwnName(everLogged: Logged, deviceId: string, series: NameSeries): string {
+  const names = everLogged.map(({ name }) => name);
+  const followed = nameToFollow(everLogged, deviceId, series);
+  return followed ? nextName([...names, followed], { prefix: series.prefix }) : nextName(names, series);
 }
 
 /** The first unused name after this one, with its padding: A00099 gives A00100. Null where it ends in no number. */

@@ -2,7 +2,7 @@
 // they take a number, but the depths, the type and the link go on from the last sample of new ground.
 import { hasDepths, type SampleFields } from '@/records/kinds/sample';
 import type { Domain, RecordSource, Run, Sample } from '@/records/register';
-import { nextName, steppedName } from '@/util/names';
+import { nameToFollow, nextName, steppedName } from '@/util/names';
 import type { Interval } from '../intervals/intervals';
 import { nextInterval } from '../intervals/nextInterval';
 import { linkedInterval, sharedMm } from './sampleChecks';
@@ -10,15 +10,13 @@ import { linkedInterval, sharedMm } from './sampleChecks';
 export type SampleSite = Pick<SampleFields, 'pointId' | 'holeId'>;
 export type SamplePlace = Pick<SampleFields, 'fromM' | 'toM' | 'intervalId'>;
 
-const OWN_SERIES = /^S-\d+$/;
 const NOWHERE: SamplePlace = { fromM: null, toM: null, intervalId: null };
 
 /** A ticket book's numbers go on from this device's last one. `everLogged` is oldest first, deleted ones too. */
 export function nextSampleName(everLogged: readonly Sample[], deviceId: string, initials: string): string {
   const used = everLogged.map(({ name }) => name);
-  const last = everLogged.findLast(({ createdBy }) => createdBy === deviceId)?.name;
-  const stepped = last && !(initials && OWN_SERIES.test(last)) ? steppedName(last, used) : null;
-  return stepped ?? nextName(used, { prefix: 'S', initials });
+  const series = { prefix: 'S', initials };
+  return steppedName(nameToFollow(everLogged, deviceId, series) ?? '', used) ?? nextName(used, series);
 }
 
 /** Of the runs, or the domains, of the linked one's hole: that which holds most of the depths. */

@@ -3,7 +3,7 @@ import { lastUsedStyleId } from '@/geology/markers/markerStyleForm';
 import { type RecordForm, useRecordForm } from '@/hooks/form/useRecordForm';
 import { useProject, useProjectSettings } from '@/hooks/project/useProject';
 import { useSettings } from '@/hooks/useSettings';
-import { nextName } from '@/util/names';
+import { nextOwnName } from '@/util/names';
 
 export function useHoleForm(holeId?: string): RecordForm<'hole', HoleValues> {
   const project = useProject();
@@ -17,10 +17,7 @@ export function useHoleForm(holeId?: string): RecordForm<'hole', HoleValues> {
     blank: () => ({
       ...BLANK_HOLE,
       styleId: lastUsedStyleId(project, 'hole', project.author.deviceId),
-      name: nextName(
-        project.everLogged('hole').map(({ name }) => name),
-        { prefix: 'DH' },
-      ),
+      name: nextOwnName(project.everLogged('hole'), project.author.deviceId, { prefix: 'DH' }),
     }),
     rules: (saved) => holeRules({ records: project, saved, system, unit }),
   });
