@@ -1,10 +1,11 @@
 import { holeFields, pointFields, runFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
+import { structureWith } from '@test/support/structures';
 
 import { comparedFields } from './comparedFields';
 
-const lines = (project, sides, unit) =>
-  comparedFields(project, sides, unit).map(
+const lines = (project, sides, unit, notation) =>
+  comparedFields(project, sides, unit, notation).map(
     ({ label, texts, differs }) => `${differs ? '! ' : ''}${label}: ${texts.join(' | ')}`,
   );
 
@@ -26,4 +27,12 @@ test('stored ids and keys are put in words', async () => {
   const shown = lines(project, [point], 'm');
   expect(shown).toEqual(expect.arrayContaining(['Latitude: -30.75', 'Position from: GPS']));
   expect(shown.join()).not.toContain('builtin');
+});
+
+test('a plane is compared by its strike where the device shows strikes', async () => {
+  const project = await memoryProject();
+  await project.save('point', 'point', pointFields());
+  const joint = await project.save('structure', 's', structureWith({ dipDirDeg: 120, dipDeg: 35 }));
+  const [differing] = lines(project, [joint, { ...joint, dipDirDeg: 45 }], 'm', 'strike');
+  expect(differing).toMatch(/Strike: 30°.* \| .*Strike: 315°/s);
 });

@@ -1,6 +1,7 @@
 // The sides of a conflict, field by field, in the words and the unit of the forms.
 import { codeWithLabel } from '@/geology/codes/codeLists';
 import { recordTitle } from '@/geology/recordTitle';
+import { DIRECTION_NAMES, directionIn, type PlaneNotation } from '@/geology/structures/orientation';
 import { agreeOn, fieldGroupsOf, valueIn } from '@/records/fieldChanges';
 import { CODE_FIELDS, type CodeField } from '@/records/kinds/code';
 import { FRACTURE_CLASSES } from '@/records/kinds/domain';
@@ -44,7 +45,6 @@ const LABELS: Record<string, string> = {
   styleId: 'Marker style',
   crs: 'Coordinate system',
   coreLine: 'Orientation line',
-  dipDirDeg: 'Dip direction',
   magneticDipDirDeg: 'Magnetic dip direction',
   extraLithology: 'Also',
   extraMineralization: 'Also',
@@ -97,17 +97,23 @@ export function comparedFields(
   project: OpenProject,
   sides: readonly AnyRecord[],
   unit: LengthUnit,
+  notation: PlaneNotation = 'dipDirection',
 ): ComparedField[] {
+  const nameOf = (key: string): string => (key === 'dipDirDeg' ? DIRECTION_NAMES[notation] : labelOf(key));
+  const valueOf = (side: AnyRecord, key: string): unknown =>
+    side.kind === 'structure' && key === 'dipDirDeg'
+      ? directionIn(notation, side.dipDirDeg ?? null)
+      : valueIn(side, key);
   const compared = (name: string, keys: readonly string[], differs: boolean): ComparedField => {
     const linesOf = (side: AnyRecord): string[] =>
       keys.flatMap((key) => {
-        const text = textOf(project, key, valueIn(side, key), unit);
+        const text = textOf(project, key, valueOf(side, key), unit);
         if (text === BLANK) return [];
-        return labelOf(key) === labelOf(name) ? text : `${labelOf(key)}: ${text}`;
+        return nameOf(key) === nameOf(name) ? text : `${nameOf(key)}: ${text}`;
       });
     return {
       name,
-      label: labelOf(name),
+      label: nameOf(name),
       differs,
       texts: sides.map((side) => linesOf(side).join('\n') || BLANK),
     };

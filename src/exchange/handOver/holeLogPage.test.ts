@@ -130,6 +130,8 @@ test('a plane says when it rests on the collar alone or is missing, and follows 
   expect(alphaOnly.Remarks).toContain('Unoriented');
   expect(straight['Dip dir./ dip']).toBe('333.4/52.2');
   expect(straight.Remarks).toContain('collar direction alone');
+  const [, byStrike] = tableOf(holeLogPage(project, hole, 'm', 'strike'), 'Structures');
+  expect(byStrike['Strike (RHR)/ dip']).toBe('243.4/52.2 NW');
 
   await project.save('surveyStation', 's1', { holeId: 'h', depthM: 150, azimuthDeg: 96, dipDeg: -54 });
   await project.save('surveyStation', 's2', { holeId: 'h', depthM: 300, azimuthDeg: 102, dipDeg: -48 });
@@ -197,4 +199,5 @@ test('the list of points has every code, and a structure’s line and surface', 
   expect(point['Geology and structures']).toBe(
     'Granite + Pegmatite · SER+CAR\nJoint 020/21, line 010/20 · PR · CAL · 3 mm',
   );
+  expect(await pointListPage(project, () => true, 'strike')).toMatch(/Joint 290\/21 N, .*right-hand rule/s);
 });

@@ -1,4 +1,5 @@
 // A hole's printed log: the strip log's sheets, and then the records behind it.
+import type { PlaneNotation } from '@/geology/structures/orientation';
 import type { Hole, Kind } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
 import type { LengthUnit } from '@/util/units';
@@ -45,8 +46,13 @@ const SECTIONS: Record<Kind, ((printed: PrintedHole) => string) | null> = {
   track: null,
 };
 
-export function holeLogPage(project: OpenProject, hole: Hole, unit: LengthUnit): string {
-  const printed = printedHole(project, hole, unit);
+export function holeLogPage(
+  project: OpenProject,
+  hole: Hole,
+  unit: LengthUnit,
+  notation: PlaneNotation = 'dipDirection',
+): string {
+  const printed = printedHole(project, hole, unit, notation);
   const conventions = CONVENTIONS.map((note) =>
     unit === 'ft' ? note.replace('in metres', 'in feet') : note,
   );

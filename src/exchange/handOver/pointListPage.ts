@@ -2,6 +2,7 @@ import { accuracyLabel } from '@/coordinates/fix';
 import { positionLabel } from '@/coordinates/positionLabel';
 import { systemLabel } from '@/coordinates/system';
 import { codesLine } from '@/geology/points/pointText';
+import type { PlaneNotation } from '@/geology/structures/orientation';
 import { inLogOrder, structureDetails, structureTitle } from '@/geology/structures/structureSummary';
 import type { Point, Structure } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
@@ -15,16 +16,18 @@ import { codeKey } from './codeKey';
 import { idCell, printedPage, row, section } from './printedPage';
 import type { Includes } from './tablesZip';
 
-const NOTES = ['Structures are dip direction/dip, in degrees from true north. A dash means not measured.'];
-
-const structureLine = (structure: Structure): string =>
-  [structureTitle(structure, undefined), structureDetails(structure)].filter(Boolean).join(' · ');
+const PLANES = { dipDirection: 'dip direction/dip', strike: 'strike/dip by the right-hand rule' };
 
 export async function pointListPage(
   project: OpenProject,
   includes: Includes,
+  notation: PlaneNotation = 'dipDirection',
   onProgress?: OnProgress,
 ): Promise<string> {
+  const structureLine = (structure: Structure): string =>
+    [structureTitle(structure, undefined, notation), structureDetails(structure, notation)]
+      .filter(Boolean)
+      .join(' · ');
   const all = inNameOrder(project.all('point'));
   const points = all.filter(includes);
   const tick = progressTicker(onProgress);
@@ -60,5 +63,12 @@ export async function pointListPage(
     'Geology and structures',
   ];
   const sections = [section(title, headings, rows), codeKey(coded, project.all('code'), { colors: false })];
-  return printedPage(project, { title: 'Field points', sections, notes: NOTES });
+  return printedPage(project, {
+    title: 'Field points',
+    sections,
+    notes: [
+      `Planes are ${PLANES[notation]}, and lines are trend/plunge, in degrees from true north.`,
+      'A dash means not measured.',
+    ],
+  });
 }

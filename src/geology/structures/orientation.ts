@@ -49,6 +49,11 @@ export function dipDirectionOf(strikeDeg: number): number {
   return wrapDirection(wrapDirection(strikeDeg) + 90);
 }
 
+/** The direction that a notation puts before the dip. */
+export function directionIn(notation: PlaneNotation, dipDirDeg: number | null): number | null {
+  return notation === 'strike' && dipDirDeg !== null ? strikeOf(dipDirDeg) : dipDirDeg;
+}
+
 /** The plane square to a vector, whichever way the vector points. A level plane gets direction 0. */
 export function planeFromNormal({ east, north, up }: Vector): Plane {
   const level = Math.hypot(east, north);

@@ -5,13 +5,13 @@ import { numberText } from '@/util/typedNumber';
 import type { SurveyedHole } from '../holes/holePath';
 import {
   DIRECTION_NAMES,
+  directionIn,
   isMeasuredOnCore,
   lineLabel,
   lineOf,
   planeLabel,
   type PlaneNotation,
   planeOf,
-  strikeOf,
 } from './orientation';
 
 /** "Vein 120/45", "Fault 120/45, line 150/41", "Lineation 300/45", or "Joint, unoriented". */
@@ -37,11 +37,10 @@ export function structureDetails(
     value === null ? '' : before + numberText(value) + after;
   const planeNotInTitle = !isMeasuredOnCore(structure) && planeOf(structure) === null;
   const lineNotInTitle = lineOf(structure) === null;
-  const directionDeg = notation === 'strike' && dipDirDeg !== null ? strikeOf(dipDirDeg) : dipDirDeg;
   return [
     measured('α ', structure.alphaDeg, '°'),
     measured('β ', structure.betaDeg, '°'),
-    planeNotInTitle && measured(`${DIRECTION_NAMES[notation]} `, directionDeg, '°'),
+    planeNotInTitle && measured(`${DIRECTION_NAMES[notation]} `, directionIn(notation, dipDirDeg), '°'),
     planeNotInTitle && measured('Dip ', structure.dipDeg, '°'),
     lineNotInTitle && measured('Trend ', structure.trendDeg, '°'),
     lineNotInTitle && measured('Plunge ', structure.plungeDeg, '°'),

@@ -9,10 +9,13 @@ import { useProject } from './useProject';
 
 export function usePrintHoleLog(): (hole: Hole) => Promise<void> {
   const project = useProject();
-  const { lengthUnit } = useSettings();
+  const { lengthUnit, planeNotation } = useSettings();
   return async (hole) => {
     try {
-      await sharePdf(`${project.settings.name}-${hole.name}-log`, holeLogPage(project, hole, lengthUnit));
+      await sharePdf(
+        `${project.settings.name}-${hole.name}-log`,
+        holeLogPage(project, hole, lengthUnit, planeNotation),
+      );
     } catch (cause) {
       notify.failed(`The PDF was not made. ${failureText(cause)}`);
     }

@@ -5,7 +5,7 @@ import { frequencyText } from '@/geology/intervals/runs/fractures';
 import { roundPct, RQD_CLASS_LABELS, rqdClassOf } from '@/geology/intervals/runs/recovery';
 import { twinFlags } from '@/geology/samples/sampleChecks';
 import { inSiteOrder } from '@/geology/samples/sampleText';
-import { lineLabel, lineOf, planeLabel, planeOf } from '@/geology/structures/orientation';
+import { directionIn, lineLabel, lineOf, planeLabel, planeOf } from '@/geology/structures/orientation';
 import { planeCaveat } from '@/geology/structures/structureChecks';
 import { inLogOrder } from '@/geology/structures/structureSummary';
 import type { CodeField } from '@/records/kinds/code';
@@ -103,11 +103,13 @@ export function runTable({ unit, content, flagsOf }: PrintedHole): string {
   );
 }
 
-export function structureTable({ project, hole, unit, content, flagsOf }: PrintedHole): string {
+export function structureTable({ project, hole, unit, notation, content, flagsOf }: PrintedHole): string {
   const structures = inLogOrder(project.childrenOf('structure', hole.id));
   function plane(structure: Structure): string {
     const derived = planeOf(structure, content.hole);
-    return derived ? planeLabel(derived) : asTyped(structure.dipDirDeg, structure.dipDeg);
+    return derived
+      ? planeLabel(derived, notation).replace(' ', '\u00a0')
+      : asTyped(directionIn(notation, structure.dipDirDeg), structure.dipDeg);
   }
   function line(structure: Structure): string {
     const whole = lineOf(structure);
@@ -123,7 +125,7 @@ export function structureTable({ project, hole, unit, content, flagsOf }: Printe
       ['Type', ({ type }) => STRUCTURE_TYPE_LABELS[type].replace(' ', '\u00a0')],
       ['α', ({ alphaDeg }) => numberText(alphaDeg)],
       ['β', ({ betaDeg }) => numberText(betaDeg)],
-      ['Dip\u00a0dir./ dip', plane],
+      [notation === 'strike' ? 'Strike\u00a0(RHR)/ dip' : 'Dip\u00a0dir./ dip', plane],
       ['Conf.', ({ confidence }) => capitalised(confidence ?? '')],
       ['Trend/ plunge', line],
       ['Rough.', ({ roughness }) => roughness ?? ''],

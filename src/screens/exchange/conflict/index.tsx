@@ -52,7 +52,9 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Compare'>): R
   const differences = new Map(differencesOf(heads).map((difference) => [difference.name, difference]));
   const clashes = ({ name, differs }: ComparedField): number =>
     Number(differs && !!differences.get(name)?.clash);
-  const fields = comparedFields(project, sides, lengthUnit).sort((a, b) => clashes(b) - clashes(a));
+  const fields = comparedFields(project, sides, lengthUnit, planeNotation).sort(
+    (a, b) => clashes(b) - clashes(a),
+  );
   const deletion = heads.find(isOwnDeletion);
   // The first side is the one that this device shows and edits, whoever wrote it.
   const ownerOf = (place: number): string => (place === 0 ? 'Mine' : writerOf(project, sides[place]));

@@ -19,6 +19,7 @@ import { useProject, useRecords } from '@/hooks/project/useProject';
 import { useTracks } from '@/hooks/sensors/useTracks';
 import { useAppState } from '@/hooks/useAppState';
 import { useLongJob } from '@/hooks/useLongJob';
+import { useSettings } from '@/hooks/useSettings';
 import type { AnyRecord } from '@/records/register';
 import { notify } from '@/state/notify';
 import { inNameOrder } from '@/util/names';
@@ -39,6 +40,7 @@ export function HandOver(): ReactElement {
   const [points, holes] = [useRecords('point'), useRecords('hole')];
   const tracks = useTracks().filter(({ vertices }) => vertices.count > 0);
   const looks = useAppState((state) => state.layers.looks);
+  const { planeNotation } = useSettings();
   const job = useLongJob();
   const { chooseScope, scopeDialog } = useExportScope();
   const printHoleLog = usePrintHoleLog();
@@ -76,7 +78,7 @@ export function HandOver(): ReactElement {
       icon: 'document-text-outline',
       records: points,
       share: async (stem, { includes }, onProgress) =>
-        sharePdf(`${stem}-points`, await pointListPage(project, includes, onProgress)),
+        sharePdf(`${stem}-points`, await pointListPage(project, includes, planeNotation, onProgress)),
     },
   ];
 
