@@ -7,6 +7,7 @@ import {
   expect,
   openMap,
   openTab,
+  pick,
   tapMarker,
   test,
   typeInto,
@@ -46,12 +47,15 @@ test('a reading reaches the form, and the map turns with the phone', async ({ pa
   await page.getByRole('radio', { name: 'East' }).click();
   await button(page, 'Save').click();
   await expect(page.getByTestId('reading')).toHaveText(/^(129|130)/);
-  await button(page, 'Accept').click();
+  // The form's Save comes up under the finger.
+  await button(page, 'Accept').dblclick({ delay: 80 });
   await expect(page.getByText('magnetic, declination 10° east')).toBeVisible();
   await button(page, 'Measure with compass').click();
-  await button(page, 'Accept').click();
+  await button(page, 'Accept').dblclick({ delay: 80 });
+  await pick(page, 'Type', 'Foliation');
+  await expect(page.getByRole('heading', { name: 'New structure' })).toBeVisible();
   await button(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /Bedding (129|130)/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Foliation (129|130)/ })).toBeVisible();
   await button(page, 'Save').click();
 
   await openMap(page);

@@ -1,30 +1,96 @@
 // What every editor gets from the shared form and controls.
-import { button, createProject, expect, field, restart, tab, test, typeInto, typePosition } from './support';
+import {
+  button,
+  card,
+  createProject,
+  expect,
+  field,
+  openFromMenu,
+  restart,
+  tab,
+  test,
+  typeInto,
+  typePosition,
+} from './support';
 import { addHole, addRun, typeRun } from './support/holes';
+
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('a kill at each depth of stacked forms comes back there, and makes no second record', async ({
   page,
 }) => {
+  async function killIn(title) {
+    await expect(heading(page, title)).toBeVisible();
+    await restart(page);
+    await expect(heading(page, title)).toBeVisible();
+  }
+  test.slow();
   await createProject(page);
   await button(page, 'New point').click();
   await typePosition(page);
-  await restart(page);
   await tab(page, 'Structures').click();
+  await killIn('New point');
+
+  // On the same step. The structure is untouched, and then half typed.
+  await expect(tab(page, 'Structures')).toHaveAttribute('aria-selected', 'true');
   await button(page, 'Add structure').click();
-  await expect(field(page, 'Dip')).toBeVisible();
-
-  // Untouched, and then half typed.
-  await restart(page);
+  await killIn('New structure');
   await typeInto(page, { 'Dip direction': '120' });
-  await restart(page);
+  await killIn('New structure');
+
+  await button(page, 'Measure with compass').click();
+  await killIn('Compass');
+  await button(page, 'Type the angles').click();
   await typeInto(page, { Dip: '35' });
+
+  // A sketch saves the structure, as the structure did the point.
+  await card(page, 'Sketch').click();
+  await killIn('Sketch');
+  await button(page, 'Back').click();
+  await killIn('Edit structure');
   await button(page, 'Save').click();
 
-  await expect(page.getByRole('heading', { name: 'P-001' })).toBeVisible();
+  await tab(page, 'Geology').click();
+  await button(page, 'Add sample').click();
+  await killIn('New sample');
+  await button(page, 'Save').click();
+
+  await expect(heading(page, 'P-001')).toBeVisible();
+  await expect(card(page, /Bedding|S-00/)).toHaveText([/Bedding 120\/35/, /S-001/]);
   await button(page, 'Save').click();
   await expect(page.getByText('1 point', { exact: true })).toBeVisible();
   await restart(page);
   await expect(page.getByText('1 point', { exact: true })).toBeVisible();
+});
+
+test('with initials set, the next point, sample and hole each follow a typed ID', async ({ page }) => {
+  await createProject(page);
+  await openFromMenu(page, 'Settings');
+  await card(page, 'Initials').click();
+  await typeInto(page, { Initials: 'JK' });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+  await button(page, 'Back').click();
+
+  await button(page, 'New point').click();
+  await expect(field(page, 'Point ID')).toHaveValue('JK-P-001');
+  await typeInto(page, { 'Point ID': 'A00099' });
+  await typePosition(page);
+  await tab(page, 'Geology').click();
+  await button(page, 'Add sample').click();
+  await typeInto(page, { 'Sample ID': 'T0999' });
+  await button(page, 'Save & next').click();
+  await expect(field(page, 'Sample ID')).toHaveValue('T1000');
+  await button(page, 'Done').click();
+  await button(page, 'Save').click();
+  await button(page, 'New point').click();
+  await expect(field(page, 'Point ID')).toHaveValue('A00100');
+  await button(page, 'Back').click();
+
+  await addHole(page, 'KRC009');
+  await button(page, 'Back').click();
+  await button(page, 'New drillhole').click();
+  await expect(field(page, 'Hole ID')).toHaveValue('KRC010');
 });
 
 test('the second tap of a double tap does not press what has just appeared', async ({ page }) => {

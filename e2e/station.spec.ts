@@ -73,7 +73,11 @@ test('a field takes three codes, each of which is found by search', async ({ pag
   await expect(picker(page, 'Mineralization')).toContainText(/^PY Pyrite \+ \w+ Chalcopyrite \+ Лим Лимонит/);
   await expect(another).toBeHidden();
 
-  // The second becomes the main one.
+  // Picked as the main one, the second changes places with it.
+  await picker(page, 'Mineralization').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Chalcopyrite');
+  await page.getByRole('dialog').getByRole('radio', { name: 'Chalcopyrite' }).click();
+  await expect(picker(page, 'Mineralization')).toContainText(/^\w+ Chalcopyrite \+ PY Pyrite \+ Лим/);
   await chip(page, 'PY Pyrite').click();
   await button(page, 'Save').click();
   await page.getByRole('searchbox', { name: 'Search points' }).fill('лимонит');
@@ -104,4 +108,9 @@ test('by strike, 030/45 has its pole where a line at 300/45 is drawn', async ({ 
   expect(await countDrawn(page)).toBe(1);
   const place = { trendDeg: expect.closeTo(300, 0), radius: expect.closeTo(0.541, 2) };
   expect([await drawnPole(page, 'bedding'), await drawnPole(page, 'other', 'lines')]).toEqual([place, place]);
+
+  await button(page, 'Back').click();
+  await card(page, 'Bedding 030/45 SE').click();
+  await button(page, 'Delete structure').click();
+  await expect(page.getByText('Deleted bedding 030/45 SE')).toBeVisible();
 });

@@ -140,3 +140,15 @@ test('bad input is blocked and kept, and Save & next keeps the type and the angl
   await button(page, 'Back').click();
   await expect(card(page, '104.00 m Shear zone 025/81')).toBeVisible();
 });
+
+test('with large text, the stereonet’s choices keep their words whole', async ({ page }) => {
+  await startOnPoint(page);
+  await addStructure(page, 'Joint', { 'Dip direction': '120', Dip: '30' });
+  await button(page, 'Show on stereonet').click();
+  await page.addStyleTag({ content: '[dir=auto] { font-size: 21px !important }' });
+  for (const word of ['Schmidt', 'Wulff', 'Poles', 'Great circles']) {
+    const label = page.getByText(word, { exact: true });
+    await expect(label).toBeInViewport({ ratio: 1 });
+    expect((await label.boundingBox())!.height).toBeLessThan(35);
+  }
+});
