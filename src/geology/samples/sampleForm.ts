@@ -66,7 +66,10 @@ export function sampleChange(
     return takenBack ? { ...change, status: 'collected' } : change;
   }
   const moved = values.holeId !== before.holeId;
-  if (saved) return moved ? { ...change, intervalId: null } : change;
+  // A link holds only in its own hole, and comes back with it.
+  if (saved && moved)
+    return { ...change, intervalId: values.holeId === saved.holeId ? saved.intervalId : null };
+  if (saved) return change;
   if (moved || (values.type === 'duplicate') !== (before.type === 'duplicate')) {
     if (hasOwnDepths(before, context)) return moved ? { ...change, intervalId: null } : change;
     return { ...change, ...offeredPlace(values, context) };
