@@ -43,7 +43,7 @@ test('a minute’s walk is drawn, keeps the accuracy of each vertex, and survive
     await expect(strip).toContainText(`${step + 1} vertices`);
   }
   await expectTrackAt(page, 3.5);
-  await context.setGeolocation({ ...START, accuracy: 25 });
+  await context.setGeolocation({ ...START, latitude: latitudeAfter(20), accuracy: 25 });
   await expect(strip).toContainText('Waiting for a better fix than ±25.0 m');
 
   await restart(page);
