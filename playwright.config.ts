@@ -28,7 +28,8 @@ export default defineConfig({
     {
       // Phones hide markers by a layer filter, which no real renderer would try otherwise.
       name: 'phone masking',
-      testMatch: /map(Drawing|Colours)\.spec/,
+      testMatch: /\/(map|visibility(?!Lists))\w*\.spec/,
+      grep: /@visibility/,
       use: {
         storageState: {
           cookies: [],

@@ -1,4 +1,4 @@
-import { mapColors, rqdColors } from '@/assets/theme';
+import { mapColors, rqdColors, structureColours } from '@/assets/theme';
 import { placeAlong } from '@/coordinates/geodesic';
 import { codeColor } from '@/geology/codes/codeColor';
 
@@ -7,6 +7,7 @@ import {
   chooseMapTool,
   colorAt,
   drawn,
+  drawnFeatures,
   expect,
   expectOnMap,
   openMap,
@@ -15,8 +16,9 @@ import {
   tapMarker,
   test,
 } from './support';
-import { domain, hole, openProjectOf, point, run, surveyStation } from './support/records';
+import { bedding, domain, hole, openProjectOf, point, run, surveyStation } from './support/records';
 import {
+  openGroup,
   openSection,
   openVisibility,
   saveView,
@@ -54,11 +56,10 @@ const expectColors = (page, places, colors) =>
 const legend = (page) => page.getByRole('group', { name: 'Legend' });
 const legendEntry = (page, name) => legend(page).getByRole('switch', { name });
 
-async function colourByLithology(page, kind) {
+async function colourBy(page, kind, group) {
   await openVisibility(page);
-  await openSection(page, kind, 'Groups');
-  await sheetButton(page, /^Lithology/).click();
-  await visibilitySheet(page).getByLabel('Colour by Lithology').click();
+  await openGroup(page, kind, group);
+  await visibilitySheet(page).getByLabel(`Colour by ${group}`).click();
   await sheetButton(page, 'Close').click();
 }
 
@@ -102,7 +103,7 @@ test.describe('@visibility part 5', () => {
   test('a trace curves, is coloured down its length, dims outside the window, and a view keeps all that', async ({
     page,
   }) => {
-    await colourByLithology(page, 'Drillholes');
+    await colourBy(page, 'Drillholes', 'Lithology');
     const depths = [50, 150, 250, 350].map(downDH1);
     await expectColors(page, [STRAIGHT, ...depths], [BASALT, GRANITE, BASALT, BASALT, SANDSTONE]);
     await expect.poll(() => drawn(page, 'traceValues')).toEqual(['BAS', 'GRT', 'SST']);
@@ -111,7 +112,7 @@ test.describe('@visibility part 5', () => {
     await expectColors(page, [nearToe, placeAlong(CURVED.fields, 90, 145)], [SANDSTONE, mapColors.ground]);
 
     // With points coloured too there is one legend, whose tap acts on both kinds.
-    await colourByLithology(page, 'Points');
+    await colourBy(page, 'Points', 'Lithology');
     await legendEntry(page, 'Sandstone').click();
     await expectOnMap(page, ['DH1', 'P1', 'P2']);
     await expect.poll(() => drawn(page, 'faintTraces')).toEqual(['DH1']);
@@ -145,4 +146,54 @@ test.describe('@visibility part 5', () => {
       expect(strength).toBeLessThan(190);
     }
   });
+});
+
+test('any group colours the map, with a legend that scrolls, and colour then means nothing else @visibility', async ({
+  page,
+}) => {
+  const codes = [
+    'ALB',
+    'ARG',
+    'BIO',
+    'CHL',
+    'EPI',
+    'FUC',
+    'GRE',
+    'HEM',
+    'KAO',
+    'LIM',
+    'POT',
+    'PRO',
+    'SER',
+    'SIL',
+  ];
+  const points = codes.map((alteration, n) => point(`P${n}`, n % 4, Math.floor(n / 4), { alteration }));
+  await openProjectOf(page, [...points, bedding('P0', 90, 45)]);
+  await openMap(page);
+  const tickColors = async () =>
+    (await drawnFeatures(page, 'symbols')).map(({ properties }) => properties.color);
+  await expect.poll(tickColors).toEqual([structureColours.bedding]);
+  await colourBy(page, 'Points', 'Alteration');
+  await expectColors(page, points, codes.map(codeColor));
+  await expect.poll(tickColors).toEqual([mapColors.plainSymbol]);
+
+  // Biotite's indigo would be lost on forest without a pale edge, and sericite's yellow on sand without a dark one.
+  const greensAcrossEdge = async (code) => {
+    const { fields } = points[codes.indexOf(code)];
+    const colors = await Promise.all([6, 7, 8].map((x) => colorAt(page, fields, { x, y: 0 })));
+    return colors.map((color) => parseInt(color.slice(3, 5), 16));
+  };
+  expect(Math.max(...(await greensAcrossEdge('BIO')))).toBeGreaterThan(150);
+  expect(Math.min(...(await greensAcrossEdge('SER')))).toBeLessThan(40);
+
+  const more = legend(page).getByTestId('more');
+  await expect(more).toBeVisible();
+  await legend(page).hover();
+  await page.mouse.wheel(1000, 0);
+  await expect(more).toBeHidden();
+  const last = legendEntry(page, /^SIL/);
+  const before = await last.boundingBox();
+  await last.click();
+  await expect.poll(() => drawn(page)).toHaveLength(codes.length - 1);
+  expect(await last.boundingBox()).toEqual(before);
 });

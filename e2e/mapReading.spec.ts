@@ -7,13 +7,14 @@ import {
   drawn,
   drawnFeatures,
   expect,
+  markerOnScreen,
   openDemoProject,
   openMap,
   tapMarker,
   test,
   zoomMapBy,
 } from './support';
-import { openProjectOf, point, structure } from './support/records';
+import { hole, openProjectOf, point, structure } from './support/records';
 
 /** For each label, the markers whose edges the drawn text comes within a few points of. */
 const markersByLabel = (page) =>
@@ -34,8 +35,25 @@ const markersByLabel = (page) =>
     return touching;
   });
 
+/** The labels and figures that reach an edge of the map. */
+const cutTexts = (page) =>
+  page.getByTestId('map').evaluate(({ map, clientWidth: right, clientHeight: bottom }) => {
+    const layers = map.getLayersOrder().filter((id) => /-labels$|^figures$/.test(id));
+    const corners = [
+      [-1, -1],
+      [right + 1, -1],
+      [right + 1, bottom + 1],
+      [-1, bottom + 1],
+    ];
+    return corners
+      .flatMap((corner, place) => map.queryRenderedFeatures([corner, corners.at(place - 1)], { layers }))
+      .map(({ properties }) => properties.text);
+  });
+
 test.describe('@visibility part 7', () => {
-  test('in the sample project every label lies against its own marker, and no other', async ({ page }) => {
+  test('in the sample project every label is whole, and lies against its own marker alone', async ({
+    page,
+  }) => {
     await openDemoProject(page);
     await openMap(page);
     for (const levels of [0, 1, 1]) {
@@ -44,6 +62,7 @@ test.describe('@visibility part 7', () => {
         const found = Object.entries(await markersByLabel(page));
         expect(found.length).toBeGreaterThan(4);
         expect(found).toEqual(found.map(([name]) => [name, [name]]));
+        expect(await cutTexts(page)).toEqual([]);
       }).toPass({ timeout: 15_000 });
     }
     await expect.poll(() => drawn(page, 'labels')).toContain('DDH-003');
@@ -81,6 +100,16 @@ test.describe('@visibility part 7', () => {
     expect(await at(-26, -15)).toBe(structureColours.other);
     await tapMarker(page, 'P1');
     await expect.poll(() => at(-16, 16)).toBe('#5CFFB0');
+  });
+
+  test('on a short screen, a marker stays in sight above its card', async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 560 });
+    await openProjectOf(page, [point('P1', 0, 5), hole('DH1', 0, 0, { totalDepthM: 100 })]);
+    await openMap(page);
+    await tapMarker(page, 'DH1');
+    await button(page, 'Open log').click({ trial: true });
+    const { y: cardTop } = await page.getByRole('dialog', { name: 'DH1' }).boundingBox();
+    await expect.poll(async () => cardTop - (await markerOnScreen(page, 'DH1')).y).toBeGreaterThan(30);
   });
 
   test('four buttons with names lie on the map, clear of each other and the legend on a short screen too', async ({

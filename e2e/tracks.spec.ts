@@ -1,4 +1,7 @@
 import { mapColors } from '@/assets/theme';
+import { SeededRandom } from '@/demo/seededRandom';
+import { inventTrack } from '@/demo/tracks';
+import { unpackVertices } from '@/records/packedVertices';
 
 import {
   button,
@@ -11,6 +14,7 @@ import {
   restart,
   test,
 } from './support';
+import { openProjectOf, point } from './support/records';
 
 const START = { latitude: -30.75, longitude: 121.47, accuracy: 3 };
 
@@ -21,10 +25,9 @@ const latitudeAfter = (steps) => START.latitude + steps * 0.00003;
 const expectTrackAt = (page, steps) =>
   expect.poll(() => colorAt(page, { lat: latitudeAfter(steps), lon: START.longitude })).toBe(mapColors.track);
 
-test('a minute’s walk is drawn, keeps the accuracy of each vertex, and survives a kill @check-07', async ({
-  page,
-  context,
-}) => {
+/** Starts a track, and lets a minute pass on the page's clock, with a fix every 5 s. */
+async function recordAMinute(page, fixAfter) {
+  const context = page.context();
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(START);
   await page.clock.install();
@@ -39,12 +42,19 @@ test('a minute’s walk is drawn, keeps the accuracy of each vertex, and survive
   await expect(strip).toContainText('1 vertex');
   for (let step = 1; step <= 12; step++) {
     await page.clock.fastForward(5000);
-    await context.setGeolocation({ ...START, latitude: latitudeAfter(step), accuracy: 3 + step / 2 });
+    await context.setGeolocation({ ...START, ...fixAfter(step) });
     await expect(strip).toContainText(`${step + 1} vertices`);
   }
+}
+
+test('a minute’s walk is drawn, keeps the accuracy of each vertex, and survives a kill @check-07', async ({
+  page,
+  context,
+}) => {
+  await recordAMinute(page, (step) => ({ latitude: latitudeAfter(step), accuracy: 3 + step / 2 }));
   await expectTrackAt(page, 3.5);
   await context.setGeolocation({ ...START, latitude: latitudeAfter(20), accuracy: 25 });
-  await expect(strip).toContainText('Waiting for a better fix than ±25.0 m');
+  await expect(recordingStrip(page)).toContainText('Waiting for a better fix than ±25.0 m');
 
   await restart(page);
   await expect(page.getByText('The track stopped')).toBeVisible();
@@ -65,6 +75,11 @@ test('a minute’s walk is drawn, keeps the accuracy of each vertex, and survive
   for (const accuracy of ['±3.0 m', '±3.5 m', '±6.0 m']) await expect(page.getByText(accuracy)).toBeVisible();
 });
 
+test('a minute of standing still, with 2 m of jitter, adds vertices and no length', async ({ page }) => {
+  await recordAMinute(page, (step) => ({ latitude: latitudeAfter(step % 2 ? 0.6 : -0.6) }));
+  await expect(recordingStrip(page)).toContainText(/\b0 m · 13 vertices/);
+});
+
 test('a recording with location denied saves nothing', async ({ page }) => {
   await createProject(page);
   await openFromMenu(page, 'Tracks');
@@ -74,4 +89,23 @@ test('a recording with location denied saves nothing', async ({ page }) => {
   await button(page, 'Stop').click();
   await expect(page.getByText('No good GPS fix came')).toBeVisible();
   await expect(page.getByText('No tracks yet')).toBeVisible();
+});
+
+test('a day’s stored track is drawn wherever the map is taken along it', async ({ page }) => {
+  const fields = inventTrack(0, { points: 1000 }, new SeededRandom(1));
+  const vertices = unpackVertices(fields.vertices);
+  await openProjectOf(page, [point('Far', 3000, 0), { kind: 'track', id: 'day', fields }]);
+  await openMap(page);
+  for (const [place, zoom] of [
+    [100, 15.5],
+    [8900, 19],
+    [4500, 17],
+  ]) {
+    const camera = { center: vertices[place], zoom };
+    await page.getByTestId('map').evaluate(({ map }, to) => void map.jumpTo(to), camera);
+    const around = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => ({ x, y })));
+    await expect
+      .poll(() => Promise.all(around.map((offset) => colorAt(page, vertices[place], offset))))
+      .toContain(mapColors.track);
+  }
 });

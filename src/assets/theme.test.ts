@@ -1,5 +1,6 @@
 import { contrast, leastDifference, VISIONS } from '@test/support/colorVision';
 
+import { inkOn, isDark } from './inks';
 import {
   mapColors,
   NO_VALUE_COLOR,
@@ -56,6 +57,14 @@ describe('the colours of values', () => {
     expect(leastDifference(['#D2691E', '#6B9E1F'], 'deutan')).toBeLessThan(4);
     expect(leastDifference(['#3C9BF0', '#00B0A8'], 'normal')).toBeGreaterThan(12);
     expect(leastDifference(['#3C9BF0', '#00B0A8'], 'tritan')).toBeLessThan(4);
+  });
+
+  it('bear their codes at a contrast of 4.5', () => {
+    expect(colors.filter((color) => contrast(color, inkOn(color)) < 4.5)).toEqual([]);
+  });
+
+  it('stand out from forest, or count as dark and so get a pale edge', () => {
+    expect(colors.filter((color) => !isDark(color) && contrast(color, '#2A3A1E') < 3)).toEqual([]);
   });
 
   it('stand out from their casing, which stands out from red soil, sand and snow', () => {

@@ -132,6 +132,7 @@ export const mapColors = {
   ground: '#1B303D',
   casing: palette.bar,
   label: palette.text,
+  plainSymbol: palette.sheetText,
   fix: '#4DB8FF',
   track: '#FF7A1A',
   selection: '#5CFFB0',

@@ -3,16 +3,13 @@ import fc from 'fast-check';
 import { NO_VALUE_COLOR } from '@/assets/theme';
 import { codeColor } from '@/geology/codes/codeColor';
 import { blankDomain } from '@/geology/intervals/domains/domainForm';
-import { FIRST_VISIBILITY } from '@/visibility/view';
+import { mapDescriber } from '@test/support/describedMap';
 import { holeFields, pointFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 import { groupOf, Viewer } from '@test/support/viewer';
 
-import { annotationsOf } from './annotations/annotations';
-import { stacked } from './description';
 import { markersAt, markersInBox } from './markers/picking';
 import { filterByNumber } from './masking';
-import { recordsMap } from './recordsMap';
 import { toScreen } from './viewport';
 
 const VIEWPORT = {
@@ -22,7 +19,6 @@ const VIEWPORT = {
   width: 2000,
   height: 2000,
 };
-const DRAWING = FIRST_VISIBILITY.view.drawing;
 
 // Even numbers are points and odd ones holes, about 100 screen points apart.
 const kindOf = (n) => (n % 2 ? 'hole' : 'point');
@@ -61,17 +57,6 @@ const namesDrawn = (description, pattern) =>
     .map(({ properties }) => properties.name)
     .sort();
 
-function described(map, { shownSets, history }) {
-  const { drawing } = history.present.view;
-  const { beneath, markers, traces } = map(shownSets, drawing);
-  const { labels } = annotationsOf({ shownSets, drawing, traces }, 'm', {
-    ...VIEWPORT,
-    reachPx: 1000,
-    upDeg: 0,
-  });
-  return stacked([beneath, markers, labels]);
-}
-
 const number = fc.nat(7);
 const kind = fc.constantFrom('point', 'hole');
 const step = fc.oneof(
@@ -100,7 +85,7 @@ test('through any saves and switches, what is drawn and what can be picked agree
       const project = await memoryProject();
       await project.saveAll([0, 1, 2, 3, 4].map((n) => change(n)));
       const viewer = new Viewer(project);
-      const map = recordsMap(project);
+      const described = mapDescriber(project, viewer, VIEWPORT);
       for (const next of steps) {
         if ('save' in next) await project.saveAll([change(next.save, `M${next.save}${next.name}`)]);
         else if ('remove' in next) await project.remove(`m${next.remove}`);
@@ -112,7 +97,7 @@ test('through any saves and switches, what is drawn and what can be picked agree
         const isShown = (marker) => shownSets[marker.kind].isShown(marker.id);
         const names = (markers) => markers.map(({ name }) => name).sort();
         const shown = all.filter(isShown);
-        const description = described(map, viewer);
+        const description = described();
 
         expect(namesDrawn(description, /-markers-/)).toEqual(names(shown));
         const granite = viewer.shownSets.point
@@ -149,8 +134,11 @@ test('a switch sends no data, a save sends one record, and a large import is sen
   const project = await memoryProject();
   await project.saveAll([0, 2, 4].map((n) => change(n)));
   const viewer = new Viewer(project);
-  const map = recordsMap(project);
-  const sent = () => map(viewer.shownSets, DRAWING).markers.sources.map(({ data }) => data);
+  const described = mapDescriber(project, viewer, VIEWPORT);
+  const sent = () =>
+    described()
+      .sources.filter(({ id }) => /^(point|hole)/.test(id))
+      .map(({ data }) => data);
   const [bulk, recent] = sent();
 
   viewer.do({ type: 'hide', ids: ['m2'] });
@@ -178,7 +166,8 @@ test('each metre of a trace is drawn once, in the colour of its rock, and in ful
       const project = await memoryProject();
       // Level and due east on the equator, so that a longitude is a depth.
       await project.save('hole', 'h', holeFields({ lat: 0, lon: 0, dipDeg: 0, totalDepthM: 55 }));
-      const [viewer, map] = [new Viewer(project), recordsMap(project)];
+      const viewer = new Viewer(project);
+      const described = mapDescriber(project, viewer, VIEWPORT);
       viewer.do({ type: 'colorBy', kind: 'hole', group });
       const [slots, off] = [[], new Set()];
       let [topM, bottomM] = [0, Infinity];
@@ -204,7 +193,7 @@ test('each metre of a trace is drawn once, in the colour of its rock, and in ful
           });
         }
 
-        const description = described(map, viewer);
+        const description = described();
         const drawn = Array.from({ length: 60 }, () => []);
         for (const strength of ['full', 'faint']) {
           for (const { geometry, properties } of featuresDrawn(
@@ -247,7 +236,7 @@ test('a label names every lithology, and the value that colours its marker', asy
   const viewer = new Viewer(project);
   function labelAfter(action) {
     viewer.do({ kind: 'point', ...action });
-    return featuresDrawn(described(recordsMap(project), viewer), /-labels$/)[0].properties.text;
+    return featuresDrawn(mapDescriber(project, viewer, VIEWPORT)(), /-labels$/)[0].properties.text;
   }
   const [lithology, minerals] = ['lithology', 'mineralization'].map((key) => groupOf('point', key));
   expect(labelAfter({ type: 'colorBy', group: minerals })).toBe('P-001 PY');
@@ -261,7 +250,7 @@ test('hidden markers leave their room to the label of a shown one', async () => 
   const ids = Array.from({ length: 400 }, (_, n) => `P${n}`);
   await project.saveAll(ids.map((id) => ({ kind: 'point', id, fields: pointFields({ name: id }) })));
   const viewer = new Viewer(project);
-  const labels = () => namesDrawn(described(recordsMap(project), viewer), /-labels$/);
+  const labels = () => namesDrawn(mapDescriber(project, viewer, VIEWPORT)(), /-labels$/);
   expect(labels()).toEqual(['P0']);
   viewer.do({ type: 'onlyThese', ids: ['P399'] });
   expect(labels()).toEqual(['P399']);

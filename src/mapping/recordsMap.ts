@@ -2,15 +2,18 @@
 import type { LatLon } from '@/coordinates/position';
 import type { Hole, LiveRecords } from '@/records/register';
 import type { ShownSet, ShownSets } from '@/visibility/shownSet';
-import { type Drawing, MARKER_KINDS, type MarkerKind, type View } from '@/visibility/view';
+import { MARKER_KINDS, type MarkerKind, type View } from '@/visibility/view';
 
 import { type MapDescription, type MapLayer, NOTHING, type ShapeSource, stacked } from './description';
 import { MarkerFeatures } from './markers/markerFeatures';
 import { markerLayers } from './markers/markerLayers';
 import { MaskedSources } from './maskedSources';
 import { planTraceOf } from './traces/planTrace';
-import { TraceFeatures, type Traces } from './traces/traceFeatures';
+import { maskedTraces, type TraceLines, type Traces } from './traces/traceFeatures';
 import { traceLayers } from './traces/traceLayers';
+
+/** Working out more would hold up the map as it opens. */
+const MOST_FRAMED_TRACES = 30;
 
 interface RecordParts {
   /** Faded hidden markers, and hole traces. */
@@ -51,14 +54,15 @@ function markerDrawer(
   };
 }
 
-function traceDrawer(
-  records: LiveRecords,
-): (holes: ShownSet, colorBy: Drawing['traceColorBy']) => { traces: Traces; description: MapDescription } {
+function traceDrawer(): (
+  lines: TraceLines,
+  holes: ShownSet,
+) => { traces: Traces; description: MapDescription } {
   // From far off a run is under a pixel long, and simplifying the lines would drop it.
-  const [features, sources] = [new TraceFeatures(records), new MaskedSources('traces', { tolerance: 0 })];
+  const sources = new MaskedSources('traces', { tolerance: 0 });
   const layers = traceLayers(sources.ids);
-  return keptWhileSame((holes, colorBy) => {
-    const traces = features.of(holes, colorBy);
+  return keptWhileSame((lines, holes) => {
+    const traces = maskedTraces(lines, holes);
     return { traces, description: { sources: sources.sourcesFor(traces.features, traces.mask), layers } };
   });
 }
@@ -66,12 +70,12 @@ function traceDrawer(
 /** It remembers what it has sent, so keep one for as long as the map is mounted. */
 export function recordsMap(
   records: LiveRecords,
-): (shownSets: ShownSets, drawing: View['drawing']) => RecordParts {
+): (shownSets: ShownSets, drawing: View['drawing'], lines: TraceLines | null) => RecordParts {
   const drawers = { point: markerDrawer(records, 'point'), hole: markerDrawer(records, 'hole') };
-  const drawTraces = traceDrawer(records);
-  return (shownSets, drawing) => {
+  const drawTraces = traceDrawer();
+  return (shownSets, drawing, lines) => {
     const ghosts = MARKER_KINDS.flatMap((kind) => (drawing[kind].ghosts ? drawers[kind].ghosts : []));
-    const traced = drawing.hole.orientation ? drawTraces(shownSets.hole, drawing.hole.traceColorBy) : null;
+    const traced = lines && drawTraces(lines, shownSets.hole);
     return {
       beneath: stacked([{ sources: [], layers: ghosts }, traced?.description ?? NOTHING]),
       markers: {
@@ -85,10 +89,11 @@ export function recordsMap(
   };
 }
 
-/** What "Zoom to shown" takes in: the shown markers, and the ends of their traces. */
+/** What "Zoom to shown" takes in: the shown markers, and the toes of the deepest holes. */
 export function shownPlaces(shownSets: ShownSets, drawing: View['drawing']): LatLon[] {
   const holes = shownSets.hole.shownMarkers() as Hole[];
-  const toes = (drawing.hole.orientation ? holes : []).flatMap((hole) => {
+  const deepest = [...holes].sort((a, b) => (b.totalDepthM ?? 0) - (a.totalDepthM ?? 0));
+  const toes = deepest.slice(0, drawing.hole.orientation ? MOST_FRAMED_TRACES : 0).flatMap((hole) => {
     const toe = planTraceOf(hole, shownSets.hole.reach.source)?.line.at(-1);
     return toe ? { lon: toe[0], lat: toe[1] } : [];
   });

@@ -6,13 +6,12 @@ import { File } from 'expo-file-system';
 import { NativeModules } from 'react-native';
 
 import { codeColor } from '@/geology/codes/codeColor';
-import { annotationsOf } from '@/mapping/annotations/annotations';
 import { stacked } from '@/mapping/description';
 import { regionMap } from '@/mapping/imagery/regionDrawing';
 import { picturesMap } from '@/mapping/layers/layerDrawing';
 import { fixOverlay, onlineImagery, selectionRings } from '@/mapping/overlays';
-import { recordsMap } from '@/mapping/recordsMap';
 import { writeFile } from '@/storage/files/fileStore';
+import { mapDescriber } from '@test/support/describedMap';
 import { holeFields, pointFields } from '@test/support/fields';
 import { memoryProject } from '@test/support/projects';
 import { groupOf, Viewer } from '@test/support/viewer';
@@ -42,23 +41,13 @@ async function mount(beforeLayout = {}) {
     { kind: 'hole', id: 'H1', fields: holeFields({ totalDepthM: 100 }) },
   ]);
   const viewer = new Viewer(project);
-  const map = recordsMap(project);
+  const records = mapDescriber(project, viewer, { ...goal, width: 360, height: 616 });
   const others = [
     onlineImagery({ address: 'http://127.0.0.1', token: 'pk.a.b' })(0, 19),
     selectionRings([goal.centre], project),
     ...Object.values(fixOverlay({ ...goal.centre, accuracyM: 5 }, true)),
   ];
-  function describe() {
-    const { shownSets } = viewer;
-    const { drawing } = viewer.history.present.view;
-    const { beneath, markers, traces } = map(shownSets, drawing);
-    const annotations = annotationsOf({ shownSets, drawing, traces }, 'm', {
-      ...goal,
-      reachPx: 400,
-      upDeg: 0,
-    });
-    return stacked([...others, beneath, markers, ...Object.values(annotations)]);
-  }
+  const describe = () => stacked([...others, records()]);
   const handlers = { onCamera: jest.fn(), onTap: jest.fn(), onLongPress: jest.fn() };
   const element = (props) => (
     <MapView description={describe()} goal={goal} token="pk.a.b" {...handlers} {...props} />

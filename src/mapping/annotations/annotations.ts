@@ -16,7 +16,7 @@ import type { Traces } from '../traces/traceFeatures';
 import { toScreen } from '../viewport';
 import { LABEL_LAYERS, SYMBOL_LAYERS } from './annotationLayers';
 import { labelTexts } from './labelText';
-import { type AnnotatedArea, spotsOf, thinned } from './spots';
+import { type AnnotatedArea, reachPxOf, spotsOf, thinned } from './spots';
 import { structureFeatures } from './structureSymbols';
 import { TextPlacer } from './textPlacer';
 
@@ -37,15 +37,25 @@ interface Annotations {
   labels: MapDescription;
 }
 
+function described(symbols: Feature[], texts: Feature[]): Annotations {
+  return {
+    symbols: { sources: [shapeSource('symbols', symbols)], layers: SYMBOL_LAYERS },
+    labels: { sources: [shapeSource('labels', texts)], layers: LABEL_LAYERS },
+  };
+}
+
+/** It has the layers all the same: on a phone, adding them later would make the markers flicker. */
+export const NO_ANNOTATIONS = described([], []);
+
 /** The stretches that are drawn in full, of the traces that may be on the screen. */
 function traceValues({ parts, mask }: Traces, area: AnnotatedArea): Feature[] {
   const viewport = { ...area, bearingDeg: 0, width: 0, height: 0 };
-  const scaleM = metresPerPx(area);
+  const [scaleM, reachPx] = [metresPerPx(area), reachPxOf(area)];
   return parts.flatMap(({ feature, hole, trace }, place) => {
     const tracePx = trace.reachM / scaleM;
     if (tracePx < SHORTEST_WORDED_PX || mask[place] !== MASK.full || !feature.properties!.text) return [];
     const { x, y } = toScreen(viewport, hole);
-    if (Math.hypot(x, y) > area.reachPx + tracePx) return [];
+    if (Math.hypot(x, y) > reachPx + tracePx) return [];
     return { ...feature, properties: { ...feature.properties, role: 'trace' } };
   });
 }
@@ -57,7 +67,7 @@ export function annotationsOf(
 ): Annotations {
   const { source } = shownSets.point.reach;
   const spots = { hole: spotsOf(shownSets.hole, area), point: spotsOf(shownSets.point, area) };
-  const placer = new TextPlacer(spots.hole.concat(spots.point));
+  const placer = new TextPlacer(spots.hole.concat(spots.point), area);
 
   for (const spot of traces ? thinned(spots.hole, () => true) : []) {
     const trace = planTraceOf(spot.marker as Hole, source);
@@ -66,7 +76,9 @@ export function annotationsOf(
     const lengthPx = Math.min(trace.reachM / metresPerPx(area), TRACE_START_PX);
     placer.addStroke(spot, Math.atan2(eastM, northM) / RADIANS_PER_DEGREE - area.upDeg, lengthPx);
   }
-  const symbols = drawing.point.orientation ? structureFeatures(source, spots.point, placer, area.upDeg) : [];
+  const symbols = drawing.point.orientation
+    ? structureFeatures(source, spots.point, placer, area.upDeg, drawing.point.colorBy)
+    : [];
 
   // Holes are few, so their labels are placed first.
   const labels = (['hole', 'point'] as const).flatMap((kind) => {
@@ -80,9 +92,5 @@ export function annotationsOf(
     });
   });
 
-  const texts = [...labels, ...symbols, ...(traces ? traceValues(traces, area) : [])];
-  return {
-    symbols: { sources: [shapeSource('symbols', symbols)], layers: SYMBOL_LAYERS },
-    labels: { sources: [shapeSource('labels', texts)], layers: LABEL_LAYERS },
-  };
+  return described(symbols, [...labels, ...symbols, ...(traces ? traceValues(traces, area) : [])]);
 }

@@ -5,16 +5,16 @@ import type { Marker } from '@/visibility/view';
 import { styleFinder } from '../markers/markerFeatures';
 import { markerRadiusPx } from '../markers/markerLayers';
 import { shownAround, worldsOf } from '../markers/picking';
-import { type CameraGoal, toWorld, turned, worldWidth } from '../viewport';
+import { type CameraGoal, type MapSize, toWorld, turned, worldWidth } from '../viewport';
 import type { Disc } from './textPlacer';
 
 /** With more markers than this around the screen, each cell of a grid annotates one. */
 const MAX_WITHOUT_THINNING = 150;
 const CELL_PX = 72;
+/** Labels reach this far past the corners, so that a drag finds them there. */
+const MARGIN_PX = 60;
 
-export interface AnnotatedArea extends CameraGoal {
-  /** How far from the centre to annotate. */
-  reachPx: number;
+export interface AnnotatedArea extends CameraGoal, MapSize {
   /** The direction that is up the screen. Text stays upright, so its sides are the screen's. */
   upDeg: number;
 }
@@ -27,13 +27,19 @@ export interface Spot extends Disc {
   cell: number;
 }
 
-export function spotsOf(shownSet: ShownSet, { centre, zoom, reachPx, upDeg }: AnnotatedArea): Spot[] {
+/** How far from the centre to annotate. */
+export function reachPxOf({ width, height }: MapSize): number {
+  return Math.hypot(width, height) / 2 + MARGIN_PX;
+}
+
+export function spotsOf(shownSet: ShownSet, area: AnnotatedArea): Spot[] {
+  const { centre, zoom, upDeg } = area;
   const worlds = worldsOf(shownSet.markers);
   const styleOf = styleFinder(shownSet.reach.source);
   const middle = toWorld(centre);
   const east = turned({ x: worldWidth(zoom), y: 0 }, -upDeg);
   const cells = Math.ceil(worldWidth(Math.round(zoom * 2) / 2) / CELL_PX);
-  return shownAround(shownSet, centre, zoom, reachPx).map((place) => {
+  return shownAround(shownSet, centre, zoom, reachPxOf(area)).map((place) => {
     const marker = shownSet.markers[place];
     const world = worlds[place];
     const across = world.x - middle.x - Math.round(world.x - middle.x);

@@ -2,9 +2,10 @@
 // trend. Each has its dip or plunge in line with it.
 import type { Feature } from 'geojson';
 
-import { structureColours } from '@/assets/theme';
+import { mapColors, structureColours } from '@/assets/theme';
 import { lineOf, planeOf } from '@/geology/structures/orientation';
 import type { RecordSource, Structure } from '@/records/register';
+import type { Drawing } from '@/visibility/view';
 
 import { STRUCTURE_ICONS, SYMBOL_PX } from '../artwork';
 import { pointFeature } from '../description';
@@ -22,9 +23,13 @@ interface MapSymbol {
   color: string;
 }
 
-function symbolsOf(structure: Structure): MapSymbol[] {
+function symbolsOf(structure: Structure, colorBy: Drawing['colorBy']): MapSymbol[] {
   const [plane, line] = [planeOf(structure), lineOf(structure)];
-  const color = structureColours[structure.type];
+  // Beside a legend of rocks, a yellow tick would be read as the yellow rock.
+  const color =
+    colorBy === null || colorBy === 'structureType'
+      ? structureColours[structure.type]
+      : mapColors.plainSymbol;
   const symbols: MapSymbol[] = [];
   if (plane) {
     const { dipDeg, dipDirDeg: directionDeg } = plane;
@@ -50,9 +55,10 @@ export function structureFeatures(
   spots: readonly Spot[],
   placer: TextPlacer,
   upDeg: number,
+  colorBy: Drawing['colorBy'],
 ): Feature[] {
   const symbolsAt = ({ marker }: Spot): MapSymbol[] =>
-    source.childrenOf('structure', marker.id).flatMap(symbolsOf);
+    source.childrenOf('structure', marker.id).flatMap((structure) => symbolsOf(structure, colorBy));
   const drawn: { spot: Spot; scale: number; symbols: MapSymbol[] }[] = [];
   for (const spot of thinned(spots, (each) => symbolsAt(each).length > 0)) {
     const scale = Math.max(1, (spot.radiusPx + TICK_SHOWING_PX) / SYMBOL_PX.tick);

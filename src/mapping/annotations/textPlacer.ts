@@ -1,9 +1,10 @@
 // Where each text goes. Lengths are screen points, y down, and directions are degrees clockwise from the top
-// of the screen. A label lies clearly nearer to its own marker than to any other, or is left out.
+// of the screen. A label lies clearly nearer to its own marker than to any other, and the screen's edge does
+// not cut it ("P-128" to "28"), or it is left out.
 import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 import { addTo } from '@/util/groupBy';
 
-import type { XY } from '../viewport';
+import type { MapSize, XY } from '../viewport';
 
 export const LABEL_SIZE_PX = 13;
 export const FIGURE_SIZE_PX = 12;
@@ -97,8 +98,11 @@ export class TextPlacer {
   private readonly texts = new Grid<Box>();
   private widestMarkerPx = 0;
   private widestTextPx = 0;
+  private readonly screen: Box;
 
-  constructor(markers: readonly Disc[]) {
+  /** Places count from the centre of the screen. */
+  constructor(markers: readonly Disc[], { width, height }: MapSize) {
+    this.screen = { x: 0, y: 0, halfWidth: width / 2, halfHeight: height / 2 };
     for (const marker of markers) {
       if (this.markers.countAt(marker) < FULL_CELL) this.markers.add(marker);
       if (marker.radiusPx > this.widestMarkerPx) this.widestMarkerPx = marker.radiusPx;
@@ -133,7 +137,7 @@ export class TextPlacer {
       const awayPx = pastPx + toEdgePx + 2 + step * STEP_PX;
       const box = { x: at.x + x * awayPx, y: at.y + y * awayPx, ...halves };
       // Past another marker, it would be read as that one's.
-      if (this.nearsOther(box, at, 0)) return null;
+      if (this.isCut(box, at) || this.nearsOther(box, at, 0)) return null;
       if (this.coversText({ ...box, halfWidth: box.halfWidth + 2 }) || this.coversStroke(box)) continue;
       this.take(box);
       return { anchor: 'center', offset: [(x * awayPx) / FIGURE_SIZE_PX, (y * awayPx) / FIGURE_SIZE_PX] };
@@ -153,7 +157,7 @@ export class TextPlacer {
         y: at.y + down + Math.round(y) * halves.halfHeight,
         ...halves,
       };
-      if (this.nearsOther(box, at, CLEARANCE_PX) || this.coversText(box)) continue;
+      if (this.isCut(box, at) || this.nearsOther(box, at, CLEARANCE_PX) || this.coversText(box)) continue;
       const clear = !this.coversStroke(box);
       const offset: Placing['offset'] = [(x * awayPx) / LABEL_SIZE_PX, down / LABEL_SIZE_PX];
       if (clear || !best) best = { box, placing: { anchor: ANCHORS[side], offset } };
@@ -166,6 +170,16 @@ export class TextPlacer {
   private take(box: Box): void {
     this.texts.add(box);
     this.widestTextPx = Math.max(this.widestTextPx, box.halfWidth);
+  }
+
+  /** Partly off the screen, or on it without its marker. */
+  private isCut(box: Box, own: Disc): boolean {
+    const { screen } = this;
+    if (gapPx(screen, own) >= 0) return overlap(box, screen);
+    return (
+      Math.abs(box.x) + box.halfWidth > screen.halfWidth ||
+      Math.abs(box.y) + box.halfHeight > screen.halfHeight
+    );
   }
 
   private nearsOther(box: Box, own: Disc, clearancePx: number): boolean {

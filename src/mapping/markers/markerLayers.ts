@@ -1,4 +1,5 @@
-import { mapColors } from '@/assets/theme';
+import { isDark } from '@/assets/inks';
+import { mapColors, valueColors } from '@/assets/theme';
 import type { MarkerStyleFields } from '@/records/kinds/markerStyle';
 
 import { ICON_SHAPE_PX } from '../artwork';
@@ -7,6 +8,7 @@ import type { Expression, MapLayer } from '../description';
 const GHOST_OPACITY = 0.28;
 const COLOR = ['get', 'color'];
 const SIZE = ['get', 'sizePx'];
+const CASING = ['match', COLOR, Object.values(valueColors).filter(isDark), mapColors.label, mapColors.casing];
 
 /** To the outside of its casing, which ticks, labels and rings must clear. Corners reach a little further. */
 export function markerRadiusPx({ shape, sizePx }: Pick<MarkerStyleFields, 'shape' | 'sizePx'>): number {
@@ -36,7 +38,7 @@ export function markerLayers(source: string, draws: 'full' | 'faint'): MapLayer[
         'circle-color': COLOR,
         'circle-radius': sized(0.45),
         'circle-opacity': opacity,
-        'circle-stroke-color': mapColors.casing,
+        'circle-stroke-color': CASING,
         'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 10, 1, 13, 1.5],
         'circle-stroke-opacity': opacity,
       },
@@ -56,7 +58,7 @@ export function markerLayers(source: string, draws: 'full' | 'faint'): MapLayer[
       paint: {
         'icon-color': COLOR,
         'icon-opacity': opacity,
-        'icon-halo-color': mapColors.casing,
+        'icon-halo-color': CASING,
         'icon-halo-width': sized(0.09),
       },
     },

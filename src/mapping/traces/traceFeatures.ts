@@ -3,6 +3,7 @@
 // outside the depth window.
 import type { Feature } from 'geojson';
 
+import type { Interval } from '@/geology/intervals/intervals';
 import type { Hole, LiveRecords } from '@/records/register';
 import { groupBy } from '@/util/groupBy';
 import { traceGroupOf, valueColor } from '@/visibility/colouring/valueColor';
@@ -32,80 +33,96 @@ interface Part {
   inWindow: boolean;
 }
 
-export interface Traces {
+export interface TraceLines {
+  colorBy: TraceColoring;
   features: readonly Feature[];
-  mask: Uint8Array;
   parts: readonly Part[];
 }
 
+export interface Traces extends TraceLines {
+  mask: Uint8Array;
+}
+
+/** The lines may be older than the shown set, while newer ones are worked out. */
+export function maskedTraces(lines: TraceLines, holes: ShownSet): Traces {
+  const { colorBy, parts } = lines;
+  const choice = (traceGroupOf(colorBy) && holes.choices.groups[colorBy]) ?? EVERY_VALUE;
+  const mask = new Uint8Array(parts.length);
+  parts.forEach(({ hole, value, values, inWindow }, place) => {
+    const firstOn = values.find((each) => isOn(choice, each));
+    if (value !== (firstOn ?? values[0]) || !holes.isShown(hole.id)) mask[place] = MASK.none;
+    else mask[place] = inWindow && firstOn !== undefined ? MASK.full : MASK.faint;
+  });
+  return { ...lines, mask };
+}
+
+interface Look {
+  colorBy: TraceColoring;
+  window: Interval | null;
+}
+
+const keyOf = ({ colorBy, window }: Look): string => `${colorBy} ${window?.fromM} ${window?.toM}`;
+
 export class TraceFeatures {
-  private known = new WeakMap<PlanTrace, { log: unknown; styleColor: string; parts: Part[] }>();
-  private last?: { index: MarkerIndex; look: string; parts: Part[]; features: Feature[] };
+  private readonly known = new WeakMap<PlanTrace, { key: string; log: unknown; parts: Part[] }>();
+  private last?: { key: string; index: MarkerIndex; lines: TraceLines };
 
   constructor(private readonly source: LiveRecords) {}
 
-  of(holes: ShownSet, colorBy: TraceColoring): Traces {
-    const { window } = holes.reach;
-    const look = `${colorBy} ${window?.fromM} ${window?.toM}`;
-    const index = markerIndexOf(this.source, 'hole');
-    if (this.last?.look !== look) this.known = new WeakMap();
-    if (this.last?.look !== look || this.last.index !== index) {
-      const parts = this.partsOf(holes, colorBy);
-      const same =
-        parts.length === this.last?.parts.length && parts.every((part, at) => part === this.last!.parts[at]);
-      this.last = {
-        index,
-        look,
-        parts,
-        features: same ? this.last!.features : parts.map(({ feature }) => feature),
-      };
-    }
-    const { parts, features } = this.last;
+  /** Yields after each hole. The same lines for as long as they look the same, and null while traces are off. */
+  *linesOf(holes: ShownSet, { orientation, traceColorBy }: Drawing): Generator<void, TraceLines | null> {
+    if (!orientation) return null;
+    const { source, last } = this;
+    const look = { colorBy: traceColorBy, window: holes.reach.window };
+    const [key, index] = [keyOf(look), markerIndexOf(source, 'hole')];
+    if (last?.key === key && last.index === index) return last.lines;
 
-    const choice = (traceGroupOf(colorBy) && holes.choices.groups[colorBy]) ?? EVERY_VALUE;
-    const mask = new Uint8Array(parts.length);
-    parts.forEach(({ hole, value, values, inWindow }, place) => {
-      const firstOn = values.find((each) => isOn(choice, each));
-      if (value !== (firstOn ?? values[0]) || !holes.isShown(hole.id)) mask[place] = MASK.none;
-      else mask[place] = inWindow && firstOn !== undefined ? MASK.full : MASK.faint;
-    });
-    return { features, mask, parts };
+    const styleOf = styleFinder(source);
+    const parts: Part[] = [];
+    for (const hole of index.markers as Hole[]) {
+      parts.push(...this.partsOf(hole, styleOf(hole).color, look));
+      yield;
+    }
+    const same =
+      parts.length === last?.lines.parts.length && parts.every((part, at) => part === last.lines.parts[at]);
+    const lines = same
+      ? last.lines
+      : { colorBy: traceColorBy, parts, features: parts.map(({ feature }) => feature) };
+    this.last = { key, index, lines };
+    return lines;
   }
 
-  private partsOf(holes: ShownSet, colorBy: TraceColoring): Part[] {
+  private partsOf(hole: Hole, styleColor: string, look: Look): Part[] {
     const { source } = this;
-    const group = traceGroupOf(colorBy);
-    const styleOf = styleFinder(source);
-    return (holes.markers as Hole[]).flatMap((hole) => {
-      const trace = planTraceOf(hole, source);
-      if (!trace) return [];
-      const [log, styleColor] = [logOf(hole.id, colorBy, source), styleOf(hole).color];
-      const known = this.known.get(trace);
-      if (known?.log === log && known.styleColor === styleColor) return known.parts;
+    const trace = planTraceOf(hole, source);
+    if (!trace) return [];
+    const [key, log] = [`${keyOf(look)} ${styleColor}`, logOf(hole.id, look.colorBy, source)];
+    const known = this.known.get(trace);
+    if (known?.key === key && known.log === log) return known.parts;
 
-      const stretches = stretchesOf(log, trace.endM, holes.reach.window);
-      const alike = groupBy(stretches, ({ values, inWindow }) => `${inWindow} ${values}`);
-      const parts = [...alike.values()].flatMap((some) => {
-        const [{ values, inWindow }] = some;
-        const coordinates = some.map((stretch) => trace.between(stretch));
-        return values.map((value): Part => {
-          const logged = group && value !== NO_VALUE;
-          const properties = {
-            name: hole.name,
-            color: group ? valueColor(group, value, source) : styleColor,
-            widthPx: logged ? COLORED_PX : PLAIN_PX,
-            text: logged ? drawableText(shortValueLabel(group, value, source)) : '',
-          };
-          const feature: Feature = {
-            type: 'Feature',
-            properties,
-            geometry: { type: 'MultiLineString', coordinates },
-          };
-          return { feature, hole, trace, value, values, inWindow };
-        });
+    const group = traceGroupOf(look.colorBy);
+    const stretches = stretchesOf(log, trace.endM, look.window);
+    const alike = groupBy(stretches, ({ values, inWindow }) => `${inWindow} ${values}`);
+    const parts = [...alike.values()].flatMap((some) => {
+      const [{ values, inWindow }] = some;
+      const coordinates = some.map((stretch) => trace.between(stretch));
+      return values.map((value): Part => {
+        const logged = group && value !== NO_VALUE;
+        const properties = {
+          name: hole.name,
+          color: group ? valueColor(group, value, source) : styleColor,
+          widthPx: logged ? COLORED_PX : PLAIN_PX,
+          text: logged ? drawableText(shortValueLabel(group, value, source)) : '',
+        };
+        const feature: Feature = {
+          type: 'Feature',
+          properties,
+          geometry: { type: 'MultiLineString', coordinates },
+        };
+        return { feature, hole, trace, value, values, inWindow };
       });
-      this.known.set(trace, { log, styleColor, parts });
-      return parts;
     });
+    this.known.set(trace, { key, log, parts });
+    return parts;
   }
 }

@@ -73,12 +73,14 @@ function piecesOf(vertices: PackedVertices): Piece[] {
 function thinned({ lons, lats }: Piece, stepLon: number): LonLat[] {
   const stepLat = stepLon * Math.cos(lats[0] * RADIANS_PER_DEGREE);
   const end = lons.length - 1;
-  const line: LonLat[] = [[lons[0], lats[0]]];
-  for (let kept = 0, at = 1; at <= end; at++) {
-    const isNear = Math.abs(lons[at] - lons[kept]) < stepLon && Math.abs(lats[at] - lats[kept]) < stepLat;
-    if (isNear && at < end) continue;
-    line.push([lons[at], lats[at]]);
-    kept = at;
+  let [lon, lat] = [lons[0], lats[0]];
+  const line: LonLat[] = [[lon, lat]];
+  // No calls in the test: it runs for every vertex of a season, without a JIT.
+  for (let at = 1; at <= end; at++) {
+    const east = lons[at] - lon;
+    const north = lats[at] - lat;
+    if (east < stepLon && -east < stepLon && north < stepLat && -north < stepLat && at < end) continue;
+    line.push([(lon = lons[at]), (lat = lats[at])]);
   }
   return line;
 }

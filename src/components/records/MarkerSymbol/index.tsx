@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
+import { isDark } from '@/assets/inks';
 import { palette } from '@/assets/theme';
 import { MARKER_OUTLINES } from '@/geology/markers/markerShapes';
 import { useMarkerStyles } from '@/hooks/project/useMarkerStyles';
@@ -16,12 +17,6 @@ interface Look {
   box?: number;
   /** Only the outline, as for a hidden record. */
   hollow?: boolean;
-}
-
-/** Such a colour would be lost on a card without a light edge. */
-function isDark(color: string): boolean {
-  const [red, green, blue] = [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
-  return 0.3 * red + 0.6 * green + 0.1 * blue < 100;
 }
 
 export function StyleSymbol({

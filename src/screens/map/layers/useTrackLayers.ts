@@ -1,42 +1,49 @@
 import type { Feature } from 'geojson';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { trackDetail } from '@/geology/tracks/trackText';
 import { useProject, useRecords } from '@/hooks/project/useProject';
 import { useRemoveTrack, useTracksWith } from '@/hooks/sensors/useTracks';
 import { useSettings } from '@/hooks/useSettings';
+import { useSlicedWork } from '@/hooks/useSlicedWork';
 import { NOTHING } from '@/mapping/description';
-import { EVERY_VERTEX, trackAreaOf, trackLines, trackMap } from '@/mapping/tracks/trackDrawing';
+import {
+  EVERY_VERTEX,
+  type TrackArea,
+  trackAreaOf,
+  trackLines,
+  trackMap,
+} from '@/mapping/tracks/trackDrawing';
 import type { Viewport } from '@/mapping/viewport';
 import { cornersOfTrack } from '@/records/packedVertices';
-import { fieldsOf } from '@/records/register';
+import { fieldsOf, type Stored } from '@/records/register';
 import { trackRecorder } from '@/state/trackRecording';
-import { progressTicker } from '@/util/progress';
 
 import { useWhileMapVisible } from '../projectMap/useWhileMapVisible';
 import type { LayerEntry } from './entry';
 
-/** By track id. They are worked out between frames, so that the markers never wait for them. */
-function useStoredLines(viewport: Viewport): ReadonlyMap<string, Feature[]> {
+type LinesById = ReadonlyMap<string, Feature[]>;
+
+const NO_LINES: LinesById = new Map();
+
+function* linesByTrack(tracks: readonly Stored<'track'>[], area: TrackArea): Generator<void, LinesById> {
+  const lines = new Map<string, Feature[]>();
+  for (const { id, vertices } of tracks) {
+    lines.set(id, trackLines(vertices, area));
+    yield;
+  }
+  return tracks.length > 0 ? lines : NO_LINES;
+}
+
+/** They are worked out between frames, so that the markers never wait for them. */
+function useStoredLines(viewport: Viewport): LinesById {
   const tracks = useRecords('track');
   const { lat, lon, reachDeg, leastStepDeg } = trackAreaOf(viewport);
-  const [lines, setLines] = useState(new Map<string, Feature[]>());
-  useEffect(() => {
-    if (tracks.length === 0) return;
-    let wanted = true;
-    async function workOut(): Promise<void> {
-      const [next, tick] = [new Map<string, Feature[]>(), progressTicker()];
-      for (const { id, vertices } of tracks) {
-        next.set(id, trackLines(vertices, { lat, lon, reachDeg, leastStepDeg }));
-        await tick(next.size, tracks.length);
-        if (!wanted) return;
-      }
-      setLines(next);
-    }
-    void workOut();
-    return () => void (wanted = false);
-  }, [tracks, lat, lon, reachDeg, leastStepDeg]);
-  return lines;
+  const work = useCallback(
+    () => linesByTrack(tracks, { lat, lon, reachDeg, leastStepDeg }),
+    [tracks, lat, lon, reachDeg, leastStepDeg],
+  );
+  return useSlicedWork(work, NO_LINES);
 }
 
 export function useTrackLayers(viewport: Viewport): LayerEntry[] {

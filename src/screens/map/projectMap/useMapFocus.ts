@@ -23,8 +23,8 @@ export type Focus =
   | { on: 'selection'; ids: string[]; boxing: boolean };
 
 const ON_MAP: Focus = { on: 'map' };
-const CARD_SHARE = 0.46;
-const CHOOSER_SHARE = 0.55;
+/** The most of the map that a card may cover. */
+const CARD_SHARE = 0.55;
 export const LAYERS_SHARE = 0.55;
 const NO_PLACES: LatLon[] = [];
 
@@ -68,7 +68,7 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
   function changeFocus(next: Focus): void {
     if (next.on === 'marker') camera.keepInView(next.marker, CARD_SHARE);
     else if (next.on === 'place') camera.keepInView(next.place, CARD_SHARE);
-    else if (next.on === 'stack') camera.keepInView(next.markers[0], CHOOSER_SHARE);
+    else if (next.on === 'stack') camera.keepInView(next.markers[0], CARD_SHARE);
     else if (panelShare(next) !== panelShare(focus))
       camera.shiftAbovePanel(panelShare(next) - panelShare(focus));
     setFocus(next);

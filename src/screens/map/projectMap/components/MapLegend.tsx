@@ -1,22 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { fonts, mapColors, palette, size } from '@/assets/theme';
-import { AppText, MaxTextScale } from '@/components/controls/AppText';
+import { mapColors, palette, size } from '@/assets/theme';
+import { MaxTextScale } from '@/components/controls/AppText';
 import { Icon } from '@/components/controls/Icon';
-import { Tappable } from '@/components/controls/Tappable';
-import { useChangeVisibility } from '@/hooks/visibility/useShownSet';
 import type { Legend, LegendEntry } from '@/visibility/colouring/legend';
 
+import { LegendHeading, LegendKey } from './LegendKey';
 import { BUTTONS_HEIGHT } from './MapButtons';
 
-/** On a small phone a part of the next column shows, which tells that the legend scrolls. */
-const CELL_WIDTH = 78;
-const MOST_CELLS_IN_ONE_ROW = 4;
+/** A heading and the five RQD classes. */
+const MOST_CELLS_IN_ONE_ROW = 6;
 const LEAST_MAP_FOR_TWO_ROWS = 480;
 const ABOVE_BUTTONS = 8;
-const SWATCH = 14;
-const KIND_NAMES = { point: 'Points', hole: 'Holes' };
+const PADDING = 3;
 
 /** A legend's heading is a cell with no entry. */
 interface Cell {
@@ -32,7 +29,7 @@ export function legendRows(legends: readonly Legend[], mapHeight: number): numbe
 
 /** How much of the map's foot the buttons and the legend take. */
 export function footHeight(rows: number): number {
-  return BUTTONS_HEIGHT + (rows && ABOVE_BUTTONS + rows * size.smallControl);
+  return BUTTONS_HEIGHT + (rows && ABOVE_BUTTONS + PADDING + rows * size.smallControl);
 }
 
 function columnsOf(legend: Legend, rows: number): Cell[][] {
@@ -52,34 +49,12 @@ interface Props {
 export function MapLegend({ legends, rows, onOpen }: Props): ReactElement {
   // A second legend starts a row of its own, so that it is not scrolled out of sight.
   const strips = rows > 1 && legends.length > 1 ? [legends.slice(0, 1), legends.slice(1)] : [legends];
-  const columnsByStrip = strips.map((some) =>
-    some.flatMap((legend) => columnsOf(legend, rows / strips.length)),
-  );
-  const width = Math.max(...columnsByStrip.map(({ length }) => length)) * CELL_WIDTH + 6;
-  const drawColumn = ({ item }: { item: Cell[] }): ReactElement => (
-    <View>
-      {item.map(({ legend, entry }) =>
-        entry ? (
-          <Entry key={`=${entry.value}`} legend={legend} entry={entry} />
-        ) : (
-          <Heading key="" legend={legend} onOpen={onOpen} />
-        ),
-      )}
-    </View>
-  );
   return (
     <MaxTextScale value={1.15}>
       <View style={styles.place}>
-        <View role="group" aria-label="Legend" style={[styles.plate, { width }]}>
-          {columnsByStrip.map((columns, strip) => (
-            <FlatList
-              key={strip}
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              data={columns}
-              keyExtractor={([{ legend, entry }]) => `${legend.group.key} ${entry?.value}`}
-              renderItem={drawColumn}
-            />
+        <View role="group" aria-label="Legend" style={styles.plate}>
+          {strips.map((some, strip) => (
+            <Strip key={strip} legends={some} rows={rows / strips.length} onOpen={onOpen} />
           ))}
         </View>
       </View>
@@ -87,62 +62,41 @@ export function MapLegend({ legends, rows, onOpen }: Props): ReactElement {
   );
 }
 
-function Heading({ legend, onOpen }: Pick<Props, 'onOpen'> & { legend: Legend }): ReactElement {
-  const { group, kinds } = legend;
+/** Scrolls sideways, with an arrow while there is more to the right. */
+function Strip({ legends, rows, onOpen }: Props): ReactElement {
+  const [width, setWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrolled, setScrolled] = useState(0);
   return (
-    <Tappable
-      aria-label={`${group.title} of ${kinds.map((kind) => `${kind}s`).join(' and ')}`}
-      onPress={() => onOpen(legend)}
-      style={styles.cell}
-    >
-      <View style={styles.words}>
-        <AppText variant="meta" tone="accent" numberOfLines={1} style={styles.strong}>
-          {group.title}
-        </AppText>
-        <AppText variant="meta" tone="label" numberOfLines={1}>
-          {kinds.length > 1 ? 'All markers' : KIND_NAMES[kinds[0]]}
-        </AppText>
-      </View>
-    </Tappable>
-  );
-}
-
-function Entry({ legend: { group, kinds }, entry }: Required<Cell>): ReactElement {
-  const change = useChangeVisibility();
-  const { value, color, label, shortLabel, on } = entry;
-  const meaning = label.slice(shortLabel.length).trim();
-  const kind = kinds.length === 1 ? kinds[0] : undefined;
-  return (
-    <Tappable
-      role="switch"
-      aria-label={label}
-      aria-checked={on}
-      onPress={() => change({ type: 'value', kind, group, value, on: !on })}
-      style={styles.cell}
-    >
-      <View style={styles.words}>
-        <View style={styles.line}>
-          {on ? (
-            <View testID="swatch" style={[styles.swatch, { backgroundColor: color }]} />
-          ) : (
-            <Icon name="eye-off" size={SWATCH} tone="warning" />
-          )}
-          <AppText
-            variant="meta"
-            tone={on ? 'text' : 'label'}
-            numberOfLines={meaning ? 1 : 2}
-            style={[styles.strong, styles.words, !on && styles.off]}
-          >
-            {shortLabel}
-          </AppText>
-        </View>
-        {!!meaning && (
-          <AppText variant="meta" tone="label" numberOfLines={1}>
-            {meaning}
-          </AppText>
+    <View>
+      <FlatList
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.keys}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(contentWidth) => setContentWidth(contentWidth)}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={100}
+        data={legends.flatMap((legend) => columnsOf(legend, rows))}
+        keyExtractor={([{ legend, entry }]) => `${legend.group.key} ${entry?.value}`}
+        renderItem={({ item }) => (
+          <View>
+            {item.map(({ legend, entry }) =>
+              entry ? (
+                <LegendKey key={`=${entry.value}`} legend={legend} entry={entry} />
+              ) : (
+                <LegendHeading key="" legend={legend} onOpen={onOpen} />
+              ),
+            )}
+          </View>
         )}
-      </View>
-    </Tappable>
+      />
+      {contentWidth - scrolled - width > 2 * PADDING && (
+        <View testID="more" style={styles.more}>
+          <Icon name="chevron-forward" size={16} tone="accent" />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -152,27 +106,26 @@ const styles = StyleSheet.create({
     left: size.gap,
     right: size.gap,
     bottom: BUTTONS_HEIGHT + ABOVE_BUTTONS,
+    alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
   plate: {
     maxWidth: '100%',
-    paddingLeft: 4,
+    paddingTop: PADDING,
     overflow: 'hidden',
     borderRadius: size.radius,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: mapColors.casing,
   },
-  cell: {
-    width: CELL_WIDTH,
-    height: size.smallControl,
-    paddingLeft: 6,
-    flexDirection: 'row',
-    alignItems: 'center',
+  keys: { paddingHorizontal: PADDING },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    backgroundColor: mapColors.casing,
+    pointerEvents: 'none',
   },
-  words: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  swatch: { width: SWATCH, height: SWATCH, borderRadius: 4 },
-  strong: { fontFamily: fonts.semibold },
-  off: { textDecorationLine: 'line-through' },
 });
