@@ -27,5 +27,7 @@ export function upgraded(version: AnyRecord, format: number): AnyRecord {
   // An archive's versions are checked only after this.
   if (version.kind === 'track' && Array.isArray(version.vertices) && version.vertices.every(Boolean))
     return { ...version, vertices: appendVertices(NO_VERTICES, version.vertices) };
-  return { ...ADDED_IN_FORMAT_2[version.kind], ...version } as AnyRecord;
+  const added = ADDED_IN_FORMAT_2[version.kind];
+  // A key before the spreads halves the object's size in V8.
+  return added ? ({ kind: version.kind, ...added, ...(version as object) } as AnyRecord) : version;
 }

@@ -5,7 +5,7 @@ import { upgraded } from '@/records/upgrade';
 
 import { addTo } from '@/util/groupBy';
 import { type OnProgress, progressTicker } from '@/util/progress';
-import { checkedLine, eachLine, readLines, type StoredLine } from '../files/checkedLines';
+import { checkedLine, eachLine, type StoredLine } from '../files/checkedLines';
 import type { FileStore } from '../files/fileStore';
 import { asciiJsonList, FORMAT_VERSION } from '../files/format';
 
@@ -59,8 +59,13 @@ export interface Commits {
 }
 
 export async function readCommits(files: FileStore, path: string, onProgress?: OnProgress): Promise<Commits> {
-  const lines = (await readLines<Line>(files, path, onProgress)).map((line) =>
-    line && isSound(line) ? line : null,
+  const lines: (Line | null)[] = [];
+  // Upgraded line by line, as a large project does not fit in memory twice.
+  await eachLine<Line>(
+    files,
+    path,
+    (line) => lines.push(line && isSound(line) ? upToDate(line) : null),
+    onProgress,
   );
   // A commit that was reported as failed has its number used again, and gives way to the later one.
   const commits = new Map<number, Line[]>();
@@ -71,14 +76,8 @@ export async function readCommits(files: FileStore, path: string, onProgress?: O
   const finished = [...commits.values()].filter((parts) => parts.length === parts[parts.length - 1].parts);
   const damaged = lines.includes(null) || finished.some(([{ commit }], place) => commit !== place + 1);
 
-  const tick = progressTicker();
-  const batches: AnyRecord[][] = [];
-  for (const { versions, format } of (damaged ? [...commits.values()] : finished).flat()) {
-    batches.push(format === FORMAT_VERSION ? versions : versions.map((version) => upgraded(version, format)));
-    await tick(batches.length, lines.length);
-  }
   return {
-    batches,
+    batches: (damaged ? [...commits.values()] : finished).flat().map(({ versions }) => versions),
     lastCommit: finished.length,
     damaged,
     unchecked: lines.some((line) => line && !line.check),
@@ -94,6 +93,11 @@ export async function isWhole(files: FileStore, path: string): Promise<boolean> 
     finished = line?.parts !== undefined;
   });
   return finished && !damaged;
+}
+
+function upToDate(line: Line): Line {
+  if (line.format === FORMAT_VERSION) return line;
+  return { ...line, versions: line.versions.map((version) => upgraded(version, line.format)) };
 }
 
 /** Damage to a line without a check must at least not stop the project opening. */
