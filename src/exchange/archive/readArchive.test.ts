@@ -114,3 +114,19 @@ print(json.dumps([z.testzip(), len(z.namelist()), [r['description'] for r in jso
   const output = execFileSync('python3', ['-c', script], { input: await exported(a) });
   expect(JSON.parse(output.toString())).toEqual([null, 6, ['=SUM(A1) <b>&" кварц']]);
 });
+
+test('another project’s archive may bring this one to 400,000 records, and its own archive past that', async () => {
+  const [a, b] = await pair();
+  const [archive, other] = [await exported(a), await memoryProject({}, memoryLibrary({ device: 'office' }))];
+  const holding = (project, length) => jest.spyOn(project.index, 'allHeads').mockReturnValueOnce({ length });
+  // The archive brings a point and three photos.
+  holding(other, 399_997);
+  await expect(merged(archive, other)).rejects.toThrow('400,001 records');
+  expect(other.all('point')).toEqual([]);
+  holding(other, 399_996);
+  holding(b, 400_000);
+  for (const into of [other, b]) {
+    await merged(archive, into);
+    expect(into.all('media')).toHaveLength(3);
+  }
+});

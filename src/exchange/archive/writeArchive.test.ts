@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 import { blankMedia } from '@/records/kinds/media';
 import { writeFile } from '@/storage/files/fileStore';
 import { saveMedia } from '@/storage/media/mediaFiles';
-import { bytesSource } from '@/storage/media/projectFiles';
+import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
 import { cloned, exported } from '@test/support/archives';
 import { memoryProject, memoryLibrary } from '@test/support/projects';
 
@@ -63,4 +63,18 @@ test('an archive that may still be on its way is replaced only by its like, or f
   expect(await keptAfter(north, 'full')).toBe('0111');
   library.files.freeBytes = async () => ((await library.files.list('outbox')).length > 0 ? 0 : 1e6);
   expect(await keptAfter(south, 'database')).toBe('00001');
+});
+
+test('a layer’s picture travels with the project, and downloaded tiles and caches never do', async () => {
+  const project = await memoryProject();
+  const file = await addProjectFile(project, bytesSource(Buffer.from('overlay')), 'png');
+  const corners = [121, 122, 122, 121].map((lon, place) => [lon, place < 2 ? -30 : -31]);
+  const pictures = [{ name: 'Magnetics', file, corners, opacity: 1 }];
+  await project.save('layer', 'l', { name: 'Survey', type: 'kmz', pictures, scene: null });
+  for (const path of ['imagery/region-1/14/1/1.jpg', `${project.folder}/vectors/v1.bin`])
+    await writeFile(project.files, path, 'local');
+  const entries = Object.keys(unzipSync(await exported(project)));
+  expect(entries).toEqual(['archive.json', 'view.json', 'records/000001.json', file]);
+  const other = await cloned(project, 'tablet-2');
+  expect(await other.files.readText(`${other.folder}/${file}`)).toBe('overlay');
 });

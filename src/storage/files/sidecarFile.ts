@@ -2,11 +2,19 @@ import type { z } from 'zod';
 
 import { checkedLine, readLines } from './checkedLines';
 import { type FileStore, writeFile } from './fileStore';
-import { asciiJson } from './format';
+import { asciiJson, NewerFormatError } from './format';
 
 interface Slot {
   serial: number;
   value: unknown;
+}
+
+/** Throws if a newer app wrote any of a folder's documents, which this one would otherwise write over. */
+export async function refuseNewerSidecars(files: FileStore, folder: string): Promise<void> {
+  const names = (await files.list(folder)).filter((name) => /\.[ab]\.json$/.test(name));
+  const outcomes = await Promise.allSettled(names.map((name) => readLines(files, `${folder}/${name}`)));
+  for (const outcome of outcomes)
+    if (outcome.status === 'rejected' && outcome.reason instanceof NewerFormatError) throw outcome.reason;
 }
 
 /**

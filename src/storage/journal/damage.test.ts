@@ -243,13 +243,19 @@ test('an export says that work may be missing from it', async () => {
   ]);
 });
 
-test('a newer format is refused', async () => {
-  const project = await withThreePoints();
-  const rest = '"format":3,"anything":1}';
-  const hash = Buffer.from(await project.files.sha256(Buffer.from(rest))).toString('hex', 0, 8);
-  const newer = asText((text) => `${text}\n{"check":"${hash}00000018",${rest}`);
-  await expect(openedAfter(project, ['journal-000001'], newer)).rejects.toThrow(/newer version of the app/);
-});
+test.each(['journal-000001.jsonl', 'drafts.a.json'])(
+  'a newer format in %s is refused, and nothing is written',
+  async (name) => {
+    const { files, folder, id, author } = await withThreePoints();
+    const rest = '"format":3,"anything":1}';
+    const hash = Buffer.from(await files.sha256(Buffer.from(rest))).toString('hex', 0, 8);
+    files.contents.set(`${folder}/${name}`, Buffer.from(`\n{"check":"${hash}00000018",${rest}`));
+    const library = new ProjectLibrary(files.copy(), author);
+    await expect(library.open(id)).rejects.toThrow(/newer version of the app/);
+    expect(await library.list()).toMatchObject([{ problem: expect.stringMatching(/newer version/) }]);
+    expect(library.files.bytesSpent).toBe(0);
+  },
+);
 
 test('format 1 has no checks, but damage to it still never stops a project that has a spare from opening', () => {
   const files = fixtureFiles('format-1-in-use');

@@ -15,6 +15,7 @@ import { haveSameContent, isOwnDeletion, sidesOf } from '@/records/versions';
 import { Listeners } from '@/util/listeners';
 import { type OnProgress, progressTicker, stage } from '@/util/progress';
 import type { FileStore } from '../files/fileStore';
+import { refuseNewerSidecars } from '../files/sidecarFile';
 import type { DamageReport } from '../journal/damageReport';
 import { Journal } from '../journal/journal';
 import { type Author, type Change, type Resolution, type Stamp, stampFor } from './author';
@@ -61,6 +62,7 @@ export class OpenProject implements LiveRecords {
     queue = new WriteQueue(),
     onProgress?: OnProgress,
   ): Promise<OpenProject> {
+    await refuseNewerSidecars(files, folder);
     const project = new OpenProject(files, folder, id, author, queue);
     await project.journal.read(project.index, onProgress);
     project.index.review();
