@@ -9,6 +9,7 @@ import { palette } from '@/assets/theme';
 import { AppTheme } from '@/components/controls/AppTheme';
 import { DoubleTapShield } from '@/components/controls/DoubleTapShield';
 import { NoticeHost } from '@/components/controls/NoticeHost';
+import { ProgressDialog } from '@/components/controls/ProgressDialog';
 import { QuestionHost } from '@/components/controls/QuestionHost';
 import { UnderHeaderContext } from '@/components/controls/Screen';
 import { KeepScreenOn } from '@/components/controls/ScreenStaysOn';
@@ -31,11 +32,17 @@ void SplashScreen.preventAutoHideAsync();
 export function App(): ReactElement {
   const [workspace, setWorkspace] = useState<Workspace | null>(null);
   const [obstacle, setObstacle] = useState<string | null>(null);
+  const [openedShare, setOpenedShare] = useState<number | null>(null);
 
   useEffect(() => {
     Workspace.start(
       () => setObstacle('The app is open in another tab. Close that one to carry on here.'),
       (cause) => notify.failed(`Drafts and view settings are not being kept. ${failureText(cause)}`),
+      (share) => {
+        setObstacle(null);
+        setOpenedShare(share);
+        SplashScreen.hide();
+      },
     )
       .then(setWorkspace, (cause) => setObstacle(`The app cannot reach its storage. ${failureText(cause)}`))
       .finally(SplashScreen.hide);
@@ -49,7 +56,12 @@ export function App(): ReactElement {
             {workspace ? (
               <RunningApp workspace={workspace} />
             ) : (
-              <AppTheme>{obstacle && <StartupMessage message={obstacle} />}</AppTheme>
+              <AppTheme>
+                {obstacle && <StartupMessage message={obstacle} />}
+                {openedShare !== null && (
+                  <ProgressDialog visible title="Opening the project" progress={openedShare} />
+                )}
+              </AppTheme>
             )}
           </Provider>
         </KeyboardProvider>

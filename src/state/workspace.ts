@@ -4,14 +4,18 @@ import { randomId } from '@/device/files/randomId';
 import type { OpenProject } from '@/storage/project/openProject';
 import { ProjectLibrary } from '@/storage/project/projectLibrary';
 import { Listeners } from '@/util/listeners';
-import type { OnProgress } from '@/util/progress';
+import { type OnProgress, stage } from '@/util/progress';
 import { TaskQueue } from '@/util/taskQueue';
 
 import { notify } from './notify';
+import { prepareLists } from './prepareLists';
 import { keepProjectSlices, type KeptSlices } from './projectSlices';
 import { settingsChanged, settingsSchema } from './settings';
 import { store } from './store';
 import { keepInterruptedTracks, mayStopTrack, stopTrack } from './trackRecording';
+
+/** A project that opens this quickly shows no progress, which would only flash. */
+const QUIET_OPENING_MS = 500;
 
 /** The device's projects, and the one that is open. */
 export class Workspace {
@@ -26,7 +30,11 @@ export class Workspace {
   ) {}
 
   /** Loads the settings and reopens the last project. `onFailure` hears of faults that no screen is waiting on. */
-  static async start(onWait: () => void, onFailure: (cause: unknown) => void): Promise<Workspace> {
+  static async start(
+    onWait: () => void,
+    onFailure: (cause: unknown) => void,
+    onProgress?: OnProgress,
+  ): Promise<Workspace> {
     await claimFiles(onWait);
     const deviceId = await loadDeviceId();
     await keepSettings(deviceId, onFailure);
@@ -39,7 +47,8 @@ export class Workspace {
     const workspace = new Workspace(library, onFailure);
     const lastProjectId = await readPreference('lastProjectId');
     // A project that will not open says why on its card in the list.
-    if (typeof lastProjectId === 'string') await workspace.switchTo(lastProjectId).catch(() => undefined);
+    if (typeof lastProjectId === 'string')
+      await workspace.switchTo(lastProjectId, onProgress).catch(() => undefined);
     return workspace;
   }
 
@@ -50,7 +59,7 @@ export class Workspace {
     return this.switching.run(async () => {
       const previous = this.project;
       if (projectId === (previous?.id ?? null)) return;
-      const next = projectId === null ? null : await this.library.open(projectId, onProgress);
+      const next = projectId === null ? null : await this.opened(projectId, onceSlow(onProgress));
       // An Undo left on the screen would act on the project that was closed.
       notify.withdrawAction();
       await stopTrack();
@@ -76,6 +85,17 @@ export class Workspace {
   async flush(): Promise<void> {
     await this.slices?.flush();
   }
+
+  private async opened(projectId: string, onProgress: OnProgress): Promise<OpenProject> {
+    const project = await this.library.open(projectId, stage(onProgress, 0, 0.85));
+    await prepareLists(project, stage(onProgress, 0.85, 1));
+    return project;
+  }
+}
+
+function onceSlow(onProgress?: OnProgress): OnProgress {
+  const quietUntilMs = Date.now() + QUIET_OPENING_MS;
+  return (fraction) => Date.now() > quietUntilMs && onProgress?.(fraction);
 }
 
 async function loadDeviceId(): Promise<string> {

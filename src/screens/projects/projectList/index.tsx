@@ -23,20 +23,12 @@ import { useArchiveImport } from '@/screens/exchange/exportMerge/useArchiveImpor
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/files/failure';
 import type { ProjectListing } from '@/storage/project/projectLibrary';
-import type { OnProgress } from '@/util/progress';
 import { OpenDemo } from './components/OpenDemo';
 import { nameOf, ProjectEntry } from './components/ProjectEntry';
 import { ProjectOptions } from './components/ProjectOptions';
 
 /** Fewer projects than this fit on one screen. */
 const SEARCH_FROM = 6;
-/** A project that opens this quickly shows no progress, which would only flash. */
-const QUIET_OPENING_MS = 500;
-
-function onceSlow(onProgress: OnProgress): OnProgress {
-  const quietUntilMs = Date.now() + QUIET_OPENING_MS;
-  return (fraction) => Date.now() > quietUntilMs && onProgress(fraction);
-}
 
 export function ProjectsScreen({ navigation }: ProjectListScreenProps<'Projects'>): ReactElement {
   const workspace = useWorkspace();
@@ -53,7 +45,7 @@ export function ProjectsScreen({ navigation }: ProjectListScreenProps<'Projects'
 
   const create = (): void => navigation.navigate('ProjectEditor', {});
   const open = (id: string): Promise<void> =>
-    job.run('Opening the project', (onProgress) => workspace.switchTo(id, onceSlow(onProgress)), {
+    job.run('Opening the project', (onProgress) => workspace.switchTo(id, onProgress), {
       cancellable: false,
     });
   const wanted = search.trim().toLowerCase();
