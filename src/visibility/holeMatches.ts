@@ -13,6 +13,7 @@ import { isOn, keepsToValues } from './groupChoice';
 import { NO_VALUE } from './groups';
 import type { MarkerLog } from './logs/markerLog';
 import { TextSearch } from './logs/textSearch';
+import { searchOfWholeLogs } from './markerSearch';
 import type { ShownSet } from './shownSet';
 import { rockTogether } from './together';
 
@@ -88,12 +89,12 @@ const inSamples: Finder = (log, { choices: { groups }, reach }) =>
         .flatMap((each) => (isOn(groups.sampleStatus, each.status) ? at(each, `Samples ${each.status}`) : []))
     : [];
 
+function foundBy(search: TextSearch, log: MarkerLog): Match[] {
+  return (search.foundIn(log) ?? []).flatMap((record) => at(record, `“${search.query}”`));
+}
+
 const inText: Finder = (log, { choices: { filters, filtersPaused }, reach }) =>
-  filters.text === undefined || filtersPaused
-    ? []
-    : (new TextSearch(filters.text, reach).foundIn(log) ?? []).flatMap((record) =>
-        at(record, `“${filters.text}”`),
-      );
+  filters.text === undefined || filtersPaused ? [] : foundBy(new TextSearch(filters.text, reach), log);
 
 /** Neighbours that say the same are one match. */
 function joined(matches: readonly Match[]): Match[] {
@@ -107,12 +108,19 @@ function joined(matches: readonly Match[]): Match[] {
   return result;
 }
 
-/** Down the hole. None for a hole that is hidden, or shown only by its pin. */
-export function matchesIn(holeId: string, shownSet: ShownSet, unit: LengthUnit): Match[] {
+/**
+ * Down the hole: where a list's search finds its `query`, or else where the view's question is answered. The
+ * view gives none for a hole that is hidden, or shown only by its pin.
+ */
+export function matchesIn(holeId: string, shownSet: ShownSet, unit: LengthUnit, query = ''): Match[] {
+  const log = shownSet.logOf(holeId);
+  if (!log) return [];
+  const searched = query ? foundBy(searchOfWholeLogs(query, shownSet.reach.source), log) : [];
+  if (searched.length > 0) return joined(searched);
+
   const { groups, filters } = shownSet.choices;
   const asks = Object.keys({ ...groups, ...filters }).length > 0;
   if (!asks || !shownSet.isShown(holeId) || shownSet.needsPin(holeId)) return [];
-  const log = shownSet.logOf(holeId)!;
   const found = [inRuns, asAverage, inStructures, inSamples, inText].flatMap((find) =>
     find(log, shownSet, unit),
   );

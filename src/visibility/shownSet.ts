@@ -35,7 +35,7 @@ export class ShownSet {
   private readonly rows = new Map<Group, GroupRow[]>();
 
   constructor(
-    private readonly markerIndex: MarkerIndex,
+    readonly markerIndex: MarkerIndex,
     readonly choices: Choices,
     private readonly placeAndDay: PlaceAndDay,
   ) {

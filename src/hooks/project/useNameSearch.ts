@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { inNameOrder } from '@/util/names';
@@ -15,6 +15,14 @@ export interface NameSearch<T> {
   matches: readonly T[];
 }
 
+/** A search field's state. It searches again when `find` changes. */
+export function useSearch<T>(find: (query: string) => readonly T[]): NameSearch<T> {
+  const [text, setText] = useState('');
+  const [query] = useDebounce(text.trim(), PAUSE_MS);
+  const matches = useMemo(() => find(query), [find, query]);
+  return { text, setText, query, matches };
+}
+
 const nameOf = (record: { name: string }): string => record.name;
 
 /** Records in name order, narrowed by a search. Keep `textOf` stable: a new one normalises every text again. */
@@ -22,9 +30,6 @@ export function useNameSearch<T extends { name: string }>(
   records: readonly T[],
   textOf: (record: T) => string = nameOf,
 ): NameSearch<T> {
-  const [text, setText] = useState('');
-  const [query] = useDebounce(text.trim(), PAUSE_MS);
   const search = useMemo(() => searcher(textOf), [textOf]);
-  const matches = useMemo(() => search(inNameOrder(records), query), [search, records, query]);
-  return { text, setText, query, matches };
+  return useSearch(useCallback((query) => search(inNameOrder(records), query), [search, records]));
 }

@@ -11,12 +11,15 @@ const isIn = (record: Described, depths: Depths): boolean =>
 
 export class TextSearch {
   private readonly words: string[];
+  private readonly ownTextOnly: boolean;
 
   constructor(
-    query: string,
+    readonly query: string,
     private readonly reach: Reach,
   ) {
     this.words = wordsOf(query);
+    // A bare number is part of an ID: 5 is to find DDH-005, and not every hole with W5.
+    this.ownTextOnly = reach.ownFieldsOnly || /^\d+$/.test(query.trim());
   }
 
   finds(log: MarkerLog): boolean {
@@ -29,7 +32,7 @@ export class TextSearch {
     const { own, under } = log.text;
     const wanted = this.words.filter((word) => !own.includes(word));
     if (wanted.length === 0) return null;
-    if (under.length === 0 || this.reach.ownFieldsOnly) return [];
+    if (under.length === 0 || this.ownTextOnly) return [];
     const depths = log.depths(this.reach);
     return wanted
       .reduce((entries, word) => entries.filter((entry) => entry.text.includes(word)), under)

@@ -15,16 +15,18 @@ const LISTED_AT_A_TIME = 5;
 
 interface Props {
   holeId: string;
+  /** What its list is being searched for. */
+  query?: string;
   /** Joins it to the foot of a list's card. */
   underCard?: boolean;
 }
 
 /** Where a shown hole has what the view asks for. A tap on a match opens the log there. */
-export function HoleMatches({ holeId, underCard }: Props): ReactElement | null {
+export function HoleMatches({ holeId, query, underCard }: Props): ReactElement | null {
   const navigation = useNavigation();
   const shownSet = useShownSet('hole');
   const { lengthUnit } = useSettings();
-  const matches = useMemo(() => matchesIn(holeId, shownSet, lengthUnit), [holeId, shownSet, lengthUnit]);
+  const matches = useMemo(() => matchesIn(holeId, shownSet, lengthUnit, query), [holeId, shownSet, lengthUnit, query]);
   const [listed, setListed] = useState(1);
   if (matches.length === 0) return null;
 

@@ -20,6 +20,8 @@ export interface Selection {
 
 export const SelectionContext = createContext<Selection>({ ids: null, toggle: () => undefined });
 
+export const QueryContext = createContext('');
+
 interface Props extends Pick<
   ComponentProps<typeof RecordCard>,
   'subtitle' | 'facts' | 'status' | 'children'
@@ -32,6 +34,7 @@ interface Props extends Pick<
 export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): ReactElement {
   const { id, kind } = marker;
   const { ids: selectedIds, toggle } = useContext(SelectionContext);
+  const query = useContext(QueryContext);
   const { lengthUnit } = useSettings();
   const shownSet = useShownSet(kind);
   const dispute = useDisputeText(id);
@@ -63,7 +66,7 @@ export function MarkerCard({ marker, onOpen, facts = [], ...card }: Props): Reac
         onPress={selectedIds ? () => toggle(id) : onOpen}
         onLongPress={() => toggle(id)}
       />
-      {kind === 'hole' && <HoleMatches key={id} holeId={id} underCard />}
+      {kind === 'hole' && <HoleMatches key={id} holeId={id} query={query} underCard />}
       {dispute && <ConflictingVersions id={id} />}
     </>
   );

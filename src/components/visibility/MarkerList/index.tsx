@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { palette, size } from '@/assets/theme';
@@ -15,21 +15,23 @@ import { HiddenAmong } from '@/components/visibility/HiddenAmong';
 import { SelectionBar } from '@/components/visibility/SelectionBar';
 import { VisibilityChip } from '@/components/visibility/VisibilityChip';
 import { VisibilitySheet } from '@/components/visibility/VisibilitySheet';
-import type { NameSearch } from '@/hooks/project/useNameSearch';
+import { useSearch } from '@/hooks/project/useNameSearch';
+import { usePreparedLogs } from '@/hooks/visibility/usePreparedLogs';
 import { useShownSet } from '@/hooks/visibility/useShownSet';
+import type { Stored } from '@/records/register';
 import { counted, countText } from '@/util/wording';
+import { searchMarkers } from '@/visibility/markerSearch';
 import { MARKER_NOUNS } from '@/visibility/outcome';
 import type { Marker, MarkerKind } from '@/visibility/view';
 
-import { SelectionContext } from './MarkerCard';
+import { QueryContext, SelectionContext } from './MarkerCard';
 import { type Scope, ScopeSwitch } from './ScopeSwitch';
 import { useSelection } from './useSelection';
 
-interface Props<M> {
-  kind: MarkerKind;
-  search: NameSearch<M>;
+interface Props<K extends MarkerKind> {
+  kind: K;
   /** Draws a MarkerCard. */
-  renderItem: (marker: M) => ReactElement;
+  renderItem: (marker: Stored<K>) => ReactElement;
   empty: ReactElement;
   onAdd: () => void;
 }
@@ -37,14 +39,16 @@ interface Props<M> {
 const idsOf = (markers: readonly Marker[]): string[] => markers.map(({ id }) => id);
 
 /** The Points and Drillholes tabs. Hidden records stay in the list, unless its switch says otherwise. */
-export function MarkerList<M extends Marker>({
+export function MarkerList<K extends MarkerKind>({
   kind,
-  search,
   renderItem,
   empty,
   onAdd,
-}: Props<M>): ReactElement {
+}: Props<K>): ReactElement {
   const shownSet = useShownSet(kind);
+  const { markerIndex } = shownSet;
+  const search = useSearch(useCallback((words) => searchMarkers(markerIndex, words), [markerIndex]));
+  usePreparedLogs(kind);
   const selection = useSelection();
   const [scope, setScope] = useState<Scope>('All');
   const [sheetOpen, setSheetOpen] = useState(false);
@@ -93,11 +97,12 @@ export function MarkerList<M extends Marker>({
   return (
     <>
       <SelectionContext value={selection}>
+<QueryContext value={query}>
         <SearchableList
           search={search}
           total={shownSet.total}
           noun={noun}
-          renderItem={renderItem}
+          renderItem={(marker) => renderItem(marker as Stored<K>)}
           empty={empty}
           part={{
             name: scope,
@@ -120,6 +125,7 @@ export function MarkerList<M extends Marker>({
             </Tappable>
           }
         />
+</QueryContext>
       </SelectionContext>
       {selection.ids ? (
         <SelectionBar kind={kind} ids={[...selection.ids]} onDone={selection.clear}>

@@ -3,8 +3,6 @@ import { type ReactElement, useCallback } from 'react';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { MarkerList } from '@/components/visibility/MarkerList';
-import { useNameSearch } from '@/hooks/project/useNameSearch';
-import { useRecords } from '@/hooks/project/useProject';
 import { useAppNavigation } from '@/navigation/routes';
 import { TabScreen } from '@/navigation/TabScreen';
 
@@ -12,14 +10,11 @@ import { HoleCard } from './components/HoleCard';
 
 export function HolesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const holes = useRecords('hole');
-  const search = useNameSearch(holes);
   const open = useCallback((holeId: string) => navigation.navigate('HoleLog', { holeId }), [navigation]);
   return (
     <TabScreen>
       <MarkerList
         kind="hole"
-        search={search}
         renderItem={(hole) => <HoleCard hole={hole} onOpen={open} />}
         empty={
           <EmptyState
