@@ -1,12 +1,8 @@
 // A geologist's questions, asked from the map, and answered by what it draws.
 import type { Locator, Page } from '@playwright/test';
 
-import { BLANK_PROJECT } from '@/records/kinds/project';
-import { ProjectLibrary } from '@/storage/project/projectLibrary';
-import { runFields } from '@test/support/fields';
-import { SIX_HOLES, sixHoleRecords } from '@test/support/sixHoles';
+import { SIX_HOLES } from '@test/support/sixHoles';
 
-import { desktopLibrary } from '../scripts/support/desktop';
 import {
   button,
   expect,
@@ -24,6 +20,7 @@ import {
   tapMarker,
   test,
 } from './support';
+import { match, openSixHoles } from './support/sixHoles';
 import {
   openSection,
   openVisibility,
@@ -33,26 +30,6 @@ import {
   sheetSwitch,
   tapsIn,
 } from './support/visibility';
-
-/** The six holes are of last week. Today a colleague has logged a run in H4. */
-async function openSixHoles(page: Page): Promise<void> {
-  await seedWith(page, async (root) => {
-    const { files, author } = desktopLibrary(root);
-    let timeMs = Date.now() - 7 * 86_400_000;
-    const library = new ProjectLibrary(files, {
-      ...author,
-      deviceId: 'colleague',
-      now: () => new Date(timeMs),
-    });
-    const project = await library.create({ ...BLANK_PROJECT, name: 'Six' });
-    await project.saveAll(sixHoleRecords());
-    timeMs = Date.now();
-    await project.save('run', 'today', runFields('H4', 200, 203));
-    await library.close(project.id);
-  });
-  await openProject(page, 'Six');
-  await openMap(page);
-}
 
 /** From the map, with everything shown. `steps` start on the sheet's holes. */
 async function ask(page: Page, steps: () => Promise<void>, answer: string[]): Promise<number> {
@@ -89,8 +66,6 @@ async function logRun(page: Page, hole: string, fromM: number, pieces: string): 
   await button(page, 'Back').click();
 }
 
-const match = (page: Page, name: string): Locator => page.getByRole('link', { name, exact: true });
-
 test.describe('questions about holes', { tag: '@visibility' }, () => {
   test.beforeEach(({ page }) => openSixHoles(page));
 
@@ -123,7 +98,9 @@ test.describe('questions about holes', { tag: '@visibility' }, () => {
     );
     await button(page, 'and 2 more').click();
     await match(page, 'Granite 260.00–300.00 m').click();
-    await expect(tab(page, /^Log/)).toHaveAttribute('aria-selected', 'true');
+    const inSight = await page.getByLabel(/^Strip log, /).getAttribute('aria-label');
+    const [topM, bottomM] = inSight.match(/[\d.]+/g).map(Number);
+    expect([topM > 220 && topM <= 260, bottomM]).toEqual([true, 300]);
   });
 
   test('RQD under 25 below 100 m? The rows and the stereonet follow, and each edit is one Undo', async ({

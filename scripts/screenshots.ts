@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { restart } from '../e2e/support/app';
 import { button, openFromMenu, row, tab, typeInto } from '../e2e/support/controls';
 import { chooseMapTool, mapAtRest, openMap, tapMarker, zoomMapBy } from '../e2e/support/map';
-import { openGroup, openSection, openVisibility, sheetButton, sheetField } from '../e2e/support/visibility';
+import { openGroup, openSection, openVisibility, sheetButton, sheetField, sheetSwitch } from '../e2e/support/visibility';
 import { inDemoProjects } from './support/demoBrowser';
 
 /** For the map to come to rest, and notices to go. */
@@ -15,6 +15,25 @@ const SCALE = 1.5;
 async function openHole(page: Page): Promise<void> {
   await tab(page, 'Drillholes').click();
   await row(page, 'DDH-005').click();
+}
+
+async function askForSulphides(page: Page): Promise<void> {
+  await openVisibility(page);
+  await sheetSwitch(page, 'Points').click();
+  await openGroup(page, 'Drillholes', 'Mineralization');
+  await sheetButton(page, 'Only PY Pyrite').click();
+  await sheetSwitch(page, 'CPY Chalcopyrite').click();
+  await page.getByRole('radio', { name: /^All: / }).click();
+  await sheetButton(page, 'Zoom to shown').click();
+}
+
+async function askForBadRock(page: Page): Promise<void> {
+  await openVisibility(page);
+  await sheetSwitch(page, 'Points').click();
+  await openSection(page, 'Drillholes', 'Filters');
+  await sheetField(page, 'From depth').fill('100');
+  await sheetField(page, 'Any run below RQD').fill('25');
+  await sheetButton(page, 'Zoom to shown').click();
 }
 
 /** By file name, the steps from the sample project's map to the picture. */
@@ -62,24 +81,22 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
     await button(page, 'Undo').waitFor({ state: 'hidden' });
   },
   async 'visibility-groups'(page) {
-    await openVisibility(page);
-    await openGroup(page, 'Points', 'Alteration');
-    await page.getByRole('switch', { name: '(none)' }).click();
-    await openSection(page, 'Points', 'Groups');
-    await sheetButton(page, 'Zoom to shown').click();
+    await askForSulphides(page);
+    await openSection(page, 'Drillholes', 'Groups');
   },
   async 'visibility-lithology'(page) {
     await openVisibility(page);
     await openGroup(page, 'Points', 'Lithology');
+    await page.getByLabel('Colour by Lithology').click();
     await sheetButton(page, /^Only BAS/).click();
     await sheetButton(page, 'Zoom to shown').click();
   },
-  async 'visibility-filters'(page) {
-    await openVisibility(page);
-    await page.getByRole('switch', { name: 'Points' }).click();
-    await openSection(page, 'Drillholes', 'Filters');
-    await sheetField(page, 'Any run below RQD').fill('25');
-    await sheetButton(page, 'Zoom to shown').click();
+  'visibility-all': askForSulphides,
+  'visibility-filters': askForBadRock,
+  async 'visibility-matches'(page) {
+    await askForBadRock(page);
+    await sheetButton(page, 'Close').click();
+    await tab(page, 'Drillholes').click();
   },
 };
 
