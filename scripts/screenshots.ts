@@ -22,7 +22,7 @@ async function askForSulphides(page: Page): Promise<void> {
   await sheetSwitch(page, 'Points').click();
   await openGroup(page, 'Drillholes', 'Mineralization');
   await sheetButton(page, 'Only PY Pyrite').click();
-  await sheetSwitch(page, 'CPY Chalcopyrite').click();
+  await sheetSwitch(page, 'APY Arsenopyrite').click();
   await page.getByRole('radio', { name: /^All: / }).click();
   await sheetButton(page, 'Zoom to shown').click();
 }
