@@ -3,9 +3,28 @@ import fs from 'node:fs';
 
 import { SIX_HOLES } from '@test/support/sixHoles';
 
-import { button, expect, expectOnMap, openMap, openTab, radio, restart, row, seedWith, test } from './support';
+import {
+  button,
+  expect,
+  expectOnMap,
+  openMap,
+  openTab,
+  radio,
+  restart,
+  row,
+  seedWith,
+  test,
+} from './support';
 import { match, openSixHoles } from './support/sixHoles';
-import { openGroup, openSection, openVisibility, sheetButton, sheetField, sheetSwitch, visibilitySheet } from './support/visibility';
+import {
+  openGroup,
+  openSection,
+  openVisibility,
+  sheetButton,
+  sheetField,
+  sheetSwitch,
+  visibilitySheet,
+} from './support/visibility';
 
 test.describe('what is in a hole', { tag: '@visibility' }, () => {
   test.beforeEach(async ({ page }) => {
@@ -13,7 +32,9 @@ test.describe('what is in a hole', { tag: '@visibility' }, () => {
     await openVisibility(page);
   });
 
-  test('the depth window narrows codes, fractures and structures, and survives a restart', async ({ page }) => {
+  test('the depth window narrows codes, fractures and structures, and survives a restart', async ({
+    page,
+  }) => {
     await openSection(page, 'Drillholes', 'Filters');
     await sheetField(page, 'Any run’s fractures over').fill('8');
     await expectOnMap(page, ['H1', 'H2', 'H3']);
@@ -40,7 +61,9 @@ test.describe('what is in a hole', { tag: '@visibility' }, () => {
     await expectOnMap(page, ['H1', 'H2', 'H4']);
   });
 
-  test('holes with granite and bad rock, then with bad granite; holes with no shale at all', async ({ page }) => {
+  test('holes with granite and bad rock, then with bad granite; holes with no shale at all', async ({
+    page,
+  }) => {
     await openGroup(page, 'Drillholes', 'Lithology');
     await sheetButton(page, 'Only GRT Granite').click();
     await openSection(page, 'Drillholes', 'Filters');
@@ -75,7 +98,10 @@ test.describe('what is in a hole', { tag: '@visibility' }, () => {
 test('views saved by format 1 draw the same markers', { tag: '@visibility' }, async ({ page }) => {
   await seedWith(page, async (root) =>
     // Its open forms and its track would cover the map.
-    fs.cpSync('test/fixtures/format-1-in-use', root, { recursive: true, filter: (path) => !/drafts|recording/.test(path) }),
+    fs.cpSync('test/fixtures/format-1-in-use', root, {
+      recursive: true,
+      filter: (path) => !/drafts|recording/.test(path),
+    }),
   );
   await page.getByText(/ holes$/).click();
   await openMap(page);

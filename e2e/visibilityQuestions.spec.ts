@@ -11,11 +11,9 @@ import {
   notice,
   openFromMenu,
   openMap,
-  openProject,
   openTab,
   radio,
   row,
-  seedWith,
   tab,
   tapMarker,
   test,
@@ -137,8 +135,10 @@ test.describe('questions about holes', { tag: '@visibility' }, () => {
     await button(page, /^Saved views/).click();
     await radio(page, 'Bad rock').click();
     await openTab(page, 'Drillholes');
-    await expect(row(page, 'H1')).toContainText('Hidden by: Filter: Any run below RQD 25 below 100 m');
-    await expect(match(page, 'RQD under 25 100.00–150.00 m')).toBeVisible();
+    await expect(row(page, 'H1')).toContainText(
+      'Hidden by: Filter: Needs a run with RQD under 25 below 100 m',
+    );
+    await expect(match(page, 'RQD under 25 at 100.00–150.00 m')).toBeVisible();
   });
 
   test('which did I log in today? Only poor ones, after logging an excellent one?', async ({ page }) => {

@@ -5,7 +5,14 @@ import type { Page } from '@playwright/test';
 import { restart } from '../e2e/support/app';
 import { button, openFromMenu, row, tab, typeInto } from '../e2e/support/controls';
 import { chooseMapTool, mapAtRest, openMap, tapMarker, zoomMapBy } from '../e2e/support/map';
-import { openGroup, openSection, openVisibility, sheetButton, sheetField, sheetSwitch } from '../e2e/support/visibility';
+import {
+  openGroup,
+  openSection,
+  openVisibility,
+  sheetButton,
+  sheetField,
+  sheetSwitch,
+} from '../e2e/support/visibility';
 import { inDemoProjects } from './support/demoBrowser';
 
 /** For the map to come to rest, and notices to go. */
@@ -82,21 +89,32 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
   },
   async 'visibility-groups'(page) {
     await askForSulphides(page);
+    await openGroup(page, 'Drillholes', 'Lithology');
+    await page.getByLabel('Colour by Lithology').click();
     await openSection(page, 'Drillholes', 'Groups');
+    await sheetButton(page, 'Zoom to shown').click();
   },
   async 'visibility-lithology'(page) {
     await openVisibility(page);
+    await sheetSwitch(page, 'Drillholes').click();
+    await openSection(page, 'Points', 'Display');
+    await sheetSwitch(page, 'Strike and dip symbols').click();
     await openGroup(page, 'Points', 'Lithology');
     await page.getByLabel('Colour by Lithology').click();
     await sheetButton(page, /^Only BAS/).click();
+    await sheetSwitch(page, 'GRT Granite').click();
     await sheetButton(page, 'Zoom to shown').click();
   },
   'visibility-all': askForSulphides,
-  'visibility-filters': askForBadRock,
+  async 'visibility-filters'(page) {
+    await askForBadRock(page);
+    await sheetButton(page, 'Pause filters').scrollIntoViewIfNeeded();
+  },
   async 'visibility-matches'(page) {
     await askForBadRock(page);
     await sheetButton(page, 'Close').click();
     await tab(page, 'Drillholes').click();
+    await page.getByRole('radio', { name: 'Shown' }).click();
   },
 };
 

@@ -200,7 +200,7 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
         ({ shownRqdPct }) =>
           shownRqdPct !== null && shownRqdPct < limitPct,
     ),
-    describe: (limitPct) => `Any run below RQD ${limitPct}`,
+    describe: (limitPct) => `Needs a run with RQD under ${limitPct}`,
     runLabel: (limitPct) => `RQD under ${limitPct}`,
   },
   anyRunAbovePerM: {
@@ -209,7 +209,7 @@ const FILTERS: { [Key in FilterKey]-?: Filter<Required<Filters>[Key]> } = {
         ({ fracturesPerM }) =>
           fracturesPerM !== null && fracturesPerM > limitPerM + FLOAT_NOISE,
     ),
-    describe: (limitPerM, unit) => `Any run over ${shortFrequency(limitPerM, unit)}`,
+    describe: (limitPerM, unit) => `Needs a run with over ${shortFrequency(limitPerM, unit)}`,
     runLabel: (limitPerM, unit) => `Over ${shortFrequency(limitPerM, unit)}`,
   },
 };

@@ -34,7 +34,8 @@ const off = (key, value, mode) => [
 const filter = (patch) => [{ type: 'filters', kind, patch }];
 const between = (min, max = null) => filter({ depthWindowM: { min, max } });
 const inThatRock = filter({ inChosenRock: true });
-const matches = (id, query?) => matchesIn(id, viewer.shownSets.hole, 'm', query).map((match) => matchLabel(match, 'm'));
+const matches = (id, query?) =>
+  matchesIn(id, viewer.shownSets.hole, 'm', query).map((match) => matchLabel(match, 'm'));
 
 test.each([
   ['granite', [only('lithology', 'GRT')], 'H1'],
@@ -110,14 +111,18 @@ test('a shown hole says where it matches, at the logged depths, with neighbours 
   viewer.do(...between(120, 210), ...only('structureType', 'fault'));
   expect(matches('H1')).toEqual(['Granite 112.00–140.50 m', 'Granite 200.00–220.00 m', 'Fault at 210.00 m']);
   viewer.do({ type: 'showAll' }, ...filter({ anyRunBelowPct: 25 }), ...between(100));
-  expect([matches('H3'), matches('H1')]).toEqual([['RQD under 25 200.00–300.00 m'], []]);
+  expect([matches('H3'), matches('H1')]).toEqual([['RQD under 25 at 200.00–300.00 m'], []]);
 });
 
 test('a list’s search reads whole logs whatever the view hides, and puts names first', async () => {
   await project.save('hole', 'named', holeFields({ name: 'West granite' }));
   viewer.do(...only('lithology', 'SHL'), ...between(0, 100));
   const found = (query) => searchMarkers(viewer.shownSets.hole.markerIndex, query).map(({ name }) => name);
-  expect(['granite', 'tourmaline', 'fault'].map(found)).toEqual([['West granite', 'H1'], ['H1'], ['H1', 'H2', 'H4']]);
+  expect(['granite', 'tourmaline', 'fault'].map(found)).toEqual([
+    ['West granite', 'H1'],
+    ['H1'],
+    ['H1', 'H2', 'H4'],
+  ]);
   expect(matches('H1', 'tourmaline')).toEqual(['“tourmaline” 220.00–260.00 m']);
   expect(matches('H4', 'H4')).toEqual(['Shale 0.00–200.00 m']);
 

@@ -129,7 +129,10 @@ export function matchesIn(holeId: string, shownSet: ShownSet, unit: LengthUnit, 
   return joined([...rock, ...found]);
 }
 
-/** "Granite 112.00–140.50 m", "Fault at 87.20 m" */
+/** "Granite 112.00–140.50 m", "Fault at 87.20 m", "RQD under 25 at 177.00–184.50 m" */
 export function matchLabel(match: Match, unit: LengthUnit): string {
-  return `${match.what} ${match.toM > match.fromM ? intervalLabel(match, unit) : `at ${lengthLabel(match.fromM, unit)}`}`;
+  const { what, fromM, toM } = match;
+  if (toM <= fromM) return `${what} at ${lengthLabel(fromM, unit)}`;
+  // Two numbers side by side would read as one.
+  return `${what} ${/\d$/.test(what) ? 'at ' : ''}${intervalLabel(match, unit)}`;
 }

@@ -26,7 +26,10 @@ export function HoleMatches({ holeId, query, underCard }: Props): ReactElement |
   const navigation = useNavigation();
   const shownSet = useShownSet('hole');
   const { lengthUnit } = useSettings();
-  const matches = useMemo(() => matchesIn(holeId, shownSet, lengthUnit, query), [holeId, shownSet, lengthUnit, query]);
+  const matches = useMemo(
+    () => matchesIn(holeId, shownSet, lengthUnit, query),
+    [holeId, shownSet, lengthUnit, query],
+  );
   const [listed, setListed] = useState(1);
   if (matches.length === 0) return null;
 

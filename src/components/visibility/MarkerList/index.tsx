@@ -39,12 +39,7 @@ interface Props<K extends MarkerKind> {
 const idsOf = (markers: readonly Marker[]): string[] => markers.map(({ id }) => id);
 
 /** The Points and Drillholes tabs. Hidden records stay in the list, unless its switch says otherwise. */
-export function MarkerList<K extends MarkerKind>({
-  kind,
-  renderItem,
-  empty,
-  onAdd,
-}: Props<K>): ReactElement {
+export function MarkerList<K extends MarkerKind>({ kind, renderItem, empty, onAdd }: Props<K>): ReactElement {
   const shownSet = useShownSet(kind);
   const { markerIndex } = shownSet;
   const search = useSearch(useCallback((words) => searchMarkers(markerIndex, words), [markerIndex]));
@@ -97,35 +92,35 @@ export function MarkerList<K extends MarkerKind>({
   return (
     <>
       <SelectionContext value={selection}>
-<QueryContext value={query}>
-        <SearchableList
-          search={search}
-          total={shownSet.total}
-          noun={noun}
-          renderItem={(marker) => renderItem(marker as Stored<K>)}
-          empty={empty}
-          part={{
-            name: scope,
-            rows,
-            note: unlistedMatches > 0 ? unlistedNotice() : null,
-            empty: query ? null : noRows(),
-          }}
-          tools={<ScopeSwitch value={scope} onChange={setScope} />}
-          besideSearch={
-            <Tappable
-              aria-label="Visibility"
-              aria-expanded={sheetOpen}
-              onPress={openSheet}
-              style={styles.opener}
-            >
-              <Icon name="eye" size={22} tone="accent" />
-              <AppText variant="meta" maxFontSizeMultiplier={1.2}>
-                Visibility
-              </AppText>
-            </Tappable>
-          }
-        />
-</QueryContext>
+        <QueryContext value={query}>
+          <SearchableList
+            search={search}
+            total={shownSet.total}
+            noun={noun}
+            renderItem={(marker) => renderItem(marker as Stored<K>)}
+            empty={empty}
+            part={{
+              name: scope,
+              rows,
+              note: unlistedMatches > 0 ? unlistedNotice() : null,
+              empty: query ? null : noRows(),
+            }}
+            tools={<ScopeSwitch value={scope} onChange={setScope} />}
+            besideSearch={
+              <Tappable
+                aria-label="Visibility"
+                aria-expanded={sheetOpen}
+                onPress={openSheet}
+                style={styles.opener}
+              >
+                <Icon name="eye" size={22} tone="accent" />
+                <AppText variant="meta" maxFontSizeMultiplier={1.2}>
+                  Visibility
+                </AppText>
+              </Tappable>
+            }
+          />
+        </QueryContext>
       </SelectionContext>
       {selection.ids ? (
         <SelectionBar kind={kind} ids={[...selection.ids]} onDone={selection.clear}>
