@@ -23,6 +23,12 @@ const station = (place) =>
     <ExtendedData><Data name="au"><value>${place}</value></Data></ExtendedData>`,
   );
 
+/** A GIS layer with a wide table: 20,000 of these take nearly 50 MB. */
+function tabled(place) {
+  const cells = repeated(60, (column) => `<SimpleData name="c${column}">${place}</SimpleData>`);
+  return kmlPoint('121.5,-30.5', `<ExtendedData><SchemaData>${cells}</SchemaData></ExtendedData>`);
+}
+
 /** All black, at one bit a pixel. */
 function blackPng(width, height) {
   const number = (value) => Buffer.from(value.toString(16).padStart(8, '0'), 'hex');
@@ -46,6 +52,7 @@ const POINT = kmlPoint('1,2');
 const FILES = {
   shapes: (count) => kml(repeated(count, station)),
   projectRecords: () => kml(repeated(150_000, station)),
+  tableRows: (count) => kml(repeated(count, tabled)),
   kmlBytes: (bytes) => kml(POINT + emptyTags(bytes - kml(POINT).length)),
   kmzBytes(bytes) {
     const overlays = kmlOverlay('a.png').repeat(50);

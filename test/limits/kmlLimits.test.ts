@@ -10,6 +10,7 @@ test.each([
   ['projectRecords', 400_000, taken(150_000)],
   ['projectRecords', 400_001, refused('to 400,001 records')],
   ['shapes', 150_001, refused('over 150,000 shapes')],
+  ['tableRows', 20_000, taken(20_000)],
   ['kmlBytes', 50 * MB, taken(1)],
   ['kmlBytes', 50 * MB + 1, refused('over 50 MB')],
   ['kmzBytes', 200 * MB, taken(0, 0, 50)],
