@@ -6,7 +6,9 @@ import {
   colorAt,
   cutNetwork,
   expect,
+  markerOnScreen,
   openMap,
+  tapMarker,
   test,
 } from './support';
 import { downloadRegion } from './support/imagery';
@@ -83,6 +85,33 @@ test('a KMZ is drawn, reordered against imagery, faded and hidden @check-09', as
   await expectPixel(page, MAGENTA);
   await button(page, 'Undo').click();
   await expectPixel(page, [128, 128, 128]);
+});
+
+test('a tap on an imported polygon shows its name, description and attributes', async ({ page }) => {
+  const card = page.getByRole('dialog', { name: 'Unit A' });
+  async function tapUnit() {
+    const { x, y } = await markerOnScreen(page, 'P1');
+    await page.touchscreen.tap(x - 35, y + 35);
+  }
+  await openProjectOf(page, [point('P1', 0, 0)]);
+  await openMap(page);
+  await chooseMapTool(page, 'Layers');
+  await importFile(page, 'Geology.kmz', GEOLOGY);
+  await expectPixel(page, GREEN);
+  await tapUnit();
+  await expect(card).toContainText('In Geology');
+  await expect(card).toContainText('Grey shale Dips 35 degrees east');
+  await expect(card.getByRole('group', { name: 'Age 2,600 Ma' })).toBeInViewport();
+
+  await tapMarker(page, 'P1');
+  await expect(button(page, 'Open point')).toBeVisible();
+  await button(page, 'Close').click();
+  await chooseMapTool(page, 'Layers');
+  await page.getByRole('switch', { name: 'Geology' }).click();
+  await tapUnit();
+  // The panel is still open: a hidden layer takes no tap.
+  await page.getByRole('switch', { name: 'Geology' }).click();
+  await expect(card).toBeHidden();
 });
 
 test('a row’s actions are in view when it is opened or moved', async ({ page }) => {

@@ -6,6 +6,8 @@ import type { LatLon } from '@/coordinates/position';
 import type { MapTouch } from '@/device/map/mapViewProps';
 import { markersAt, markersInBox } from '@/mapping/markers/picking';
 import type { XY } from '@/mapping/viewport';
+import type { Stored } from '@/records/register';
+import type { ShownShapes } from '@/screens/map/layers/useShownShapes';
 import type { Group } from '@/visibility/groups';
 import type { ShownSets } from '@/visibility/shownSet';
 import { type Marker, MARKER_KINDS, type MarkerKind } from '@/visibility/view';
@@ -20,6 +22,7 @@ export type Focus =
   | { on: 'marker'; marker: Marker }
   | { on: 'stack'; markers: Marker[] }
   | { on: 'place'; place: LatLon }
+  | { on: 'shape'; shape: Stored<'shape'>; place: LatLon }
   | { on: 'selection'; ids: string[]; boxing: boolean };
 
 const ON_MAP: Focus = { on: 'map' };
@@ -52,14 +55,14 @@ function markersWith(ids: readonly string[], shownSets: ShownSets): Marker[] {
 }
 
 function ringedBy(focus: Focus, shownSets: ShownSets): (Marker | LatLon)[] {
-  if (focus.on === 'place') return [focus.place];
+  if ('place' in focus) return [focus.place];
   if (focus.on === 'selection') return markersWith(focus.ids, shownSets);
   if (focus.on !== 'marker') return NO_PLACES;
   const { id, kind } = focus.marker;
   return shownSets[kind].isShown(id) ? markersWith([id], shownSets) : NO_PLACES;
 }
 
-export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
+export function useMapFocus(shownSets: ShownSets, shapes: ShownShapes, camera: MapCamera): MapFocus {
   const [chosen, setFocus] = useState<Focus>(ON_MAP);
   // A record may be deleted while its card is open.
   const focus =
@@ -67,7 +70,7 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
 
   function changeFocus(next: Focus): void {
     if (next.on === 'marker') camera.keepInView(next.marker, CARD_SHARE);
-    else if (next.on === 'place') camera.keepInView(next.place, CARD_SHARE);
+    else if ('place' in next) camera.keepInView(next.place, CARD_SHARE);
     else if (next.on === 'stack') camera.keepInView(next.markers[0], CARD_SHARE);
     else if (panelShare(next) !== panelShare(focus))
       camera.shiftAbovePanel(panelShare(next) - panelShare(focus));
@@ -87,7 +90,7 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
     changeFocus,
     selectedIds,
     ringed: useMemo(() => ringedBy(focus, shownSets), [focus, shownSets]),
-    onTap({ at }) {
+    onTap({ at, place }) {
       const markers = markersAt(shownSets, camera.viewportNow(), at);
       if (focus.on === 'selection') {
         const tapped = new Set(markers.map(({ id }) => id));
@@ -96,7 +99,11 @@ export function useMapFocus(shownSets: ShownSets, camera: MapCamera): MapFocus {
         else add(markers);
       } else if (markers.length > 1) changeFocus({ on: 'stack', markers });
       else if (markers.length === 1) changeFocus({ on: 'marker', marker: markers[0] });
-      else if (focus.on !== 'visibility' && focus.on !== 'layers') changeFocus({ on: 'map' });
+      else if (focus.on === 'map' || focus.on === 'layers' || focus.on === 'shape') {
+        const shape = shapes.under(at);
+        if (shape) changeFocus({ on: 'shape', shape, place });
+        else if (focus.on === 'shape') changeFocus(ON_MAP);
+      } else if (focus.on !== 'visibility') changeFocus(ON_MAP);
     },
     onLongPress({ place }) {
       if (focus.on !== 'selection') changeFocus({ on: 'place', place });

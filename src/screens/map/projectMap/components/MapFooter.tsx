@@ -9,6 +9,7 @@ import { useAppNavigation } from '@/navigation/routes';
 
 import { DrawChooser } from '@/screens/map/layers/DrawChooser';
 import { LayersPanel } from '@/screens/map/layers/LayersPanel';
+import { ShapeCard } from '@/screens/map/layers/ShapeCard';
 import type { StackedLayer } from '@/screens/map/layers/useLayerStack';
 import { notify } from '@/state/notify';
 import { startTrack } from '@/state/trackRecording';
@@ -108,6 +109,8 @@ export function MapFooter({
       );
     case 'draw':
       return <DrawChooser onClose={close} />;
+    case 'shape':
+      return <ShapeCard key={focus.shape.id} shape={focus.shape} onClose={close} />;
     case 'marker':
       return <MarkerCard chosen={focus.marker} gps={gps} onClose={close} />;
     case 'stack':

@@ -33,7 +33,7 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const camera = useMapCamera(size, scene, gps.fix, footHeight(rows));
   const stack = useLayerStack(camera.viewport);
   const shapes = useShownShapes(stack, camera);
-  const mapFocus = useMapFocus(scene.shownSets, camera);
+  const mapFocus = useMapFocus(scene.shownSets, shapes, camera);
   const drawing = useDrawing(shapes, camera);
   const draws = drawing.draft !== null || mapFocus.focus.on === 'draw';
   const drawn = useMapDescription(scene, camera.viewport, gps, mapFocus.ringed, partsOf(stack));
