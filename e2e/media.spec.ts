@@ -94,6 +94,8 @@ test.describe('with a camera and a microphone', () => {
   test('on a full disk the photo is held until it can be saved', async ({ page }) => {
     await createProject(page);
     await startPoint(page);
+    await button(page, 'Add photo').click();
+    await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
     await page.evaluate(() => {
       const { createWritable } = FileSystemFileHandle.prototype;
       FileSystemFileHandle.prototype.createWritable = function (options) {
@@ -102,8 +104,6 @@ test.describe('with a camera and a microphone', () => {
         return Promise.reject(new DOMException('Full', 'QuotaExceededError'));
       };
     });
-    await button(page, 'Add photo').click();
-    await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
     await button(page, 'Take photo').click();
     await expect(page.getByText(/Not saved. The storage is full/)).toBeVisible();
     await button(page, 'Try again').click();
