@@ -87,26 +87,34 @@ test('a tile file left empty is fetched again at the next start', async ({ page,
   expect(tiles.served.filter((tile) => tile === '8/214/150')).toHaveLength(2);
 });
 
-test('when the server hangs, a deleted region stays gone and a resumed one goes on', async ({
-  page,
-  tiles,
-}) => {
-  // The map's own tiles are answered, as a browser opens only six connections to a server.
-  const hang = (tile) => ({ hangs: parseInt(tile) < 12 });
-  tiles.answer = hang;
-  await download(page);
-  await button(page, 'Delete Region 1').click();
-  await button(page, 'Delete').click();
-  await restart(page);
-  await openOfflineDownload(page);
-  await expect(page.getByText(/^Draw a rectangle round/)).toBeVisible();
-  await expect(page.getByText('On this device')).toBeHidden();
+test.describe('when the server hangs', () => {
+  let count;
+  test.beforeEach(async ({ page, tiles }) => {
+    // A browser opens only six connections to the stand-in, which the map's own tiles would take.
+    await page.waitForFunction(() => {
+      const { map } = document.querySelectorAll('[data-testid=map]')[1] ?? {};
+      return map?.loaded() && map.getLayersOrder().some((id) => id.startsWith('satellite'));
+    });
+    tiles.answer = () => ({ hangs: true });
+    count = await download(page);
+    await expect.poll(() => tiles.asked).toContain('8/214/150');
+  });
 
-  tiles.asked.length = 0;
-  const count = await download(page);
-  await expect.poll(() => tiles.asked.filter((tile) => hang(tile).hangs).length).toBeGreaterThan(3);
-  tiles.answer = () => ({});
-  await button(page, 'Pause Region 1').click();
-  await button(page, 'Resume Region 1').click();
-  await expectWhole(page, count);
+  test('pause and resume goes on', async ({ page, tiles }) => {
+    await button(page, 'Pause Region 1').click();
+    await expect(statusOf(page, 'Paused')).toBeVisible();
+    tiles.answer = () => ({});
+    await button(page, 'Resume Region 1').click();
+    await expectWhole(page, count);
+  });
+
+  test('a deleted region is gone after a restart', async ({ page, tiles }) => {
+    await button(page, 'Delete Region 1').click();
+    await button(page, 'Delete').click();
+    tiles.answer = () => ({});
+    await restart(page);
+    await openOfflineDownload(page);
+    await expect(page.getByText(/^Draw a rectangle round/)).toBeVisible();
+    await expect(page.getByText('On this device')).toBeHidden();
+  });
 });

@@ -18,6 +18,13 @@ export function useRegions(): readonly LiveRegion[] {
   return useWhileInFront(imagery.subscribe, imagery.regions);
 }
 
+/** Tells whether a region's tiles are coming in now. */
+export function useIsArriving(): (region: LiveRegion) => boolean {
+  const { token } = useMapboxAccess();
+  const connected = useIsOnline() && !!token;
+  return ({ status, waiting }) => connected && status === 'downloading' && !waiting;
+}
+
 function announceIfStopped(region: Region): void {
   const { name, status, problem } = region;
   const gaps = gapsNote(region);
@@ -41,9 +48,8 @@ export function useImageryDownloads(): boolean {
     });
   }, []);
   useEffect(() => imagery.connect(online && access.token ? access : null), [online, access]);
-  const running = (): boolean =>
-    imagery.regions().some(({ status, waiting }) => status === 'downloading' && !waiting);
-  return useSyncExternalStore(imagery.subscribe, running) && online && !!access.token;
+  const isArriving = useIsArriving();
+  return useSyncExternalStore(imagery.subscribe, () => imagery.regions().some(isArriving));
 }
 
 export async function askToDeleteRegion({ id, name }: Region): Promise<void> {

@@ -2,14 +2,21 @@ import type { Feature } from 'geojson';
 
 import { mapColors } from '@/assets/theme';
 
-import { lonLat, type MapDescription, type MapLayer, shapeSource, type TileSource } from '../description';
+import {
+  lonLat,
+  type MapDescription,
+  type MapLayer,
+  NOTHING,
+  shapeSource,
+  type TileSource,
+} from '../description';
 import { ATTRIBUTION } from '../overlays';
 import type { Region } from './region';
 import { type Bbox, cornersOf, sidesOf, tileCount } from './tiles';
 
-/** Changes when the map should look again for tiles that were not there: each time their number doubles, and at a stop. */
-export function revisionOf({ id, status, stored }: Region): string {
-  return `region-${id}-${status === 'downloading' ? `part${Math.floor(Math.log2(stored + 1))}` : stored}`;
+/** Changes when the map should look again for tiles that were not there. */
+function revisionOf({ id, stored }: Region): string {
+  return `region-${id}-${stored}`;
 }
 
 /** Tiles come coarsest first, so 15.5 stands for all of zoom 15 and half of zoom 16. */
@@ -38,6 +45,21 @@ export function regionMap(region: Region, template: string): MapDescription {
     sources,
     layers: sources.map(({ id }) => ({ id, type: 'raster', source: id })),
     storedZoom: storedZoomOf(region),
+  };
+}
+
+/** A region stays as last drawn while its tiles are arriving, as each change would reload the online imagery. */
+export function regionMaps(
+  templateOf: (id: string) => string,
+): (region: Region, arriving: boolean) => MapDescription {
+  const drawn = new Map<string, { stored: number; description: MapDescription }>();
+  return (region, arriving) => {
+    const { id, stored } = region;
+    const last = drawn.get(id);
+    if (last && (arriving || last.stored === stored)) return last.description;
+    const description = stored === 0 ? NOTHING : regionMap(region, templateOf(id));
+    drawn.set(id, { stored, description });
+    return description;
   };
 }
 

@@ -1,3 +1,4 @@
+import { NOTHING } from '../description';
 import { faded } from '../layers/layerView';
 import { onlineImagery } from '../overlays';
 import { regionMap } from './regionDrawing';
@@ -24,7 +25,7 @@ test('with no region, the online imagery is one source beneath the layers', () =
 });
 
 test('a coarse region covers neither a sharper one nor sharper online tiles', () => {
-  const layers = [region('small', 16), faded(region('wide', 11), 0.5), KMZ];
+  const layers = [region('small', 16), NOTHING, faded(region('wide', 11), 0.5), KMZ];
   expect(drawn(layers)).toEqual(['0-11', 'wide', '12-16', 'small', '17-19', 'kmz']);
   expect(drawn(layers, onlineImagery(null))).toEqual(['wide', 'small', 'kmz']);
 });

@@ -13,7 +13,7 @@ function isSharper(a: MapDescription | undefined, b: MapDescription): boolean {
  */
 export function sharpestOnTop(layers: readonly MapDescription[], online: OnlineImagery): MapDescription[] {
   const sorted: MapDescription[] = [];
-  for (const layer of layers) {
+  for (const layer of layers.filter(({ sources }) => sources.length > 0)) {
     let place = sorted.length;
     while (isSharper(sorted[place - 1], layer)) place--;
     sorted.splice(place, 0, layer);
