@@ -78,6 +78,83 @@ test('the preview says what an import will do, and changes nothing until it is c
   await expect(button(page, 'Import')).toBeDisabled();
 });
 
+const officeTable = (name: string) => `test/fixtures/office-tables/${name}.csv`;
+
+async function searchAndPick(page: Page, field: string | RegExp, option: string) {
+  await page.getByRole('combobox', { name: field }).click();
+  await chooseOption(page, option);
+}
+
+async function chooseOption(page: Page, option: string) {
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('radio').first()).toBeVisible();
+  if (await sheet.getByRole('searchbox').isVisible()) await sheet.getByRole('searchbox').fill(option);
+  await sheet.getByRole('radio', { name: option, exact: true }).click();
+}
+
+const column = (page: Page, heading: string) =>
+  page.getByRole('group', { name: `Column ${heading}`, exact: true });
+
+test('a file that can be read in two ways imports nothing until the user has answered', async ({ page }) => {
+  await createProject(page);
+  await openFromMenu(page, 'Tables');
+  await preview(page, [officeTable('one-dip-positive')]);
+  await expect(button(page, 'Import')).toBeDisabled();
+  await page
+    .getByRole('radiogroup', { name: /QX-03 would point up/ })
+    .getByRole('radio', { name: 'Down' })
+    .click();
+  await expect(column(page, 'Dip')).toContainText('-60 · -60 · -90');
+  await confirmImport(page, '3 rows');
+
+  for (const [file, answer, heading, values] of [
+    ['recovery-as-fractions', 'Fractions of 1', 'Recovery %', '97 · 100 · 100'],
+    ['pieces-as-count', 'Something else: leave it out', 'RQD %', '92 · 88 · 75'],
+    ['rqd-as-lengths', 'Lengths, in the unit of the depths', 'RQD', 'Length of pieces'],
+  ]) {
+    await preview(page, [officeTable(file)]);
+    await expect(page.getByText('Answer 1 question first')).toBeVisible();
+    await expect(button(page, 'Import')).toBeDisabled();
+    await searchAndPick(page, /What are these/, answer);
+    await expect(column(page, heading)).toContainText(values);
+    if (file !== 'rqd-as-lengths') await button(page, 'Cancel').click();
+  }
+  await confirmImport(page, '4 rows');
+  expect((await exported(page, 'runs')).buffer.toString()).toContain(
+    'QX-01,0.000,3.000,2.900,,2.400,96.7,,80.0',
+  );
+});
+
+test('the reading can be corrected, and is remembered for that header', async ({ page }) => {
+  const collars = (name: string) =>
+    csv('plan.csv', `Name,X,Y,Target,Azimuth (mag)\n${name},353548.897,6597103.888,100,5`);
+  await createProject(page);
+  await openFromMenu(page, 'Tables');
+  await preview(page, [collars('A1')]);
+  await searchAndPick(page, 'Zone', '51');
+  await page.getByRole('radio', { name: 'South' }).click();
+  await expect(page.getByText('This file: at 30.750° S, 121.470° E')).toBeVisible();
+  await searchAndPick(page, 'Kind of table', 'Drillholes');
+  await page.getByRole('combobox', { name: /declination/ }).click();
+  await page.getByRole('searchbox').fill('10');
+  await button(page, 'Use 10° west').click();
+  await button(page, 'Target → Not used').click();
+  await chooseOption(page, 'Total depth');
+  await button(page, 'Unit of Target: m').click();
+  await chooseOption(page, 'ft');
+  await expect(column(page, 'Target')).toContainText('30.48');
+  await confirmImport(page, '1 row');
+  expect((await exported(page, 'drillholes')).buffer.toString()).toContain(',51,S,,,manual,355.0,,30.480,');
+
+  await restart(page);
+  await openFromMenu(page, 'Tables');
+  await preview(page, [collars('A2')]);
+  await expect(button(page, 'Unit of Target: ft to m')).toBeVisible();
+  await expect(page.getByText('Answer 2 questions first')).toBeVisible();
+  await button(page, 'Read it afresh').click();
+  await expect(button(page, 'Target → Not used')).toBeVisible();
+});
+
 test('it runs on real logs', async ({ page, openAnotherDevice }) => {
   test.skip(!hasReference, NO_REFERENCE);
   const cored = ['woolwich', 'm621', 'kelvinside'].flatMap((site) => [`${site}-runs`, `${site}-holes`]);

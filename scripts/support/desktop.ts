@@ -42,6 +42,7 @@ export function desktopFiles(root: string): FileStore {
       return bavail * bsize;
     },
     sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
+    sha1: async (bytes) => createHash('sha1').update(bytes).digest(),
     uriOf: async (file) => pathToFileURL(at(file)).href,
   };
 }

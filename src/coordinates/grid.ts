@@ -60,10 +60,19 @@ function zoneConverter(zone: number, hemisphere: Hemisphere | null, system: Coor
   return converterTo(`+proj=tmerc ${origin} +k=1 ${pulkovoDatum(system.pulkovoShift)}`);
 }
 
+const pulkovoDegrees = ({ pulkovoShift }: CoordinateSystem): Converter =>
+  converterTo(`+proj=longlat ${pulkovoDatum(pulkovoShift)}`);
+
+/** The WGS 84 position of a latitude and longitude on Pulkovo 1942. */
+export function fromPulkovo(place: LatLon, system: CoordinateSystem): LatLon {
+  const [lon, lat] = pulkovoDegrees(system).inverse([place.lon, place.lat]);
+  return { lat, lon };
+}
+
 /** The zone that a position lies in, whatever zone the system fixes. */
 export function ownZone({ lat, lon }: LatLon, system: CoordinateSystem): number {
   if (system.crs !== 'GK') return ((Math.floor(lon / 6) + 30) % 60) + 1;
-  const [pulkovoLon] = converterTo(`+proj=longlat ${pulkovoDatum(system.pulkovoShift)}`).forward([lon, lat]);
+  const [pulkovoLon] = pulkovoDegrees(system).forward([lon, lat]);
   return ((Math.floor(pulkovoLon / 6) + 60) % 60) + 1;
 }
 

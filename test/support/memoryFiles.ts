@@ -90,6 +90,10 @@ export class MemoryFiles implements FileStore {
     return this.fault === 'full' ? this.budget : Infinity;
   }
 
+  async sha1(bytes: Uint8Array) {
+    return createHash('sha1').update(bytes).digest();
+  }
+
   async sha256(bytes: Uint8Array) {
     return new Uint8Array(createHash('sha256').update(bytes).digest()).buffer;
   }

@@ -1,8 +1,11 @@
 import Papa from 'papaparse';
 
 import { exportTable } from '@/exchange/tables/exportTable';
+import { openQuestions } from '@/exchange/tables/importing/filePlan';
 import { applyImport, planImport } from '@/exchange/tables/importing/importPlan';
 import { EXPORT_TABLES } from '@/exchange/tables/register';
+
+import { memoryProject } from './projects';
 
 export function tableFile(content: string | Uint8Array, name = 'table.csv') {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
@@ -35,7 +38,26 @@ export async function exportedRows(project, name: string, options = {}) {
     .data;
 }
 
-/** The four tables that can be imported again. */
-export function exportedTables(project) {
-  return Promise.all(['points', 'holes', 'runs', 'structures'].map((name) => exportedText(project, name)));
+export function exportedTables(project, names = EXPORT_TABLES.map(({ name }) => name)) {
+  return Promise.all(names.map((name) => exportedText(project, name)));
 }
+
+/** Imports one table as the user has corrected its reading. */
+export async function importCorrected(project, content: string, corrections = {}, name?: string) {
+  const plan = await planImport([tableFile(content, name)], project, { corrections: [corrections] });
+  await applyImport(plan, project);
+  return plan.files[0];
+}
+
+/** In a project in UTM 51 south that has the hole DD1, with no direction. */
+export async function importBesideHole(content: string, corrections = {}, name?: string) {
+  const project = await memoryProject({ zone: 51, hemisphere: 'S' });
+  await importTables(project, 'hole_id,lat,lon\nDD1,-30.75,121.47');
+  return { project, plan: await importCorrected(project, content, corrections, name) };
+}
+
+export const openIds = (plan) => openQuestions(plan).map(({ id }) => id);
+
+/** The table's name, and then each column's meaning, or - where it is not used. */
+export const readingOf = (plan) =>
+  [plan.table?.exported.name, ...plan.columns.map(({ meaning }) => meaning?.name ?? '-')].join(' ');

@@ -69,6 +69,7 @@ export const deviceFiles: FileStore = {
     Platform.OS === 'android' ? getFreeDiskStorageAsync() : (Paths.availableDiskSpace ?? Infinity),
 
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
+  sha1: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA1, bytes)),
 
   uriOf: async (path) => fileAt(path).uri,
 };

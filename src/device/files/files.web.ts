@@ -71,6 +71,7 @@ export const deviceFiles: FileStore = {
   },
 
   sha256: (bytes) => crypto.subtle.digest('SHA-256', bytes),
+  sha1: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-1', bytes)),
 
   uriOf: async (path) => URL.createObjectURL(await fileAt(path)),
 };

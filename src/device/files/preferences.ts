@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { parseJsonOrNull } from '@/storage/files/format';
 
-type PreferenceKey = 'deviceId' | 'settings' | 'lastProjectId';
+type PreferenceKey = 'deviceId' | 'settings' | 'lastProjectId' | 'tableReadings';
 
 /** Null where nothing readable is stored. */
 export async function readPreference(key: PreferenceKey): Promise<unknown> {

@@ -13,15 +13,10 @@ export type ColumnType = 'text' | 'thickness' | 'width' | 'number' | keyof typeo
 export interface Column {
   name: string;
   type: ColumnType;
-  /** Other headings that import accepts, best first: in lower case, without spaces, punctuation or units. */
-  aliases: string[];
 }
 
-/** Headings that name a row without saying what it is. */
-export const BARE_NAMES = ['name', 'id'];
-
-export function column(name: string, type: ColumnType, aliases = ''): Column {
-  return { name, type, aliases: aliases.split(/\s+/).filter(Boolean) };
+export function column(name: string, type: ColumnType): Column {
+  return { name, type };
 }
 
 /** A cell at the precision of an export, before any quoting. */
@@ -52,5 +47,5 @@ export function guardFormula(text: string): string {
 }
 
 export function unguardFormula(text: string): string {
-  return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
+  return text[0] === "'" && FORMULA.test(text) ? text.slice(1) : text;
 }

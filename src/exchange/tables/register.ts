@@ -9,11 +9,16 @@ import { runsExport } from './kinds/runsTable';
 import { samplesTable } from './kinds/samplesTable';
 import { structuresTable } from './kinds/structuresTable';
 import { surveyTable } from './kinds/surveyTable';
-import { holesTable as holeRows } from './rows/holeRows';
-import { pointsTable as pointRows } from './rows/pointRows';
-import { runsImport } from './rows/runRows';
-import { structuresTable as structureRows } from './rows/structureRows';
-import type { ExportTable, ImportTable } from './table';
+import type { ImportTable } from './reading/importTable';
+import { codeRows } from './rows/codeRows';
+import { domainRows } from './rows/domainRows';
+import { holeRows } from './rows/holeRows';
+import { pointRows } from './rows/pointRows';
+import { runRows } from './rows/runRows';
+import { sampleRows } from './rows/sampleRows';
+import { structureRows } from './rows/structureRows';
+import { surveyRows } from './rows/surveyRows';
+import type { ExportTable } from './table';
 
 /** In the order of the export list. */
 const TABLES: Record<Kind, ExportTable[]> = {
@@ -39,5 +44,14 @@ const TABLES: Record<Kind, ExportTable[]> = {
 
 export const EXPORT_TABLES: readonly ExportTable[] = Object.values(TABLES).flat();
 
-/** A header is the first of these that it fits. */
-export const IMPORT_TABLES: readonly ImportTable[] = [runsImport, structureRows, holeRows, pointRows];
+/** Of tables that a file fits equally well, it is the first. */
+export const IMPORT_TABLES: readonly ImportTable[] = [
+  sampleRows,
+  runRows,
+  structureRows,
+  domainRows,
+  surveyRows,
+  holeRows,
+  pointRows,
+  codeRows,
+];

@@ -25,6 +25,8 @@ export interface FileStore {
   freeBytes(): Promise<number>;
   /** The platform's own hash, which is far quicker than one in JavaScript but cannot stream. */
   sha256(bytes: Uint8Array<ArrayBuffer>): Promise<ArrayBuffer>;
+  /** Likewise, for the ids of imported rows. */
+  sha1(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array>;
   /** An address that images, players and the share sheet can read. Never store it. */
   uriOf(path: string): Promise<string>;
 }

@@ -14,9 +14,9 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
   return {
-    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-    digest: async (_, bytes) =>
-      Uint8Array.from(crypto.createHash('sha256').update(Buffer.from(bytes)).digest()).buffer,
+    CryptoDigestAlgorithm: { SHA1: 'sha1', SHA256: 'sha256' },
+    digest: async (algorithm, bytes) =>
+      Uint8Array.from(crypto.createHash(algorithm).update(Buffer.from(bytes)).digest()).buffer,
     getRandomValues: (bytes) => (bytes.set(crypto.randomBytes(bytes.length)), bytes),
   };
 });

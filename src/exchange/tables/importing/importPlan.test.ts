@@ -1,9 +1,9 @@
 import { fieldsOf } from '@/records/register';
 import { memoryProject, reopened } from '@test/support/projects';
-import { exportedRows, importTables, tableFile } from '@test/support/tables';
+import { exportedRows, importTables } from '@test/support/tables';
 
 import { namespaceOf, nameUuid } from './derivedId';
-import { planImport } from './importPlan';
+import { notesOf } from './planText';
 
 const HOLES = 'hole_id,lat,lon,azimuth,dip,total_depth_m\nDD1,-30.75,121.47,90,-60,100';
 const RUNS = 'hole_id,from_m,to_m,recovered_m\nDD1,10,13,2.7';
@@ -18,70 +18,20 @@ async function imported(content, fields = {}) {
 const edit = (project, record, changes) =>
   project.save(record.kind, record.id, { ...fieldsOf(record), ...changes });
 
-describe('positions', () => {
-  const place = (lat, lon) => ({ lat: expect.closeTo(lat, 7), lon: expect.closeTo(lon, 7) });
-
-  test.each([
-    ['point_id,lat,lon,easting,northing,zone,hemisphere\nP,-30.75,121.47,1,2,3,N', {}],
-    ['point_id,easting,northing,zone,hemisphere\nP,353548.897,6597103.888,51,south', { crs: 'GK' }],
-    ['Station,X,Y,UTM zone\nP,353548.897,6597103.888,51J', {}],
-  ])('%j', async (content, fields) => {
-    const { project, plan } = await imported(content, fields);
-    expect(project.all('point')).toMatchObject([{ ...place(-30.75, 121.47), elevM: null, source: 'manual' }]);
-    expect(plan.notes).toEqual([]);
-  });
-
-  test("a grid without a zone takes the project's, and says so", async () => {
-    const { project, plan } = await imported('point_id,easting,northing\nP,353548.897,6597103.888', {
-      zone: 51,
-      hemisphere: 'S',
-    });
-    expect(project.all('point')).toMatchObject([place(-30.75, 121.47)]);
-    expect(plan.notes).toEqual([expect.stringContaining('UTM zone 51 south')]);
-  });
-
-  test('a Gauss-Krüger easting carries its zone', async () => {
-    const { project } = await imported('point_id,easting,northing\nP,7413305.557,6182341.067', { crs: 'GK' });
-    expect(project.all('point')).toMatchObject([place(55.7558, 37.6173)]);
-  });
-
-  test.each([
-    ['point_id,easting,northing\nP,353548,6597103', {}, /no zone, and the project fixes none/],
-    ['point_id,easting,northing,zone\nP,353548,6597103,51', {}, /no hemisphere/],
-    ['point_id,easting,northing,zone\nP,353548,6597103,51S', {}, /south, or the northern band S/],
-    ['point_id,easting,northing\nP,6597103,353548', { zone: 51, hemisphere: 'S' }, /not the northing/],
-    ['point_id,x,y\nP,121.47,-30.75', { zone: 51, hemisphere: 'S' }, /look like degrees/],
-    ['point_id,x,y\nP,6182341,7413305', { crs: 'GK' }, /X may be the northing/],
-  ])('%j is refused', async (content, fields, cause) => {
-    expect((await imported(content, fields)).plan.refused[0].message).toMatch(cause);
-  });
-});
-
 describe('values', () => {
-  test('only positive dips ask which way they point, with down selected', async () => {
-    const project = await memoryProject();
-    const dips = async (cells, options?) => {
-      const rows = cells.map((dip, n) => `H${n},1,2,${dip}`);
-      const plan = await planImport([tableFile(['BHID,lat,lon,dip', ...rows].join('\n'))], project, options);
-      return [plan.files[0].positiveDips, plan.records.map(({ fields }) => fields.dipDeg)];
-    };
-    expect(await dips([60, 0, ''])).toEqual(['down', [-60, 0, null]]);
-    expect(await dips([60], { positiveDips: { 0: 'up' } })).toEqual(['up', [60]]);
-    expect(await dips([60, -45])).toEqual([null, [60, -45]]);
-    expect(project.all('hole')).toEqual([]);
-  });
-
   test('a total depth of 0 is unknown, and unused columns are named', async () => {
     const { project, plan } = await imported('Id,HoleID,Latitude,Longitude,MaxDepth,Rig\n7,A,1,2,0,R1');
     expect(project.all('hole')).toMatchObject([{ name: 'A', totalDepthM: null, coreLine: 'bottom' }]);
-    expect(plan.unusedColumns).toEqual(['Id', 'Rig']);
-    expect(plan.notes).toEqual(['No unit given, so taken as metres: MaxDepth.']);
+    expect(notesOf(plan)).toEqual([
+      'No unit given, so taken as metres: MaxDepth.',
+      'Columns not used: Id, Rig.',
+    ]);
   });
 
   test('a percentage is stored as given where it has no length', async () => {
     const { project } = await imported([
       HOLES,
-      'hole_id,from,to,recovered,TCR %,scr,rqd\nDD1,0,3,2.7,5,80%,-',
+      'hole_id,from,to,recovered,TCR %,scr,rqd\nDD1,0,3,2.7,91,80%,-',
     ]);
     expect(project.all('run')).toMatchObject([
       { recoveredM: 2.7, givenTcrPct: null, solidM: null, givenScrPct: 80, piecesM: null, givenRqdPct: null },

@@ -1,6 +1,6 @@
 import { domainRqd } from '@/geology/intervals/domains/domainRqd';
 import { downTheHole } from '@/geology/intervals/intervals';
-import { percentLabel, roundPct } from '@/geology/intervals/runs/recovery';
+import { roundPct } from '@/geology/intervals/runs/recovery';
 import { distinctName } from '@/geology/twins';
 import type { DomainFields } from '@/records/kinds/domain';
 import type { Hole, RecordSource, Run } from '@/records/register';
@@ -8,6 +8,7 @@ import type { Hole, RecordSource, Run } from '@/records/register';
 import { type Cells, column } from '../columns';
 import { type ExportTable, flagsCellsIn } from '../table';
 import { EXTRA_CODE_COLUMNS, rockCodeCells } from './rockCodeColumns';
+import { cappedFlag } from './runsTable';
 
 export function domainCells(domain: DomainFields, runs: readonly Run[]): Cells {
   const { rqdPct, typed } = domainRqd(domain, runs);
@@ -30,8 +31,7 @@ function rowsOf(hole: Hole, records: RecordSource): Cells[] {
   const [name, flagsOf] = [distinctName(hole, records), flagsCellsIn('domain', hole, records)];
   const runs = records.childrenOf('run', hole.id);
   return downTheHole(records.childrenOf('domain', hole.id)).map((domain) => {
-    const capped =
-      (domain.typedRqdPct ?? 0) > 100 ? `RQD measured ${percentLabel(domain.typedRqdPct)} %` : null;
+    const capped = cappedFlag('RQD', domain.typedRqdPct);
     return { hole_id: name, ...domainCells(domain, runs), flags: flagsOf(domain, [capped]) };
   });
 }

@@ -1,6 +1,6 @@
 import { downTheHole } from '@/geology/intervals/intervals';
 import { fracturesPerM } from '@/geology/intervals/runs/fractures';
-import { roundPct, runPercentages } from '@/geology/intervals/runs/recovery';
+import { percentLabel, roundPct, runPercentages } from '@/geology/intervals/runs/recovery';
 import { distinctName } from '@/geology/twins';
 import type { RunFields } from '@/records/kinds/run';
 import type { Hole, RecordSource } from '@/records/register';
@@ -37,12 +37,23 @@ export function runCells(run: RunFields): Cells {
   };
 }
 
+/** The value of a given percentage that goes out as 100. Import reads it back. */
+export function cappedFlag(index: string, givenPct: number | null): string | null {
+  return givenPct !== null && roundPct(givenPct) > 100
+    ? `${index} measured ${percentLabel(givenPct)} %`
+    : null;
+}
+
 function rowsOf(hole: Hole, records: RecordSource): Cells[] {
   const [name, flagsOf] = [distinctName(hole, records), flagsCellsIn('run', hole, records)];
   return downTheHole(records.childrenOf('run', hole.id)).map((run) => ({
     hole_id: name,
     ...runCells(run),
-    flags: flagsOf(run),
+    flags: flagsOf(run, [
+      run.recoveredM === null ? cappedFlag('TCR', run.givenTcrPct) : null,
+      run.solidM === null ? cappedFlag('SCR', run.givenScrPct) : null,
+      run.piecesM === null ? cappedFlag('RQD', run.givenRqdPct) : null,
+    ]),
   }));
 }
 

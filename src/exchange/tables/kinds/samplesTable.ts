@@ -7,15 +7,16 @@ import type { Hole, Point, RecordSource } from '@/records/register';
 import { type Cells, column } from '../columns';
 import { type ExportTable, flagsCell, flagsCellsIn } from '../table';
 
-export function sampleCells(sample: SampleFields, records: RecordSource): Cells {
+function linkCells(sample: SampleFields, records: RecordSource): Cells {
   const linked = linkedInterval(sample, records);
+  return linked ? { linked_interval: linked.kind, linked_from_m: linked.fromM, linked_to_m: linked.toM } : {};
+}
+
+export function sampleCells(sample: SampleFields): Cells {
   return {
     from_m: sample.fromM,
     to_m: sample.toM,
     type: SAMPLE_TYPE_LABELS[sample.type].toLowerCase(),
-    linked_interval: linked?.kind ?? null,
-    linked_from_m: linked?.fromM ?? null,
-    linked_to_m: linked?.toM ?? null,
     weight_kg: sample.weightKg,
     bag_no: sample.bagNumber,
     lab: sample.lab,
@@ -31,7 +32,8 @@ function rowsOf(site: Point | Hole, records: RecordSource): Cells[] {
     // Even a twin keeps its own name: it is the number on the bag.
     sample_id: sample.name,
     [`${site.kind}_id`]: distinctName(site, records),
-    ...sampleCells(sample, records),
+    ...sampleCells(sample),
+    ...linkCells(sample, records),
     flags: flagsInHole ? flagsInHole(sample) : flagsCell([], sample.id, records),
   }));
 }

@@ -1,68 +1,59 @@
-import { toMetres } from '@/util/units';
-
 import { unguardFormula } from '../columns';
 import { quoted, Refusal } from '../refusal';
-import { isLength, type LengthName, type Match, METRES_PER, unitNamed } from './headings';
-import type { MatchedRows } from './matchedRows';
-import { type NumberStyle, parseCellNumber } from './numbers';
+import { parseCellNumber, plainNumber } from '../sheet/numbers';
+import { trimCell } from '../sheet/sheetRows';
+import { sameQuantity, type Unit, unitFactor, unitNamed } from '../sheet/units';
+import { NO_VALUE } from '../sheet/values';
+import type { Reading, UsedColumn } from './reading';
 
-/** What spreadsheets, databases and people write where there is no value. */
-const NO_VALUE = /^(-+|–|—|n\/?a|#n\/a|nan|null|none|\\n)$/i;
-/** What older databases write instead. An elevation or a longitude can really be -99. */
-const NO_VALUE_CODE = /^-99+$/;
+/** What older databases write for no value. An elevation or a longitude can really be -99. */
+const NO_VALUE_CODE = /^-99+([.,]0+)?$/;
 const WITH_UNIT = /^(.*\d)\s*([a-z]+|[%°º])$/i;
 
-/** Reads one row's cells by column name. What cannot be read throws a Refusal. */
+/** Reads one row's cells by meaning. What cannot be read throws a Refusal. */
 export class Row {
   constructor(
-    private readonly sheet: MatchedRows & { numberStyle: NumberStyle },
+    readonly reading: Reading,
     private readonly cells: readonly string[],
-    /** Tells the user of something that was assumed. The preview says each note once. */
-    readonly note: (text: string) => void,
+    readonly line: number,
   ) {}
 
   /** The column's heading as the file has it. */
   heading(name: string): string {
-    return this.sheet.matches.get(name)?.heading ?? name;
+    return this.reading.columns[name]?.heading ?? name;
   }
 
   text(name: string): string {
-    const match = this.sheet.matches.get(name);
-    return match ? unguardFormula(this.cells[match.index] ?? '') : '';
+    const column = this.reading.columns[name];
+    const cell = column && this.cells[column.index];
+    return cell ? unguardFormula(trimCell(cell)) : '';
   }
 
   /** Text from a short list of choices, in lower case. Empty where there is no value. */
   word(name: string): string {
     const text = this.text(name);
-    return NO_VALUE.test(text) ? '' : text.toLowerCase();
+    return text === '' || NO_VALUE.test(text) ? '' : text.toLowerCase();
   }
 
   requiredText(name: string): string {
     return this.text(name) || this.refuseBlank(name);
   }
 
-  /** In the unit of the column, whichever the file uses. */
+  /** In the unit that is stored, whichever the file uses. */
   number(name: string, min = -Infinity, max = Infinity): number | null {
-    const match = this.sheet.matches.get(name);
-    const text = match && this.cells[match.index];
-    if (!text) return null;
-    let [digits, value] = [text, parseCellNumber(text)];
-    if (Number.isNaN(value)) {
-      if (NO_VALUE.test(text)) return null;
-      digits = this.withoutUnit(text, match);
-      value = parseCellNumber(digits);
+    const column = this.reading.columns[name];
+    const cell = column && this.cells[column.index];
+    if (!cell) return null;
+    let value: number | null = this.reading.sheet.markRoles['.'] === 'decimal' ? plainNumber(cell) : NaN;
+    // A cell of spaces gives 0 too.
+    if (!(value > -99 && value < 1e12) || (value === 0 && cell.trim() === ''))
+      value = this.unusualNumber(column);
+    if (value === null) return null;
+    const stored = column.meaning.unit;
+    if (stored && column.unit && column.unit !== stored) {
+      // Rounded as every stored length is, so that 110 ft carries no float noise.
+      value = Math.round(value * unitFactor(this.unitOf(column), stored) * 1e6) / 1e6;
     }
-    if (!(Math.abs(value) < 1e12)) this.refuse(name, 'is not a number');
-    if (
-      value <= (isLength(match.column.type) || match.column.type === 'degrees' ? -999 : -99) &&
-      NO_VALUE_CODE.test(text)
-    ) {
-      this.refuse(name, 'looks like a code for no value. Leave the cell empty');
-    }
-    if (this.sheet.numberStyle.isAmbiguous(digits)) {
-      this.refuse(name, 'could be thousands or a decimal. Use one decimal mark, and no thousands separator');
-    }
-    if (isLength(match.column.type)) value = inColumnUnit(value, match);
     if (value < min || value > max) {
       this.refuse(name, max === Infinity ? `must be ${min} or more` : `must be ${min} to ${max}`);
     }
@@ -71,6 +62,16 @@ export class Row {
 
   requiredNumber(name: string, min?: number, max?: number): number {
     return this.number(name, min, max) ?? this.refuseBlank(name);
+  }
+
+  /** Null also for what is no number, in a cell that is only looked at. */
+  numberIfAny(name: string): number | null {
+    try {
+      return this.number(name);
+    } catch (error) {
+      if (error instanceof Refusal) return null;
+      throw error;
+    }
   }
 
   refuse(name: string, fault: string): never {
@@ -82,22 +83,36 @@ export class Row {
     throw new Refusal(`${this.heading(name)} has no value. Fill it in.`);
   }
 
-  /** "90%", "45°" or "2.7 m", where that is the column's own unit. */
-  private withoutUnit(text: string, { column, unit }: Match): string {
-    const [, digits = text, word = ''] = WITH_UNIT.exec(text.replace(/^'/, '')) ?? [];
+  private unitOf({ unit, meaning }: UsedColumn): Unit {
+    if (unit !== 'row') return unit ?? meaning.unit!;
+    const named = unitNamed(this.requiredText('units'));
+    return sameQuantity(named, 'm') ? named! : this.refuse('units', 'is no unit of length');
+  }
+
+  private unusualNumber(column: UsedColumn): number | null {
+    const { name, unit } = column.meaning;
+    const text = this.word(name).replace(/^'/, '');
+    if (text === '') return null;
+    // "90%", "45°" or "2.7 m", where that is the column's own unit.
+    const [, digits = text, word = ''] = WITH_UNIT.exec(text) ?? [];
     const written = unitNamed(word);
-    if (!written) return unguardFormula(text);
-    const usual =
-      { percent: '%', angle: 'deg', degrees: 'deg', thickness: 'cm' }[column.type as string] ?? 'm';
-    if (written !== (unit ?? usual))
-      this.refuse(column.name, "is not in its column's unit. Put the unit in the heading");
-    return digits;
+    if (written && written !== this.unitOf(column))
+      this.refuse(name, "is not in its column's unit. Put the unit in the heading");
+    const value = parseCellNumber(written ? digits : text, this.reading.markRole);
+    if (!(Math.abs(value) < 1e12)) this.refuse(name, 'is not a number');
+    if (value <= (unit === 'm' || name === 'lon' ? -999 : -99) && NO_VALUE_CODE.test(text))
+      this.refuse(name, 'looks like a code for no value. Leave the cell empty');
+    return value;
   }
 }
 
-function inColumnUnit(length: number, { column, unit }: Match): number {
-  const own = column.type === 'thickness' ? 'cm' : 'm';
-  const factor = METRES_PER[(unit as LengthName | null) ?? own] / METRES_PER[own];
-  // Rounded as every stored length is, so that 110 ft carries no float noise.
-  return toMetres(length * factor, 'm');
+/** For a column with few different texts: `read` sees each only once. */
+export function byText<T>(name: string, read: (row: Row) => T): (row: Row) => T {
+  const known = new Map<string, T>();
+  return (row) => {
+    const text = row.text(name);
+    let value = known.get(text);
+    if (value === undefined) known.set(text, (value = read(row)));
+    return value;
+  };
 }

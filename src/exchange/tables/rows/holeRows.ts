@@ -1,32 +1,21 @@
-// A hole's dip is negative downward, in tables as in storage.
-import { wrapDirection } from '@/geology/structures/orientation';
 import type { HoleFields } from '@/records/kinds/hole';
 import { DEFAULT_HOLE_STYLE_ID } from '@/records/kinds/markerStyle';
 
-import { BARE_NAMES, type Cells, column } from '../columns';
+import { importKey } from '../importing/staging';
+import { holeCells, holesTable } from '../kinds/holesTable';
+import type { ImportTable, RecordReader } from '../reading/importTable';
+import { ROW_UNITS } from '../reading/lengthUnits';
+import { meaning } from '../reading/meaning';
+import type { Reading } from '../reading/reading';
 import type { Row } from '../reading/row';
-import type { ExportTable, Has, ImportTable } from '../table';
-import { derivedCells, POSITION_COLUMNS, positionCells, readPosition, siteRules } from './positionColumns';
-
-export const HOLE_ID = column(
-  'hole_id',
-  'text',
-  'holeid bhid dhid hole holename holeno holenumber drillholeid drillhole boreholeid borehole locaid',
-);
-const AZIMUTH = column(
-  'azimuth',
-  'angle',
-  'azimuth azi azim az azm bearing brg collarazimuth dipdirection dipdir',
-);
-const DIP = column('dip', 'angle', 'dip inclination incl collardip plunge');
-
-export function readDirection(row: Row, name: string): number | null {
-  const directionDeg = row.number(name, -360, 720);
-  if (directionDeg === null) return null;
-  if (directionDeg < 0)
-    row.note(`${row.heading(name)} has negative values, which are wrapped: -10 becomes 350.`);
-  return wrapDirection(directionDeg);
-}
+import { says } from '../sheet/words';
+import { HOLE_ID } from './commonMeanings';
+import { guessOne, holdsNames } from './guesses';
+import { dipReader, DIRECTION_MEANINGS } from './holeDirection';
+import { trueDirections } from './position/north';
+import { comparesPlace, guessPlace, hasPlace, POSITION_MEANINGS } from './position/positionMeanings';
+import { PositionReader } from './position/positionReader';
+import { namesStructures } from './structureMeanings';
 
 function readCoreLine(row: Row): HoleFields['coreLine'] {
   const word = row.word('core_line');
@@ -34,68 +23,82 @@ function readCoreLine(row: Row): HoleFields['coreLine'] {
   return /^(bottom|boh|b$|$)/.test(word) ? 'bottom' : row.refuse('core_line', 'must be bottom or top');
 }
 
-function holeCells(hole: HoleFields): Cells {
+/** Outcrops have a dip and an azimuth too, and soil samples a depth, so neither alone makes a hole. */
+function describesDrilling({ columns, sheet }: Reading, namedSo: boolean): boolean {
+  const { azimuth, dip, total_depth_m: depth } = columns;
+  if (says(depth, 'total end hole eoh planned')) return true;
+  if (sheet.columns.some((column) => says(column, 'strike') || namesStructures(column))) return false;
+  if (namedSo) return true;
+  const aimed = says(azimuth, 'azimuth');
+  if (depth) return aimed || !!dip;
+  const ofOutcrops =
+    says(columns.hole_id, 'site') || sheet.columns.some((column) => says(column, 'lithology geology rock'));
+  return aimed && !!dip && (dip.values.median < 0 || !ofOutcrops);
+}
+
+/** A desurveyed log has a position on each row, but not its collar's. */
+function movesDownHoles({ columns: { hole_id: names, elev_m: elevations, easting, lat } }: Reading): boolean {
+  const [holeCount, ...counts] = [names, elevations, easting, lat].map(
+    (column) => new Set(column?.values.texts).size,
+  );
+  return holeCount > 0 && Math.max(...counts) > 2 * holeCount;
+}
+
+function holeReader(reading: Reading): RecordReader<'hole'> {
+  const [positions, azimuthOf] = [new PositionReader(reading), trueDirections(reading, 'azimuth')];
+  const dips = dipReader<HoleFields>(reading, ({ name }) => name);
   return {
-    hole_id: hole.name,
-    ...positionCells(hole),
-    azimuth: hole.azimuthDeg,
-    dip: hole.dipDeg,
-    total_depth_m: hole.totalDepthM,
-    core_line: hole.coreLine,
+    kind: 'hole',
+    read(row) {
+      const [name, position] = [row.requiredText('hole_id'), positions.read(row)];
+      return {
+        name,
+        ...position,
+        azimuthDeg: azimuthOf(row, position, positions.grid),
+        dipDeg: dips.read(row),
+        // Databases write 0 for a depth that is not known.
+        totalDepthM: row.number('total_depth_m', 0) || null,
+        coreLine: readCoreLine(row),
+        styleId: DEFAULT_HOLE_STYLE_ID,
+      };
+    },
+    settle: dips.settle,
+    key: ({ name }) => importKey(name),
+    label: ({ name }) => name,
+    cells: holeCells,
+    columns: holesTable.columns,
+    compares: comparesPlace(reading),
   };
 }
 
-/** Outcrops have a dip and a dip direction too, and soil samples a depth, so neither alone makes a hole. */
-function describesDrilling(has: Has, headingOf: (columnName: string) => string): boolean {
-  const aimed = has('azimuth') && !headingOf('azimuth').startsWith('dipdir');
-  if (!has('total_depth_m')) return aimed && has('dip');
-  return aimed || has('dip') || /^(total|max|final|hole|end|eoh|td|planned)/.test(headingOf('total_depth_m'));
-}
-
-const SITE_RULES = siteRules('hole_id', 'drillholes');
-
-export const holesTable: ExportTable & ImportTable<'hole'> = {
-  name: 'holes',
-  title: 'Drillholes',
-  kind: 'hole',
-  columns: [
-    { ...HOLE_ID, aliases: [...HOLE_ID.aliases, ...BARE_NAMES] },
-    ...POSITION_COLUMNS,
-    AZIMUTH,
-    DIP,
-    column(
+export const holeRows: ImportTable = {
+  exported: holesTable,
+  fileTerms: 'collar hole',
+  meanings: [
+    HOLE_ID,
+    ...POSITION_MEANINGS,
+    ...DIRECTION_MEANINGS,
+    meaning(
       'total_depth_m',
-      'length',
-      'totaldepth maxdepth finaldepth holedepth enddepth eoh eohdepth td depth length planneddepth',
+      'Total depth',
+      'total depth, end depth, eoh, end hole, total length, depth!, length!, longitud!',
+      {
+        unit: 'm',
+        beside: 'hole collar depth total end planned',
+        drawback: (column) => (says(column, 'planned') ? 8 : 0),
+      },
     ),
-    column('core_line', 'text', 'coreline orientationline oriline'),
-    column('flags', 'text'),
+    meaning('core_line', 'Orientation line', 'core line, orientation line'),
+    ROW_UNITS,
   ],
-  batches: (source) =>
-    source.sites('hole').map((hole) => () => [{ ...holeCells(hole), ...derivedCells(hole, source) }]),
-
-  ...SITE_RULES,
-  fits: (has, unused, headingOf) =>
-    SITE_RULES.fits(has, unused, headingOf) &&
-    (!BARE_NAMES.includes(headingOf('hole_id')) || describesDrilling(has, headingOf)),
-  read: (row, { system }) => ({
-    name: row.requiredText('hole_id'),
-    ...readPosition(row, system),
-    azimuthDeg: readDirection(row, 'azimuth'),
-    dipDeg: row.number('dip', -90, 90),
-    // Databases write 0 for a depth that is not known.
-    totalDepthM: row.number('total_depth_m', 0) || null,
-    coreLine: readCoreLine(row),
-    styleId: DEFAULT_HOLE_STYLE_ID,
-  }),
-  cells: holeCells,
-};
-
-/** Holes are straight, so one station at the collar describes each. */
-export const surveyTable: ExportTable = {
-  name: 'survey',
-  title: 'Survey',
-  kind: 'hole',
-  columns: [HOLE_ID, column('depth_m', 'length'), AZIMUTH, DIP],
-  batches: ({ sites }) => sites('hole').map((hole) => () => [{ ...holeCells(hole), depth_m: 0 }]),
+  needs: 'hole_id, with lat and lon, or easting and northing',
+  guess(reading) {
+    guessOne(reading, HOLE_ID, holdsNames);
+    guessPlace(reading);
+  },
+  isComplete: (reading) => reading.has('hole_id') && hasPlace(reading),
+  isLikely: (reading, namedSo) =>
+    !movesDownHoles(reading) &&
+    (reading.used.some((column) => says(column, 'hole collar')) || describesDrilling(reading, namedSo)),
+  readers: (reading) => [holeReader(reading)],
 };

@@ -1,90 +1,164 @@
-import { findCode } from '@/geology/codes/codeLists';
-import { ROCK_CODE_FIELDS, type CodeField } from '@/records/kinds/code';
+// Points. A row with a plane or a line gives a structure too, and a point may then stand on several rows.
+import { courseBetween } from '@/coordinates/geodesic';
 import { DEFAULT_POINT_STYLE_ID } from '@/records/kinds/markerStyle';
 import type { PointFields } from '@/records/kinds/point';
-import { NO_ROCK_CODES } from '@/records/kinds/rockCodes';
+import { nextName, steppedName } from '@/util/names';
 
-import { BARE_NAMES, type Cells, column } from '../columns';
-import { importKey, type Staging } from '../importing/staging';
-import type { ExportTable, ImportTable } from '../table';
-import { derivedCells, POSITION_COLUMNS, positionCells, readPosition, siteRules } from './positionColumns';
+import { importKey } from '../importing/staging';
+import { pointCells, pointsTable } from '../kinds/pointsTable';
+import type { ImportTable, RecordReader } from '../reading/importTable';
+import { meaning } from '../reading/meaning';
+import type { Reading } from '../reading/reading';
+import type { Row } from '../reading/row';
+import { says } from '../sheet/words';
+import { CodeReader, ROCK_CODE_MEANINGS } from './codeColumns';
+import { DESCRIPTION, NAMING, NOTES } from './commonMeanings';
+import { guessOne, holdsNames } from './guesses';
+import { comparesPlace, guessPlace, hasPlace, POSITION_MEANINGS } from './position/positionMeanings';
+import { PositionReader } from './position/positionReader';
+import { hasPlaneOrLine, STRUCTURE_MEANINGS } from './structureMeanings';
+import { structureReader, structureRows } from './structureRows';
 
-export const POINT_ID_ALIASES =
-  'pointid point pointname pointno stationid station siteid site outcrop waypoint';
+/** Each reading at an outcrop may have its own GPS fix. */
+const SAME_OUTCROP_M = 25;
+const PLACE = ['lat', 'lon', 'easting', 'northing'];
 
-function pointCells(point: PointFields): Cells {
-  const { name, lithology, mineralization, alteration, weathering, description } = point;
+const hasAngles = (row: Row): boolean =>
+  ['dip', 'dip_dir', 'strike', 'trend', 'plunge'].some((name) => row.word(name));
+const sameOutcrop = (a: PointFields, b: PointFields): boolean =>
+  a === b || courseBetween(a, b).distanceM <= SAME_OUTCROP_M;
+
+const POINT_ID = meaning(
+  'point_id',
+  'Point ID',
+  'point id, point!, site!, name!, sample!, id!, locality!, id, code!, number!',
+  {
+    beside: `${NAMING} field`,
+    // One locality or code may cover many points, and only some have a sample.
+    confirm: ({ words, values }) =>
+      (values.areDistinct && values.texts.length === values.byRow.length) ||
+      /^(name|id)$|point|site/.test([...words.terms, ...words.unknown].join()),
+  },
+);
+
+const STRUCTURE_NOTES = { ...NOTES, label: 'Notes on the structure', drawback: () => 10 };
+
+interface PointOnRows {
+  point: PointFields;
+  lines: number[];
+}
+
+/** `pointOfLine` is filled for the structures of the same rows. */
+function pointReader(reading: Reading, pointOfLine: Map<number, string> | null): RecordReader<'point'> {
+  const [positions, codes, named] = [
+    new PositionReader(reading),
+    new CodeReader(reading),
+    reading.has('point_id'),
+  ];
+  const rockCodesOf = codes.rockCodes();
+  // A point with no name is known by its place, to about a decimetre.
+  const key = ({ name, lat, lon }: PointFields): string =>
+    named ? importKey(name) : `${lat.toFixed(6)} ${lon.toFixed(6)}`;
+  const [firstRows, byFirstLine] = [new Map<string, PointOnRows>(), new Map<number, PointOnRows>()];
+
+  const readPoint = (row: Row): PointFields => ({
+    name: named ? row.requiredText('point_id') : '',
+    ...positions.read(row),
+    ...rockCodesOf(row),
+    description: row.text('description') || (pointOfLine && !hasAngles(row) ? row.text('notes') : ''),
+    styleId: DEFAULT_POINT_STYLE_ID,
+  });
+
+  function readFirstOfRows(row: Row): PointFields | null {
+    const placeless = !PLACE.some((name) => row.word(name)) && firstRows.get(importKey(row.text('point_id')));
+    const point = placeless ? placeless.point : readPoint(row);
+    const first = firstRows.get(key(point));
+    if (first && sameOutcrop(first.point, point)) {
+      reading.note('A point that stands on several rows is as its first row has it.');
+      first.lines.push(row.line);
+      return null;
+    }
+    byFirstLine.set(row.line, { point, lines: [row.line] });
+    if (!first) firstRows.set(key(point), byFirstLine.get(row.line)!);
+    return point;
+  }
+
   return {
-    point_id: name,
-    ...positionCells(point),
-    lithology,
-    mineralization,
-    alteration,
-    weathering,
-    description,
+    kind: 'point',
+    read: pointOfLine ? readFirstOfRows : readPoint,
+    key,
+    keyRepeats: () => !named && !pointOfLine,
+    matched(line, id) {
+      const [rows, held] = [byFirstLine.get(line), reading.staging.get('point', id)];
+      if (rows && sameOutcrop(rows.point, held ?? rows.point))
+        for (const each of rows.lines) pointOfLine?.set(each, id);
+    },
+    label: (point) => point.name || `The point at ${key(point)}`,
+    cells: pointCells,
+    columns: pointsTable.columns,
+    compares: comparesPlace(reading),
+    finish(added) {
+      if (!named && added.length > 0) giveNames(reading, added);
+      return codes.finish(added);
+    },
   };
 }
 
-/** The code as its list spells it, if it is listed. */
-function listedCode(field: CodeField, code: string, staging: Staging): string | undefined {
-  return findCode(field, code, staging.all('code'))?.code;
+function giveNames(reading: Reading, points: readonly PointFields[]): void {
+  const { staging } = reading;
+  const used = [...staging.project.everLogged('point'), ...staging.all('point').map(({ fields }) => fields)];
+  let name = nextName(
+    used.map((point) => point.name),
+    { prefix: 'P', initials: staging.options.initials },
+  );
+  reading.note(`The file names no points, so they take the next IDs, from ${name}.`);
+  for (const point of points) [point.name, name] = [name, steppedName(name, [])!];
 }
 
-/** An unknown code becomes a custom code, spelled as it first appears. */
-function addCustomCodes(points: readonly PointFields[], staging: Staging): string[] {
-  const added = new Map<string, { field: CodeField; code: string }>();
-  for (const point of points) {
-    for (const field of ROCK_CODE_FIELDS) {
-      const code = point[field];
-      if (code === null || listedCode(field, code, staging)) continue;
-      const key = `${field} ${importKey(code)}`;
-      if (!added.has(key)) added.set(key, { field, code });
-      point[field] = added.get(key)!.code;
-    }
-  }
-  for (const [key, { field, code }] of added) {
-    let place = 0;
-    while (staging.isTaken('code', staging.idFor('code', key, place))) place += 1;
-    staging.add('code', staging.idFor('code', key, place), { field, code, label: '' });
-  }
-  const codes = [...added.values()].map(({ code }) => code);
-  const more = codes.length > 10 ? ` and ${codes.length - 10} more` : '';
-  return codes.length > 0 ? [`New custom codes: ${codes.slice(0, 10).join(', ')}${more}.`] : [];
+function readers(reading: Reading): RecordReader[] {
+  if (!hasPlaneOrLine(reading)) return [pointReader(reading, null)];
+  const pointOfLine = new Map<number, string>();
+  const structures = structureReader(reading, (row) => {
+    const pointId = pointOfLine.get(row.line);
+    return pointId && hasAngles(row) ? { pointId, holeId: null } : null;
+  });
+  return [pointReader(reading, pointOfLine), structures];
 }
 
-export const pointsTable: ExportTable & ImportTable<'point'> = {
-  name: 'points',
-  title: 'Points',
-  kind: 'point',
-  columns: [
-    column('point_id', 'text', `${POINT_ID_ALIASES} ${BARE_NAMES.join(' ')}`),
-    ...POSITION_COLUMNS,
-    column('lithology', 'text', 'lithology lith lithcode litho rocktype rock'),
-    column('mineralization', 'text', 'mineralization mineralisation mincode'),
-    column('alteration', 'text', 'alteration altcode'),
-    column('weathering', 'text', 'weathering weath weathcode'),
-    column('description', 'text', 'description desc notes comments comment remarks'),
-    column('flags', 'text'),
+function guess(reading: Reading): void {
+  guessOne(reading, POINT_ID, holdsNames);
+  guessPlace(reading);
+  const { description, notes, point_id: names } = reading.columns;
+  if (!hasPlaneOrLine(reading)) {
+    for (const column of reading.used)
+      if (column.by !== 'user' && [STRUCTURE_NOTES, ...STRUCTURE_MEANINGS].includes(column.meaning))
+        reading.drop(column);
+  } else if (
+    description?.by === 'heading' &&
+    !notes &&
+    names &&
+    new Set(names.values.texts).size < names.values.texts.length
+  ) {
+    // Where a point has several rows, each row's remark is about its own structure.
+    reading.use(description, STRUCTURE_NOTES, 'heading');
+  }
+}
+
+export const pointRows: ImportTable = {
+  exported: pointsTable,
+  alsoGives: structureRows,
+  fileTerms: 'point',
+  meanings: [
+    POINT_ID,
+    ...POSITION_MEANINGS,
+    ...ROCK_CODE_MEANINGS,
+    DESCRIPTION,
+    ...STRUCTURE_MEANINGS,
+    STRUCTURE_NOTES,
   ],
-  batches: (source) =>
-    source.sites('point').map((point) => () => [{ ...pointCells(point), ...derivedCells(point, source) }]),
-
-  ...siteRules('point_id', 'points'),
-  read(row, staging) {
-    const code = (field: CodeField): string | null =>
-      row.text(field) === '' ? null : (listedCode(field, row.text(field), staging) ?? row.text(field));
-    return {
-      name: row.requiredText('point_id'),
-      ...readPosition(row, staging.system),
-      ...NO_ROCK_CODES,
-      lithology: code('lithology'),
-      mineralization: code('mineralization'),
-      alteration: code('alteration'),
-      weathering: code('weathering'),
-      description: row.text('description'),
-      styleId: DEFAULT_POINT_STYLE_ID,
-    };
-  },
-  cells: pointCells,
-  finish: addCustomCodes,
+  needs: 'lat and lon, or easting and northing',
+  guess,
+  isComplete: hasPlace,
+  isLikely: ({ unused }) => !unused.some((column) => says(column, 'hole')),
+  readers,
 };

@@ -8,6 +8,7 @@ import { ProgressDialog } from '@/components/controls/ProgressDialog';
 import { Screen } from '@/components/controls/Screen';
 import { SectionTitle } from '@/components/controls/SectionTitle';
 import { HiddenAmong } from '@/components/visibility/HiddenAmong';
+import { openQuestions } from '@/exchange/tables/importing/filePlan';
 import { useLongJob } from '@/hooks/useLongJob';
 import type { ScreenProps } from '@/navigation/routes';
 import { counted } from '@/util/wording';
@@ -18,7 +19,7 @@ import { useTableImport } from './useTableImport';
 
 export function TablesScreen({ navigation }: ScreenProps<'Tables'>): ReactElement {
   const job = useLongJob();
-  const { plan, newCount, importedMarkerIds, addFile, removeFile, answerDips, apply, cancel } =
+  const { plan, newCount, importedMarkerIds, addFile, removeFile, correct, isCorrected, apply, cancel } =
     useTableImport(job);
   const failure = job.failure && <Banner kind="error" message={job.failure} />;
 
@@ -28,8 +29,8 @@ export function TablesScreen({ navigation }: ScreenProps<'Tables'>): ReactElemen
         <HiddenAmong ids={importedMarkerIds} where="in this import" />
         <SectionTitle title="Import" />
         <AppText tone="label">
-          CSV tables of points, drillholes, runs or structures. You see a preview first, and nothing is
-          overwritten.
+          CSV tables of collars, surveys, logs, points, samples or codes. You see how each was read and can
+          correct it. Nothing is overwritten.
         </AppText>
         <ActionButton label="Choose a file" icon="document-outline" onPress={addFile} />
         <SectionTitle title="Export" />
@@ -44,11 +45,13 @@ export function TablesScreen({ navigation }: ScreenProps<'Tables'>): ReactElemen
       {failure}
       <ButtonRow>
         <ActionButton kind="secondary" label="Cancel" disabled={job.busy} onPress={cancel} />
-        <ActionButton label="Import" disabled={job.busy || newCount === 0} onPress={apply} />
+        <ActionButton label="Import" disabled={job.busy || plan.records.length === 0} onPress={apply} />
       </ButtonRow>
     </>
   );
-  const subtitle = newCount > 0 ? `${counted(newCount, 'new row')} to import` : 'Nothing new to import';
+  const openCount = plan.files.flatMap(openQuestions).length;
+  const ready = newCount > 0 ? `${counted(newCount, 'new row')} to import` : 'Nothing new to import';
+  const subtitle = openCount > 0 ? `Answer ${counted(openCount, 'question')} first` : ready;
   return (
     <Screen key="preview" title="Preview" subtitle={subtitle} onBack={cancel} scroll footer={footer}>
       {plan.files.map((file, index) => (
@@ -56,7 +59,8 @@ export function TablesScreen({ navigation }: ScreenProps<'Tables'>): ReactElemen
           key={`${index} ${file.fileName}`}
           plan={file}
           onRemove={() => removeFile(index)}
-          onAnswerDips={(dips) => answerDips(index, dips)}
+          corrected={isCorrected(index)}
+          onCorrect={(corrections) => correct(index, corrections)}
         />
       ))}
       <ActionButton kind="secondary" label="Add another file" icon="add" onPress={addFile} />

@@ -2,14 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 
 import { pickFile } from '@/device/files/filePicker';
 import type { PickedFile } from '@/device/files/pickedFile';
+import { readPreference, writePreference } from '@/device/files/preferences';
+import { applyImport, type ImportPlan, planImport } from '@/exchange/tables/importing/importPlan';
 import {
-  applyImport,
-  type DipSense,
-  type ImportPlan,
-  planImport,
-} from '@/exchange/tables/importing/importPlan';
+  type Corrections,
+  type Remembered,
+  rememberedSchema,
+  remembering,
+} from '@/exchange/tables/reading/corrections';
 import { useProject } from '@/hooks/project/useProject';
 import type { LongJob } from '@/hooks/useLongJob';
+import { useSettings } from '@/hooks/useSettings';
 import { notify } from '@/state/notify';
 import { failureText } from '@/storage/files/failure';
 import { counted } from '@/util/wording';
@@ -17,7 +20,8 @@ import { markerIdOf } from '@/visibility/hiddenAmong';
 
 interface Choice {
   file: PickedFile;
-  dips?: DipSense;
+  /** Absent until the user changes something. */
+  corrections?: Corrections;
 }
 
 interface TableImport {
@@ -28,14 +32,28 @@ interface TableImport {
   importedMarkerIds: readonly string[];
   addFile(): void;
   removeFile(index: number): void;
-  answerDips(index: number, dips: DipSense): void;
+  correct(index: number, corrections: Corrections): void;
+  isCorrected(index: number): boolean;
   apply(): void;
   cancel(): void;
 }
 
-/** The chosen files and their preview, which is planned again whenever a file or an answer changes. */
+const readRemembered = async (): Promise<Remembered> =>
+  rememberedSchema.parse(await readPreference('tableReadings'));
+
+async function remember({ files }: ImportPlan): Promise<void> {
+  const remembered = files
+    .filter(({ refusal }) => !refusal)
+    .reduce(
+      (all, { headerKey, corrections }) => remembering(all, headerKey, corrections),
+      await readRemembered(),
+    );
+  await writePreference('tableReadings', remembered);
+}
+
+/** The chosen files and their preview, which is planned again whenever a file or its reading changes. */
 export function useTableImport(job: LongJob): TableImport {
-  const project = useProject();
+  const [project, { initials }] = [useProject(), useSettings()];
   const [preview, setPreview] = useState<{ choices: Choice[]; plan: ImportPlan } | null>(null);
   const [importedMarkerIds, setImportedMarkerIds] = useState<string[]>([]);
   const choices = preview?.choices ?? [];
@@ -49,9 +67,11 @@ export function useTableImport(job: LongJob): TableImport {
 
   const choose = (next: Choice[]): Promise<void> =>
     job.run('Reading tables', async (onProgress) => {
-      const files = next.map(({ file }) => file);
+      const [files, corrections] = [next.map(({ file }) => file), next.map((choice) => choice.corrections)];
       const plan = await planImport(files, project, {
-        positiveDips: next.map(({ dips }) => dips),
+        corrections,
+        remembered: await readRemembered(),
+        initials,
         onProgress,
       });
       setPreview(next.length > 0 ? { choices: next, plan } : null);
@@ -68,6 +88,7 @@ export function useTableImport(job: LongJob): TableImport {
     job.run(
       'Importing',
       async (onProgress) => {
+        await remember(plan);
         await applyImport(plan, project, onProgress);
         setImportedMarkerIds(
           plan.records.flatMap(({ kind, id }) => project.get(kind, id) ?? []).map(markerIdOf),
@@ -84,8 +105,9 @@ export function useTableImport(job: LongJob): TableImport {
     importedMarkerIds,
     addFile: () => void addFile().catch((cause) => notify.failed(failureText(cause))),
     removeFile: (index) => void choose(choices.filter((_, at) => at !== index)),
-    answerDips: (index, dips) =>
-      void choose(choices.map((choice, at) => (at === index ? { ...choice, dips } : choice))),
+    correct: (index, corrections) =>
+      void choose(choices.map((choice, at) => (at === index ? { ...choice, corrections } : choice))),
+    isCorrected: (index) => !!choices[index].corrections,
     apply: () => void (preview && apply(preview.plan)),
     cancel: () => setPreview(null),
   };

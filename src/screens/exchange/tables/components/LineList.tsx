@@ -4,7 +4,7 @@ import type { Tone } from '@/assets/theme';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
 import { Panel } from '@/components/controls/Panel';
-import type { LineReport } from '@/exchange/tables/importing/importPlan';
+import type { LineReport } from '@/exchange/tables/importing/matching';
 import { counted } from '@/util/wording';
 
 const FIRST_LINES = 5;
