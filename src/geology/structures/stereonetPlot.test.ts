@@ -1,13 +1,18 @@
 import fc from 'fast-check';
 
+import { holeFields } from '@test/support/fields';
+import { memoryProject } from '@test/support/projects';
 import { inclinedHole, structureWith } from '@test/support/structures';
 
+import { surveyed } from '../holes/holePath';
+import { planeFromNormal, planeLabel } from './orientation';
 import { greatCircle, projectAxis } from './stereonet';
 import {
   ALL_HOLES,
   ALL_POINTS,
   countOf,
   plotsByType,
+  preparePlots,
   representativePlanes,
   structuresFrom,
   structuresNear,
@@ -53,6 +58,25 @@ test.each([
     expect(projectAxis('wulff', poles[0].axis)).toEqual({ x: expect.closeTo(x, 3), y: expect.closeTo(0, 9) });
   },
 );
+
+test('a pole that was worked out ahead still follows a new survey', async () => {
+  const project = await memoryProject();
+  const hole = await project.save('hole', 'A', holeFields({ azimuthDeg: 90, dipDeg: -60, totalDepthM: 300 }));
+  await project.save(
+    'structure',
+    's',
+    structureWith({ holeId: 'A', depthM: 225, alphaDeg: 45, betaDeg: 90 }),
+  );
+  const plottedPlane = () => {
+    const [{ poles }] = plotsByType(project.all('structure'), new Map([['A', surveyed(hole, project)]]));
+    return planeLabel(planeFromNormal(poles[0].axis));
+  };
+  await preparePlots(project, () => undefined);
+  expect(plottedPlane()).toBe('333.4/52.2');
+  await project.save('surveyStation', '1', { holeId: 'A', depthM: 150, azimuthDeg: 96, dipDeg: -54 });
+  await project.save('surveyStation', '2', { holeId: 'A', depthM: 300, azimuthDeg: 102, dipDeg: -48 });
+  expect(plottedPlane()).toBe('337/56.6');
+});
 
 test('a line is plotted as a line and never as a pole, with or without a plane', () => {
   const lineation = structureWith({ id: 'lineation', type: 'other', trendDeg: 300, plungeDeg: 45 });

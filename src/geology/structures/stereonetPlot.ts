@@ -1,8 +1,9 @@
 // What a stereonet shows, and what lies under a finger. Places and distances are in net radii.
 // A season has tens of thousands of structures, so they stay vectors here, and never go through degrees.
 import type { StructureType } from '@/records/kinds/structure';
-import type { Structure } from '@/records/register';
-import type { SurveyedHole } from '../holes/holePath';
+import type { RecordSource, Structure } from '@/records/register';
+import type { ProgressTick } from '@/util/progress';
+import { surveyed, type SurveyedHole } from '../holes/holePath';
 import { isMeasuredOnCore, lineOf, normalOnCore, planeOf, type Vector } from './orientation';
 import { lineAt, type Net, type NetPoint, nearestOnTrace, poleOf, projectAxis, towards } from './stereonet';
 
@@ -35,29 +36,58 @@ export function structuresFrom(structures: readonly Structure[], parent: string)
   return structures.filter(({ holeId, pointId }) => holeId === parent || pointId === parent);
 }
 
-function poleAxis(structure: Structure, holesById: ReadonlyMap<string | null, SurveyedHole>): Vector | null {
-  if (isMeasuredOnCore(structure)) return normalOnCore(structure, holesById.get(structure.holeId));
+type Holes = ReadonlyMap<string | null, SurveyedHole>;
+
+interface Shapes {
+  /** What they were worked out with: a new collar or survey turns the core. */
+  hole: SurveyedHole | undefined;
+  pole: Plotted | null;
+  line: Plotted | null;
+}
+
+const known = new WeakMap<Structure, Shapes>();
+
+function poleAxis(structure: Structure, hole: SurveyedHole | undefined): Vector | null {
+  if (isMeasuredOnCore(structure)) return normalOnCore(structure, hole);
   const plane = planeOf(structure);
   return plane && towards(poleOf(plane));
 }
 
+function shapesOf(structure: Structure, hole: SurveyedHole | undefined): Shapes {
+  let shapes = known.get(structure);
+  if (!shapes || shapes.hole !== hole) {
+    const axis = poleAxis(structure, hole);
+    const line = lineOf(structure);
+    shapes = { hole, pole: axis && { structure, axis }, line: line && { structure, axis: towards(line) } };
+    known.set(structure, shapes);
+  }
+  return shapes;
+}
+
+/** Orients every structure ahead of `plotsByType`, in steps between which the screen can draw. */
+export async function preparePlots(source: RecordSource, tick: ProgressTick): Promise<void> {
+  const structures = source.all('structure');
+  for (let place = 0; place < structures.length; place++) {
+    const hole = source.get('hole', structures[place].holeId);
+    shapesOf(structures[place], hole && surveyed(hole, source));
+    if (place % 50 === 0) await tick(place, structures.length);
+  }
+}
+
 /** Each type that is present. The commonest comes first, so that rare ones are drawn over it. */
-export function plotsByType(
-  structures: readonly Structure[],
-  holesById: ReadonlyMap<string | null, SurveyedHole>,
-): TypePlot[] {
-  const plots: Partial<Record<StructureType, TypePlot>> = {};
+export function plotsByType(structures: readonly Structure[], holesById: Holes): TypePlot[] {
+  const plots = new Map<StructureType, TypePlot>();
   for (const structure of structures) {
     const { type } = structure;
-    const plot = (plots[type] ??= { type, poles: [], lines: [], orientedCount: 0, unorientedCount: 0 });
-    const pole = poleAxis(structure, holesById);
-    const line = lineOf(structure);
-    if (pole) plot.poles.push({ structure, axis: pole });
-    if (line) plot.lines.push({ structure, axis: towards(line) });
+    let plot = plots.get(type);
+    if (!plot) plots.set(type, (plot = { type, poles: [], lines: [], orientedCount: 0, unorientedCount: 0 }));
+    const { pole, line } = shapesOf(structure, holesById.get(structure.holeId));
+    if (pole) plot.poles.push(pole);
+    if (line) plot.lines.push(line);
     if (pole || line) plot.orientedCount++;
     else plot.unorientedCount++;
   }
-  return Object.values(plots).sort((a, b) => b.orientedCount - a.orientedCount);
+  return [...plots.values()].sort((a, b) => b.orientedCount - a.orientedCount);
 }
 
 /** Over all the types. */
