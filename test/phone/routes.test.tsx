@@ -7,6 +7,7 @@ import { settingsChanged } from '@/state/settings';
 import { store } from '@/state/store';
 import { addProjectFile, bytesSource } from '@/storage/media/projectFiles';
 import { goTo, launch, navigation, settle } from '@test/support/phone/app';
+import { EDITORS } from '@test/support/phone/editors';
 
 const HELP = {
   Manual: { page: 'drillholes.md' },
@@ -97,6 +98,7 @@ async function visitAll(first, params) {
   for (const name of Object.keys(params)) {
     await goTo(name, params[name]);
     expectShown(name);
+    if (screen.queryByRole('button', { name: 'Save' })) expect(EDITORS).toHaveProperty(name);
     act(() => navigation.goBack());
     await settle();
   }
