@@ -50,6 +50,22 @@ const CONTENTS = {
     }),
   }),
   recordBytes: (bytes) => ({ entries: inSteps(bytes - SETTINGS.length, 500_000, pointEntry) }),
+  format1RecordBytes: (bytes) => ({ ...CONTENTS.recordBytes(bytes), format: 1 }),
+  // Each is over 1 MB.
+  format1Tracks(count) {
+    const vertices = Array.from({ length: 9000 }, (_, step) => ({
+      ...{ lat: -30.75 - step / 3e4, lon: 121.47 + step / 7e4, accuracyM: 11 / 3, elevM: 400 + step / 70 },
+      timeMs: Date.parse(TIME) + step * 5000,
+    }));
+    const track = version('track', 'ID', {
+      name: 'Traverse',
+      startedAt: TIME,
+      endedAt: TIME,
+      lengthM: 35e3,
+      vertices,
+    });
+    return { format: 1, entries: inSteps(count, 1, (place) => `[${track.replace('ID', uuid(place))}]`) };
+  },
   entryBytes: (bytes) => ({ entries: [() => pointEntry(1, bytes)] }),
   entryValues(count) {
     const text = `[${version('point', uuid(1), pointFields({ extra: [{}] }))}]`;
@@ -68,10 +84,10 @@ const CONTENTS = {
   manifestBytes: (bytes) => ({ manifestBytes: bytes }),
 };
 
-async function writeTestArchive(files, { entries = [], view = 'null', manifestBytes = 0 }) {
+async function writeTestArchive(files, { format = 2, entries = [], view = 'null', manifestBytes = 0 }) {
   const manifest = JSON.stringify({
     ...{
-      format: 2,
+      format,
       content: 'project',
       projectId: PROJECT_ID,
       name: 'Limit',

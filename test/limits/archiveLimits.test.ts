@@ -9,6 +9,8 @@ test.each([
   ['records', 400_001, refused('over 400,000 records')],
   ['recordBytes', 200e6, taken(400)],
   ['recordBytes', 200e6 + 1, refused('over 200 MB of records')],
+  ['format1RecordBytes', 200e6 + 1, refused('over 200 MB of records')],
+  ['format1Tracks', 220, taken(220)],
   ['entryBytes', 50e6, taken(1)],
   ['entryBytes', 50e6 + 1, refused('a record of over 50 MB')],
   ['entryValues', 2e6, taken(1)],

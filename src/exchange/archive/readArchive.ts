@@ -33,6 +33,11 @@ function tooLarge(what: string): Error {
   return new Error(`The archive holds ${what}, which is more than the app reads or writes in one.`);
 }
 
+function checkRecordBytes(bytes: number): void {
+  const { recordBytes } = ARCHIVE_LIMITS;
+  if (bytes > recordBytes) throw tooLarge(`over ${recordBytes / 1e6} MB of records`);
+}
+
 export function nullIfDamaged(cause: unknown): null {
   if (cause instanceof DamagedEntryError) return null;
   throw cause;
@@ -55,10 +60,10 @@ export async function readArchive(source: ByteSource, onProgress?: OnProgress): 
   const manifest = manifestSchema.safeParse(stated).data;
   if (!manifest) throw damaged(`${MANIFEST} cannot be read`);
 
-  const { recordBytes, entryBytes, viewBytes } = ARCHIVE_LIMITS;
+  const { entryBytes, viewBytes } = ARCHIVE_LIMITS;
   const sizes = Array.from(entries.values(), ({ name, size }) => (name.startsWith('records/') ? size : 0));
-  if (sizes.reduce((sum, size) => sum + size, 0) > recordBytes)
-    throw tooLarge(`over ${recordBytes / 1e6} MB of records`);
+  // The tracks of format 1 shrink fivefold as they are read, so its bytes are counted then.
+  if (manifest.format > 1) checkRecordBytes(sizes.reduce((sum, size) => sum + size, 0));
   if (sizes.some((size) => size > entryBytes)) throw tooLarge(`a record of over ${entryBytes / 1e6} MB`);
   return { manifest, entries, view: await jsonOf(entries.get(VIEW), viewBytes) };
 }
@@ -92,12 +97,12 @@ export async function readVersions(
 ): Promise<string[]> {
   const tick = progressTicker(onProgress);
   const unread: string[] = [];
-  let [count, unknown] = [0, 0];
+  let [count, unknown, bytes] = [0, 0, 0];
   for (let place = 0; place < recordEntries; place++) {
     const name = recordsEntry(place);
     const entry = entries.get(name);
     const values = entry && (await valuesIn(entry, recordHashes[place], files));
-    if (!values) {
+    if (!entry || !values) {
       unread.push(
         `The records in ${name}, one of ${recordEntries} such entries: ${entry ? 'damaged' : 'missing'}`,
       );
@@ -107,10 +112,15 @@ export async function readVersions(
       throw tooLarge(`over ${countText(ARCHIVE_LIMITS.versions)} records`);
     for (let done = 0; done < values.length; done++) {
       const value = values[done] as AnyRecord | null;
-      if (value && KNOWN_KINDS.has(value.kind) && typeof value.id === 'string') take(upgraded(value, format));
-      else unknown++;
+      if (value && KNOWN_KINDS.has(value.kind) && typeof value.id === 'string') {
+        const version = upgraded(value, format);
+        if (version !== value && version.kind === 'track')
+          bytes -= JSON.stringify(value).length - JSON.stringify(version).length;
+        take(version);
+      } else unknown++;
       if (done % VERSIONS_AT_ONCE === 0) await tick(place + done / values.length, recordEntries);
     }
+    checkRecordBytes((bytes += entry.size));
   }
   return unknown === 0 ? unread : [...unread, `${counted(unknown, 'record')} of no known kind`];
 }
