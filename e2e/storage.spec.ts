@@ -1,6 +1,18 @@
 import { PNG } from 'pngjs';
 
-import { addHole, addRun, button, createProject, expect, openTab, restart, test } from './support';
+import {
+  addHole,
+  addRun,
+  button,
+  chooseFile,
+  createProject,
+  expect,
+  exportedArchive,
+  openFromMenu,
+  openTab,
+  restart,
+  test,
+} from './support';
 
 /** As a power cut can leave it. */
 async function appendZerosToJournal() {
@@ -10,6 +22,13 @@ async function appendZerosToJournal() {
   const writer = await journal.createWritable({ keepExistingData: true });
   await writer.truncate((await journal.getFile()).size + 300);
   await writer.close();
+}
+
+async function emptySnapshots() {
+  const projects = await (await navigator.storage.getDirectory()).getDirectoryHandle('projects');
+  const { value: folder } = await projects.values().next();
+  for (const name of ['snapshot-000000.jsonl', 'snapshot-000001.jsonl'])
+    await (await (await folder.getFileHandle(name)).createWritable()).close();
 }
 
 test('zeros after the last save lose no record, and the warning stands until it is dismissed', async ({
@@ -32,6 +51,26 @@ test('zeros after the last save lose no record, and the warning stands until it 
   await restart(page);
   await expect(page.getByRole('heading', { name: 'Power cut' })).toBeVisible();
   await expect(warning).toHaveCount(0);
+});
+
+test('a project that lost both its snapshots is mended by its archive, and keeps later work', async ({
+  page,
+}) => {
+  await createProject(page, { name: 'Power cut' });
+  await openFromMenu(page, 'Export/Merge');
+  const backup = await exportedArchive(page);
+  await button(page, 'Back').click();
+  await addHole(page);
+  await page.evaluate(emptySnapshots);
+  await restart(page);
+  await expect(page.getByText(/cannot be read.*Import its archive/)).toBeVisible();
+
+  await chooseFile(page, () => button(page, 'Import archive').click(), backup);
+  await expect(page.getByText('To mend Power cut')).toBeVisible();
+  await button(page, 'Import').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'may be missing' })).toBeVisible();
+  await openTab(page, 'Drillholes');
+  await expect(page.getByRole('button', { name: /^DDH-1/ })).toBeVisible();
 });
 
 test('the build can be installed, and warns until the browser promises to keep its projects', async ({

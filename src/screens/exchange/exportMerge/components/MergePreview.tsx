@@ -54,7 +54,11 @@ export function MergePreview({ pending: { archive, plan, known }, importing, job
       {plan ? (
         <>
           <AppText variant="strong">
-            {plan.project ? `Into ${plan.project.settings.name}` : 'As a new project'}
+            {plan.project
+              ? `Into ${plan.project.settings.name}`
+              : known
+                ? `To mend ${name}`
+                : 'As a new project'}
           </AppText>
           {ROWS.map((row) => (
             <FieldRow key={row[0]}>
