@@ -1,6 +1,5 @@
 // What is wrong or doubtful in stored records. A fault blocks a form, but only flags what arrives by import or
 // merge. Everything else warns.
-import { UNIQUELY_NAMED_KINDS } from '@/records/definitions';
 import { DISPUTE_LABELS } from '@/records/dispute';
 import {
   type AnyRecord,
@@ -13,7 +12,6 @@ import {
   type Stored,
 } from '@/records/register';
 import { groupBy } from '@/util/groupBy';
-import { namesakes } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
 
 import { surveyed } from './holes/holePath';
@@ -111,6 +109,8 @@ const HOLE_CHECKS: { [K in Kind]: HoleCheck<Stored<K>> | null } = {
   track: null,
 };
 
+export const CHECKED_KINDS = KINDS.filter((kind) => HOLE_CHECKS[kind]);
+
 /** What gives the flags of each of a hole's records of one kind. Undefined for a kind with no checks. */
 export function flagsOfKind<K extends Kind>(
   kind: K,
@@ -147,14 +147,4 @@ export function toCheckIn(hole: Hole, source: RecordSource, unit: LengthUnit): I
     );
   });
   return items.sort((a, b) => (a.depthM ?? Number.MAX_VALUE) - (b.depthM ?? Number.MAX_VALUE));
-}
-
-/** The records that share a name which should be theirs alone. */
-export function sharedNames(source: RecordSource): BrokenRules[] {
-  return UNIQUELY_NAMED_KINDS.flatMap((kind) => {
-    const all = source.all(kind) as readonly (AnyRecord & { name: string })[];
-    return all
-      .filter(({ name }) => namesakes(all, name).length > 1)
-      .map((record): BrokenRules => [record, [`Another ${kind} has this name`]]);
-  });
 }

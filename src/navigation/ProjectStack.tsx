@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 
 import { navigationTheme } from '@/components/controls/AppTheme';
+import { useReadAhead } from '@/hooks/project/useReadAhead';
 import { useHereFeed } from '@/hooks/visibility/useHereFeed';
 import { ConflictScreen } from '@/screens/exchange/conflict';
 import { ExportMergeScreen } from '@/screens/exchange/exportMerge';
@@ -61,6 +62,7 @@ const SampleEditor = askingInitials<'SampleEditor'>(SampleEditorScreen, ({ sampl
 export function ProjectStack(): ReactElement {
   const [routes] = useState(() => interruptedDraft(store.getState().drafts)?.routes);
   useHereFeed();
+  useReadAhead();
   return (
     <NavigationContainer
       theme={navigationTheme}

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
-import { compareNames, inNameOrder, namesakes, nextName, nextOwnName, sameName } from './names';
+import {
+  compareNames,
+  inNameOrder,
+  namesakes,
+  nextName,
+  nextOwnName,
+  prepareNames,
+  sameName,
+  withSharedNames,
+} from './names';
 
 describe('name order', () => {
   it('is natural, and ignores case and padding', () => {
@@ -29,6 +38,54 @@ it('finds namesakes whatever their case', () => {
   const records = [{ name: 'P-1' }, { name: 'P-10' }, { name: 'p-1' }];
   expect(namesakes(records, ' P-1 ')).toEqual([records[0], records[2]]);
   expect(namesakes(records, 'P-2')).toEqual([]);
+});
+
+it('keeps the order and the namesakes right through any saves, for the earlier lists too', () => {
+  const save = fc.record({ place: fc.nat(12), number: fc.option(fc.nat(15)) });
+  fc.assert(
+    fc.property(fc.array(fc.array(save, { maxLength: 4 }), { maxLength: 25 }), (commits) => {
+      const lists = [[]];
+      let ids = 1000;
+      for (const saves of commits) {
+        const list = [...lists.at(-1)];
+        for (const { place, number } of saves)
+          list.splice(
+            place,
+            1,
+            ...(number === null ? [] : [{ id: `${ids++}`, number, name: `S-${number}` }]),
+          );
+        lists.push(list);
+        for (const each of lists.slice(-2)) {
+          const sorted = [...each].sort((a, b) => a.number - b.number || a.id - b.id);
+          const bearing = (wanted) => sorted.filter(({ number }) => number === wanted);
+          expect(inNameOrder(each)).toEqual(sorted);
+          expect(new Set(namesakes(each, 's-3'))).toEqual(new Set(bearing(3)));
+          expect(withSharedNames(each)).toEqual(sorted.filter(({ number }) => bearing(number).length > 1));
+        }
+      }
+    }),
+  );
+});
+
+it('reads a long list a step at a time, and after a save reads almost none of it again', async () => {
+  const read = new Set();
+  const sample = (number) => ({
+    number,
+    get name() {
+      read.add(number);
+      return `S-${number}`;
+    },
+  });
+  const samples = Array.from({ length: 5000 }, (_, place) => sample((place * 7) % 5000));
+  const readByStep = [];
+  await prepareNames(samples, () => void readByStep.push(read.size));
+  expect(readByStep.slice(0, 5)).toEqual([1000, 2000, 3000, 4000, 5000]);
+
+  read.clear();
+  const saved = [sample(5000), ...samples.slice(1)];
+  expect(inNameOrder(saved).every(({ number }, place) => number === place + 1)).toBe(true);
+  expect(namesakes(saved, 'S-0')).toEqual([]);
+  expect(read.size).toBeLessThan(20);
 });
 
 describe('the next auto ID', () => {

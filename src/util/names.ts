@@ -1,7 +1,14 @@
 // Names of points, holes and samples. Order is natural (P-2 before P-10) and ignores case.
 // It avoids Intl, whose collator is far too slow on Hermes for ten thousand names.
 
-import { groupBy } from './groupBy';
+import { firstIndexWhere } from './bisect';
+import { ListCache } from './listCache';
+import { type ProgressTick, tickStage } from './progress';
+
+interface Named {
+  name: string;
+  id?: string;
+}
 
 const sortKeys = new Map<string, string>();
 
@@ -24,15 +31,31 @@ export function compareNames(a: string, b: string): number {
   return a === b ? 0 : a < b ? -1 : 1;
 }
 
-const sortedLists = new WeakMap<object, readonly unknown[]>();
+/** Twins go by their ids, so that an edit does not swap them. */
+function compareNamed(a: Named, b: Named): number {
+  return compareNames(a.name, b.name) || (a.id === b.id ? 0 : a.id! < b.id! ? -1 : 1);
+}
+
+const sortedLists = new ListCache<Named, readonly Named[]>([], (before, gone, added) => {
+  const left = new Set(gone);
+  const kept = gone.length > 0 ? before.filter((record) => !left.has(record)) : before;
+  const incoming = [...added].sort(compareNamed);
+  const placeOf = (record: Named): number =>
+    firstIndexWhere(kept, (other) => compareNamed(other, record) > 0);
+  // New names usually sort last, so most of the list is copied in one piece.
+  let taken = incoming.length > 0 ? placeOf(incoming[0]) : 0;
+  const sorted = kept.slice(0, taken);
+  for (const record of incoming) {
+    const place = taken < kept.length ? placeOf(record) : taken;
+    while (taken < place) sorted.push(kept[taken++]);
+    sorted.push(record);
+  }
+  return sorted.concat(kept.slice(taken));
+});
 
 /** The records in name order, worked out once for each array. */
-export function inNameOrder<T extends { name: string }>(records: readonly T[]): readonly T[] {
-  if (!sortedLists.has(records)) {
-    const sorted = [...records].sort((a, b) => compareNames(a.name, b.name));
-    sortedLists.set(records, sorted);
-  }
-  return sortedLists.get(records) as readonly T[];
+export function inNameOrder<T extends Named>(records: readonly T[]): readonly T[] {
+  return sortedLists.of(records) as readonly T[];
 }
 
 /** Names that differ only in case or outer spaces would be one name on a bag or in a spreadsheet. */
@@ -44,16 +67,46 @@ export function sameName(a: string, b: string): boolean {
   return nameKey(a) === nameKey(b);
 }
 
-const nameIndexes = new WeakMap<object, Map<string, unknown[]>>();
+interface NameIndex {
+  byKey: Map<string, readonly Named[]>;
+  sharedKeys: Set<string>;
+}
+
+const nameIndexes = new ListCache<Named, NameIndex>(
+  { byKey: new Map(), sharedKeys: new Set() },
+  (before, gone, added) => {
+    const [byKey, sharedKeys] = [new Map(before.byKey), new Set(before.sharedKeys)];
+    for (const record of gone) {
+      const key = nameKey(record.name);
+      const others = byKey.get(key)!.filter((other) => other !== record);
+      byKey.set(key, others);
+      if (others.length < 2) sharedKeys.delete(key);
+    }
+    for (const record of added) {
+      const key = nameKey(record.name);
+      const others = byKey.get(key);
+      byKey.set(key, others ? [...others, record] : [record]);
+      if (others?.length) sharedKeys.add(key);
+    }
+    return { byKey, sharedKeys };
+  },
+);
 
 /** The records that bear a name. Forms ask at every keystroke, so each array is indexed once. */
-export function namesakes<T extends { name: string }>(records: readonly T[], name: string): readonly T[] {
-  let index = nameIndexes.get(records);
-  if (!index) {
-    index = groupBy(records, (record) => nameKey(record.name));
-    nameIndexes.set(records, index);
-  }
-  return (index.get(nameKey(name)) ?? []) as T[];
+export function namesakes<T extends Named>(records: readonly T[], name: string): readonly T[] {
+  return (nameIndexes.of(records).byKey.get(nameKey(name)) ?? []) as readonly T[];
+}
+
+/** The records that have a namesake, in name order. */
+export function withSharedNames<T extends Named>(records: readonly T[]): T[] {
+  const { byKey, sharedKeys } = nameIndexes.of(records);
+  return [...sharedKeys].flatMap((key) => byKey.get(key) as readonly T[]).sort(compareNamed);
+}
+
+/** Sorts and indexes a long list in steps, between which the screen can draw. */
+export async function prepareNames(records: readonly Named[], tick: ProgressTick): Promise<void> {
+  await sortedLists.prepare(records, tickStage(tick, 0, 0.6));
+  await nameIndexes.prepare(records, tickStage(tick, 0.6, 1));
 }
 
 interface NameSeries {

@@ -6,14 +6,14 @@ export type ProgressTick = (done: number, total: number) => Promise<void> | unde
 const SLICE_MS = 40;
 
 /** For long loops: `await pace(done, total)` reports progress and lets the screen draw, once a slice. */
-export function progressTicker(onProgress?: OnProgress): ProgressTick {
-  let sliceEndsAt = Date.now() + SLICE_MS;
+export function progressTicker(onProgress?: OnProgress, sliceMs = SLICE_MS): ProgressTick {
+  let sliceEndsAt = Date.now() + sliceMs;
   return (done, total) => {
     if (Date.now() < sliceEndsAt) return undefined;
     onProgress?.(total > 0 ? done / total : 1);
     return new Promise((resume) =>
       setTimeout(() => {
-        sliceEndsAt = Date.now() + SLICE_MS;
+        sliceEndsAt = Date.now() + sliceMs;
         resume();
       }, 0),
     );
@@ -23,4 +23,9 @@ export function progressTicker(onProgress?: OnProgress): ProgressTick {
 /** Reports one stage of a job as the part of the whole between `from` and `to`. */
 export function stage(onProgress: OnProgress | undefined, from: number, to: number): OnProgress {
   return (fraction) => onProgress?.(from + (to - from) * fraction);
+}
+
+/** The same, for stages that share one ticker. */
+export function tickStage(tick: ProgressTick, from: number, to: number): ProgressTick {
+  return (done, total) => tick(total > 0 ? from + ((to - from) * done) / total : to, 1);
 }

@@ -1,5 +1,6 @@
 // What needs a person's eye after a merge: disputes, and records that break a rule together.
-import { type BrokenRules, brokenRulesIn, sharedNames } from '@/geology/recordChecks';
+import { allBrokenRules } from '@/geology/projectChecks';
+import { type BrokenRules, brokenRulesIn } from '@/geology/recordChecks';
 import { recordTitle } from '@/geology/recordTitle';
 import { twinFlag } from '@/geology/twins';
 import { DISPUTE_LABELS } from '@/records/dispute';
@@ -30,8 +31,7 @@ export function findingsOf(project: OpenProject, unit: LengthUnit): Finding[] {
       record,
       [DISPUTE_LABELS[project.disputeOf(record.id)!]],
     ]),
-    ...sharedNames(project),
-    ...project.all('hole').flatMap((hole) => brokenRulesIn(hole, project, unit)),
+    ...allBrokenRules(project, unit),
   ];
   const remarks = new Map<AnyRecord, string[]>();
   for (const [record, texts] of found) remarks.set(record, [...(remarks.get(record) ?? []), ...texts]);

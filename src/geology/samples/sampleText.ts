@@ -1,4 +1,4 @@
-import { hasDepths, SAMPLE_TYPE_LABELS, type SampleFields } from '@/records/kinds/sample';
+import { hasDepths, type SampleFields } from '@/records/kinds/sample';
 import type { RecordSource, Sample } from '@/records/register';
 import { inNameOrder } from '@/util/names';
 import type { LengthUnit } from '@/util/units';
@@ -14,11 +14,6 @@ export function siteName({ holeId, pointId }: SampleFields, records: RecordSourc
 export function samplePlace(sample: SampleFields, records: RecordSource, unit: LengthUnit): string {
   const site = siteName(sample, records);
   return hasDepths(sample) ? `${site}, ${intervalLabel(sample, unit)}` : site;
-}
-
-export function sampleSearchText(sample: SampleFields, site: string): string {
-  const { name, type, bagNumber, lab, status, notes } = sample;
-  return [name, site, SAMPLE_TYPE_LABELS[type], bagNumber, lab, status, notes].join(' ');
 }
 
 /** One site's samples: by depth, then those with none, by name. */

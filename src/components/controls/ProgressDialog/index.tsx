@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
 import { DialogFrame } from '@/components/controls/DialogFrame';
+import { ProgressLine } from '@/components/controls/ProgressLine';
 import { ScreenStaysOn } from '@/components/controls/ScreenStaysOn';
 
 interface Props {
@@ -23,15 +23,7 @@ export function ProgressDialog({ visible, title, message, progress, onCancel }: 
       title={title}
       buttons={onCancel && <ActionButton kind="secondary" label="Cancel" onPress={onCancel} />}
     >
-      <View style={styles.bar}>
-        <ProgressBar
-          aria-label={title}
-          aria-valuenow={progress === undefined ? undefined : Math.round(progress * 100)}
-          indeterminate={progress === undefined}
-          progress={progress}
-          style={styles.bar}
-        />
-      </View>
+      <ProgressLine label={title} progress={progress} />
       {!!message && (
         <AppText tone="sheetText" style={styles.message}>
           {message}
@@ -42,7 +34,4 @@ export function ProgressDialog({ visible, title, message, progress, onCancel }: 
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { height: 8, borderRadius: 4 },
-  message: { textAlign: 'center' },
-});
+const styles = StyleSheet.create({ message: { textAlign: 'center' } });

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { Banner } from '@/components/controls/Banner';
@@ -9,15 +9,18 @@ import { type CardFact, RecordCard } from '@/components/records/RecordCard';
 import { RecordList } from '@/components/records/RecordList';
 import { findingsOf, writerOf } from '@/exchange/archive/review';
 import { combiningAllWithoutClash } from '@/exchange/conflicts/resolutions';
+import { prepareChecks } from '@/geology/projectChecks';
 import { distinctTitle } from '@/geology/recordTitle';
 import { useProject, useProjectRevision } from '@/hooks/project/useProject';
 import { useLongJob } from '@/hooks/useLongJob';
 import { useSettings } from '@/hooks/useSettings';
+import { useWorkedOut } from '@/hooks/useWorkedOut';
 import { editorOpener } from '@/navigation/recordEditors';
 import type { ScreenProps } from '@/navigation/routes';
 
 import type { AnyRecord } from '@/records/register';
 import { notify } from '@/state/notify';
+import type { ProgressTick } from '@/util/progress';
 import { capitalised, counted, countText, momentLabel } from '@/util/wording';
 
 export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
@@ -25,11 +28,20 @@ export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactE
   const revision = useProjectRevision();
   const { lengthUnit, planeNotation } = useSettings();
   const job = useLongJob();
-  const [findings, combinable] = useMemo(
-    () => [findingsOf(project, lengthUnit), combiningAllWithoutClash(project)] as const,
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
+  const review = useCallback(
+    async (tick: ProgressTick) => {
+      await prepareChecks(project, lengthUnit, tick);
+      return {
+        revision,
+        findings: findingsOf(project, lengthUnit),
+        combinable: combiningAllWithoutClash(project),
+      };
+    },
     [project, revision, lengthUnit],
   );
+  const { result, progress } = useWorkedOut(review);
+  // What was worked out before the last change may be listed for a moment, but must not be written.
+  const combinable = result?.revision === revision ? result.combinable : [];
   const combinableIds = new Set(combinable.map(({ change }) => change.id));
 
   const combineAll = (): Promise<void> =>
@@ -62,9 +74,16 @@ export function MergeReviewScreen({ navigation }: ScreenProps<'Review'>): ReactE
     >
       <ProgressDialog {...job.dialog} />
       <RecordList
-        items={findings}
+        items={result?.findings ?? []}
+        header={
+          progress === undefined ? null : <EmptyState message="Checking the records…" progress={progress} />
+        }
         keyOf={({ record }) => record.id}
-        empty={<EmptyState icon="checkmark-circle-outline" message="No conflicts, and no flagged records." />}
+        empty={
+          result && progress === undefined ? (
+            <EmptyState icon="checkmark-circle-outline" message="No conflicts, and no flagged records." />
+          ) : null
+        }
         renderItem={({ record, remarks }) => {
           const parent = project.parentOf(record);
           const facts = remarks.map((text): CardFact => ({ icon: 'flag', tone: 'warning', text }));

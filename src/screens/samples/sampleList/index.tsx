@@ -1,33 +1,38 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { AddButton } from '@/components/controls/AddButton';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { SampleCard } from '@/components/records/SampleList/SampleCard';
 import { SearchableList } from '@/components/records/SearchableList';
-import { sampleSearchText } from '@/geology/samples/sampleText';
-import { useNameSearch } from '@/hooks/project/useNameSearch';
-import { useRecords } from '@/hooks/project/useProject';
+import { preparedSamples, searchSamples } from '@/geology/samples/sampleSearch';
+import { useSearch } from '@/hooks/project/useNameSearch';
+import { useProject, useRecords } from '@/hooks/project/useProject';
+import { useWorkedOut } from '@/hooks/useWorkedOut';
 import { useAppNavigation } from '@/navigation/routes';
 import { TabScreen } from '@/navigation/TabScreen';
-import { parentIdOf } from '@/records/definitions';
-import { type Sample } from '@/records/register';
+import type { ProgressTick } from '@/util/progress';
 
 export function SamplesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const samples = useRecords('sample');
+  const project = useProject();
+  const logged = useRecords('sample');
   const holes = useRecords('hole');
   const points = useRecords('point');
-  const siteNames = useMemo(
-    () => new Map([...holes, ...points].map(({ id, name }) => [id, name])),
-    [holes, points],
+  const { result: samples, progress } = useWorkedOut(
+    useCallback((tick: ProgressTick) => preparedSamples(logged, tick), [logged]),
   );
-  const textOf = useCallback(
-    (sample: Sample) => sampleSearchText(sample, siteNames.get(parentIdOf(sample) ?? '') ?? ''),
-    [siteNames],
+  const search = useSearch(
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- a hole or a point may have been renamed
+    useCallback((query) => searchSamples(samples ?? [], query, project), [samples, project, holes, points]),
   );
-  const search = useNameSearch(samples, textOf);
-  const hasSites = siteNames.size > 0;
+  const hasSites = holes.length + points.length > 0;
 
+  if (!samples)
+    return (
+      <TabScreen>
+        {progress !== undefined && <EmptyState message="Sorting the samples…" progress={progress} />}
+      </TabScreen>
+    );
   return (
     <TabScreen>
       <SearchableList

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+
+import { prepareChecks } from '@/geology/projectChecks';
+import { preparedSamples } from '@/geology/samples/sampleSearch';
+import { progressTicker } from '@/util/progress';
+
+import { useSettings } from '../useSettings';
+import { useProject } from './useProject';
+
+/** Long enough for the first screen to draw. */
+const START_MS = 500;
+/** Half a frame, since the user is at work meanwhile. */
+const SLICE_MS = 8;
+/** A commit of more versions than this is an import or a merge. */
+const MANY_VERSIONS = 100;
+
+/** Sorts the samples and checks the holes in the background, so that their lists open at once. */
+export function useReadAhead(): void {
+  const project = useProject();
+  const { lengthUnit } = useSettings();
+  const [arrivals, setArrivals] = useState(0);
+  useEffect(
+    () => project.subscribe(({ length }) => length > MANY_VERSIONS && setArrivals((count) => count + 1)),
+    [project],
+  );
+  useEffect(() => {
+    let wanted = true;
+    async function read(): Promise<void> {
+      const tick = progressTicker(() => {
+        if (!wanted) throw new Error('No longer wanted');
+      }, SLICE_MS);
+      await preparedSamples(project.all('sample'), tick);
+      await prepareChecks(project, lengthUnit, tick);
+    }
+    // A screen that needs what was left undone does it itself, and shows any failure.
+    const timer = setTimeout(() => read().catch(() => {}), START_MS);
+    return () => {
+      wanted = false;
+      clearTimeout(timer);
+    };
+  }, [project, lengthUnit, arrivals]);
+}
