@@ -1,3 +1,5 @@
+import { inventSample } from '@/demo/samples';
+
 import {
   addHole,
   addRun,
@@ -15,6 +17,7 @@ import {
   test,
   typeInto,
 } from './support';
+import { openProjectOf, point } from './support/records';
 
 async function expectWholeTabs(page, names) {
   for (const name of names) {
@@ -118,4 +121,29 @@ test('samples are added at a point and from their tab, found by search, and expo
   await page.getByText('Tables', { exact: true }).click();
   const { buffer } = await sharedFile(page, () => card(page, 'Export samples').click());
   expect(buffer.toString()).toContain('\nS-151,P-003,,,,rock chip,');
+});
+
+test('a list of thousands scrolls to its end, jumps to a new sample, and scrolls back to its start', async ({
+  page,
+}) => {
+  const samples = Array.from({ length: 2500 }, (_, index) => ({
+    kind: 'sample',
+    id: `sample ${index}`,
+    fields: inventSample(index, { pointId: 'P-1' }),
+  }));
+  await openProjectOf(page, [point('P-1', 0, 0), ...samples]);
+  await openTab(page, 'Samples');
+  const scrollTo = (name, deltaY) =>
+    expect(async () => {
+      await page.mouse.move(180, 400);
+      await page.mouse.wheel(0, deltaY);
+      await expect(card(page, name)).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [0] });
+  await scrollTo(/^S-2500/, 1e6);
+
+  await button(page, 'New sample').click();
+  await pick(page, 'Hole or point', 'P-1');
+  await button(page, 'Save').click();
+  await expect(card(page, /^S-2501/)).toBeInViewport();
+  await scrollTo(/^S-001/, -1e6);
 });

@@ -6,7 +6,7 @@ import { size } from '@/assets/theme';
 
 interface Props<T> extends Pick<
   FlashListProps<T>,
-  'extraData' | 'getItemType' | 'initialScrollIndex' | 'onScroll'
+  'extraData' | 'getItemType' | 'initialScrollIndex' | 'onScroll' | 'onEndReached'
 > {
   items: readonly T[];
   keyOf: (item: T) => string;

@@ -5,9 +5,10 @@ import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
-import { RecordList } from '@/components/records/RecordList';
 import type { NameSearch } from '@/hooks/project/useNameSearch';
 import { counted, countText } from '@/util/wording';
+
+import { PagedList } from './PagedList';
 
 interface Props<T> {
   search: NameSearch<T>;
@@ -94,7 +95,7 @@ export function SearchableList<T extends { id: string }>({
           {tools}
         </View>
       </View>
-      <RecordList
+      <PagedList
         key={`${listing} ${seen.added?.id}`}
         initialScrollIndex={seen.added && Math.max(0, seen.added.index - ROWS_ABOVE_ADDED)}
         items={matches}
