@@ -19,6 +19,8 @@ interface Medium {
   inks: Inks;
   /** Of the lettering. */
   size: number;
+  /** A frame, and a rule between the tracks. */
+  ruled?: boolean;
   /** Each with its share of the width. */
   tracks: [make: (content: StripContent) => Track, share: number][];
 }
@@ -40,6 +42,7 @@ const MEDIA = {
   paper: {
     inks: stripInks.paper,
     size: 7,
+    ruled: true,
     tracks: [
       [lithologyTrack, 48],
       [descriptionTrack, 124],
@@ -88,10 +91,10 @@ export class StripLog {
     const tracks = all.filter(({ entries }) => entries.length > 0);
     const sum = (list: typeof all): number => list.reduce((total, { share }) => total + share, 0);
     // Where little was logged, the last track, the flags, gets room for its messages.
-    all.at(-1)!.share += Math.max(0, SPARSE_SHARE * sum(all) - sum(tracks));
+    if (sum(tracks) < SPARSE_SHARE * sum(all)) all.at(-1)!.share = sum(tracks) / 2;
     const room = width - this.axisWidth - tracks.length * TRACK_GAP * size;
     const shares = sum(tracks);
-    let left = this.axisWidth + TRACK_GAP * size;
+    let left = this.axisWidth + (TRACK_GAP * size) / 2;
     for (const track of tracks) {
       this.tracks.push({ ...track, left, width: (room * track.share) / shares });
       left += (room * track.share) / shares + TRACK_GAP * size;
@@ -113,13 +116,14 @@ export class StripLog {
       const fitting = track.headings.find((text) => textWidth(text, size) <= track.width);
       const middle = track.left + track.width / 2;
       const lettering = { size, color: inks.text, anchor: 'middle' } as const;
-      pen.write(fitting ?? track.headings.at(-1)!, middle, 0.8 * size, { ...lettering, bold: true });
-      if (track.range) pen.write(track.range, middle, 2.1 * size, { ...lettering, color: inks.label });
+      pen.write(fitting ?? track.headings.at(-1)!, middle, size, { ...lettering, bold: true });
+      if (track.range) pen.write(track.range, middle, 2.3 * size, { ...lettering, color: inks.label });
       pen.newLayer();
       track.draw({ pen, scale, content, inks, size, left: track.left, width: track.width });
     }
 
     pen.newLayer();
+    if (this.medium.ruled) this.drawRules(pen, scale);
     const across = (depthM: number, color: string): void => {
       if (scale.inView([{ fromM: depthM, toM: depthM }]).length > 0)
         pen.line(this.axisWidth, scale.yOf(depthM), width - this.axisWidth, 0, color, size / 7);
@@ -162,12 +166,23 @@ export class StripLog {
     return downTheHole(each.slice(0, MOST_CHOICES)).map(({ record }) => record);
   }
 
+  private drawRules(pen: Pen, scale: DepthScale): void {
+    const { inks, size } = this.medium;
+    const rule = (x: number, y: number, right: number, down: number): void =>
+      pen.line(x, y, right, down, inks.text, size / 14);
+    for (const y of [0, scale.top, scale.bottom]) rule(this.axisWidth, y, this.width - this.axisWidth, 0);
+    // A line on the very edge would be cut off by the page's margin.
+    for (const x of [this.axisWidth, this.width - size / 10]) rule(x, 0, 0, scale.bottom);
+    for (const { left } of this.tracks.slice(1))
+      rule(left - (TRACK_GAP * size) / 2, 0, 0, scale.yOf(this.content.endM));
+  }
+
   private drawDepths(pen: Pen, scale: DepthScale): void {
     const { inks, size } = this.medium;
     const { unit, endM } = this.content;
     const { axisWidth } = this;
     const lettering = { size, color: inks.label, anchor: 'end' } as const;
-    pen.write(unit, axisWidth - size / 2, 0.8 * size, { ...lettering, color: inks.text, bold: true });
+    pen.write(unit, axisWidth - size / 2, size, { ...lettering, color: inks.text, bold: true });
 
     const step = roundStep(fromMetres((DEPTH_LABEL_SPACING * size) / scale.pointsPerM, unit));
     const ticksPerStep = String(step).includes('2') ? 4 : 5;

@@ -60,7 +60,9 @@ export function holeSummary(printed: PrintedHole): string {
     ...collarFacts(printed),
     [
       'Position from',
-      hole.source === 'gps' ? `GPS, accuracy ${lengthLabel(hole.accuracyM, unit)}` : 'Typed coordinates',
+      hole.source === 'gps'
+        ? `GPS, accuracy ${lengthLabel(hole.accuracyM, unit)}`
+        : 'Typed or imported coordinates',
     ],
     ['End of hole, from the collar', toe ? toeLabel(toe, unit) : ''],
     ['Orientation line', `${capitalised(hole.coreLine)} of hole`],

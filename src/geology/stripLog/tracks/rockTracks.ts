@@ -78,13 +78,14 @@ function describe(domain: Domain, custom: readonly CodeFields[]): [rock: string,
 
 function drawDescriptions(canvas: TrackCanvas): void {
   const { pen, scale, content, inks, size, left, width } = canvas;
+  const indent = size / 4;
   for (const { top, bottom, lines, lineY, domain } of domainBands(canvas)) {
     for (const y of [top, bottom].filter((edge) => edge > scale.top && edge < scale.bottom))
       pen.line(left, y, width, 0, inks.label, size / 16);
     const [rock, rest] = describe(domain, content.codes);
-    const title = wrapped(rock, width, size, Math.min(lines, 2));
-    [...title, ...wrapped(rest, width, size, lines - title.length)].forEach((text, line) =>
-      pen.write(text, left, lineY(line), { size, color: inks.text, bold: line < title.length }),
+    const title = wrapped(rock, width - indent, size, Math.min(lines, 2));
+    [...title, ...wrapped(rest, width - indent, size, lines - title.length)].forEach((text, line) =>
+      pen.write(text, left + indent, lineY(line), { size, color: inks.text, bold: line < title.length }),
     );
   }
 }

@@ -40,8 +40,9 @@ function drawStructures({ pen, scale, content, inks, size, left, width }: TrackC
   const few = shown.length <= scale.height * FEW_PER_POINT;
   const radius = size * (few ? 0.3 : 0.22);
   const [levelX, spread] = [left + size, width - 1.5 * size];
+  const drilledHeight = scale.yOf(content.endM) - scale.top;
   for (const dipDeg of [0, 30, 60, 90])
-    pen.line(levelX + (spread * dipDeg) / 90, scale.top, 0, scale.height, inks.rule, size / 24);
+    pen.line(levelX + (spread * dipDeg) / 90, scale.top, 0, drilledHeight, inks.rule, size / 24);
 
   const outlines = new Map(STRUCTURE_TYPES.map((type) => [type, symbolOutline(type, radius)]));
   const tadpoles = shown.map(({ record, fromM }) => {

@@ -64,7 +64,7 @@ export function SurveyTab({ holeId }: { holeId: string }): ReactElement | null {
         empty={
           <EmptyState
             icon="navigate-outline"
-            message="No survey yet, so the hole is taken as straight. Tap + to type a station, or import them under Tables in the menu."
+            message="No survey yet, so planes rest on the collar’s direction alone. Tap + to type a station, or import them under Tables in the menu."
           />
         }
       />

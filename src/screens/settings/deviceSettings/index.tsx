@@ -46,7 +46,7 @@ export function DeviceSettingsScreen({ navigation }: ScreenProps<'DeviceSettings
       />
       <TextField
         label="Device name"
-        hint="Tells your edits from others’ in a merge."
+        hint="Tells your edits from others’ in a merge. Printed logs give it as the logger."
         {...field('deviceName')}
       />
       <NumberField

@@ -81,7 +81,8 @@ function MoreTabs({ side }: { side: 'left' | 'right' }): ReactElement {
     <LinearGradient
       colors={[`${palette.screen}00`, palette.screen]}
       start={{ x: side === 'left' ? 1 : 0, y: 0 }}
-      end={{ x: 0.5, y: 0 }}
+      end={{ x: side === 'left' ? 0 : 1, y: 0 }}
+      locations={[0, 0.55]}
       style={[styles.more, { [side]: 0, alignItems: side === 'left' ? 'flex-start' : 'flex-end' }]}
     >
       <Icon name={side === 'left' ? 'chevron-back' : 'chevron-forward'} size={14} tone="label" />
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 4,
-    width: 24,
+    width: 28,
     justifyContent: 'center',
     pointerEvents: 'none',
   },
