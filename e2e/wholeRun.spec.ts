@@ -89,8 +89,33 @@ test('a half-typed structure holds up its run, is asked about, and comes back af
 
   await card(page, /^Run 13.00/).click();
   await expect(field(page, 'Pieces ≥10 cm')).toHaveValue('0.50+0.09+1.00');
-  // Large text, which a browser gives only by enlarging every label.
+});
+
+test('at large text, no word of the run form is broken', async ({ page }) => {
+  await button(page, 'New run').click();
+  await typeInto(page, {
+    Recovered: '2.7',
+    Solid: '2.4',
+    'Pieces ≥10 cm': '0.3+0.2',
+    'Natural fractures': '7',
+  });
+  await button(page, 'Add structure').click();
+  await expect(field(page, 'Depth')).toBeFocused();
+  // A browser has no text size of its own, so every label is enlarged.
   await page.addStyleTag({ content: '[dir=auto] { font-size: 21px !important }' });
-  const label = page.getByText('Recovered', { exact: true });
-  await expect.poll(async () => (await label.boundingBox())!.height).toBeLessThan(35);
+  const brokenWords = () =>
+    page.evaluate(() =>
+      Array.from(document.querySelectorAll('[dir=auto]'))
+        .filter((label) => label.checkVisibility() && !label.closest('[aria-hidden=true]'))
+        .flatMap((label) => Array.from(label.childNodes).filter((node) => node instanceof Text))
+        .flatMap((text) =>
+          Array.from(text.data.matchAll(/\p{L}+/gu)).flatMap(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(text, index);
+            range.setEnd(text, index + word.length);
+            return new Set(Array.from(range.getClientRects(), ({ top }) => top)).size > 1 ? word : [];
+          }),
+        ),
+    );
+  await expect.poll(brokenWords).toEqual([]);
 });
