@@ -19,9 +19,9 @@ import { inDemoProjects } from './support/demoBrowser';
 const SETTLE_MS = 3000;
 const SCALE = 1.5;
 
-async function openHole(page: Page): Promise<void> {
+async function openHole(page: Page, name = 'DDH-005'): Promise<void> {
   await tab(page, 'Drillholes').click();
-  await row(page, 'DDH-005').click();
+  await row(page, name).click();
 }
 
 async function askForSulphides(page: Page): Promise<void> {
@@ -50,6 +50,10 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
     await row(page, 'P-001').click();
   },
   'hole-log': openHole,
+  async 'strip-log'(page) {
+    await openHole(page, 'DDH-003');
+    await tab(page, 'Log').click();
+  },
   async 'run-form'(page) {
     await openHole(page);
     await button(page, 'New run').click();
