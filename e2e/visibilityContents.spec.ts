@@ -97,10 +97,10 @@ test.describe('what is in a hole', { tag: '@visibility' }, () => {
 
 test('views saved by format 1 draw the same markers', { tag: '@visibility' }, async ({ page }) => {
   await seedWith(page, async (root) =>
-    // Its open forms and its track would cover the map.
+    // Its open forms, its track and its unfinished shape would take over the map.
     fs.cpSync('test/fixtures/format-1-in-use', root, {
       recursive: true,
-      filter: (path) => !/drafts|recording/.test(path),
+      filter: (path) => !/drafts|recording|drawing/.test(path),
     }),
   );
   await page.getByText(/ holes$/).click();
