@@ -1,35 +1,46 @@
-// Counts for a group's rows. Totals change only with the records, and the rest follows from whichever are
-// fewer, the shown or the hidden, so a switch need not pass over every record for every group.
+// Counts for a group's rows. Totals change only with the records, and a switch mostly flips few markers, so
+// the last counts are carried forward.
 import type { Membership } from './markerIndex';
 
-export interface Fewer {
-  areShown: boolean;
-  places: number[];
+/** By place in a membership's `lists`. */
+interface Counts {
+  totals: Int32Array;
+  shownCounts: Int32Array;
 }
 
-export function fewerOf(shown: Uint8Array, shownCount: number): Fewer {
-  const areShown = shownCount * 2 < shown.length;
-  const flag = Number(areShown);
+const lastCounts = new WeakMap<Membership['listOf'], Counts & { shown: Uint8Array }>();
+/** Groups that were last counted together share one comparison. */
+let lastFlips: { before: Uint8Array; after: Uint8Array; places: number[] } | undefined;
+
+function flippedPlaces(before: Uint8Array, after: Uint8Array): number[] {
+  if (lastFlips?.before === before && lastFlips.after === after) return lastFlips.places;
   const places: number[] = [];
-  for (let place = shown.indexOf(flag); place !== -1; place = shown.indexOf(flag, place + 1))
-    places.push(place);
-  return { areShown, places };
+  for (let place = after.length - 1; place >= 0; place--)
+    if (before[place] !== after[place]) places.push(place);
+  lastFlips = { before, after, places };
+  return places;
 }
 
-const knownTotals = new WeakMap<Membership['listOf'], Int32Array>();
+function countAnew({ lists, listOf }: Membership, shown: Uint8Array): Counts {
+  const [totals, shownCounts] = [new Int32Array(lists.length), new Int32Array(lists.length)];
+  for (let place = listOf.length - 1; place >= 0; place--) {
+    totals[listOf[place]]++;
+    shownCounts[listOf[place]] += shown[place];
+  }
+  return { totals, shownCounts };
+}
 
 /** How many markers have each list of values, and how many of those are shown. */
-export function countsByList(
-  { lists, listOf }: Membership,
-  { areShown, places }: Fewer,
-): Record<'totals' | 'shownCounts', Int32Array> {
-  let totals = knownTotals.get(listOf);
-  if (!totals) {
-    knownTotals.set(listOf, (totals = new Int32Array(lists.length)));
-    for (let place = listOf.length - 1; place >= 0; place--) totals[listOf[place]]++;
-  }
-  const shownCounts = areShown ? new Int32Array(totals.length) : totals.slice();
-  const step = areShown ? 1 : -1;
-  for (let index = places.length - 1; index >= 0; index--) shownCounts[listOf[places[index]]] += step;
-  return { totals, shownCounts };
+export function countsByList(membership: Membership, shown: Uint8Array): Counts {
+  const { listOf } = membership;
+  const last = lastCounts.get(listOf);
+  const counts = last
+    ? { totals: last.totals, shownCounts: last.shownCounts.slice() }
+    : countAnew(membership, shown);
+  if (last)
+    flippedPlaces(last.shown, shown).forEach(
+      (place) => (counts.shownCounts[listOf[place]] += shown[place] ? 1 : -1),
+    );
+  lastCounts.set(listOf, { shown, ...counts });
+  return counts;
 }

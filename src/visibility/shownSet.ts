@@ -3,7 +3,7 @@
 import type { LiveRecords } from '@/records/register';
 import type { LengthUnit } from '@/util/units';
 
-import { countsByList, type Fewer, fewerOf } from './counting';
+import { countsByList } from './counting';
 import { appliedFilters, followedBy, type PlaceAndDay } from './filters';
 import { EVERY_VALUE, isOn } from './groupChoice';
 import { type Group, NO_VALUE, rowOrder } from './groups';
@@ -30,7 +30,6 @@ export class ShownSet {
   readonly shownCount: number;
   /** `reach.window` is the depth window, if one applies. */
   readonly reach: Reach;
-  private fewer?: Fewer;
   private readonly reasons: Int32Array;
   private readonly rows = new Map<Group, GroupRow[]>();
 
@@ -145,10 +144,7 @@ export class ShownSet {
     [...(group.fixedValues ?? []), ...choice.values, ...(group.alwaysSet ? [] : [NO_VALUE])].forEach(rowOf);
 
     const membership = markerIndex.membershipOf(group, this.reach);
-    const { totals, shownCounts } = countsByList(
-      membership,
-      (this.fewer ??= fewerOf(this.shown, this.shownCount)),
-    );
+    const { totals, shownCounts } = countsByList(membership, this.shown);
     membership.lists.forEach((values, list) => {
       if (!totals[list]) return;
       values.forEach((value) => {
