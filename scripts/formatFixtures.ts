@@ -103,7 +103,8 @@ async function main(fixtures: string): Promise<void> {
   for (const vertex of vertices) await logVertex(project, 'recording', vertex);
 
   const { parts, versions } = await writeProjectArchive(project, 'full');
-  await new SidecarFile(files, `${project.folder}/exported`, z.unknown()).remove();
+  for (const name of ['exported', 'summary'])
+    await new SidecarFile(files, `${project.folder}/${name}`, z.unknown()).remove();
   await noteExport(project, 'full', versions);
   fs.renameSync(`${root}/${parts[0].path}`, `${root}/archive.zip`);
   await files.remove('outbox');
