@@ -71,9 +71,13 @@ export function filesOf(record: AnyRecord): string[] {
   return files && !record.purged ? files(record) : [];
 }
 
+const KINDS_UNDER = Object.fromEntries(
+  KINDS.map((kind) => [kind, KINDS.filter((child) => canBelongTo(child, kind))]),
+);
+
 /** The kinds that can belong to a record of this kind, directly or further down. */
-export function kindsUnder(kind: Kind): Kind[] {
-  return KINDS.filter((child) => canBelongTo(child, kind));
+export function kindsUnder(kind: Kind): readonly Kind[] {
+  return KINDS_UNDER[kind];
 }
 
 function canBelongTo(kind: Kind, ancestor: Kind): boolean {

@@ -117,3 +117,18 @@ test('a move names both of a record’s parents as changed, and a deletion its l
   await project.remove('r');
   expect(new Set(project.changedParentIds().slice(2))).toEqual(new Set(['second']));
 });
+
+test('a hole goes and comes back with a thousand runs, in their order', async () => {
+  const project = await memoryProject();
+  await project.save('hole', 'h', holeFields());
+  const ids = Array.from({ length: 1000 }, (_, place) => `r${place}`);
+  await project.saveAll(
+    ids.map((id, place) => ({ kind: 'run', id, fields: runFields('h', place, place + 1) })),
+  );
+  await project.remove('h');
+  expect(project.childrenOf('run', 'h')).toEqual([]);
+  await project.restore('h');
+  for (const each of [project, await reopened(project)])
+    expect(each.childrenOf('run', 'h').map(({ id }) => id)).toEqual(ids);
+  expect(project.index.disputed()).toEqual([]);
+});

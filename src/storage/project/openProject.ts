@@ -1,4 +1,4 @@
-import { parentIdOf } from '@/records/definitions';
+import { kindsUnder, parentIdOf } from '@/records/definitions';
 import type { Dispute } from '@/records/dispute';
 import { tombstoneOf } from '@/records/purgedVersions';
 import {
@@ -159,14 +159,16 @@ export class OpenProject implements LiveRecords {
 
   /** Marks a record as deleted, with all that belongs to it. Its content stays, so `restore` can undo this. */
   remove(id: string): Promise<void> {
-    return this.commit((stamp) => {
-      const root = KINDS.flatMap((kind) => this.get(kind, id) ?? []);
-      return [...root, ...this.descendantsOf(id)].flatMap((record) =>
-        stampEachSide(stamp, this.headsOf(record.kind, record.id), {
-          deleted: true,
-          ...(record.id !== id && { deletedWith: id }),
-        }),
-      );
+    return this.commit(async (stamp) => {
+      const records = [...KINDS.flatMap((kind) => this.get(kind, id) ?? []), ...this.descendantsOf(id)];
+      const tick = progressTicker();
+      const versions: AnyRecord[] = [];
+      for (const [done, record] of records.entries()) {
+        if (done % 256 === 255) await tick(done, records.length);
+        const deletion = { deleted: true, ...(record.id !== id && { deletedWith: id }) };
+        versions.push(...stampEachSide(stamp, this.headsOf(record.kind, record.id), deletion));
+      }
+      return versions;
     });
   }
 
@@ -236,11 +238,10 @@ export class OpenProject implements LiveRecords {
     return this.index.find(parentIdOf(record));
   }
 
-  descendantsOf(id: string): AnyRecord[] {
-    return KINDS.flatMap((kind) => this.childrenOf(kind, id)).flatMap((child) => [
-      child,
-      ...this.descendantsOf(child.id),
-    ]);
+  descendantsOf(id: string, kinds: readonly Kind[] = KINDS): AnyRecord[] {
+    return kinds
+      .flatMap((kind) => this.childrenOf(kind, id))
+      .flatMap((child) => [child, ...this.descendantsOf(child.id, kindsUnder(child.kind))]);
   }
 
   /** The heads that an edit replaces: those behind the content on show. */

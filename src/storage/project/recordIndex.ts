@@ -11,8 +11,6 @@ const NONE: readonly never[] = [];
 /** Each move copies a parent's list of children, so a layer of thousands of shapes is quicker grouped afresh. */
 const MOST_MOVED_ONE_BY_ONE = 256;
 
-const KINDS_UNDER = new Map(KINDS.map((kind) => [kind, kindsUnder(kind)]));
-
 /** One kind's leading versions, with the lists made from them. Lists are built when first asked for. */
 interface KindTable {
   leading: Map<string, AnyRecord>;
@@ -110,14 +108,13 @@ export class RecordIndex implements LiveRecords {
   /** Takes in versions in any order, any number of times. Call `review` after the last of them. */
   add(versions: readonly AnyRecord[]): void {
     for (const version of versions) {
-      if (versions.length > MOST_MOVED_ONE_BY_ONE) this.tables[version.kind].childrenByParent = undefined;
       const before = this.latest(version.kind, version.id);
       if (before) this.inDoubt ||= this.bearsOnDisputes(before);
       const after = before ? this.settle(version) : version;
       if (after.deleted) this.deletions.set(after.id, after);
       else if (before) this.deletions.delete(after.id);
       this.inDoubt ||= this.bearsOnDisputes(after);
-      this.show(after);
+      this.show(after, versions.length);
     }
   }
 
@@ -126,7 +123,7 @@ export class RecordIndex implements LiveRecords {
     for (const tombstone of tombstones) {
       this.forks.delete(tombstone.id);
       this.deletions.set(tombstone.id, tombstone);
-      this.show(tombstone);
+      this.show(tombstone, tombstones.length);
     }
     this.add(tombstones);
   }
@@ -153,14 +150,23 @@ export class RecordIndex implements LiveRecords {
     const deletedItself = ({ kind, id }: AnyRecord): boolean => this.headsOf(kind, id).some(isOwnDeletion);
 
     const unsettled = new Set(this.splits.keys());
-    for (const deletion of deletions) {
-      const decider = this.withAncestors(deletion).find((above) => isAlive(above) || deletedItself(above));
-      const back = !!decider && isAlive(decider);
-      if (back) unsettled.add(deletion.id);
-      else unsettled.delete(deletion.id);
-      const shown = this.latest(deletion.kind, deletion.id);
-      if (shown?.deleted === back) this.show(back ? { ...deletion, deleted: false } : deletion);
+    const changed: AnyRecord[] = [];
+    // Parent by parent, as a layer goes with thousands of shapes.
+    for (const siblings of groupBy(deletions, parentIdOf).values()) {
+      const above = this.withAncestors(siblings[0]).slice(1);
+      const decider = above.find((record) => isAlive(record) || deletedItself(record));
+      const [parentShown, parentDeleted] = [!!decider && isAlive(decider), above.some(deletedItself)];
+      for (const deletion of siblings) {
+        const { kind, id } = deletion;
+        const itself = this.forks.has(id) ? deletedItself(deletion) : isOwnDeletion(deletion);
+        const back = inUse.has(id) || (parentShown && !itself);
+        if (!back) unsettled.delete(id);
+        else if (itself || parentDeleted) unsettled.add(id);
+        if (this.latest(kind, id)?.deleted === back)
+          changed.push(back ? { ...deletion, deleted: false } : deletion);
+      }
     }
+    for (const record of changed) this.show(record, changed.length);
 
     const disputes = new Map<string, Dispute>();
     const records = Array.from(unsettled).flatMap((id) => this.find(id) ?? []);
@@ -220,18 +226,21 @@ export class RecordIndex implements LiveRecords {
   }
 
   private hasLiveChild({ kind, id }: AnyRecord): boolean {
-    return KINDS_UNDER.get(kind)!.some((childKind) =>
-      this.childrenOf(childKind, id).some((child) => !this.deletions.has(child.id)),
-    );
+    for (const childKind of kindsUnder(kind)) {
+      const children = this.childrenOf(childKind, id);
+      if (children.length > 0 && children.some((child) => !this.deletions.has(child.id))) return true;
+    }
+    return false;
   }
 
-  private show(after: AnyRecord): void {
+  private show(after: AnyRecord, batchSize: number): void {
     const table = this.tables[after.kind];
     const before = table.leading.get(after.id);
     if (after === before) return;
     table.leading.set(after.id, after);
     table.revision++;
     table.live = undefined;
+    if (batchSize > MOST_MOVED_ONE_BY_ONE) table.childrenByParent = undefined;
     if (table.childrenByParent) moveAmongChildren(table.childrenByParent, before, after);
     if (!this.changedParents) return;
     for (const id of [before && parentIdOf(before), parentIdOf(after)]) if (id) this.changedParents.push(id);
