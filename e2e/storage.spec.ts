@@ -73,6 +73,20 @@ test('a project that lost both its snapshots is mended by its archive, and keeps
   await expect(page.getByRole('button', { name: /^DDH-1/ })).toBeVisible();
 });
 
+test('a project that is slow to open at launch shows its progress', async ({ page }) => {
+  await createProject(page, { name: 'Season' });
+  await addHole(page);
+  await page.addInitScript(() => {
+    const read = Blob.prototype.text;
+    Blob.prototype.text = function () {
+      return new Promise((resume) => setTimeout(resume, 600)).then(() => read.call(this));
+    };
+  });
+  await restart(page);
+  await expect(page.getByRole('progressbar', { name: 'Opening the project' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Season' })).toBeVisible();
+});
+
 test('the build can be installed, and warns until the browser promises to keep its projects', async ({
   page,
   context,

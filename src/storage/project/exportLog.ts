@@ -26,8 +26,10 @@ function logFile({ files, folder }: ProjectPlace): SidecarFile<ExportLog> {
 async function changeLog(place: ProjectPlace, change: Partial<ExportLog>): Promise<void> {
   const file = logFile(place);
   await file.write({ ...NEVER_EXPORTED, ...(await file.read()), ...change });
-  // The card's summary is otherwise made again only when the records change.
-  await new SidecarFile(place.files, `${place.folder}/summary`, z.unknown()).remove();
+  // The card's summary is now out of date. It stays, to name the project if that cannot be read later.
+  const card = new SidecarFile(place.files, `${place.folder}/summary`, z.looseObject({}));
+  const cached = await card.read();
+  if (cached) await card.write({ ...cached, fingerprint: '' });
 }
 
 const idsOf = (versions: readonly AnyRecord[]): string[] => [

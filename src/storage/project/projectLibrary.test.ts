@@ -98,3 +98,17 @@ test('photos whose records have gone missing are never cleared away', async () =
   await library.list();
   expect(await library.files.sizeOf('projects/old/media/a.jpg')).toBe(6);
 });
+
+test('an export updates the card, which still names the project if that can no longer be read', async () => {
+  const library = memoryLibrary();
+  const project = await memoryProject({}, library);
+  expect(await library.list()).toMatchObject([{ summary: { backedUp: false } }]);
+  await exported(project);
+  const files = library.files.copy();
+  expect(await library.list()).toMatchObject([{ summary: { backedUp: true } }]);
+  for (const path of files.contents.keys())
+    if (path.includes('snapshot')) files.contents.set(path, Buffer.alloc(0));
+  expect(await memoryLibrary({ files }).list()).toMatchObject([
+    { summary: { settings: { name: 'Test' } }, problem: expect.stringContaining('cannot be read') },
+  ]);
+});

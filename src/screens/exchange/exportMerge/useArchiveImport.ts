@@ -37,6 +37,13 @@ export interface ArchiveImport {
   cancel(): void;
 }
 
+/** A new project is read from its files next, and a phone cannot hold a large one twice. */
+async function applyAndRelease(plan: MergePlan, onProgress: OnProgress): Promise<string[]> {
+  const damagedFiles = await applyMerge(plan, onProgress);
+  plan.versions = [];
+  return damagedFiles;
+}
+
 function takeView(archive: Archive, { project, newIds }: MergePlan): void {
   const carried = carriedViewSchema.parse(archive.view);
   const { visibility, layers } = store.getState();
@@ -88,6 +95,28 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
     });
   }
 
+  async function apply(): Promise<void> {
+    if (!pending?.plan) return;
+    const { archive, plan } = pending;
+    let damagedFiles: string[] | undefined;
+    await job.run(
+      'Merging',
+      async (onProgress) => void (damagedFiles = await applyAndRelease(plan, onProgress)),
+    );
+    if (!damagedFiles) return;
+    const leftOut = damagedFiles;
+    cancel();
+    const open = async (onProgress: OnProgress): Promise<void> => {
+      await workspace.switchTo(plan.projectId, onProgress);
+      takeView(archive, plan);
+      setArrivedIds([...plan.newIds]);
+      announce(archive, plan);
+      if (leftOut.length > 0 && workspace.project)
+        void tell('Merged, without these files', faultList(damagedFileLines(workspace.project, leftOut)));
+    };
+    await job.run('Opening the project', open, { cancellable: false });
+  }
+
   return {
     pending,
     arrivedIds,
@@ -102,23 +131,6 @@ export function useArchiveImport(job: LongJob): ArchiveImport {
           : planForItsOwn(pending.archive, onProgress));
         setPending({ ...pending, plan });
       }),
-    apply: () =>
-      void job.run('Merging', async (onProgress) => {
-        if (!pending?.plan) return;
-        const { archive, plan } = pending;
-        const damagedFiles = await applyMerge(plan, onProgress);
-        // A new project is read from its files next, and a phone cannot hold a large one twice.
-        plan.versions = [];
-        cancel();
-        await workspace.switchTo(plan.projectId);
-        takeView(archive, plan);
-        setArrivedIds([...plan.newIds]);
-        announce(archive, plan);
-        if (damagedFiles.length > 0 && workspace.project)
-          void tell(
-            'Merged, without these files',
-            faultList(damagedFileLines(workspace.project, damagedFiles)),
-          );
-      }),
+    apply: () => void apply(),
   };
 }
