@@ -48,7 +48,7 @@ export function meaning(
   };
 }
 
-const RANK = { ownName: -0.01, furtherTerm: 0.1, feet: 0.05, unknownWord: 2.5, empty: 20 };
+const RANK = { ownName: -0.01, furtherTerm: 0.1, feet: 0.05, superseded: 1, unknownWord: 2.5, empty: 20 };
 
 const lettersOf = (text: string): string => text.toLowerCase().replace(/[\s_()[\]-]/g, '');
 
@@ -91,5 +91,6 @@ export function rankOf(column: FileColumn, candidate: Meaning, sheet: Sheet): nu
   )
     return Infinity;
   if (candidate.confirm?.(column, sheet) === false) return Infinity;
-  return rank + (words.unit === 'ft' ? RANK.feet : 0) + (candidate.drawback?.(column) ?? 0);
+  const superseded = words.unknown.some((word) => /^(orig|raw$|old$)/.test(word));
+  return rank + (superseded ? RANK.superseded : 0) + (words.unit === 'ft' ? RANK.feet : 0) + (candidate.drawback?.(column) ?? 0);
 }

@@ -53,6 +53,10 @@ function rankAsNames(column: FileColumn, { name }: Meaning, byWords: number, sta
   return share < 0.5 ? byWords : RANK.knownNames - share + Math.min(byWords, 20) / 100;
 }
 
+/** By more than two datums that are both taken as WGS 84 do. */
+const differ = (a: FileColumn, b: FileColumn): boolean =>
+  a.values.byRow.some((value, row) => Math.abs(value - b.values.byRow[row]) > 1e-5 * Math.abs(value));
+
 function readAs(
   table: ImportTable,
   sheet: Sheet,
@@ -96,7 +100,7 @@ function readAs(
     const rival = fits.find(
       (fit) => fit.meaning === meaning && fit.rank - rank < RANK.tie && !taken.has(fit.column),
     )?.column;
-    if (rival && meaning.numeric && rival.values.texts.join() !== column.values.texts.join())
+    if (rival && meaning.numeric && differ(rival, column))
       reading.ties.push([rival, reading.columns[meaning.name]!]);
   }
 
@@ -120,7 +124,7 @@ const needsOf = ({ exported, needs }: ImportTable): string => `the ${exported.na
 
 function problemOf(table: ImportTable, reading: Reading): string | null {
   if (!table.isComplete(reading)) return `${capitalised(needsOf(table))}. Say which columns those are.`;
-  const [rival, used] = reading.ties.find(([, { meaning }]) => reading.has(meaning.name)) ?? [];
+  const [rival, used] = reading.ties.find(([, column]) => reading.used.includes(column)) ?? [];
   return rival && used
     ? `"${used.heading}" and "${rival.heading}" could both be ${used.meaning.name}. Say which it is.`
     : null;
@@ -143,7 +147,7 @@ function assayProblem({ columns }: Sheet): string | null {
 
 function fitsNoTable(all: Candidate[], sheet: Sheet): Proposal {
   const [{ table, reading }] = all.sort(
-    (a, b) => b.reading.used.length - a.reading.used.length || b.score - a.score,
+    (a, b) => b.reading.used.length - a.reading.used.length || a.table.meanings.length - b.table.meanings.length,
   );
   const found = reading.used.map(({ meaning }) => meaning.name);
   const nearest = found.length > 1 ? ` It has ${found.join(', ')}; ${needsOf(table)}.` : '';

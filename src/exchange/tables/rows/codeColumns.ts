@@ -34,7 +34,7 @@ export function codeMeaning(field: CodeField, place?: number): Meaning {
     `${CODE_FIELD_LABELS[field]} ${place ?? ''}`.trim(),
     phrases.join(', '),
     {
-      beside: `code type name class id unit joint ${place ? '' : 1}`,
+      beside: `code type name class id unit joint final ${place ? '' : 1}`,
       confirm: holdsCodes,
       drawback: ({ values }) => (values.areNumbers ? 3 : 0),
     },

@@ -81,7 +81,7 @@ export const codeRows: ImportTable = {
   meanings: [
     meaning('field', 'Field', 'field, type!, class!', {
       beside: 'code name field',
-      confirm: ({ values }) => [...new Set(values.texts)].slice(0, 20).some(fieldNamed),
+      confirm: ({ values }) => values.firstFew.some(fieldNamed),
     }),
     meaning('code', 'Code', 'code, lithology!, alteration!', { beside: ANY_FIELD }),
     meaning('meaning', 'Meaning', 'meaning, description, name, lithology!, rock!, alteration!, mineralogy!', {

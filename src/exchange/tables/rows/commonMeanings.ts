@@ -22,7 +22,7 @@ export const SAMPLE_ID = meaning(
 
 const OF_AN_INTERVAL = 'depth interval run core sample lithology geology survey structure';
 export const FROM = meaning('from_m', 'From', 'from!, from depth', { unit: 'm', beside: OF_AN_INTERVAL });
-export const TO = meaning('to_m', 'To', 'to!, to depth, end!', { unit: 'm', beside: OF_AN_INTERVAL });
+export const TO = meaning('to_m', 'To', 'to!, to depth, end!, final!', { unit: 'm', beside: OF_AN_INTERVAL });
 
 export const DESCRIPTION = meaning(
   'description',

@@ -71,7 +71,7 @@ function guessLithology(reading: Reading): void {
   const [lithology] = ROCK_CODE_MEANINGS;
   if (reading.has('lithology') || reading.unused.some(({ heading }) => namesGrade(heading))) return;
   const vague = reading.unused.find(({ words }) =>
-    /^(code|unit|type|name|class)(,(code|name))?$/.test(words.terms.join()),
+    /^(code|unit|type|name|class|zone)(,(code|name))?$/.test(words.terms.join()),
   );
   if (vague) reading.use(vague, lithology, 'values');
   else if (reading.unused.length === 1) guessOne(reading, lithology, ({ values }) => !values.areNumbers);
@@ -86,7 +86,8 @@ export const domainRows: ImportTable = {
     HOLE_ID,
     FROM,
     TO,
-    ...ROCK_CODE_MEANINGS,
+    meaning('thickness_m', 'Thickness, in place of To', 'thickness!, length!', { unit: 'm', beside: 'interval' }),
+...ROCK_CODE_MEANINGS,
     DESCRIPTION,
     meaning('strength_class', 'Strength', 'strength', { beside: 'class code rock' }),
     meaning('joint_condition', 'Joint condition', 'joint condition'),
@@ -107,11 +108,12 @@ export const domainRows: ImportTable = {
   guess(reading) {
     guessInterval(reading);
     guessLithology(reading);
-  },
+ const { to_m: to, thickness_m: thickness } = reading.columns;
+ if (to && thickness) reading.drop(thickness); },
   isComplete: ({ has }) =>
     has('hole_id') &&
     has('from_m') &&
-    has('to_m') &&
+    (has('to_m') || has('thickness_m')) &&
     `${LOGGED} description rqd fractures_0_30`.split(' ').some(has),
   isLikely: (reading) =>
     isDownHoles(reading) && reading.holds(LOGGED) && reading.columns.lithology?.by !== 'values',

@@ -1,5 +1,5 @@
-// Finds a column by its values, where no heading names it. Only a heading with no known word is open to this.
-import type { Meaning } from '../reading/meaning';
+// Finds a column by its values, where no heading names it. Its heading must say nothing against it.
+import { type Meaning, rankOf } from '../reading/meaning';
 import type { Reading } from '../reading/reading';
 import type { FileColumn } from '../sheet/sheet';
 import { namesGrade } from '../sheet/words';
@@ -7,14 +7,15 @@ import { FROM, TO } from './commonMeanings';
 
 const FEWEST_ROWS = 2;
 
-function unexplained(reading: Reading): FileColumn[] {
+function unexplained(reading: Reading, { beside }: Meaning): FileColumn[] {
+  const allowed = `${beside} 1 2`.split(' ');
   return reading.unused.filter(
-    ({ words, values, heading }) => words.terms.length === 0 && !values.isEmpty && !namesGrade(heading),
+    ({ words, values, heading }) => words.terms.every((term) => allowed.includes(term)) && !values.isEmpty && !namesGrade(heading),
   );
 }
 
 export function guessOne(reading: Reading, meaning: Meaning, fits: (column: FileColumn) => boolean): void {
-  const column = !reading.has(meaning.name) && unexplained(reading).find(fits);
+  const column = !reading.has(meaning.name) && unexplained(reading, meaning).find(fits);
   if (column) reading.use(column, meaning, 'values');
 }
 
@@ -24,9 +25,7 @@ export function guessPair(
   meanings: [Meaning, Meaning],
   fit: (a: FileColumn, b: FileColumn) => boolean,
 ): void {
-  const [firsts, seconds] = meanings.map(({ name }) =>
-    reading.has(name) ? [reading.columns[name]!] : unexplained(reading),
-  );
+  const [firsts, seconds] = meanings.map((meaning) => reading.has(meaning.name) ? [reading.columns[meaning.name]!] : unexplained(reading, meaning));
   const pair = firsts
     .flatMap((a) => seconds.map((b) => [a, b]))
     .find(([a, b]) => Math.abs(a.index - b.index) === 1 && fit(a, b));
@@ -67,3 +66,19 @@ export const holdsNames = ({ index, values }: FileColumn): boolean =>
   !values.areNumbers &&
   values.areDistinct &&
   values.shareThat((text) => /\d/.test(text)) > 0.5;
+
+/** Of "Orig_Grid" and "NAT_Grid", the one that goes with "NAT_East" has its prefix. */
+export function followPrefix(reading: Reading, leader: string, followers: readonly Meaning[]): void {
+  const prefixOf = (column?: FileColumn): string | undefined => column?.words.unknown.join();
+  const { columns, sheet } = reading;
+  const lead = columns[leader];
+  if (!lead) return;
+  const rivals = reading.unused.filter((column) => rankOf(column, lead.meaning, sheet) < Infinity).map(prefixOf);
+  for (const meaning of followers) {
+    const held = columns[meaning.name];
+    if (held?.by !== 'heading' || prefixOf(held) === prefixOf(lead) || !rivals.includes(prefixOf(held))) continue;
+    const own = reading.unused.find((column) => prefixOf(column) === prefixOf(lead) && rankOf(column, meaning, sheet) < Infinity);
+    if (own) reading.use(own, meaning, 'heading');
+    else if (prefixOf(held) && !meaning.numeric) reading.drop(held);
+  }
+}

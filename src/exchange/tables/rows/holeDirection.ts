@@ -6,7 +6,7 @@ import { someOf } from '../refusal';
 import { says } from '../sheet/words';
 import { FROM_A_NORTH, northDrawback, ROW_NORTH } from './position/north';
 
-const OF_A_HOLE = 'hole collar survey planned';
+const OF_A_HOLE = 'hole collar survey final planned';
 
 export const DIRECTION_MEANINGS = [
   meaning('azimuth', 'Azimuth', 'azimuth, dip direction, trend, direction!', {
@@ -24,13 +24,14 @@ export const DIRECTION_MEANINGS = [
 /** Oil wells give an inclination from straight down, and some databases write 0 for a vertical hole. */
 function isFromVertical(reading: Reading): boolean {
   const { dip } = reading.columns;
-  if (!dip || dip.values.isEmpty) return false;
+  if (!dip || dip.values.isEmpty || reading.isOwnExport) return false;
   const { numbers, median } = dip.values;
   const [least, most] = [numbers[0], numbers[numbers.length - 1]];
   const unsure =
     least >= 0 && !says(dip, 'horizontal') && says(dip, 'inclination') && (median < 30 || most > 90);
+  const allZero = least === 0 && most === 0 && !reading.columns.azimuth?.values.numbers.some(Boolean);
   const stated = says(dip, 'vertical') && least >= 0;
-  if (!stated && !unsure && !reading.answers.inclination) return false;
+  if (!stated && !unsure && !allZero && !reading.answers.inclination) return false;
   return (
     reading.ask(
       'inclination',

@@ -26,7 +26,7 @@ function readCoreLine(row: Row): HoleFields['coreLine'] {
 /** Outcrops have a dip and an azimuth too, and soil samples a depth, so neither alone makes a hole. */
 function describesDrilling({ columns, sheet }: Reading, namedSo: boolean): boolean {
   const { azimuth, dip, total_depth_m: depth } = columns;
-  if (says(depth, 'total end hole eoh planned')) return true;
+  if (says(depth, 'total final end hole eoh planned')) return true;
   if (sheet.columns.some((column) => says(column, 'strike') || namesStructures(column))) return false;
   if (namedSo) return true;
   const aimed = says(azimuth, 'azimuth');
@@ -81,10 +81,10 @@ export const holeRows: ImportTable = {
     meaning(
       'total_depth_m',
       'Total depth',
-      'total depth, end depth, eoh, end hole, total length, depth!, length!, longitud!',
+      'total depth, final depth, end depth, eoh, end hole, total length, depth!, length!, longitud!',
       {
         unit: 'm',
-        beside: 'hole collar depth total end planned',
+        beside: 'hole collar depth total final end planned',
         drawback: (column) => (says(column, 'planned') ? 8 : 0),
       },
     ),

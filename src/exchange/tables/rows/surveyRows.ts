@@ -10,7 +10,7 @@ import { meaning } from '../reading/meaning';
 import type { Reading } from '../reading/reading';
 import { says } from '../sheet/words';
 import { HOLE_ID } from './commonMeanings';
-import { guessOne, risesDownHoles } from './guesses';
+import { followPrefix, guessOne, risesDownHoles } from './guesses';
 import { dipReader, DIRECTION_MEANINGS } from './holeDirection';
 import { flagCounter, isDownHoles, parentReader } from './inHoles';
 import { trueDirections } from './position/north';
@@ -65,12 +65,14 @@ export const surveyRows: ImportTable = {
   fileTerms: 'survey',
   meanings: [HOLE_ID, DEPTH, ...DIRECTION_MEANINGS, ROW_UNITS],
   needs: 'hole_id, depth_m, azimuth and dip',
-  guess: (reading) => guessOne(reading, DEPTH, risesDownHoles),
-  // One direction for each hole needs no depth.
+  guess(reading) {
+ guessOne(reading, DEPTH, risesDownHoles);
+ followPrefix(reading, 'azimuth', DIRECTION_MEANINGS);
+ },
+  // Vertical holes need no azimuth, and one direction for each hole needs no depth.
   isComplete: ({ has, columns }) =>
     has('hole_id') &&
-    has('azimuth') &&
-    has('dip') &&
+    has('dip') && (has('azimuth') || Math.abs(columns.dip!.values.median) === 90) &&
     (has('depth_m') || (says(columns.hole_id, 'hole') && columns.hole_id!.values.areDistinct)),
   isLikely: isDownHoles,
   readers: (reading) => [stationReader(reading)],

@@ -17,7 +17,7 @@ export function trimCell(cell = ''): string {
   return text !== cell && cell.startsWith(' ') && /^"[^"]*"$/.test(text) ? text.slice(1, -1).trim() : text;
 }
 
-const isBlank = (cell: string): boolean => cell.trim() === '';
+const isBlank = (cell: string): boolean => cell.trim() === '' || cell === '-';
 
 /** Visits each row under the header that is not empty. Its cells are not yet trimmed. */
 export function forEachRow(

@@ -18,7 +18,7 @@ const PULKOVO = `pulkovo(?:${year('42')})?|[sc]k${year('42')}|ск${year('42')}|
 const OTHER_DATUMS =
   `nad${year('27')}|wgs${year('72')}|(?:agd|amg)(?:${year('66|84')})?|ed${year('50')}|psad(?:${year('56')})?|sad${year('69')}|` +
   `arc${year('50|60')}|(?:pulkovo|sk|ск)${year('95')}|osgb(?:${year('36')})?|nzgd${year('49')}|beijing${year('54')}|xian${year('80')}|` +
-  'dhdn|corrego alegre|campo inchauspe|adindan|kalianpur';
+  'dhdn|corrego alegre|campo inchauspe|adindan|kalianpur|tokyo|cape datum';
 const OTHER_GRIDS =
   '(?:local|mine|national|irish) (?:grid|coordinates)|state ?plane|lambert|albers|(?:web|pseudo).mercator|bng|nztm|nzmg|mtm';
 const UTM = `utm|mga(?:${year('94|20')})?`;
@@ -79,7 +79,7 @@ export function hemisphereNamed(word: string): StatedSystem['hemisphere'] {
 
 /** "MGA94_51" and "latwgs84" as words. */
 const spaced = (text: string): string =>
-  text.replace(/([a-z])(?=(wgs|nad|gda|agd|mga|amg|utm)\d)/gi, '$1 ').replace(/_/g, ' ');
+  text.replace(/([a-z])(?=(wgs|nad|gda|agd|amg)\d|utm|mga)/gi, '$1 ').replace(/_/g, ' ');
 
 /** With § for each name, so that a zone can be found after one and its year is not taken for it. */
 const marked = (text: string): string => spaced(text).replace(SYSTEM_NAME, '$1§').replace(SYSTEM_NAME, '$1§');

@@ -50,7 +50,12 @@ export class Values {
     return new Set(this.texts).size >= 0.9 * this.texts.length;
   }
 
-  /** From 0 to 1. */
+  /** The first different texts, for a test that is too slow for all. */
+  get firstFew(): string[] {
+ return [...new Set(this.texts)].slice(0, 10);
+ }
+
+/** From 0 to 1. */
   shareThat(test: (text: string) => unknown): number {
     return this.texts.filter(test).length / (this.texts.length || 1);
   }

@@ -17,6 +17,7 @@ const ZONE_CELL = /^(\d+)(?:[.,]0*)?\s*([a-z]*)$/i;
 const VERTICAL_DATUM = /^(ahd|a?msl|m?a?od|gl|kb|rt|ground|navd|ngvd|egm|cgvd|sea|\d+[./-])/i;
 /** The northings of the band S, 32 to 40 degrees north. */
 const BAND_S_M = [3_540_000, 4_440_000];
+const NEARBY_ZONES = 7;
 const PROJECT = 'the project';
 
 const statesAny = (stated: StatedSystem): boolean => Object.values(stated).some(Boolean);
@@ -32,19 +33,19 @@ function zoneInCell(text: string): StatedSystem {
   return digits && (hemisphere || !letters) ? { zone: Number(digits), hemisphere } : statedSystem(text);
 }
 
-const mostState = ({ values }: FileColumn, read: (text: string) => StatedSystem): boolean =>
-  [...new Set(values.texts)].slice(0, 5).some((text) => statesAny(read(text)));
+const someState = ({ values }: FileColumn, read: (text: string) => StatedSystem): boolean =>
+  values.firstFew.some((text) => statesAny(read(text)));
 
 export const SYSTEM_MEANINGS = [
   // An ore zone is no grid zone.
   meaning('zone', 'Zone', 'zone!', {
     beside: 'grid number',
-    confirm: (column) => mostState(column, zoneInCell),
+    confirm: (column) => someState(column, zoneInCell),
   }),
   meaning('hemisphere', 'Hemisphere', 'hemisphere'),
   meaning('crs', 'Coordinate system', 'system!, grid!, system, grid', {
     beside: 'id name code type grid system horizontal zone',
-    confirm: (column) => mostState(column, systemInCell) || /crs|srs|projection|coord/i.test(column.heading),
+    confirm: (column) => someState(column, systemInCell) || /crs|srs|projection|coord/i.test(column.heading),
   }),
   meaning('datum', 'Datum', 'datum', {
     beside: 'horizontal name code grid',
@@ -53,6 +54,15 @@ export const SYSTEM_MEANINGS = [
   }),
 ];
 export const SYSTEM_COLUMNS = SYSTEM_MEANINGS.map(({ name }) => name);
+
+/** A column of names such as "NAD27 zone 11" gives the system, whatever its heading. */
+export function guessSystem(reading: Reading): void {
+  const names = (text: string): boolean => text.length < 40 && !!(statedSystem(text).datum ?? statedSystem(text).grid);
+  const column = reading.unused.find(
+    (each) => !says(each, 'elevation azimuth grid datum system') && !each.values.isEmpty && each.values.firstFew.every(names),
+  );
+  if (column && !reading.holds('crs datum')) reading.use(column, SYSTEM_MEANINGS[SYSTEM_COLUMNS.indexOf('crs')], 'values');
+}
 
 interface Statement extends StatedSystem {
   source: string;
@@ -204,7 +214,9 @@ export function zonedSystem(
   if (crs === 'GK' && !stated && reading.columns.easting!.values.median >= ZONE_PREFIX_M)
     return { ...project, zone: null };
   const zone = askZone(reading, stated?.zone ?? project.zone, stated?.source);
-  const hemisphere = crs === 'GK' ? null : hemisphereOf(reading, statements, project.hemisphere);
+  // The project says nothing about a zone far from its own, which may even be an ore zone's number.
+  const isFar = !!stated && Math.abs(stated.zone! - project.zone!) > NEARBY_ZONES;
+  const hemisphere = crs === 'GK' ? null : hemisphereOf(reading, statements, isFar ? null : project.hemisphere);
   if (stated && project.zone !== null && zone !== project.zone)
     reading.note(
       `The file's zone ${zone} is not the project's ${systemLabel(project)}. Its positions are converted.`,

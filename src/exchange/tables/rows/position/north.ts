@@ -15,6 +15,7 @@ import type { FileColumn } from '../../sheet/sheet';
 import { statedSystem } from '../../sheet/statedSystem';
 import { says, wordsOf } from '../../sheet/words';
 import { askZone } from './datumAndZone';
+import { namesPlace } from './positionMeanings';
 
 type North = 'true' | 'grid' | 'magnetic' | 'local';
 
@@ -35,12 +36,11 @@ export const northDrawback = ({ heading }: FileColumn): number =>
 export const ROW_NORTH = meaning(
   'north_reference',
   'North of the row',
-  'north id, north type, azimuth id, azimuth type, azimuth datum, azimuth grid, north!, grid!',
+  'north id, north type, azimuth id, azimuth type, azimuth datum, azimuth grid, north!, grid',
   {
     beside: 'id name type',
-    confirm: ({ values }) => !values.areNumbers && [...new Set(values.texts)].slice(0, 5).some(northNamed),
-    // In a table of collars, "Grid" is about the position.
-    drawback: () => 5,
+    // Beside coordinates, "Grid" is about those.
+confirm: (column, sheet) => (says(column, 'north azimuth') || !namesPlace({ sheet })) && !column.values.areNumbers && column.values.firstFew.some(northNamed),
   },
 );
 

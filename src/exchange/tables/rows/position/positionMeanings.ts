@@ -4,8 +4,8 @@ import type { Reading } from '../../reading/reading';
 import type { FileColumn, Sheet } from '../../sheet/sheet';
 import { datumTakenAs, statedSystem } from '../../sheet/statedSystem';
 import { says } from '../../sheet/words';
-import { guessPair } from '../guesses';
-import { SYSTEM_MEANINGS } from './datumAndZone';
+import { followPrefix, guessPair } from '../guesses';
+import { guessSystem, SYSTEM_MEANINGS } from './datumAndZone';
 
 export const isUtmEasting = ({ values: { median } }: FileColumn): boolean => median > 1e5 && median < 9e5;
 export const hasSevenDigits = ({ values: { median } }: FileColumn): boolean => median >= 1e6 && median <= 1e7;
@@ -15,14 +15,14 @@ function drawback(column: FileColumn): number {
   const { datum, grid } = statedSystem(column.heading);
   const foreign =
     says(column, 'local') || (datum && !datumTakenAs(datum)) || (grid && !['UTM', 'GK'].includes(grid));
-  return foreign ? 6 : datum || grid ? 0 : 0.2;
+  return foreign || says(column, 'planned') ? 6 : datum || grid ? 0 : 0.2;
 }
 
 /** Whole degrees, with their minutes in another column, are no position. */
 const inOneColumn = ({ columns }: Sheet): boolean =>
   !columns.some((column) => says(column, 'lat') && says(column, 'min'));
 
-const OF_A_SITE = 'collar hole point site locality local grid';
+const OF_A_SITE = 'collar hole point site locality local grid survey final planned';
 const degrees = (beside: string): Parameters<typeof meaning>[3] => ({
   unit: 'deg',
   beside: `${OF_A_SITE} dd ${beside}`,
@@ -49,7 +49,7 @@ export const POSITION_MEANINGS = [
   meaning('elev_m', 'Elevation', 'elevation, ground level, z!, alt!, z, level!', {
     unit: 'm',
     beside: `${OF_A_SITE} ground z`,
-    drawback: (column) => (says(column, 'local') ? 6 : 0),
+    drawback: (column) => (says(column, 'local planned') ? 6 : 0),
   }),
   meaning('accuracy_m', 'Accuracy', 'error horizontal, error!', {
     unit: 'm',
@@ -62,7 +62,7 @@ export const hasPlace = ({ has }: Reading): boolean =>
   (has('lat') && has('lon')) || (has('easting') && has('northing'));
 
 /** Whether a file has coordinates, to a table that does not read them. */
-export const namesPlace = ({ sheet: { columns } }: Reading): boolean =>
+export const namesPlace = ({ sheet: { columns } }: Pick<Reading, 'sheet'>): boolean =>
   ['lon east x', 'lat north y'].every((terms) =>
     columns.some((column) => says(column, terms) && column.values.areNumbers),
   );
@@ -78,8 +78,9 @@ export function guessPlace(reading: Reading): void {
   guessPair(
     reading,
     [EASTING, NORTHING],
-    (easting, northing) => isUtmEasting(easting) && hasSevenDigits(northing),
-  );
+    (easting, northing) => isUtmEasting(easting) && hasSevenDigits(northing));
+  followPrefix(reading, 'easting', POSITION_MEANINGS);
+  guessSystem(reading);
   const { easting, northing } = reading.columns;
   if (easting?.by !== 'heading' || northing?.by !== 'heading') return;
   if (!holdsDegrees(easting, 180) || !holdsDegrees(northing, 90)) return;

@@ -74,6 +74,8 @@ export class PositionReader {
   }
 
   read(row: Row): Position {
+    // The sums of a few latitudes and longitudes are a place too.
+    if (/^(grand )?totals?:?$/i.test(row.text('point_id') || row.text('hole_id'))) throw new Refusal('This is a row of totals. Remove it.');
     const { lat, lon } = this.place(row);
     return {
       lat,
