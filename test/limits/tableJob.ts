@@ -6,20 +6,29 @@ import { importTables } from '@test/support/tables';
 import { desktopLibrary } from '../../scripts/support/desktop';
 
 const table = (header, count, row) =>
-  Buffer.concat([header, ...Array.from({ length: count }, (_, place) => row(place))].map((line) => Buffer.from(`${line}\r\n`)));
+  Buffer.concat(
+    [header, ...Array.from({ length: count }, (_, place) => row(place))].map((line) =>
+      Buffer.from(`${line}\r\n`),
+    ),
+  );
 
 /** 150,000 of these take nearly 50 MB. One Cyrillic letter doubles the memory of the whole text. */
 const stations = (count) =>
   table(
     'Station,Lat,Lon,Lithology,Description',
     count,
-    (place) => `Ж-${place},-30.75,${(121 + place / 1e6).toFixed(6)},BAS,"${'Quartz vein, sheared. '.repeat(13)}${place}"`,
+    (place) =>
+      `Ж-${place},-30.75,${(121 + place / 1e6).toFixed(6)},BAS,"${'Quartz vein, sheared. '.repeat(13)}${place}"`,
   );
 
 /** Short cells cost most memory. */
 function wide(bytes) {
   const cells = (make) => Array.from({ length: 500 }, (_, place) => make(place)).join();
-  const rows = table(`Station,Lat,Lon,${cells((place) => `V${place + 10}`)}`, 26_000, (row) => `P${row},1,2,${cells((place) => 100 + ((place + row) % 900))}`);
+  const rows = table(
+    `Station,Lat,Lon,${cells((place) => `V${place + 10}`)}`,
+    26_000,
+    (row) => `P${row},1,2,${cells((place) => 100 + ((place + row) % 900))}`,
+  );
   return Buffer.concat([rows, Buffer.alloc(bytes - rows.length, '\n')]);
 }
 
@@ -27,7 +36,8 @@ const FILES = {
   rows: stations,
   projectRecords: () => stations(150_000),
   bytes: wide,
-  planes: (count) => table('Lat,Lon,Dip,Strike', count, (place) => `-30.75,${(121 + place / 1e5).toFixed(5)},45,30`),
+  planes: (count) =>
+    table('Lat,Lon,Dip,Strike', count, (place) => `-30.75,${(121 + place / 1e5).toFixed(5)},45,30`),
   refusedRows: (count) => table('Hole,From,To,Lith', count, (place) => `H${place},0,3,BAS`),
   emptyLines: (count) => Buffer.concat([stations(1), Buffer.alloc(2 * count, '\r\n')]),
 };

@@ -92,5 +92,10 @@ export function rankOf(column: FileColumn, candidate: Meaning, sheet: Sheet): nu
     return Infinity;
   if (candidate.confirm?.(column, sheet) === false) return Infinity;
   const superseded = words.unknown.some((word) => /^(orig|raw$|old$)/.test(word));
-  return rank + (superseded ? RANK.superseded : 0) + (words.unit === 'ft' ? RANK.feet : 0) + (candidate.drawback?.(column) ?? 0);
+  return (
+    rank +
+    (superseded ? RANK.superseded : 0) +
+    (words.unit === 'ft' ? RANK.feet : 0) +
+    (candidate.drawback?.(column) ?? 0)
+  );
 }

@@ -54,9 +54,20 @@ test.each([
     'runs hole_id from_m to_m recovered_m pieces_m fracture_count',
   ],
   ['Lith code,Description\nVB,Basalt', 'codes code meaning'],
-  [`Hole,Orig_Grid,Orig_East,Orig_North,NAT_Grid,NAT_East,NAT_North\nA1,AMG84_51,401860,6649840,MGA94_51,${GRID}`, 'holes hole_id - - - crs easting northing'],
-  ['Hole,Depth,Dip,Orig_Azimuth,Orig_Grid,NAT_Azimuth\nDD1,30,-60,88,MAG,89', 'survey hole_id depth_m dip - - azimuth'],
+  [
+    `Hole,Orig_Grid,Orig_East,Orig_North,NAT_Grid,NAT_East,NAT_North\nA1,AMG84_51,401860,6649840,MGA94_51,${GRID}`,
+    'holes hole_id - - - crs easting northing',
+  ],
+  [
+    'Hole,Depth,Dip,Orig_Azimuth,Orig_Grid,NAT_Azimuth\nDD1,30,-60,88,MAG,89',
+    'survey hole_id depth_m dip - - azimuth',
+  ],
   ['Bore,Depth1,Depth2,Zone\nDD1,0,3,OX\nDD1,3,7,SULF', 'domains hole_id from_m to_m lithology'],
+  [
+    'Name,lat,lon,Geologist,Weather,Alt ID,Antenna height\nA1,1,2,JK,Sunny,B1,2',
+    'points point_id lat lon - - - -',
+  ],
+  ['Project,Hole,From,To,ModelStratigraphy\nCM,DD1,0,3,WAD', 'domains - hole_id from_m to_m lithology'],
   // Headings that the vocabulary lacks.
   [`Reikä,Itä,Pohjoinen\nA1,${GRID}`, 'points point_id easting northing'],
   ['Reikä,Alku,Loppu,Kivilaji\nDD1,0,3,BAS\nDD1,3,7,GAB', 'domains hole_id from_m to_m lithology'],

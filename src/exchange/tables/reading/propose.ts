@@ -147,7 +147,8 @@ function assayProblem({ columns }: Sheet): string | null {
 
 function fitsNoTable(all: Candidate[], sheet: Sheet): Proposal {
   const [{ table, reading }] = all.sort(
-    (a, b) => b.reading.used.length - a.reading.used.length || a.table.meanings.length - b.table.meanings.length,
+    (a, b) =>
+      b.reading.used.length - a.reading.used.length || a.table.meanings.length - b.table.meanings.length,
   );
   const found = reading.used.map(({ meaning }) => meaning.name);
   const nearest = found.length > 1 ? ` It has ${found.join(', ')}; ${needsOf(table)}.` : '';

@@ -12,7 +12,7 @@ import { someOf } from '../refusal';
 import type { FileColumn } from '../sheet/sheet';
 
 const PHRASES: Record<CodeField, string> = {
-  lithology: 'lithology code, rock code, lithology, rock type, rock!, geology code, geology!, geology unit',
+  lithology: 'lithology code, rock code, lithology, rock type, rock!, geology code, geology',
   mineralization: 'mineralization, min code, min type, mineralogy!, min!',
   alteration: 'alteration, alt code, alt type, alt!',
   weathering: 'weathering',
@@ -21,9 +21,10 @@ const PHRASES: Record<CodeField, string> = {
 };
 const LONGEST_CODE = 40;
 
-/** Neither sentences nor measurements are codes. "Alt" and "Min" over numbers are an altitude and a minimum. */
+/** Neither sentences nor measurements are codes. "Alt" may be an altitude or an alternative, and "Min" a minimum. */
 const holdsCodes = ({ values, words }: FileColumn): boolean =>
   values.shareThat((text) => text.length > LONGEST_CODE) < 0.5 &&
+  !/^alt,(id|name)$/.test(words.terms.join()) &&
   (!values.areNumbers || (values.numbers.every(Number.isInteger) && !/^(alt|min)$/.test(words.terms.join())));
 
 /** `place` is 2 or 3 for a further code. */

@@ -86,8 +86,11 @@ export const domainRows: ImportTable = {
     HOLE_ID,
     FROM,
     TO,
-    meaning('thickness_m', 'Thickness, in place of To', 'thickness!, length!', { unit: 'm', beside: 'interval' }),
-...ROCK_CODE_MEANINGS,
+    meaning('thickness_m', 'Thickness, in place of To', 'thickness!, length!', {
+      unit: 'm',
+      beside: 'interval',
+    }),
+    ...ROCK_CODE_MEANINGS,
     DESCRIPTION,
     meaning('strength_class', 'Strength', 'strength', { beside: 'class code rock' }),
     meaning('joint_condition', 'Joint condition', 'joint condition'),
@@ -108,8 +111,9 @@ export const domainRows: ImportTable = {
   guess(reading) {
     guessInterval(reading);
     guessLithology(reading);
- const { to_m: to, thickness_m: thickness } = reading.columns;
- if (to && thickness) reading.drop(thickness); },
+    const { to_m: to, thickness_m: thickness } = reading.columns;
+    if (to && thickness) reading.drop(thickness);
+  },
   isComplete: ({ has }) =>
     has('hole_id') &&
     has('from_m') &&

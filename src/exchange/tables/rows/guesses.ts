@@ -10,7 +10,8 @@ const FEWEST_ROWS = 2;
 function unexplained(reading: Reading, { beside }: Meaning): FileColumn[] {
   const allowed = `${beside} 1 2`.split(' ');
   return reading.unused.filter(
-    ({ words, values, heading }) => words.terms.every((term) => allowed.includes(term)) && !values.isEmpty && !namesGrade(heading),
+    ({ words, values, heading }) =>
+      words.terms.every((term) => allowed.includes(term)) && !values.isEmpty && !namesGrade(heading),
   );
 }
 
@@ -25,7 +26,9 @@ export function guessPair(
   meanings: [Meaning, Meaning],
   fit: (a: FileColumn, b: FileColumn) => boolean,
 ): void {
-  const [firsts, seconds] = meanings.map((meaning) => reading.has(meaning.name) ? [reading.columns[meaning.name]!] : unexplained(reading, meaning));
+  const [firsts, seconds] = meanings.map((meaning) =>
+    reading.has(meaning.name) ? [reading.columns[meaning.name]!] : unexplained(reading, meaning),
+  );
   const pair = firsts
     .flatMap((a) => seconds.map((b) => [a, b]))
     .find(([a, b]) => Math.abs(a.index - b.index) === 1 && fit(a, b));
@@ -73,11 +76,16 @@ export function followPrefix(reading: Reading, leader: string, followers: readon
   const { columns, sheet } = reading;
   const lead = columns[leader];
   if (!lead) return;
-  const rivals = reading.unused.filter((column) => rankOf(column, lead.meaning, sheet) < Infinity).map(prefixOf);
+  const rivals = reading.unused
+    .filter((column) => rankOf(column, lead.meaning, sheet) < Infinity)
+    .map(prefixOf);
   for (const meaning of followers) {
     const held = columns[meaning.name];
-    if (held?.by !== 'heading' || prefixOf(held) === prefixOf(lead) || !rivals.includes(prefixOf(held))) continue;
-    const own = reading.unused.find((column) => prefixOf(column) === prefixOf(lead) && rankOf(column, meaning, sheet) < Infinity);
+    if (held?.by !== 'heading' || prefixOf(held) === prefixOf(lead) || !rivals.includes(prefixOf(held)))
+      continue;
+    const own = reading.unused.find(
+      (column) => prefixOf(column) === prefixOf(lead) && rankOf(column, meaning, sheet) < Infinity,
+    );
     if (own) reading.use(own, meaning, 'heading');
     else if (prefixOf(held) && !meaning.numeric) reading.drop(held);
   }

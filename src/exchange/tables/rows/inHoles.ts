@@ -44,7 +44,9 @@ export function siteReader(reading: Reading): ReadSite {
 
 export function readInterval(row: Row): Interval {
   const fromM = row.requiredNumber('from_m');
-  const toM = row.reading.columns.thickness_m ? toMetres(fromM + row.requiredNumber('thickness_m', 0.001), 'm') : row.requiredNumber('to_m');
+  const toM = row.reading.columns.thickness_m
+    ? toMetres(fromM + row.requiredNumber('thickness_m', 0.001), 'm')
+    : row.requiredNumber('to_m');
   if (wholeMm(toM) > wholeMm(fromM)) return { fromM, toM };
   throw new Refusal(`To (${row.text('to_m')}) must be deeper than From (${row.text('from_m')}).`);
 }

@@ -31,7 +31,7 @@ const sameOutcrop = (a: PointFields, b: PointFields): boolean =>
 const POINT_ID = meaning(
   'point_id',
   'Point ID',
-  'point id, point!, site!, name!, sample!, id!, locality!, id, code!, number!',
+  'point id, point!, site!, name!, id!, sample!, locality!, id, code!, number!',
   {
     beside: `${NAMING} field`,
     // One locality or code may cover many points, and only some have a sample.

@@ -25,8 +25,8 @@ const TYPE_WORDS: [SampleFields['type'], RegExp][] = [
   ['duplicate', /dup/],
   ['standard', /^(std|crm)/],
   ['blank', /^blk/],
-  ['halfCore', /^(half|hc|1\/2)/],
-  ['quarterCore', /^(quarter|1\/4)/],
+  ['halfCore', /half|^(hc|1\/2)/],
+  ['quarterCore', /quarter|^1\/4/],
   ['chips', /^(rc|rab|chips)\b/],
   ['rock', /^(rock|grab)/],
 ];

@@ -66,13 +66,14 @@ export const surveyRows: ImportTable = {
   meanings: [HOLE_ID, DEPTH, ...DIRECTION_MEANINGS, ROW_UNITS],
   needs: 'hole_id, depth_m, azimuth and dip',
   guess(reading) {
- guessOne(reading, DEPTH, risesDownHoles);
- followPrefix(reading, 'azimuth', DIRECTION_MEANINGS);
- },
+    guessOne(reading, DEPTH, risesDownHoles);
+    followPrefix(reading, 'azimuth', DIRECTION_MEANINGS);
+  },
   // Vertical holes need no azimuth, and one direction for each hole needs no depth.
   isComplete: ({ has, columns }) =>
     has('hole_id') &&
-    has('dip') && (has('azimuth') || Math.abs(columns.dip!.values.median) === 90) &&
+    has('dip') &&
+    (has('azimuth') || Math.abs(columns.dip!.values.median) === 90) &&
     (has('depth_m') || (says(columns.hole_id, 'hole') && columns.hole_id!.values.areDistinct)),
   isLikely: isDownHoles,
   readers: (reading) => [stationReader(reading)],

@@ -52,10 +52,10 @@ export class Values {
 
   /** The first different texts, for a test that is too slow for all. */
   get firstFew(): string[] {
- return [...new Set(this.texts)].slice(0, 10);
- }
+    return [...new Set(this.texts)].slice(0, 10);
+  }
 
-/** From 0 to 1. */
+  /** From 0 to 1. */
   shareThat(test: (text: string) => unknown): number {
     return this.texts.filter(test).length / (this.texts.length || 1);
   }

@@ -58,7 +58,7 @@ const WORDS_OF_TERM = {
   survey: 'survey surv downhole',
 
   azimuth: 'az azi azm azim azimut azimuth azim* bearing brg азимут',
-  dip: 'dip buzamiento manteo merg* pendage падения',
+  dip: 'dip buzamiento manteo merg mergulho pendage падения',
   inclination: 'inc incl inclin* наклон*',
   direction: 'dir direction direccion direcao',
   /** Dip direction or decimal degrees. */
@@ -105,8 +105,8 @@ const WORDS_OF_TERM = {
   mineralogy: 'mineralogy mineral',
   /** Mineral, minimum or minutes. */
   min: 'min minute',
-  alteration: 'alter* altn',
-  weathering: 'weath weath* wth',
+  alteration: 'alterat* alterac* altn',
+  weathering: 'weath weatheri* weathered wth',
   strength: 'strength hardness',
   class: 'class',
   1: '1 main primary major dominant',
@@ -125,7 +125,7 @@ const WORDS_OF_TERM = {
 
   /** These make a column something that the app does not keep, whatever else its heading says. */
   other:
-    'water casing screen bedrock overburden precollar parent previous next toe target mid offset diff delta change dev deviation avg mean method by per freq frequency color colour texture tvd apparent mils mechanical project company',
+    'water groundwater gw swl antenna stickup ellipsoid* geologist geologo geologue lithium casing screen bedrock overburden precollar parent previous next toe target mid offset diff delta change dev deviation avg mean method by per freq frequency color colour texture tvd apparent mils mechanical project company',
   /** These change nothing. */
   filler:
     'of the in de del da do du la coord* coor pos position value val angle angulo угол decimal dec gps actual surveyed measured drill drilled drilling logged natural rhr',

@@ -57,11 +57,16 @@ export const SYSTEM_COLUMNS = SYSTEM_MEANINGS.map(({ name }) => name);
 
 /** A column of names such as "NAD27 zone 11" gives the system, whatever its heading. */
 export function guessSystem(reading: Reading): void {
-  const names = (text: string): boolean => text.length < 40 && !!(statedSystem(text).datum ?? statedSystem(text).grid);
+  const names = (text: string): boolean =>
+    text.length < 40 && !!(statedSystem(text).datum ?? statedSystem(text).grid);
   const column = reading.unused.find(
-    (each) => !says(each, 'elevation azimuth grid datum system') && !each.values.isEmpty && each.values.firstFew.every(names),
+    (each) =>
+      !says(each, 'elevation azimuth grid datum system') &&
+      !each.values.isEmpty &&
+      each.values.firstFew.every(names),
   );
-  if (column && !reading.holds('crs datum')) reading.use(column, SYSTEM_MEANINGS[SYSTEM_COLUMNS.indexOf('crs')], 'values');
+  if (column && !reading.holds('crs datum'))
+    reading.use(column, SYSTEM_MEANINGS[SYSTEM_COLUMNS.indexOf('crs')], 'values');
 }
 
 interface Statement extends StatedSystem {
@@ -216,7 +221,8 @@ export function zonedSystem(
   const zone = askZone(reading, stated?.zone ?? project.zone, stated?.source);
   // The project says nothing about a zone far from its own, which may even be an ore zone's number.
   const isFar = !!stated && Math.abs(stated.zone! - project.zone!) > NEARBY_ZONES;
-  const hemisphere = crs === 'GK' ? null : hemisphereOf(reading, statements, isFar ? null : project.hemisphere);
+  const hemisphere =
+    crs === 'GK' ? null : hemisphereOf(reading, statements, isFar ? null : project.hemisphere);
   if (stated && project.zone !== null && zone !== project.zone)
     reading.note(
       `The file's zone ${zone} is not the project's ${systemLabel(project)}. Its positions are converted.`,

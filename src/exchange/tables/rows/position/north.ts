@@ -40,7 +40,10 @@ export const ROW_NORTH = meaning(
   {
     beside: 'id name type',
     // Beside coordinates, "Grid" is about those.
-confirm: (column, sheet) => (says(column, 'north azimuth') || !namesPlace({ sheet })) && !column.values.areNumbers && column.values.firstFew.some(northNamed),
+    confirm: (column, sheet) =>
+      (says(column, 'north azimuth') || !namesPlace({ sheet })) &&
+      !column.values.areNumbers &&
+      column.values.firstFew.some(northNamed),
   },
 );
 

@@ -63,7 +63,7 @@ test.each([
   [`point_id,easting,northing,zone\nP,${UTM},51`, {}, ['file-hemisphere']],
   ['point_id,easting,northing,zone\nP,520000,4000000,11S', {}, ['file-hemisphere']],
   [`point_id,easting,northing,zone\nP,${UTM},2`, AT_HOME, ['file-hemisphere']],
-['point_id,x,y\nP,6182341,7413305', { crs: 'GK' }, ['x-axis']],
+  ['point_id,x,y\nP,6182341,7413305', { crs: 'GK' }, ['x-axis']],
   ['point_id,x,y\nP,6597103,353548', AT_HOME, ['x-axis']],
 ])('%j asks', async (content, settings, ids) => {
   const { points, plan } = await imported(content, settings);
@@ -87,8 +87,8 @@ test.each([
   ['point_id,x,y\nP,500000,9700000', /no position in UTM zone 30 north/],
   ['point_id,x,y\nP,189710,8439045', /no position in UTM zone 30 north/],
   [`point_id,x,y,Coord_Ref\nP,${UTM},NAD27 zone 11`, /NAD27/],
-['point_id,lat,lon\nTotal,-63.9,73.5', /row of totals/],
-['point_id,lat,lon\nP,0,0', /no position/],
+  ['point_id,lat,lon\nTotal,-63.9,73.5', /row of totals/],
+  ['point_id,lat,lon\nP,0,0', /no position/],
   ['point_id,Lat deg,Lat min,Lon deg,Lon min\nP,30,45,121,28', /fits no table/],
 ])('%j is refused', async (content, cause) => {
   const { points, plan } = await imported(content, ELSEWHERE);

@@ -78,7 +78,8 @@ export function guessPlace(reading: Reading): void {
   guessPair(
     reading,
     [EASTING, NORTHING],
-    (easting, northing) => isUtmEasting(easting) && hasSevenDigits(northing));
+    (easting, northing) => isUtmEasting(easting) && hasSevenDigits(northing),
+  );
   followPrefix(reading, 'easting', POSITION_MEANINGS);
   guessSystem(reading);
   const { easting, northing } = reading.columns;

@@ -75,7 +75,8 @@ export class PositionReader {
 
   read(row: Row): Position {
     // The sums of a few latitudes and longitudes are a place too.
-    if (/^(grand )?totals?:?$/i.test(row.text('point_id') || row.text('hole_id'))) throw new Refusal('This is a row of totals. Remove it.');
+    if (/^(grand )?totals?:?$/i.test(row.text('point_id') || row.text('hole_id')))
+      throw new Refusal('This is a row of totals. Remove it.');
     const { lat, lon } = this.place(row);
     return {
       lat,
@@ -159,7 +160,10 @@ export class PositionReader {
       SYSTEM_COLUMNS.every((each) => new Set(this.reading.columns[each]?.values.texts).size < 2);
     const lostDigit = (!unit || unit === 'm') && values.median >= usualM && value < values.median / 8;
     return lostDigit && inOneZone()
-      ? row.refuse(name, 'is a digit shorter than in the other rows. Check it')
+      ? row.refuse(
+          name,
+          'is a digit shorter than in the other rows. Check it, and that the two are not swapped',
+        )
       : value;
   }
 }
