@@ -8,7 +8,7 @@ export type Cells = Record<string, Cell>;
 
 const DECIMALS = { degrees: 8, length: 3, grid: 3, angle: 1, percent: 1, frequency: 1 };
 /** A thickness is centimetres and a width millimetres. They and plain numbers have no trailing zeros. */
-export type ColumnType = 'text' | 'thickness' | 'width' | 'number' | keyof typeof DECIMALS;
+type ColumnType = 'text' | 'thickness' | 'width' | 'number' | keyof typeof DECIMALS;
 
 export interface Column {
   name: string;

@@ -1,9 +1,10 @@
 // UTF-8 with a byte-order mark, which Excel needs, with commas and decimal points.
 import Papa from 'papaparse';
 
+import { distinctName } from '@/geology/twins';
 import type { Hole, Point } from '@/records/register';
 import type { OpenProject } from '@/storage/project/openProject';
-import { inNameOrder } from '@/util/names';
+import { compareNames, inNameOrder } from '@/util/names';
 import { type OnProgress, progressTicker } from '@/util/progress';
 
 import { writableText } from '../writableText';
@@ -42,7 +43,13 @@ export async function exportTable(
   { includes = () => true, onProgress }: ExportOptions = {},
 ): Promise<ExportedTable> {
   const tick = progressTicker(onProgress);
-  const sites = (kind: 'point' | 'hole'): (Point | Hole)[] => inNameOrder(project.all(kind)).filter(includes);
+  const sites = (kind: 'point' | 'hole'): (Point | Hole)[] =>
+    inNameOrder(project.all(kind))
+      .filter(includes)
+      .sort(
+        (a, b) =>
+          compareNames(a.name, b.name) || compareNames(distinctName(a, project), distinctName(b, project)),
+      );
   const batches = table.batches({ records: project, system: project.settings, sites } as ExportSource);
   const parts = [BYTE_ORDER_MARK + table.columns.map(({ name }) => name).join() + LINE_END];
   let rowCount = 0;

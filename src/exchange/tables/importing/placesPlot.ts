@@ -5,7 +5,7 @@ import { RADIANS_PER_DEGREE } from '@/util/arithmetic';
 
 export type Dot = [x: number, y: number];
 
-export interface PlacesPlot {
+interface PlacesPlot {
   file: Dot[];
   project: Dot[];
   /** A position in the thick of the file's. */

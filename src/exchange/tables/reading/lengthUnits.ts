@@ -1,4 +1,4 @@
-// A length without a unit is in its row's unit, or else metres. Where the file speaks of feet, the user is asked.
+// A length without a unit is in its row's unit, or else metres. At a sign of feet, the user is asked.
 import { someOf } from '../refusal';
 import { sameQuantity, unitNamed } from '../sheet/units';
 import { says } from '../sheet/words';
@@ -26,17 +26,33 @@ function mentionsFeet({ sheet }: Reading, bare: readonly UsedColumn[]): boolean 
   );
 }
 
+/** Depths in feet, taken for metres, run on to over three times their hole's total depth. */
+function fitsHolesAsFeet({ columns, staging }: Reading): boolean {
+  const [depths, names] = [columns.to_m ?? columns.depth_m, columns.hole_id?.values.texts];
+  if (!depths || depths.unit || names?.length !== depths.values.byRow.length) return false;
+  const shares = names
+    .map(
+      (name, row) =>
+        depths.values.byRow[row] /
+        (staging.get('hole', staging.idsNamed('hole', name)[0] ?? null)?.totalDepthM ?? NaN),
+    )
+    .filter(Number.isFinite);
+  return shares.filter((share) => share > 1.5 && share < 3.4).length > shares.length / 4;
+}
+
 export function settleLengthUnits(reading: Reading): void {
   const unitless = (): UsedColumn[] =>
     reading.used.filter((column) => column.meaning.unit === 'm' && !column.unit && !isGrid(column));
   if (reading.holds('units')) for (const column of unitless().filter(isDownHole)) column.unit = 'row';
   const bare = unitless().filter(({ values }) => !values.isEmpty);
-  if (bare.length === 0 || !(reading.answers.lengths || mentionsFeet(reading, bare))) return;
+  const cause = mentionsFeet(reading, bare)
+    ? 'The file mentions feet. '
+    : fitsHolesAsFeet(reading)
+      ? 'As metres, these depths run far past the ends of their holes. '
+      : '';
+  if (bare.length === 0 || !(cause || reading.answers.lengths)) return;
   const headings = someOf(bare.map(({ heading }) => heading));
-  const answer = reading.ask(
-    'lengths',
-    `The file mentions feet, but gives no unit for ${headings}. Which is it?`,
-  );
+  const answer = reading.ask('lengths', `${cause}What is the unit of ${headings}?`);
   for (const column of bare) column.unit = answer === 'ft' ? 'ft' : 'm';
 }
 

@@ -1,4 +1,4 @@
-import { importBesideHole as imported, openIds } from '@test/support/tables';
+import { importBesideHole as imported, importTables, openIds } from '@test/support/tables';
 
 test.each([
   ['Hole,From,To,RQD (>10cm)\nDD1,0,3,80', 'run', { piecesM: null, givenRqdPct: 80 }],
@@ -107,4 +107,12 @@ test('the preview says that a negative direction was wrapped', async () => {
   const { project, plan } = await imported('Hole,Depth,Alpha,Beta\nDD1,9,45,-1');
   expect(project.all('structure')).toMatchObject([{ betaDeg: 359 }]);
   expect(plan.notes.join()).toContain('Beta has negative values');
+});
+
+test('depths that fit their hole only as feet ask for their unit', async () => {
+  const { project } = await imported('Hole,Lat,Lon,Depth (ft)\nA,1,2,1000');
+  expect(openIds(await importTables(project, 'Hole,From,To,Lith\nA,0,400,SAP\nA,400,1000,BAS'))).toEqual([
+    'lengths',
+  ]);
+  expect((await importTables(project, 'Hole,From,To,Lith\nA,0,120,SAP\nA,120,310,BAS')).newCount).toBe(2);
 });

@@ -18,7 +18,7 @@ import { byText, type Row } from '../reading/row';
 import { FLAGS, FROM, HOLE_ID, NAMING, NOTES, PARENT_POINT_ID, SAMPLE_ID, TO } from './commonMeanings';
 import { dispatchDays } from './dispatchDays';
 import { guessInterval } from './guesses';
-import { flagCounter, intervalKey, isDownHoles, readInterval, type ReadSite, siteReader } from './inHoles';
+import { flagCounter, intervalKey, isDownHoles, readInterval, siteReader } from './inHoles';
 import { namesPlace } from './position/positionMeanings';
 
 const TYPE_WORDS: [SampleFields['type'], RegExp][] = [
@@ -66,8 +66,9 @@ function linkReader(reading: Reading): (row: Row, holeId: string) => string | nu
   };
 }
 
-export function sampleReader(reading: Reading, siteOf: ReadSite): RecordReader<'sample'> {
+function sampleReader(reading: Reading): RecordReader<'sample'> {
   const { staging } = reading;
+  const siteOf = siteReader(reading);
   const [typeOf, linkOf, dayOf] = [byText('type', readType), linkReader(reading), dispatchDays(reading)];
   const statusOf = byText(
     'status',
@@ -161,5 +162,5 @@ export const sampleRows: ImportTable = {
     const { texts, byRow } = reading.columns.sample_id!.values;
     return texts.length > byRow.length / 2 && (!reading.has('hole_id') || isDownHoles(reading));
   },
-  readers: (reading) => [sampleReader(reading, siteReader(reading))],
+  readers: (reading) => [sampleReader(reading)],
 };

@@ -10,11 +10,6 @@ const GROUPED = /^[+-]?[1-9]\d{0,2}([.,\s'’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d*
 const DECIMAL = /^[+-]?\d*([.,])\d+\s*\D?$/;
 const EXPONENT = /^(.+)e([+-]?\d{1,2})$/i;
 
-/** The mark in a number such as 1,234. */
-export function twoWayMark(text: string): Mark | undefined {
-  return TWO_WAYS.exec(text)?.[1] as Mark | undefined;
-}
-
 function withoutGrouping(text: string): string {
   const separator = TWO_WAYS.test(text) ? undefined : GROUPED.exec(text)?.[1];
   return separator ? text.split(separator).join('') : text;
@@ -41,7 +36,7 @@ export function markRoles(cells: Iterable<string>, delimiter: string): Record<Ma
 export function parseCellNumber(cell: string, roleOf: (mark: Mark, text: string) => MarkRole | null): number {
   // Full-width digits, as a Chinese or Japanese keyboard types them.
   const text = cell.normalize('NFKC');
-  const mark = twoWayMark(text);
+  const mark = TWO_WAYS.exec(text)?.[1] as Mark | undefined;
   if (mark) return Number(text.replace(mark, roleOf(mark, text) === 'thousands' ? '' : '.'));
   const [, mantissa = text, exponent = '0'] = EXPONENT.exec(text) ?? [];
   return Number(`${parseTypedNumber(withoutGrouping(mantissa))}e${exponent}`);

@@ -141,6 +141,7 @@ test.each([
   ['collars.xlsx', 'PK', /Excel/],
   ['site.txt', '"GROUP","PROJ"\n"HEADING","PROJ_ID"', /AGS/],
   ['assay.csv', 'Hole,From,To,Au_ppm,Comment\nDD1,0,1,0.4,Wet', /assay values \(Au_ppm\)/],
+  ['wide.csv', 'Hole,'.repeat(1001), /over 1,000 columns/],
   ['long.csv', `hole_id,from,to\n${','.repeat(3e6)}`, /Line 2 is over 2 MB/],
 ])('%s is refused by what it is', async (name, content, cause) => {
   expect((await importBesideHole(content, {}, name)).plan.refusal).toMatch(cause);

@@ -13,6 +13,7 @@ import { Values } from './values';
 import { type Words, wordsOf } from './words';
 
 const MAX_TABLE_BYTES = 50 * 1024 * 1024;
+const MAX_COLUMNS = 1000;
 const SAVE_AS_UTF8 = 'In the spreadsheet, save it as "CSV UTF-8".';
 /** The sample is the first rows, and then one in so many. */
 const FIRST_ROWS = 200;
@@ -92,6 +93,8 @@ export async function readSheet(file: TableFile, onProgress: OnProgress): Promis
   const text = await textOf(file);
   const header = findHeader(text);
   const { headings, delimiter } = header;
+  if (headings.filter(Boolean).length > MAX_COLUMNS)
+    throw new FileRefusal('The file has over 1,000 columns. Remove those that are not needed.');
   const sample: string[][] = [];
   let [rowCount, firstLine] = [0, 0];
   const take: VisitRow = (cells, line) => {

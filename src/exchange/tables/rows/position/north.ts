@@ -91,12 +91,14 @@ function gridAt(reading: Reading, place: LatLon, text: string): CoordinateSystem
 /** `grid` is the one that the row's own position is on, if any. */
 type ReadDirection = (row: Row, place: LatLon, grid?: CoordinateSystem | null) => number | null;
 
+type TurnDeg = (place: LatLon, grid?: CoordinateSystem | null) => number;
+
 /** Reads a column of directions, and turns them to true north. */
 export function trueDirections(reading: Reading, name: string): ReadDirection {
-  const turns = new Map<string, (place: LatLon, grid?: CoordinateSystem | null) => number>();
+  const turns = new Map<string, TurnDeg>();
   const convergences = new Map<LatLon, number>();
 
-  function turnFor(row: Row, firstPlace: LatLon): NonNullable<ReturnType<typeof turns.get>> {
+  function turnFor(row: Row, firstPlace: LatLon): TurnDeg {
     const [cell, heading] = [row.text('north_reference'), row.heading(name)];
     const inTitle = /(magnetic|grid|true) (north|azimuth|bearing)/i.exec(reading.sheet.title)?.[0] ?? '';
     const sources = [
