@@ -36,8 +36,6 @@ export function structuresFrom(structures: readonly Structure[], parent: string)
   return structures.filter(({ holeId, pointId }) => holeId === parent || pointId === parent);
 }
 
-type Holes = ReadonlyMap<string | null, SurveyedHole>;
-
 interface Shapes {
   /** What they were worked out with: a new collar or survey turns the core. */
   hole: SurveyedHole | undefined;
@@ -64,28 +62,34 @@ function shapesOf(structure: Structure, hole: SurveyedHole | undefined): Shapes 
   return shapes;
 }
 
-/** Orients every structure ahead of `plotsByType`, in steps between which the screen can draw. */
-export async function preparePlots(source: RecordSource, tick: ProgressTick): Promise<void> {
-  const structures = source.all('structure');
-  for (let place = 0; place < structures.length; place++) {
-    const hole = source.get('hole', structures[place].holeId);
-    shapesOf(structures[place], hole && surveyed(hole, source));
-    if (place % 50 === 0) await tick(place, structures.length);
-  }
-}
+const STRUCTURES_PER_STEP = 100;
 
 /** Each type that is present. The commonest comes first, so that rare ones are drawn over it. */
-export function plotsByType(structures: readonly Structure[], holesById: Holes): TypePlot[] {
+export async function plotsByType(
+  structures: readonly Structure[],
+  source: Pick<RecordSource, 'get' | 'childrenOf'>,
+  tick?: ProgressTick,
+): Promise<TypePlot[]> {
   const plots = new Map<StructureType, TypePlot>();
-  for (const structure of structures) {
-    const { type } = structure;
+  const holes = new Map<string, SurveyedHole | undefined>();
+  function findHole(id: string): SurveyedHole | undefined {
+    const hole = source.get('hole', id);
+    return holes.set(id, hole && surveyed(hole, source)).get(id);
+  }
+  function add(structure: Structure): void {
+    const { type, holeId } = structure;
     let plot = plots.get(type);
     if (!plot) plots.set(type, (plot = { type, poles: [], lines: [], orientedCount: 0, unorientedCount: 0 }));
-    const { pole, line } = shapesOf(structure, holesById.get(structure.holeId));
+    const hole = holeId === null ? undefined : (holes.get(holeId) ?? findHole(holeId));
+    const { pole, line } = shapesOf(structure, hole);
     if (pole) plot.poles.push(pole);
     if (line) plot.lines.push(line);
     if (pole || line) plot.orientedCount++;
     else plot.unorientedCount++;
+  }
+  for (let done = 0; done < structures.length; done += STRUCTURES_PER_STEP) {
+    await tick?.(done, structures.length);
+    structures.slice(done, done + STRUCTURES_PER_STEP).forEach(add);
   }
   return [...plots.values()].sort((a, b) => b.orientedCount - a.orientedCount);
 }

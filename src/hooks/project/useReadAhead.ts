@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { prepareChecks } from '@/geology/projectChecks';
 import { preparedSamples } from '@/geology/samples/sampleSearch';
+import { plotsByType } from '@/geology/structures/stereonetPlot';
 import { progressTicker } from '@/util/progress';
 
 import { useSettings } from '../useSettings';
@@ -14,7 +15,7 @@ const SLICE_MS = 8;
 /** A commit of more versions than this is an import or a merge. */
 const MANY_VERSIONS = 100;
 
-/** Sorts the samples and checks the holes in the background, so that their lists open at once. */
+/** Sorts samples, checks holes and orients structures in the background, so that their screens open at once. */
 export function useReadAhead(): void {
   const project = useProject();
   const { lengthUnit } = useSettings();
@@ -31,6 +32,7 @@ export function useReadAhead(): void {
       }, SLICE_MS);
       await preparedSamples(project.all('sample'), tick);
       await prepareChecks(project, lengthUnit, tick);
+      await plotsByType(project.all('structure'), project, tick);
     }
     // A screen that needs what was left undone does it itself, and shows any failure.
     const timer = setTimeout(() => read().catch(() => {}), START_MS);

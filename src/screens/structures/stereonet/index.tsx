@@ -5,25 +5,22 @@ import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
 import { Banner } from '@/components/controls/Banner';
 import { EmptyState } from '@/components/controls/EmptyState';
+import { ProgressLine } from '@/components/controls/ProgressLine';
 import { Screen } from '@/components/controls/Screen';
 import { Segmented } from '@/components/form/Segmented';
 import type { Net } from '@/geology/structures/stereonet';
 import {
   countOf,
-  plotsByType,
   type PlotStyle,
   representativePlanes,
-  structuresFrom,
   WHOLE_PROJECT,
 } from '@/geology/structures/stereonetPlot';
 import { useRecords } from '@/hooks/project/useProject';
-import { useSurveyedHoles } from '@/hooks/project/useSurveyedHole';
 import { useShownSets } from '@/hooks/visibility/useShownSets';
 import type { ScreenProps } from '@/navigation/routes';
 import type { StructureType } from '@/records/kinds/structure';
 import type { Structure } from '@/records/register';
 import { counted, countText } from '@/util/wording';
-import { shownStructures } from '@/visibility/hiddenAmong';
 
 import { Legend } from './components/Legend';
 import { NetDrawing } from './components/NetDrawing';
@@ -31,6 +28,7 @@ import { ParentFilter } from './components/ParentFilter';
 import { ShownOnlySwitch } from './components/ShownOnlySwitch';
 import { StructureChooser } from './components/StructureChooser';
 import { MOST_GREAT_CIRCLES } from './netPaths';
+import { usePlots } from './usePlots';
 
 const NETS = [
   { value: 'schmidt', label: 'Schmidt' },
@@ -44,7 +42,6 @@ const PLOT_STYLES = [
 
 export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'Stereonet'>): ReactElement {
   const structures = useRecords('structure');
-  const holes = useSurveyedHoles();
   const shownSets = useShownSets();
   const [shownOnly, setShownOnly] = useState(false);
   const [net, setNet] = useState<Net>('schmidt');
@@ -53,13 +50,10 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
   const [hiddenTypes, setHiddenTypes] = useState<StructureType[]>([]);
   const [choices, setChoices] = useState<Structure[]>([]);
 
-  const ofParent = useMemo(() => structuresFrom(structures, parent), [structures, parent]);
-  const shown = useMemo(() => shownStructures(ofParent, shownSets), [ofParent, shownSets]);
-  const offered = shownOnly ? shown : ofParent;
-  const everyType = useMemo(() => plotsByType(offered, holes), [offered, holes]);
+  const { result, progress } = usePlots(parent, shownSets, shownOnly);
   const plots = useMemo(
-    () => everyType.filter(({ type }) => !hiddenTypes.includes(type)),
-    [everyType, hiddenTypes],
+    () => result?.everyType.filter(({ type }) => !hiddenTypes.includes(type)) ?? [],
+    [result, hiddenTypes],
   );
   const drawn = useMemo(
     () => (plotStyle === 'poles' ? plots : representativePlanes(plots, MOST_GREAT_CIRCLES)),
@@ -103,25 +97,35 @@ export function StereonetScreen({ navigation, route: { params } }: ScreenProps<'
         net={net}
         plotStyle={plotStyle}
         plots={drawn}
-        summary={`${net === 'schmidt' ? 'Schmidt' : 'Wulff'} net, ${shapes}`}
+        summary={result ? `${net === 'schmidt' ? 'Schmidt' : 'Wulff'} net, ${shapes}` : 'Plotting'}
         onTap={(hits) => (hits.length === 1 ? open(hits[0]) : setChoices(hits))}
       />
-      <AppText variant="label" tone="label" aria-live="polite">
-        {total('orientedCount')} plotted · {total('unorientedCount')} unoriented
-        {lineCount > 0 && ` · ${counted(lineCount, 'line')}, ringed`}
-      </AppText>
-      <ShownOnlySwitch
-        holes={shownSets.hole}
-        hiddenCount={ofParent.length - shown.length}
-        value={shownOnly}
-        onChange={setShownOnly}
-      />
-      {planeCount < countOf(plots, 'poles') && (
-        <Banner
-          message={`Near-parallel planes share a trace: ${planeCount} are drawn. Filter, or choose Poles, to see every one.`}
-        />
+      {!result && progress !== undefined && <ProgressLine label="Plotting" progress={progress} />}
+      {result && (
+        <>
+          <AppText variant="label" tone="label" aria-live="polite">
+            {total('orientedCount')} plotted · {total('unorientedCount')} unoriented
+            {lineCount > 0 && ` · ${counted(lineCount, 'line')}, ringed`}
+          </AppText>
+          <ShownOnlySwitch
+            holes={shownSets.hole}
+            hidden={result.hidden}
+            value={shownOnly}
+            onChange={setShownOnly}
+          />
+          {planeCount < countOf(plots, 'poles') && (
+            <Banner
+              message={`Near-parallel planes share a trace: ${planeCount} are drawn. Filter, or choose Poles, to see every one.`}
+            />
+          )}
+          <Legend
+            plots={result.everyType}
+            plotStyle={plotStyle}
+            hiddenTypes={hiddenTypes}
+            onChange={setHiddenTypes}
+          />
+        </>
       )}
-      <Legend plots={everyType} plotStyle={plotStyle} hiddenTypes={hiddenTypes} onChange={setHiddenTypes} />
       <StructureChooser choices={choices} onPick={open} onClose={() => setChoices([])} />
     </Screen>
   );

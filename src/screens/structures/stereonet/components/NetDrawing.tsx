@@ -34,7 +34,7 @@ interface Props {
 interface TypeProps {
   net: Net;
   plot: TypePlot;
-  /** Of all types together, which sets how heavily each is drawn. */
+  /** Of all that is on the net, which sets how heavily each is drawn. */
   count: number;
 }
 
@@ -77,10 +77,11 @@ function Lines({ net, plot, count }: TypeProps): ReactElement {
 
 const Plot = memo(function Plot({ net, plotStyle, plots }: Omit<Props, 'summary' | 'onTap'>): ReactElement {
   const grid = useMemo(() => graticulePath(net), [net]);
+  const count = countOf(plots, 'poles') + countOf(plots, 'lines');
   const drawn = (shapes: 'poles' | 'lines', Shapes: typeof Poles): ReactElement[] =>
     plots
       .filter((plot) => plot[shapes].length > 0)
-      .map((plot) => <Shapes key={plot.type} net={net} plot={plot} count={countOf(plots, shapes)} />);
+      .map((plot) => <Shapes key={plot.type} net={net} plot={plot} count={count} />);
   return (
     <Svg width="100%" height="100%" viewBox={`${-EXTENT} ${-EXTENT} ${2 * EXTENT} ${2 * EXTENT}`}>
       <Circle testID="net-edge" r={NET_RADIUS} fill={palette.bar} />

@@ -8,18 +8,18 @@ import { reachText } from '@/visibility/wording';
 
 interface Props {
   /** Structures whose point or hole is hidden, or that lie outside the depth window or the chosen rock. */
-  hiddenCount: number;
+  hidden: { count: number; leftOut: boolean };
   holes: ShownSet;
   value: boolean;
   onChange: (shownOnly: boolean) => void;
 }
 
-export function ShownOnlySwitch({ hiddenCount, holes, ...state }: Props): ReactElement {
+export function ShownOnlySwitch({ hidden, holes, ...state }: Props): ReactElement {
   const where = reachText(holes, useSettings().lengthUnit);
   const which = `of hidden points and holes${where ? `, or not ${where},` : ''}`;
   const detail =
-    hiddenCount === 0
+    hidden.count === 0
       ? 'None of these is hidden'
-      : `${counted(hiddenCount, 'structure')} ${which} ${state.value ? 'left out' : 'included'}`;
+      : `${counted(hidden.count, 'structure')} ${which} ${hidden.leftOut ? 'left out' : 'included'}`;
   return <SwitchRow label="Shown only" detail={detail} {...state} />;
 }
