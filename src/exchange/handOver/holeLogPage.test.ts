@@ -130,6 +130,7 @@ test('a plane says when it rests on the collar alone or is missing, and follows 
   expect(alphaOnly.Remarks).toContain('Unoriented');
   expect(straight['Dip dir./ dip']).toBe('333.4/52.2');
   expect(straight.Remarks).toContain('collar direction alone');
+  expect(holeLogPage(project, hole, 'm')).not.toContain('minimum curvature');
   const [, byStrike] = tableOf(holeLogPage(project, hole, 'm', 'strike'), 'Structures');
   expect(byStrike['Strike (RHR)/ dip']).toBe('243.4/52.2 NW');
 
@@ -137,6 +138,7 @@ test('a plane says when it rests on the collar alone or is missing, and follows 
   await project.save('surveyStation', 's2', { holeId: 'h', depthM: 300, azimuthDeg: 102, dipDeg: -48 });
   const page = holeLogPage(project, hole, 'm');
   expect(page).not.toContain('direction alone');
+  expect(page).toContain('minimum curvature');
   expect(tableOf(page, 'Structures')[1]['Dip dir./ dip']).toBe('337/56.6');
   const toe = tableOf(page, 'Survey')[1];
   expect(['East (m)', 'North (m)', 'Up (m)'].map((heading) => Number(toe[heading]).toFixed(1))).toEqual([

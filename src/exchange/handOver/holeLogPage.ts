@@ -12,11 +12,14 @@ import { type PrintedHole, printedHole } from './holeLog/printedHole';
 import { stripSheets } from './holeLog/stripSheets';
 import { printedPage } from './printedPage';
 
-const NOTES = [
-  'Survey offsets are from the collar, along true east and north, by minimum curvature.',
-  'A domain’s fractures are counted by their angle to the core axis: 0 to <30° / 30 to <60° / 60 to 90°.',
-  'Conf. is the confidence in the orientation line, and Rough. is a surface’s roughness.',
-  'A column in which nothing was logged is left out.',
+/** Each is printed with its kind's table. */
+const TABLE_NOTES: [Kind, string][] = [
+  ['surveyStation', 'Survey offsets are from the collar, along true east and north, by minimum curvature.'],
+  [
+    'domain',
+    'A domain’s fractures are counted by their angle to the core axis: 0 to <30° / 30 to <60° / 60 to 90°.',
+  ],
+  ['structure', 'Conf. is the confidence in the orientation line, and Rough. is a surface’s roughness.'],
 ];
 
 /** Each kind's part of the log, in the order printed. Null for a kind that is not printed. */
@@ -60,6 +63,10 @@ export function holeLogPage(
     title: `Drillhole ${hole.name}`,
     sheets: stripSheets(printed),
     sections: Object.values(SECTIONS).flatMap((print) => print?.(printed) ?? []),
-    notes: [...conventions, ...NOTES],
+    notes: [
+      ...conventions,
+      ...TABLE_NOTES.flatMap(([kind, note]) => (project.childrenOf(kind, hole.id).length > 0 ? note : [])),
+      'A column in which nothing was logged is left out.',
+    ],
   });
 }

@@ -23,12 +23,10 @@ export function useSearch<T>(find: (query: string) => readonly T[]): NameSearch<
   return { text, setText, query, matches };
 }
 
-const nameOf = (record: { name: string }): string => record.name;
-
 /** Records in name order, narrowed by a search. Keep `textOf` stable: a new one normalises every text again. */
 export function useNameSearch<T extends { name: string }>(
   records: readonly T[],
-  textOf: (record: T) => string = nameOf,
+  textOf: (record: T) => string,
 ): NameSearch<T> {
   const search = useMemo(() => searcher(textOf), [textOf]);
   return useSearch(useCallback((query) => search(inNameOrder(records), query), [search, records]));
