@@ -11,12 +11,12 @@ test('long work shows its progress beside the last result, and stops when newer 
       stopped = true;
     }
   }
-  const { result, rerender } = await renderHook(({ work }) => useWorkedOut(work), {
+  const { result, rerender } = renderHook(({ work }) => useWorkedOut(work), {
     initialProps: { work: async () => 'first' },
   });
   await waitFor(() => expect(result.current).toEqual({ result: 'first' }));
-  await rerender({ work: endless });
+  rerender({ work: endless });
   await waitFor(() => expect(result.current).toEqual({ result: 'first', progress: 0.25 }));
-  await rerender({ work: async () => 'last' });
+  rerender({ work: async () => 'last' });
   await waitFor(() => expect([result.current, stopped]).toEqual([{ result: 'last' }, true]));
 });
