@@ -12,7 +12,7 @@ interface NewProject {
 /** From the projects list. */
 export async function openProject(page: Page, name: string): Promise<void> {
   await page.getByRole('button').getByText(name, { exact: true }).click();
-  await expect(button(page, 'New project')).toBeHidden();
+  await button(page, 'New project').waitFor({ state: 'hidden' });
 }
 
 /** Creates a project through the screens and opens it. Starts the app, or carries on from its projects list. */

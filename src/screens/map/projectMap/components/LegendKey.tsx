@@ -22,7 +22,7 @@ export function LegendHeading({ legend, onOpen }: HeadingProps): ReactElement {
     <Tappable
       aria-label={`${group.title} of ${kinds.map((kind) => `${kind}s`).join(' and ')}`}
       onPress={() => onOpen(legend)}
-      style={[styles.cell, styles.heading]}
+      style={styles.cell}
     >
       <AppText variant="meta" tone="accent" numberOfLines={kinds.length} style={styles.strong}>
         {group.title}
@@ -49,7 +49,7 @@ export function LegendKey({ legend, entry }: { legend: Legend; entry: LegendEntr
       aria-label={label}
       aria-checked={on}
       onPress={() => change({ type: 'value', kind, group, value, on: !on })}
-      style={styles.cell}
+      style={[styles.cell, !!meaning && styles.coded]}
     >
       <View testID="swatch" style={[styles.box, { borderColor: color }, on && { backgroundColor: color }]}>
         {!!meaning && (
@@ -77,13 +77,14 @@ export function LegendKey({ legend, entry }: { legend: Legend; entry: LegendEntr
 const styles = StyleSheet.create({
   cell: {
     minWidth: size.smallControl,
-    maxWidth: 84,
+    maxWidth: 104,
     height: size.smallControl,
     paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  heading: { maxWidth: 104 },
+  // Its code tells a key apart, so a long name may be cut.
+  coded: { maxWidth: 72 },
   box: {
     alignSelf: 'stretch',
     minHeight: 20,

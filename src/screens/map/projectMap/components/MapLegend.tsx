@@ -14,6 +14,7 @@ const MOST_CELLS_IN_ONE_ROW = 6;
 const LEAST_MAP_FOR_TWO_ROWS = 480;
 const ABOVE_BUTTONS = 8;
 const PADDING = 3;
+const ARROW = 16;
 
 /** A legend's heading is a cell with no entry. */
 interface Cell {
@@ -74,7 +75,7 @@ function Strip({ legends, rows, onOpen }: Props): ReactElement {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.keys}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onContentSizeChange={(contentWidth) => setContentWidth(contentWidth)}
+        onContentSizeChange={(across) => setContentWidth(across)}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
         scrollEventThrottle={100}
         data={legends.flatMap((legend) => columnsOf(legend, rows))}
@@ -91,9 +92,9 @@ function Strip({ legends, rows, onOpen }: Props): ReactElement {
           </View>
         )}
       />
-      {contentWidth - scrolled - width > 2 * PADDING && (
+      {contentWidth - scrolled - width > ARROW && (
         <View testID="more" style={styles.more}>
-          <Icon name="chevron-forward" size={16} tone="accent" />
+          <Icon name="chevron-forward" size={ARROW} tone="accent" />
         </View>
       )}
     </View>
