@@ -61,10 +61,10 @@ export async function drawnFeatures(page: Page, what: Drawn): Promise<DrawnFeatu
           layer.type === 'symbol' ||
           Object.entries(layer.paint!).every(([name, value]) => !name.endsWith('opacity') || value !== 0),
       )
-      .filter(({ layer, state }) => {
+      .filter(({ layer, state, properties }) => {
         // A query works out an icon's paint without its state, so the layer's own "case" is followed here.
         const opacity = layer.type === 'symbol' && map.getPaintProperty(layer.id, 'icon-opacity');
-        return !Array.isArray(opacity) || (opacity[1] as unknown[])[2] === (state.mask ?? 1);
+        return !Array.isArray(opacity) || (opacity[1] as unknown[])[2] === (state.mask ?? properties.mask);
       })
       .map(({ properties, geometry }) => {
         const { x, y } = map.project((geometry as any).coordinates.flat(2).slice(0, 2));

@@ -16,7 +16,7 @@ export interface ShapeSource {
   data: FeatureCollection;
   /**
    * A value of MASK by each feature's property `n`. Changing it sends no data. A feature's `id` is n + 1,
-   * as maplibre's queries ignore the state of feature 0.
+   * as maplibre's queries ignore the state of feature 0. Its property `mask` is its value when it was sent.
    */
   mask?: Uint8Array;
   /** How far lines may be simplified, in screen points. */

@@ -27,9 +27,9 @@ export class MaskedSources {
 
   /** `mask` has a value of MASK for each feature. */
   sourcesFor(features: readonly Feature[], mask: Uint8Array): ShapeSource[] {
-    if (features !== this.features && !this.patch(features)) {
+    if (features !== this.features && !this.patch(features, mask)) {
       const places = features.map((_, place) => place);
-      this.batches = [this.batchOf(0, features, places), this.batchOf(1, features, [])];
+      this.batches = [this.batchOf(0, features, mask, places), this.batchOf(1, features, mask, [])];
     }
     this.features = features;
     return this.batches.map(({ source, places }) => {
@@ -41,7 +41,7 @@ export class MaskedSources {
   }
 
   /** Rebuilds only the recent batch. False if too many features have changed for that. */
-  private patch(features: readonly Feature[]): boolean {
+  private patch(features: readonly Feature[], mask: Uint8Array): boolean {
     const [bulk] = this.batches;
     if (!bulk) return false;
     const unsent = new Map<Feature, number>();
@@ -53,17 +53,17 @@ export class MaskedSources {
     });
     const goneCount = bulk.features.length - (features.length - unsent.size);
     if (Math.max(unsent.size, goneCount) > MAX_RECENT) return false;
-    this.batches = [{ ...bulk, places }, this.batchOf(1, features, [...unsent.values()])];
+    this.batches = [{ ...bulk, places }, this.batchOf(1, features, mask, [...unsent.values()])];
     return true;
   }
 
-  private batchOf(which: 0 | 1, all: readonly Feature[], places: number[]): Batch {
+  private batchOf(which: 0 | 1, all: readonly Feature[], mask: Uint8Array, places: number[]): Batch {
     const features = places.map((place) => all[place]);
     const numbered = features.map(({ type, geometry, properties }, n): Feature => ({
       type,
       id: n + 1,
       geometry,
-      properties: { ...properties, n },
+      properties: { n, mask: mask[places[n]], ...properties },
     }));
     return { features, places, source: { ...shapeSource(this.ids[which], numbered), ...this.options } };
   }

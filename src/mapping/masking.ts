@@ -12,11 +12,11 @@ const OPACITIES: Record<MapLayer['type'], string[]> = {
 
 /**
  * The layer's paint, transparent for the features that it does not draw. A feature's state is `{ mask }`,
- * and one with none is drawn in full.
+ * and one with none is drawn by the mask that it was sent with.
  */
 export function paintByState({ type, paint = {}, draws }: MapLayer): Record<string, unknown> {
   if (!draws) return paint;
-  const isDrawn = ['==', ['number', ['feature-state', 'mask'], MASK.full], MASK[draws]];
+  const isDrawn = ['==', ['number', ['feature-state', 'mask'], ['get', 'mask']], MASK[draws]];
   const masked = OPACITIES[type].map((name) => [name, ['case', isDrawn, paint[name] ?? 1, 0]]);
   return { ...paint, ...Object.fromEntries(masked) };
 }

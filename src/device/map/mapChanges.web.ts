@@ -1,17 +1,14 @@
 // Brings maplibre from one description to the next, touching only what differs.
 import type { AddLayerObject, FilterSpecification, GeoJSONSource, Map as LibreMap } from 'maplibre-gl';
 
-import {
-  type MapDescription,
-  type MapLayer,
-  type MapSource,
-  MASK,
-  type ShapeSource,
-} from '@/mapping/description';
+import { type MapDescription, type MapLayer, type MapSource, type ShapeSource } from '@/mapping/description';
 import { filterByNumber, paintByState } from '@/mapping/masking';
 
 /** Hides by a filter, as a phone does. Browser tests set it, to try that way on a real renderer. */
 const BY_FILTER = localStorage.getItem('mapMasking') === 'filter';
+
+/** By source and feature number. A state outlives the data, and costs time in each tile that is loaded. */
+const statesSet = new WeakMap<object, number[]>();
 
 function updateShapes(
   map: LibreMap,
@@ -22,13 +19,14 @@ function updateShapes(
   else if (before.data !== specification.data)
     void map.getSource<GeoJSONSource>(id)!.setData(specification.data);
   if (BY_FILTER || !mask || mask === before?.mask) return;
-  // Feature state outlives the data, so feature numbers that are no longer used are reset.
-  const was = before?.mask ?? [];
-  for (let number = 0; number < Math.max(mask.length, was.length); number++) {
-    const now = mask[number] ?? MASK.full;
-    if (now !== (was[number] ?? MASK.full))
-      map.setFeatureState({ source: id, id: number + 1 }, { mask: now });
-  }
+  const source = map.getSource(id)!;
+  const states = statesSet.get(source) ?? [];
+  statesSet.set(source, states);
+  specification.data.features.forEach(({ properties }, number) => {
+    if (mask[number] === (states[number] ?? properties!.mask)) return;
+    states[number] = mask[number];
+    map.setFeatureState({ source: id, id: number + 1 }, { mask: mask[number] });
+  });
 }
 
 function updateSource(map: LibreMap, before: MapSource | undefined, source: MapSource): void {

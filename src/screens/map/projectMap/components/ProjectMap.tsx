@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useRef } from 'react';
 
-import { MapView } from '@/device/map/MapView';
 import type { MapHandle } from '@/device/map/mapViewProps';
-import { stacked } from '@/mapping/description';
 import type { MapSize } from '@/mapping/viewport';
 
 import { ShapeEditor } from '@/screens/map/layers/ShapeEditor';
@@ -13,10 +11,10 @@ import { useShownShapes } from '@/screens/map/layers/useShownShapes';
 import { legendsOf } from '@/visibility/colouring/legend';
 import { useCompassLock } from '../useCompassLock';
 import { useMapCamera } from '../useMapCamera';
-import { useMapDescription } from '../useMapDescription';
 import { useMapFocus } from '../useMapFocus';
 import { useGpsInFront, useScene } from '../useScene';
 import { AzimuthReadout } from './AzimuthReadout';
+import { DescribedMap } from './DescribedMap';
 import { MapFooter } from './MapFooter';
 import { footHeight, legendRows, MapLegend } from './MapLegend';
 import { MapNotices } from './MapNotices';
@@ -36,12 +34,16 @@ export function ProjectMap({ size, token }: { size: MapSize; token: string }): R
   const mapFocus = useMapFocus(scene.shownSets, shapes, camera);
   const drawing = useDrawing(shapes, camera);
   const draws = drawing.draft !== null || mapFocus.focus.on === 'draw';
-  const drawn = useMapDescription(scene, camera.viewport, gps, mapFocus.ringed, partsOf(stack));
   return (
     <>
-      <MapView
+      <DescribedMap
         ref={view}
-        description={stacked([drawn, drawing.description])}
+        scene={scene}
+        viewport={camera.viewport}
+        gps={gps}
+        ringed={mapFocus.ringed}
+        layers={partsOf(stack)}
+        draft={drawing.description}
         goal={camera.goal}
         token={token}
         onCamera={camera.onCamera}
