@@ -88,6 +88,7 @@ const SHOTS: Record<string, (page: Page) => Promise<void>> = {
     await mapAtRest(page);
     await button(page, 'Show all').click();
     await zoomMapBy(page, 0.2);
+    await page.getByTestId('map').evaluate(({ map }: any) => void map.panBy([0, -66], { duration: 0 }));
     // The offer to undo goes by itself.
     await button(page, 'Undo').waitFor({ state: 'hidden' });
   },

@@ -23,7 +23,7 @@ import { TextPlacer } from './textPlacer';
 /** A shorter trace has no room for a word along it. */
 const SHORTEST_WORDED_PX = 40;
 /** So much of a trace is kept clear of labels. */
-const TRACE_START_PX = 120;
+const TRACE_START_PX = 200;
 
 interface Annotated {
   shownSets: ShownSets;

@@ -18,6 +18,7 @@ const LINE_SLACK_PX = 3;
 const CLEARANCE_PX = 9;
 const STEP_PX = 5;
 const FIGURE_STEPS = 16;
+const MOST_COUNTED_STEPS = 24;
 const CELL_PX = 48;
 /** A cell with this many markers has room for no text, so the rest need not be remembered. */
 const FULL_CELL = 12;
@@ -138,7 +139,7 @@ export class TextPlacer {
       const box = { x: at.x + x * awayPx, y: at.y + y * awayPx, ...halves };
       // Past another marker, it would be read as that one's.
       if (this.isCut(box, at) || this.nearsOther(box, at, 0)) return null;
-      if (this.coversText({ ...box, halfWidth: box.halfWidth + 2 }) || this.coversStroke(box)) continue;
+      if (this.coversText({ ...box, halfWidth: box.halfWidth + 2 }) || this.strokesUnder(box) > 0) continue;
       this.take(box);
       return { anchor: 'center', offset: [(x * awayPx) / FIGURE_SIZE_PX, (y * awayPx) / FIGURE_SIZE_PX] };
     }
@@ -148,7 +149,7 @@ export class TextPlacer {
   placeLabel(at: Disc, text: string): Placing | null {
     const halves = halvesOf(text, LABEL_SIZE_PX);
     const awayPx = at.radiusPx + LABEL_GAP_PX;
-    let best: { box: Box; placing: Placing } | undefined;
+    let best: { box: Box; placing: Placing; covered: number } | undefined;
     for (const side of SIDES) {
       const { x, y } = heading(side * 45);
       const down = y * awayPx - Math.round(y) * LINE_SLACK_PX;
@@ -158,10 +159,11 @@ export class TextPlacer {
         ...halves,
       };
       if (this.isCut(box, at) || this.nearsOther(box, at, CLEARANCE_PX) || this.coversText(box)) continue;
-      const clear = !this.coversStroke(box);
+      const covered = this.strokesUnder(box);
       const offset: Placing['offset'] = [(x * awayPx) / LABEL_SIZE_PX, down / LABEL_SIZE_PX];
-      if (clear || !best) best = { box, placing: { anchor: ANCHORS[side], offset } };
-      if (clear) break;
+      if (!best || covered < best.covered)
+        best = { box, covered, placing: { anchor: ANCHORS[side], offset } };
+      if (covered === 0) break;
     }
     if (best) this.take(best.box);
     return best?.placing ?? null;
@@ -194,7 +196,10 @@ export class TextPlacer {
     return this.texts.some(box, this.widestTextPx, (other) => overlap(box, other));
   }
 
-  private coversStroke(box: Box): boolean {
-    return this.strokes.some(box, 1, (stroke) => gapPx(box, stroke) < 0);
+  /** In steps along the strokes. */
+  private strokesUnder(box: Box): number {
+    let count = 0;
+    this.strokes.some(box, 1, (stroke) => gapPx(box, stroke) < 0 && ++count >= MOST_COUNTED_STEPS);
+    return count;
   }
 }

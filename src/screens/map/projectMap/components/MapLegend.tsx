@@ -123,7 +123,8 @@ const styles = StyleSheet.create({
   more: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    // Past the edge, or a sliver of a key shows there.
+    right: -1,
     bottom: 0,
     justifyContent: 'center',
     backgroundColor: mapColors.casing,
