@@ -73,7 +73,6 @@ function Strip({ legends, rows, onOpen }: Props): ReactElement {
       <FlatList
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.keys}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onContentSizeChange={(across) => setContentWidth(across)}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.x)}
@@ -113,18 +112,17 @@ const styles = StyleSheet.create({
   plate: {
     maxWidth: '100%',
     paddingTop: PADDING,
+    paddingHorizontal: PADDING,
     overflow: 'hidden',
     borderRadius: size.radius,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: mapColors.casing,
   },
-  keys: { paddingHorizontal: PADDING },
   more: {
     position: 'absolute',
     top: 0,
-    // Past the edge, or a sliver of a key shows there.
-    right: -1,
+    right: -PADDING,
     bottom: 0,
     justifyContent: 'center',
     backgroundColor: mapColors.casing,
