@@ -14,6 +14,7 @@ test.each([
   ['Station,Lat (deg south),Long (E)\nP1,-33.5,70.25', 'point', { lat: -33.5, lon: 70.25 }],
   ['Station,Lat (N/S),Long (E/W)\nP1,33.5,70.25', 'point', { lat: 33.5, lon: 70.25 }],
   ['Hole,Top,Thickness,Lith\nDD1,1.1,3,BAS', 'domain', { toM: 4.1 }],
+  ['Hole,At,Azm,Dip\nDD1,9,0,90.000002', 'surveyStation', { dipDeg: -90 }],
   ['Station,Lat,Long,RL\nP1,1,2,-99', 'point', { elevM: -99 }],
   ['Station,Lat,Long\nP1,30°45′36″ S,E 121 28.2', 'point', { lat: -30.76, lon: 121.47 }],
   ['Hole,Depth,Azimuth (gon),Dip\nDD1,0,100,-60', 'surveyStation', { azimuthDeg: 90 }],

@@ -55,6 +55,10 @@ export function dipReader<T extends { dipDeg: number | null }>(
   const fromVertical = isFromVertical(reading);
   return {
     read(row) {
+      // Databases leave noise on a vertical hole, such as 90.000002.
+      const written = row.number('dip') ?? 0;
+      const noisy = !fromVertical && Math.abs(written) > 90 && Math.abs(written) < 90.05;
+      if (noisy) return Math.sign(written) * 90;
       const angleDeg = fromVertical ? row.number('dip', 0, 180) : row.number('dip', -90, 90);
       return fromVertical && angleDeg !== null ? Math.round((angleDeg - 90) * 1e6) / 1e6 : angleDeg;
     },

@@ -23,7 +23,7 @@ export function parentReader({ staging }: Reading, kind: 'point' | 'hole'): (row
   return byText(`${kind}_id`, (row) => staging.parentId(kind, row.requiredText(`${kind}_id`)));
 }
 
-export interface Site {
+interface Site {
   pointId: string | null;
   holeId: string | null;
 }
@@ -31,7 +31,7 @@ export interface Site {
 export type ReadSite = (row: Row) => Site | null;
 
 /** For a table whose rows each name a point or a hole. */
-export function siteReader(reading: Reading): ReadSite {
+export function siteReader(reading: Reading): (row: Row) => Site {
   const [pointOf, holeOf] = [parentReader(reading, 'point'), parentReader(reading, 'hole')];
   return (row) => {
     const point = row.text('point_id');

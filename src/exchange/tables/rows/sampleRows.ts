@@ -78,9 +78,7 @@ function sampleReader(reading: Reading): RecordReader<'sample'> {
   return {
     kind: 'sample',
     read(row) {
-      const site = siteOf(row);
-      if (!site) return null;
-      const { pointId, holeId } = site;
+      const { pointId, holeId } = siteOf(row);
       const { type, unlisted } = typeOf(row);
       const interval = takesDepths({ holeId, type }) ? readInterval(row) : null;
       const dispatchedOn = dayOf(row);
