@@ -111,9 +111,10 @@ test('the keypad bar moves no button, and keeps the next field in sight', async 
 
 test('a long list shows the point that was just added', async ({ page, context }) => {
   await context.grantPermissions(['geolocation']);
-  await context.setGeolocation(OUTCROP);
   await openSeededProject(page, 'large');
   await openTab(page, 'Points');
+  // Not before the project is open: by then the fix could be stale.
+  await context.setGeolocation(OUTCROP);
   await startPoint(page);
   await savePoint(page, 'P-10001');
   await expect(row(page, 'P-10001')).toBeInViewport({ ratio: 1 });
