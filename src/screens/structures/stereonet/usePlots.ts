@@ -1,7 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { plotsByType, structuresFrom, type TypePlot } from '@/geology/structures/stereonetPlot';
-import { useProject, useProjectRevision } from '@/hooks/project/useProject';
+import { useProject, useProjectRevision, useRecords } from '@/hooks/project/useProject';
 import { useWorkedOut } from '@/hooks/useWorkedOut';
 import type { ProgressTick } from '@/util/progress';
 import { shownStructures } from '@/visibility/hiddenAmong';
@@ -21,18 +21,17 @@ export function usePlots(
 ): { result?: Plots; progress?: number } {
   const project = useProject();
   const revision = useProjectRevision();
+  const structures = useRecords('structure');
+  const all = useMemo(() => structuresFrom(structures, parent), [structures, parent]);
+  const shown = useMemo(() => shownStructures(all, shownSets), [all, shownSets]);
   return useWorkedOut(
     useCallback(
-      async (tick: ProgressTick): Promise<Plots> => {
-        const all = structuresFrom(project.all('structure'), parent);
-        const shown = shownStructures(all, shownSets);
-        return {
-          everyType: await plotsByType(shownOnly ? shown : all, project, tick),
-          hidden: { count: all.length - shown.length, leftOut: shownOnly },
-        };
-      },
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for the records
-      [project, revision, parent, shownSets, shownOnly],
+      async (tick: ProgressTick): Promise<Plots> => ({
+        everyType: await plotsByType(shownOnly ? shown : all, project, tick),
+        hidden: { count: all.length - shown.length, leftOut: shownOnly },
+      }),
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- the revision stands for collars and surveys
+      [project, revision, all, shown, shownOnly],
     ),
   );
 }
