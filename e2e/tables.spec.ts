@@ -4,7 +4,6 @@ import { hasReference, NO_REFERENCE, referencePath } from '../test/support/refer
 import {
   addRun,
   button,
-  chooseFile,
   createProject,
   expect,
   openFromMenu,
@@ -13,20 +12,9 @@ import {
   sharedFile,
   test,
 } from './support';
+import { confirmImport, officeTable, preview } from './support/tables';
 
 const csv = (name: string, text: string) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-
-async function preview(page: Page, files) {
-  for (const [index, file] of files.entries()) {
-    await chooseFile(page, () => button(page, index ? 'Add another file' : 'Choose a file').click(), file);
-    await expect(button(page, /^Remove /)).toHaveCount(index + 1);
-  }
-}
-
-async function confirmImport(page: Page, rows: string) {
-  await button(page, 'Import').click();
-  await expect(page.getByText(`Imported ${rows}`)).toBeVisible();
-}
 
 const exported = (page: Page, table: string) =>
   sharedFile(page, () => button(page, new RegExp(`Export ${table}`)).click());
@@ -77,8 +65,6 @@ test('the preview says what an import will do, and changes nothing until it is c
   await expect(page.getByText('UG1: dip is -20.0 here and 20.0 in the project.')).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();
 });
-
-const officeTable = (name: string) => `test/fixtures/office-tables/${name}.csv`;
 
 async function searchAndPick(page: Page, field: string | RegExp, option: string) {
   await page.getByRole('combobox', { name: field }).click();

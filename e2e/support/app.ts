@@ -40,7 +40,7 @@ export async function cutNetwork(page: Page): Promise<void> {
   await page.context().setOffline(true);
 }
 
-type Upload = string | { name: string; mimeType: string; buffer: Buffer };
+export type Upload = string | { name: string; mimeType: string; buffer: Buffer };
 
 /** Answers the file picker that `open` brings up, with a path or with content. */
 export async function chooseFile(page: Page, open: () => Promise<void>, file: Upload): Promise<void> {
