@@ -103,7 +103,7 @@ test('readings redraw only the instrument, and an average is held until accepted
     return null;
   }
   render(
-    <Instrument on declinationDeg={10} onAccept={onAccept} onType={jest.fn()}>
+    <Instrument on declinationDeg={10} planeNotation="dipDirection" onAccept={onAccept} onType={jest.fn()}>
       <Neighbour />
     </Instrument>,
   );

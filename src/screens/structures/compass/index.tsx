@@ -11,6 +11,7 @@ import type { CompassReading } from '@/geology/structures/compass';
 import { useDraft } from '@/hooks/form/useDraft';
 import { useChangeProject } from '@/hooks/project/useChangeProject';
 import { useProjectSettings, useRecord } from '@/hooks/project/useProject';
+import { useSettings } from '@/hooks/useSettings';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { Instrument } from './components/Instrument';
@@ -24,6 +25,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
   useDraft(pointId, {}, false);
   const changeProject = useChangeProject();
   const { declinationDeg } = useProjectSettings();
+  const { planeNotation } = useSettings();
   const point = useRecord('point', pointId);
   const model = useMemo(() => point && modelField(point, new Date()), [point]);
   const drifted =
@@ -42,6 +44,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
         on={useIsFocused()}
         declinationDeg={declinationDeg}
         expectedMicrotesla={model?.strengthMicrotesla}
+        planeNotation={planeNotation}
         onAccept={openForm}
         onType={() => openForm()}
       >

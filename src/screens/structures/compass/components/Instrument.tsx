@@ -9,8 +9,7 @@ import { ButtonRow } from '@/components/controls/ButtonRow';
 import { EmptyState } from '@/components/controls/EmptyState';
 import { WordAction } from '@/components/controls/WordAction';
 import { type CompassDoubt, type CompassReading, readingOf } from '@/geology/structures/compass';
-import { DIRECTION_NAMES, planeLabel } from '@/geology/structures/orientation';
-import { useSettings } from '@/hooks/useSettings';
+import { DIRECTION_NAMES, planeLabel, type PlaneNotation } from '@/geology/structures/orientation';
 
 import { useMeasurement } from '../useMeasurement';
 import { Dial } from './Dial';
@@ -25,6 +24,7 @@ interface Props {
   on: boolean;
   declinationDeg: number | null;
   expectedMicrotesla?: number;
+  planeNotation: PlaneNotation;
   onAccept: (reading: CompassReading) => void;
   onType: () => void;
   /** Drawn under the reading. */
@@ -33,12 +33,11 @@ interface Props {
 
 /** The only part of the screen that re-renders at each sensor reading. */
 export function Instrument(props: Props): ReactElement {
-  const { on, declinationDeg, expectedMicrotesla, onAccept, onType, children } = props;
+  const { on, declinationDeg, expectedMicrotesla, planeNotation, onAccept, onType, children } = props;
   const { plane, doubts, secondsLeft, held, missing, average, release } = useMeasurement(
     on,
     expectedMicrotesla,
   );
-  const { planeNotation } = useSettings();
   const reading = plane && declinationDeg !== null ? readingOf(plane, declinationDeg) : null;
   const shown = reading ?? plane;
   const averaging = secondsLeft > 0;
