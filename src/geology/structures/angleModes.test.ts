@@ -9,7 +9,7 @@ import { PLANE_MODES, switchedTo } from './angleModes';
 import { planeLabel, planeOf } from './orientation';
 import { offPlaneDeg, poleOf, projectLine } from './stereonet';
 import { planeCaveat } from './structureChecks';
-import { readingValues, structureRules, typeValues } from './structureForm';
+import { readingValues, structureRules, typeValues, valuesAtDepth } from './structureForm';
 import { structureDetails, structureTitle } from './structureSummary';
 
 /** Opens a structure, makes each edit in turn, and saves. An edit is a mode to switch to, or typed values. */
@@ -31,7 +31,8 @@ function save(
   });
   let values = rules.toValues(start);
   for (const edit of edits) {
-    const patch = typeof edit === 'string' ? switchedTo(edit, values, { hole, depthM: start.depthM }) : edit;
+    const { depthM } = readForm(rules, start, values, 'm').fields;
+    const patch = typeof edit === 'string' ? switchedTo(edit, values, { hole, depthM }) : edit;
     values = { ...values, ...(typeof patch === 'function' ? patch(values) : patch) };
   }
   const reading = readForm(rules, start, values, 'm');
@@ -111,6 +112,38 @@ test('angles that cannot be carried over are asked about', () => {
     'Save without dip direction 120 and dip 45?',
   );
   expect(save(inHole({ alphaDeg: 30 }), ['dip', 'core']).question).toBeUndefined();
+});
+
+describe('in a curved hole', () => {
+  const collar = inclinedHole({ totalDepthM: 300 });
+  const survey = [
+    { depthM: 150, azimuthDeg: 96, dipDeg: -54 },
+    { depthM: 300, azimuthDeg: 102, dipDeg: -48 },
+  ];
+  const hole = { ...collar, path: new HolePath(collar, survey) };
+  const depth = (text) => (values) => valuesAtDepth(text, values, { surveyedHole: hole, unit: 'm' });
+  const cored = (depthM) => inHole({ depthM, alphaDeg: 45, betaDeg: 90 });
+
+  test.each([null, 22.5])('a plane carried over at depth %s follows the depth that is typed next', (depthM) => {
+    const saved = (...edits) => save(cored(depthM), ['dip', depth(''), depth('225'), ...edits], { hole });
+    expect(saved()).toMatchObject({ fields: { dipDirDeg: 337, dipDeg: 56.6 }, question: undefined });
+    expect(saved('core').fields).toMatchObject({ depthM: 225, alphaDeg: 45, betaDeg: 90 });
+  });
+
+  test('a plane that was typed over stays as typed at another depth', () => {
+    const edits = ['dip', { dipDirDeg: '120', dipDeg: '35' }, depth('225')];
+    expect(save(cored(22.5), edits, { hole }).fields).toMatchObject({ dipDirDeg: 120, dipDeg: 35 });
+  });
+
+  test('alpha and beta give no plane until there is a depth', () => {
+    expect(planeOf(cored(null), hole)).toBeNull();
+    expect(planeCaveat(cored(null), hole)).toBe('Unoriented until it has a depth');
+  });
+});
+
+test('a look at the other mode leaves nothing behind to ask about', () => {
+  const edits = ['dip', 'core', { betaDeg: '' }];
+  expect(save(inHole({ alphaDeg: 30, betaDeg: 250 }), edits).question).toBeUndefined();
 });
 
 const angle = (most) => fc.integer({ min: 0, max: most * 1e4 }).map((parts) => parts / 1e4);

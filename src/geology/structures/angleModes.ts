@@ -16,7 +16,12 @@ import { MAX_DIP_DIRECTION_DEG, readDirection } from './typedDirection';
 
 export type AngleMode = 'dip' | 'strike' | 'core';
 type AngleKey = 'dipDirDeg' | 'strikeDeg' | 'dipDeg' | 'alphaDeg' | 'betaDeg';
-export type AngleValues = Record<AngleKey, string> & { mode: AngleMode };
+type AngleTexts = Partial<Record<AngleKey, string>>;
+export interface AngleValues extends Record<AngleKey, string> {
+  mode: AngleMode;
+  /** What a change of mode filled in. While that is left as it is, the angles of `from` are the measurement. */
+  carried: { from: AngleMode; texts: AngleTexts } | null;
+}
 type Angles = Pick<StructureFields, Exclude<AngleKey, 'strikeDeg'>>;
 
 export const PLANE_MODES = { dipDirection: 'dip', strike: 'strike' } as const satisfies Record<
@@ -67,9 +72,9 @@ function converted(
   from: AngleMode,
   to: AngleMode,
   { hole, depthM }: Place,
-): Partial<AngleValues> | null {
+): AngleTexts | null {
   const plane = planeOf({ ...readAngles(from, new FieldReader(values, 'm')), depthM }, hole);
-  if (!plane) return null;
+  if (!plane || (depthM === null && hole?.path.surveyed)) return null;
   const direction = hole?.path.at(depthM ?? 0);
   const core = hole && direction && coreAnglesOf(plane, { ...direction, coreLine: hole.coreLine });
   if (to === 'core' && !core) return null;
@@ -82,11 +87,30 @@ function converted(
   return Object.fromEntries(KEYS[to].map((key) => [key, texts[key]]));
 }
 
+const blanks = (mode: AngleMode): AngleTexts => Object.fromEntries(KEYS[mode].map((key) => [key, '']));
+
+const holds = (values: AngleValues, texts: AngleTexts): boolean =>
+  Object.entries(texts).every(([key, text]) => values[key as AngleKey] === text);
+
+/** The mode that the angles on show were worked out from. Null where they were typed. */
+function carriedFrom(values: AngleValues): AngleMode | null {
+  return values.carried && holds(values, values.carried.texts) ? values.carried.from : null;
+}
+
 /** Carries the plane over to another mode. Going back with nothing typed finds the angles as they were. */
 export function switchedTo(mode: AngleMode, values: AngleValues, place: Place): Partial<AngleValues> {
-  const cameAs = converted(values, mode, values.mode, place);
-  const untouched = cameAs && KEYS[values.mode].every((key) => values[key] === cameAs[key]);
-  return { mode, ...(!untouched && converted(values, values.mode, mode, place)) };
+  const from = values.mode;
+  if (carriedFrom(values) === mode) return { mode, ...blanks(from), carried: null };
+  const texts = converted(values, from, mode, place);
+  return { mode, ...texts, carried: { from, texts: texts ?? blanks(mode) } };
+}
+
+/** A curved hole turns the core, so angles that were carried over are worked out again at a new depth. */
+export function movedTo(place: Place, values: AngleValues): Partial<AngleValues> {
+  const from = carriedFrom(values);
+  if (!from) return {};
+  const texts = converted(values, from, values.mode, place) ?? blanks(values.mode);
+  return { ...texts, carried: { from, texts } };
 }
 
 const NAMES: Record<AngleKey, string> = {

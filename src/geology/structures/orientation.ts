@@ -81,7 +81,7 @@ export function normalOnCore(
   { alphaDeg, betaDeg, depthM }: StructureAngles,
   hole?: SurveyedHole | null,
 ): Vector | null {
-  const axis = hole?.path.tangentAt(depthM ?? 0);
+  const axis = depthM === null && hole?.path.surveyed ? null : hole?.path.tangentAt(depthM ?? 0);
   if (!hole || !axis || !isInclination(alphaDeg) || betaDeg === null) return null;
   const level = Math.sqrt(axis[0] * axis[0] + axis[1] * axis[1]);
   if (level < 1e-12) return null;

@@ -89,6 +89,7 @@ export function planeCaveat(structure: StructureFields, hole: SurveyedHole | und
   if (!isMeasuredOnCore(structure))
     return plane || structure.dipDeg === null ? null : 'Unoriented: it takes both a dip and its direction';
   if (plane) return hole.path.surveyed ? null : 'From the collar direction alone: the hole has no survey';
+  if (structure.depthM === null && hole.path.surveyed) return 'Unoriented until it has a depth';
   const direction = hole.path.at(structure.depthM ?? 0);
   if (!direction) return 'Unoriented: the hole has no azimuth and dip';
   return isVertical(direction)

@@ -22,6 +22,14 @@ test('a direction is rounded and wrapped, and a decimal comma is read', () => {
   expect(type({ dipDirDeg: '359.96', dipDeg: '90' }).fields.dipDirDeg).toBe(0);
 });
 
+test('in feet, a structure at the depth shown for the top of a run lies in that run', () => {
+  const runs = [{ fromM: 27, toM: 30 }];
+  const rules = structureRules({ parent: inHole, hole: inclinedHole(), runs, unit: 'ft', usualMode: 'core' });
+  const typed = { ...rules.toValues(inHole), depthM: '88.58', alphaDeg: '45' };
+  const { fields, warnings } = readForm(rules, inHole, typed, 'ft');
+  expect([fields.depthM, warnings]).toEqual([27, {}]);
+});
+
 test.each([
   [{ dipDirDeg: '120', dipDeg: '91' }, ['dipDeg']],
   [{ dipDirDeg: '120', dipDeg: '-1' }, ['dipDeg']],

@@ -3,7 +3,7 @@
 import type { HoleFields } from '@/records/kinds/hole';
 import type { StructureFields, StructureType } from '@/records/kinds/structure';
 import type { Structure } from '@/records/register';
-import type { FormRules } from '@/util/formRules';
+import { FieldReader, type FormRules } from '@/util/formRules';
 import { numberText } from '@/util/typedNumber';
 import { knownAsShownM, lengthText, type LengthUnit } from '@/util/units';
 import type { SurveyedHole } from '../holes/holePath';
@@ -13,6 +13,7 @@ import {
   angleTexts,
   type AngleValues,
   droppedAngles,
+  movedTo,
   NO_ANGLES,
   PLANE_MODES,
   readAngles,
@@ -116,6 +117,17 @@ export function typeValues(
   return { type, keepsVeinFields: type !== 'vein' && describesVein(values) };
 }
 
+/** A typed depth, with the angles that follow it. */
+export function valuesAtDepth(
+  depthText: string,
+  values: StructureValues,
+  { surveyedHole, unit }: Pick<StructureContext, 'surveyedHole' | 'unit'>,
+): Partial<StructureValues> {
+  const typed = { depthM: depthText };
+  const depthM = new FieldReader(typed, unit).lengthM('depthM');
+  return { ...typed, ...movedTo({ hole: surveyedHole, depthM }, values) };
+}
+
 export function readingValues(reading: CompassReading, notation: PlaneNotation): Partial<StructureValues> {
   const { dipDirDeg, strikeDeg, dipDeg } = angleTexts({ ...NO_ANGLES, ...reading });
   return { mode: PLANE_MODES[notation], reading, dipDirDeg, strikeDeg, dipDeg };
@@ -146,6 +158,7 @@ export function structureRules(context: StructureContext): FormRules<StructureFi
         mode: (modeOf(structure) ?? usualMode) === 'core' ? 'core' : PLANE_MODES[notation],
         depthM: lengthText(structure.depthM, unit),
         ...angleTexts(structure),
+        carried: null,
         trendDeg: numberText(structure.trendDeg),
         plungeDeg: numberText(structure.plungeDeg),
         roughness,
@@ -188,7 +201,10 @@ export function structureRules(context: StructureContext): FormRules<StructureFi
       return structure;
     },
 
-    exact: ({ depthM }) => ({ depthM: knownAsShownM(depthM, [hole?.totalDepthM ?? null], unit) }),
+    exact({ depthM }) {
+      const knownM = [hole?.totalDepthM ?? null, ...runs.flatMap(({ fromM, toM }) => [fromM, toM])];
+      return { depthM: knownAsShownM(depthM, knownM, unit) };
+    },
 
     check(structure) {
       const offRuns = structure.depthM !== null && noRunSlip(structure.depthM, runs, unit);

@@ -6,6 +6,7 @@ import {
   structureRules,
   type StructureValues,
   usualEntry,
+  valuesAtDepth,
 } from '@/geology/structures/structureForm';
 import { type RecordForm, useRecordForm } from '@/hooks/form/useRecordForm';
 import { useChildren, useProject, useRecord } from '@/hooks/project/useProject';
@@ -58,5 +59,10 @@ export function useStructureForm(
     return saved;
   }
 
-  return { ...form, advance };
+  const field: typeof form.field = (key) =>
+    key === 'depthM'
+      ? { ...form.field(key), onChangeText: (text) => form.set(valuesAtDepth(text, form.values, context)) }
+      : form.field(key);
+
+  return { ...form, field, advance };
 }
