@@ -53,7 +53,11 @@ test('a kill at each depth of stacked forms comes back there, and makes no secon
   await tab(page, 'Geology').click();
   await button(page, 'Add sample').click();
   await killIn('New sample');
-  await button(page, 'Save').click();
+  // The next sample holds only what the app filled in, so it is still left with Done.
+  await button(page, 'Save & next').click();
+  await expect(field(page, 'Sample ID')).toHaveValue('S-002');
+  await killIn('New sample');
+  await button(page, 'Done').click();
 
   await expect(heading(page, 'P-001')).toBeVisible();
   await expect(card(page, /Bedding|S-00/)).toHaveText([/Bedding 120\/35/, /S-001/]);

@@ -124,11 +124,14 @@ describe('in a curved hole', () => {
   const depth = (text) => (values) => valuesAtDepth(text, values, { surveyedHole: hole, unit: 'm' });
   const cored = (depthM) => inHole({ depthM, alphaDeg: 45, betaDeg: 90 });
 
-  test.each([null, 22.5])('a plane carried over at depth %s follows the depth that is typed next', (depthM) => {
-    const saved = (...edits) => save(cored(depthM), ['dip', depth(''), depth('225'), ...edits], { hole });
-    expect(saved()).toMatchObject({ fields: { dipDirDeg: 337, dipDeg: 56.6 }, question: undefined });
-    expect(saved('core').fields).toMatchObject({ depthM: 225, alphaDeg: 45, betaDeg: 90 });
-  });
+  test.each([null, 22.5])(
+    'a plane carried over at depth %s follows the depth that is typed next',
+    (depthM) => {
+      const saved = (...edits) => save(cored(depthM), ['dip', depth(''), depth('225'), ...edits], { hole });
+      expect(saved()).toMatchObject({ fields: { dipDirDeg: 337, dipDeg: 56.6 }, question: undefined });
+      expect(saved('core').fields).toMatchObject({ depthM: 225, alphaDeg: 45, betaDeg: 90 });
+    },
+  );
 
   test('a plane that was typed over stays as typed at another depth', () => {
     const edits = ['dip', { dipDirDeg: '120', dipDeg: '35' }, depth('225')];

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { ButtonRow } from '@/components/controls/ButtonRow';
+import { useRouteState } from '@/components/form/useRouteState';
 
 interface Props {
   form: { unsaved: boolean; saveAndClose: () => void };
@@ -16,7 +17,7 @@ interface Props {
 
 /** The footer of a form for new records that come in a series. */
 export function SaveAndNext({ form, editing, onNext, onDone, secondary }: Props): ReactElement {
-  const [advanced, setAdvanced] = useState(false);
+  const [advanced, setAdvanced] = useRouteState<boolean>('advanced');
   async function next(): Promise<void> {
     if (await onNext()) setAdvanced(true);
   }

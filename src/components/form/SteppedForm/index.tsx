@@ -1,14 +1,12 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { type ComponentProps, Fragment, type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ComponentProps, Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormSteps } from '@/components/form/FormSteps';
+import { useRouteState } from '@/components/form/useRouteState';
 import type { Messages } from '@/util/formRules';
-
-type StepParams = { step?: number };
 
 interface FormStep<V> {
   label: string;
@@ -42,13 +40,7 @@ export function SteppedForm<V>({
   note,
   ...screen
 }: Props<V>): ReactElement {
-  // The step is kept with the route's params, which a draft brings back after a kill.
-  const navigation = useNavigation<{ setParams(params: StepParams): void }>();
-  const [chosenPlace, setPlace] = useState((useRoute().params as StepParams | undefined)?.step);
-  useEffect(() => {
-    if (chosenPlace !== undefined) navigation.setParams({ step: chosenPlace });
-  }, [chosenPlace, navigation]);
-
+  const [chosenPlace, setPlace] = useRouteState<number>('step');
   const place = chosenPlace ?? opensOn;
   const hasError = ({ fields = [] }: FormStep<V>): boolean => fields.some((key) => form.errors[key]);
 
