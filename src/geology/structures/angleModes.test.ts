@@ -225,6 +225,10 @@ test('a plane says when it rests on the collar alone, or could not be worked out
   expect(planeCaveat(cored, collar)).toMatch(/collar direction alone/);
   expect(planeCaveat(inHole({ dipDirDeg: 120, dipDeg: 45 }), collar)).toBeNull();
   expect(planeCaveat(cored, inclinedHole({ dipDeg: -90 }))).toMatch(/^Unoriented: .*vertical/);
+  const drifted = new HolePath({ azimuthDeg: null, dipDeg: -90 }, [
+    { depthM: 100, azimuthDeg: 200, dipDeg: -89.5 },
+  ]);
+  expect(planeCaveat(cored, { ...collar, path: drifted })).toMatch(/^Direction unsure: .*nearly vertical/);
   expect(planeCaveat(cored, inclinedHole({ dipDeg: null }))).toMatch(/^Unoriented: .*no azimuth/);
   expect(planeCaveat(inHole({ alphaDeg: 45 }), surveyed)).toMatch(/^Unoriented: .*both alpha and beta/);
 });

@@ -19,6 +19,8 @@ import { offPlaneDeg } from './stereonet';
 type StructureErrors = Partial<Record<keyof StructureFields, string>>;
 
 const MOST_OFF_PLANE_DEG = 10;
+/** A hole drilled vertical surveys a degree or two off, in any azimuth, and its core has no sure bottom side. */
+const NEAR_VERTICAL_DEG = 88;
 
 function depthError(depthM: number | null, hole: HoleFields, unit: LengthUnit): string | undefined {
   if (depthM === null) return 'Type the depth down the hole';
@@ -88,11 +90,13 @@ export function planeCaveat(structure: StructureFields, hole: SurveyedHole | und
   const plane = planeOf(structure, hole);
   if (!isMeasuredOnCore(structure))
     return plane || structure.dipDeg === null ? null : 'Unoriented: it takes both a dip and its direction';
-  if (plane) return hole.path.surveyed ? null : 'From the collar direction alone: the hole has no survey';
   if (structure.depthM === null && hole.path.surveyed) return 'Unoriented until it has a depth';
   const direction = hole.path.at(structure.depthM ?? 0);
   if (!direction) return 'Unoriented: the hole has no azimuth and dip';
-  return isVertical(direction)
-    ? 'Unoriented: the hole is vertical here'
-    : 'Unoriented: it takes both alpha and beta';
+  if (isVertical(direction)) return 'Unoriented: the hole is vertical here';
+  if (!plane) return 'Unoriented: it takes both alpha and beta';
+  if (!hole.path.surveyed) return 'From the collar direction alone: the hole has no survey';
+  return Math.abs(direction.dipDeg) > NEAR_VERTICAL_DEG
+    ? 'Direction unsure: the hole is nearly vertical here'
+    : null;
 }
