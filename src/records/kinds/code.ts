@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 /** On points and domains. */
 export const ROCK_CODE_FIELDS = ['lithology', 'mineralization', 'alteration', 'weathering'] as const;
-export type RockCodeField = (typeof ROCK_CODE_FIELDS)[number];
 
 export const STRUCTURE_CODE_FIELDS = ['roughness', 'infill'] as const;
 

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { type OnProgress, progressTicker } from '@/util/progress';
-
 /** The version of everything that the app stores or archives. See docs/formats.md before raising it. */
 export const FORMAT_VERSION = 2;
 
@@ -45,23 +43,6 @@ export function asciiJsonList(
     letters += text.length;
   }
   return { json: inAscii(`[${texts.join(separator)}]`), end };
-}
-
-/** All the values, in as many such arrays as they need. */
-export async function asciiJsonLists(
-  values: readonly unknown[],
-  separator: ',' | ',\n',
-  onProgress?: OnProgress,
-): Promise<string[]> {
-  const tick = progressTicker(onProgress);
-  const lists: string[] = [];
-  for (let next = 0; next < values.length;) {
-    const { json, end } = asciiJsonList(values, next, separator);
-    lists.push(json);
-    next = end;
-    await tick(next, values.length);
-  }
-  return lists;
 }
 
 export function parseJsonOrNull(text: string): unknown {

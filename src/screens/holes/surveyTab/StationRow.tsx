@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, size } from '@/assets/theme';
+import { size } from '@/assets/theme';
 import { AppText, MaxTextScale } from '@/components/controls/AppText';
-import { Tappable } from '@/components/controls/Tappable';
-import { FlagLine } from '@/components/records/FlagLine';
+import { LogRow } from '@/components/records/LogRow';
 import { azimuthLabel, dipLabel } from '@/geology/holes/holeGeometry';
 import type { StationFlag } from '@/geology/holes/survey/surveyFlags';
 import { useDisputeText } from '@/hooks/project/useDispute';
@@ -50,28 +49,13 @@ export function StationRow({ record, flags = [], unit, onPress }: Props): ReactE
   const direction = [azimuthLabel(record.azimuthDeg), dipLabel(record.dipDeg)].map((label) => label ?? '–');
   const name = station ? `Station at ${lengthLabel(station.depthM, unit)}` : 'Collar';
   return (
-    <Tappable
-      aria-label={[name, ...direction, ...remarks.map(({ message }) => message)].join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <LogRow spoken={[name, ...direction]} remarks={remarks} onPress={onPress}>
       <Columns texts={[station ? lengthText(station.depthM, unit) : name, ...direction]} />
-      {remarks.map(({ message, faulty }) => (
-        <FlagLine key={message} message={message} faulty={faulty} />
-      ))}
-    </Tappable>
+    </LogRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.control,
-    paddingVertical: 8,
-    justifyContent: 'center',
-    gap: 6,
-    borderRadius: 4,
-    backgroundColor: palette.card,
-  },
   columns: { paddingHorizontal: size.gap, flexDirection: 'row', alignItems: 'center', gap: 4 },
   depth: { flex: 1 },
   azimuth: { flex: 1, textAlign: 'right' },

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { palette, size } from '@/assets/theme';
+import { size } from '@/assets/theme';
 import { AppText } from '@/components/controls/AppText';
-import { Tappable } from '@/components/controls/Tappable';
-import { FlagLine } from '@/components/records/FlagLine';
+import { LogRow } from '@/components/records/LogRow';
 import { RqdBar } from '@/components/records/RqdBar';
 import { intervalLabel } from '@/geology/intervals/intervals';
 import { fracturesPerM, frequencyText } from '@/geology/intervals/runs/fractures';
@@ -75,10 +74,9 @@ export function RunRow({ run, flags, slip, unit, withFractures, onPress }: Props
     `SCR ${scr}`,
     rqdLabel(rqdPct),
     ...(perM === null ? [] : [`${frequencyText(perM, unit)} fractures per ${unit}`]),
-    ...remarks.map(({ message }) => message),
   ];
   return (
-    <Tappable aria-label={spoken.join(', ')} onPress={onPress} style={styles.row}>
+    <LogRow spoken={spoken} remarks={remarks} onPress={onPress}>
       <View style={styles.columns}>
         <View style={styles.depth}>
           <AppText {...CELL} variant="strong">
@@ -111,22 +109,11 @@ export function RunRow({ run, flags, slip, unit, withFractures, onPress }: Props
           </AppText>
         )}
       </View>
-      {remarks.map((remark, index) => (
-        <FlagLine key={index} {...remark} />
-      ))}
-    </Tappable>
+    </LogRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.control,
-    paddingVertical: 8,
-    justifyContent: 'center',
-    gap: 6,
-    borderRadius: 4,
-    backgroundColor: palette.card,
-  },
   columns: { paddingHorizontal: 8, flexDirection: 'row', alignItems: 'center', gap: 2 },
   headings: { marginBottom: -6 },
   depth: { flex: 3.2, gap: 2 },
