@@ -20,7 +20,7 @@ test('the strip log fits a 400 m hole, zooms, opens its records, shows an edit a
   });
 
   await openTab(page, 'Log');
-  const log = page.getByRole('img', { name: /^Strip log/ });
+  const log = page.getByRole('img', { name: /^Strip log/, includeHidden: true });
   const view = async () => (await log.getAttribute('aria-label')).match(/\d+\.\d+/g).map(Number);
   const heading = await log.getByText('RQD %').boundingBox();
   const x = heading.x + heading.width / 2;
@@ -56,9 +56,11 @@ test('the strip log fits a 400 m hole, zooms, opens its records, shows an edit a
   });
 
   await test.step('a tap on a tall run opens it, and the log comes back where it was', async () => {
-    const before = await view();
     await page.touchscreen.tap(x, 400);
     await typeInto(page, { 'Pieces ≥10 cm': '0' });
+    // Read under the form, by when the pinch has come to rest.
+    const before = await view();
+    expect(before[1] - before[0]).toBeLessThan(30);
     const fromM = Number(await field(page, 'From').inputValue());
     expect([fromM > before[0], fromM < before[1]]).toEqual([true, true]);
     await button(page, 'Save').click();
