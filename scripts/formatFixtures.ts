@@ -24,7 +24,7 @@ import { ProjectLibrary } from '@/storage/project/projectLibrary';
 import { desktopLibrary } from './support/desktop';
 
 /** Raise it with each release of a new format: a released format's fixtures are never written again. */
-const RELEASED_FORMAT = 1;
+const RELEASED_FORMAT = 2;
 /** Enough for the journal to shorten a record's history. */
 const EDITS = 12;
 
