@@ -1,6 +1,7 @@
 // What is worked out from a long list of records, such as their order. Every save makes a new array that
 // differs from the last by a record or two, so its result is patched from the last one's, not made afresh.
 import type { ProgressTick } from './progress';
+import { sharedEnds } from './sharedEnds';
 
 /** Must leave `before` true of its own list. */
 type Patch<T, V> = (before: V, gone: readonly T[], added: readonly T[]) => V;
@@ -9,11 +10,8 @@ const RECORDS_PER_STEP = 1000;
 
 /** Quick where the two lists start and end alike. */
 function difference<T>(before: readonly T[], after: readonly T[]): [gone: T[], added: T[]] {
-  const shorter = Math.min(before.length, after.length);
-  let [head, tail] = [0, 0];
-  while (head < shorter && before[head] === after[head]) head++;
-  while (head + tail < shorter && before[before.length - 1 - tail] === after[after.length - 1 - tail]) tail++;
-  const [old, now] = [before, after].map((list) => list.slice(head, list.length - tail));
+  const { start, end } = sharedEnds(before, after);
+  const [old, now] = [before, after].map((list) => list.slice(start, list.length - end));
   if (old.length === 0 || now.length === 0) return [old, now];
   const [inOld, inNow] = [new Set(old), new Set(now)];
   return [old.filter((record) => !inNow.has(record)), now.filter((record) => !inOld.has(record))];

@@ -3,19 +3,31 @@ export type OnProgress = (fraction: number) => void;
 
 export type ProgressTick = (done: number, total: number) => Promise<void> | undefined;
 
-const SLICE_MS = 40;
+/** How long work runs at a stretch, and when it goes on. */
+interface Slicing {
+  sliceMs: number;
+  later: (resume: () => void) => unknown;
+}
+
+const AWAITED: Slicing = { sliceMs: 40, later: (resume) => setTimeout(resume, 0) };
+
+/** For work that nobody waits for: half a frame, and only when the screen has none. Node and Safari have no idle callback. */
+export const IN_BACKGROUND: Slicing = {
+  sliceMs: 8,
+  later: (resume) => (globalThis.requestIdleCallback ?? AWAITED.later)(resume),
+};
 
 /** For long loops: `await pace(done, total)` reports progress and lets the screen draw, once a slice. */
-export function progressTicker(onProgress?: OnProgress, sliceMs = SLICE_MS): ProgressTick {
+export function progressTicker(onProgress?: OnProgress, { sliceMs, later } = AWAITED): ProgressTick {
   let sliceEndsAt = Date.now() + sliceMs;
   return (done, total) => {
     if (Date.now() < sliceEndsAt) return undefined;
     onProgress?.(total > 0 ? done / total : 1);
     return new Promise((resume) =>
-      setTimeout(() => {
+      later(() => {
         sliceEndsAt = Date.now() + sliceMs;
         resume();
-      }, 0),
+      }),
     );
   };
 }

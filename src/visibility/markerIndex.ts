@@ -4,7 +4,7 @@ import { kindsUnder } from '@/records/definitions';
 import type { Kind, LiveRecords } from '@/records/register';
 
 import { type Group, GROUPS, valueLabel } from './groups';
-import { KeptMap } from './logs/listChanges';
+import { KeptMap } from './logs/keptMap';
 import { LogKeeper } from './logs/logKeeper';
 import type { MarkerLog, Reach } from './logs/markerLog';
 import type { Marker, MarkerKind } from './view';

@@ -1,7 +1,6 @@
-import type { ShownSet } from './shownSet';
+import { IN_BACKGROUND } from '@/util/progress';
 
-/** Short enough that a tap meanwhile does not feel it. */
-const SLICE_MS = 8;
+import type { ShownSet } from './shownSet';
 
 /** Works out, between frames, what the first tap on a group or the first search would wait for. Returns its stop. */
 export function startPreparing(
@@ -9,12 +8,17 @@ export function startPreparing(
   afterMs: number,
   onDone?: () => void,
 ): () => void {
+  let wanted = true;
   function slice(): void {
-    const endsAt = Date.now() + SLICE_MS;
+    if (!wanted) return;
+    const endsAt = Date.now() + IN_BACKGROUND.sliceMs;
     while (Date.now() < endsAt)
       if (!shownSets().some((shownSet) => shownSet.prepareSome())) return onDone?.();
-    timer = setTimeout(slice, 0);
+    IN_BACKGROUND.later(slice);
   }
-  let timer = setTimeout(slice, afterMs);
-  return () => clearTimeout(timer);
+  const timer = setTimeout(slice, afterMs);
+  return () => {
+    wanted = false;
+    clearTimeout(timer);
+  };
 }

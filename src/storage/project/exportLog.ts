@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { filesOf } from '@/records/definitions';
 import { type AnyRecord } from '@/records/register';
+import { progressTicker } from '@/util/progress';
 
 import { SidecarFile } from '../files/sidecarFile';
 import type { ProjectPlace } from '../media/fileCheck';
@@ -18,6 +19,9 @@ type ExportLog = z.infer<typeof logSchema>;
 export type ArchiveScope = 'full' | 'database';
 
 const NEVER_EXPORTED: ExportLog = { full: [], database: [], imported: [] };
+const RECORDS_PER_STEP = 1000;
+
+let logWrites = 0;
 
 function logFile({ files, folder }: ProjectPlace): SidecarFile<ExportLog> {
   return new SidecarFile(files, `${folder}/exported`, logSchema);
@@ -26,6 +30,7 @@ function logFile({ files, folder }: ProjectPlace): SidecarFile<ExportLog> {
 async function changeLog(place: ProjectPlace, change: Partial<ExportLog>): Promise<void> {
   const file = logFile(place);
   await file.write({ ...NEVER_EXPORTED, ...(await file.read()), ...change });
+  logWrites++;
   // The card's summary is now out of date. It stays, to name the project if that cannot be read later.
   const card = new SidecarFile(place.files, `${place.folder}/summary`, z.looseObject({}));
   const cached = await card.read();
@@ -68,19 +73,56 @@ export interface ExportState {
   backedUp: boolean;
 }
 
-export async function exportStateOf(project: OpenProject): Promise<ExportState> {
+type HeadTest = (head: AnyRecord) => boolean;
+
+async function testsOf(project: OpenProject): Promise<{ isUnexported: HeadTest; isChange: HeadTest }> {
   const log = (await logFile(project).read()) ?? NEVER_EXPORTED;
   const [full, database, imported] = [log.full, log.database, log.imported].map((ids) => new Set(ids));
   // A database archive does not save a photo.
-  const isExported = (head: AnyRecord): boolean =>
-    full.has(head.version) || (database.has(head.version) && filesOf(head).length === 0);
-  const unexported = project.allHeads().filter((head) => head.kind !== 'device' && !isExported(head));
-  const changed = unexported.filter(({ version }) => !imported.has(version));
-  return { unexportedCount: new Set(changed.map(({ id }) => id)).size, backedUp: unexported.length === 0 };
+  const isUnexported: HeadTest = (head) =>
+    head.kind !== 'device' &&
+    !full.has(head.version) &&
+    !(database.has(head.version) && filesOf(head).length === 0);
+  return { isUnexported, isChange: (head) => !imported.has(head.version) && isUnexported(head) };
 }
 
-export async function countUnexported(project: OpenProject): Promise<number> {
-  return (await exportStateOf(project)).unexportedCount;
+export async function exportStateOf(project: OpenProject): Promise<ExportState> {
+  const { isUnexported } = await testsOf(project);
+  return {
+    unexportedCount: await countUnexported(project),
+    backedUp: !project.allHeads().some(isUnexported),
+  };
+}
+
+interface Changes {
+  /** They hold until a log is written again. */
+  logWrites: number;
+  isChange: HeadTest;
+  ids: Set<string>;
+  /** The records still to look at: at first all of them, then those of each commit. */
+  waiting: AnyRecord[];
+}
+
+const changesOf = new WeakMap<OpenProject, Changes>();
+
+/** The first count reads every record. Later ones read only what was saved since. */
+export async function countUnexported(project: OpenProject, tick = progressTicker()): Promise<number> {
+  if (changesOf.get(project)?.logWrites !== logWrites) {
+    const read = { logWrites, ...(await testsOf(project)) };
+    if (!changesOf.has(project))
+      project.subscribe((versions) =>
+        versions.forEach((version) => changesOf.get(project)!.waiting.push(version)),
+      );
+    changesOf.set(project, { ...read, ids: new Set(), waiting: project.allHeads() });
+  }
+  const { isChange, ids, waiting } = changesOf.get(project)!;
+  while (waiting.length > 0) {
+    for (const { kind, id } of waiting.splice(-RECORDS_PER_STEP))
+      if (project.headsOf(kind, id).some(isChange)) ids.add(id);
+      else ids.delete(id);
+    await tick(0, 1);
+  }
+  return ids.size;
 }
 
 export async function inFullArchive(project: OpenProject): Promise<(head: AnyRecord) => boolean> {

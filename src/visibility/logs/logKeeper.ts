@@ -2,7 +2,7 @@ import { parentIdOf } from '@/records/definitions';
 import { type LiveRecords, recordWithId } from '@/records/register';
 
 import type { Marker } from '../view';
-import { KeptMap } from './listChanges';
+import { KeptMap } from './keptMap';
 import { MarkerLog } from './markerLog';
 
 /** Keeps the logs of one kind of marker, and after a save replaces only those that it touched. */

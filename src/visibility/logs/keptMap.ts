@@ -1,14 +1,5 @@
-// A save gives a list that is like the last one but for a record or two. These find the difference by
-// identity, so that nothing is worked out again for the rest.
-
-/** How many items two lists share at their start, and then at their end. */
-function sharedEnds<T>(before: readonly T[], after: readonly T[]): { start: number; end: number } {
-  const most = Math.min(before.length, after.length);
-  let [start, end] = [0, 0];
-  while (start < most && before[start] === after[start]) start++;
-  while (start + end < most && before[before.length - 1 - end] === after[after.length - 1 - end]) end++;
-  return { start, end };
-}
+// A save gives a list that is like the last one but for a record or two, so nothing is worked out again for the rest.
+import { sharedEnds } from '@/util/sharedEnds';
 
 /** Like `items.map(work)`, but an item that was in the last list keeps its result. */
 export class KeptMap<T, R> {
