@@ -1,9 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { prepareChecks } from '@/geology/projectChecks';
-import { preparedSamples } from '@/geology/samples/sampleSearch';
-import { plotsByType } from '@/geology/structures/stereonetPlot';
-import { countUnexported } from '@/storage/project/exportLog';
+import { readAhead } from '@/state/readAhead';
 import { IN_BACKGROUND, progressTicker } from '@/util/progress';
 
 import { useSettings } from '../useSettings';
@@ -14,7 +11,7 @@ const START_MS = 1000;
 /** A commit of more versions than this is an import or a merge. */
 const MANY_VERSIONS = 100;
 
-/** Sorts samples, checks holes, orients structures and counts changes, so that their screens open at once. */
+/** Reads ahead in the background as a project opens, and again after an import or a merge. */
 export function useReadAhead(): void {
   const project = useProject();
   const { lengthUnit } = useSettings();
@@ -25,17 +22,11 @@ export function useReadAhead(): void {
   );
   useEffect(() => {
     let wanted = true;
-    async function read(): Promise<void> {
-      const tick = progressTicker(() => {
-        if (!wanted) throw new Error('No longer wanted');
-      }, IN_BACKGROUND);
-      await preparedSamples(project.all('sample'), tick);
-      await prepareChecks(project, lengthUnit, tick);
-      await plotsByType(project.all('structure'), project, tick);
-      await countUnexported(project, tick);
-    }
+    const tick = progressTicker(() => {
+      if (!wanted) throw new Error('No longer wanted');
+    }, IN_BACKGROUND);
     // A screen that needs what was left undone does it itself, and shows any failure.
-    const timer = setTimeout(() => read().catch(() => {}), START_MS);
+    const timer = setTimeout(() => readAhead(project, lengthUnit, tick).catch(() => {}), START_MS);
     return () => {
       wanted = false;
       clearTimeout(timer);
