@@ -4,18 +4,12 @@ export type OnProgress = (fraction: number) => void;
 export type ProgressTick = (done: number, total: number) => Promise<void> | undefined;
 
 /** How long work runs at a stretch, and when it goes on. */
-interface Slicing {
+export interface Slicing {
   sliceMs: number;
   later: (resume: () => void) => unknown;
 }
 
 const AWAITED: Slicing = { sliceMs: 40, later: (resume) => setTimeout(resume, 0) };
-
-/** For work that nobody waits for: half a frame, and only when the screen has none. Node and Safari have no idle callback. */
-export const IN_BACKGROUND: Slicing = {
-  sliceMs: 8,
-  later: (resume) => (globalThis.requestIdleCallback ?? AWAITED.later)(resume),
-};
 
 /** For long loops: `await pace(done, total)` reports progress and lets the screen draw, once a slice. */
 export function progressTicker(onProgress?: OnProgress, { sliceMs, later } = AWAITED): ProgressTick {

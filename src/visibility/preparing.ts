@@ -1,4 +1,4 @@
-import { IN_BACKGROUND } from '@/util/progress';
+import { IN_BACKGROUND } from '@/util/background';
 
 import type { ShownSet } from './shownSet';
 

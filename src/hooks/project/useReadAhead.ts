@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { readAhead } from '@/state/readAhead';
-import { IN_BACKGROUND, progressTicker } from '@/util/progress';
+import { IN_BACKGROUND } from '@/util/background';
+import { progressTicker } from '@/util/progress';
 
 import { useSettings } from '../useSettings';
 import { useProject } from './useProject';

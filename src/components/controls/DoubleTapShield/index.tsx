@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { KEEPS_FOCUS } from '@/components/controls/Screen/fieldFocus';
+import { holdBackgroundWork } from '@/util/background';
 import { Listeners } from '@/util/listeners';
 
 const COVER_MS = 400;
@@ -25,6 +26,7 @@ export function shielded(
     const { pageX, pageY } = event?.nativeEvent ?? {};
     // A keyboard or a screen reader presses with no place.
     if (pageX && pageY) cover({ left: pageX - SIDE / 2, top: pageY - SIDE / 2 });
+    holdBackgroundWork();
     onPress();
   };
 }
